@@ -1,0 +1,53 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { deviceRegion } from '@/platform/region';
+import { onePerName } from './memoize';
+import type { Day, Instant, PastDay } from './types';
+
+export const UNKNOWN_DAY: PastDay = 'unknown';
+export const DAY_MS: number = 24 * 60 * 60 * 1000;
+
+export const isKnown = (day: PastDay | null): day is Day => day !== null && day !== UNKNOWN_DAY;
+
+/** Years are bounded so that a slip such as 0027 is caught. */
+export function isDay(text: string): boolean {
+  const time = /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
+  return !Number.isNaN(time) && new Date(time).getUTCDate() === Number(text.slice(8));
+}
+
+/** The day on the local calendar. */
+export const dayOf = (moment: Date): Day => formatISO(moment, { representation: 'date' });
+
+/** A local time of day ("HH:mm") on a day. Noon by default, which every time zone has. */
+export const momentOf = (day: Day, time: string = '12:00'): Date => parseISO(`${day}T${time}`);
+
+export const daysAfter = (day: Day, days: number): Day => dayOf(addDays(momentOf(day), days));
+
+export const monthsAfter = (day: Day, months: number): Day => dayOf(addMonths(momentOf(day), months));
+
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** A formatter in the app's language and the device's region. */
+export function dateFormat(options: Intl.DateTimeFormatOptions): (moment: Date) => string {
+  const formatOf = onePerName(
+    (language) => new Intl.DateTimeFormat(deviceRegion ? `${language}-${deviceRegion}` : language, options),
+  );
+  return (moment) => formatOf(i18n.locale).format(moment);
+}
+
+const DAY_AND_MONTH = { day: 'numeric', month: 'short' } as const;
+const withoutYear = dateFormat({ ...DAY_AND_MONTH, timeZone: 'UTC' });
+const withYear = dateFormat({ ...DAY_AND_MONTH, year: 'numeric', timeZone: 'UTC' });
+const withTime = dateFormat({ ...DAY_AND_MONTH, year: 'numeric', hour: 'numeric', minute: '2-digit' });
+
+/** Given `today`, the year is left out where it is this one. */
+export function formatDay(day: PastDay, today?: Day): string {
+  if (day === UNKNOWN_DAY) return t`Date unknown`;
+  return (today?.startsWith(day.slice(0, 4)) ? withoutYear : withYear)(new Date(day));
+}
+
+export const formatInstant = (instant: Instant): string => withTime(new Date(instant));

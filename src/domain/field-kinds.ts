@@ -1,0 +1,162 @@
+import { t } from '@lingui/core/macro';
+import { array, boolean, number, object, string, type AnySchema } from 'yup';
+import { isDay, UNKNOWN_DAY } from './days';
+import type { Label } from './labels';
+import { describeAmountProblem, MAX_AMOUNT } from './money';
+import { countCharacters } from './text';
+import type { Cents, Day, Id, Instant, PastDay } from './types';
+
+export const MAX_PHOTOS = 9;
+export const MAX_LINE = 500;
+export const MAX_NOTES = 20_000;
+
+export type FieldKind =
+  'id' | 'instant' | 'line' | 'notes' | 'amount' | 'day' | 'pastDay' | 'flag' | 'choice' | 'photos' | 'list';
+
+/** All that the app knows of a field: forms, cards, the database, backups and spreadsheets read it here. */
+export interface Field<Value = unknown> {
+  kind: FieldKind;
+  label: Label;
+  schema: AnySchema;
+  blank: Value;
+  options?: Readonly<Record<string, Label>>;
+}
+
+export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
+
+export const textSchema = (max: number): AnySchema =>
+  string()
+    .defined()
+    .test({
+      message: () => t`Use at most ${max} characters`,
+      test: (text) => text.length <= max || countCharacters(text) <= max,
+      skipAbsent: true,
+    });
+
+export const lineSchema = (max: number = MAX_LINE): AnySchema =>
+  textSchema(max).transform((text: string | null) => text?.trim());
+
+// Ids name files and appear in links, so they hold nothing that a path could misread.
+export const idSchema: AnySchema = string()
+  .required()
+  .matches(/^[\w-]{1,64}$/);
+
+const instantSchema = string().defined().datetime({ allowOffset: true });
+
+const daySchema = (isValid: (text: string) => boolean): AnySchema =>
+  string()
+    .nullable()
+    .defined()
+    .test({
+      message: () => t`Enter a whole, real date`,
+      test: (text) => (!text ? text === null : isValid(text)),
+    });
+
+export const id: Field<Id> = { kind: 'id', label: () => t`Id`, schema: idSchema, blank: '' };
+
+export const instant = (label: Label): Field<Instant> => ({
+  kind: 'instant',
+  label,
+  schema: instantSchema,
+  blank: '',
+});
+
+export const optionalInstant = (label: Label): Field<Instant | null> => ({
+  kind: 'instant',
+  label,
+  schema: instantSchema.nullable(),
+  blank: null,
+});
+
+export const line = (label: Label, schema: AnySchema = lineSchema()): Field<string> => ({
+  kind: 'line',
+  label,
+  schema,
+  blank: '',
+});
+
+export const name = (max: number): Field<string> =>
+  line(
+    () => t`Name`,
+    lineSchema(max).test({ message: () => t`Enter a name`, test: (text?: string) => Boolean(text?.trim()) }),
+  );
+
+export const notes = (label: Label): Field<string> => ({
+  kind: 'notes',
+  label,
+  schema: textSchema(MAX_NOTES),
+  blank: '',
+});
+
+export const amount = (label: Label): Field<Cents | null> => ({
+  kind: 'amount',
+  label,
+  schema: number()
+    .nullable()
+    .defined()
+    .typeError(() => describeAmountProblem('unreadable'))
+    .integer(() => describeAmountProblem('tooManyDecimals'))
+    .min(0, () => describeAmountProblem('negative'))
+    .max(MAX_AMOUNT, () => describeAmountProblem('tooLarge')),
+  blank: null,
+});
+
+export const day = (label: Label): Field<Day | null> => ({
+  kind: 'day',
+  label,
+  schema: daySchema(isDay),
+  blank: null,
+});
+
+export const pastDay = (label: Label): Field<PastDay | null> => ({
+  kind: 'pastDay',
+  label,
+  schema: daySchema((text) => text === UNKNOWN_DAY || isDay(text)),
+  blank: null,
+});
+
+export const flag = (label: Label): Field<boolean> => ({
+  kind: 'flag',
+  label,
+  schema: boolean().defined(),
+  blank: false,
+});
+
+export function choice<Value extends string | null>(
+  label: Label,
+  options: Record<NonNullable<Value>, Label>,
+  blank: Value,
+): Field<Value> {
+  const schema = string()
+    .defined()
+    .oneOf(Object.keys(options), () => t`Choose one`);
+  return { kind: 'choice', label, schema: blank === null ? schema.nullable() : schema, blank, options };
+}
+
+export const list = <Entry>(label: Label, entry: AnySchema): Field<Entry[]> => ({
+  kind: 'list',
+  label,
+  schema: array(entry).defined(),
+  blank: [],
+});
+
+export const photos = (label: Label): Field<Id[]> => ({
+  kind: 'photos',
+  label,
+  schema: array(idSchema)
+    .defined()
+    .max(MAX_PHOTOS, () => t`There is room for ${MAX_PHOTOS} photos`),
+  blank: [],
+});
+
+function mapFields<Value>(fields: object, pick: (field: Field) => Value): Record<string, Value> {
+  return Object.fromEntries(
+    Object.entries(fields).map(([key, field]: [string, Field]) => [key, pick(field)]),
+  );
+}
+
+export const blankOf = <Shape>(fields: Fields<Shape>): Shape =>
+  mapFields(fields, (field) => field.blank) as Shape;
+
+export const schemaOf = (fields: object, more: Record<string, AnySchema> = {}): AnySchema =>
+  object({ ...mapFields(fields, (field) => field.schema), ...more });

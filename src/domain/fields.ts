@@ -1,0 +1,131 @@
+import { t } from '@lingui/core/macro';
+import { boolean, object } from 'yup';
+import * as kind from './field-kinds';
+import type { Fields } from './field-kinds';
+import {
+  CATEGORY_LABELS,
+  CREATION_TYPE_LABELS,
+  INSTALMENT_KIND_LABELS,
+  PAYMENT_STATUS_LABELS,
+} from './labels';
+import type {
+  Category,
+  Character,
+  Creation,
+  CreationType,
+  Details,
+  Instalment,
+  InstalmentKind,
+  ItemCore,
+  MakeupSession,
+  PaymentStatus,
+  Purchase,
+  Sale,
+  Wish,
+} from './types';
+
+export const MAX_ITEM_NAME = 80;
+export const MAX_CHARACTER_NAME = 60;
+
+const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
+
+export const ITEM_FIELDS: Fields<ItemCore> = {
+  id: kind.id,
+  name: kind.name(MAX_ITEM_NAME),
+  category: kind.choice<Category>(() => t`Category`, CATEGORY_LABELS, 'head'),
+  photoIds: kind.photos(() => t`Photos`),
+  tags: kind.list(() => t`Tags`, kind.lineSchema()),
+  notes: kind.notes(() => t`Notes`),
+  ocIds: kind.list(() => t`Characters`, kind.idSchema),
+  fitMarks: kind.list(() => t`Tried on`, object({ itemId: kind.idSchema, fits: boolean().defined() })),
+  importKey: kind.line(() => t`Spreadsheet row`),
+  ...TIMESTAMPS,
+  deletedAt: kind.optionalInstant(() => t`Deleted`),
+};
+
+export const PURCHASE_FIELDS: Fields<Omit<Purchase, 'instalments'>> = {
+  store: kind.line(() => t`Store`),
+  totalPrice: kind.amount(() => t`Total price`),
+  foreignPrice: kind.line(() => t`Price in another currency`),
+  orderDate: kind.day(() => t`Order date`),
+  expectedDelivery: kind.day(() => t`Expected delivery`),
+  deliveredAt: kind.pastDay(() => t`Delivered on`),
+  orderNumber: kind.line(() => t`Order number`),
+  trackingNumber: kind.line(() => t`Tracking number`),
+  manualStatus: kind.choice<PaymentStatus | null>(() => t`Payment status`, PAYMENT_STATUS_LABELS, null),
+  cancelledAt: kind.day(() => t`Cancelled on`),
+  refund: kind.amount(() => t`Refund`),
+  totalBeforeCancelling: kind.amount(() => t`Total before cancelling`),
+  paidBeforeCancelling: kind.amount(() => t`Paid before cancelling`),
+};
+
+export const INSTALMENT_FIELDS: Fields<Instalment> = {
+  id: kind.id,
+  kind: kind.choice<InstalmentKind>(() => t`Kind of payment`, INSTALMENT_KIND_LABELS, 'final'),
+  amount: kind.amount(() => t`Amount`),
+  dueDate: kind.day(() => t`Due date`),
+  paidAt: kind.pastDay(() => t`Paid on`),
+  remind: kind.flag(() => t`Remind me`),
+  addedToTotal: kind.flag(() => t`Added to the total`),
+};
+
+export const MAKEUP_FIELDS: Fields<MakeupSession> = {
+  id: kind.id,
+  artist: kind.line(() => t`Artist`),
+  fee: kind.amount(() => t`Fee`),
+  depositPaid: kind.amount(() => t`Paid so far`),
+  sentAt: kind.day(() => t`Sent on`),
+  expectedReturn: kind.day(() => t`Expected back`),
+  returnedAt: kind.pastDay(() => t`Returned on`),
+  beforePhotoIds: kind.photos(() => t`Before`),
+  afterPhotoIds: kind.photos(() => t`After`),
+  notes: kind.notes(() => t`Makeup notes`),
+};
+
+export const SALE_FIELDS: Fields<Sale> = {
+  price: kind.amount(() => t`Sale price`),
+  fees: kind.amount(() => t`Fees`),
+  soldAt: kind.day(() => t`Sold on`),
+  channel: kind.line(() => t`Sold through`),
+  buyerNote: kind.notes(() => t`Buyer note`),
+};
+
+export const CREATION_FIELDS: Fields<Creation> = {
+  type: kind.choice<CreationType>(() => t`How it was made`, CREATION_TYPE_LABELS, 'diy'),
+  maker: kind.line(() => t`Made by`),
+  materialsCost: kind.amount(() => t`Materials cost`),
+  startedAt: kind.day(() => t`Started on`),
+  finishedAt: kind.day(() => t`Finished on`),
+  notes: kind.notes(() => t`Creation notes`),
+};
+
+export const DETAILS_FIELDS: Fields<Details> = {
+  maker: kind.line(() => t`Maker`),
+  sculpt: kind.line(() => t`Sculpt`),
+  scale: kind.line(() => t`Scale`),
+  resin: kind.line(() => t`Resin colour`),
+  headGirth: kind.line(() => t`Head girth`),
+  wigSize: kind.line(() => t`Wig size`),
+  eyeSize: kind.line(() => t`Eye size`),
+  neckGirth: kind.line(() => t`Neck girth`),
+  footLength: kind.line(() => t`Foot length`),
+  place: kind.line(() => t`Kept in`),
+  estimatedValue: kind.amount(() => t`Estimated value`),
+  hasBox: kind.flag(() => t`Original box`),
+  hasCertificate: kind.flag(() => t`Certificate`),
+};
+
+export const WISH_FIELDS: Fields<Wish> = {
+  expectedPrice: kind.amount(() => t`Expected price`),
+  closesAt: kind.day(() => t`Orders close`),
+  link: kind.line(() => t`Link`, kind.lineSchema(2000)),
+};
+
+export const CHARACTER_FIELDS: Fields<Character> = {
+  id: kind.id,
+  name: kind.name(MAX_CHARACTER_NAME),
+  photoIds: kind.photos(() => t`Portraits`),
+  profile: kind.notes(() => t`Profile`),
+  traits: kind.list(() => t`Traits`, object({ key: kind.lineSchema(), value: kind.lineSchema() })),
+  ...TIMESTAMPS,
+};

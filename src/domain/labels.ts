@@ -1,0 +1,62 @@
+import { t } from '@lingui/core/macro';
+import type { Category, CreationType, InstalmentKind, PaymentStatus, Status } from './types';
+
+/** Words are looked up when they are shown, because the language can change. */
+export type Label = () => string;
+
+export const CATEGORY_LABELS: Record<Category, Label> = {
+  head: () => t`Head`,
+  body: () => t`Body`,
+  eyeball: () => t`Eyeballs`,
+  wig: () => t`Wig`,
+  clothes: () => t`Clothes`,
+  shoes: () => t`Shoes`,
+  dollhouse: () => t`Dollhouse`,
+  diy_kit: () => t`DIY kit`,
+};
+
+export const CATEGORY_GROUP_LABELS: Record<Category, Label> = {
+  ...CATEGORY_LABELS,
+  head: () => t`Heads`,
+  body: () => t`Bodies`,
+  wig: () => t`Wigs`,
+  dollhouse: () => t`Dollhouses`,
+  diy_kit: () => t`DIY kits`,
+};
+
+export const STATUS_LABELS: Record<Status, Label> = {
+  owned: () => t`Owned`,
+  awaiting_payment: () => t`Awaiting payment`,
+  awaiting_delivery: () => t`Awaiting delivery`,
+  at_makeup: () => t`At makeup`,
+  sold: () => t`Sold`,
+};
+
+export const PAYMENT_STATUS_LABELS: Record<PaymentStatus, Label> = {
+  unpaid: () => t`Unpaid`,
+  deposit_paid: () => t`Deposit paid`,
+  paid: () => t`Paid`,
+};
+
+export const INSTALMENT_KIND_LABELS: Record<InstalmentKind, Label> = {
+  deposit: () => t`Deposit`,
+  final: () => t`Final payment`,
+  shipping: () => t`Shipping fee`,
+  other: () => t`Other fee`,
+};
+
+export const CREATION_TYPE_LABELS: Record<CreationType, Label> = {
+  diy: () => t`Made it myself`,
+  custom_commission: () => t`Custom commission`,
+};
+
+export const MODULE_LABELS = {
+  purchase: () => t`Purchase`,
+  makeup: () => t`Makeup`,
+  sale: () => t`Sale`,
+  creation: () => t`Creation`,
+  details: () => t`Details`,
+  wish: () => t`Wish`,
+} satisfies Record<string, Label>;
+
+export type ModuleName = keyof typeof MODULE_LABELS;

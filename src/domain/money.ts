@@ -1,0 +1,88 @@
+import { t } from '@lingui/core/macro';
+import { deviceLocale } from '@/platform/region';
+import { onePerName } from './memoize';
+import type { Cents } from './types';
+
+export const MAX_AMOUNT: Cents = 999_999_999_99;
+
+export type AmountProblem = 'unreadable' | 'negative' | 'tooManyDecimals' | 'tooLarge';
+
+const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|[元円원块])$/u;
+const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([.,' ])(\d{2,3}\2)*\d{3})$/;
+
+const plainFormat = new Intl.NumberFormat(deviceLocale, {
+  minimumFractionDigits: 2,
+  numberingSystem: 'latn',
+});
+const [localeGroupMark = ',', localeDecimalMark = '.'] = plainFormat.format(12345.6).match(/\D/g) ?? [];
+
+function decimalMarkAt(digits: string, groupMark: string): number {
+  const last = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
+  const mark = digits[last];
+  if (!mark || digits.indexOf(mark) < last) return digits.length;
+  const groupsThousands = mark === groupMark && /^[1-9]\d{0,2}[.,]\d{3}$/.test(digits);
+  return groupsThousands ? digits.length : last;
+}
+
+/** Reads an amount as people type it. A lone mark before three digits groups only if it is `groupMark`. */
+export function readAmount(text: string, groupMark: string = localeGroupMark): Cents | AmountProblem {
+  const digits = text
+    .normalize('NFKC')
+    .replace(/’/g, "'")
+    .replace(/。/g, '.')
+    .trim()
+    .replace(CURRENCY_SIGN, '')
+    .trim();
+  if (/^[-−]\D{0,3}\d/.test(digits)) return 'negative';
+  const mark = decimalMarkAt(digits, groupMark);
+  const whole = digits.slice(0, mark);
+  const fraction = digits.slice(mark + 1);
+  if (!/\d/.test(digits) || !WHOLE_PART.test(whole) || !/^\d*$/.test(fraction)) return 'unreadable';
+  if (fraction.length > 2) return 'tooManyDecimals';
+  const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  return cents > MAX_AMOUNT ? 'tooLarge' : cents;
+}
+
+export function describeAmountProblem(problem: AmountProblem): string {
+  const limit = plainFormat.format(MAX_AMOUNT / 100);
+  const example = amountAsTyped(1499);
+  return {
+    unreadable: t`Enter an amount, such as ${example}`,
+    negative: t`An amount cannot be below 0`,
+    tooManyDecimals: t`Use at most 2 decimal places`,
+    tooLarge: t`An amount can be at most ${limit}`,
+  }[problem];
+}
+
+/** "120.00", the same in every locale. */
+export const toDecimal = (amount: Cents): string => (amount / 100).toFixed(2);
+
+/** The text that an amount field shows for a stored amount. */
+export const amountAsTyped = (amount: Cents): string =>
+  toDecimal(amount).replace(/\.00$/, '').replace('.', localeDecimalMark);
+
+const formatsOf = onePerName((currency) => {
+  const style = { style: 'currency', currency } as const;
+  const usual = new Intl.NumberFormat(deviceLocale, style);
+  const decimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+  return {
+    usual,
+    withDecimals: new Intl.NumberFormat(deviceLocale, { ...style, ...decimals }),
+    unit: usual.resolvedOptions().maximumFractionDigits === 0 ? 100 : 1,
+  };
+});
+
+/** The smallest amount that is paid in a currency: a whole yen or won, else one hundredth. */
+export const smallestUnit = (currency: string): Cents => formatsOf(currency).unit;
+
+export function formatAmount(amount: Cents, currency: string): string {
+  const { usual, withDecimals, unit } = formatsOf(currency);
+  return (unit > 1 && amount % unit === 0 ? usual : withDecimals).format(amount / 100 || 0);
+}
+
+/** Amounts that are not known add nothing. */
+export function sumOf<Entry>(entries: readonly Entry[], amountOf: (entry: Entry) => Cents | null): Cents {
+  let sum = 0;
+  for (const entry of entries) sum += amountOf(entry) ?? 0;
+  return sum;
+}

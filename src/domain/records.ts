@@ -1,0 +1,84 @@
+import { newId } from '@/platform/new-id';
+import { blankOf } from './field-kinds';
+import * as fields from './fields';
+import type {
+  Character,
+  Creation,
+  Details,
+  Id,
+  Instalment,
+  InstalmentKind,
+  Item,
+  MakeupSession,
+  Purchase,
+  Sale,
+  Wish,
+} from './types';
+
+/** A maker of records: blank but for the values that it is given. */
+type Maker<Shape> = (values?: Partial<Shape>) => Shape;
+
+function maker<Shape>(blank: Shape, fresh?: () => Partial<Shape>): Maker<Shape> {
+  return (values) => ({ ...blank, ...fresh?.(), ...values });
+}
+
+// A record that has not been saved carries this until the journal stamps it.
+const UNSAVED = new Date(0).toISOString();
+const identity = () => ({ id: newId(), createdAt: UNSAVED, updatedAt: UNSAVED });
+
+export const NO_MODULES: Pick<Item, 'purchase' | 'makeup' | 'sale' | 'creation' | 'details' | 'wish'> = {
+  purchase: null,
+  makeup: [],
+  sale: null,
+  creation: null,
+  details: null,
+  wish: null,
+};
+
+export const newItem: Maker<Item> = maker<Item>({ ...blankOf(fields.ITEM_FIELDS), ...NO_MODULES }, identity);
+export const newCharacter: Maker<Character> = maker<Character>(blankOf(fields.CHARACTER_FIELDS), identity);
+export const newPurchase: Maker<Purchase> = maker<Purchase>({
+  ...blankOf(fields.PURCHASE_FIELDS),
+  instalments: [],
+});
+export const newMakeupSession: Maker<MakeupSession> = maker<MakeupSession>(
+  blankOf(fields.MAKEUP_FIELDS),
+  () => ({ id: newId() }),
+);
+export const newSale: Maker<Sale> = maker(blankOf(fields.SALE_FIELDS));
+export const newCreation: Maker<Creation> = maker(blankOf(fields.CREATION_FIELDS));
+export const newDetails: Maker<Details> = maker(blankOf(fields.DETAILS_FIELDS));
+export const newWish: Maker<Wish> = maker(blankOf(fields.WISH_FIELDS));
+
+const BLANK_INSTALMENT = blankOf(fields.INSTALMENT_FIELDS);
+
+export const canRemind = (kind: InstalmentKind): kind is 'final' | 'shipping' =>
+  kind === 'final' || kind === 'shipping';
+
+export function newInstalment(kind: InstalmentKind, values?: Partial<Instalment>): Instalment {
+  return { ...BLANK_INSTALMENT, id: newId(), kind, remind: canRemind(kind), ...values };
+}
+
+/** Another of the same thing: what it is and where it is sold, without this one's history. */
+export function duplicateOf(item: Item): Item {
+  const { name, category, photoIds, tags, notes, details, wish, purchase } = item;
+  const totalPrice = purchase?.cancelledAt ? purchase.totalBeforeCancelling : (purchase?.totalPrice ?? null);
+  return newItem({
+    name,
+    category,
+    photoIds,
+    tags,
+    notes,
+    details,
+    wish,
+    purchase: purchase && newPurchase({ store: purchase.store, totalPrice }),
+  });
+}
+
+export function photoIdsOf(record: Item | Character): Id[] {
+  const sessions = 'makeup' in record ? record.makeup : [];
+  return [
+    ...record.photoIds,
+    ...sessions.flatMap((session) => [...session.beforePhotoIds, ...session.afterPhotoIds]),
+  ];
+}

@@ -1,0 +1,17 @@
+import { memoize } from './memoize';
+import type { Item } from './types';
+
+/** Every item stands on one shelf. Only the collection's items have a status. */
+export type Shelf = 'collection' | 'wishlist' | 'cancelled' | 'deleted';
+
+export function shelfOf(item: Item): Shelf {
+  if (item.deletedAt) return 'deleted';
+  if (item.wish) return 'wishlist';
+  return item.purchase?.cancelledAt ? 'cancelled' : 'collection';
+}
+
+export const shelvesOf: (items: readonly Item[]) => Record<Shelf, readonly Item[]> = memoize((items) => {
+  const shelves: Record<Shelf, Item[]> = { collection: [], wishlist: [], cancelled: [], deleted: [] };
+  for (const item of items) shelves[shelfOf(item)].push(item);
+  return shelves;
+});

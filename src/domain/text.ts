@@ -1,0 +1,54 @@
+import { deviceLocale } from '@/platform/region';
+
+// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+// Letters that Unicode does not take apart.
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '⁄': '/',
+  '’': "'",
+};
+const WHOLE_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Text without case, accents or width, for matching and grouping. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTS, '')
+    .replace(WHOLE_LETTERS, (letter) => PLAIN_LETTERS[letter]!)
+    .normalize('NFC');
+
+/** A test for folded text: every word of the query must stand in it. */
+export function matcher(query: string): (folded: string) => boolean {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return (folded) => words.every((word) => folded.includes(word));
+}
+
+export const compareText: (a: string, b: string) => number = new Intl.Collator(deviceLocale, {
+  numeric: true,
+  sensitivity: 'base',
+}).compare;
+
+/** Counts as people and SQLite do: an emoji is one character, not two. */
+export const countCharacters = (text: string): number => Array.from(text).length;
+
+/** Each value once, in its most used spelling, the most used first. */
+export function byPopularity(values: readonly string[]): string[] {
+  const uses = new Map<string, number>();
+  for (const value of values) if (value) uses.set(value, (uses.get(value) ?? 0) + 1);
+  return distinct([...uses].sort((a, b) => b[1] - a[1]).map(([value]) => value));
+}
+
+/** The first of each set of values that differ only in case, accents or width. */
+export function distinct(values: readonly string[]): string[] {
+  const seen = new Set<string>();
+  return values.filter((value) => seen.size < seen.add(fold(value)).size);
+}

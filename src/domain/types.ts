@@ -1,0 +1,181 @@
+export type Id = string;
+/** A whole number of hundredths, so that sums are exact. */
+export type Cents = number;
+/** A calendar day, `YYYY-MM-DD`. It never moves with the time zone. */
+export type Day = string;
+/** The day on which something happened, or `'unknown'`: it happened, but nobody remembers when. */
+export type PastDay = Day;
+/** ISO 8601 in UTC. */
+export type Instant = string;
+
+export const CATEGORIES = [
+  'head',
+  'body',
+  'eyeball',
+  'wig',
+  'clothes',
+  'shoes',
+  'dollhouse',
+  'diy_kit',
+] as const;
+export type Category = (typeof CATEGORIES)[number];
+
+export const STATUSES = ['owned', 'awaiting_payment', 'awaiting_delivery', 'at_makeup', 'sold'] as const;
+export type Status = (typeof STATUSES)[number];
+
+export const PAYMENT_STATUSES = ['unpaid', 'deposit_paid', 'paid'] as const;
+export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const INSTALMENT_KINDS = ['deposit', 'final', 'shipping', 'other'] as const;
+export type InstalmentKind = (typeof INSTALMENT_KINDS)[number];
+
+export const CREATION_TYPES = ['diy', 'custom_commission'] as const;
+export type CreationType = (typeof CREATION_TYPES)[number];
+
+// Throughout, a null amount is "not known yet", which is not the same as 0.
+
+export interface Instalment {
+  id: Id;
+  kind: InstalmentKind;
+  amount: Cents | null;
+  dueDate: Day | null;
+  paidAt: PastDay | null;
+  remind: boolean;
+  /** This fee raised the total price, so changing or removing it moves the total back. */
+  addedToTotal: boolean;
+}
+
+export interface Purchase {
+  store: string;
+  totalPrice: Cents | null;
+  /** A memo such as "KRW 650,000", never summed. */
+  foreignPrice: string;
+  orderDate: Day | null;
+  expectedDelivery: Day | null;
+  deliveredAt: PastDay | null;
+  orderNumber: string;
+  trackingNumber: string;
+  /** Counts only while there are no instalments. */
+  manualStatus: PaymentStatus | null;
+  cancelledAt: Day | null;
+  refund: Cents | null;
+  totalBeforeCancelling: Cents | null;
+  paidBeforeCancelling: Cents | null;
+  instalments: Instalment[];
+}
+
+export interface MakeupSession {
+  id: Id;
+  artist: string;
+  fee: Cents | null;
+  /** What has been paid so far. */
+  depositPaid: Cents | null;
+  sentAt: Day | null;
+  expectedReturn: Day | null;
+  returnedAt: PastDay | null;
+  beforePhotoIds: Id[];
+  afterPhotoIds: Id[];
+  notes: string;
+}
+
+export interface Sale {
+  soldAt: Day | null;
+  price: Cents | null;
+  fees: Cents | null;
+  channel: string;
+  buyerNote: string;
+}
+
+export interface Creation {
+  type: CreationType;
+  maker: string;
+  materialsCost: Cents | null;
+  startedAt: Day | null;
+  finishedAt: Day | null;
+  notes: string;
+}
+
+/** Sizes are kept as they were typed. */
+export interface Details {
+  maker: string;
+  sculpt: string;
+  scale: string;
+  resin: string;
+  headGirth: string;
+  wigSize: string;
+  eyeSize: string;
+  neckGirth: string;
+  footLength: string;
+  place: string;
+  hasBox: boolean;
+  hasCertificate: boolean;
+  estimatedValue: Cents | null;
+}
+
+export interface Wish {
+  expectedPrice: Cents | null;
+  link: string;
+  closesAt: Day | null;
+}
+
+/** The owner's own verdict on a pair of items, which overrides their sizes. */
+export interface FitMark {
+  itemId: Id;
+  fits: boolean;
+}
+
+export interface ItemCore {
+  id: Id;
+  name: string;
+  category: Category;
+  photoIds: Id[];
+  tags: string[];
+  notes: string;
+  ocIds: Id[];
+  fitMarks: FitMark[];
+  /** Names the spreadsheet row that the item came from, so that importing it again adds nothing. */
+  importKey: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+  deletedAt: Instant | null;
+}
+
+/** An item with all its modules. Never changed in place: an edit makes a new value. */
+export interface Item extends ItemCore {
+  purchase: Purchase | null;
+  makeup: MakeupSession[];
+  sale: Sale | null;
+  creation: Creation | null;
+  details: Details | null;
+  wish: Wish | null;
+}
+
+export interface Trait {
+  key: string;
+  value: string;
+}
+
+/** An original character (OC). Its parts are the items whose `ocIds` name it. */
+export interface Character {
+  id: Id;
+  name: string;
+  photoIds: Id[];
+  profile: string;
+  traits: Trait[];
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface Photo {
+  id: Id;
+  width: number;
+  height: number;
+  /** Of the file, kept so that a backup is a plain copy. */
+  crc32: number | null;
+}
+
+/**
+ * The ids of all revisions that led to a record as it is now. A copy whose lineage holds all of
+ * another's is the newer one; where each holds an id that the other lacks, both were changed.
+ */
+export type Lineage = readonly string[];

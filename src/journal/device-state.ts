@@ -1,0 +1,20 @@
+import type { Instant } from '@/domain/types';
+
+/** A value that belongs to this device alone: no backup holds it and no restore changes it. */
+export interface DeviceValue<Value> {
+  key: string;
+  initial: Value;
+  /** For the `device` part of a change. */
+  set(value: Value): Record<string, Value>;
+}
+
+export function deviceValue<Value>(key: string, initial: Value): DeviceValue<Value> {
+  return { key, initial, set: (value) => ({ [key]: value }) };
+}
+
+export const DEVICE_ID: DeviceValue<string> = deviceValue('deviceId', '');
+
+/** Rises with each write that changes a record or the currency. 0 in a journal that was never used. */
+export const CHANGE_COUNT: DeviceValue<number> = deviceValue('changeCount', 0);
+
+export const PURGE_PAUSED_UNTIL: DeviceValue<Instant> = deviceValue('purgePausedUntil', '');

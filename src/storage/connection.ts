@@ -1,0 +1,72 @@
+import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
+import pLimit from 'p-limit';
+import type { Photo } from '@/domain/types';
+
+interface Value {
+  key: string;
+  /** JSON. */
+  value: string;
+}
+
+/** The tables that are queried by column name. The records' own go through `rows.ts`. */
+interface Tables {
+  items: { id: string };
+  ocs: { id: string };
+  photos: Photo;
+  lineages: { id: string; revisions: string };
+  settings: Value;
+  deviceState: Value;
+  keepsakes: Value & { photoIds: string; expiresAt: string };
+}
+
+export type Database = Kysely<Tables>;
+
+/** The part of expo-sqlite that the journal uses. */
+export type Sqlite = Pick<SQLiteDatabase, 'getAllAsync' | 'closeAsync'>;
+
+/** Callers queue for the one connection, so that no query slips into another's transaction. */
+function queuedDriver(sqlite: Sqlite): Driver {
+  const connection: DatabaseConnection = {
+    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
+      rows: await sqlite.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]),
+    }),
+    streamQuery: () => {
+      throw new Error('The journal does not stream queries');
+    },
+  };
+  const run = async (sql: string) => void (await connection.executeQuery(CompiledQuery.raw(sql)));
+  const inTurn = pLimit(1);
+  let endTurn = () => {};
+  return {
+    init: () => run('pragma foreign_keys = on'),
+    acquireConnection: () =>
+      new Promise((acquired) => {
+        void inTurn(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));
+      }),
+    releaseConnection: async () => endTurn(),
+    beginTransaction: () => run('begin immediate'),
+    commitTransaction: () => run('commit'),
+    // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
+    rollbackTransaction: () => run('rollback').catch(() => {}),
+    destroy: () => sqlite.closeAsync(),
+  };
+}
+
+export const connect = (sqlite: Sqlite): Database =>
+  new Kysely({
+    dialect: {
+      createDriver: () => queuedDriver(sqlite),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (database) => new SqliteIntrospector(database),
+    },
+  });

@@ -1,0 +1,55 @@
+// Rows cross to and from SQLite as a few JSON strings, which is many times faster than value by value.
+import { sql, type RawBuilder } from 'kysely';
+import type { Field } from '@/domain/field-kinds';
+import type { Database } from './connection';
+
+/** A table's columns. Null stands for one that is plain text or a number. */
+export type Columns = Record<string, Pick<Field, 'kind'> | null>;
+
+const ROWS_PER_READ = 5000;
+
+export const eachOf = (values: readonly string[]): RawBuilder<string> =>
+  sql`(select value from json_each(${JSON.stringify(values)}))`;
+
+function asJson([name, field]: [string, Columns[string]]): RawBuilder<unknown> {
+  if (field?.kind === 'flag') return sql`json(iif(${sql.id(name)}, 'true', 'false'))`;
+  return field?.kind === 'list' || field?.kind === 'photos' ? sql`json(${sql.id(name)})` : sql.id(name);
+}
+
+/** In the order in which they were written. */
+export async function readRows<Row>(database: Database, table: string, columns: Columns): Promise<Row[]> {
+  const names = Object.keys(columns);
+  const values = sql.join(Object.entries(columns).map(asJson));
+  const rows: Row[] = [];
+  for (let after = 0; ;) {
+    const page = await sql<{ json: string; last: number }>`
+      select json_group_array(json_array(${values})) as json, max(rowid) as last
+      from (select rowid, * from ${sql.id(table)} where rowid > ${after} order by rowid limit ${sql.lit(ROWS_PER_READ)})
+    `.execute(database);
+    const { json, last } = page.rows[0]!;
+    const tuples = JSON.parse(json) as unknown[][];
+    for (const tuple of tuples) {
+      const row: Record<string, unknown> = {};
+      for (let index = 0; index < names.length; index++) row[names[index]!] = tuple[index];
+      rows.push(row as Row);
+    }
+    if (tuples.length < ROWS_PER_READ) return rows;
+    after = last;
+  }
+}
+
+export async function insertRows(
+  database: Database,
+  table: string,
+  columns: Columns,
+  rows: readonly object[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const names = Object.keys(columns);
+  const tuples = rows.map((row) => names.map((name) => row[name as keyof typeof row]));
+  await sql`
+    insert into ${sql.id(table)} (${sql.join(names.map((name) => sql.id(name)))})
+    select ${sql.raw(names.map((_, index) => `value ->> ${index}`).join())}
+    from json_each(${JSON.stringify(tuples)})
+  `.execute(database);
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync } from 'node:fs';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { Journal } from '@/journal/journal';
+import type { PhotoStore } from '@/platform/photo-store';
+
+const folders: string[] = [];
+afterAll(() => Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true }))));
+
+export function temporaryFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'doll-journal-'));
+  folders.push(folder);
+  return folder;
+}
+
+export function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
+  const pathOf = (id: string) => join(folder, `${id}.jpg`);
+  return {
+    write: (id, jpeg) => writeFile(pathOf(id), jpeg),
+    read: (id) =>
+      readFile(pathOf(id)).then(
+        (bytes) => new Uint8Array(bytes),
+        () => null,
+      ),
+    list: async () => (await readdir(folder)).map((name) => basename(name, '.jpg')),
+    remove: async (ids) => void (await Promise.all(ids.map((id) => rm(pathOf(id), { force: true })))),
+  };
+}
+
+/** A journal on real SQLite and real files, with a clock that the test sets. */
+export async function openDevice({ now = '2027-03-10T12:00:00', currency = 'USD' } = {}) {
+  const name = `${randomUUID()}.db`;
+  const photos = folderPhotoStore();
+  const clock = { now: new Date(now) };
+  const open = async () => {
+    const sqlite = await openDatabaseAsync(name);
+    return { sqlite, journal: await Journal.open({ sqlite, photos, now: () => clock.now, currency }) };
+  };
+  const device = {
+    ...(await open()),
+    photos,
+    clock,
+    async restart() {
+      await device.journal.close();
+      Object.assign(device, await open());
+    },
+  };
+  return device;
+}

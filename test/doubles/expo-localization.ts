@@ -1,0 +1,3 @@
+export const getLocales = () => [
+  { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', currencyCode: 'USD' },
+];
