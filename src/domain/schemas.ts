@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { array, type AnySchema, type Schema, type TestConfig } from 'yup';
+import { array, type AnySchema, type TestConfig } from 'yup';
 import { isKnown } from './days';
 import { schemaOf } from './field-kinds';
 import * as fields from './fields';
@@ -24,7 +24,7 @@ function inOrder<Value>(
 
 const optional = (module: AnySchema): AnySchema => module.nullable().default(null);
 
-export const makeupSchema: Schema<MakeupSession> = schemaOf(fields.MAKEUP_FIELDS).test(
+export const makeupSchema: AnySchema<MakeupSession> = schemaOf(fields.MAKEUP_FIELDS).test(
   inOrder<MakeupSession>(
     'returnedAt',
     () => t`It cannot return before it was sent`,
@@ -44,7 +44,7 @@ const purchaseSchema = schemaOf(fields.PURCHASE_FIELDS, {
   instalments: array(schemaOf(fields.INSTALMENT_FIELDS)).defined(),
 });
 
-export const itemSchema: Schema<Item> = schemaOf(fields.ITEM_FIELDS, {
+export const itemSchema: AnySchema<Item> = schemaOf(fields.ITEM_FIELDS, {
   purchase: optional(purchaseSchema),
   makeup: array(makeupSchema).defined(),
   sale: optional(schemaOf(fields.SALE_FIELDS)),
@@ -59,4 +59,4 @@ export const itemSchema: Schema<Item> = schemaOf(fields.ITEM_FIELDS, {
   ),
 );
 
-export const characterSchema: Schema<Character> = schemaOf(fields.CHARACTER_FIELDS);
+export const characterSchema: AnySchema<Character> = schemaOf(fields.CHARACTER_FIELDS);
