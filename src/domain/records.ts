@@ -75,10 +75,7 @@ export function duplicateOf(item: Item): Item {
   });
 }
 
-export function photoIdsOf(record: Item | Character): Id[] {
-  const sessions = 'makeup' in record ? record.makeup : [];
-  return [
-    ...record.photoIds,
-    ...sessions.flatMap((session) => [...session.beforePhotoIds, ...session.afterPhotoIds]),
-  ];
-}
+export const sessionPhotoIds = (session: MakeupSession): Id[] => [...session.beforePhotoIds, ...session.afterPhotoIds];
+
+export const photoIdsOf = (record: Item | Character): Id[] =>
+  'makeup' in record ? [...record.photoIds, ...record.makeup.flatMap(sessionPhotoIds)] : record.photoIds;

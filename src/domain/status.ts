@@ -65,3 +65,7 @@ export const purchaseWait = (purchase: Purchase, today: Day): number | null =>
 
 export const makeupWait = (session: MakeupSession, today: Day): number | null =>
   daysWaited(session.sentAt, session.returnedAt, today);
+
+/** The price that lists show and sort by: what it costs, is expected to cost, or cost to make. */
+export const priceOf = ({ purchase, wish, creation }: Item): Cents | null =>
+  purchase?.totalPrice ?? wish?.expectedPrice ?? creation?.materialsCost ?? null;

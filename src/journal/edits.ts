@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { Refusal } from '@/domain/refusal';
 import { itemSchema } from '@/domain/schemas';
 import type { Id, Instant, Item } from '@/domain/types';
-import { byId, type Change } from './change';
+import { byId } from './change';
 import type { Journal } from './journal';
 import type { Undo } from './undo';
 
@@ -16,11 +16,10 @@ export function stamped<Value extends { createdAt: Instant; updatedAt: Instant }
   return { ...record, createdAt: earlier?.createdAt ?? updatedAt, updatedAt };
 }
 
-/** Adds the item, or replaces the one with its id. `more` is written in the same transaction. */
-export function saveItem(journal: Journal, item: Item, more?: Pick<Change, 'keepsakes'>): Promise<Undo> {
+/** Adds the item, or replaces the one with its id. */
+export function saveItem(journal: Journal, item: Item): Promise<Undo> {
   return journal.write((snapshot) => ({
     items: byId([itemSchema.validateSync(stamped(item, snapshot.item(item.id), journal.now()))]),
-    ...more,
   }));
 }
 

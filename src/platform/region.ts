@@ -6,3 +6,5 @@ const [preferred] = getLocales();
 export const deviceLocale: string = preferred.languageTag;
 
 export const deviceRegion: string | null = preferred.regionCode;
+
+export const deviceCurrency: string = preferred.currencyCode ?? 'USD';

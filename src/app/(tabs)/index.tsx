@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { BackupBanners } from '@/features/backups/backup-banners';
+import { GalleryScreen } from '@/features/gallery/gallery-screen';
+import { TrySampleButton } from '@/features/sample/try-sample-button';
+import { UpdateBanner } from '@/features/shell/update-banner';
+import { DueStrip } from '@/features/waiting/due-strip';
+
+const banners = (
+  <>
+    <DueStrip />
+    <BackupBanners />
+    <UpdateBanner />
+  </>
+);
+
+export default function Gallery(): ReactElement {
+  return <GalleryScreen banners={banners} starters={<TrySampleButton />} />;
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Field, Fields } from '@/domain/field-kinds';
+import { fieldText } from '@/domain/field-text';
+import { useCurrency } from '@/state/snapshot';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+interface FactProps {
+  label: string;
+  value: string;
+  /** Takes a line of its own. */
+  long?: boolean;
+}
+
+export function Fact({ label, value, long }: FactProps): ReactElement {
+  return (
+    <Column gap="none" style={long ? styles.long : styles.short}>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text selectable>{value}</Text>
+    </Column>
+  );
+}
+
+interface Props<Shape> {
+  fields: Fields<Shape>;
+  of: Shape;
+  /** Which fields, in order. All by default. */
+  only?: readonly (keyof Shape)[];
+  /** More facts, after the fields. */
+  children?: ReactElement | false | null;
+}
+
+/** Those fields of a record that have a value. */
+export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): ReactElement | null {
+  const currency = useCurrency();
+  const facts = (only ?? (Object.keys(fields) as (keyof Shape)[])).flatMap((key) => {
+    const field: Field = fields[key];
+    const value = fieldText(field, of[key], currency);
+    return value ? [<Fact key={String(key)} label={field.label()} value={value} long={field.kind === 'notes'} />] : [];
+  });
+  if (facts.length === 0 && !children) return null;
+  return (
+    <Row wrap gap="none" style={styles.facts}>
+      {facts}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { alignItems: 'flex-start', rowGap: space.m },
+  short: { width: '50%', paddingRight: space.s },
+  long: { width: '100%' },
+});

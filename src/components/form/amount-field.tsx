@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { amountAsTyped, describeAmountProblem, readAmount } from '@/domain/money';
+import type { Cents } from '@/domain/types';
+import { useCurrency } from '@/state/snapshot';
+import { TextField, type TextFieldProps } from '@/ui/text-field';
+
+interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
+  /** Null while the field is empty, and NaN while its text cannot be read, which no schema accepts. */
+  value: Cents | null;
+  onChange: (amount: Cents | null) => void;
+}
+
+function amountOf(text: string): Cents | null {
+  if (!text.trim()) return null;
+  const amount = readAmount(text);
+  return typeof amount === 'number' ? amount : NaN;
+}
+
+export function AmountField({ value, onChange, error, ...rest }: Props): ReactElement {
+  const currency = useCurrency();
+  const [typed, setTyped] = useState('');
+  // What was typed stays as it is for as long as it still means the value.
+  const isTyped = Object.is(amountOf(typed), value);
+  const text = isTyped ? typed : value === null || Number.isNaN(value) ? '' : amountAsTyped(value);
+  const reading = readAmount(text);
+  return (
+    <TextField
+      inputMode="decimal"
+      placeholder={currency}
+      {...rest}
+      error={error && text && typeof reading === 'string' ? describeAmountProblem(reading) : error}
+      value={text}
+      onChange={(next) => {
+        setTyped(next);
+        onChange(amountOf(next));
+      }}
+    />
+  );
+}

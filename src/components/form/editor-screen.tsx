@@ -1,0 +1,59 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { AnySchema } from 'yup';
+import type { Id } from '@/domain/types';
+import { askBeforeClosing } from '@/platform/page';
+import { Button, IconButton } from '@/ui/button';
+import { goBack, Screen } from '@/ui/screen';
+import { confirmDiscard, Form, useRecordForm } from './record-form';
+import { useDraft } from './use-draft';
+
+interface Props<Values> {
+  title: string;
+  /** The address that opens this editor again, with its draft, if the app is ended meanwhile. */
+  address: string;
+  schema: AnySchema;
+  initial: Values;
+  photosOf: (values: Values) => Id[];
+  onSave: (values: Values) => Promise<unknown>;
+  /** Leaves the editor after a save. */
+  onSaved: () => void;
+  /** Offers "Save and add another", and is called in place of `onSaved`. It must mount a new editor. */
+  onAnother?: (saved: Values) => void;
+  /** `FormField`s. */
+  children: ReactNode;
+}
+
+/** A form that fills a screen. It keeps a draft, and asks before it is left with unsaved changes. */
+export function EditorScreen<Values extends FieldValues>({ title, address, schema, initial, photosOf, onSave, onSaved, onAnother, children }: Props<Values>): ReactElement {
+  const navigation = useNavigation();
+  const record = useRecordForm(schema, initial);
+  const { isDirty } = record.form.formState;
+  const saved = useRef(false);
+  useDraft(record.form, address, photosOf);
+  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  async function save(next: (values: Values) => void) {
+    if (saved.current || !(await record.submit(onSave))) return;
+    saved.current = true;
+    next(record.form.getValues());
+  }
+
+  return (
+    <Screen
+      title={title}
+      leading={<IconButton label={t`Cancel`} icon={X} onPress={goBack} />}
+      actions={<Button kind="primary" label={t`Save`} busy={record.saving} onPress={() => save(onSaved)} />}
+    >
+      <Form of={record}>{children}</Form>
+      {onAnother && <Button kind="plain" label={t`Save and add another`} onPress={() => save(onAnother)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { UNKNOWN_DAY } from '@/domain/days';
+import type { Field } from '@/domain/field-kinds';
+import { distinct } from '@/domain/text';
+import { Chip, ChoiceChips, optionsOf } from '@/ui/chips';
+import { DateField } from '@/ui/date-field';
+import { Labelled } from '@/ui/labelled';
+import { Column, Row } from '@/ui/layout';
+import { TextField } from '@/ui/text-field';
+import { SwitchRow } from '@/ui/toggles';
+import { PhotoField } from '../photos/photo-field';
+import { AmountField } from './amount-field';
+import { useEarlier, type Earlier } from './suggestions';
+
+interface Props {
+  /** The value's path in the form, such as `purchase.store`. */
+  name: string;
+  field: Field;
+  label?: string;
+  hint?: string;
+  placeholder?: string;
+  autoFocus?: boolean;
+  /** For a line of text: suggests what earlier items hold, then the `usual` values. */
+  earlier?: Earlier;
+  usual?: readonly string[];
+}
+
+/** The right control for any described field, bound to the surrounding form. */
+export function FormField({ name, field, label = field.label(), hint, earlier, usual = [], ...typing }: Props): ReactElement {
+  const { field: { value, onChange, ref }, fieldState } = useController({ name });
+  const earlierValues = useEarlier(earlier);
+  const labelled = { label, hint, error: fieldState.error?.message };
+  const control = { ...labelled, value, onChange, ref };
+  switch (field.kind) {
+    case 'amount':
+      return <AmountField {...control} {...typing} />;
+    case 'day':
+      return <DateField {...control} />;
+    case 'pastDay': {
+      const isUnknown = value === UNKNOWN_DAY;
+      return (
+        <Column gap="xs">
+          <DateField {...control} value={isUnknown ? null : value} />
+          <Row>
+            <Chip role="checkbox" label={t`Date unknown`} aria-label={t`${label}: Date unknown`} checked={isUnknown} onPress={() => onChange(isUnknown ? null : UNKNOWN_DAY)} />
+          </Row>
+        </Column>
+      );
+    }
+    case 'flag':
+      return <SwitchRow label={label} detail={hint} value={value} onChange={onChange} />;
+    case 'choice':
+      return (
+        <Labelled {...labelled}>
+          <ChoiceChips label={label} options={optionsOf(field.options!)} value={value} onChange={onChange} />
+        </Labelled>
+      );
+    case 'photos':
+      return <PhotoField label={label} value={value} onChange={onChange} />;
+    default: {
+      const suggest = () => (usual.length > 0 ? distinct([...earlierValues(), ...usual]) : earlierValues());
+      return <TextField {...control} {...typing} multiline={field.kind === 'notes'} suggest={suggest} />;
+    }
+  }
+}

@@ -1,0 +1,71 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { t } from '@lingui/core/macro';
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import type { AnyObjectSchema, AnySchema } from 'yup';
+import { confirm } from '@/ui/confirm';
+import { showToast } from '@/ui/toast';
+import { attempt } from '../outcomes';
+
+type Work = Set<Promise<unknown>>;
+
+const WorkContext = createContext<Work | null>(null);
+
+/** Has Save wait for work that will still change the form, such as photos being converted. */
+export function useHoldSave(): (work: Promise<unknown>) => void {
+  const pending = use(WorkContext);
+  return (work) => void pending?.add(work);
+}
+
+export interface RecordForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  work: Work;
+  saving: boolean;
+  /** Validates, then saves. Answers whether it was saved; if not, the form is as it was and says why. */
+  submit(save: (values: Values) => Promise<unknown>): Promise<boolean>;
+}
+
+export function useRecordForm<Values extends FieldValues>(schema: AnySchema, initial: Values): RecordForm<Values> {
+  const form = useForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
+  });
+  const [work] = useState<Work>(() => new Set());
+  const [saving, setSaving] = useState(false);
+  // A second tap can come before the button is drawn as busy.
+  const busy = useRef(false);
+
+  async function submit(save: (values: Values) => Promise<unknown>) {
+    if (busy.current) return false;
+    busy.current = true;
+    setSaving(true);
+    await Promise.allSettled(work);
+    let saved = false;
+    await form.handleSubmit(
+      async (values) => void (saved = await attempt(save(values))),
+      () => showToast({ message: t`Not saved yet: check the marked fields.` }),
+    )();
+    busy.current = false;
+    setSaving(false);
+    return saved;
+  }
+
+  return { form, work, saving, submit };
+}
+
+export function Form<Values extends FieldValues>({ of, children }: { of: RecordForm<Values>; children: ReactNode }): ReactElement {
+  return (
+    <FormProvider {...of.form}>
+      <WorkContext value={of.work}>{children}</WorkContext>
+    </FormProvider>
+  );
+}
+
+export const confirmDiscard = (): Promise<boolean> =>
+  confirm({
+    title: t`Discard your changes?`,
+    message: t`What you entered here has not been saved.`,
+    action: t`Discard`,
+    refusal: t`Keep editing`,
+    destructive: true,
+  });

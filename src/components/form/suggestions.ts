@@ -1,0 +1,24 @@
+import { memoize } from '@/domain/memoize';
+import { byPopularity } from '@/domain/text';
+import type { Item } from '@/domain/types';
+import { useJournal } from '@/state/services';
+
+/** Where earlier items keep what a field suggests. Declare it outside the component: the answer is remembered by it. */
+export type Earlier = (item: Item) => string | readonly string[] | undefined;
+
+const finderFor = memoize((earlier: Earlier) =>
+  memoize((items: readonly Item[]) => byPopularity(items.flatMap((item) => (item.deletedAt ? [] : (earlier(item) ?? []))))),
+);
+
+/** The values in use, the most used first. */
+export const valuesInUse = (items: readonly Item[], earlier: Earlier): string[] => finderFor(earlier)(items);
+
+export function useEarlier(earlier: Earlier | undefined): () => string[] {
+  const journal = useJournal();
+  return () => (earlier ? valuesInUse(journal.snapshot.items, earlier) : []);
+}
+
+export const earlierStore: Earlier = (item) => item.purchase?.store;
+export const earlierMaker: Earlier = (item) => item.details?.maker;
+export const earlierScale: Earlier = (item) => item.details?.scale;
+export const earlierPlace: Earlier = (item) => item.details?.place;

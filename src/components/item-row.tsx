@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Item } from '@/domain/types';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Tick } from '@/ui/toggles';
+import { radius, space } from '@/ui/tokens';
+import { ItemLink, type ItemLinkProps } from './item-tile';
+import { Cover } from './photos/cover';
+import { StatusBadges } from './status-badges';
+
+interface Props extends ItemLinkProps {
+  /** Under the name. The status, unless something else is given. */
+  detail?: ReactNode;
+  /** At the end, such as an amount. */
+  figure?: string;
+  /** A button of its own, beside the part that opens the item. */
+  action?: ReactNode;
+}
+
+export function ItemRow({ detail, figure, action, ...link }: Props): ReactElement {
+  const { item, selected } = link;
+  return (
+    <Row gap="m">
+      <ItemLink {...link} style={styles.link}>
+        {selected !== undefined && <Tick checked={selected} />}
+        <View style={styles.picture}>
+          <Cover photoId={item.photoIds[0]} category={item.category} seed={item.id} />
+        </View>
+        <Column grow gap="none" style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {item.name}
+          </Text>
+          {typeof detail === 'string' ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : (
+            (detail ?? (
+              <Row wrap gap="xs">
+                <StatusBadges item={item} />
+              </Row>
+            ))
+          )}
+        </Column>
+        {figure ? <Text variant="label">{figure}</Text> : null}
+      </ItemLink>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: 6, borderRadius: radius.s },
+  picture: { width: 52, height: 52, borderRadius: radius.m, overflow: 'hidden' },
+  words: { gap: 2 },
+});

@@ -1,0 +1,34 @@
+import { t } from '@lingui/core/macro';
+import { ValidationError } from 'yup';
+import { Refusal } from '@/domain/refusal';
+import type { Undo } from '@/journal/undo';
+import { showToast } from '@/ui/toast';
+
+export function describeFailure(error: unknown): string {
+  if (error instanceof Refusal || error instanceof ValidationError) return error.message;
+  const cause = String(error);
+  if (/disk is full|disk I\/O|quota|ENOSPC|no space/i.test(cause)) {
+    return t`Nothing was saved: this device seems to be out of storage. Free some space and try again.`;
+  }
+  return t`That did not work, and nothing was changed. (${cause})`;
+}
+
+/** Waits for work that the collector asked for, and tells them if it fails. Answers whether it succeeded. */
+export async function attempt(work: Promise<unknown>): Promise<boolean> {
+  try {
+    await work;
+    return true;
+  } catch (error) {
+    showToast({ message: describeFailure(error), failure: true });
+    return false;
+  }
+}
+
+export function announceUndo(message: string, undo: Undo): void {
+  showToast({ message, action: { label: t`Undo`, onPress: () => void attempt(undo()) } });
+}
+
+/** Like `attempt`, for a write: once it is on disk, says so and offers Undo. */
+export function offerUndo(message: string, write: Promise<Undo>): Promise<boolean> {
+  return attempt(write.then((undo) => announceUndo(message, undo)));
+}

@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+import { formatDay, formatInstant } from './days';
+import type { Field } from './field-kinds';
+import { formatAmount } from './money';
+
+/** A field's value in words; empty where it has none. Lists and photos are for their own components. */
+export function fieldText(field: Field, value: unknown, currency: string): string {
+  if (value === null || value === false) return '';
+  switch (field.kind) {
+    case 'amount':
+      return formatAmount(value as number, currency);
+    case 'day':
+    case 'pastDay':
+      return formatDay(value as string);
+    case 'instant':
+      return formatInstant(value as string);
+    case 'flag':
+      return t`Yes`;
+    case 'choice':
+      return field.options![value as string]!();
+    default:
+      return String(value);
+  }
+}

@@ -1,0 +1,28 @@
+import type { Settings } from './settings';
+import { nextDueDate, priceOf } from './status';
+import { compareText } from './text';
+import type { Item } from './types';
+
+type Value = string | number | null;
+
+const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
+  name: (item) => item.name,
+  purchaseDate: (item) => item.purchase?.orderDate ?? null,
+  price: priceOf,
+  updated: (item) => item.updatedAt,
+  nextDue: (item) => item.wish?.closesAt ?? nextDueDate(item),
+};
+
+const comparePlainly = (a: NonNullable<Value>, b: NonNullable<Value>) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Blank values come last in both directions. Equal ones go by name. */
+export function sortItems(items: readonly Item[], key: Settings['sortKey'], direction: Settings['sortDir']): Item[] {
+  const sign = direction === 'asc' ? 1 : -1;
+  const compare = (key === 'name' ? compareText : comparePlainly) as typeof comparePlainly;
+  const compareValues = (a: Value, b: Value) =>
+    a === null || b === null ? Number(a === null) - Number(b === null) : sign * compare(a, b);
+  return items
+    .map((item) => ({ item, value: SORT_VALUES[key](item) }))
+    .sort((a, b) => compareValues(a.value, b.value) || compareText(a.item.name, b.item.name))
+    .map(({ item }) => item);
+}

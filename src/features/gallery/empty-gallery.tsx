@@ -1,0 +1,63 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '@/components/photos/cover';
+import { NO_FILTER } from '@/domain/filter';
+import { shelvesOf } from '@/domain/shelves';
+import { useGallery } from '@/state/gallery';
+import { useSnapshot } from '@/state/snapshot';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { radius, space } from '@/ui/tokens';
+import { addItem } from './add-item';
+
+const cabinet = (
+  <Row gap="none">
+    {(['wig', 'head', 'clothes'] as const).map((category, place) => (
+      <Picture key={category} category={category} tilt={(place - 1) * 8} />
+    ))}
+  </Row>
+);
+
+function Picture({ category, tilt }: { category: 'wig' | 'head' | 'clothes'; tilt: number }): ReactElement {
+  return (
+    <View style={[styles.picture, tilt === 0 ? styles.middle : { transform: [{ rotate: `${tilt}deg` }] }]}>
+      <Cover photoId={undefined} category={category} seed={category} />
+    </View>
+  );
+}
+
+export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElement {
+  const shelf = useGallery((gallery) => gallery.shelf);
+  const isShelfEmpty = shelvesOf(useSnapshot().items)[shelf].length === 0;
+  if (!isShelfEmpty) {
+    return (
+      <EmptyState title={t`Nothing matches`} message={t`Try another word, or fewer filters.`}>
+        <Button label={t`Clear search and filters`} onPress={() => useGallery.setState({ query: '', filter: NO_FILTER })} />
+      </EmptyState>
+    );
+  }
+  if (shelf === 'cancelled') return <EmptyState title={t`No cancelled orders`} />;
+  if (shelf === 'wishlist') {
+    return (
+      <EmptyState title={t`No wishes yet`} message={t`Keep what you have your eye on here. Wishes count in none of your figures.`}>
+        <Button kind="primary" label={t`Add wish`} icon={Plus} onPress={addItem} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState picture={cabinet} title={t`No items yet`} message={t`Add a head, a wig or a whole preorder. It all stays on this device.`}>
+      <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} />
+      <Button label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
+      {starters}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 80, height: 80, marginHorizontal: -space.xs, borderRadius: radius.l, overflow: 'hidden' },
+  middle: { width: 104, height: 104, zIndex: 1 },
+});

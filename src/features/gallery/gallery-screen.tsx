@@ -1,0 +1,46 @@
+import { t } from '@lingui/core/macro';
+import { useFocusEffect } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { onShortcut } from '@/platform/page';
+import { useShownItems } from '@/state/gallery';
+import { IconButton } from '@/ui/button';
+import { Page } from '@/ui/screen';
+import { useIsWide } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { addItem } from './add-item';
+import { EmptyGallery } from './empty-gallery';
+import { GalleryHeader } from './gallery-header';
+import { ItemList } from './item-list';
+import { useSelection } from './selection/selection';
+import { SelectionBar } from './selection/selection-bar';
+
+interface Props {
+  /** What other features have to say, above the items. */
+  banners: ReactNode;
+  /** More ways to begin, in an empty journal. */
+  starters: ReactNode;
+}
+
+export function GalleryScreen({ banners, starters }: Props): ReactElement {
+  const items = useShownItems();
+  const isSelecting = useSelection((selection) => selection !== null);
+  const isWide = useIsWide();
+  useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
+  return (
+    <Page title={t`Gallery`}>
+      <GalleryHeader shown={items.length} />
+      <ItemList items={items} banners={banners} empty={<EmptyGallery starters={starters} />} />
+      {isSelecting ? (
+        <SelectionBar shown={items} />
+      ) : (
+        !isWide && items.length > 0 && <IconButton kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { position: 'absolute', right: space.l, bottom: space.l, width: 56, height: 56, borderRadius: radius.round, boxShadow: '0 6px 16px rgba(90, 20, 45, 0.35)' },
+});

@@ -1,0 +1,78 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ItemRow } from '@/components/item-row';
+import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
+import type { Settings } from '@/domain/settings';
+import { priceOf } from '@/domain/status';
+import type { Item } from '@/domain/types';
+import { useGallery } from '@/state/gallery';
+import { useMoney, useSettings } from '@/state/snapshot';
+import { Column } from '@/ui/layout';
+import { useColumnCount } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { TableHeading, TableRow } from './item-table';
+import { toggleSelected, useSelection } from './selection/selection';
+
+function PricedRow(props: ItemLinkProps): ReactElement {
+  const money = useMoney();
+  const price = priceOf(props.item);
+  return <ItemRow {...props} figure={price === null ? undefined : money(price)} />;
+}
+
+const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
+
+const Cell = memo(function Cell({ item, viewMode }: { item: Item; viewMode: Settings['viewMode'] }) {
+  const selected = useSelection((selection) => selection?.has(item.id));
+  const Shown = VIEWS[viewMode];
+  return (
+    <View style={[styles.cell, viewMode === 'grid' && styles.tile]}>
+      <Shown item={item} selected={selected} onPress={selected === undefined ? undefined : toggleSelected} onLongPress={toggleSelected} />
+    </View>
+  );
+});
+
+interface Props {
+  items: readonly Item[];
+  banners: ReactNode;
+  empty: ReactElement;
+}
+
+export function ItemList({ items, banners, empty }: Props): ReactElement {
+  const { viewMode, sortKey, sortDir } = useSettings();
+  const asked = useGallery();
+  const tilesAcross = useColumnCount();
+  const rowsAcross = useColumnCount(420, 1);
+  const list = useRef<FlashListRef<Item>>(null);
+  const renderItem = useCallback(({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />, [viewMode]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
+  return (
+    <FlashList
+      key={viewMode}
+      ref={list}
+      data={items}
+      numColumns={{ grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode]}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={empty}
+      ListHeaderComponent={
+        <Column gap="s" style={styles.top}>
+          {banners}
+          {viewMode === 'table' && items.length > 0 && <TableHeading />}
+        </Column>
+      }
+    />
+  );
+}
+
+const GUTTER = 6;
+const CLEAR_OF_ADD_BUTTON = 88;
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.l - GUTTER, paddingBottom: CLEAR_OF_ADD_BUTTON },
+  top: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
+  cell: { paddingHorizontal: GUTTER },
+  tile: { paddingVertical: GUTTER },
+});

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import type { Id, Item } from '@/domain/types';
+import { useGallery } from '@/state/gallery';
+
+/** The chosen items. Null while the Gallery is not selecting. */
+export const useSelection = create<ReadonlySet<Id> | null>(() => null);
+
+export const select = (ids: Iterable<Id>): void => useSelection.setState(new Set(ids), true);
+
+export const startSelecting = (): void => select([]);
+
+export const stopSelecting = (): void => useSelection.setState(null, true);
+
+export function toggleSelected({ id }: Item): void {
+  const ids = new Set(useSelection.getState());
+  if (!ids.delete(id)) ids.add(id);
+  select(ids);
+}
+
+useGallery.subscribe((now, before) => now.shelf !== before.shelf && stopSelecting());

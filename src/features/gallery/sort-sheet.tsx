@@ -1,0 +1,34 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import { useSettings } from '@/state/snapshot';
+import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Tick } from '@/ui/toggles';
+
+const KEY_LABELS = {
+  name: () => t`Name`,
+  purchaseDate: () => t`Purchase date`,
+  price: () => t`Price`,
+  updated: () => t`Last updated`,
+  nextDue: () => t`Next due date`,
+};
+
+const DIRECTION_LABELS = { asc: () => t`Ascending`, desc: () => t`Descending` };
+
+export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { sortKey, sortDir } = useSettings();
+  const change = useChangeSettings();
+  return (
+    <Sheet title={t`Sort by`} onClose={onClose}>
+      <Column gap="none" role="radiogroup" aria-label={t`Sort by`}>
+        {optionsOf(KEY_LABELS).map(({ value, label }) => (
+          <ListRow key={value} role="radio" aria-checked={value === sortKey} title={label} trailing={<Tick checked={value === sortKey} />} onPress={() => change({ sortKey: value })} />
+        ))}
+      </Column>
+      <ChoiceChips label={t`Direction`} options={optionsOf(DIRECTION_LABELS)} value={sortDir} onChange={(value) => change({ sortDir: value })} />
+    </Sheet>
+  );
+}

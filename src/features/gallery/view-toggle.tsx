@@ -1,0 +1,20 @@
+import { t } from '@lingui/core/macro';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import LayoutList from 'lucide-react-native/icons/layout-list';
+import Table from 'lucide-react-native/icons/table-2';
+import type { ReactElement } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import { useSettings } from '@/state/snapshot';
+import { IconButton } from '@/ui/button';
+
+const NEXT_VIEW = {
+  grid: { viewMode: 'list', icon: LayoutList, label: () => t`Show as a list` },
+  list: { viewMode: 'table', icon: Table, label: () => t`Show as a table` },
+  table: { viewMode: 'grid', icon: LayoutGrid, label: () => t`Show as a grid` },
+} as const;
+
+export function ViewToggle(): ReactElement {
+  const { viewMode, icon, label } = NEXT_VIEW[useSettings().viewMode];
+  const change = useChangeSettings();
+  return <IconButton label={label()} icon={icon} onPress={() => change({ viewMode })} />;
+}

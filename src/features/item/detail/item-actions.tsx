@@ -1,0 +1,39 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import Brush from 'lucide-react-native/icons/brush';
+import Copy from 'lucide-react-native/icons/copy';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Share from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { confirmAndDelete } from '@/components/delete-items';
+import { shelfOf } from '@/domain/shelves';
+import type { Item } from '@/domain/types';
+import { useJournal } from '@/state/services';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { goBack } from '@/ui/screen';
+import { openSessionEditor } from '../makeup/makeup-card';
+import { MarkSoldSheet } from '../sale/mark-sold-sheet';
+import { ShareSheet } from '../share/share-sheet';
+
+export function ItemActions({ item }: { item: Item }): ReactElement {
+  const journal = useJournal();
+  const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
+  const close = () => setSheet(null);
+  const isKept = shelfOf(item) === 'collection' && !item.sale;
+  const takesMakeup = item.category === 'head' || item.category === 'body';
+  return (
+    <Card tight>
+      {isKept && takesMakeup && item.makeup.length === 0 && (
+        <ListRow title={t`Send to an artist`} icon={Brush} trailing={null} onPress={() => openSessionEditor(item)} />
+      )}
+      {isKept && <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />}
+      <ListRow title={t`Share`} icon={Share} trailing={null} onPress={() => setSheet('share')} />
+      <ListRow title={t`Duplicate`} icon={Copy} trailing={null} onPress={() => router.push(`/item/new?copy=${item.id}`)} />
+      <ListRow title={t`Delete`} icon={Trash} tone="red" trailing={null} onPress={async () => (await confirmAndDelete(journal, [item])) && goBack()} />
+      {sheet === 'sell' && <MarkSoldSheet item={item} onClose={close} />}
+      {sheet === 'share' && <ShareSheet item={item} onClose={close} />}
+    </Card>
+  );
+}

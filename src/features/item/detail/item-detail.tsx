@@ -1,0 +1,59 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ShowcaseScreen } from '@/components/showcase-screen';
+import { CharacterLinks } from '@/components/characters/character-links';
+import { FitCard } from '@/components/fit/fit-card';
+import { PhotoCarousel } from '@/components/photos/photo-carousel';
+import { StatusBadges } from '@/components/status-badges';
+import { CATEGORY_LABELS } from '@/domain/labels';
+import type { Item } from '@/domain/types';
+import { Badge } from '@/ui/badge';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { CreationCard } from '../creation/creation-card';
+import { DetailsCard } from '../details/details-card';
+import { MakeupCard } from '../makeup/makeup-card';
+import { PurchaseCard } from '../purchase/purchase-card';
+import { RouteItem } from '../route-item';
+import { SaleCard } from '../sale/sale-card';
+import { WishCard } from '../wish/wish-card';
+import { DeletedItem } from './deleted-item';
+import { ItemActions } from './item-actions';
+
+function ItemDetail({ item }: { item: Item }): ReactElement {
+  const { id, name, category, photoIds, tags, notes, details } = item;
+  return (
+    <ShowcaseScreen title={name} picture={<PhotoCarousel photoIds={photoIds} category={category} seed={id} name={name} />} onEdit={() => router.push(`/item/${id}/edit`)}>
+      <Column gap="s">
+        <Row wrap>
+          <StatusBadges item={item} />
+          <Text variant="small" tone="muted">
+            {[CATEGORY_LABELS[category](), details?.scale, details?.resin].filter(Boolean).join(' · ')}
+          </Text>
+        </Row>
+        {tags.length > 0 && (
+          <Row wrap gap="xs" role="group" aria-label={t`Tags`}>
+            {tags.map((tag) => (
+              <Badge key={tag} label={tag} tint="neutral" />
+            ))}
+          </Row>
+        )}
+        {notes !== '' && <Text selectable>{notes}</Text>}
+        <CharacterLinks item={item} />
+      </Column>
+      {item.wish && <WishCard item={item} wish={item.wish} />}
+      {item.purchase && <PurchaseCard item={item} purchase={item.purchase} />}
+      {item.makeup.length > 0 && <MakeupCard item={item} />}
+      {item.sale && <SaleCard item={item} sale={item.sale} />}
+      {item.creation && <CreationCard creation={item.creation} />}
+      {details && <DetailsCard item={item} details={details} />}
+      <FitCard item={item} />
+      <ItemActions item={item} />
+    </ShowcaseScreen>
+  );
+}
+
+export function ItemDetailScreen(): ReactElement {
+  return <RouteItem>{(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail item={item} />)}</RouteItem>;
+}

@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { CharacterLinksField } from '@/components/characters/character-links-field';
+import { EditorScreen } from '@/components/form/editor-screen';
+import { FormField } from '@/components/form/form-field';
+import { TagsField } from '@/components/form/tags-field';
+import { ITEM_FIELDS } from '@/domain/fields';
+import { duplicateOf, newItem, newWish, photoIdsOf } from '@/domain/records';
+import { itemSchema } from '@/domain/schemas';
+import { CATEGORIES, type Category, type Item } from '@/domain/types';
+import { saveItem } from '@/journal/edits';
+import { useJournal } from '@/state/services';
+
+import { showToast } from '@/ui/toast';
+import { backToItem, RouteItem } from '../route-item';
+import { Modules } from './modules';
+import { MoreFields } from './more-fields';
+
+interface Props {
+  title: string;
+  address: string;
+  initial: Item;
+  onSaved: () => void;
+  onAnother?: (saved: Item) => void;
+}
+
+function ItemEditor(props: Props): ReactElement {
+  const journal = useJournal();
+  return (
+    <EditorScreen {...props} schema={itemSchema} photosOf={photoIdsOf} onSave={(item) => saveItem(journal, item)}>
+      <FormField name="photoIds" field={ITEM_FIELDS.photoIds} />
+      <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
+      <FormField name="category" field={ITEM_FIELDS.category} />
+      <MoreFields>
+        <TagsField />
+        <FormField name="notes" field={ITEM_FIELDS.notes} />
+        <CharacterLinksField />
+      </MoreFields>
+      <Modules />
+    </EditorScreen>
+  );
+}
+
+// No category is chosen for the collector: the empty one fails validation until they pick.
+const blankItem = (category: string | undefined, isWish: boolean) =>
+  newItem({ category: CATEGORIES.find((known) => known === category) ?? ('' as Category), wish: isWish ? newWish() : null });
+
+export function NewItemScreen(): ReactElement {
+  const { category, wish, copy } = useLocalSearchParams<{ category?: string; wish?: string; copy?: string }>();
+  const { snapshot } = useJournal();
+  const [initial, setInitial] = useState(() => {
+    const original = snapshot.item(copy ?? '');
+    return original ? duplicateOf(original) : blankItem(category, Boolean(wish));
+  });
+  const [query] = useState(() => new URLSearchParams({ ...(category && { category }), ...(wish && { wish }), ...(copy && { copy }) }));
+  return (
+    <ItemEditor
+      key={initial.id}
+      title={initial.wish ? t`New wish` : t`New item`}
+      address={`/item/new?${query}`}
+      initial={initial}
+      onSaved={() => router.replace(`/item/${initial.id}`)}
+      onAnother={({ name, ...saved }) => {
+        showToast({ message: t`“${name}” saved` });
+        setInitial(blankItem(saved.category, saved.wish !== null));
+      }}
+    />
+  );
+}
+
+export function EditItemScreen(): ReactElement {
+  return <RouteItem>{(item) => <ItemEditor title={t`Edit item`} address={`/item/${item.id}/edit`} initial={item} onSaved={() => backToItem(item)} />}</RouteItem>;
+}

@@ -1,0 +1,52 @@
+import { t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { EditorScreen } from '@/components/form/editor-screen';
+import { offerUndo } from '@/components/outcomes';
+import { newMakeupSession, sessionPhotoIds } from '@/domain/records';
+import { makeupSchema } from '@/domain/schemas';
+import type { Item, MakeupSession } from '@/domain/types';
+import { editItem } from '@/journal/edits';
+import { useJournal } from '@/state/services';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { backToItem, RouteItem } from '../route-item';
+import { confirmRemoveSession } from './makeup-fields';
+import { SessionFields } from './session-fields';
+
+function SessionEditor({ item }: { item: Item }): ReactElement {
+  const journal = useJournal();
+  const today = useToday();
+  const { session: id = '' } = useLocalSearchParams<{ session?: string }>();
+  const [initial] = useState(() => item.makeup.find((session) => session.id === id) ?? newMakeupSession({ sentAt: today }));
+  const isNew = initial.id !== id;
+  const editSessions = (edit: (sessions: MakeupSession[]) => MakeupSession[]) =>
+    editItem(journal, item.id, (latest) => ({ ...latest, makeup: edit(latest.makeup) }));
+  const save = (saved: MakeupSession) =>
+    editSessions((sessions) => (isNew ? [...sessions, saved] : sessions.map((session) => (session.id === id ? saved : session))));
+
+  async function remove() {
+    if (!(await confirmRemoveSession())) return;
+    const removal = editSessions((sessions) => sessions.filter((session) => session.id !== id));
+    if (await offerUndo(t`Session removed`, removal)) backToItem(item);
+  }
+
+  return (
+    <EditorScreen
+      title={t`Makeup session`}
+      address={`/item/${item.id}/makeup?session=${id}`}
+      schema={makeupSchema}
+      initial={initial}
+      photosOf={sessionPhotoIds}
+      onSave={save}
+      onSaved={() => backToItem(item)}
+    >
+      <SessionFields />
+      {!isNew && <Button kind="danger" label={t`Remove session`} onPress={remove} />}
+    </EditorScreen>
+  );
+}
+
+export function SessionEditorScreen(): ReactElement {
+  return <RouteItem>{(item) => <SessionEditor item={item} />}</RouteItem>;
+}

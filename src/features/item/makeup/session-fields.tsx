@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { FormField } from '@/components/form/form-field';
+import type { Earlier } from '@/components/form/suggestions';
+import { MAKEUP_FIELDS } from '@/domain/fields';
+import type { MakeupSession } from '@/domain/types';
+import { SideBySide } from '@/ui/layout';
+
+const earlierArtist: Earlier = (item) => item.makeup.map((session) => session.artist);
+
+/** `prefix` is the session's path in the form, with its dot. */
+export function SessionFields({ prefix = '' }: { prefix?: string }): ReactElement {
+  const field = (key: keyof MakeupSession) => ({ name: prefix + key, field: MAKEUP_FIELDS[key] });
+  return (
+    <>
+      <FormField {...field('artist')} earlier={earlierArtist} />
+      <SideBySide>
+        <FormField {...field('fee')} />
+        <FormField {...field('depositPaid')} />
+      </SideBySide>
+      <SideBySide>
+        <FormField {...field('sentAt')} />
+        <FormField {...field('expectedReturn')} />
+      </SideBySide>
+      <FormField {...field('returnedAt')} />
+      <FormField {...field('beforePhotoIds')} />
+      <FormField {...field('afterPhotoIds')} />
+      <FormField {...field('notes')} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import { formatAmount } from '@/domain/money';
+import { fold, matcher } from '@/domain/text';
+import { useSnapshot } from '@/state/snapshot';
+import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { Tick } from '@/ui/toggles';
+import { listCurrencies } from './currencies';
+
+export function CurrencySheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { items, settings } = useSnapshot();
+  const change = useChangeSettings();
+  const [query, setQuery] = useState('');
+  const matches = matcher(query);
+
+  async function choose(currency: string) {
+    const before = formatAmount(100_00, settings.currency);
+    const after = formatAmount(100_00, currency);
+    const question = {
+      title: t`Change the currency to ${currency}?`,
+      message: t`Nothing is converted: ${before} becomes ${after}.`,
+      action: t`Change`,
+    };
+    const isHarmless = items.length === 0 || currency === settings.currency;
+    if ((isHarmless || (await confirm(question))) && (await change({ currency }))) onClose();
+  }
+
+  return (
+    <Sheet tall title={t`Currency`} onClose={onClose}>
+      <SearchField label={t`Search currencies`} value={query} onChange={setQuery} />
+      <FlashList
+        data={listCurrencies().filter(({ code, name }) => matches(fold(`${code} ${name}`)))}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={<Text tone="muted">{t`Nothing matches`}</Text>}
+        renderItem={({ item: { code, name } }) => (
+          <ListRow title={code} detail={name} trailing={code === settings.currency ? <Tick checked /> : null} onPress={() => choose(code)} />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Coins from 'lucide-react-native/icons/coins';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Mail from 'lucide-react-native/icons/mail';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import { shelvesOf } from '@/domain/shelves';
+import { appVersion } from '@/platform/about';
+import { useSnapshot } from '@/state/snapshot';
+import { Card } from '@/ui/card';
+import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { Labelled } from '@/ui/labelled';
+import { ListRow } from '@/ui/list-row';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { CurrencySheet } from './currency-sheet';
+
+const THEME_LABELS = { system: () => t`System`, light: () => t`Light`, dark: () => t`Dark` };
+
+/** `backups` is the part that the backups feature draws. */
+export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElement {
+  const { items, settings } = useSnapshot();
+  const change = useChangeSettings();
+  const [isChoosingCurrency, setChoosingCurrency] = useState(false);
+  const count = shelvesOf(items).deleted.length;
+  return (
+    <Screen title={t`Settings`}>
+      <Card tight>
+        <ListRow title={t`Reminders`} detail={t`Final payments, shipping fees and deliveries`} icon={Bell} onPress={() => router.push('/reminders')} />
+        <ListRow title={t`Currency`} detail={settings.currency} icon={Coins} onPress={() => setChoosingCurrency(true)} />
+      </Card>
+      <Card title={t`Appearance`}>
+        <Labelled label={t`Theme`}>
+          <ChoiceChips label={t`Theme`} options={optionsOf(THEME_LABELS)} value={settings.theme} onChange={(theme) => change({ theme })} />
+        </Labelled>
+      </Card>
+      {backups}
+      <Card tight title={t`Your collection`}>
+        <ListRow title={t`Import spreadsheet`} icon={FileUp} onPress={() => router.push('/import')} />
+        <ListRow title={t`Export or print`} icon={FileDown} onPress={() => router.push('/export')} />
+        <ListRow title={t`Recently deleted`} detail={count > 0 ? plural(count, { one: '# item', other: '# items' }) : undefined} icon={Trash} onPress={() => router.push('/deleted')} />
+      </Card>
+      <Card tight>
+        <ListRow title={t`Feedback`} detail={t`Questions, problems and ideas`} icon={Mail} onPress={() => router.push('/feedback')} />
+      </Card>
+      <Text variant="small" tone="muted">{t`Doll Journal ${appVersion}. No account, no server: your journal stays with you.`}</Text>
+      {isChoosingCurrency && <CurrencySheet onClose={() => setChoosingCurrency(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useJournal } from '@/state/services';
+import { useSelected } from '@/state/snapshot';
+import { Overlays } from '@/ui/sheet';
+import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
+import { SideRail } from './navigation';
+import { useUpkeep } from './upkeep';
+
+function Screens({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isDark = usePalette().scheme === 'dark';
+  const { top, left, right } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.app, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+      <View style={styles.beside}>
+        {isWide && <SideRail />}
+        <View style={styles.app}>
+          <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }} />
+        </View>
+      </View>
+      <Overlays />
+    </View>
+  );
+}
+
+export function Frame({ children }: { children: ReactNode }): ReactElement {
+  const theme = useSelected(useJournal(), ({ settings }) => settings.theme);
+  useUpkeep();
+  return (
+    <ThemeProvider theme={theme}>
+      <Screens>{children}</Screens>
+    </ThemeProvider>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  app: { flex: 1, backgroundColor: palette.page },
+  beside: { flex: 1, flexDirection: 'row' },
+}));

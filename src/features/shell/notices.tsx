@@ -1,0 +1,47 @@
+import { t } from '@lingui/core/macro';
+import { reloadAppAsync } from 'expo';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/notice';
+import { WrittenByNewerApp } from '@/storage/migrations';
+import { Button } from '@/ui/button';
+import type { Obstacle } from './opening';
+
+export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactElement {
+  if ('takeOver' in obstacle) {
+    return (
+      <Notice title={t`The journal is open in another tab`} message={t`One tab at a time can use it, so that no change is lost.`}>
+        <Button kind="primary" label={t`Use it here`} onPress={obstacle.takeOver} />
+      </Notice>
+    );
+  }
+  const retry = <Button kind="primary" label={t`Try again`} onPress={reloadAppAsync} />;
+  if (obstacle.error instanceof WrittenByNewerApp) {
+    return (
+      <Notice title={t`Update the app to open this journal`} message={t`A newer version of the app saved it. It is untouched, and opens again once you update.`}>
+        {retry}
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      title={t`The journal could not be opened`}
+      message={t`Nothing has been erased. Check that the device has free space, then try again. A browser needs an https or localhost address and a window that is not private.`}
+      cause={String(obstacle.error)}
+    >
+      {retry}
+    </Notice>
+  );
+}
+
+export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const recover = () => {
+    router.replace('/');
+    void retry();
+  };
+  return (
+    <Notice title={t`Something went wrong on this screen`} message={t`Everything that you saved is safe.`} cause={String(error)}>
+      <Button kind="primary" label={t`Back to the Gallery`} onPress={recover} />
+    </Notice>
+  );
+}

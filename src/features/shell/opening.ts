@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+import { Journal } from '@/journal/journal';
+import { openJournalDatabase } from '@/platform/database';
+import { openPhotoLibrary } from '@/platform/photo-library';
+import { deviceCurrency } from '@/platform/region';
+import { useSession } from '@/state/services';
+
+export type Obstacle = { takeOver: () => void } | { error: unknown };
+
+/** What keeps the journal from opening, if anything does. */
+export const useObstacle = create<Obstacle | null>(() => null);
+
+export async function openOwnJournal(): Promise<void> {
+  try {
+    const sqlite = await openJournalDatabase({
+      onHeldElsewhere: (takeOver) => useObstacle.setState({ takeOver }, true),
+      letGo: async () => useSession.getState().own?.journal.close(),
+    });
+    const photos = openPhotoLibrary('journal');
+    const journal = await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency });
+    useSession.setState({ own: { journal, photos, isSample: false } });
+  } catch (error) {
+    useObstacle.setState({ error }, true);
+  }
+}

@@ -1,0 +1,39 @@
+import '@/locales/i18n';
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { useFonts } from 'expo-font';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { useSession } from '@/state/services';
+import { KeyboardProvider } from '@/ui/keyboard';
+import { ThemeProvider } from '@/ui/theme';
+import { HEADING_FONT } from '@/ui/tokens';
+import { Frame } from './frame';
+import { ObstacleNotice } from './notices';
+import { openOwnJournal, useObstacle } from './opening';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** Opens the journal, then shows the app. The children stand above every screen, for as long as the app runs. */
+export function Shell({ children }: { children: ReactNode }): ReactElement | null {
+  const [fontLoaded, fontError] = useFonts({ [HEADING_FONT]: Fraunces_600SemiBold });
+  const isOpen = useSession(({ own }) => own !== null);
+  const obstacle = useObstacle();
+  // A browser swaps the font in when it arrives; a phone would not.
+  const isReady = (isOpen || obstacle !== null) && (fontLoaded || fontError !== null || Platform.OS === 'web');
+
+  useEffect(() => {
+    if (!useSession.getState().own) void openOwnJournal();
+  }, []);
+  useEffect(() => {
+    if (isReady) void SplashScreen.hideAsync();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (!isOpen) return <ThemeProvider theme="system">{obstacle && <ObstacleNotice obstacle={obstacle} />}</ThemeProvider>;
+  return (
+    <KeyboardProvider>
+      <Frame>{children}</Frame>
+    </KeyboardProvider>
+  );
+}

@@ -1,0 +1,28 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { DRAFTS } from '@/journal/drafts';
+import { purgeExpired } from '@/journal/purge';
+import { useOwnJournal } from '@/state/services';
+import { useDayRollover, useToday } from '@/state/today';
+
+// Long enough for the first screen and its photos to be drawn.
+const SETTLE_MS = 3000;
+
+export function useUpkeep(): void {
+  const journal = useOwnJournal();
+  const today = useToday();
+  const here = usePathname();
+  useDayRollover();
+
+  useEffect(() => {
+    // A purge that fails loses nothing, and runs again the next day or launch.
+    const timer = setTimeout(() => purgeExpired(journal).catch(() => {}), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [journal, today]);
+
+  const reopenDraft = useEffectEvent(() => {
+    const [address] = Object.keys(journal.snapshot.device(DRAFTS));
+    if (address && here === '/') router.push(address);
+  });
+  useEffect(() => reopenDraft(), []);
+}

@@ -1,0 +1,12 @@
+import Constants from 'expo-constants';
+import { modelName, osName, osVersion } from 'expo-device';
+import { Platform } from 'react-native';
+import { deviceLocale } from './region';
+
+export const appVersion: string = Constants.expoConfig?.version ?? '';
+
+/** Empty unless the build was given one. */
+export const feedbackAddress: string = Constants.expoConfig?.extra?.feedbackAddress ?? '';
+
+export const describeDevice = (): string =>
+  [`${Constants.expoConfig?.name} ${appVersion} (${Platform.OS})`, modelName, `${osName} ${osVersion ?? ''}`.trim(), deviceLocale].filter(Boolean).join('\n');

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import type { Journal } from '@/journal/journal';
+import type { PhotoLibrary } from '@/platform/photo-library';
+
+export interface Services {
+  journal: Journal;
+  photos: PhotoLibrary;
+  /** The throwaway sample collection, which is never backed up and never reminds. */
+  isSample: boolean;
+}
+
+interface Session {
+  /** Set before any screen is drawn. */
+  own: Services | null;
+  sample: Services | null;
+}
+
+export const useSession = create<Session>(() => ({ own: null, sample: null }));
+
+/** Those that the screens show: the sample's while it is open, else the collector's own. */
+export const useServices = (): Services => useSession(({ own, sample }) => (sample ?? own)!);
+
+export const useJournal = (): Journal => useServices().journal;
+
+/** The collector's own journal, also while the sample is open. For reminders, backups and the theme. */
+export const useOwnJournal = (): Journal => useSession(({ own }) => own!.journal);

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+interface Props {
+  title?: string;
+  /** Stands opposite the title: a button or a few words. */
+  aside?: ReactNode;
+  /** For rows that bring their own height, such as `ListRow`. */
+  tight?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Card({ title, aside, tight, style, children }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Column gap={tight ? 'none' : 'm'} role={title ? 'group' : undefined} aria-label={title} style={[styles.card, tight && styles.tight, style]}>
+      {title && (
+        <Row spread wrap style={[styles.header, tight && styles.tightHeader]}>
+          <Text variant="heading" level={2} style={styles.title}>
+            {title}
+          </Text>
+          {aside}
+        </Row>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  card: { padding: space.l, borderRadius: radius.l, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  tight: { paddingVertical: space.s },
+  // As tall with a button as without one.
+  header: { minHeight: 44, marginVertical: -space.s, rowGap: 0 },
+  tightHeader: { marginVertical: 0 },
+  title: { flexShrink: 1 },
+}));

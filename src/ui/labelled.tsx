@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Column } from './layout';
+import { Text, textSize } from './text';
+import { makeStyles } from './theme';
+import { radius, space, TARGET } from './tokens';
+import type { TextStyle } from 'react-native';
+
+export interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above it, and its error or hint below. */
+export function Labelled({ label, hint, error, children }: LabelledProps & { children: ReactNode }): ReactElement {
+  const note = error ?? hint;
+  return (
+    <Column gap="xs">
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      {children}
+      {note ? (
+        <Text variant="small" tone={error ? 'red' : 'muted'} role={error ? 'alert' : undefined}>
+          {note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** The box that every input shares. */
+export const useInputStyles: () => Record<'box' | 'invalid', TextStyle> = makeStyles((palette) => ({
+  box: {
+    // 16, since Safari zooms in on anything smaller.
+    fontSize: textSize(16, 22).fontSize,
+    minHeight: TARGET,
+    minWidth: 0,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.card,
+    color: palette.text,
+  },
+  invalid: { borderColor: palette.tints.red.ink },
+}));

@@ -1,0 +1,35 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from './tokens';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  /** Takes the room that its neighbours leave. */
+  grow?: boolean;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  grow: { flex: 1, minWidth: 0 },
+  pair: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 148 },
+});
+
+export function Column({ gap = 'm', grow, style, ...rest }: Props): ReactElement {
+  return <View {...rest} style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Row({ gap = 's', wrap, spread, style, ...rest }: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
+  return <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
+}
+
+/** Equal columns that fall under each other when they get too narrow. */
+export function SideBySide({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="m" style={styles.pair}>
+      {Children.map(children, (child) => child && <View style={styles.half}>{child}</View>)}
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Column } from './layout';
+import { Text, type Tone } from './text';
+import { radius, space } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props extends TouchableProps {
+  title: string;
+  detail?: string;
+  icon?: Glyph;
+  tone?: Tone;
+  /** At the row's end. A chevron unless something else, or null, is given. It must not be tappable itself. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({ title, detail, icon, tone = 'text', trailing, ...rest }: Props): ReactElement {
+  return (
+    <Touchable {...rest} style={styles.row}>
+      {icon && <Icon glyph={icon} tone={tone === 'text' ? 'muted' : tone} />}
+      <Column grow gap="none">
+        <Text tone={tone}>{title}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing === undefined ? <Icon glyph={ChevronRight} tone="muted" size={18} /> : trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: 48, paddingVertical: space.xs, borderRadius: radius.s },
+});

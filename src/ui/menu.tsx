@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type { Glyph } from './icon';
+import { Column } from './layout';
+import { ListRow } from './list-row';
+import { Sheet } from './sheet';
+
+export interface MenuEntry {
+  title: string;
+  detail?: string;
+  icon: Glyph;
+  onPress: () => void;
+}
+
+interface Props {
+  title: string;
+  entries: readonly MenuEntry[];
+  onClose: () => void;
+}
+
+/** A sheet of actions, which closes when one is chosen. */
+export function Menu({ title, entries, onClose }: Props): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column gap="xs">
+        {entries.map(({ onPress, ...entry }) => (
+          <ListRow
+            key={entry.title}
+            {...entry}
+            trailing={null}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}

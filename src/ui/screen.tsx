@@ -1,0 +1,84 @@
+import { t } from '@lingui/core/macro';
+import { router, useFocusEffect } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { setPageTitle } from '@/platform/page';
+import { IconButton } from './button';
+import { FormScrollView } from './keyboard';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { READABLE_WIDTH, space } from './tokens';
+
+/** Back, or to the Gallery from a page that was opened by its address. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function BackButton(): ReactElement {
+  return <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />;
+}
+
+/** The bare page, for a screen that draws its own header. */
+export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+  return (
+    <View role="main" style={styles.page}>
+      {children}
+    </View>
+  );
+}
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Before the title: `<BackButton />` on a screen that is not a tab. The title is then smaller. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  maxWidth?: number;
+  /** False for a child that scrolls by itself, such as a long list. It then brings its own padding. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, subtitle, leading, actions, maxWidth = READABLE_WIDTH, scroll = true, children }: Props): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const column = [styles.column, { maxWidth }];
+  return (
+    <Page title={title}>
+      <Row style={[column, styles.header, Boolean(leading) && styles.smallHeader]}>
+        {leading}
+        <Column grow gap="none">
+          <Text variant={leading ? 'heading' : 'title'} level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {actions}
+      </Row>
+      {scroll ? (
+        <FormScrollView contentContainerStyle={[column, styles.content, { paddingBottom }]}>{children}</FormScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  column: { width: '100%', alignSelf: 'center' },
+  header: { minHeight: 68, paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
+  smallHeader: { minHeight: 60, paddingLeft: space.s, paddingTop: space.s },
+  content: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { fold, matcher } from '@/domain/text';
+import { Chip, ChipGroup } from './chips';
+import { Labelled, useInputStyles, type LabelledProps } from './labelled';
+import { usePalette } from './theme';
+
+const MOST_SUGGESTIONS = 8;
+
+export interface TextFieldProps extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
+  value: string;
+  onChange: (text: string) => void;
+  /** Asked only once the field has had the focus. Those that match what is typed are offered under it. */
+  suggest?: () => readonly string[];
+  /** What a tap on a suggestion does, if not fill the field. */
+  onSuggestion?: (text: string) => void;
+  ref?: Ref<TextInput>;
+}
+
+function matching(suggestions: readonly string[], typed: string): string[] {
+  const matches = matcher(typed);
+  const found: string[] = [];
+  for (const suggestion of suggestions) {
+    if (suggestion !== typed && matches(fold(suggestion)) && found.push(suggestion) === MOST_SUGGESTIONS) break;
+  }
+  return found;
+}
+
+/** Text is never cut or rewritten while it is typed, since that breaks Chinese and Japanese input. */
+export function TextField({ label, hint, error, onChange, suggest, onSuggestion = onChange, ...input }: TextFieldProps): ReactElement {
+  const box = useInputStyles();
+  const palette = usePalette();
+  // They stay after the focus has left: a form that moved at that moment would make the tap miss.
+  const [offered, setOffered] = useState(false);
+  const suggestions = offered && suggest ? matching(suggest(), input.value) : [];
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        autoComplete="off"
+        placeholderTextColor={palette.muted}
+        {...input}
+        onChangeText={onChange}
+        onFocus={() => setOffered(true)}
+        style={[box.box, input.multiline && styles.multiline, Boolean(error) && box.invalid, input.style]}
+      />
+      {suggestions.length > 0 && (
+        <ChipGroup label={t`Suggestions`} scrollInset={0}>
+          {suggestions.map((suggestion) => (
+            <Chip key={suggestion} label={suggestion} onPress={() => onSuggestion(suggestion)} />
+          ))}
+        </ChipGroup>
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ multiline: { minHeight: 96, textAlignVertical: 'top' } });

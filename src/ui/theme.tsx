@@ -1,0 +1,38 @@
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { memoize } from '@/domain/memoize';
+import { applyColorScheme } from '@/platform/page';
+import { DARK, LIGHT, RAIL_WIDTH, type Palette } from './tokens';
+
+const PaletteContext = createContext(LIGHT);
+
+interface Props {
+  theme: Palette['scheme'] | 'system';
+  children: ReactNode;
+}
+
+export function ThemeProvider({ theme, children }: Props): ReactElement {
+  const system = useColorScheme();
+  const palette = (theme === 'system' ? system : theme) === 'dark' ? DARK : LIGHT;
+  useEffect(() => applyColorScheme(theme, palette.page), [theme, palette]);
+  return <PaletteContext value={palette}>{children}</PaletteContext>;
+}
+
+export const usePalette = (): Palette => use(PaletteContext);
+
+/** Makes a hook that gives the styles for the present theme. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (palette: Palette) => Styles): () => Styles {
+  const stylesFor = memoize((palette: Palette) => StyleSheet.create(build(palette)));
+  return function useStyles() {
+    return stylesFor(usePalette());
+  };
+}
+
+/** Whether there is room for the side rail and for two columns. */
+export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+
+/** How many things of a width fit side by side on a page. The defaults suit a grid of pictures. */
+export function useColumnCount(leastWidth: number = 176, fewest: number = 2): number {
+  const room = useWindowDimensions().width - (useIsWide() ? RAIL_WIDTH : 0);
+  return Math.max(fewest, Math.floor(room / leastWidth));
+}

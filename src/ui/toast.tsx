@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space, TARGET } from './tokens';
+import { Touchable } from './touchable';
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+  /** A failure stays until it is dismissed or replaced. */
+  failure?: boolean;
+}
+
+const useToast = create<Toast | null>(() => null);
+
+const dismiss = () => useToast.setState(null, true);
+
+export function showToast(toast: Toast): void {
+  useToast.setState(toast, true);
+  AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+const CLEAR_OF_TABS_AND_ADD_BUTTON = 140;
+
+export function Toasts(): ReactElement {
+  const styles = useStyles();
+  const toast = useToast();
+  const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TABS_AND_ADD_BUTTON;
+  useEffect(() => {
+    if (!toast || toast.failure) return;
+    const timer = setTimeout(dismiss, toast.action ? 10_000 : 4000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  const act = () => {
+    dismiss();
+    toast?.action?.onPress();
+  };
+  return (
+    <View role="status" pointerEvents="box-none" style={[styles.area, { bottom }]}>
+      {toast && (
+        <Row gap="none" style={[styles.toast, toast.failure && styles.failure]}>
+          <Text variant="small" tone="page" style={styles.message}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable onPress={act} style={styles.button}>
+              <Text variant="strong" tone="page">
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+          <Touchable aria-label={t`Dismiss`} onPress={dismiss} style={styles.button}>
+            <Icon glyph={X} tone="page" size={18} />
+          </Touchable>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  area: { position: 'absolute', left: space.l, right: space.l, alignItems: 'center' },
+  toast: { maxWidth: '100%', paddingLeft: space.l, borderRadius: radius.m, backgroundColor: palette.text, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+  failure: { backgroundColor: palette.tints.red.ink },
+  message: { flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
+  button: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: space.s, alignItems: 'center', justifyContent: 'center' },
+}));
