@@ -9,7 +9,7 @@ import { offerUndo } from './outcomes';
 /** Answers whether the items were deleted. */
 export async function confirmAndDelete(journal: Journal, items: readonly Item[]): Promise<boolean> {
   const count = items.length;
-  const name = items[0]?.name;
+  const name = items[0]!.name;
   const agreed = await confirm({
     title: count === 1 ? t`Delete “${name}”?` : plural(count, { other: 'Delete # items?' }),
     message: t`Deleted items leave your figures and reminders now, and wait ${days} days in “Recently deleted”.`,
@@ -17,5 +17,14 @@ export async function confirmAndDelete(journal: Journal, items: readonly Item[])
     destructive: true,
   });
   const done = count === 1 ? t`“${name}” deleted` : plural(count, { other: '# items deleted' });
-  return agreed && offerUndo(done, deleteItems(journal, items.map((item) => item.id)));
+  return (
+    agreed &&
+    offerUndo(
+      done,
+      deleteItems(
+        journal,
+        items.map((item) => item.id),
+      ),
+    )
+  );
 }

@@ -40,7 +40,9 @@ export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): Reac
   const facts = (only ?? (Object.keys(fields) as (keyof Shape)[])).flatMap((key) => {
     const field: Field = fields[key];
     const value = fieldText(field, of[key], currency);
-    return value ? [<Fact key={String(key)} label={field.label()} value={value} long={field.kind === 'notes'} />] : [];
+    return value
+      ? [<Fact key={String(key)} label={field.label()} value={value} long={field.kind === 'notes'} />]
+      : [];
   });
   if (facts.length === 0 && !children) return null;
   return (

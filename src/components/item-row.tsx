@@ -51,7 +51,14 @@ export function ItemRow({ detail, figure, action, ...link }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: 6, borderRadius: radius.s },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: 6,
+    borderRadius: radius.s,
+  },
   picture: { width: 52, height: 52, borderRadius: radius.m, overflow: 'hidden' },
   words: { gap: 2 },
 });

@@ -21,7 +21,13 @@ export interface ItemLinkProps {
 }
 
 /** The tappable shell of any way of showing an item. */
-export function ItemLink({ item, onPress = openItem, onLongPress, selected, ...rest }: ItemLinkProps & Pick<TouchableProps, 'style' | 'children'>): ReactElement {
+export function ItemLink({
+  item,
+  onPress = openItem,
+  onLongPress,
+  selected,
+  ...rest
+}: ItemLinkProps & Pick<TouchableProps, 'style' | 'children'>): ReactElement {
   return (
     <Touchable
       {...rest}
@@ -59,6 +65,14 @@ export function ItemTile(props: ItemLinkProps): ReactElement {
 const styles = StyleSheet.create({
   tile: { flexDirection: 'column-reverse', gap: 6, borderRadius: radius.s },
   picture: { aspectRatio: 1, borderRadius: radius.l, overflow: 'hidden' },
-  badges: { position: 'absolute', left: space.s, right: space.s, bottom: space.s, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.xs },
+  badges: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    bottom: space.s,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: space.xs,
+  },
   tick: { position: 'absolute', top: space.s, right: space.s },
 });

@@ -17,12 +17,15 @@ import { PhotoThumbs } from './photos/photo-thumbs';
 export function describeMakeupWait(session: MakeupSession, today: Day): string {
   const { sentAt, returnedAt } = session;
   const days = makeupWait(session, today);
-  if (returnedAt) return days === null ? t`Back home` : plural(days, { one: 'Took # day', other: 'Took # days' });
+  if (returnedAt)
+    return days === null ? t`Back home` : plural(days, { one: 'Took # day', other: 'Took # days' });
   if (isKnown(sentAt) && sentAt > today) {
     const daysLeft = daysBetween(today, sentAt);
     return plural(daysLeft, { one: 'Booked, leaves in # day', other: 'Booked, leaves in # days' });
   }
-  return days === null ? t`At the artist` : plural(days, { 0: 'Sent today', one: 'Away # day', other: 'Away # days' });
+  return days === null
+    ? t`At the artist`
+    : plural(days, { 0: 'Sent today', one: 'Away # day', other: 'Away # days' });
 }
 
 interface Props<Session> {
@@ -34,7 +37,11 @@ interface Props<Session> {
 }
 
 /** Sessions in the order in which they were sent, those with no date first. */
-export function MakeupTimeline<Session extends MakeupSession>({ sessions, aside, footer }: Props<Session>): ReactElement {
+export function MakeupTimeline<Session extends MakeupSession>({
+  sessions,
+  aside,
+  footer,
+}: Props<Session>): ReactElement {
   const styles = useStyles();
   const today = useToday();
   const ordered = [...sessions].sort((a, b) => (a.sentAt ?? '').localeCompare(b.sentAt ?? ''));
@@ -51,13 +58,19 @@ export function MakeupTimeline<Session extends MakeupSession>({ sessions, aside,
               <Column grow gap="none">
                 <Text variant="strong">{session.artist || t`Artist not named`}</Text>
                 <Text variant="small" tone="muted">
-                  {[session.sentAt && formatDay(session.sentAt), describeMakeupWait(session, today)].filter(Boolean).join(' · ')}
+                  {[session.sentAt && formatDay(session.sentAt), describeMakeupWait(session, today)]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               </Column>
               {aside?.(session)}
             </Row>
             <BeforeAndAfter session={session} />
-            <Facts fields={MAKEUP_FIELDS} of={session} only={['fee', 'depositPaid', session.returnedAt ? 'returnedAt' : 'expectedReturn', 'notes']} />
+            <Facts
+              fields={MAKEUP_FIELDS}
+              of={session}
+              only={['fee', 'depositPaid', session.returnedAt ? 'returnedAt' : 'expectedReturn', 'notes']}
+            />
             {footer?.(session)}
           </Column>
         </Row>
@@ -87,7 +100,13 @@ function BeforeAndAfter({ session }: { session: MakeupSession }): ReactElement |
 const useStyles = makeStyles((palette) => ({
   entry: { alignItems: 'stretch' },
   rail: { alignItems: 'center', gap: space.xs, paddingTop: 6 },
-  dot: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 2, borderColor: palette.tints.violet.ink },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: palette.tints.violet.ink,
+  },
   done: { backgroundColor: palette.tints.violet.ink },
   line: { flex: 1, width: 2, backgroundColor: palette.line },
   spaced: { paddingBottom: space.xl },

@@ -39,7 +39,10 @@ export function Notice({ title, message, cause, children }: Props): ReactElement
 
 export function NotFound(): ReactElement {
   return (
-    <Notice title={t`This is not in your journal`} message={t`It may have been removed, or the link may be from another device.`}>
+    <Notice
+      title={t`This is not in your journal`}
+      message={t`It may have been removed, or the link may be from another device.`}
+    >
       <Button kind="primary" label={t`Back to the Gallery`} onPress={() => router.dismissTo('/')} />
     </Notice>
   );

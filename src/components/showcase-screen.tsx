@@ -24,13 +24,21 @@ export function ShowcaseScreen({ title, picture, onEdit, children }: Props): Rea
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <Page title={title}>
-      <Row spread pointerEvents="box-none" style={isWide ? [styles.bar, styles.wide] : [styles.bar, styles.floating]}>
+      <Row
+        spread
+        pointerEvents="box-none"
+        style={isWide ? [styles.bar, styles.wide] : [styles.bar, styles.floating]}
+      >
         <IconButton kind="outline" label={t`Back`} icon={ChevronLeft} onPress={goBack} style={styles.round} />
         <Button kind="outline" label={t`Edit`} onPress={onEdit} style={styles.round} />
       </Row>
       <View style={[styles.body, isWide && [styles.wide, styles.columns]]}>
         {isWide && <View style={styles.pictureBeside}>{picture}</View>}
-        <ScrollView style={styles.body} keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+        <ScrollView
+          style={styles.body}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom }}
+        >
           {!isWide && <View style={styles.pictureAbove}>{picture}</View>}
           <Column gap="l" style={[styles.words, !isWide && styles.wordsBelow]}>
             <Text variant="title" level={1} selectable style={styles.title}>
@@ -51,7 +59,14 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   wide: { width: '100%', maxWidth: 1200, alignSelf: 'center' },
   columns: { flexDirection: 'row', gap: space.s, paddingLeft: space.l },
-  pictureBeside: { width: '45%', aspectRatio: 4 / 5, maxHeight: '96%', alignSelf: 'flex-start', borderRadius: radius.xl, overflow: 'hidden' },
+  pictureBeside: {
+    width: '45%',
+    aspectRatio: 4 / 5,
+    maxHeight: '96%',
+    alignSelf: 'flex-start',
+    borderRadius: radius.xl,
+    overflow: 'hidden',
+  },
   pictureAbove: { width: '100%', aspectRatio: 1.1, maxHeight: 480 },
   words: { paddingHorizontal: space.l },
   wordsBelow: { paddingTop: space.l },

@@ -75,7 +75,10 @@ export function duplicateOf(item: Item): Item {
   });
 }
 
-export const sessionPhotoIds = (session: MakeupSession): Id[] => [...session.beforePhotoIds, ...session.afterPhotoIds];
+export const sessionPhotoIds = (session: MakeupSession): Id[] => [
+  ...session.beforePhotoIds,
+  ...session.afterPhotoIds,
+];
 
 export const photoIdsOf = (record: Item | Character): Id[] =>
   'makeup' in record ? [...record.photoIds, ...record.makeup.flatMap(sessionPhotoIds)] : record.photoIds;

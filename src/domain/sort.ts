@@ -16,7 +16,11 @@ const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
 const comparePlainly = (a: NonNullable<Value>, b: NonNullable<Value>) => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Blank values come last in both directions. Equal ones go by name. */
-export function sortItems(items: readonly Item[], key: Settings['sortKey'], direction: Settings['sortDir']): Item[] {
+export function sortItems(
+  items: readonly Item[],
+  key: Settings['sortKey'],
+  direction: Settings['sortDir'],
+): Item[] {
   const sign = direction === 'asc' ? 1 : -1;
   const compare = (key === 'name' ? compareText : comparePlainly) as typeof comparePlainly;
   const compareValues = (a: Value, b: Value) =>

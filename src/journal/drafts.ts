@@ -8,7 +8,12 @@ export const DRAFTS: DeviceValue<Record<string, object>> = deviceValue('drafts',
 const NEVER = '9999-12-31T00:00:00.000Z';
 
 /** Keeps a form through a crash or a reload. Android may also end the app while its camera is open. */
-export async function keepDraft(journal: Journal, address: string, changed: object, photoIds: Id[]): Promise<void> {
+export async function keepDraft(
+  journal: Journal,
+  address: string,
+  changed: object,
+  photoIds: Id[],
+): Promise<void> {
   await journal.write((snapshot) => ({
     device: DRAFTS.set({ ...snapshot.device(DRAFTS), [address]: changed }),
     keepsakes: { [`draft ${address}`]: { value: null, photoIds, expiresAt: NEVER } },

@@ -9,4 +9,11 @@ export const appVersion: string = Constants.expoConfig?.version ?? '';
 export const feedbackAddress: string = Constants.expoConfig?.extra?.feedbackAddress ?? '';
 
 export const describeDevice = (): string =>
-  [`${Constants.expoConfig?.name} ${appVersion} (${Platform.OS})`, modelName, `${osName} ${osVersion ?? ''}`.trim(), deviceLocale].filter(Boolean).join('\n');
+  [
+    `${Constants.expoConfig?.name} ${appVersion} (${Platform.OS})`,
+    modelName,
+    `${osName} ${osVersion ?? ''}`.trim(),
+    deviceLocale,
+  ]
+    .filter(Boolean)
+    .join('\n');

@@ -8,4 +8,5 @@ export interface TabSharing {
   letGo(): Promise<void>;
 }
 
-export const openJournalDatabase = (_sharing: TabSharing): Promise<SQLiteDatabase> => openDatabaseAsync('journal.db');
+export const openJournalDatabase = (_sharing: TabSharing): Promise<SQLiteDatabase> =>
+  openDatabaseAsync('journal.db');

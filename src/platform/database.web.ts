@@ -5,12 +5,17 @@ const NAME = 'journal.db';
 // After a reload the page before this one can hold the lock a moment longer.
 const PATIENCE_MS = 400;
 
-export const openJournalDatabase: typeof Database.openJournalDatabase = async ({ onHeldElsewhere, letGo }) => {
+export const openJournalDatabase: typeof Database.openJournalDatabase = async ({
+  onHeldElsewhere,
+  letGo,
+}) => {
   const tabs = new BroadcastChannel(NAME);
   // Only leaving the page frees the database's files. Each other tab then queues behind the one that asked.
   tabs.onmessage = () => void letGo().finally(() => location.reload());
   const waiting = setTimeout(() => onHeldElsewhere(() => tabs.postMessage('take over')), PATIENCE_MS);
-  await new Promise<void>((granted) => void navigator.locks.request(NAME, () => new Promise(() => granted())));
+  await new Promise<void>(
+    (granted) => void navigator.locks.request(NAME, () => new Promise(() => granted())),
+  );
   clearTimeout(waiting);
   return openDatabaseAsync(NAME);
 };

@@ -1,6 +1,9 @@
 import type * as Page from './page';
 
-function listen<Type extends keyof WindowEventMap>(type: Type, listener: (event: WindowEventMap[Type]) => void) {
+function listen<Type extends keyof WindowEventMap>(
+  type: Type,
+  listener: (event: WindowEventMap[Type]) => void,
+) {
   addEventListener(type, listener);
   return () => removeEventListener(type, listener);
 }
@@ -8,7 +11,8 @@ function listen<Type extends keyof WindowEventMap>(type: Type, listener: (event:
 export const applyColorScheme: typeof Page.applyColorScheme = (theme, background) => {
   document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   document.body.style.background = background;
-  for (const meta of document.querySelectorAll('meta[name="theme-color"]')) meta.setAttribute('content', background);
+  for (const meta of document.querySelectorAll('meta[name="theme-color"]'))
+    meta.setAttribute('content', background);
 };
 
 export const setPageTitle: typeof Page.setPageTitle = (title) => {
@@ -23,4 +27,5 @@ export const onShortcut: typeof Page.onShortcut = (key, action) =>
     action();
   });
 
-export const askBeforeClosing: typeof Page.askBeforeClosing = () => listen('beforeunload', (event) => event.preventDefault());
+export const askBeforeClosing: typeof Page.askBeforeClosing = () =>
+  listen('beforeunload', (event) => event.preventDefault());

@@ -24,6 +24,9 @@ export function useShownItems(): readonly Item[] {
   const { items, settings } = useSnapshot();
   const { sortKey, sortDir } = settings;
   const { shelf, query, filter } = useGallery();
-  const sorted = useMemo(() => sortItems(shelvesOf(items)[shelf], sortKey, sortDir), [items, shelf, sortKey, sortDir]);
+  const sorted = useMemo(
+    () => sortItems(shelvesOf(items)[shelf], sortKey, sortDir),
+    [items, shelf, sortKey, sortDir],
+  );
   return useMemo(() => findItems(sorted, query, filter), [sorted, query, filter]);
 }

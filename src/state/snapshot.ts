@@ -13,7 +13,10 @@ export function useSnapshot(): Snapshot {
   const navigation = useNavigation();
   const subscribe = useCallback(
     (redraw: () => void) => {
-      const stops = [journal.subscribe(() => navigation.isFocused() && redraw()), navigation.addListener('focus', redraw)];
+      const stops = [
+        journal.subscribe(() => navigation.isFocused() && redraw()),
+        navigation.addListener('focus', redraw),
+      ];
       return () => stops.forEach((stop) => stop());
     },
     [journal, navigation],

@@ -14,5 +14,11 @@ export function Badge({ label, tint }: { label: string; tint: Tint }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  badge: { flexShrink: 1, paddingHorizontal: space.s, paddingVertical: 3, borderRadius: radius.m, overflow: 'hidden' },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: space.s,
+    paddingVertical: 3,
+    borderRadius: radius.m,
+    overflow: 'hidden',
+  },
 });

@@ -28,8 +28,17 @@ export function Button({ label, kind = 'tinted', icon, busy = false, style, ...r
   const styles = useStyles();
   const ink = inkOf(usePalette(), TONES[kind]);
   return (
-    <Touchable {...rest} aria-busy={busy} disabled={busy || rest.disabled} style={[styles.base, styles.padded, styles[kind], style]}>
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon glyph={icon} tone={TONES[kind]} size={18} />}
+    <Touchable
+      {...rest}
+      aria-busy={busy}
+      disabled={busy || rest.disabled}
+      style={[styles.base, styles.padded, styles[kind], style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        icon && <Icon glyph={icon} tone={TONES[kind]} size={18} />
+      )}
       <Text variant="strong" tone={TONES[kind]} style={styles.label}>
         {label}
       </Text>
@@ -43,7 +52,14 @@ interface IconProps extends Omit<Props, 'busy'> {
   count?: number;
 }
 
-export function IconButton({ label, icon, kind = 'plain', count = 0, style, ...rest }: IconProps): ReactElement {
+export function IconButton({
+  label,
+  icon,
+  kind = 'plain',
+  count = 0,
+  style,
+  ...rest
+}: IconProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable {...rest} aria-label={label} style={[styles.base, styles[kind], styles.square, style]}>
@@ -60,7 +76,16 @@ export function IconButton({ label, icon, kind = 'plain', count = 0, style, ...r
 }
 
 const useStyles = makeStyles((palette) => ({
-  base: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.s, minHeight: TARGET, minWidth: TARGET, maxWidth: '100%', borderRadius: radius.m },
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    borderRadius: radius.m,
+  },
   padded: { paddingHorizontal: space.l, paddingVertical: space.xs },
   square: { paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
@@ -70,5 +95,14 @@ const useStyles = makeStyles((palette) => ({
   dashed: { borderWidth: 1, borderStyle: 'dashed', borderColor: palette.accent },
   plain: { paddingHorizontal: space.s },
   danger: { backgroundColor: palette.tints.red.ground },
-  count: { position: 'absolute', top: -6, right: -6, minWidth: 20, padding: 2, alignItems: 'center', borderRadius: radius.round, backgroundColor: palette.accent },
+  count: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    minWidth: 20,
+    padding: 2,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.accent,
+  },
 }));

@@ -18,7 +18,12 @@ interface Props {
 export function Card({ title, aside, tight, style, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Column gap={tight ? 'none' : 'm'} role={title ? 'group' : undefined} aria-label={title} style={[styles.card, tight && styles.tight, style]}>
+    <Column
+      gap={tight ? 'none' : 'm'}
+      role={title ? 'group' : undefined}
+      aria-label={title}
+      style={[styles.card, tight && styles.tight, style]}
+    >
       {title && (
         <Row spread wrap style={[styles.header, tight && styles.tightHeader]}>
           <Text variant="heading" level={2} style={styles.title}>
@@ -33,7 +38,13 @@ export function Card({ title, aside, tight, style, children }: Props): ReactElem
 }
 
 const useStyles = makeStyles((palette) => ({
-  card: { padding: space.l, borderRadius: radius.l, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  card: {
+    padding: space.l,
+    borderRadius: radius.l,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   tight: { paddingVertical: space.s },
   // As tall with a button as without one.
   header: { minHeight: 44, marginVertical: -space.s, rowGap: 0 },

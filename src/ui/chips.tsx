@@ -13,8 +13,9 @@ export interface Option<Value> {
 }
 
 /** Options from a table of labels, in its order. */
-export const optionsOf = <Value extends string>(labels: Readonly<Record<Value, () => string>>): Option<Value>[] =>
-  (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value]() }));
+export const optionsOf = <Value extends string>(
+  labels: Readonly<Record<Value, () => string>>,
+): Option<Value>[] => (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value]() }));
 
 interface ChipProps extends TouchableProps {
   label: string;
@@ -50,13 +51,22 @@ interface GroupProps {
 export function ChipGroup({ label, role = 'group', scrollInset, children }: GroupProps): ReactElement {
   const styles = useStyles();
   const chips = (
-    <View role={role} aria-label={label} style={[styles.group, scrollInset === undefined ? styles.wrap : { paddingHorizontal: scrollInset }]}>
+    <View
+      role={role}
+      aria-label={label}
+      style={[styles.group, scrollInset === undefined ? styles.wrap : { paddingHorizontal: scrollInset }]}
+    >
       {children}
     </View>
   );
   if (scrollInset === undefined) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.line}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
       {chips}
     </ScrollView>
   );
@@ -73,7 +83,13 @@ export function ChoiceChips<Value>({ options, value, onChange, ...group }: Choic
   return (
     <ChipGroup {...group} role="radiogroup">
       {options.map((option) => (
-        <Chip key={String(option.value)} role="radio" label={option.label} checked={option.value === value} onPress={() => onChange(option.value)} />
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </ChipGroup>
   );
@@ -88,19 +104,48 @@ interface MultipleProps<Value> extends Pick<ChoiceProps<Value>, 'label' | 'optio
 }
 
 /** Any of a few. */
-export function MultipleChips<Value>({ label, options, values, onChange }: MultipleProps<Value>): ReactElement {
+export function MultipleChips<Value>({
+  label,
+  options,
+  values,
+  onChange,
+}: MultipleProps<Value>): ReactElement {
   return (
     <ChipGroup label={label}>
       {options.map((option) => (
-        <Chip key={String(option.value)} role="checkbox" label={option.label} checked={values.includes(option.value)} onPress={() => onChange(toggled(values, option.value))} />
+        <Chip
+          key={String(option.value)}
+          role="checkbox"
+          label={option.label}
+          checked={values.includes(option.value)}
+          onPress={() => onChange(toggled(values, option.value))}
+        />
       ))}
     </ChipGroup>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: space.xs, borderRadius: radius.round },
-  chip: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xs, minHeight: 36, minWidth: TARGET, paddingHorizontal: 14, borderRadius: radius.round, borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  target: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 36,
+    minWidth: TARGET,
+    paddingHorizontal: 14,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   checked: { backgroundColor: palette.text, borderColor: palette.text },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', columnGap: space.s },

@@ -3,7 +3,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { dayOf, formatDay, momentOf } from '@/domain/days';
 import { Button, IconButton } from './button';
 import { Labelled, useInputStyles, type LabelledProps } from './labelled';
@@ -23,7 +23,13 @@ export interface DateFieldProps extends LabelledProps {
   ref?: (input: { focus(): void } | null) => void;
 }
 
-export function DateField({ mode = 'date', value, onChange, ref, ...labelled }: DateFieldProps): ReactElement {
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  ref,
+  ...labelled
+}: DateFieldProps): ReactElement {
   const input = useInputStyles();
   const palette = usePalette();
   const [picked, setPicked] = useState<Date | null>(null);
@@ -38,7 +44,7 @@ export function DateField({ mode = 'date', value, onChange, ref, ...labelled }: 
   };
   return (
     <Labelled {...labelled}>
-      <Row gap="none" style={[input.box as ViewStyle, Boolean(error) && input.invalid, styles.box]}>
+      <Row gap="none" style={[input.box, Boolean(error) && input.invalid, styles.box]}>
         <Touchable
           ref={ref}
           aria-label={label}
@@ -52,10 +58,19 @@ export function DateField({ mode = 'date', value, onChange, ref, ...labelled }: 
       </Row>
       {/* Android's picker is a dialog of its own; that of iOS is a view. */}
       {picked && Platform.OS === 'android' && (
-        <DateTimePicker mode={mode} value={picked} onValueChange={(_, moment) => choose(moment)} onDismiss={close} />
+        <DateTimePicker
+          mode={mode}
+          value={picked}
+          onValueChange={(_, moment) => choose(moment)}
+          onDismiss={close}
+        />
       )}
       {picked && Platform.OS === 'ios' && (
-        <Sheet title={label} onClose={close} footer={<Button kind="primary" label={t`Done`} onPress={() => choose(picked)} />}>
+        <Sheet
+          title={label}
+          onClose={close}
+          footer={<Button kind="primary" label={t`Done`} onPress={() => choose(picked)} />}
+        >
           <DateTimePicker
             mode={mode}
             display={isDate ? 'inline' : 'spinner'}

@@ -6,7 +6,13 @@ import { radius, space, TARGET } from './tokens';
 
 const HALF_TYPED = 'half typed';
 
-export function DateField({ mode = 'date', value, onChange, ref, ...labelled }: DateFieldProps): ReactElement {
+export function DateField({
+  mode = 'date',
+  value,
+  onChange,
+  ref,
+  ...labelled
+}: DateFieldProps): ReactElement {
   const palette = usePalette();
   // A half-typed date reads as empty and fires no change, so it would be dropped without a word.
   const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) => {

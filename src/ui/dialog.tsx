@@ -21,15 +21,41 @@ export interface DialogProps {
 }
 
 /** Rises from the bottom on a phone and stands in the middle on anything wider. Features use `Sheet`. */
-export function Dialog({ title, onClose, footer, tall, children, overlay }: DialogProps & { overlay?: ReactNode }): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  footer,
+  tall,
+  children,
+  overlay,
+}: DialogProps & { overlay?: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= 600;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
-      <AboveKeyboard style={[styles.scrim, centred && styles.centredScrim, { paddingTop: insets.top + space.xl }]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-        <View style={[styles.panel, tall && styles.tall, centred ? styles.centredPanel : { paddingBottom: insets.bottom }]}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard
+        style={[styles.scrim, centred && styles.centredScrim, { paddingTop: insets.top + space.xl }]}
+      >
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View
+          style={[
+            styles.panel,
+            tall && styles.tall,
+            centred ? styles.centredPanel : { paddingBottom: insets.bottom },
+          ]}
+        >
           <Row style={styles.header}>
             <Text variant="heading" level={2} style={styles.title}>
               {title}
@@ -60,12 +86,31 @@ export function Dialog({ title, onClose, footer, tall, children, overlay }: Dial
 const useStyles = makeStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
   centredScrim: { justifyContent: 'center', alignItems: 'center' },
-  panel: { flexShrink: 1, width: '100%', borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl, backgroundColor: palette.page },
-  centredPanel: { maxWidth: 560, maxHeight: 820, marginBottom: space.xl, borderRadius: radius.xl, borderWidth: 1, borderColor: palette.line },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: palette.page,
+  },
+  centredPanel: {
+    maxWidth: 560,
+    maxHeight: 820,
+    marginBottom: space.xl,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
   tall: { flexGrow: 1 },
   header: { paddingTop: space.m, paddingBottom: space.xs, paddingLeft: space.l, paddingRight: space.s },
   title: { flex: 1 },
   body: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.l },
   shrinking: { minHeight: 0 },
-  footer: { justifyContent: 'flex-end', padding: space.l, paddingTop: space.m, borderTopWidth: 1, borderColor: palette.line },
+  footer: {
+    justifyContent: 'flex-end',
+    padding: space.l,
+    paddingTop: space.m,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
 }));

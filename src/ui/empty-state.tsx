@@ -32,7 +32,14 @@ export function EmptyState({ picture, title, message, children }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  state: { alignSelf: 'center', alignItems: 'center', width: '100%', maxWidth: 420, paddingVertical: space.xxl, paddingHorizontal: space.l },
+  state: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 420,
+    paddingVertical: space.xxl,
+    paddingHorizontal: space.l,
+  },
   centred: { textAlign: 'center' },
   actions: { width: '100%', maxWidth: 300, marginTop: space.s },
 });

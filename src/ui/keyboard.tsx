@@ -9,7 +9,9 @@ const ROOM_UNDER_FIELD = 72;
 
 /** Scrolls the focused field clear of the keyboard. */
 export function FormScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled" {...props} />;
+  return (
+    <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled" {...props} />
+  );
 }
 
 /** Ends above the keyboard. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { TextStyle, ViewStyle } from 'react-native';
 import { Column } from './layout';
 import { Text, textSize } from './text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
-import type { TextStyle } from 'react-native';
 
 export interface LabelledProps {
   label: string;
@@ -12,7 +12,12 @@ export interface LabelledProps {
 }
 
 /** A control with its label above it, and its error or hint below. */
-export function Labelled({ label, hint, error, children }: LabelledProps & { children: ReactNode }): ReactElement {
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactElement {
   const note = error ?? hint;
   return (
     <Column gap="xs">
@@ -30,19 +35,21 @@ export function Labelled({ label, hint, error, children }: LabelledProps & { chi
 }
 
 /** The box that every input shares. */
-export const useInputStyles: () => Record<'box' | 'invalid', TextStyle> = makeStyles((palette) => ({
-  box: {
-    // 16, since Safari zooms in on anything smaller.
-    fontSize: textSize(16, 22).fontSize,
-    minHeight: TARGET,
-    minWidth: 0,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderRadius: radius.m,
-    borderWidth: 1,
-    borderColor: palette.edge,
-    backgroundColor: palette.card,
-    color: palette.text,
-  },
-  invalid: { borderColor: palette.tints.red.ink },
-}));
+export const useInputStyles: () => Record<'box' | 'invalid', TextStyle & ViewStyle> = makeStyles(
+  (palette) => ({
+    box: {
+      // 16, since Safari zooms in on anything smaller.
+      fontSize: textSize(16, 22).fontSize,
+      minHeight: TARGET,
+      minWidth: 0,
+      paddingHorizontal: space.m,
+      paddingVertical: space.s,
+      borderRadius: radius.m,
+      borderWidth: 1,
+      borderColor: palette.edge,
+      backgroundColor: palette.card,
+      color: palette.text,
+    },
+    invalid: { borderColor: palette.tints.red.ink },
+  }),
+);

@@ -21,8 +21,16 @@ export function Column({ gap = 'm', grow, style, ...rest }: Props): ReactElement
   return <View {...rest} style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} />;
 }
 
-export function Row({ gap = 's', wrap, spread, style, ...rest }: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
-  return <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />;
+export function Row({
+  gap = 's',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: Props & { wrap?: boolean; spread?: boolean }): ReactElement {
+  return (
+    <Column {...rest} gap={gap} style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]} />
+  );
 }
 
 /** Equal columns that fall under each other when they get too narrow. */

@@ -34,5 +34,12 @@ export function ListRow({ title, detail, icon, tone = 'text', trailing, ...rest 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: 48, paddingVertical: space.xs, borderRadius: radius.s },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: 48,
+    paddingVertical: space.xs,
+    borderRadius: radius.s,
+  },
 });

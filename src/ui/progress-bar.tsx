@@ -7,7 +7,14 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );

@@ -45,7 +45,15 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, leading, actions, maxWidth = READABLE_WIDTH, scroll = true, children }: Props): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  leading,
+  actions,
+  maxWidth = READABLE_WIDTH,
+  scroll = true,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   const column = [styles.column, { maxWidth }];
@@ -66,7 +74,9 @@ export function Screen({ title, subtitle, leading, actions, maxWidth = READABLE_
         {actions}
       </Row>
       {scroll ? (
-        <FormScrollView contentContainerStyle={[column, styles.content, { paddingBottom }]}>{children}</FormScrollView>
+        <FormScrollView contentContainerStyle={[column, styles.content, { paddingBottom }]}>
+          {children}
+        </FormScrollView>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

@@ -39,7 +39,9 @@ export function SearchField({ label, placeholder = label, value, onChange, ref }
       <View style={styles.icon}>
         <Icon glyph={Search} tone="muted" />
       </View>
-      {value !== '' && <IconButton label={t`Clear search`} icon={X} onPress={() => onChange('')} style={styles.clear} />}
+      {value !== '' && (
+        <IconButton label={t`Clear search`} icon={X} onPress={() => onChange('')} style={styles.clear} />
+      )}
     </View>
   );
 }

@@ -8,7 +8,8 @@ import { usePalette } from './theme';
 
 const MOST_SUGGESTIONS = 8;
 
-export interface TextFieldProps extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
+export interface TextFieldProps
+  extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
   value: string;
   onChange: (text: string) => void;
   /** Asked only once the field has had the focus. Those that match what is typed are offered under it. */
@@ -22,13 +23,22 @@ function matching(suggestions: readonly string[], typed: string): string[] {
   const matches = matcher(typed);
   const found: string[] = [];
   for (const suggestion of suggestions) {
-    if (suggestion !== typed && matches(fold(suggestion)) && found.push(suggestion) === MOST_SUGGESTIONS) break;
+    if (suggestion !== typed && matches(fold(suggestion)) && found.push(suggestion) === MOST_SUGGESTIONS)
+      break;
   }
   return found;
 }
 
 /** Text is never cut or rewritten while it is typed, since that breaks Chinese and Japanese input. */
-export function TextField({ label, hint, error, onChange, suggest, onSuggestion = onChange, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  onChange,
+  suggest,
+  onSuggestion = onChange,
+  ...input
+}: TextFieldProps): ReactElement {
   const box = useInputStyles();
   const palette = usePalette();
   // They stay after the focus has left: a form that moved at that moment would make the tap miss.

@@ -4,11 +4,17 @@ import { makeStyles } from './theme';
 import { HEADING_FONT, type Palette, type Tint } from './tokens';
 
 // Phones scale text by themselves; a browser's text size setting reaches only rem.
-const scalable = (points: number) => (Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points);
+const scalable = (points: number) =>
+  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 
-export const textSize = (size: number, line: number): TextStyle => ({ fontSize: scalable(size), lineHeight: scalable(line) });
+export const textSize = (size: number, line: number): TextStyle => ({
+  fontSize: scalable(size),
+  lineHeight: scalable(line),
+});
 
-const SERIF = { fontFamily: Platform.select({ web: `${HEADING_FONT}, Georgia, serif`, default: HEADING_FONT }) };
+const SERIF = {
+  fontFamily: Platform.select({ web: `${HEADING_FONT}, Georgia, serif`, default: HEADING_FONT }),
+};
 
 const VARIANTS = StyleSheet.create({
   display: { ...SERIF, ...textSize(34, 42) },
@@ -24,7 +30,9 @@ const VARIANTS = StyleSheet.create({
 export type Tone = Tint | 'text' | 'muted' | 'page' | 'onAccent';
 
 export const inkOf = (palette: Palette, tone: Tone): string =>
-  tone === 'text' || tone === 'muted' || tone === 'page' || tone === 'onAccent' ? palette[tone] : palette.tints[tone].ink;
+  tone === 'text' || tone === 'muted' || tone === 'page' || tone === 'onAccent'
+    ? palette[tone]
+    : palette.tints[tone].ink;
 
 const useTones = makeStyles((palette) => {
   const tones = [...Object.keys(palette.tints), 'text', 'muted', 'page', 'onAccent'] as Tone[];

@@ -21,7 +21,9 @@ export function ThemeProvider({ theme, children }: Props): ReactElement {
 export const usePalette = (): Palette => use(PaletteContext);
 
 /** Makes a hook that gives the styles for the present theme. */
-export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (palette: Palette) => Styles): () => Styles {
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
   const stylesFor = memoize((palette: Palette) => StyleSheet.create(build(palette)));
   return function useStyles() {
     return stylesFor(usePalette());

@@ -67,8 +67,20 @@ export function Toasts(): ReactElement {
 
 const useStyles = makeStyles((palette) => ({
   area: { position: 'absolute', left: space.l, right: space.l, alignItems: 'center' },
-  toast: { maxWidth: '100%', paddingLeft: space.l, borderRadius: radius.m, backgroundColor: palette.text, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+  toast: {
+    maxWidth: '100%',
+    paddingLeft: space.l,
+    borderRadius: radius.m,
+    backgroundColor: palette.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
   failure: { backgroundColor: palette.tints.red.ink },
   message: { flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
-  button: { minHeight: TARGET, minWidth: TARGET, paddingHorizontal: space.s, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: space.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

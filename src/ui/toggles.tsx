@@ -9,7 +9,11 @@ import { radius } from './tokens';
 /** The look of a checkbox, for a tappable parent that carries the role. */
 export function Tick({ checked }: { checked: boolean }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.tick, checked && styles.ticked]}>{checked && <Icon glyph={Check} tone="page" size={16} />}</View>;
+  return (
+    <View style={[styles.tick, checked && styles.ticked]}>
+      {checked && <Icon glyph={Check} tone="page" size={16} />}
+    </View>
+  );
 }
 
 interface Props {
@@ -26,13 +30,37 @@ export function SwitchRow({ label, detail, value, onChange }: Props): ReactEleme
       <View style={styles.thumb} />
     </View>
   );
-  return <ListRow role="switch" aria-checked={value} title={label} detail={detail} trailing={track} onPress={() => onChange(!value)} />;
+  return (
+    <ListRow
+      role="switch"
+      aria-checked={value}
+      title={label}
+      detail={detail}
+      trailing={track}
+      onPress={() => onChange(!value)}
+    />
+  );
 }
 
 const useStyles = makeStyles((palette) => ({
-  tick: { width: 26, height: 26, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, borderWidth: 1.5, borderColor: palette.muted, backgroundColor: palette.card },
+  tick: {
+    width: 26,
+    height: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderColor: palette.muted,
+    backgroundColor: palette.card,
+  },
   ticked: { borderColor: palette.tints.green.ink, backgroundColor: palette.tints.green.ink },
-  track: { width: 48, padding: 3, alignItems: 'flex-start', borderRadius: radius.round, backgroundColor: palette.edge },
+  track: {
+    width: 48,
+    padding: 3,
+    alignItems: 'flex-start',
+    borderRadius: radius.round,
+    backgroundColor: palette.edge,
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: palette.accent },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: palette.card },
 }));

@@ -1,5 +1,12 @@
 import type { ReactElement, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -30,7 +37,12 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Touchabl
       {...keyboard}
       role={role}
       onPress={() => onPress()}
-      style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={({ pressed, hovered }) => [
+        style,
+        hovered && styles.hovered,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
     />
   );
 }

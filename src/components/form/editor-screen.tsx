@@ -29,7 +29,17 @@ interface Props<Values> {
 }
 
 /** A form that fills a screen. It keeps a draft, and asks before it is left with unsaved changes. */
-export function EditorScreen<Values extends FieldValues>({ title, address, schema, initial, photosOf, onSave, onSaved, onAnother, children }: Props<Values>): ReactElement {
+export function EditorScreen<Values extends FieldValues>({
+  title,
+  address,
+  schema,
+  initial,
+  photosOf,
+  onSave,
+  onSaved,
+  onAnother,
+  children,
+}: Props<Values>): ReactElement {
   const navigation = useNavigation();
   const record = useRecordForm(schema, initial);
   const { isDirty } = record.form.formState;

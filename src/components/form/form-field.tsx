@@ -28,8 +28,19 @@ interface Props {
 }
 
 /** The right control for any described field, bound to the surrounding form. */
-export function FormField({ name, field, label = field.label(), hint, earlier, usual = [], ...typing }: Props): ReactElement {
-  const { field: { value, onChange, ref }, fieldState } = useController({ name });
+export function FormField({
+  name,
+  field,
+  label = field.label(),
+  hint,
+  earlier,
+  usual = [],
+  ...typing
+}: Props): ReactElement {
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController({ name });
   const earlierValues = useEarlier(earlier);
   const labelled = { label, hint, error: fieldState.error?.message };
   const control = { ...labelled, value, onChange, ref };
@@ -44,7 +55,13 @@ export function FormField({ name, field, label = field.label(), hint, earlier, u
         <Column gap="xs">
           <DateField {...control} value={isUnknown ? null : value} />
           <Row>
-            <Chip role="checkbox" label={t`Date unknown`} aria-label={t`${label}: Date unknown`} checked={isUnknown} onPress={() => onChange(isUnknown ? null : UNKNOWN_DAY)} />
+            <Chip
+              role="checkbox"
+              label={t`Date unknown`}
+              aria-label={t`${label}: Date unknown`}
+              checked={isUnknown}
+              onPress={() => onChange(isUnknown ? null : UNKNOWN_DAY)}
+            />
           </Row>
         </Column>
       );

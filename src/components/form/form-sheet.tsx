@@ -20,13 +20,25 @@ interface Props<Values> {
 }
 
 /** A short form in a sheet. */
-export function FormSheet<Values extends FieldValues>({ title, action = t`Save`, schema, initial, onSave, onClose, children }: Props<Values>): ReactElement {
+export function FormSheet<Values extends FieldValues>({
+  title,
+  action = t`Save`,
+  schema,
+  initial,
+  onSave,
+  onClose,
+  children,
+}: Props<Values>): ReactElement {
   const record = useRecordForm(schema, initial);
   const { isDirty } = record.form.formState;
   const close = async () => (!isDirty || (await confirmDiscard())) && onClose();
   const save = async () => (await record.submit(onSave)) && onClose();
   return (
-    <Sheet title={title} onClose={close} footer={<Button kind="primary" label={action} busy={record.saving} onPress={save} />}>
+    <Sheet
+      title={title}
+      onClose={close}
+      footer={<Button kind="primary" label={action} busy={record.saving} onPress={save} />}
+    >
       <Form of={record}>{children}</Form>
     </Sheet>
   );

@@ -1,7 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
 import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { AnyObjectSchema, AnySchema } from 'yup';
 import { confirm } from '@/ui/confirm';
 import { showToast } from '@/ui/toast';
@@ -25,7 +32,10 @@ export interface RecordForm<Values extends FieldValues> {
   submit(save: (values: Values) => Promise<unknown>): Promise<boolean>;
 }
 
-export function useRecordForm<Values extends FieldValues>(schema: AnySchema, initial: Values): RecordForm<Values> {
+export function useRecordForm<Values extends FieldValues>(
+  schema: AnySchema,
+  initial: Values,
+): RecordForm<Values> {
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
@@ -53,7 +63,13 @@ export function useRecordForm<Values extends FieldValues>(schema: AnySchema, ini
   return { form, work, saving, submit };
 }
 
-export function Form<Values extends FieldValues>({ of, children }: { of: RecordForm<Values>; children: ReactNode }): ReactElement {
+export function Form<Values extends FieldValues>({
+  of,
+  children,
+}: {
+  of: RecordForm<Values>;
+  children: ReactNode;
+}): ReactElement {
   return (
     <FormProvider {...of.form}>
       <WorkContext value={of.work}>{children}</WorkContext>

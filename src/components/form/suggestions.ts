@@ -7,7 +7,9 @@ import { useJournal } from '@/state/services';
 export type Earlier = (item: Item) => string | readonly string[] | undefined;
 
 const finderFor = memoize((earlier: Earlier) =>
-  memoize((items: readonly Item[]) => byPopularity(items.flatMap((item) => (item.deletedAt ? [] : (earlier(item) ?? []))))),
+  memoize((items: readonly Item[]) =>
+    byPopularity(items.flatMap((item) => (item.deletedAt ? [] : (earlier(item) ?? [])))),
+  ),
 );
 
 /** The values in use, the most used first. */

@@ -11,11 +11,18 @@ import { useEarlier, type Earlier } from './suggestions';
 
 const earlierTags: Earlier = (item) => item.tags;
 
-const tagsIn = (text: string) => text.split(/[,，、;；]/).map((tag) => tag.trim()).filter(Boolean);
+const tagsIn = (text: string) =>
+  text
+    .split(/[,，、;；]/)
+    .map((tag) => tag.trim())
+    .filter(Boolean);
 
 /** For the `tags` of the surrounding form. What is being typed is in the form already, so Save never loses it. */
 export function TagsField(): ReactElement {
-  const { field: { value, onChange, ref }, fieldState } = useController<{ tags: string[] }>({ name: 'tags' });
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController<{ tags: string[] }>({ name: 'tags' });
   const earlier = useEarlier(earlierTags);
   const [typing, setTyping] = useState({ text: '', added: 0 });
   const tags = value as string[];
@@ -45,7 +52,18 @@ export function TagsField(): ReactElement {
       {entered.length > 0 && (
         <ChipGroup label={t`Added tags`}>
           {entered.map((tag) => (
-            <Chip key={tag} label={tag} aria-label={t`Remove ${tag}`} icon={X} onPress={() => update(entered.filter((other) => other !== tag), typing.text)} />
+            <Chip
+              key={tag}
+              label={tag}
+              aria-label={t`Remove ${tag}`}
+              icon={X}
+              onPress={() =>
+                update(
+                  entered.filter((other) => other !== tag),
+                  typing.text,
+                )
+              }
+            />
           ))}
         </ChipGroup>
       )}

@@ -12,13 +12,23 @@ const PAUSE_MS = 400;
 const quietly = (write: Promise<void>) => void write.catch(() => {});
 
 /** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form goes. */
-export function useDraft<Values extends FieldValues>(form: UseFormReturn<Values>, address: string, photosOf: (values: Values) => Id[]): void {
+export function useDraft<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  address: string,
+  photosOf: (values: Values) => Id[],
+): void {
   const journal = useJournal();
   const keep = useEffectEvent(() => {
     const values = form.getValues();
     const initial: FieldValues = form.formState.defaultValues!;
-    const changed = Object.entries(values).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key]));
-    quietly(changed.length > 0 ? keepDraft(journal, address, Object.fromEntries(changed), photosOf(values)) : dropDraft(journal, address));
+    const changed = Object.entries(values).filter(
+      ([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key]),
+    );
+    quietly(
+      changed.length > 0
+        ? keepDraft(journal, address, Object.fromEntries(changed), photosOf(values))
+        : dropDraft(journal, address),
+    );
   });
   useEffect(() => {
     const draft = journal.snapshot.device(DRAFTS)[address];

@@ -17,5 +17,13 @@ function choose(category: string) {
 export const CategoryChips: FunctionComponent = memo(function CategoryChips() {
   const value = useGallery(({ filter }) => filter.chosen.category?.join() ?? ALL);
   const options = [{ value: ALL, label: t`All` }, ...optionsOf(CATEGORY_GROUP_LABELS)];
-  return <ChoiceChips label={t`Category`} scrollInset={space.l} options={options} value={value} onChange={choose} />;
+  return (
+    <ChoiceChips
+      label={t`Category`}
+      scrollInset={space.l}
+      options={options}
+      value={value}
+      onChange={choose}
+    />
+  );
 });

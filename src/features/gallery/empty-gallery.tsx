@@ -36,20 +36,30 @@ export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElemen
   if (!isShelfEmpty) {
     return (
       <EmptyState title={t`Nothing matches`} message={t`Try another word, or fewer filters.`}>
-        <Button label={t`Clear search and filters`} onPress={() => useGallery.setState({ query: '', filter: NO_FILTER })} />
+        <Button
+          label={t`Clear search and filters`}
+          onPress={() => useGallery.setState({ query: '', filter: NO_FILTER })}
+        />
       </EmptyState>
     );
   }
   if (shelf === 'cancelled') return <EmptyState title={t`No cancelled orders`} />;
   if (shelf === 'wishlist') {
     return (
-      <EmptyState title={t`No wishes yet`} message={t`Keep what you have your eye on here. Wishes count in none of your figures.`}>
+      <EmptyState
+        title={t`No wishes yet`}
+        message={t`Keep what you have your eye on here. Wishes count in none of your figures.`}
+      >
         <Button kind="primary" label={t`Add wish`} icon={Plus} onPress={addItem} />
       </EmptyState>
     );
   }
   return (
-    <EmptyState picture={cabinet} title={t`No items yet`} message={t`Add a head, a wig or a whole preorder. It all stays on this device.`}>
+    <EmptyState
+      picture={cabinet}
+      title={t`No items yet`}
+      message={t`Add a head, a wig or a whole preorder. It all stays on this device.`}
+    >
       <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} />
       <Button label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
       {starters}

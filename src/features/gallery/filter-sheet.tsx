@@ -30,7 +30,9 @@ function Choice({ choice: { label, options }, values, onChange }: ChoiceProps): 
   const shown = options.filter((option) => found.has(option) || values.includes(option.value));
   return (
     <Labelled label={label} hint={options.length === 0 ? t`None yet` : undefined}>
-      {options.length > MOST_CHIPS && <SearchField label={t`Search: ${label}`} value={query} onChange={setQuery} />}
+      {options.length > MOST_CHIPS && (
+        <SearchField label={t`Search: ${label}`} value={query} onChange={setQuery} />
+      )}
       <MultipleChips label={label} options={shown} values={values} onChange={onChange} />
     </Labelled>
   );
@@ -53,7 +55,11 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   const buttons = (
     <>
       <Button kind="outline" label={t`Reset`} onPress={() => use(NO_FILTER)} />
-      <Button kind="primary" label={t`Apply`} onPress={() => (fromError || toError ? setChecked(true) : use(filter))} />
+      <Button
+        kind="primary"
+        label={t`Apply`}
+        onPress={() => (fromError || toError ? setChecked(true) : use(filter))}
+      />
     </>
   );
   return (
@@ -67,8 +73,18 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
         />
       ))}
       <SideBySide>
-        <DateField label={t`Purchased from`} error={checked ? fromError : undefined} value={orderedFrom} onChange={(day) => setFilter({ ...filter, orderedFrom: day })} />
-        <DateField label={t`Purchased until`} error={checked ? toError : undefined} value={orderedTo} onChange={(day) => setFilter({ ...filter, orderedTo: day })} />
+        <DateField
+          label={t`Purchased from`}
+          error={checked ? fromError : undefined}
+          value={orderedFrom}
+          onChange={(day) => setFilter({ ...filter, orderedFrom: day })}
+        />
+        <DateField
+          label={t`Purchased until`}
+          error={checked ? toError : undefined}
+          value={orderedTo}
+          onChange={(day) => setFilter({ ...filter, orderedTo: day })}
+        />
       </SideBySide>
     </Sheet>
   );

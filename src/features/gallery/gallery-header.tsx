@@ -38,7 +38,13 @@ function Search(): ReactElement {
   const input = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => onShortcut('/', () => input.current?.focus()), []));
   return (
-    <SearchField ref={input} label={t`Search`} placeholder={t`Search name, tag, store…`} value={query} onChange={(text) => useGallery.setState({ query: text })} />
+    <SearchField
+      ref={input}
+      label={t`Search`}
+      placeholder={t`Search name, tag, store…`}
+      value={query}
+      onChange={(text) => useGallery.setState({ query: text })}
+    />
   );
 }
 
@@ -55,7 +61,9 @@ export function GalleryHeader({ shown }: { shown: number }): ReactElement {
           <IconButton label={t`Sort`} icon={ArrowDownUp} onPress={() => setSheet('sort')} />
           <ViewToggle />
           <IconButton label={t`More`} icon={Ellipsis} onPress={() => setSheet('more')} />
-          {isWide && <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />}
+          {isWide && (
+            <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
+          )}
         </Row>
         <ShelfTabs shown={shown} />
         <Row>

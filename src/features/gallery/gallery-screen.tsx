@@ -35,12 +35,23 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
       {isSelecting ? (
         <SelectionBar shown={items} />
       ) : (
-        !isWide && items.length > 0 && <IconButton kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
+        !isWide &&
+        items.length > 0 && (
+          <IconButton kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
+        )
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  add: { position: 'absolute', right: space.l, bottom: space.l, width: 56, height: 56, borderRadius: radius.round, boxShadow: '0 6px 16px rgba(90, 20, 45, 0.35)' },
+  add: {
+    position: 'absolute',
+    right: space.l,
+    bottom: space.l,
+    width: 56,
+    height: 56,
+    borderRadius: radius.round,
+    boxShadow: '0 6px 16px rgba(90, 20, 45, 0.35)',
+  },
 });

@@ -27,7 +27,12 @@ const Cell = memo(function Cell({ item, viewMode }: { item: Item; viewMode: Sett
   const Shown = VIEWS[viewMode];
   return (
     <View style={[styles.cell, viewMode === 'grid' && styles.tile]}>
-      <Shown item={item} selected={selected} onPress={selected === undefined ? undefined : toggleSelected} onLongPress={toggleSelected} />
+      <Shown
+        item={item}
+        selected={selected}
+        onPress={selected === undefined ? undefined : toggleSelected}
+        onLongPress={toggleSelected}
+      />
     </View>
   );
 });
@@ -44,7 +49,10 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const tilesAcross = useColumnCount();
   const rowsAcross = useColumnCount(420, 1);
   const list = useRef<FlashListRef<Item>>(null);
-  const renderItem = useCallback(({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />, [viewMode]);
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />,
+    [viewMode],
+  );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
   return (
     <FlashList

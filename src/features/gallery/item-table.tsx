@@ -18,7 +18,7 @@ export function TableHeading(): ReactElement {
     [t`Name`, styles.name],
     [t`Category`, styles.category],
     [t`Status`, styles.status],
-    [t`Paid / total`, [styles.money, styles.figure]],
+    [t`Paid / total`, styles.money],
   ] as const;
   return (
     <View style={[styles.row, styles.heading]}>
@@ -65,11 +65,19 @@ export function TableRow(props: ItemLinkProps): ReactElement {
 }
 
 const useStyles = makeStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.s, minHeight: TARGET, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: palette.line },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: TARGET,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
   heading: { minHeight: 0 },
   name: { flex: 6 },
   category: { flex: 4 },
   status: { flex: 5 },
-  money: { flex: 5, justifyContent: 'flex-end', rowGap: 0 },
+  money: { flex: 5, justifyContent: 'flex-end', rowGap: 0, textAlign: 'right' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

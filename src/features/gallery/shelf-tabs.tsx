@@ -27,8 +27,18 @@ export function ShelfTabs({ shown }: { shown: number }): ReactElement {
     <Row spread>
       <Row wrap gap="l" role="tablist" aria-label={t`Shelves`} style={styles.tabs}>
         {offered.map((shelf) => (
-          <Touchable key={shelf} role="tab" aria-selected={shelf === open} style={styles.tab} onPress={() => useGallery.setState({ shelf })}>
-            <Text variant="label" tone={shelf === open ? 'text' : 'muted'} style={[styles.label, shelf === open && styles.open]}>
+          <Touchable
+            key={shelf}
+            role="tab"
+            aria-selected={shelf === open}
+            style={styles.tab}
+            onPress={() => useGallery.setState({ shelf })}
+          >
+            <Text
+              variant="label"
+              tone={shelf === open ? 'text' : 'muted'}
+              style={[styles.label, shelf === open && styles.open]}
+            >
               {LABELS[shelf](shelves[shelf].length)}
             </Text>
           </Touchable>

@@ -25,10 +25,22 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
     <Sheet title={t`Sort by`} onClose={onClose}>
       <Column gap="none" role="radiogroup" aria-label={t`Sort by`}>
         {optionsOf(KEY_LABELS).map(({ value, label }) => (
-          <ListRow key={value} role="radio" aria-checked={value === sortKey} title={label} trailing={<Tick checked={value === sortKey} />} onPress={() => change({ sortKey: value })} />
+          <ListRow
+            key={value}
+            role="radio"
+            aria-checked={value === sortKey}
+            title={label}
+            trailing={<Tick checked={value === sortKey} />}
+            onPress={() => change({ sortKey: value })}
+          />
         ))}
       </Column>
-      <ChoiceChips label={t`Direction`} options={optionsOf(DIRECTION_LABELS)} value={sortDir} onChange={(value) => change({ sortDir: value })} />
+      <ChoiceChips
+        label={t`Direction`}
+        options={optionsOf(DIRECTION_LABELS)}
+        value={sortDir}
+        onChange={(value) => change({ sortDir: value })}
+      />
     </Sheet>
   );
 }

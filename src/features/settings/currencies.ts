@@ -20,8 +20,18 @@ const namedIn = onePerName((language) =>
   CODES.trim()
     .split(/\s+/)
     .map((code) => {
-      const spelled = new Intl.NumberFormat(language, { style: 'currency', currency: code, currencyDisplay: 'name' });
-      return { code, name: spelled.format(2).replace(/[\d.,]+/, '').trim() };
+      const spelled = new Intl.NumberFormat(language, {
+        style: 'currency',
+        currency: code,
+        currencyDisplay: 'name',
+      });
+      return {
+        code,
+        name: spelled
+          .format(2)
+          .replace(/[\d.,]+/, '')
+          .trim(),
+      };
     }),
 );
 

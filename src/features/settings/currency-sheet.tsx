@@ -40,7 +40,12 @@ export function CurrencySheet({ onClose }: { onClose: () => void }): ReactElemen
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Text tone="muted">{t`Nothing matches`}</Text>}
         renderItem={({ item: { code, name } }) => (
-          <ListRow title={code} detail={name} trailing={code === settings.currency ? <Tick checked /> : null} onPress={() => choose(code)} />
+          <ListRow
+            title={code}
+            detail={name}
+            trailing={code === settings.currency ? <Tick checked /> : null}
+            onPress={() => choose(code)}
+          />
         )}
       />
     </Sheet>

@@ -22,14 +22,20 @@ import { space } from '@/ui/tokens';
 
 async function confirmAndPurge(journal: Journal, items: readonly Item[]) {
   const count = items.length;
-  const name = items[0]?.name;
+  const name = items[0]!.name;
   const agreed = await confirm({
     title: count === 1 ? t`Remove “${name}” for good?` : plural(count, { other: 'Remove # items for good?' }),
     message: t`The photos go too. This cannot be undone.`,
     action: t`Remove for good`,
     destructive: true,
   });
-  if (agreed) await attempt(purgeItems(journal, items.map((item) => item.id)));
+  if (agreed)
+    await attempt(
+      purgeItems(
+        journal,
+        items.map((item) => item.id),
+      ),
+    );
 }
 
 function DeletedRow({ item }: { item: Item }): ReactElement {
@@ -38,11 +44,26 @@ function DeletedRow({ item }: { item: Item }): ReactElement {
   const daysLeft = daysUntilPurge(item, journal.now());
   const buttons = (
     <Row gap="xs">
-      <IconButton kind="tinted" label={t`Restore ${name}`} icon={Undo} onPress={() => offerUndo(t`“${name}” restored`, undeleteItems(journal, [id]))} />
-      <IconButton label={t`Remove ${name} for good`} icon={Trash} onPress={() => confirmAndPurge(journal, [item])} />
+      <IconButton
+        kind="tinted"
+        label={t`Restore ${name}`}
+        icon={Undo}
+        onPress={() => offerUndo(t`“${name}” restored`, undeleteItems(journal, [id]))}
+      />
+      <IconButton
+        label={t`Remove ${name} for good`}
+        icon={Trash}
+        onPress={() => confirmAndPurge(journal, [item])}
+      />
     </Row>
   );
-  return <ItemRow item={item} detail={plural(daysLeft, { one: '# day left', other: '# days left' })} action={buttons} />;
+  return (
+    <ItemRow
+      item={item}
+      detail={plural(daysLeft, { one: '# day left', other: '# days left' })}
+      action={buttons}
+    />
+  );
 }
 
 export function DeletedScreen(): ReactElement {
@@ -52,14 +73,23 @@ export function DeletedScreen(): ReactElement {
     <Screen
       title={t`Recently deleted`}
       leading={<BackButton />}
-      actions={deleted.length > 0 && <Button kind="plain" label={t`Remove all`} onPress={() => confirmAndPurge(journal, deleted)} />}
+      actions={
+        deleted.length > 0 && (
+          <Button kind="plain" label={t`Remove all`} onPress={() => confirmAndPurge(journal, deleted)} />
+        )
+      }
       scroll={false}
     >
       <FlashList
         data={deleted}
         renderItem={({ item }) => <DeletedRow item={item} />}
         contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.xxl }}
-        ListEmptyComponent={<EmptyState title={t`Nothing deleted`} message={t`A deleted item waits here for ${days} days, in case you want it back.`} />}
+        ListEmptyComponent={
+          <EmptyState
+            title={t`Nothing deleted`}
+            message={t`A deleted item waits here for ${days} days, in case you want it back.`}
+          />
+        }
       />
     </Screen>
   );

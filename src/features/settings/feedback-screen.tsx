@@ -41,9 +41,21 @@ export function FeedbackScreen(): ReactElement {
 
   return (
     <Screen title={t`Feedback`} leading={<BackButton />}>
-      <TextField multiline numberOfLines={6} label={t`Your question, problem or idea`} error={outcome === 'empty' ? t`Write a few words first` : undefined} value={text} onChange={change} />
+      <TextField
+        multiline
+        numberOfLines={6}
+        label={t`Your question, problem or idea`}
+        error={outcome === 'empty' ? t`Write a few words first` : undefined}
+        value={text}
+        onChange={change}
+      />
       <Card>
-        <SwitchRow label={t`Add device and version details`} detail={t`Nothing from your journal is added.`} value={withDetails} onChange={setWithDetails} />
+        <SwitchRow
+          label={t`Add device and version details`}
+          detail={t`Nothing from your journal is added.`}
+          value={withDetails}
+          onChange={setWithDetails}
+        />
         {withDetails && (
           <Text variant="small" selectable>
             {describeDevice()}
@@ -55,7 +67,12 @@ export function FeedbackScreen(): ReactElement {
         <Banner
           tint={outcome === 'opened' ? 'neutral' : 'amber'}
           title={outcome === 'opened' ? t`Send it from your mail app` : t`No mail app answered`}
-          detail={[t`You can also copy the text and send it another way. It stays here until you clear it.`, feedbackAddress].join(' ').trim()}
+          detail={[
+            t`You can also copy the text and send it another way. It stays here until you clear it.`,
+            feedbackAddress,
+          ]
+            .join(' ')
+            .trim()}
         >
           <Button kind="plain" label={t`Copy text`} onPress={copy} />
           <Button kind="plain" label={t`Clear`} onPress={() => change('')} />

@@ -30,24 +30,52 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
   return (
     <Screen title={t`Settings`}>
       <Card tight>
-        <ListRow title={t`Reminders`} detail={t`Final payments, shipping fees and deliveries`} icon={Bell} onPress={() => router.push('/reminders')} />
-        <ListRow title={t`Currency`} detail={settings.currency} icon={Coins} onPress={() => setChoosingCurrency(true)} />
+        <ListRow
+          title={t`Reminders`}
+          detail={t`Final payments, shipping fees and deliveries`}
+          icon={Bell}
+          onPress={() => router.push('/reminders')}
+        />
+        <ListRow
+          title={t`Currency`}
+          detail={settings.currency}
+          icon={Coins}
+          onPress={() => setChoosingCurrency(true)}
+        />
       </Card>
       <Card title={t`Appearance`}>
         <Labelled label={t`Theme`}>
-          <ChoiceChips label={t`Theme`} options={optionsOf(THEME_LABELS)} value={settings.theme} onChange={(theme) => change({ theme })} />
+          <ChoiceChips
+            label={t`Theme`}
+            options={optionsOf(THEME_LABELS)}
+            value={settings.theme}
+            onChange={(theme) => change({ theme })}
+          />
         </Labelled>
       </Card>
       {backups}
       <Card tight title={t`Your collection`}>
         <ListRow title={t`Import spreadsheet`} icon={FileUp} onPress={() => router.push('/import')} />
         <ListRow title={t`Export or print`} icon={FileDown} onPress={() => router.push('/export')} />
-        <ListRow title={t`Recently deleted`} detail={count > 0 ? plural(count, { one: '# item', other: '# items' }) : undefined} icon={Trash} onPress={() => router.push('/deleted')} />
+        <ListRow
+          title={t`Recently deleted`}
+          detail={count > 0 ? plural(count, { one: '# item', other: '# items' }) : undefined}
+          icon={Trash}
+          onPress={() => router.push('/deleted')}
+        />
       </Card>
       <Card tight>
-        <ListRow title={t`Feedback`} detail={t`Questions, problems and ideas`} icon={Mail} onPress={() => router.push('/feedback')} />
+        <ListRow
+          title={t`Feedback`}
+          detail={t`Questions, problems and ideas`}
+          icon={Mail}
+          onPress={() => router.push('/feedback')}
+        />
       </Card>
-      <Text variant="small" tone="muted">{t`Doll Journal ${appVersion}. No account, no server: your journal stays with you.`}</Text>
+      <Text
+        variant="small"
+        tone="muted"
+      >{t`Doll Journal ${appVersion}. No account, no server: your journal stays with you.`}</Text>
       {isChoosingCurrency && <CurrencySheet onClose={() => setChoosingCurrency(false)} />}
     </Screen>
   );

@@ -41,7 +41,12 @@ function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
         <View style={!inRail && [styles.pill, isHere && styles.here]}>
           <Icon glyph={icon} tone={tone} size={22} />
         </View>
-        <Text variant={inRail ? 'strong' : 'caption'} tone={tone} maxFontSizeMultiplier={1.2} style={inRail ? styles.railLabel : styles.barLabel}>
+        <Text
+          variant={inRail ? 'strong' : 'caption'}
+          tone={tone}
+          maxFontSizeMultiplier={1.2}
+          style={inRail ? styles.railLabel : styles.barLabel}
+        >
           {label()}
         </Text>
       </Touchable>
@@ -74,9 +79,23 @@ const useStyles = makeStyles((palette) => ({
   // Five labels share the narrowest screen, so they keep their size, as the system's tab bars do.
   barLabel: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.round },
-  rail: { width: RAIL_WIDTH, gap: space.xs, padding: space.m, borderRightWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  rail: {
+    width: RAIL_WIDTH,
+    gap: space.xs,
+    padding: space.m,
+    borderRightWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   name: { paddingHorizontal: space.m, marginTop: space.m, marginBottom: space.l },
-  railTab: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: TARGET, paddingHorizontal: space.m, borderRadius: radius.m },
+  railTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: TARGET,
+    paddingHorizontal: space.m,
+    borderRadius: radius.m,
+  },
   here: { backgroundColor: palette.tints.accent.ground },
   railLabel: { flexShrink: 1 },
 }));

@@ -10,7 +10,10 @@ import type { Obstacle } from './opening';
 export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactElement {
   if ('takeOver' in obstacle) {
     return (
-      <Notice title={t`The journal is open in another tab`} message={t`One tab at a time can use it, so that no change is lost.`}>
+      <Notice
+        title={t`The journal is open in another tab`}
+        message={t`One tab at a time can use it, so that no change is lost.`}
+      >
         <Button kind="primary" label={t`Use it here`} onPress={obstacle.takeOver} />
       </Notice>
     );
@@ -18,7 +21,10 @@ export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactEleme
   const retry = <Button kind="primary" label={t`Try again`} onPress={reloadAppAsync} />;
   if (obstacle.error instanceof WrittenByNewerApp) {
     return (
-      <Notice title={t`Update the app to open this journal`} message={t`A newer version of the app saved it. It is untouched, and opens again once you update.`}>
+      <Notice
+        title={t`Update the app to open this journal`}
+        message={t`A newer version of the app saved it. It is untouched, and opens again once you update.`}
+      >
         {retry}
       </Notice>
     );
@@ -40,7 +46,11 @@ export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement 
     void retry();
   };
   return (
-    <Notice title={t`Something went wrong on this screen`} message={t`Everything that you saved is safe.`} cause={String(error)}>
+    <Notice
+      title={t`Something went wrong on this screen`}
+      message={t`Everything that you saved is safe.`}
+      cause={String(error)}
+    >
       <Button kind="primary" label={t`Back to the Gallery`} onPress={recover} />
     </Notice>
   );

@@ -20,7 +20,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
   const isOpen = useSession(({ own }) => own !== null);
   const obstacle = useObstacle();
   // A browser swaps the font in when it arrives; a phone would not.
-  const isReady = (isOpen || obstacle !== null) && (fontLoaded || fontError !== null || Platform.OS === 'web');
+  const isReady =
+    (isOpen || obstacle !== null) && (fontLoaded || fontError !== null || Platform.OS === 'web');
 
   useEffect(() => {
     if (!useSession.getState().own) void openOwnJournal();
@@ -30,7 +31,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
   }, [isReady]);
 
   if (!isReady) return null;
-  if (!isOpen) return <ThemeProvider theme="system">{obstacle && <ObstacleNotice obstacle={obstacle} />}</ThemeProvider>;
+  if (!isOpen)
+    return <ThemeProvider theme="system">{obstacle && <ObstacleNotice obstacle={obstacle} />}</ThemeProvider>;
   return (
     <KeyboardProvider>
       <Frame>{children}</Frame>

@@ -5,5 +5,11 @@ import { TabBar } from './navigation';
 
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
-  return <Tabs backBehavior="history" screenOptions={{ headerShown: false }} tabBar={() => !isWide && <TabBar />} />;
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={() => !isWide && <TabBar />}
+    />
+  );
 }

@@ -50,7 +50,10 @@ export const BULK_EDITS: BulkEdit[] = [
     icon: Eraser,
     fields: { tags },
     control: <TagsField />,
-    edit: (item, values) => ({ ...item, tags: item.tags.filter((tag) => !values.tags.map(fold).includes(fold(tag))) }),
+    edit: (item, values) => ({
+      ...item,
+      tags: item.tags.filter((tag) => !values.tags.map(fold).includes(fold(tag))),
+    }),
   },
   {
     title: () => t`Set where they are kept`,

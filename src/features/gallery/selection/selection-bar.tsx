@@ -31,7 +31,11 @@ export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElemen
   const hasAll = count > 0 && count === shown.length;
 
   async function save({ edit }: BulkEdit, values: FieldValues) {
-    const undo = await editItems(journal, chosen.map((item) => item.id), (item) => edit(item, values));
+    const undo = await editItems(
+      journal,
+      chosen.map((item) => item.id),
+      (item) => edit(item, values),
+    );
     announceUndo(plural(count, { one: '# item changed', other: '# items changed' }), undo);
     stopSelecting();
   }
@@ -42,18 +46,46 @@ export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElemen
       <Text variant="strong" aria-live="polite" style={styles.count}>
         {plural(count, { other: '# selected' })}
       </Text>
-      <Button kind="plain" label={hasAll ? t`None` : t`All`} aria-label={hasAll ? t`Select none` : t`Select all`} onPress={() => select(hasAll ? [] : shown.map((item) => item.id))} />
-      <IconButton kind="tinted" label={t`Change selected`} icon={Pencil} disabled={count === 0} onPress={() => setSheet('menu')} />
-      <IconButton kind="danger" label={t`Delete selected`} icon={Trash} disabled={count === 0} onPress={async () => (await confirmAndDelete(journal, chosen)) && stopSelecting()} />
+      <Button
+        kind="plain"
+        label={hasAll ? t`None` : t`All`}
+        aria-label={hasAll ? t`Select none` : t`Select all`}
+        onPress={() => select(hasAll ? [] : shown.map((item) => item.id))}
+      />
+      <IconButton
+        kind="tinted"
+        label={t`Change selected`}
+        icon={Pencil}
+        disabled={count === 0}
+        onPress={() => setSheet('menu')}
+      />
+      <IconButton
+        kind="danger"
+        label={t`Delete selected`}
+        icon={Trash}
+        disabled={count === 0}
+        onPress={async () => (await confirmAndDelete(journal, chosen)) && stopSelecting()}
+      />
       {sheet === 'menu' && (
         <Menu
           title={plural(count, { one: 'Change # item', other: 'Change # items' })}
-          entries={BULK_EDITS.map((bulk) => ({ title: bulk.title(), icon: bulk.icon, onPress: () => setSheet(bulk) }))}
+          entries={BULK_EDITS.map((bulk) => ({
+            title: bulk.title(),
+            icon: bulk.icon,
+            onPress: () => setSheet(bulk),
+          }))}
           onClose={() => setSheet(null)}
         />
       )}
       {sheet && sheet !== 'menu' && (
-        <FormSheet title={sheet.title()} action={t`Apply`} schema={schemaOf(sheet.fields)} initial={blankOf<FieldValues>(sheet.fields)} onSave={(values) => save(sheet, values)} onClose={() => setSheet(null)}>
+        <FormSheet
+          title={sheet.title()}
+          action={t`Apply`}
+          schema={schemaOf(sheet.fields)}
+          initial={blankOf<FieldValues>(sheet.fields)}
+          onSave={(values) => save(sheet, values)}
+          onClose={() => setSheet(null)}
+        >
           {sheet.control}
         </FormSheet>
       )}
@@ -62,6 +94,12 @@ export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElemen
 }
 
 const useStyles = makeStyles((palette) => ({
-  bar: { padding: space.s, paddingRight: space.l, borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
+  bar: {
+    padding: space.s,
+    paddingRight: space.l,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
   count: { flexGrow: 1 },
 }));

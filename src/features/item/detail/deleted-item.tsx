@@ -11,7 +11,10 @@ import { Button } from '@/ui/button';
 export function DeletedItem({ item: { id, name } }: { item: Item }): ReactElement {
   const journal = useJournal();
   return (
-    <Notice title={t`“${name}” was deleted`} message={t`It is still in “Recently deleted”, with all that it held.`}>
+    <Notice
+      title={t`“${name}” was deleted`}
+      message={t`It is still in “Recently deleted”, with all that it held.`}
+    >
       <Button kind="primary" label={t`Back to the Gallery`} onPress={() => router.dismissTo('/')} />
       <Button label={t`Restore`} onPress={() => attempt(undeleteItems(journal, [id]))} />
     </Notice>

@@ -26,12 +26,30 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   return (
     <Card tight>
       {isKept && takesMakeup && item.makeup.length === 0 && (
-        <ListRow title={t`Send to an artist`} icon={Brush} trailing={null} onPress={() => openSessionEditor(item)} />
+        <ListRow
+          title={t`Send to an artist`}
+          icon={Brush}
+          trailing={null}
+          onPress={() => openSessionEditor(item)}
+        />
       )}
-      {isKept && <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />}
+      {isKept && (
+        <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />
+      )}
       <ListRow title={t`Share`} icon={Share} trailing={null} onPress={() => setSheet('share')} />
-      <ListRow title={t`Duplicate`} icon={Copy} trailing={null} onPress={() => router.push(`/item/new?copy=${item.id}`)} />
-      <ListRow title={t`Delete`} icon={Trash} tone="red" trailing={null} onPress={async () => (await confirmAndDelete(journal, [item])) && goBack()} />
+      <ListRow
+        title={t`Duplicate`}
+        icon={Copy}
+        trailing={null}
+        onPress={() => router.push(`/item/new?copy=${item.id}`)}
+      />
+      <ListRow
+        title={t`Delete`}
+        icon={Trash}
+        tone="red"
+        trailing={null}
+        onPress={async () => (await confirmAndDelete(journal, [item])) && goBack()}
+      />
       {sheet === 'sell' && <MarkSoldSheet item={item} onClose={close} />}
       {sheet === 'share' && <ShareSheet item={item} onClose={close} />}
     </Card>

@@ -24,7 +24,11 @@ import { ItemActions } from './item-actions';
 function ItemDetail({ item }: { item: Item }): ReactElement {
   const { id, name, category, photoIds, tags, notes, details } = item;
   return (
-    <ShowcaseScreen title={name} picture={<PhotoCarousel photoIds={photoIds} category={category} seed={id} name={name} />} onEdit={() => router.push(`/item/${id}/edit`)}>
+    <ShowcaseScreen
+      title={name}
+      picture={<PhotoCarousel photoIds={photoIds} category={category} seed={id} name={name} />}
+      onEdit={() => router.push(`/item/${id}/edit`)}
+    >
       <Column gap="s">
         <Row wrap>
           <StatusBadges item={item} />
@@ -55,5 +59,9 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
 }
 
 export function ItemDetailScreen(): ReactElement {
-  return <RouteItem>{(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail item={item} />)}</RouteItem>;
+  return (
+    <RouteItem>
+      {(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail item={item} />)}
+    </RouteItem>
+  );
 }

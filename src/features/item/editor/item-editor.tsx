@@ -28,7 +28,12 @@ interface Props {
 function ItemEditor(props: Props): ReactElement {
   const journal = useJournal();
   return (
-    <EditorScreen {...props} schema={itemSchema} photosOf={photoIdsOf} onSave={(item) => saveItem(journal, item)}>
+    <EditorScreen
+      {...props}
+      schema={itemSchema}
+      photosOf={photoIdsOf}
+      onSave={(item) => saveItem(journal, item)}
+    >
       <FormField name="photoIds" field={ITEM_FIELDS.photoIds} />
       <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
       <FormField name="category" field={ITEM_FIELDS.category} />
@@ -44,16 +49,26 @@ function ItemEditor(props: Props): ReactElement {
 
 // No category is chosen for the collector: the empty one fails validation until they pick.
 const blankItem = (category: string | undefined, isWish: boolean) =>
-  newItem({ category: CATEGORIES.find((known) => known === category) ?? ('' as Category), wish: isWish ? newWish() : null });
+  newItem({
+    category: CATEGORIES.find((known) => known === category) ?? ('' as Category),
+    wish: isWish ? newWish() : null,
+  });
 
 export function NewItemScreen(): ReactElement {
-  const { category, wish, copy } = useLocalSearchParams<{ category?: string; wish?: string; copy?: string }>();
+  const { category, wish, copy } = useLocalSearchParams<{
+    category?: string;
+    wish?: string;
+    copy?: string;
+  }>();
   const { snapshot } = useJournal();
   const [initial, setInitial] = useState(() => {
     const original = snapshot.item(copy ?? '');
     return original ? duplicateOf(original) : blankItem(category, Boolean(wish));
   });
-  const [query] = useState(() => new URLSearchParams({ ...(category && { category }), ...(wish && { wish }), ...(copy && { copy }) }));
+  const [query] = useState(
+    () =>
+      new URLSearchParams({ ...(category && { category }), ...(wish && { wish }), ...(copy && { copy }) }),
+  );
   return (
     <ItemEditor
       key={initial.id}
@@ -70,5 +85,16 @@ export function NewItemScreen(): ReactElement {
 }
 
 export function EditItemScreen(): ReactElement {
-  return <RouteItem>{(item) => <ItemEditor title={t`Edit item`} address={`/item/${item.id}/edit`} initial={item} onSaved={() => backToItem(item)} />}</RouteItem>;
+  return (
+    <RouteItem>
+      {(item) => (
+        <ItemEditor
+          title={t`Edit item`}
+          address={`/item/${item.id}/edit`}
+          initial={item}
+          onSaved={() => backToItem(item)}
+        />
+      )}
+    </RouteItem>
+  );
 }

@@ -14,7 +14,8 @@ import { MODULE_KINDS } from './module-kinds';
 
 const NAMES = Object.keys(MODULE_KINDS) as ModuleName[];
 
-const modulesOf = (item: Item) => NAMES.filter((name) => (name === 'makeup' ? item.makeup.length > 0 : item[name]));
+const modulesOf = (item: Item) =>
+  NAMES.filter((name) => (name === 'makeup' ? item.makeup.length > 0 : item[name]));
 
 export function Modules(): ReactElement {
   const { setValue, clearErrors } = useFormContext<Item>();
@@ -22,12 +23,15 @@ export function Modules(): ReactElement {
   const today = useToday();
   const [isChoosing, setChoosing] = useState(false);
   const set = (name: ModuleName, value: Item[ModuleName]) => setValue(name, value, { shouldDirty: true });
-  const offered = NAMES.filter((name) => !present.some((other) => other === name || MODULE_KINDS[name].excludes?.includes(other)));
+  const offered = NAMES.filter(
+    (name) => !present.some((other) => other === name || MODULE_KINDS[name].excludes?.includes(other)),
+  );
 
   async function remove(name: ModuleName) {
     const module = MODULE_LABELS[name]();
     const message = t`All that it holds is removed when you save.`;
-    if (!(await confirm({ title: t`Remove ${module}?`, message, action: t`Remove`, destructive: true }))) return;
+    if (!(await confirm({ title: t`Remove ${module}?`, message, action: t`Remove`, destructive: true })))
+      return;
     set(name, NO_MODULES[name]);
     clearErrors(name);
   }
@@ -38,18 +42,36 @@ export function Modules(): ReactElement {
         const { Fields } = MODULE_KINDS[name];
         const module = MODULE_LABELS[name]();
         return (
-          <Card key={name} title={module} aside={<Button kind="plain" label={t`Remove`} aria-label={t`Remove ${module}`} onPress={() => remove(name)} />}>
+          <Card
+            key={name}
+            title={module}
+            aside={
+              <Button
+                kind="plain"
+                label={t`Remove`}
+                aria-label={t`Remove ${module}`}
+                onPress={() => remove(name)}
+              />
+            }
+          >
             <Fields />
           </Card>
         );
       })}
-      {offered.length > 0 && <Button kind="dashed" icon={Plus} label={t`Add module`} onPress={() => setChoosing(true)} />}
+      {offered.length > 0 && (
+        <Button kind="dashed" icon={Plus} label={t`Add module`} onPress={() => setChoosing(true)} />
+      )}
       {isChoosing && (
         <Menu
           title={t`Add module`}
           entries={offered.map((name) => {
             const { icon, summary, fresh } = MODULE_KINDS[name];
-            return { title: MODULE_LABELS[name](), detail: summary(), icon, onPress: () => set(name, fresh(today)) };
+            return {
+              title: MODULE_LABELS[name](),
+              detail: summary(),
+              icon,
+              onPress: () => set(name, fresh(today)),
+            };
           })}
           onClose={() => setChoosing(false)}
         />

@@ -8,13 +8,20 @@ import { Row } from '@/ui/layout';
 
 /** Keeps tags, notes and characters out of the way until they are asked for or hold something. */
 export function MoreFields({ children }: { children: ReactNode }): ReactNode {
-  const isFilled = useWatch({ compute: ({ tags, notes, ocIds }: Item) => tags.length + notes.length + ocIds.length > 0 });
+  const isFilled = useWatch({
+    compute: ({ tags, notes, ocIds }: Item) => tags.length + notes.length + ocIds.length > 0,
+  });
   const [isOpen, setOpen] = useState(false);
   if (isFilled && !isOpen) setOpen(true);
   if (isOpen) return children;
   return (
     <Row>
-      <Button kind="plain" icon={ChevronDown} label={t`Tags, notes and characters`} onPress={() => setOpen(true)} />
+      <Button
+        kind="plain"
+        icon={ChevronDown}
+        label={t`Tags, notes and characters`}
+        onPress={() => setOpen(true)}
+      />
     </Row>
   );
 }

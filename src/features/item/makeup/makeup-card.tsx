@@ -9,14 +9,24 @@ import type { Item } from '@/domain/types';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 
-export const openSessionEditor = ({ id }: Item, sessionId: string = ''): void => router.push(`/item/${id}/makeup?session=${sessionId}`);
+export const openSessionEditor = ({ id }: Item, sessionId: string = ''): void =>
+  router.push(`/item/${id}/makeup?session=${sessionId}`);
 
 export function MakeupCard({ item }: { item: Item }): ReactElement {
   return (
-    <Card title={MODULE_LABELS.makeup()} aside={<Button kind="plain" label={t`Add session`} onPress={() => openSessionEditor(item)} />}>
+    <Card
+      title={MODULE_LABELS.makeup()}
+      aside={<Button kind="plain" label={t`Add session`} onPress={() => openSessionEditor(item)} />}
+    >
       <MakeupTimeline
         sessions={item.makeup}
-        aside={(session) => <IconButton label={t`Edit session`} icon={Pencil} onPress={() => openSessionEditor(item, session.id)} />}
+        aside={(session) => (
+          <IconButton
+            label={t`Edit session`}
+            icon={Pencil}
+            onPress={() => openSessionEditor(item, session.id)}
+          />
+        )}
         footer={(session) => <MakeupReturnButton item={item} session={session} />}
       />
     </Card>

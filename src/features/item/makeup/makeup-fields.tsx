@@ -21,7 +21,11 @@ export const confirmRemoveSession = (): Promise<boolean> =>
 
 /** All of an item's sessions, in the Item Editor. */
 export function MakeupFields(): ReactElement {
-  const { fields: sessions, append, remove } = useFieldArray<Item, 'makeup', 'key'>({ name: 'makeup', keyName: 'key' });
+  const {
+    fields: sessions,
+    append,
+    remove,
+  } = useFieldArray<Item, 'makeup', 'key'>({ name: 'makeup', keyName: 'key' });
   const today = useToday();
   return (
     <>
@@ -35,14 +39,22 @@ export function MakeupFields(): ReactElement {
                 <Text variant="strong" level={3}>
                   {title}
                 </Text>
-                <Button kind="plain" label={t`Remove session`} onPress={async () => (await confirmRemoveSession()) && remove(index)} />
+                <Button
+                  kind="plain"
+                  label={t`Remove session`}
+                  onPress={async () => (await confirmRemoveSession()) && remove(index)}
+                />
               </Row>
             )}
             <SessionFields prefix={`makeup.${index}.`} />
           </Column>
         );
       })}
-      <Button icon={Plus} label={t`Add session`} onPress={() => append(newMakeupSession({ sentAt: today }))} />
+      <Button
+        icon={Plus}
+        label={t`Add session`}
+        onPress={() => append(newMakeupSession({ sentAt: today }))}
+      />
     </>
   );
 }

@@ -18,12 +18,16 @@ function SessionEditor({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const today = useToday();
   const { session: id = '' } = useLocalSearchParams<{ session?: string }>();
-  const [initial] = useState(() => item.makeup.find((session) => session.id === id) ?? newMakeupSession({ sentAt: today }));
+  const [initial] = useState(
+    () => item.makeup.find((session) => session.id === id) ?? newMakeupSession({ sentAt: today }),
+  );
   const isNew = initial.id !== id;
   const editSessions = (edit: (sessions: MakeupSession[]) => MakeupSession[]) =>
     editItem(journal, item.id, (latest) => ({ ...latest, makeup: edit(latest.makeup) }));
   const save = (saved: MakeupSession) =>
-    editSessions((sessions) => (isNew ? [...sessions, saved] : sessions.map((session) => (session.id === id ? saved : session))));
+    editSessions((sessions) =>
+      isNew ? [...sessions, saved] : sessions.map((session) => (session.id === id ? saved : session)),
+    );
 
   async function remove() {
     if (!(await confirmRemoveSession())) return;

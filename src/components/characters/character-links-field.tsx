@@ -1,0 +1,3 @@
+export function CharacterLinksField(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Item } from '@/domain/types';
+
+export function FitCard(_props: { item: Item }): null {
+  return null;
+}

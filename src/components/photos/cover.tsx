@@ -1,0 +1,5 @@
+import type { Category, Id } from '@/domain/types';
+
+export function Cover(_props: { photoId: Id | undefined; category: Category; seed: Id }): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Id } from '@/domain/types';
+
+export function PhotoThumbs(_props: { photoIds: Id[]; label: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupBanners(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupUpkeep(): null {
+  return null;
+}

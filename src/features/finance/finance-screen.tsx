@@ -1,0 +1,3 @@
+export function FinanceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DetailsFields(): null {
+  return null;
+}

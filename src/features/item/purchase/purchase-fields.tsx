@@ -1,0 +1,3 @@
+export function PurchaseFields(): null {
+  return null;
+}

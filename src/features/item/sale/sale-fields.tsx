@@ -1,0 +1,3 @@
+export function SaleFields(): null {
+  return null;
+}

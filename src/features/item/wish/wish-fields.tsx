@@ -1,0 +1,3 @@
+export function WishFields(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderUpkeep(): null {
+  return null;
+}

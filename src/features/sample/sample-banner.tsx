@@ -1,0 +1,3 @@
+export function SampleBanner(): null {
+  return null;
+}

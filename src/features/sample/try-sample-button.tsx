@@ -1,0 +1,3 @@
+export function TrySampleButton(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UpdateBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DueStrip(): null {
+  return null;
+}
