@@ -10,6 +10,7 @@ export type AmountProblem = 'unreadable' | 'negative' | 'tooManyDecimals' | 'too
 const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|[元円원块])$/u;
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([.,' ])(\d{2,3}\2)*\d{3})$/;
 
+const wholeFormat = new Intl.NumberFormat(deviceLocale);
 const plainFormat = new Intl.NumberFormat(deviceLocale, {
   minimumFractionDigits: 2,
   numberingSystem: 'latn',
@@ -75,9 +76,16 @@ const formatsOf = onePerName((currency) => {
 /** The smallest amount that is paid in a currency: a whole yen or won, else one hundredth. */
 export const smallestUnit = (currency: string): Cents => formatsOf(currency).unit;
 
+const isWhole = (amount: Cents, currency: string) => smallestUnit(currency) > 1 && amount % 100 === 0;
+
 export function formatAmount(amount: Cents, currency: string): string {
-  const { usual, withDecimals, unit } = formatsOf(currency);
-  return (unit > 1 && amount % unit === 0 ? usual : withDecimals).format(amount / 100 || 0);
+  const { usual, withDecimals } = formatsOf(currency);
+  return (isWhole(amount, currency) ? usual : withDecimals).format(amount / 100 || 0);
+}
+
+/** For a sentence in which the currency goes without saying. */
+export function formatBareAmount(amount: Cents, currency: string): string {
+  return (isWhole(amount, currency) ? wholeFormat : plainFormat).format(amount / 100);
 }
 
 /** Amounts that are not known add nothing. */

@@ -1,3 +1,43 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { reminderKeeper } from '@/journal/reminder-keeper';
+import { memoize } from '@/domain/memoize';
+import type { Journal } from '@/journal/journal';
+import { notifier } from '@/platform/notifier';
+import { useOwnJournal, useSession } from '@/state/services';
+import { useSelected } from '@/state/snapshot';
+import { useOnReturn, useToday } from '@/state/today';
+import { showToast } from '@/ui/toast';
+
+const keeperOf = memoize((journal: Journal) => reminderKeeper(journal, notifier));
+
+export function updateReminders(journal: Journal): void {
+  keeperOf(journal)().catch(() =>
+    showToast({
+      message: t`Reminders could not be scheduled. The app tries again the next time you open it.`,
+      failure: true,
+    }),
+  );
+}
+
+function openOwnItem(itemId: string) {
+  if (useSession.getState().sample) useSession.setState({ sample: null });
+  router.push(`/item/${itemId}`);
+}
+
+/** Plans again at launch, after any change, on a new day, and on return, which may be in another time zone. */
 export function ReminderUpkeep(): null {
+  const journal = useOwnJournal();
+  const items = useSelected(journal, (snapshot) => snapshot.items);
+  const settings = useSelected(journal, (snapshot) => snapshot.settings);
+  const today = useToday();
+  useEffect(() => {
+    // After the screen that made the change has been drawn.
+    const timer = setTimeout(() => updateReminders(journal), 100);
+    return () => clearTimeout(timer);
+  }, [journal, items, settings, today]);
+  useOnReturn(() => updateReminders(journal));
+  useEffect(() => notifier.onTap(openOwnItem), []);
   return null;
 }

@@ -1,0 +1,55 @@
+import { plural, t } from '@lingui/core/macro';
+import { dateFormat, isDay } from './days';
+import { INSTALMENT_KIND_LABELS, type Label } from './labels';
+import { formatBareAmount } from './money';
+import { canRemind } from './records';
+import { reminderTime, type Reminder, type ReminderKind } from './reminders';
+import type { Settings } from './settings';
+import type { Instalment } from './types';
+
+export const REMINDER_KIND_LABELS: Record<ReminderKind, Label> = {
+  final: INSTALMENT_KIND_LABELS.final,
+  shipping: INSTALMENT_KIND_LABELS.shipping,
+  delivery: () => t`Delivery date`,
+};
+
+export const formatReminderTime: (at: Date) => string = dateFormat({
+  day: 'numeric',
+  month: 'short',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+export function reminderSubject({ kind, name }: Reminder): string {
+  if (kind === 'final') return t`Final payment for ${name}`;
+  return kind === 'shipping' ? t`Shipping fee for ${name}` : t`Delivery of ${name}`;
+}
+
+/** Worded for the day on which it fires. */
+export function reminderText(
+  reminder: Reminder,
+  { leadDays, currency }: Pick<Settings, 'leadDays' | 'currency'>,
+): string {
+  const subject = reminderSubject(reminder);
+  const when = plural(leadDays, { 0: 'today', 1: 'tomorrow', other: 'in # days' });
+  const isDelivery = reminder.kind === 'delivery';
+  if (reminder.amount === null)
+    return isDelivery ? t`${subject}: expected ${when}` : t`${subject}: due ${when}, amount not known yet`;
+  const amount = formatBareAmount(reminder.amount, currency);
+  return isDelivery ? t`${subject} (${amount}): expected ${when}` : t`${subject}: ${amount} due ${when}`;
+}
+
+/** What will happen for a payment. Null where there is nothing to say: it is paid, or its kind never reminds. */
+export function reminderNote(
+  { kind, paidAt, remind, dueDate }: Instalment,
+  settings: Settings,
+  now: Date,
+): string | null {
+  if (paidAt !== null || !canRemind(kind)) return null;
+  if (!dueDate || !isDay(dueDate)) return t`No date, so no reminder`;
+  if (!remind) return t`Reminder off`;
+  if (!settings.reminderFlags[kind]) return t`No reminder: these are off in Settings`;
+  const at = reminderTime(dueDate, settings);
+  const time = formatReminderTime(at);
+  return at > now ? t`Reminder ${time}` : t`No reminder: its time has passed`;
+}

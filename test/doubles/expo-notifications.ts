@@ -1,0 +1,71 @@
+// The system's side of expo-notifications, with its limits and its differences between iOS and Android.
+import type { NotificationRequestInput, NotificationResponse } from 'expo-notifications';
+import { Platform } from 'react-native';
+
+type Request = NotificationRequestInput & {
+  identifier: string;
+  trigger: { type: string; date: Date; channelId?: string };
+};
+
+const MOST_PENDING = 64;
+const tapListeners = new Set<(response: NotificationResponse) => void>();
+
+const fresh = () => ({
+  /** What the collector says to the system's question. */
+  answer: 'allow' as 'allow' | 'deny',
+  questions: 0,
+  permission: { status: Platform.OS === 'android' ? 'denied' : 'undetermined', canAskAgain: true },
+  channels: new Set<string>(),
+  pending: new Map<string, Request>(),
+  lastResponse: null as NotificationResponse | null,
+});
+
+export const system = {
+  ...fresh(),
+  reset: () => void Object.assign(system, fresh()),
+  passTime(now: Date) {
+    for (const [id, { trigger }] of system.pending) if (trigger.date <= now) system.pending.delete(id);
+  },
+  tap(request: Pick<Request, 'content'>) {
+    const response = { notification: { request } } as NotificationResponse;
+    system.lastResponse = response;
+    for (const listener of tapListeners) listener(response);
+  },
+};
+
+export const AndroidImportance = { HIGH: 6 };
+export const SchedulableTriggerInputTypes = { DATE: 'date' };
+
+export const setNotificationHandler = () => {};
+export const setNotificationChannelAsync = async (id: string) => void system.channels.add(id);
+export const getPermissionsAsync = async () => system.permission;
+
+export async function requestPermissionsAsync() {
+  const isAndroid = Platform.OS === 'android';
+  if (system.permission.canAskAgain && (!isAndroid || system.channels.size > 0)) {
+    system.questions++;
+    const status = system.answer === 'allow' ? 'granted' : 'denied';
+    system.permission = { status, canAskAgain: isAndroid && system.questions < 2 };
+  }
+  return system.permission;
+}
+
+export async function scheduleNotificationAsync(request: Request) {
+  const { identifier, trigger } = request;
+  if (trigger.type !== 'date') throw new Error(`Trigger of type: ${trigger.type} is not supported`);
+  if (Platform.OS === 'android' && !system.channels.has(trigger.channelId!))
+    throw new Error('No such channel');
+  if (system.pending.has(identifier) || system.pending.size < MOST_PENDING)
+    system.pending.set(identifier, request);
+  return identifier;
+}
+
+export const getAllScheduledNotificationsAsync = async () => [...system.pending.values()];
+export const cancelScheduledNotificationAsync = async (id: string) => void system.pending.delete(id);
+export const getLastNotificationResponse = () => system.lastResponse;
+export const clearLastNotificationResponse = () => void (system.lastResponse = null);
+
+export function addNotificationResponseReceivedListener(listener: (response: NotificationResponse) => void) {
+  tapListeners.add(listener);
+  return { remove: () => tapListeners.delete(listener) };
+}
