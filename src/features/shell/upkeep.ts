@@ -4,6 +4,7 @@ import { DRAFTS } from '@/journal/drafts';
 import { purgeExpired } from '@/journal/purge';
 import { useOwnJournal } from '@/state/services';
 import { useDayRollover, useToday } from '@/state/today';
+import { watchUpdates } from './update-banner';
 
 // Long enough for the first screen and its photos to be drawn.
 const SETTLE_MS = 3000;
@@ -19,6 +20,8 @@ export function useUpkeep(): void {
     const timer = setTimeout(() => purgeExpired(journal).catch(() => {}), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [journal, today]);
+
+  useEffect(watchUpdates, []);
 
   const reopenDraft = useEffectEvent(() => {
     const [address] = Object.keys(journal.snapshot.device(DRAFTS));

@@ -1,0 +1,129 @@
+const expo = require('eslint-config-expo/flat');
+const lingui = require('eslint-plugin-lingui');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+const { readdirSync } = require('node:fs');
+
+/** A folder of src may import only from those after it. */
+const LAYERS = [
+  'app',
+  'features',
+  'components',
+  'ui',
+  'state',
+  'backup',
+  'spreadsheet',
+  'journal',
+  'storage',
+  'domain',
+  'platform',
+  'locales',
+];
+const WITHOUT_REACT = LAYERS.slice(LAYERS.indexOf('backup'), LAYERS.indexOf('platform'));
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `src/${layer}`,
+    from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
+    message: 'Imports run down the layers, never up.',
+  })),
+  { target: 'src/ui', from: ['src/state', 'src/journal'], message: 'The kit knows nothing about dolls.' },
+  ...readdirSync(`${__dirname}/src/features`).map((feature) => ({
+    target: `src/features/${feature}`,
+    from: 'src/features',
+    except: [feature],
+    message: 'No feature imports another. Share it through components, or join them in a route.',
+  })),
+];
+
+const HEAVY_ROOTS = ['lucide-react-native', 'date-fns', 'echarts', '@wuba/react-native-echarts'].map(
+  (name) => ({
+    name,
+    allowTypeImports: true,
+    message: 'Import the single part: the root brings in the whole package.',
+  }),
+);
+
+const notInHermes = (what) => ({ ...what, message: 'Hermes lacks this. Use it only in a .web file.' });
+const MISSING_INTL = [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+  'supportedValuesOf',
+];
+const MISSING_GLOBALS = [
+  'crypto',
+  'WebAssembly',
+  'CompressionStream',
+  'DecompressionStream',
+  'Blob',
+  'document',
+  'window',
+];
+const TESTS = ['**/*.test.*'];
+
+module.exports = defineConfig(
+  { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  { files: ['*.js', '{bin,scripts,plugins,bench}/**'], languageOptions: { globals: globals.node } },
+  {
+    rules: {
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/namespace': 'off',
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { lingui },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText', 'JSXAttribute[name.name=/label|title|message|detail|hint|placeholder/] > Literal'].map(
+          (node) => ({
+            selector: `${node}[value=/[A-Za-z]/]`,
+            message: 'Words for the collector go through Lingui.',
+          }),
+        ),
+      ],
+    },
+  },
+  {
+    files: WITHOUT_REACT.map((layer) => `src/${layer}/**/*.ts`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [...HEAVY_ROOTS, 'react', 'react-native', 'expo-router', 'zustand'] },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => notInHermes({ name }))],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { property: 'formatToParts' },
+          { property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          ...MISSING_INTL.map((property) => ({ object: 'Intl', property })),
+        ].map(notInHermes),
+      ],
+    },
+  },
+);

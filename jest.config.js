@@ -1,0 +1,41 @@
+const { readdirSync } = require('node:fs');
+const { parse } = require('node:path');
+
+// Each file in test/doubles stands in for the package of its name.
+const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [
+  `^${parse(file).name}$`,
+  `<rootDir>/test/doubles/${file}`,
+]);
+
+const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js';
+
+function project(displayName, platform, extension) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: [`**/*.test.${extension}`],
+    cacheDirectory: '<rootDir>/.cache/jest',
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    moduleNameMapper: {
+      ...Object.fromEntries(doubles),
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@test/(.*)$': '<rootDir>/test/$1',
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES}|`),
+    ),
+  };
+}
+
+module.exports = {
+  // The first test of a file also pays for compiling what it imports lazily.
+  testTimeout: 120_000,
+  projects: [
+    project('core', 'ios', 'ts'),
+    project('ios', 'ios', 'tsx'),
+    project('android', 'android', 'tsx'),
+  ],
+};

@@ -1,0 +1,22 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const inModules = (file) => ({ type: 'sourceFile', filePath: path.join(__dirname, 'node_modules', file) });
+
+// SQLite in the browser, and the translations.
+config.resolver.assetExts.push('wasm');
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  // ECharts pins a tslib whose entry Metro cannot load.
+  if (name === 'tslib') return inModules('tslib/tslib.es6.js');
+  // The package's exports name only the native file.
+  if (name === '@wuba/react-native-echarts/svgChart' && platform === 'web') {
+    return inModules('@wuba/react-native-echarts/lib/module/svg/svgChart.web.js');
+  }
+  return context.resolveRequest(context, name, platform);
+};
+
+module.exports = config;

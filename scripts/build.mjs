@@ -1,0 +1,79 @@
+// Writes the browser app to dist/, unless it was built from the same sources.
+import './install.mjs';
+import { createHash } from 'node:crypto';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import { run } from './run.mjs';
+
+const SOURCES = [
+  'src',
+  'public',
+  'assets',
+  'scripts/build.mjs',
+  'package-lock.json',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+];
+const STAMP = '.cache/built-from';
+
+const filesIn = (path) =>
+  statSync(path).isDirectory()
+    ? readdirSync(path)
+        .sort()
+        .flatMap((name) => filesIn(join(path, name)))
+    : [path];
+
+function fingerprint() {
+  const hash = createHash('sha256').update(process.env.FEEDBACK_ADDRESS ?? '');
+  for (const file of SOURCES.flatMap(filesIn))
+    if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
+  return hash.digest('hex');
+}
+
+/** Several static hosts refuse to publish a folder called node_modules. */
+function renameLibraryAssets() {
+  renameSync('dist/assets/node_modules', 'dist/assets/libraries');
+  for (const file of filesIn('dist/_expo')) {
+    writeFileSync(file, readFileSync(file, 'utf8').replaceAll('/assets/node_modules/', '/assets/libraries/'));
+  }
+}
+
+async function addServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: 'dist',
+    globPatterns: ['**/*'],
+    swDest: 'dist/service-worker.js',
+    navigateFallback: '/index.html',
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+const sources = fingerprint();
+if (!existsSync('dist/service-worker.js') || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  console.log('Building the browser app. The first build takes a minute or two.');
+  rmSync(STAMP, { force: true });
+  run('npx expo export --platform web --output-dir dist');
+  rmSync('dist/metadata.json');
+  renameLibraryAssets();
+  await addServiceWorker();
+  // A static host answers an address such as /item/1 with its 404 page, which is then the app too.
+  copyFileSync('dist/index.html', 'dist/404.html');
+  writeFileSync('dist/.nojekyll', '');
+  mkdirSync('.cache', { recursive: true });
+  writeFileSync(STAMP, sources);
+}

@@ -1,0 +1,11 @@
+// Compiling for Hermes catches the imports and the syntax that only a browser accepts.
+import { run } from './run.mjs';
+
+// On Linux the compiler exists only for x64.
+const canCompile = process.platform !== 'linux' || process.arch === 'x64';
+if (!canCompile)
+  console.warn('No Hermes compiler for this processor: the bundles are made, but not compiled.');
+
+run(
+  `npx expo export --platform ios --platform android --output-dir .cache/phone-bundles ${canCompile ? '' : '--no-bytecode'}`,
+);

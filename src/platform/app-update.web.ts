@@ -1,0 +1,15 @@
+import { Workbox } from 'workbox-window';
+import type * as AppUpdate from './app-update';
+
+export const watchForUpdate: typeof AppUpdate.watchForUpdate = (offer) => {
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const worker = new Workbox('/service-worker.js');
+  worker.addEventListener('waiting', () =>
+    offer(() => {
+      worker.addEventListener('controlling', () => location.reload());
+      worker.messageSkipWaiting();
+    }),
+  );
+  // Where it cannot be registered the app still works, for as long as its server does.
+  worker.register().catch(() => {});
+};

@@ -1,0 +1,25 @@
+import '@/locales/i18n';
+
+jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('./native-sqlite'));
+jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
+  registerDatabaseForDevToolsAsync() {},
+  unregisterDatabaseForDevToolsAsync() {},
+}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+// Nothing is laid out here, so lists are told the size of a phone.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: sized(390, 844),
+    measureFirstChildLayout: sized(390, 844),
+    measureItemLayout: sized(180, 80),
+  };
+});
+
+// React Native defines it, and the charts rely on it.
+Object.assign(globalThis, { self: globalThis });
