@@ -1,3 +1,25 @@
-export function DetailsFields(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { DetailField } from '@/components/fit/detail-field';
+import { DETAIL_KEYS, filledDetails, suitsCategory, type DetailKey } from '@/domain/details';
+import { DETAILS_FIELDS } from '@/domain/fields';
+import type { Item } from '@/domain/types';
+import { Column, SideBySide } from '@/ui/layout';
+
+const isFlag = (key: DetailKey) => DETAILS_FIELDS[key].kind === 'flag';
+
+export function DetailsFields(): ReactElement {
+  const category = useWatch<Item, 'category'>({ name: 'category' });
+  const filled = useWatch({ compute: ({ details }: Item) => filledDetails(details) });
+  // A field that has held a value stays, so that it does not vanish while it is being retyped.
+  const [used, setUsed] = useState(filled);
+  if (filled.some((key) => !used.includes(key))) setUsed([...new Set([...used, ...filled])]);
+  const shown = DETAIL_KEYS.filter((key) => suitsCategory(key, category) || used.includes(key));
+  const field = (key: DetailKey) => <DetailField key={key} name={key} category={category} />;
+  return (
+    <>
+      <SideBySide>{shown.filter((key) => !isFlag(key)).map(field)}</SideBySide>
+      <Column gap="none">{shown.filter(isFlag).map(field)}</Column>
+    </>
+  );
 }

@@ -1,3 +1,27 @@
-export function WishFields(): null {
-  return null;
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormField } from '@/components/form/form-field';
+import { WISH_FIELDS } from '@/domain/fields';
+import type { Item, Wish } from '@/domain/types';
+import { isWebLink } from '@/domain/wishes';
+import { SideBySide } from '@/ui/layout';
+
+const field = (key: keyof Wish) => ({ name: `wish.${key}`, field: WISH_FIELDS[key] });
+
+export function WishFields(): ReactElement {
+  const isPlainText = useWatch({ compute: ({ wish }: Item) => Boolean(wish?.link && !isWebLink(wish.link)) });
+  return (
+    <>
+      <SideBySide>
+        <FormField {...field('expectedPrice')} />
+        <FormField {...field('closesAt')} />
+      </SideBySide>
+      <FormField
+        {...field('link')}
+        placeholder="https://"
+        hint={isPlainText ? t`Kept as text. A link opens if it starts with https:// or http://` : undefined}
+      />
+    </>
+  );
 }

@@ -1,0 +1,31 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { fieldsOf, rulesOf } from '@/domain/fit/rules';
+import { newDetails } from '@/domain/records';
+import { itemSchema } from '@/domain/schemas';
+import type { Item } from '@/domain/types';
+import { editItem } from '@/journal/edits';
+import { useJournal } from '@/state/services';
+import { FormSheet } from '../form/form-sheet';
+import { DetailField } from './detail-field';
+
+/** Asks for just those details of an item that decide what fits it. */
+export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
+  const journal = useJournal();
+  const { id, name, category } = item;
+  return (
+    <FormSheet<Item>
+      title={t`Sizes of “${name}”`}
+      schema={itemSchema}
+      initial={{ ...item, details: item.details ?? newDetails() }}
+      onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
+      onClose={onClose}
+    >
+      {rulesOf(category)
+        .flatMap((rule) => fieldsOf(rule, category))
+        .map((field) => (
+          <DetailField key={field} name={field} category={category} />
+        ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { matcher } from '@/domain/text';
+import type { Id } from '@/domain/types';
+import { Column } from '@/ui/layout';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+
+interface Props<Entry> {
+  title: string;
+  entries: readonly Entry[];
+  /** The folded text that the search looks through. Declare it outside the component. */
+  textOf: (entry: Entry) => string;
+  row: (entry: Entry) => ReactElement;
+  /** Said where there are no entries at all. */
+  empty?: string;
+  /** Between the search and the list. */
+  header?: ReactNode;
+  footer?: (query: string) => ReactNode;
+  onClose: () => void;
+}
+
+/** A list of any length in a sheet, with a search above it. */
+export function SearchSheet<Entry extends { id: Id }>({
+  title,
+  entries,
+  textOf,
+  row,
+  empty,
+  header,
+  footer,
+  onClose,
+}: Props<Entry>): ReactElement {
+  const [query, setQuery] = useState('');
+  const found = useMemo(() => {
+    const matches = matcher(query);
+    return query ? entries.filter((entry) => matches(textOf(entry))) : entries;
+  }, [entries, query, textOf]);
+  return (
+    <Sheet tall title={title} onClose={onClose} footer={footer?.(query.trim())}>
+      <SearchField label={t`Search`} value={query} onChange={setQuery} />
+      {header}
+      <Column grow style={styles.list}>
+        <FlashList
+          data={found}
+          renderItem={({ item }) => row(item)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          ListEmptyComponent={
+            <Text tone="muted" style={styles.empty}>
+              {entries.length === 0 ? empty : t`Nothing matches this search.`}
+            </Text>
+          }
+        />
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { minHeight: 0, marginBottom: -space.l },
+  empty: { padding: space.xl, textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { FormSheet } from '@/components/form/form-sheet';
+import { announceUndo } from '@/components/outcomes';
+import { newPurchase } from '@/domain/records';
+import { itemSchema } from '@/domain/schemas';
+import type { Item, Wish } from '@/domain/types';
+import { asOrdered } from '@/domain/wishes';
+import { editItem } from '@/journal/edits';
+import { useJournal } from '@/state/services';
+import { useToday } from '@/state/today';
+import { PurchaseFields } from '../purchase/purchase-fields';
+
+interface Props {
+  item: Item;
+  wish: Wish;
+  onClose: () => void;
+}
+
+/** Asks for the Purchase that turns a wish into an item of the collection. */
+export function OrderSheet({ item, wish, onClose }: Props): ReactElement {
+  const journal = useJournal();
+  const orderDate = useToday();
+  const { id, name } = item;
+
+  async function save({ purchase }: Item) {
+    const undo = await editItem(journal, id, (latest) => asOrdered(latest, purchase!));
+    announceUndo(t`“${name}” is now in your collection`, undo);
+  }
+
+  return (
+    <FormSheet<Item>
+      title={t`I ordered it`}
+      action={t`Add to collection`}
+      schema={itemSchema}
+      initial={{
+        ...item,
+        wish: null,
+        purchase: item.purchase ?? newPurchase({ totalPrice: wish.expectedPrice, orderDate }),
+      }}
+      onSave={save}
+      onClose={onClose}
+    >
+      <PurchaseFields />
+    </FormSheet>
+  );
+}
