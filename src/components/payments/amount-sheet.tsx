@@ -1,0 +1,36 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { schemaOf } from '@/domain/field-kinds';
+import { INSTALMENT_FIELDS } from '@/domain/fields';
+import { instalmentTitle } from '@/domain/payments/instalments';
+import type { Instalment, Purchase } from '@/domain/types';
+import { FormField } from '../form/form-field';
+import { FormSheet } from '../form/form-sheet';
+import { FeeChoice } from './fee-choice';
+
+const schema = schemaOf(INSTALMENT_FIELDS, {
+  amount: INSTALMENT_FIELDS.amount.schema.required(() => t`Enter what you paid`),
+});
+
+interface Props {
+  purchase: Purchase;
+  instalment: Instalment;
+  onSave: (instalment: Instalment) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks what a payment came to, when it is ticked before its amount is known. */
+export function AmountSheet({ purchase, instalment, ...sheet }: Props): ReactElement {
+  return (
+    <FormSheet
+      {...sheet}
+      title={instalmentTitle(purchase, instalment)}
+      action={t`Mark paid`}
+      schema={schema}
+      initial={instalment}
+    >
+      <FormField name="amount" field={INSTALMENT_FIELDS.amount} label={t`Amount paid`} autoFocus />
+      <FeeChoice purchase={purchase} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { instalmentTitle } from '@/domain/payments/instalments';
+import type { Instalment, Item } from '@/domain/types';
+import { OneTapButton } from './one-tap-button';
+import { usePay } from './use-pay';
+
+export function PayButton({ item, instalment }: { item: Item; instalment: Instalment }): ReactElement {
+  const { pay, sheet } = usePay();
+  const { name } = item;
+  const payment = instalmentTitle(item.purchase!, instalment);
+  return (
+    <>
+      <OneTapButton
+        label={t`Paid`}
+        aria-label={t`Paid: ${payment} for ${name}`}
+        onPress={() => pay(item, instalment)}
+      />
+      {sheet}
+    </>
+  );
+}
