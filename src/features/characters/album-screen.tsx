@@ -1,3 +1,95 @@
-export function AlbumScreen(): null {
-  return null;
+import { plural, t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cover } from '@/components/photos/cover';
+import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
+import { matcher } from '@/domain/text';
+import { useSnapshot } from '@/state/snapshot';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { useColumnCount, useIsWide } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { CharacterCard } from './character-card';
+
+/** Fewer than this are seen at a glance. */
+const SEARCH_FROM = 7;
+
+const addCharacter = () => router.push('/character/new');
+
+function EmptyAlbum(): ReactElement {
+  return (
+    <EmptyState
+      picture={
+        <View style={styles.cameo}>
+          <Cover photoId={undefined} category="head" seed="album" />
+        </View>
+      }
+      title={t`Create your first character`}
+      message={t`A character brings a head, a body, eyes, a wig and a wardrobe together, with a story of its own.`}
+    >
+      <Button kind="primary" icon={Plus} label={t`New character`} onPress={addCharacter} />
+    </EmptyState>
+  );
 }
+
+export function AlbumScreen(): ReactElement {
+  const { characters, items } = useSnapshot();
+  const [query, setQuery] = useState('');
+  const columns = useColumnCount(220);
+  const AddButton = useIsWide() ? Button : IconButton;
+  const count = characters.length;
+  const matches = matcher(query);
+  const sorted = charactersByName(characters);
+  if (count === 0) {
+    return (
+      <Screen title={t`OC Album`} maxWidth={FULL_WIDTH}>
+        <EmptyAlbum />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t`OC Album`}
+      subtitle={plural(count, { one: '# character', other: '# characters' })}
+      actions={<AddButton kind="primary" icon={Plus} label={t`New character`} onPress={addCharacter} />}
+      maxWidth={FULL_WIDTH}
+      scroll={false}
+    >
+      {(count >= SEARCH_FROM || query !== '') && (
+        <View style={styles.search}>
+          <SearchField label={t`Search characters`} value={query} onChange={setQuery} />
+        </View>
+      )}
+      <FlashList
+        data={query ? sorted.filter((character) => matches(characterTextOf(character))) : sorted}
+        numColumns={columns}
+        renderItem={({ item: character }) => (
+          <View style={styles.cell}>
+            <CharacterCard character={character} linked={linkedTo(character.id, items)} />
+          </View>
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyState title={t`No character matches`} message={t`Try a name, or a word from a profile or a trait.`} />
+        }
+      />
+    </Screen>
+  );
+}
+
+const FULL_WIDTH = 4000;
+const GUTTER = 6;
+
+const styles = StyleSheet.create({
+  cameo: { width: 144, height: 176, borderRadius: radius.round, overflow: 'hidden' },
+  search: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  list: { paddingHorizontal: space.l - GUTTER, paddingBottom: space.xl },
+  cell: { padding: GUTTER },
+});

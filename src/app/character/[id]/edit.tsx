@@ -1,0 +1,1 @@
+export { EditCharacterScreen as default } from '@/features/characters/editor/character-editor';

@@ -1,0 +1,1 @@
+export { NewCharacterScreen as default } from '@/features/characters/editor/character-editor';

@@ -1,0 +1,80 @@
+import { t } from '@lingui/core/macro';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { charactersByName, characterTextOf } from '@/domain/characters';
+import { newCharacter } from '@/domain/records';
+import { fold } from '@/domain/text';
+import type { Character, Id } from '@/domain/types';
+import { saveCharacter } from '@/journal/character-edits';
+import { useJournal } from '@/state/services';
+import { useSelected } from '@/state/snapshot';
+import { Button } from '@/ui/button';
+import { toggled } from '@/ui/chips';
+import { Text } from '@/ui/text';
+import { Tick } from '@/ui/toggles';
+import { space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { attempt } from '../outcomes';
+import { SearchSheet } from '../search-sheet';
+import { Avatar } from './portrait';
+
+interface Props {
+  value: readonly Id[];
+  onChange: (ids: Id[]) => void;
+  onClose: () => void;
+}
+
+/** Chooses characters, and makes one of a name that is searched for and not found. */
+export function CharacterPicker({ value, onChange, onClose }: Props): ReactElement {
+  const journal = useJournal();
+  const characters = charactersByName(useSelected(journal, (snapshot) => snapshot.characters));
+  const [isCreating, setCreating] = useState(false);
+  const isNew = (name: string) => name !== '' && !characters.some((known) => fold(known.name) === fold(name));
+
+  async function create(name: string) {
+    const character = newCharacter({ name });
+    setCreating(true);
+    if (await attempt(saveCharacter(journal, character))) onChange([...value, character.id]);
+    setCreating(false);
+  }
+
+  const row = (character: Character) => (
+    <Touchable
+      role="checkbox"
+      aria-checked={value.includes(character.id)}
+      style={styles.row}
+      onPress={() => onChange(toggled(value, character.id))}
+    >
+      <Tick checked={value.includes(character.id)} />
+      <Avatar character={character} size={48} />
+      <Text variant="strong" numberOfLines={2} style={styles.name}>
+        {character.name}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <SearchSheet
+      title={t`Link characters`}
+      entries={characters}
+      textOf={characterTextOf}
+      row={row}
+      empty={t`No characters yet. Type a name to create one.`}
+      footer={(name) => (
+        <>
+          {isNew(name) && (
+            <Button icon={Plus} label={t`Create “${name}”`} busy={isCreating} onPress={() => create(name)} />
+          )}
+          <Button kind="primary" label={t`Done`} onPress={onClose} />
+        </>
+      )}
+      onClose={onClose}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: 6 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { t } from '@lingui/core/macro';
+import { byName, isKept } from './fit/fit';
+import type { Label } from './labels';
+import { memoize } from './memoize';
+import { fold } from './text';
+import type { Category, Character, Id, Item } from './types';
+
+export const PART_GROUPS = ['head', 'body', 'eyes', 'wig', 'wardrobe', 'belongings'] as const;
+export type PartGroup = (typeof PART_GROUPS)[number];
+
+export const PART_GROUP_LABELS: Record<PartGroup, Label> = {
+  head: () => t`Head`,
+  body: () => t`Body`,
+  eyes: () => t`Eyes`,
+  wig: () => t`Wig`,
+  wardrobe: () => t`Wardrobe`,
+  belongings: () => t`Belongings`,
+};
+
+export const PART_GROUP_OF: Record<Category, PartGroup> = {
+  head: 'head',
+  body: 'body',
+  eyeball: 'eyes',
+  wig: 'wig',
+  clothes: 'wardrobe',
+  shoes: 'wardrobe',
+  dollhouse: 'belongings',
+  diy_kit: 'belongings',
+};
+
+const linkedByCharacter = memoize((items: readonly Item[]) => {
+  const linked = new Map<Id, Item[]>();
+  for (const item of items) {
+    if (item.deletedAt) continue;
+    for (const id of new Set(item.ocIds)) {
+      if (!linked.has(id)) linked.set(id, []);
+      linked.get(id)!.push(item);
+    }
+  }
+  return linked;
+});
+
+/** The items that link to a character, but for deleted ones, in no particular order. */
+export const linkedTo = (characterId: Id, items: readonly Item[]): readonly Item[] =>
+  linkedByCharacter(items).get(characterId) ?? [];
+
+export const isOnItsWay = (item: Item): boolean => isKept(item) && item.purchase?.deliveredAt === null;
+
+/** A character's items, each list by name. */
+export interface Parts {
+  current: Record<PartGroup, Item[]>;
+  /** Those of the current ones that have not been delivered. */
+  onTheirWay: Item[];
+  wished: Item[];
+  /** Sold or cancelled. */
+  former: Item[];
+}
+
+export function partsOf(linked: readonly Item[]): Parts {
+  const current: Parts['current'] = { head: [], body: [], eyes: [], wig: [], wardrobe: [], belongings: [] };
+  const parts: Parts = { current, onTheirWay: [], wished: [], former: [] };
+  for (const item of [...linked].sort(byName)) {
+    if (isKept(item)) current[PART_GROUP_OF[item.category]].push(item);
+    else parts[item.wish ? 'wished' : 'former'].push(item);
+    if (isOnItsWay(item)) parts.onTheirWay.push(item);
+  }
+  return parts;
+}
+
+/** A character without portraits borrows the photos of its head. */
+export function portraitsOf({ photoIds }: Character, linked: readonly Item[]): Id[] {
+  if (photoIds.length > 0) return photoIds;
+  const heads = linked.filter((item) => item.category === 'head' && isKept(item) && item.photoIds.length > 0);
+  return heads.sort(byName)[0]?.photoIds ?? [];
+}
+
+export const charactersByName: (characters: readonly Character[]) => readonly Character[] = memoize(
+  (characters) => [...characters].sort(byName),
+);
+
+export const characterTextOf: (character: Character) => string = memoize(({ name, profile, traits }) =>
+  fold([name, profile, ...traits.map((trait) => trait.value)].join('\n')),
+);

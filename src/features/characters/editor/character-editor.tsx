@@ -1,0 +1,71 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { EditorScreen } from '@/components/form/editor-screen';
+import { FormField } from '@/components/form/form-field';
+import { linkedTo } from '@/domain/characters';
+import { idSchema, list, schemaOf } from '@/domain/field-kinds';
+import { CHARACTER_FIELDS } from '@/domain/fields';
+import { newCharacter } from '@/domain/records';
+import type { Character, Id } from '@/domain/types';
+import { saveCharacter } from '@/journal/character-edits';
+import { useJournal } from '@/state/services';
+import { RouteCharacter } from '../route-character';
+import { PartsField } from './parts-field';
+import { TraitsField } from './traits-field';
+
+const schema = schemaOf({ ...CHARACTER_FIELDS, itemIds: list(() => t`Linked items`, idSchema) });
+
+interface Props {
+  title: string;
+  address: string;
+  character: Character;
+  onSaved: () => void;
+}
+
+function CharacterEditor({ character, ...props }: Props): ReactElement {
+  const journal = useJournal();
+  const [before] = useState(() => linkedTo(character.id, journal.snapshot.items).map((item) => item.id));
+  return (
+    <EditorScreen<Character & { itemIds: Id[] }>
+      {...props}
+      schema={schema}
+      initial={{ ...character, itemIds: before }}
+      photosOf={({ photoIds }) => photoIds}
+      onSave={({ itemIds, ...saved }) => saveCharacter(journal, saved, { before, after: itemIds })}
+    >
+      <FormField name="photoIds" field={CHARACTER_FIELDS.photoIds} />
+      <FormField name="name" field={CHARACTER_FIELDS.name} autoFocus={character.name === ''} />
+      <FormField name="profile" field={CHARACTER_FIELDS.profile} placeholder={t`Who are they?`} />
+      <TraitsField />
+      <PartsField />
+    </EditorScreen>
+  );
+}
+
+export function NewCharacterScreen(): ReactElement {
+  const [character] = useState(() => newCharacter());
+  return (
+    <CharacterEditor
+      title={t`New character`}
+      address="/character/new"
+      character={character}
+      onSaved={() => router.replace(`/character/${character.id}`)}
+    />
+  );
+}
+
+export function EditCharacterScreen(): ReactElement {
+  return (
+    <RouteCharacter>
+      {(character) => (
+        <CharacterEditor
+          title={t`Edit character`}
+          address={`/character/${character.id}/edit`}
+          character={character}
+          onSaved={() => router.dismissTo(`/character/${character.id}`)}
+        />
+      )}
+    </RouteCharacter>
+  );
+}

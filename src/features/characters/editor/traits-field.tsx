@@ -1,0 +1,75 @@
+import { t } from '@lingui/core/macro';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { FormField } from '@/components/form/form-field';
+import { line } from '@/domain/field-kinds';
+import { CHARACTER_FIELDS } from '@/domain/fields';
+import { byPopularity } from '@/domain/text';
+import type { Character } from '@/domain/types';
+import { useJournal } from '@/state/services';
+import { Button, IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Menu, type MenuEntry } from '@/ui/menu';
+import { space } from '@/ui/tokens';
+
+const KEY = line(() => t`Trait`);
+const VALUE = line(() => t`Value`);
+
+function suggestedKeys(characters: readonly Character[]): string[] {
+  const earlier = byPopularity(characters.flatMap(({ traits }) => traits.map((trait) => trait.key)));
+  return [...earlier, t`Age`, t`Birthday`, t`Personality`, t`Likes`, t`Dislikes`, t`Pronouns`];
+}
+
+export function TraitsField(): ReactElement {
+  const { fields, append, move, remove } = useFieldArray<Character, 'traits'>({ name: 'traits' });
+  const { snapshot } = useJournal();
+  const [usual] = useState(() => suggestedKeys(snapshot.characters));
+  const [menuAt, setMenuAt] = useState<number | null>(null);
+  const titleAt = (index: number, number = index + 1) => t`Trait ${number}`;
+  const actionsAt = (index: number): MenuEntry[] => [
+    ...(index > 0 ? [{ title: t`Move up`, icon: ArrowUp, onPress: () => move(index, index - 1) }] : []),
+    ...(index < fields.length - 1
+      ? [{ title: t`Move down`, icon: ArrowDown, onPress: () => move(index, index + 1) }]
+      : []),
+    { title: t`Remove`, icon: Trash, onPress: () => remove(index) },
+  ];
+  return (
+    <Card title={CHARACTER_FIELDS.traits.label()}>
+      {fields.map(({ id }, index) => (
+        <Row key={id} role="group" aria-label={titleAt(index)} style={styles.trait}>
+          <View style={styles.key}>
+            <FormField name={`traits.${index}.key`} field={KEY} usual={usual} />
+          </View>
+          <View style={styles.value}>
+            <FormField name={`traits.${index}.value`} field={VALUE} />
+          </View>
+          <IconButton
+            label={t`Move or remove`}
+            icon={Ellipsis}
+            onPress={() => setMenuAt(index)}
+            style={styles.more}
+          />
+        </Row>
+      ))}
+      <Button icon={Plus} label={t`Add trait`} onPress={() => append({ key: '', value: '' })} />
+      {menuAt !== null && (
+        <Menu title={titleAt(menuAt)} entries={actionsAt(menuAt)} onClose={() => setMenuAt(null)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  trait: { alignItems: 'flex-start' },
+  key: { flex: 4, minWidth: 0 },
+  value: { flex: 5, minWidth: 0 },
+  // Level with the inputs, below their labels.
+  more: { marginTop: space.xl, marginLeft: -space.s, marginRight: -space.m },
+});

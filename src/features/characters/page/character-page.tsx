@@ -1,0 +1,100 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Fact } from '@/components/facts';
+import { offerUndo } from '@/components/outcomes';
+import { PhotoCarousel } from '@/components/photos/photo-carousel';
+import { ShowcaseScreen } from '@/components/showcase-screen';
+import { linkedTo, partsOf, portraitsOf } from '@/domain/characters';
+import { formatDay } from '@/domain/days';
+import { CHARACTER_FIELDS } from '@/domain/fields';
+import type { Character, Day, Item } from '@/domain/types';
+import { deleteCharacter } from '@/journal/character-edits';
+import { useJournal } from '@/state/services';
+import { useSnapshot } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { goBack } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { describePartCount } from '../character-card';
+import { RouteCharacter } from '../route-character';
+import { CostCard } from './cost-card';
+import { DollFitCard } from './doll-fit-card';
+import { ItemsCard } from './items-card';
+import { MakeupHistory } from './makeup-history';
+import { PartsCard } from './parts-card';
+
+function describeArrival({ purchase }: Item, today: Day): string {
+  const day = purchase?.expectedDelivery && formatDay(purchase.expectedDelivery, today);
+  return [purchase?.store, day ? t`Expected ${day}` : t`No delivery date yet`].filter(Boolean).join(' · ');
+}
+
+function DeleteRow({ character: { id, name } }: { character: Character }): ReactElement {
+  const journal = useJournal();
+  async function remove() {
+    const agreed = await confirm({
+      title: t`Delete “${name}”?`,
+      message: t`Its portraits, profile and traits go with it. Its items stay in your collection.`,
+      action: t`Delete`,
+      destructive: true,
+    });
+    if (agreed && (await offerUndo(t`“${name}” deleted`, deleteCharacter(journal, id)))) goBack();
+  }
+  return <ListRow title={t`Delete character`} icon={Trash} tone="red" trailing={null} onPress={remove} />;
+}
+
+function CharacterPage({ character }: { character: Character }): ReactElement {
+  const { id, name, profile, traits } = character;
+  const linked = linkedTo(id, useSnapshot().items);
+  const parts = useMemo(() => partsOf(linked), [linked]);
+  const today = useToday();
+  const head = parts.current.head[0]?.details;
+  const sculpt = [head?.maker, head?.sculpt].filter(Boolean).join(' ');
+  return (
+    <ShowcaseScreen
+      title={name}
+      picture={<PhotoCarousel photoIds={portraitsOf(character, linked)} category="head" seed={id} name={name} />}
+      onEdit={() => router.push(`/character/${id}/edit`)}
+    >
+      <Column gap="s">
+        <Text variant="small" tone="muted">
+          {[sculpt, head?.scale, describePartCount(linked)].filter(Boolean).join(' · ')}
+        </Text>
+        {profile !== '' && <Text selectable>{profile}</Text>}
+      </Column>
+      {traits.length > 0 && (
+        <Card title={CHARACTER_FIELDS.traits.label()}>
+          <Row wrap gap="none" style={styles.traits}>
+            {traits.map(({ key, value }, place) => (
+              <Fact key={place} label={key} value={value} long={value.length > LONG_TRAIT} />
+            ))}
+          </Row>
+        </Card>
+      )}
+      <PartsCard characterId={id} parts={parts} />
+      <CostCard linked={linked} />
+      <ItemsCard title={t`On their way`} items={parts.onTheirWay} detailOf={(item) => describeArrival(item, today)} />
+      <MakeupHistory linked={linked} />
+      <DollFitCard parts={parts} />
+      <ItemsCard title={t`Wishes`} items={parts.wished} />
+      <ItemsCard title={t`Former parts`} items={parts.former} />
+      <Card tight>
+        <DeleteRow character={character} />
+      </Card>
+    </ShowcaseScreen>
+  );
+}
+
+export function CharacterScreen(): ReactElement {
+  return <RouteCharacter>{(character) => <CharacterPage character={character} />}</RouteCharacter>;
+}
+
+const LONG_TRAIT = 40;
+
+const styles = StyleSheet.create({ traits: { alignItems: 'flex-start', rowGap: space.m } });

@@ -1,0 +1,58 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { offerUndo } from '@/components/outcomes';
+import { linkedTo, PART_GROUP_LABELS, PART_GROUPS, type Parts } from '@/domain/characters';
+import type { Id } from '@/domain/types';
+import { linkParts } from '@/journal/character-edits';
+import { useJournal } from '@/state/services';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/tokens';
+import { PartPicker, type PartFilter } from '../part-picker';
+import { PartShelf } from './part-shelf';
+
+interface LinkProps {
+  characterId: Id;
+  startWith: PartFilter;
+  onClose: () => void;
+}
+
+/** The picker, outside a form: what was chosen is saved when it closes. */
+function LinkSheet({ characterId, startWith, onClose }: LinkProps): ReactElement {
+  const journal = useJournal();
+  const [before] = useState(() => linkedTo(characterId, journal.snapshot.items).map((item) => item.id));
+  const [after, setAfter] = useState(before);
+  function save() {
+    onClose();
+    if (after !== before) void offerUndo(t`Links saved`, linkParts(journal, characterId, { before, after }));
+  }
+  return <PartPicker value={after} onChange={setAfter} startWith={startWith} onClose={save} />;
+}
+
+export function PartsCard({ characterId, parts }: { characterId: Id; parts: Parts }): ReactElement {
+  const [linking, setLinking] = useState<PartFilter | null>(null);
+  const columns = useWindowDimensions().width < 600 ? 3 : 4;
+  const groups = PART_GROUPS.filter((group) => group !== 'belongings' || parts.current[group].length > 0);
+  return (
+    <Card title={t`Parts`} aside={<Button kind="plain" label={t`Link items`} onPress={() => setLinking('all')} />}>
+      <Row wrap gap="none" style={styles.shelves}>
+        {groups.map((group) => (
+          <PartShelf
+            key={group}
+            title={PART_GROUP_LABELS[group]()}
+            items={parts.current[group]}
+            columns={columns}
+            onLink={() => setLinking(group)}
+          />
+        ))}
+      </Row>
+      {linking && <LinkSheet characterId={characterId} startWith={linking} onClose={() => setLinking(null)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelves: { alignItems: 'flex-start', rowGap: space.l, marginHorizontal: -space.xs },
+});

@@ -1,0 +1,68 @@
+import { plural, t } from '@lingui/core/macro';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ItemRow } from '@/components/item-row';
+import { SearchSheet } from '@/components/search-sheet';
+import { PART_GROUP_LABELS, PART_GROUP_OF, type PartGroup } from '@/domain/characters';
+import { byName } from '@/domain/fit/fit';
+import { searchTextOf } from '@/domain/search';
+import type { Id, Item } from '@/domain/types';
+import { useJournal } from '@/state/services';
+import { Button } from '@/ui/button';
+import { ChoiceChips, optionsOf, toggled } from '@/ui/chips';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+export type PartFilter = PartGroup | 'all';
+
+interface Props {
+  value: readonly Id[];
+  onChange: (ids: Id[]) => void;
+  startWith?: PartFilter;
+  onClose: () => void;
+}
+
+function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
+  const place = (item: Item) => (chosen.has(item.id) ? 0 : 1);
+  return items.filter((item) => !item.deletedAt).sort((a, b) => place(a) - place(b) || byName(a, b));
+}
+
+/** Chooses the items of a character. Those that were chosen when it opened stand first. */
+export function PartPicker({ value, onChange, startWith = 'all', onClose }: Props): ReactElement {
+  const { snapshot } = useJournal();
+  const chosen = new Set(value);
+  const [items] = useState(() => chosenFirst(snapshot.items, chosen));
+  const [group, setGroup] = useState(startWith);
+  const entries = useMemo(
+    () => (group === 'all' ? items : items.filter((item) => PART_GROUP_OF[item.category] === group)),
+    [items, group],
+  );
+  return (
+    <SearchSheet
+      title={t`Link items`}
+      entries={entries}
+      textOf={searchTextOf}
+      row={(item) => (
+        <ItemRow item={item} selected={chosen.has(item.id)} onPress={() => onChange(toggled(value, item.id))} />
+      )}
+      empty={t`Nothing to link here yet. Add items in the Gallery first.`}
+      header={
+        <ChoiceChips<PartFilter>
+          label={t`Kind of part`}
+          scrollInset={0}
+          options={optionsOf({ all: () => t`All`, ...PART_GROUP_LABELS })}
+          value={group}
+          onChange={setGroup}
+        />
+      }
+      footer={() => (
+        <Row grow spread>
+          <Text tone="muted" aria-live="polite">
+            {plural(chosen.size, { other: '# linked' })}
+          </Text>
+          <Button kind="primary" label={t`Done`} onPress={onClose} />
+        </Row>
+      )}
+      onClose={onClose}
+    />
+  );
+}
