@@ -23,7 +23,9 @@ function relinked(snapshot: Snapshot, characterId: Id, { before, after }: Links,
 }
 
 export function linkParts(journal: Journal, characterId: Id, links: Links): Promise<Undo> {
-  return journal.write((snapshot) => ({ items: byId(relinked(snapshot, characterId, links, journal.now())) }));
+  return journal.write((snapshot) => ({
+    items: byId(relinked(snapshot, characterId, links, journal.now())),
+  }));
 }
 
 /** Adds or replaces the character, together with its links. Traits that were left empty are dropped. */

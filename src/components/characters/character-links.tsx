@@ -21,7 +21,12 @@ export function CharacterLinks({ item }: { item: Item }): ReactElement | null {
   return (
     <Row wrap role="group" aria-label={t`Characters`}>
       {characters.map((character) => (
-        <Touchable key={character.id} role="link" style={styles.link} onPress={() => openCharacter(character)}>
+        <Touchable
+          key={character.id}
+          role="link"
+          style={styles.link}
+          onPress={() => openCharacter(character)}
+        >
           <Avatar character={character} size={TARGET - space.s} />
           <Text variant="label" tone="accent" numberOfLines={1} style={styles.name}>
             {character.name}

@@ -43,7 +43,10 @@ test.each<[Side, Side, boolean | null, string]>([
   [body({ scale: '' }), clothes(''), null, ''],
 ])('%j and %j: %s', (dollSide, partSide, fits, reason) => {
   const [doll, part] = [make(...dollSide), make(...partSide)];
-  const [ofDoll, ofPart] = [listOf(doll, part.category, [doll, part]), listOf(part, doll.category, [doll, part])];
+  const [ofDoll, ofPart] = [
+    listOf(doll, part.category, [doll, part]),
+    listOf(part, doll.category, [doll, part]),
+  ];
   const fit = fitOf(ofDoll.rule, doll, part);
   expect([fit.fits, reasonOf(fit)]).toEqual([fits, reason]);
   expect([ofDoll.fitting, ofPart.fitting]).toEqual(fits ? [[part], [doll]] : [[], []]);

@@ -77,7 +77,10 @@ export function AlbumScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          <EmptyState title={t`No character matches`} message={t`Try a name, or a word from a profile or a trait.`} />
+          <EmptyState
+            title={t`No character matches`}
+            message={t`Try a name, or a word from a profile or a trait.`}
+          />
         }
       />
     </Screen>

@@ -42,7 +42,11 @@ export function PartPicker({ value, onChange, startWith = 'all', onClose }: Prop
       entries={entries}
       textOf={searchTextOf}
       row={(item) => (
-        <ItemRow item={item} selected={chosen.has(item.id)} onPress={() => onChange(toggled(value, item.id))} />
+        <ItemRow
+          item={item}
+          selected={chosen.has(item.id)}
+          onPress={() => onChange(toggled(value, item.id))}
+        />
       )}
       empty={t`Nothing to link here yet. Add items in the Gallery first.`}
       header={

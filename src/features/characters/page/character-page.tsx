@@ -59,7 +59,9 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   return (
     <ShowcaseScreen
       title={name}
-      picture={<PhotoCarousel photoIds={portraitsOf(character, linked)} category="head" seed={id} name={name} />}
+      picture={
+        <PhotoCarousel photoIds={portraitsOf(character, linked)} category="head" seed={id} name={name} />
+      }
       onEdit={() => router.push(`/character/${id}/edit`)}
     >
       <Column gap="s">
@@ -79,7 +81,11 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
       )}
       <PartsCard characterId={id} parts={parts} />
       <CostCard linked={linked} />
-      <ItemsCard title={t`On their way`} items={parts.onTheirWay} detailOf={(item) => describeArrival(item, today)} />
+      <ItemsCard
+        title={t`On their way`}
+        items={parts.onTheirWay}
+        detailOf={(item) => describeArrival(item, today)}
+      />
       <MakeupHistory linked={linked} />
       <DollFitCard parts={parts} />
       <ItemsCard title={t`Wishes`} items={parts.wished} />

@@ -24,7 +24,9 @@ export function ItemsCard({ title, items, detailOf }: Props): ReactElement | nul
       tight
       title={title}
       aside={
-        count > MOST_SHOWN && <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
+        count > MOST_SHOWN && (
+          <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
+        )
       }
     >
       {items.slice(0, MOST_SHOWN).map((item) => (

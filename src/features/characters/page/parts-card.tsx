@@ -36,7 +36,10 @@ export function PartsCard({ characterId, parts }: { characterId: Id; parts: Part
   const columns = useWindowDimensions().width < 600 ? 3 : 4;
   const groups = PART_GROUPS.filter((group) => group !== 'belongings' || parts.current[group].length > 0);
   return (
-    <Card title={t`Parts`} aside={<Button kind="plain" label={t`Link items`} onPress={() => setLinking('all')} />}>
+    <Card
+      title={t`Parts`}
+      aside={<Button kind="plain" label={t`Link items`} onPress={() => setLinking('all')} />}
+    >
       <Row wrap gap="none" style={styles.shelves}>
         {groups.map((group) => (
           <PartShelf
@@ -48,7 +51,9 @@ export function PartsCard({ characterId, parts }: { characterId: Id; parts: Part
           />
         ))}
       </Row>
-      {linking && <LinkSheet characterId={characterId} startWith={linking} onClose={() => setLinking(null)} />}
+      {linking && (
+        <LinkSheet characterId={characterId} startWith={linking} onClose={() => setLinking(null)} />
+      )}
     </Card>
   );
 }

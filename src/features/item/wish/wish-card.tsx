@@ -33,7 +33,11 @@ export function WishCard({ item, wish }: { item: Item; wish: Wish }): ReactEleme
       <Facts fields={{ ...WISH_FIELDS, link: { ...WISH_FIELDS.link, kind: 'notes' } }} of={wish} />
       <SideBySide>
         {isWebLink(wish.link) && (
-          <Button icon={ExternalLink} label={t`Open link`} onPress={() => attempt(Linking.openURL(wish.link))} />
+          <Button
+            icon={ExternalLink}
+            label={t`Open link`}
+            onPress={() => attempt(Linking.openURL(wish.link))}
+          />
         )}
         <Button kind="primary" icon={ShoppingBag} label={t`I ordered it`} onPress={() => setOrdering(true)} />
       </SideBySide>
