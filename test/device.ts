@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Journal } from '@/journal/journal';
-import type { PhotoStore } from '@/platform/photo-store';
+import type { PhotoStore } from '@/platform/photos/store';
 
 const folders: string[] = [];
 afterAll(() => Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true }))));
@@ -19,7 +19,8 @@ export function temporaryFolder() {
 export function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
   const pathOf = (id: string) => join(folder, `${id}.jpg`);
   return {
-    write: (id, jpeg) => writeFile(pathOf(id), jpeg),
+    write: async (jpegs) =>
+      void (await Promise.all([...jpegs].map(([id, jpeg]) => writeFile(pathOf(id), jpeg)))),
     read: (id) =>
       readFile(pathOf(id)).then(
         (bytes) => new Uint8Array(bytes),

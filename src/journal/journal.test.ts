@@ -116,7 +116,7 @@ describe('the purge', () => {
   async function withPhotographedItem() {
     const device = await openDevice({ now: '2027-03-01T12:00:00Z' });
     const item = newItem({ name: 'Head', photoIds: ['front'] });
-    await device.photos.write('front', JPEG);
+    await device.photos.write(new Map([['front', JPEG]]));
     await saveItem(device.journal, item);
     return { device, item, journal: device.journal, photos: device.photos };
   }
@@ -152,7 +152,7 @@ describe('the purge', () => {
 
   it('keeps the photos of a pending undo, an open form, a draft and a backup, until they are gone', async () => {
     const { device, journal, photos, item } = await withPhotographedItem();
-    for (const id of ['form', 'draft', 'backup']) await photos.write(id, JPEG);
+    for (const id of ['form', 'draft', 'backup']) await photos.write(new Map([[id, JPEG]]));
     await saveItem(journal, { ...item, photoIds: [] });
     journal.photoKeeper.keepUntilSaved('form');
     journal.photoKeeper.hold(['backup']);

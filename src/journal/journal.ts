@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { newId } from '@/platform/new-id';
-import type { PhotoStore } from '@/platform/photo-store';
+import type { PhotoStore } from '@/platform/photos/store';
 import { connect, type Database, type Sqlite } from '@/storage/connection';
 import { writeKeepsakes } from '@/storage/keepsakes';
 import { appendRevision, writeLineages } from '@/storage/lineages';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Journal } from '@/journal/journal';
-import type { PhotoLibrary } from '@/platform/photo-library';
+import type { PhotoLibrary } from '@/platform/photos/store';
 
 export interface Services {
   journal: Journal;

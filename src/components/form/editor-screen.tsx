@@ -10,7 +10,7 @@ import { askBeforeClosing } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
 import { goBack, Screen } from '@/ui/screen';
 import { confirmDiscard, Form, useRecordForm } from './record-form';
-import { useDraft } from './use-draft';
+import { KeepDraftContext, useDraft } from './use-draft';
 
 interface Props<Values> {
   title: string;
@@ -44,7 +44,7 @@ export function EditorScreen<Values extends FieldValues>({
   const record = useRecordForm(schema, initial);
   const { isDirty } = record.form.formState;
   const saved = useRef(false);
-  useDraft(record.form, address, photosOf);
+  const keepDraft = useDraft(record.form, address, photosOf);
   useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
@@ -62,7 +62,9 @@ export function EditorScreen<Values extends FieldValues>({
       leading={<IconButton label={t`Cancel`} icon={X} onPress={goBack} />}
       actions={<Button kind="primary" label={t`Save`} busy={record.saving} onPress={() => save(onSaved)} />}
     >
-      <Form of={record}>{children}</Form>
+      <KeepDraftContext value={keepDraft}>
+        <Form of={record}>{children}</Form>
+      </KeepDraftContext>
       {onAnother && <Button kind="plain" label={t`Save and add another`} onPress={() => save(onAnother)} />}
     </Screen>
   );

@@ -75,7 +75,7 @@ export function FormField({
         </Labelled>
       );
     case 'photos':
-      return <PhotoField label={label} value={value} onChange={onChange} />;
+      return <PhotoField name={name} label={label} />;
     default: {
       const suggest = () => (usual.length > 0 ? distinct([...earlierValues(), ...usual]) : earlierValues());
       return <TextField {...control} {...typing} multiline={field.kind === 'notes'} suggest={suggest} />;

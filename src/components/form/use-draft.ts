@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent } from 'react';
+import { dequal } from 'dequal';
+import { createContext, use, useEffect, useEffectEvent, type Context } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Id } from '@/domain/types';
 import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
@@ -8,31 +9,35 @@ import { showToast } from '@/ui/toast';
 
 const PAUSE_MS = 400;
 
+type KeepDraft = () => Promise<void>;
+
+export const KeepDraftContext: Context<KeepDraft> = createContext(async () => {});
+
+/** Writes the surrounding editor's draft now, for when the app is about to be left. */
+export const useKeepDraft = (): KeepDraft => use(KeepDraftContext);
+
 // A draft is a safety net: if it cannot be written, the form is still there and Save will say why.
-const quietly = (write: Promise<void>) => void write.catch(() => {});
+const quietly = (write: Promise<void>) => write.catch(() => {});
 
 /** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form goes. */
 export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   address: string,
   photosOf: (values: Values) => Id[],
-): void {
+): KeepDraft {
   const journal = useJournal();
-  const keep = useEffectEvent(() => {
+
+  function keep() {
     const values = form.getValues();
     const initial: FieldValues = form.formState.defaultValues!;
-    const changed = Object.entries(values).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key]),
-    );
-    quietly(
-      changed.length > 0
-        ? keepDraft(journal, address, Object.fromEntries(changed), photosOf(values))
-        : dropDraft(journal, address),
-    );
-  });
+    const changed = Object.entries(values).filter(([key, value]) => !dequal(value, initial[key]));
+    return quietly(keepDraft(journal, address, Object.fromEntries(changed), photosOf(values)));
+  }
+
+  const keepLatest = useEffectEvent(keep);
   useEffect(() => {
-    const draft = journal.snapshot.device(DRAFTS)[address];
-    if (draft) {
+    const draft = journal.snapshot.device(DRAFTS)[address] ?? {};
+    if (Object.keys(draft).length > 0) {
       form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
       showToast({ message: t`Your unsaved changes were kept.` });
     }
@@ -41,13 +46,15 @@ export function useDraft<Values extends FieldValues>(
       formState: { values: true },
       callback() {
         clearTimeout(timer);
-        timer = setTimeout(keep, PAUSE_MS);
+        timer = setTimeout(keepLatest, PAUSE_MS);
       },
     });
     return () => {
       stop();
       clearTimeout(timer);
-      if (draft || timer) quietly(dropDraft(journal, address));
+      void quietly(dropDraft(journal, address));
     };
   }, [form, journal, address]);
+
+  return keep;
 }

@@ -1,5 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Id } from '@/domain/types';
+import { Badge } from '@/ui/badge';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { Photo } from './photo';
+import { describePhoto, PhotoViewer } from './photo-viewer';
 
-export function PhotoThumbs(_props: { photoIds: Id[]; label: string }): null {
-  return null;
+/** The first of some photos, as wide as its parent. A tap opens them all. */
+export function PhotoThumbs({ photoIds, label }: { photoIds: readonly Id[]; label: string }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={describePhoto(label, 0, photoIds.length)}
+        style={styles.frame}
+        onPress={() => setOpen(true)}
+      >
+        <Photo id={photoIds[0]!} />
+        {photoIds.length > 1 && (
+          <View style={styles.more}>
+            <Badge tint="neutral" label={`+${photoIds.length - 1}`} />
+          </View>
+        )}
+      </Touchable>
+      {isOpen && <PhotoViewer label={label} photoIds={photoIds} first={0} onClose={() => setOpen(false)} />}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 1, borderRadius: radius.m, overflow: 'hidden' },
+  more: { position: 'absolute', right: space.s, bottom: space.s },
+});

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { Journal } from '@/journal/journal';
 import { openJournalDatabase } from '@/platform/database';
-import { openPhotoLibrary } from '@/platform/photo-library';
+import { openPhotoLibrary } from '@/platform/photos/library';
 import { deviceCurrency } from '@/platform/region';
 import { useSession } from '@/state/services';
 
@@ -16,7 +16,7 @@ export async function openOwnJournal(): Promise<void> {
       onHeldElsewhere: (takeOver) => useObstacle.setState({ takeOver }, true),
       letGo: async () => useSession.getState().own?.journal.close(),
     });
-    const photos = openPhotoLibrary('journal');
+    const photos = openPhotoLibrary();
     const journal = await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency });
     useSession.setState({ own: { journal, photos, isSample: false } });
   } catch (error) {

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { onePerName } from '@/domain/memoize';
+import type { Category } from '@/domain/types';
+import { Picture } from '@/ui/picture';
+import { usePalette } from '@/ui/theme';
+import { GROUNDS, lookOf, nth, variantOf } from './looks';
+import { drawingSvg, svgAddress } from './shapes';
+
+const addressOf = onePerName((name) => {
+  const [category, variant] = name.split(' ');
+  return svgAddress(drawingSvg(category as Category, lookOf(Number(variant))));
+});
+
+/** Stands in for a photo, and fills its parent. The same `seed` always gives the same colours. */
+export function CategoryDrawing({ category, seed }: { category: Category; seed: string }): ReactElement {
+  const variant = variantOf(seed);
+  const ground = nth(GROUNDS[usePalette().scheme], variant);
+  return <Picture uri={addressOf(`${category} ${variant}`)} fit="contain" ground={ground} />;
+}

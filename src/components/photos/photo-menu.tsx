@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Star from 'lucide-react-native/icons/star';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import type { Id } from '@/domain/types';
+import { Menu } from '@/ui/menu';
+
+interface Props {
+  title: string;
+  photoIds: readonly Id[];
+  index: number;
+  onChange: (photoIds: Id[]) => void;
+  onClose: () => void;
+}
+
+export function PhotoMenu({ title, photoIds, index, onChange, onClose }: Props): ReactElement {
+  const others = photoIds.filter((_, place) => place !== index);
+  const moveTo = (place: number) => () =>
+    onChange([...others.slice(0, place), photoIds[index]!, ...others.slice(place)]);
+  const entries = [
+    index > 1 && { title: t`Put first`, icon: Star, onPress: moveTo(0) },
+    index > 0 && { title: t`Move earlier`, icon: ArrowLeft, onPress: moveTo(index - 1) },
+    index < others.length && { title: t`Move later`, icon: ArrowRight, onPress: moveTo(index + 1) },
+    { title: t`Remove photo`, icon: Trash, onPress: () => onChange(others) },
+  ];
+  return <Menu title={title} entries={entries.filter((entry) => entry !== false)} onClose={onClose} />;
+}

@@ -1,0 +1,91 @@
+import { t } from '@lingui/core/macro';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactElement } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Id } from '@/domain/types';
+import { Badge } from '@/ui/badge';
+import { IconButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { DARK, space } from '@/ui/tokens';
+import { Photo } from './photo';
+import { NO_ZOOM, toggledZoom, Zoomable } from './zoomable';
+
+export function describePhoto(label: string, index: number, count: number): string {
+  const number = index + 1;
+  return t`${label}: photo ${number} of ${count}`;
+}
+
+const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
+
+interface Props {
+  label: string;
+  photoIds: readonly Id[];
+  first: number;
+  onClose: () => void;
+}
+
+/** The full-screen zoom. */
+export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(first);
+  const [zoom, setZoom] = useState(NO_ZOOM);
+  const count = photoIds.length;
+  const isZoomed = zoom.scale > 1;
+  const turn = (step: number | undefined) => {
+    if (!step) return;
+    setIndex((index + step + count) % count);
+    setZoom(NO_ZOOM);
+  };
+  const keys = { onKeyDown: ({ key }: KeyboardEvent) => turn(KEY_STEPS[key]) };
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={describePhoto(label, index, count)}
+      onRequestClose={onClose}
+    >
+      <View {...keys} style={[styles.viewer, { paddingTop: top + space.l, paddingBottom: bottom + space.l }]}>
+        <Zoomable zoom={zoom} onZoom={setZoom} onSwipe={turn}>
+          <Photo id={photoIds[index]!} size="full" fit="contain" />
+        </Zoomable>
+        <Row spread pointerEvents="box-none">
+          <IconButton kind="outline" label={t`Close`} icon={X} onPress={onClose} />
+          <IconButton
+            kind="outline"
+            label={isZoomed ? t`Zoom out` : t`Zoom in`}
+            icon={isZoomed ? ZoomOut : ZoomIn}
+            onPress={() => setZoom(toggledZoom)}
+          />
+        </Row>
+        {count > 1 && (
+          <Row spread pointerEvents="box-none">
+            <IconButton
+              kind="outline"
+              label={t`Previous photo`}
+              icon={ChevronLeft}
+              onPress={() => turn(-1)}
+            />
+            <Badge tint="neutral" label={`${index + 1} / ${count}`} />
+            <IconButton kind="outline" label={t`Next photo`} icon={ChevronRight} onPress={() => turn(1)} />
+          </Row>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.l,
+    backgroundColor: DARK.page,
+  },
+});

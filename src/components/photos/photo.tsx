@@ -1,0 +1,48 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Id } from '@/domain/types';
+import type { PhotoSize } from '@/platform/photos/store';
+import { useServices } from '@/state/services';
+import { Icon } from '@/ui/icon';
+import { Picture, type PictureProps } from '@/ui/picture';
+import { usePalette } from '@/ui/theme';
+
+/** Undefined while it is being found, and null if the photo has no file. */
+function usePhotoAddress(id: Id, size: PhotoSize): string | null | undefined {
+  const { photos } = useServices();
+  const [found, setFound] = useState<{ id: Id; uri: string | null }>();
+  const atHand = photos.peek(id, size);
+  useEffect(() => {
+    if (atHand) return;
+    const search = new AbortController();
+    const settle = (uri: string | null) => search.signal.aborted || setFound({ id, uri });
+    photos.locate(id, size, search.signal).then(settle, () => settle(null));
+    return () => search.abort();
+  }, [photos, id, size, atHand]);
+  return atHand ?? (found?.id === id && found.uri === null ? null : undefined);
+}
+
+interface Props {
+  id: Id;
+  size?: PhotoSize;
+  fit?: PictureProps['fit'];
+  /** Shown if the photo has no file. */
+  missing?: ReactElement;
+}
+
+/** Fills its parent. */
+export function Photo({ id, size = 'thumbnail', fit = 'cover', missing }: Props): ReactElement {
+  const uri = usePhotoAddress(id, size);
+  const { ground } = usePalette().tints.neutral;
+  if (uri !== null) return <Picture uri={uri} fit={fit} ground={size === 'thumbnail' ? ground : undefined} />;
+  return (
+    missing ?? (
+      <View style={[StyleSheet.absoluteFill, styles.missing, { backgroundColor: ground }]}>
+        <Icon glyph={ImageOff} tone="muted" />
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ missing: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,134 @@
+import { plural, t } from '@lingui/core/macro';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Info from 'lucide-react-native/icons/info';
+import { useState, type ReactElement } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import { openItem } from '@/components/item-tile';
+import { attempt } from '@/components/outcomes';
+import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
+import { MOST_SCHEDULED, planReminders } from '@/domain/reminders';
+import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
+import { saveFile } from '@/platform/files';
+import { notifier } from '@/platform/notifier';
+import { useServices } from '@/state/services';
+import { useSettings, useSnapshot } from '@/state/snapshot';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { DateField } from '@/ui/date-field';
+import { Labelled } from '@/ui/labelled';
+import { ListRow } from '@/ui/list-row';
+import { BackButton, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SwitchRow } from '@/ui/toggles';
+import { PermissionBanner } from './permission-banner';
+
+function Timing(): ReactElement {
+  const settings = useSettings();
+  const change = useChangeSettings();
+  const [time, setTime] = useState<string | null>(settings.remindTime);
+  const isTime = (remindTime: string | null): remindTime is string =>
+    settingsSchema.isValidSync({ ...settings, remindTime });
+  const leads = LEAD_DAYS.map((days) => ({
+    value: days,
+    label: plural(days, { 0: 'Same day', one: '# day before', other: '# days before' }),
+  }));
+  return (
+    <Card title={t`When`}>
+      <Labelled label={t`Lead time`}>
+        <ChoiceChips
+          label={t`Lead time`}
+          options={leads}
+          value={settings.leadDays}
+          onChange={(leadDays) => change({ leadDays })}
+        />
+      </Labelled>
+      <DateField
+        mode="time"
+        label={t`Time of day`}
+        error={isTime(time) ? undefined : t`Enter a whole time`}
+        value={time}
+        onChange={(remindTime) => {
+          setTime(remindTime);
+          if (isTime(remindTime)) void change({ remindTime });
+        }}
+      />
+    </Card>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const { journal, isSample } = useServices();
+  const { items, settings } = useSnapshot();
+  const change = useChangeSettings();
+  const { reminderFlags } = settings;
+  const plan = planReminders(items, settings, journal.now());
+  const later = plan.length - MOST_SCHEDULED;
+
+  async function addToCalendar() {
+    const { calendarOf } = await import('./calendar');
+    await saveFile({
+      name: 'doll-journal-reminders.ics',
+      type: 'text/calendar',
+      content: calendarOf(plan, settings, journal.now()),
+    });
+  }
+
+  return (
+    <Screen title={t`Reminders`} leading={<BackButton />}>
+      {isSample ? (
+        <Banner icon={Info} title={t`The sample collection sends no reminders`} />
+      ) : (
+        <PermissionBanner />
+      )}
+      {!notifier.worksWhileClosed && !isSample && (
+        <Card title={t`A browser cannot notify while it is closed`}>
+          <Text>{t`Reminders show only while this page is open. To be sure of them, put them in your calendar.`}</Text>
+          <Button
+            icon={CalendarPlus}
+            label={t`Add to calendar`}
+            disabled={plan.length === 0}
+            onPress={() => attempt(addToCalendar())}
+          />
+          <Text
+            variant="small"
+            tone="muted"
+          >{t`Adding the file again updates its events. It does not remove those that you have paid since.`}</Text>
+        </Card>
+      )}
+      <Card tight title={t`Remind me of`}>
+        {optionsOf(REMINDER_KIND_LABELS).map(({ value: kind, label }) => (
+          <SwitchRow
+            key={kind}
+            label={label}
+            value={reminderFlags[kind]}
+            onChange={(isOn) =>
+              change({ reminderFlags: { ...journal.snapshot.settings.reminderFlags, [kind]: isOn } })
+            }
+          />
+        ))}
+      </Card>
+      <Timing />
+      <Card tight={plan.length > 0} title={t`Scheduled next`}>
+        {plan.length === 0 && (
+          <Text tone="muted">{t`Nothing yet. Give a final payment, a shipping fee or a delivery its date, and it appears here.`}</Text>
+        )}
+        {plan.slice(0, MOST_SCHEDULED).map((reminder) => (
+          <ListRow
+            key={reminder.id}
+            role="link"
+            title={formatReminderTime(reminder.at)}
+            detail={reminderText(reminder, settings)}
+            onPress={() => openItem({ id: reminder.itemId })}
+          />
+        ))}
+        {later > 0 && (
+          <Text variant="small" tone="muted">
+            {plural(later, { one: '# more follows as these pass.', other: '# more follow as these pass.' })}
+          </Text>
+        )}
+      </Card>
+    </Screen>
+  );
+}

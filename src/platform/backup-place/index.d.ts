@@ -1,0 +1,3 @@
+import type { BackupPlace } from './types';
+
+export declare const backupPlace: BackupPlace;

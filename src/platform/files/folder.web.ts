@@ -1,0 +1,59 @@
+import { callWorker } from '../worker-calls.web';
+import type * as Folders from './folder';
+import type { Append, Folder, StoredFile } from './types';
+import type { WriteStep } from './write-worker.web';
+
+export const storedBlob = (file: File): StoredFile => ({
+  name: file.name,
+  size: file.size,
+  source: file,
+  read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+});
+
+export function folderOf(
+  directory: FileSystemDirectoryHandle,
+  write: (name: string, content: Blob) => Promise<void>,
+): Folder {
+  const list = () => Array.fromAsync(directory.keys());
+  return {
+    list,
+    open: async (name) => storedBlob(await (await directory.getFileHandle(name)).getFile()),
+    put: (file) => write(file.name, file.source as Blob),
+    writeText: (name, text) => write(name, new Blob([text])),
+    async remove(name) {
+      if ((await list()).includes(name)) await directory.removeEntry(name);
+    },
+  };
+}
+
+export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
+  const directory = await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle(folder, { create: true });
+
+  // Through a worker: only there can every browser write such a file in place.
+  async function create(name: string, fill: (append: Append) => Promise<void>) {
+    const worker = new Worker(new URL('./write-worker.web', window.location.href));
+    const step = (request: WriteStep, transfer?: Transferable[]) =>
+      callWorker<void>(worker, request, transfer);
+    try {
+      await step({ open: [folder, name] });
+      await fill((bytes) => step({ append: bytes }, [bytes.buffer])).finally(() => step({}));
+    } finally {
+      worker.terminate();
+    }
+  }
+
+  const write = (name: string, content: Blob) =>
+    create(name, (append) => content.stream().pipeTo(new WritableStream({ write: append })));
+  return { ...folderOf(directory, write), create };
+};
+
+export const measureStorage: typeof Folders.measureStorage = async () => {
+  const { usage = 0, quota = 0 } = await navigator.storage.estimate();
+  // Chromium reports a quota that is a fixed amount above the usage, so this is a lower bound.
+  return { used: usage, free: quota - usage, isLasting: await navigator.storage.persisted() };
+};
+
+export const askToKeepStorage: typeof Folders.askToKeepStorage = async () =>
+  void (await navigator.storage.persist());

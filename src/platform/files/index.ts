@@ -1,0 +1,23 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { storedFile } from './folder';
+import type { NewFile, StoredFile } from './types';
+
+/** Null if the collector cancels. Any file can be picked: what it is shows when it is read. */
+export async function pickFile(): Promise<StoredFile | null> {
+  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  return picked ? storedFile(new File(picked.uri), picked.name) : null;
+}
+
+/** Gives a file to the collector: the share sheet on a phone, a download in a browser. */
+export function handOver({ source }: Pick<StoredFile, 'name' | 'source'>, type: string): Promise<void> {
+  return shareAsync(source as string, { mimeType: type });
+}
+
+export function saveFile({ name, type, content }: NewFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  return handOver({ name, source: file.uri }, type);
+}

@@ -1,0 +1,46 @@
+import type { Bytes } from '../bytes';
+
+/** A file that is read in parts, so that its size does not matter. */
+export interface StoredFile {
+  name: string;
+  size: number;
+  read(offset: number, length: number): Promise<Bytes>;
+  /** For the platform's own copying and sharing: an address on a phone, the file itself in a browser. */
+  source: string | Blob;
+}
+
+export interface NewFile {
+  name: string;
+  type: string;
+  content: string | Bytes;
+}
+
+export interface Folder {
+  list(): Promise<string[]>;
+  /** May have to wait for a download, which `signal` cancels. */
+  open(name: string, signal?: AbortSignal): Promise<StoredFile>;
+  /** Copies a file in under its own name, replacing any that is there. A failure may leave a part of it. */
+  put(file: StoredFile): Promise<void>;
+  writeText(name: string, text: string): Promise<void>;
+  /** A file that is not there is ignored. */
+  remove(name: string): Promise<void>;
+}
+
+/** Appends to a file. It may take the bytes over, so they are not used again. */
+export type Append = (bytes: Bytes) => Promise<void>;
+
+/** A folder in the app's own storage, where a file can be built piece by piece. */
+export interface OwnFolder extends Folder {
+  create(name: string, fill: (append: Append) => Promise<void>): Promise<void>;
+}
+
+/** In bytes. */
+export interface StorageUse {
+  used: number;
+  free: number;
+  /** False where a browser may clear it when the disk runs low. */
+  isLasting: boolean;
+}
+
+export const readText = async (file: StoredFile): Promise<string> =>
+  new TextDecoder().decode(await file.read(0, file.size));

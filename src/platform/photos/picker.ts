@@ -1,0 +1,53 @@
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import type { PickedPicture } from './store';
+
+export type PictureOrigin = 'library' | 'camera';
+
+export const PICTURE_ORIGINS: readonly PictureOrigin[] = ['library', 'camera'];
+
+function picturesOf({ assets }: Partial<Pick<ImagePickerResult, 'assets'>>): PickedPicture[] {
+  return (assets ?? []).map(({ uri, fileName, fileSize }) => ({
+    name: fileName ?? uri.split('/').pop()!,
+    size: fileSize ?? 0,
+    source: uri,
+  }));
+}
+
+/** Empty if the collector cancels. A `limit` of 0 is none. It is a wish: not every picker keeps to it. */
+export async function pickPictures(
+  origin: PictureOrigin,
+  limit: number,
+): Promise<PickedPicture[] | 'denied'> {
+  if (origin === 'library') {
+    // The system's picker needs no permission.
+    return picturesOf(
+      await launchImageLibraryAsync({
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: limit,
+      }),
+    );
+  }
+  const { granted } = await requestCameraPermissionsAsync();
+  return granted ? picturesOf(await launchCameraAsync()) : 'denied';
+}
+
+/** What was picked while Android had ended the app. */
+export async function recoverPictures(): Promise<PickedPicture[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? picturesOf(result) : [];
+}
+
+/** In a browser, takes what is dropped on `view` or pasted. Returns the way to stop. */
+export function acceptDroppedPictures(
+  _view: unknown,
+  _take: (pictures: PickedPicture[]) => void,
+): () => void {
+  return () => {};
+}
