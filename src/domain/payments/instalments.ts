@@ -80,3 +80,11 @@ export function remainderOf(purchase: Purchase): Cents | null {
   const isSure = unplanned !== null && priceRowsOf(purchase).every(({ amount }) => isAmount(amount));
   return isSure ? Math.max(0, unplanned) : null;
 }
+
+/** The kind of payment that is most likely to be added next. */
+export function nextKindOf(purchase: Purchase): InstalmentKind {
+  const has = (kind: InstalmentKind) => purchase.instalments.some((row) => row.kind === kind);
+  if (priceRowsOf(purchase).length === 0) return 'deposit';
+  if (remainderOf(purchase) ?? !has('final')) return 'final';
+  return has('shipping') ? 'other' : 'shipping';
+}

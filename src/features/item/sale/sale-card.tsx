@@ -1,5 +1,39 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { Facts } from '@/components/facts';
+import { SALE_FIELDS } from '@/domain/fields';
+import { figuresOf } from '@/domain/finance/figures';
+import { MODULE_LABELS } from '@/domain/labels';
 import type { Item, Sale } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { Banner } from '@/ui/banner';
+import { Card } from '@/ui/card';
 
-export function SaleCard(_props: { item: Item; sale: Sale }): null {
-  return null;
+function Profit({ item }: { item: Item }): ReactElement {
+  const money = useMoney();
+  const figures = figuresOf(item);
+  const income = money(figures.income);
+  const spent = money(figures.spent);
+  const amount = money(Math.abs(figures.net));
+  if (figures.unknownCosts > 0 || (!item.purchase && !item.creation)) {
+    return (
+      <Banner title={t`${income} received`} detail={t`The profit shows once all its costs are known.`} />
+    );
+  }
+  return (
+    <Banner
+      tint={figures.net < 0 ? 'amber' : 'green'}
+      title={figures.net < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
+      detail={t`${income} received, ${spent} spent`}
+    />
+  );
+}
+
+export function SaleCard({ item, sale }: { item: Item; sale: Sale }): ReactElement {
+  return (
+    <Card title={MODULE_LABELS.sale()}>
+      <Facts fields={SALE_FIELDS} of={sale} />
+      {sale.price !== null && <Profit item={item} />}
+    </Card>
+  );
 }

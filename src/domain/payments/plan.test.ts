@@ -1,0 +1,167 @@
+import fc from 'fast-check';
+import { anyAmount, anyDay } from '../../../test/arbitraries';
+import { UNKNOWN_DAY } from '../days';
+import { smallestUnit, sumOf } from '../money';
+import { newInstalment, newItem, newPurchase } from '../records';
+import { itemSchema } from '../schemas';
+import { paidOn, paymentStatusOf, statusOf } from '../status';
+import { INSTALMENT_KINDS, type Purchase } from '../types';
+import { instalmentTitle, isFee } from './instalments';
+import {
+  balanced,
+  choosePreset,
+  clearPreset,
+  guideFor,
+  lengthenLayaway,
+  ownPriceRows,
+  putRow,
+  removeRow,
+  setOrderDate,
+  type Plan,
+} from './plan';
+import { datedFrom, PRESET_LABELS, type Preset } from './presets';
+
+const TODAY = '2027-01-31';
+const PRESETS = Object.keys(PRESET_LABELS) as Preset[];
+
+type Step = (plan: Plan) => Plan;
+
+function edit(steps: Step[], { unit = 1, purchase = newPurchase({ orderDate: TODAY }) } = {}) {
+  return steps.reduce<Plan>((plan, step) => balanced(step(plan), unit), { ...guideFor(purchase), purchase });
+}
+
+const preset =
+  (name: Preset): Step =>
+  (plan) =>
+    choosePreset(plan, name, TODAY);
+const price =
+  (totalPrice: number | null): Step =>
+  (plan) => ({ ...plan, purchase: { ...plan.purchase, totalPrice } });
+const amountAt =
+  (index: number, amount: number): Step =>
+  (plan) =>
+    putRow(plan, { ...plan.purchase.instalments[index]!, amount });
+const amounts = ({ purchase }: Plan) => purchase.instalments.map(({ amount }) => amount);
+const withoutIds = (purchase: Purchase) => ({
+  ...purchase,
+  instalments: purchase.instalments.map((row) => ({ ...row, id: '' })),
+});
+
+test('"Already have it" is paid and delivered, on no invented day', () => {
+  const { purchase } = edit([price(80_00), preset('owned')]);
+  expect(purchase).toMatchObject({
+    orderDate: null,
+    deliveredAt: UNKNOWN_DAY,
+    instalments: [{ amount: 80_00, paidAt: UNKNOWN_DAY }],
+  });
+  expect(statusOf(newItem({ purchase }))).toBe('owned');
+  expect(edit([(plan) => setOrderDate(plan, '2021-05-01'), preset('owned')]).purchase.orderDate).toBe(
+    '2021-05-01',
+  );
+});
+
+test('"Paid in full" is a real payment, which moves with the order date', () => {
+  const { purchase } = edit([preset('paidInFull'), price(80_00), (plan) => setOrderDate(plan, '2026-12-24')]);
+  expect(paidOn(purchase)).toBe(80_00);
+  expect(purchase).toMatchObject({ deliveredAt: null, instalments: [{ paidAt: '2026-12-24' }] });
+});
+
+test('a full payment that was saved with no price takes the price later', () => {
+  const { purchase } = edit([preset('owned')]);
+  expect(paymentStatusOf(edit([price(3_00), price(30_00)], { purchase }).purchase)).toBe('paid');
+});
+
+test('a preorder’s final is the price less the deposit, and is not known before both are', () => {
+  expect(amounts(edit([price(300_00), preset('preorder')]))).toEqual([null, null, null]);
+  expect(amounts(edit([preset('preorder'), amountAt(0, 100_00)]))).toEqual([100_00, null, null]);
+  const plan = edit([preset('preorder'), amountAt(0, 100_00), price(300_00), amountAt(2, 45_00)]);
+  expect(amounts(plan)).toEqual([100_00, 200_00, 45_00]);
+  expect(plan.purchase.totalPrice).toBe(345_00);
+});
+
+test('a layaway counts months from its first date, and the first payment takes the rounding', () => {
+  const { purchase } = edit([price(500_00), preset('layaway')]);
+  expect(
+    purchase.instalments.map((row) => [
+      instalmentTitle(purchase, row),
+      row.amount,
+      row.dueDate,
+      row.paidAt,
+      row.remind,
+    ]),
+  ).toEqual([
+    ['Deposit', 166_68, '2027-01-31', '2027-01-31', false],
+    ['Payment 2 of 3', 166_66, '2027-02-28', null, true],
+    ['Payment 3 of 3', 166_66, '2027-03-31', null, true],
+  ]);
+  expect(paidOn(datedFrom(purchase, '2027-02-01', TODAY))).toBe(0);
+});
+
+test('an amount that was typed stays, and the other payments share the rest', () => {
+  expect(amounts(edit([preset('layaway'), amountAt(0, 200_00), lengthenLayaway, price(500_00)]))).toEqual([
+    200_00, 100_00, 100_00, 100_00,
+  ]);
+});
+
+test.each(['USD', 'JPY'])('a layaway in %s sums to its total, in whole units', (currency) => {
+  const unit = smallestUnit(currency);
+  fc.assert(
+    fc.property(anyAmount, fc.nat(33), (total, more) => {
+      const parts = amounts(
+        edit([preset('layaway'), price(total), ...Array(more).fill(lengthenLayaway)], { unit }),
+      );
+      expect(parts).toHaveLength(3 + more);
+      expect(sumOf(parts, (part) => part)).toBe(total);
+      for (const part of parts.slice(1)) {
+        expect(part! % (currency === 'JPY' ? 100 : 1)).toBe(0);
+        expect(parts[0]! - part!).toBeLessThan(parts.length * unit);
+      }
+    }),
+  );
+});
+
+test('a preset comes out the same whatever was typed or tapped before it', () => {
+  const anyPreset = fc.constantFrom(...PRESETS);
+  fc.assert(
+    fc.property(anyPreset, anyPreset, anyAmount, anyAmount, (first, last, typo, total) => {
+      const direct = edit([price(total), preset(last)]);
+      const roundabout = edit([preset(first), price(typo), preset(last), price(NaN), price(total)]);
+      expect(withoutIds(roundabout.purchase)).toEqual(withoutIds(direct.purchase));
+      expect(clearPreset(direct).purchase).toEqual(edit([price(total)]).purchase);
+    }),
+  );
+});
+
+test('any edits give a valid item, and a preset drops only rows that it can name beforehand', () => {
+  const small = fc.nat(100_000);
+  const anyStep = fc.oneof(
+    fc.constantFrom(...PRESETS).map(preset),
+    fc.option(small).map(price),
+    fc.option(anyDay).map(
+      (day): Step =>
+        (plan) =>
+          setOrderDate(plan, day),
+    ),
+    fc.constant(lengthenLayaway),
+    fc.constant<Step>((plan) => removeRow(plan, plan.purchase.instalments[0]?.id ?? '')),
+    fc.tuple(fc.constantFrom(...INSTALMENT_KINDS), fc.option(small), fc.boolean()).map(
+      ([kind, amount, addedToTotal]): Step =>
+        (plan) =>
+          putRow(plan, newInstalment(kind, { amount, addedToTotal })),
+    ),
+  );
+  fc.assert(
+    fc.property(fc.array(anyStep, { maxLength: 8 }), fc.constantFrom(...PRESETS), (steps, last) => {
+      const before = edit(steps);
+      const { purchase } = edit([() => before, preset(last)]);
+      const entered = before.purchase.instalments.filter(({ id }) => !before.untouched.includes(id));
+      const lost = entered.filter(({ id }) => !purchase.instalments.some((row) => row.id === id));
+      expect(lost).toEqual(ownPriceRows(before));
+      expect(lost.some(({ kind }) => isFee(kind))).toBe(false);
+      for (const each of [before.purchase, purchase]) {
+        const item = newItem({ name: 'Head', purchase: each });
+        expect(itemSchema.validateSync(item)).toEqual(item);
+      }
+    }),
+  );
+});

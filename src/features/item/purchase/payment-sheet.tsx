@@ -1,0 +1,92 @@
+import { t } from '@lingui/core/macro';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { FormField } from '@/components/form/form-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FeeChoice } from '@/components/payments/fee-choice';
+import { useReminderNote } from '@/components/reminder-note';
+import { schemaOf } from '@/domain/field-kinds';
+import { INSTALMENT_FIELDS } from '@/domain/fields';
+import { instalmentTitle, isFee, remainderOf, withoutInstalment } from '@/domain/payments/instalments';
+import { canRemind } from '@/domain/records';
+import type { Instalment, Purchase } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chips';
+import { Row, SideBySide } from '@/ui/layout';
+import { SwitchRow } from '@/ui/toggles';
+
+const schema = schemaOf(INSTALMENT_FIELDS);
+
+const field = (name: keyof Instalment) => ({ name, field: INSTALMENT_FIELDS[name] });
+
+function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean }): ReactElement {
+  const { setValue } = useFormContext<Instalment>();
+  const row = useWatch() as Instalment;
+  const today = useToday();
+  const reminder = useReminderNote()(row);
+  const remainder = isFee(row.kind) ? null : remainderOf(withoutInstalment(purchase, row.id));
+  const amount = useMoney()(remainder ?? 0);
+  const isPaid = row.paidAt !== null;
+  return (
+    <>
+      <FormField {...field('kind')} />
+      <SideBySide>
+        <FormField {...field('amount')} placeholder={t`Not known yet`} autoFocus={isNew} />
+        <FormField {...field('dueDate')} />
+      </SideBySide>
+      {remainder && row.kind === 'final' && row.amount !== remainder ? (
+        <Row>
+          <Chip
+            label={t`The rest: ${amount}`}
+            onPress={() => setValue('amount', remainder, { shouldDirty: true })}
+          />
+        </Row>
+      ) : null}
+      <FeeChoice purchase={purchase} />
+      <SwitchRow
+        label={t`Paid`}
+        value={isPaid}
+        onChange={(paid) => setValue('paidAt', paid ? today : null, { shouldDirty: true })}
+      />
+      {isPaid && <FormField {...field('paidAt')} />}
+      {!isPaid && canRemind(row.kind) && <FormField {...field('remind')} hint={reminder ?? undefined} />}
+    </>
+  );
+}
+
+interface Props {
+  purchase: Purchase;
+  instalment: Instalment;
+  /** The verb on the button. */
+  action?: string;
+  onSave: (instalment: Instalment) => Promise<unknown>;
+  onRemove: () => void;
+  onClose: () => void;
+}
+
+/** Adds or edits one payment. */
+export function PaymentSheet({ purchase, instalment, onRemove, ...sheet }: Props): ReactElement {
+  const isNew = !purchase.instalments.some(({ id }) => id === instalment.id);
+  const { kind, remind, addedToTotal } = instalment;
+  // A row that becomes another kind starts with that kind's switches on.
+  const initial = {
+    ...instalment,
+    remind: remind || !canRemind(kind),
+    addedToTotal: addedToTotal || isNew || !isFee(kind),
+  };
+  return (
+    <FormSheet
+      {...sheet}
+      title={isNew ? t`New payment` : instalmentTitle(purchase, instalment)}
+      schema={schema}
+      initial={initial}
+      onSave={(row) => sheet.onSave({ ...row, remind: row.remind && canRemind(row.kind) })}
+    >
+      <PaymentFields purchase={purchase} isNew={isNew} />
+      {!isNew && <Button kind="danger" icon={Trash} label={t`Remove payment`} onPress={onRemove} />}
+    </FormSheet>
+  );
+}

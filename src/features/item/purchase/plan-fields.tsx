@@ -1,0 +1,53 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { FormField } from '@/components/form/form-field';
+import { AmountSheet } from '@/components/payments/amount-sheet';
+import { PURCHASE_FIELDS } from '@/domain/fields';
+import { putRow, removeRow } from '@/domain/payments/plan';
+import type { Instalment, Item } from '@/domain/types';
+import { useToday } from '@/state/today';
+import { PaymentList } from './payment-list';
+import type { Planning } from './use-plan';
+
+/** The payment rows in the editor. Nothing here is saved before the item is. */
+export function PlanFields({ plan, setPlan }: Planning): ReactElement {
+  const today = useToday();
+  const errors = useFormState<Item>().errors.purchase?.instalments;
+  const [asked, ask] = useState<Instalment | null>(null);
+  const put = async (row: Instalment) => setPlan(putRow(plan, row));
+
+  function tick(row: Instalment) {
+    if (row.paidAt !== null) void put({ ...row, paidAt: null });
+    else if (row.amount === null) ask(row);
+    else void put({ ...row, paidAt: today });
+  }
+
+  return (
+    <>
+      <PaymentList
+        purchase={plan.purchase}
+        action={t`Done`}
+        errorAt={(index) => (errors?.[index]?.amount ?? errors?.[index]?.dueDate)?.message}
+        onTick={tick}
+        onPut={put}
+        onRemove={async ({ id }) => setPlan(removeRow(plan, id))}
+      />
+      {plan.purchase.instalments.length === 0 && (
+        <FormField
+          name="purchase.manualStatus"
+          field={PURCHASE_FIELDS.manualStatus}
+          label={t`Or only its payment status`}
+        />
+      )}
+      {asked && (
+        <AmountSheet
+          purchase={plan.purchase}
+          instalment={asked}
+          onSave={(row) => put({ ...row, paidAt: today })}
+          onClose={() => ask(null)}
+        />
+      )}
+    </>
+  );
+}

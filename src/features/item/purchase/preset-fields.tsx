@@ -1,0 +1,139 @@
+import { plural, t } from '@lingui/core/macro';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { AmountField } from '@/components/form/amount-field';
+import { priceRowsOf } from '@/domain/payments/instalments';
+import {
+  choosePreset,
+  clearPreset,
+  lengthenLayaway,
+  ownPriceRows,
+  putRow,
+  removeRow,
+} from '@/domain/payments/plan';
+import { datedFrom, LAYAWAY_PAYMENTS, PRESET_LABELS, type Preset } from '@/domain/payments/presets';
+import type { Item } from '@/domain/types';
+import { useToday } from '@/state/today';
+import { IconButton } from '@/ui/button';
+import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { confirm } from '@/ui/confirm';
+import { DateField } from '@/ui/date-field';
+import { Labelled } from '@/ui/labelled';
+import { Row, SideBySide } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import type { Planning } from './use-plan';
+
+const confirmDropping = (count: number) =>
+  confirm({
+    title: plural(count, {
+      one: 'Remove the payment you entered?',
+      other: 'Remove the # payments you entered?',
+    }),
+    message: t`Shipping and other fees stay as they are.`,
+    action: t`Remove`,
+    destructive: true,
+  });
+
+const useRowErrors = () => useFormState<Item>().errors.purchase?.instalments;
+
+function PreorderFields({ plan, setPlan }: Planning): ReactElement {
+  const errors = useRowErrors();
+  const rows = plan.purchase.instalments;
+  const deposit = rows.find(({ kind }) => kind === 'deposit');
+  const final = rows.find(({ kind }) => kind === 'final');
+  return (
+    <SideBySide>
+      {deposit && (
+        <AmountField
+          label={t`Deposit`}
+          error={errors?.[rows.indexOf(deposit)]?.amount?.message}
+          value={deposit.amount}
+          onChange={(amount) => setPlan(putRow(plan, { ...deposit, amount }))}
+        />
+      )}
+      {final && (
+        <DateField
+          label={t`Final payment due`}
+          error={errors?.[rows.indexOf(final)]?.dueDate?.message}
+          value={final.dueDate}
+          onChange={(dueDate) => setPlan(putRow(plan, { ...final, dueDate }))}
+        />
+      )}
+    </SideBySide>
+  );
+}
+
+function LayawayFields({ plan, setPlan }: Planning): ReactElement {
+  const today = useToday();
+  const errors = useRowErrors();
+  const rows = priceRowsOf(plan.purchase);
+
+  async function shorten() {
+    const { id } = rows.at(-1)!;
+    if (plan.untouched.includes(id) || (await confirmDropping(1))) setPlan(removeRow(plan, id));
+  }
+
+  return (
+    <SideBySide>
+      <Labelled label={t`Monthly payments`}>
+        <Row spread>
+          <IconButton
+            kind="outline"
+            icon={Minus}
+            label={t`Fewer payments`}
+            disabled={rows.length <= LAYAWAY_PAYMENTS.fewest}
+            onPress={shorten}
+          />
+          <Text variant="strong" aria-live="polite">
+            {rows.length}
+          </Text>
+          <IconButton
+            kind="outline"
+            icon={Plus}
+            label={t`More payments`}
+            disabled={rows.length >= LAYAWAY_PAYMENTS.most}
+            onPress={() => setPlan(lengthenLayaway(plan))}
+          />
+        </Row>
+      </Labelled>
+      <DateField
+        label={t`First payment`}
+        error={errors?.[0]?.dueDate?.message}
+        value={rows[0]?.dueDate ?? null}
+        onChange={(first) => setPlan({ ...plan, purchase: datedFrom(plan.purchase, first, today) })}
+      />
+    </SideBySide>
+  );
+}
+
+/** The presets, and the few terms that the chosen one asks for. They give way to a plan made by hand. */
+export function PresetFields(planning: Planning): ReactElement | null {
+  const today = useToday();
+  const { plan, setPlan } = planning;
+  const ownRows = ownPriceRows(plan).length;
+  if (plan.preset === null && ownRows > 0) return null;
+
+  async function choose(preset: Preset) {
+    if (preset === plan.preset) {
+      if (ownRows === 0) setPlan(clearPreset(plan));
+    } else if (ownRows === 0 || (await confirmDropping(ownRows))) setPlan(choosePreset(plan, preset, today));
+  }
+
+  const label = t`How is it paid?`;
+  return (
+    <>
+      <Labelled label={label}>
+        <ChoiceChips
+          label={label}
+          options={optionsOf(PRESET_LABELS)}
+          value={plan.preset ?? undefined}
+          onChange={choose}
+        />
+      </Labelled>
+      {plan.preset === 'preorder' && <PreorderFields {...planning} />}
+      {plan.preset === 'layaway' && <LayawayFields {...planning} />}
+    </>
+  );
+}
