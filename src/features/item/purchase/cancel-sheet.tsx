@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { object } from 'yup';
+import { object, type TestContext } from 'yup';
 import { FormField } from '@/components/form/form-field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { usePurchaseEdit } from '@/components/payments/use-purchase-edit';
@@ -24,7 +24,7 @@ const schema = object({
     .required(() => t`Enter the refund, or 0`)
     .test({
       message: () => t`A refund cannot be more than you paid`,
-      test: (refund: Cents, { parent }) => !isAmount(parent.paid) || !(refund > parent.paid),
+      test: (refund: Cents, { parent }: TestContext) => !isAmount(parent.paid) || !(refund > parent.paid),
     }),
 });
 
