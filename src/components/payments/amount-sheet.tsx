@@ -6,7 +6,7 @@ import { instalmentTitle } from '@/domain/payments/instalments';
 import type { Instalment, Purchase } from '@/domain/types';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
-import { FeeChoice } from './fee-choice';
+import { AmountHelp } from './amount-help';
 
 const schema = schemaOf(INSTALMENT_FIELDS, {
   amount: INSTALMENT_FIELDS.amount.schema.required(() => t`Enter what you paid`),
@@ -30,7 +30,7 @@ export function AmountSheet({ purchase, instalment, ...sheet }: Props): ReactEle
       initial={instalment}
     >
       <FormField name="amount" field={INSTALMENT_FIELDS.amount} label={t`Amount paid`} autoFocus />
-      <FeeChoice purchase={purchase} />
+      <AmountHelp purchase={purchase} />
     </FormSheet>
   );
 }

@@ -62,9 +62,7 @@ export function PaymentList({ purchase, action, errorAt, onTick, onPut, onRemove
         />
       )}
       {remainder ? (
-        <Banner title={t`${amount} is not in the plan yet.`}>
-          <Button kind="plain" label={t`Add as final payment`} onPress={addRemainder} />
-        </Banner>
+        <Button kind="dashed" label={t`Add the remaining ${amount}`} onPress={addRemainder} />
       ) : null}
       <Row>
         <Button

@@ -43,7 +43,7 @@ export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Prop
   const payment = instalmentTitle(purchase, instalment);
   const { amount } = instalment;
   const isPaid = instalment.paidAt !== null;
-  const note = error ?? [date.text, reminder].filter(Boolean).join(' · ');
+  const when = error ?? (date.text || (reminder ? '' : t`No date yet`));
   return (
     <Row gap="none" role="listitem" aria-label={payment}>
       <Touchable
@@ -65,8 +65,12 @@ export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Prop
               <Text variant="small" tone="muted">{t`Not known yet`}</Text>
             )}
           </Row>
-          <Text variant="small" tone={error || date.isLate ? 'red' : 'muted'}>
-            {note || t`No date yet`}
+          <Text variant="small" tone="muted">
+            <Text variant="small" tone={error || date.isLate ? 'red' : 'muted'}>
+              {when}
+            </Text>
+            {when && reminder ? ' · ' : ''}
+            {reminder}
           </Text>
         </Column>
       </Touchable>

@@ -4,18 +4,16 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { FormField } from '@/components/form/form-field';
 import { FormSheet } from '@/components/form/form-sheet';
-import { FeeChoice } from '@/components/payments/fee-choice';
+import { AmountHelp } from '@/components/payments/amount-help';
 import { useReminderNote } from '@/components/reminder-note';
 import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
-import { instalmentTitle, isFee, remainderOf, withoutInstalment } from '@/domain/payments/instalments';
+import { instalmentTitle, isFee } from '@/domain/payments/instalments';
 import { canRemind } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chips';
-import { Row, SideBySide } from '@/ui/layout';
+import { SideBySide } from '@/ui/layout';
 import { SwitchRow } from '@/ui/toggles';
 
 const schema = schemaOf(INSTALMENT_FIELDS);
@@ -27,8 +25,6 @@ function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean
   const row = useWatch() as Instalment;
   const today = useToday();
   const reminder = useReminderNote()(row);
-  const remainder = isFee(row.kind) ? null : remainderOf(withoutInstalment(purchase, row.id));
-  const amount = useMoney()(remainder ?? 0);
   const isPaid = row.paidAt !== null;
   return (
     <>
@@ -37,15 +33,7 @@ function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean
         <FormField {...field('amount')} placeholder={t`Not known yet`} autoFocus={isNew} />
         <FormField {...field('dueDate')} />
       </SideBySide>
-      {remainder && row.kind === 'final' && row.amount !== remainder ? (
-        <Row>
-          <Chip
-            label={t`The rest: ${amount}`}
-            onPress={() => setValue('amount', remainder, { shouldDirty: true })}
-          />
-        </Row>
-      ) : null}
-      <FeeChoice purchase={purchase} />
+      <AmountHelp purchase={purchase} />
       <SwitchRow
         label={t`Paid`}
         value={isPaid}

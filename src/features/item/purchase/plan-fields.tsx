@@ -37,7 +37,7 @@ export function PlanFields({ plan, setPlan }: Planning): ReactElement {
         <FormField
           name="purchase.manualStatus"
           field={PURCHASE_FIELDS.manualStatus}
-          label={t`Or only its payment status`}
+          label={t`Or just set the payment status`}
         />
       )}
       {asked && (

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { AmountField } from '@/components/form/amount-field';
 import { FormField } from '@/components/form/form-field';
 import { earlierStore } from '@/components/form/suggestions';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { setOrderDate } from '@/domain/payments/plan';
-import type { Item, Purchase } from '@/domain/types';
+import type { Purchase } from '@/domain/types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/date-field';
@@ -30,7 +30,7 @@ function OrderNotes({ purchase }: { purchase: Purchase }): ReactElement {
         <Button
           kind="plain"
           icon={ChevronDown}
-          label={t`Order number, tracking, foreign price`}
+          label={t`More about the order`}
           onPress={() => setOpen(true)}
         />
       </Row>
@@ -53,7 +53,6 @@ function OrderNotes({ purchase }: { purchase: Purchase }): ReactElement {
 
 export function PurchaseFields(): ReactElement | null {
   const planning = usePlan();
-  const errors = useFormState<Item>().errors.purchase;
   if (!planning) return null;
   const { plan, setPlan } = planning;
   const { purchase } = plan;
@@ -63,11 +62,17 @@ export function PurchaseFields(): ReactElement | null {
       <SideBySide>
         <FormField {...field('store')} earlier={earlierStore} />
         {!isCancelled && (
-          <AmountField
-            label={PURCHASE_FIELDS.totalPrice.label()}
-            error={errors?.totalPrice?.message}
-            value={purchase.totalPrice}
-            onChange={(totalPrice) => setPlan({ ...plan, purchase: { ...purchase, totalPrice } })}
+          <Controller
+            name="purchase.totalPrice"
+            render={({ field: { ref }, fieldState }) => (
+              <AmountField
+                ref={ref}
+                label={PURCHASE_FIELDS.totalPrice.label()}
+                error={fieldState.error?.message}
+                value={purchase.totalPrice}
+                onChange={(totalPrice) => setPlan({ ...plan, purchase: { ...purchase, totalPrice } })}
+              />
+            )}
           />
         )}
       </SideBySide>
@@ -83,11 +88,17 @@ export function PurchaseFields(): ReactElement | null {
         </>
       )}
       <SideBySide>
-        <DateField
-          label={PURCHASE_FIELDS.orderDate.label()}
-          error={errors?.orderDate?.message}
-          value={purchase.orderDate}
-          onChange={(orderDate) => setPlan(setOrderDate(plan, orderDate))}
+        <Controller
+          name="purchase.orderDate"
+          render={({ field: { ref }, fieldState }) => (
+            <DateField
+              ref={ref}
+              label={PURCHASE_FIELDS.orderDate.label()}
+              error={fieldState.error?.message}
+              value={purchase.orderDate}
+              onChange={(orderDate) => setPlan(setOrderDate(plan, orderDate))}
+            />
+          )}
         />
         {!isCancelled && <FormField {...field('expectedDelivery')} />}
       </SideBySide>

@@ -4,6 +4,7 @@ import { Facts } from '@/components/facts';
 import { SALE_FIELDS } from '@/domain/fields';
 import { figuresOf } from '@/domain/finance/figures';
 import { MODULE_LABELS } from '@/domain/labels';
+import { priceOf } from '@/domain/status';
 import type { Item, Sale } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -15,16 +16,18 @@ function Profit({ item }: { item: Item }): ReactElement {
   const income = money(figures.income);
   const spent = money(figures.spent);
   const amount = money(Math.abs(figures.net));
-  if (figures.unknownCosts > 0 || (!item.purchase && !item.creation)) {
-    return (
-      <Banner title={t`${income} received`} detail={t`The profit shows once all its costs are known.`} />
-    );
+  if (priceOf(item) === null) {
+    return <Banner title={t`${income} received`} detail={t`Add what it cost to see the profit.`} />;
   }
   return (
     <Banner
       tint={figures.net < 0 ? 'amber' : 'green'}
       title={figures.net < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
-      detail={t`${income} received, ${spent} spent`}
+      detail={
+        figures.unknownCosts > 0
+          ? t`${income} received, ${spent} spent, and costs that are not known yet`
+          : t`${income} received, ${spent} spent`
+      }
     />
   );
 }

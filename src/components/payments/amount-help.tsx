@@ -1,0 +1,51 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import {
+  isAmount,
+  isFee,
+  remainderOf,
+  withInstalment,
+  withoutInstalment,
+} from '@/domain/payments/instalments';
+import type { Instalment, Purchase } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { Chip, ChoiceChips } from '@/ui/chips';
+import { Row } from '@/ui/layout';
+
+/** Under the amount in an instalment's form: the rest of the price for a final, the effect on the total for a fee. */
+export function AmountHelp({ purchase }: { purchase: Purchase }): ReactElement | null {
+  const money = useMoney();
+  const { setValue } = useFormContext<Instalment>();
+  const row = useWatch() as Instalment;
+  const others = withoutInstalment(purchase, row.id);
+
+  if (!isFee(row.kind)) {
+    const remainder = remainderOf(others);
+    if (row.kind !== 'final' || !remainder || remainder === row.amount) return null;
+    const amount = money(remainder);
+    return (
+      <Row>
+        <Chip
+          label={t`The rest: ${amount}`}
+          onPress={() => setValue('amount', remainder, { shouldDirty: true })}
+        />
+      </Row>
+    );
+  }
+
+  if (!isAmount(others.totalPrice)) return null;
+  const before = money(others.totalPrice);
+  const after = money(withInstalment(others, { ...row, addedToTotal: true }).totalPrice!);
+  return (
+    <ChoiceChips
+      label={t`Fee and total`}
+      options={[
+        { value: true, label: row.amount ? t`Add to total: ${before} → ${after}` : t`Add to total` },
+        { value: false, label: t`Already included` },
+      ]}
+      value={row.addedToTotal}
+      onChange={(isAdded) => setValue('addedToTotal', isAdded, { shouldDirty: true })}
+    />
+  );
+}
