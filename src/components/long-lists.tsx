@@ -1,0 +1,64 @@
+import { plural, t } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { BackButton, goBack, Screen } from '@/ui/screen';
+import { space } from '@/ui/tokens';
+
+interface Rows<Row> {
+  rows: readonly Row[];
+  children: (row: Row) => ReactElement;
+}
+
+interface CappedProps<Row> extends Rows<Row> {
+  most: number;
+  /** The address of a `ListScreen` with every row. */
+  all: Href;
+}
+
+/** The first rows of a list that can grow, and a way to the rest. */
+export function CappedRows<Row>({ rows, most, all, children }: CappedProps<Row>): ReactElement {
+  const count = rows.length;
+  // The button takes the room of a row, so it never stands in for only one.
+  if (count <= most + 1) return <>{rows.map(children)}</>;
+  return (
+    <>
+      {rows.slice(0, most).map(children)}
+      <Button
+        kind="plain"
+        role="link"
+        label={plural(count, { other: 'Show all #' })}
+        onPress={() => router.push(all)}
+      />
+    </>
+  );
+}
+
+interface ScreenProps<Row> extends Rows<Row> {
+  title: string;
+  subtitle?: string;
+  keyOf: (row: Row) => string;
+}
+
+export function ListScreen<Row>({ rows, keyOf, children, ...heading }: ScreenProps<Row>): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  return (
+    <Screen {...heading} leading={<BackButton />} scroll={false}>
+      <FlashList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => children(item)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom }}
+        ListEmptyComponent={
+          <EmptyState title={t`Nothing here now`}>
+            <Button label={t`Go back`} onPress={goBack} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

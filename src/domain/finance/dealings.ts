@@ -1,0 +1,66 @@
+import { groupKey } from '../filter';
+import { sumOf } from '../money';
+import { makeupWait, purchaseWait } from '../status';
+import { byPopularity } from '../text';
+import type { Cents, Day, Item } from '../types';
+import { isCounted } from './figures';
+import { largestFirst, type Share } from './spending';
+
+/** One order from a store, or one session with an artist. */
+export interface Dealing extends Share {
+  name: string;
+  /** In days, once the wait is over and both its ends are known. */
+  wait: number | null;
+}
+
+export type Trade = 'store' | 'artist';
+
+const DEALINGS: Record<Trade, (item: Item, today: Day) => Dealing[]> = {
+  store(item, today) {
+    const { purchase } = item;
+    if (!purchase) return [];
+    const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
+    return [{ item, name: purchase.store, amount: purchase.totalPrice ?? 0, wait }];
+  },
+  artist: (item, today) =>
+    item.makeup.map((session) => ({
+      item,
+      name: session.artist,
+      amount: session.fee ?? 0,
+      wait: session.returnedAt === null ? null : makeupWait(session, today),
+    })),
+};
+
+/** A store or an artist, however the name was spelled. Dealings that name nobody share the empty name. */
+export interface Dealer {
+  key: string;
+  name: string;
+  amount: Cents;
+  typicalWait: number | null;
+  dealings: Dealing[];
+}
+
+/** The median, so that one lost parcel does not speak for a store. */
+function typicalOf(waits: number[]): number | null {
+  if (waits.length === 0) return null;
+  waits.sort((a, b) => a - b);
+  const middle = (waits.length - 1) / 2;
+  return Math.round((waits[Math.floor(middle)]! + waits[Math.ceil(middle)]!) / 2);
+}
+
+/** The one that got the most money first. */
+export function dealersOf(items: readonly Item[], trade: Trade, today: Day): Dealer[] {
+  const groups = new Map<string, Dealing[]>();
+  for (const dealing of items.filter(isCounted).flatMap((item) => DEALINGS[trade](item, today))) {
+    const key = groupKey(dealing.name);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(dealing);
+  }
+  return Array.from(groups, ([key, dealings]) => ({
+    key,
+    name: byPopularity(dealings.map(({ name }) => name))[0] ?? '',
+    amount: sumOf(dealings, ({ amount }) => amount),
+    typicalWait: typicalOf(dealings.map(({ wait }) => wait).filter((wait) => wait !== null)),
+    dealings,
+  })).sort(largestFirst);
+}

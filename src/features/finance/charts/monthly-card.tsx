@@ -1,0 +1,119 @@
+import { t } from '@lingui/core/macro';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import List from 'lucide-react-native/icons/list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatPeriod, UNDATED } from '@/domain/finance/periods';
+import { timelineOf, type Bar, type Timeline } from '@/domain/finance/spending';
+import { sumOf } from '@/domain/money';
+import type { Day, Item } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chips';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { AmountRow } from '../amount-row';
+import { openList } from '../links';
+import { BarChart } from './bar-chart';
+
+interface Span {
+  id: string;
+  label: string;
+  bars: Bar[];
+}
+
+const ALL_YEARS = 'all';
+
+const totalOf = ({ bars }: Span) => sumOf(bars, ({ amount }) => amount);
+
+/** Those with any spending. The first is the one to open with. */
+function spansOf({ lastTwelveMonths, years, monthsOf }: Timeline): Span[] {
+  const eachYear = years
+    .filter(({ period }) => period !== UNDATED)
+    .map(({ period }) => ({ id: period, label: period, bars: monthsOf(period) }));
+  return [
+    { id: 'recent', label: t`Last 12 months`, bars: lastTwelveMonths },
+    ...eachYear.reverse(),
+    { id: ALL_YEARS, label: t`All years`, bars: years },
+  ].filter((span) => totalOf(span) > 0);
+}
+
+function PeriodRow({ period, amount }: Bar): ReactElement {
+  const money = useMoney();
+  return (
+    <AmountRow
+      title={formatPeriod(period)}
+      figure={money(amount)}
+      onPress={() => openList('period', period)}
+    />
+  );
+}
+
+export function MonthlyCard({ items, today }: { items: readonly Item[]; today: Day }): ReactElement | null {
+  const money = useMoney();
+  const [chosenId, setChosenId] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [asList, setAsList] = useState(false);
+  const timeline = useMemo(() => timelineOf(items, today), [items, today]);
+  const spans = useMemo(() => spansOf(timeline), [timeline]);
+  const span = spans.find(({ id }) => id === chosenId) ?? spans[0];
+  if (!span) return null;
+  const { label, bars } = span;
+  const total = money(totalOf(span));
+  const isByYear = span.id === ALL_YEARS;
+  return (
+    <Card
+      title={isByYear ? t`Yearly spend` : t`Monthly spend`}
+      aside={
+        <Chip
+          label={label}
+          aria-label={t`Period: ${label}`}
+          icon={ChevronDown}
+          onPress={() => setIsChoosing(true)}
+        />
+      }
+    >
+      <Column gap="none" style={styles.body}>
+        {asList ? (
+          bars.map((bar) => bar.amount > 0 && <PeriodRow key={bar.period} {...bar} />)
+        ) : (
+          <BarChart bars={bars} caption={t`${total} in all`} />
+        )}
+        {!isByYear && timeline.undated > 0 && <PeriodRow period={UNDATED} amount={timeline.undated} />}
+        <Button
+          kind="plain"
+          label={asList ? t`Show as a chart` : t`Show as a list`}
+          icon={asList ? ChartColumn : List}
+          onPress={() => setAsList(!asList)}
+        />
+      </Column>
+      {isChoosing && (
+        <Sheet title={t`Period`} onClose={() => setIsChoosing(false)}>
+          <Column gap="none" role="radiogroup" aria-label={t`Period`}>
+            {spans.map((other) => (
+              <ListRow
+                key={other.id}
+                role="radio"
+                aria-checked={other === span}
+                title={other.label}
+                tone={other === span ? 'accent' : 'text'}
+                trailing={<Text variant="label">{money(totalOf(other))}</Text>}
+                onPress={() => {
+                  setChosenId(other.id);
+                  setIsChoosing(false);
+                }}
+              />
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ body: { marginBottom: -space.s } });

@@ -1,0 +1,50 @@
+import { plural } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { CappedRows } from '@/components/long-lists';
+import { dealersOf, type Dealer, type Trade } from '@/domain/finance/dealings';
+import type { Day, Item } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { Card } from '@/ui/card';
+import { AmountRow } from './amount-row';
+import { TRADE_LABELS } from './labels';
+import { listAddress, openList } from './links';
+
+export const nameOf = (dealer: Dealer, trade: Trade): string => dealer.name || TRADE_LABELS[trade].unnamed();
+
+export function DealerRow({ dealer, trade }: { dealer: Dealer; trade: Trade }): ReactElement {
+  const money = useMoney();
+  const count = dealer.dealings.length;
+  const days = dealer.typicalWait;
+  const facts = [
+    trade === 'store'
+      ? plural(count, { one: '# order', other: '# orders' })
+      : plural(count, { one: '# session', other: '# sessions' }),
+  ];
+  if (days !== null) facts.push(plural(days, { one: 'typical wait # day', other: 'typical wait # days' }));
+  return (
+    <AmountRow
+      title={nameOf(dealer, trade)}
+      detail={facts.join(' · ')}
+      figure={money(dealer.amount)}
+      onPress={() => openList(trade, dealer.key)}
+    />
+  );
+}
+
+interface Props {
+  items: readonly Item[];
+  trade: Trade;
+  today: Day;
+}
+
+export function DealersCard({ items, trade, today }: Props): ReactElement | null {
+  const dealers = dealersOf(items, trade, today);
+  if (dealers.length === 0) return null;
+  return (
+    <Card tight title={TRADE_LABELS[trade].title()}>
+      <CappedRows rows={dealers} most={5} all={listAddress(`${trade}s`)}>
+        {(dealer) => <DealerRow key={dealer.key} dealer={dealer} trade={trade} />}
+      </CappedRows>
+    </Card>
+  );
+}

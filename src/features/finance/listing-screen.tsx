@@ -1,0 +1,130 @@
+import { plural, t } from '@lingui/core/macro';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { ItemRow } from '@/components/item-row';
+import { ListScreen } from '@/components/long-lists';
+import { NotFound } from '@/components/notice';
+import { dealersOf, type Trade } from '@/domain/finance/dealings';
+import { amountDue, dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
+import { figuresOf, type Figures } from '@/domain/finance/figures';
+import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
+import { soldItemsOf } from '@/domain/finance/sales';
+import { costsOf, perItem, type Share } from '@/domain/finance/spending';
+import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { sumOf } from '@/domain/money';
+import type { Day, Item } from '@/domain/types';
+import { useMoney, useSnapshot } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { DealerRow, nameOf } from './dealers-card';
+import { DueRow, keyOfDue } from './due-row';
+import { DUE_GROUP_LABELS, FIGURE_LABELS, TRADE_LABELS } from './labels';
+import type { ListName } from './links';
+import { SaleRow } from './sales-card';
+import { countPayments } from './upcoming-card';
+
+const isKeyOf = <Table extends object>(table: Table, key: string): key is keyof Table & string =>
+  Object.keys(table).includes(key);
+
+interface SharesProps {
+  title: string;
+  shares: Share[];
+  /** The shares count things instead of money. */
+  counted?: boolean;
+}
+
+function Shares({ title, shares, counted }: SharesProps): ReactElement {
+  const money = useMoney();
+  const format = counted ? (count: number) => plural(count, { one: '# amount', other: '# amounts' }) : money;
+  const rows = perItem(shares);
+  const count = rows.length;
+  const total = format(sumOf(rows, ({ amount }) => amount));
+  const subtitle = `${total} · ${plural(count, { one: '# item', other: '# items' })}`;
+  return (
+    <ListScreen title={title} subtitle={subtitle} rows={rows} keyOf={({ item }) => item.id}>
+      {({ item, amount }) => <ItemRow item={item} figure={format(amount)} />}
+    </ListScreen>
+  );
+}
+
+function Dues({ title, dues }: { title: string; dues: Due[] }): ReactElement {
+  const money = useMoney();
+  const subtitle = `${money(amountDue(dues))} · ${countPayments(dues.length)}`;
+  return (
+    <ListScreen title={title} subtitle={subtitle} rows={dues} keyOf={keyOfDue}>
+      {(due) => <DueRow {...due} />}
+    </ListScreen>
+  );
+}
+
+/** False where the address names nothing. */
+type Listing = (asked: { of: string; items: readonly Item[]; today: Day }) => ReactElement | false;
+
+const sharesIn = (figure: keyof Figures, items: readonly Item[]): Share[] =>
+  items.map((item) => ({ item, amount: figuresOf(item)[figure] })).filter(({ amount }) => amount !== 0);
+
+const allDealers = (trade: Trade): Listing =>
+  function AllDealers({ items, today }) {
+    return (
+      <ListScreen
+        title={TRADE_LABELS[trade].title()}
+        rows={dealersOf(items, trade, today)}
+        keyOf={({ key }) => `:${key}`}
+      >
+        {(dealer) => <DealerRow dealer={dealer} trade={trade} />}
+      </ListScreen>
+    );
+  };
+
+const oneDealer = (trade: Trade): Listing =>
+  function OneDealer({ of, items, today }) {
+    const dealer = dealersOf(items, trade, today).find(({ key }) => key === of);
+    const title = dealer ? nameOf(dealer, trade) : TRADE_LABELS[trade].title();
+    return <Shares title={title} shares={dealer?.dealings ?? []} />;
+  };
+
+const LISTINGS: Record<ListName, Listing> = {
+  figure: ({ of, items }) =>
+    isKeyOf(FIGURE_LABELS, of) && (
+      <Shares title={FIGURE_LABELS[of]()} shares={sharesIn(of, items)} counted={of === 'unknownCosts'} />
+    ),
+  period: ({ of, items }) =>
+    isPeriod(of) && (
+      <Shares title={formatPeriod(of)} shares={costsOf(items).filter(({ day }) => isIn(of, day))} />
+    ),
+  category: ({ of, items }) =>
+    isKeyOf(CATEGORY_GROUP_LABELS, of) && (
+      <Shares
+        title={CATEGORY_GROUP_LABELS[of]()}
+        shares={costsOf(items).filter(({ item }) => item.category === of)}
+      />
+    ),
+  due: ({ of, items, today }) =>
+    isKeyOf(DUE_GROUP_LABELS, of) && (
+      <Dues title={DUE_GROUP_LABELS[of]()} dues={dueGroupsOf(items, today)[of]} />
+    ),
+  month({ of, items, today }) {
+    const month = formatPeriod(of);
+    return isMonth(of) && <Dues title={t`Due in ${month}`} dues={duesIn(items, of, today)} />;
+  },
+  sales: ({ items }) => (
+    <ListScreen title={t`Profit on sales`} rows={soldItemsOf(items)} keyOf={({ item }) => item.id}>
+      {(sold) => <SaleRow {...sold} />}
+    </ListScreen>
+  ),
+  stores: allDealers('store'),
+  artists: allDealers('artist'),
+  store: oneDealer('store'),
+  artist: oneDealer('artist'),
+};
+
+/** What a figure, bar, slice or row of the Finance tab is made of. */
+export function ListingScreen(): ReactElement {
+  const { list, of = '' } = useLocalSearchParams<{ list: string; of?: string }>();
+  const { items } = useSnapshot();
+  const today = useToday();
+  const listing = useMemo(
+    () => isKeyOf(LISTINGS, list) && LISTINGS[list]({ of, items, today }),
+    [list, of, items, today],
+  );
+  return listing || <NotFound />;
+}

@@ -1,0 +1,92 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import type { Figures } from '@/domain/finance/figures';
+import { useMoney } from '@/state/snapshot';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { AmountRow } from './amount-row';
+import { FIGURE_LABELS } from './labels';
+import { openList } from './links';
+
+const LINES = ['markedPaid', 'materials', 'notScheduled', 'makeupBalance', 'aboveTotal'] as const;
+
+function Figure({ name, figures }: { name: keyof Figures; figures: Figures }): ReactElement {
+  const styles = useStyles();
+  const label = FIGURE_LABELS[name]();
+  const amount = useMoney()(figures[name]);
+  const isMain = name === 'spent';
+  return (
+    <Touchable
+      role="link"
+      aria-label={`${label}: ${amount}`}
+      style={[styles.figure, !isMain && styles.half]}
+      onPress={() => openList('figure', name)}
+    >
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text
+        variant={isMain ? 'display' : 'heading'}
+        tone={name === 'net' && figures.net > 0 ? 'green' : 'text'}
+      >
+        {amount}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** The five figures, and whatever else it takes to get from Total paid and Outstanding to Total spent. */
+export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const lines = LINES.filter((line) => figures[line] > 0);
+  return (
+    <Card>
+      <Figure name="spent" figures={figures} />
+      <Row wrap gap="m">
+        <Figure name="paid" figures={figures} />
+        <Figure name="outstanding" figures={figures} />
+      </Row>
+      <Row wrap gap="m">
+        <Figure name="income" figures={figures} />
+        <Figure name="net" figures={figures} />
+      </Row>
+      {lines.length + figures.unknownCosts > 0 && (
+        <Column gap="none" style={styles.lines}>
+          {lines.length > 0 && (
+            <Text variant="small" tone="muted" style={styles.rule}>
+              {t`Total spent is Total paid and Outstanding, with:`}
+            </Text>
+          )}
+          {lines.map((line) => (
+            <AmountRow
+              key={line}
+              title={FIGURE_LABELS[line]()}
+              figure={`${line === 'aboveTotal' ? '−' : '+'} ${money(figures[line])}`}
+              onPress={() => openList('figure', line)}
+            />
+          ))}
+          {figures.unknownCosts > 0 && (
+            <AmountRow
+              title={FIGURE_LABELS.unknownCosts()}
+              figure={figures.unknownCosts.toLocaleString()}
+              onPress={() => openList('figure', 'unknownCosts')}
+            />
+          )}
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  figure: { minHeight: TARGET, maxWidth: '100%', borderRadius: radius.s },
+  // A long amount takes a line of its own rather than breaking in two.
+  half: { flexGrow: 1, minWidth: '47%' },
+  lines: { marginBottom: -space.s, borderTopWidth: 1, borderColor: palette.line },
+  rule: { paddingTop: space.m },
+}));

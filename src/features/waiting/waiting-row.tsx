@@ -1,0 +1,132 @@
+import { plural, t } from '@lingui/core/macro';
+import type { ReactElement, ReactNode } from 'react';
+import { ItemRow } from '@/components/item-row';
+import { describeMakeupWait } from '@/components/makeup-timeline';
+import { ArrivedButton } from '@/components/payments/arrived-button';
+import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
+import { PayButton } from '@/components/payments/pay-button';
+import { daysBetween, formatDay } from '@/domain/days';
+import type { Due } from '@/domain/finance/due';
+import { instalmentTitle } from '@/domain/payments/instalments';
+import { purchaseWait } from '@/domain/status';
+import type { Day, Item, Purchase } from '@/domain/types';
+import { urgencyOf, type Order, type Visit } from '@/domain/waiting';
+import { useMoney } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { Text, type Tone } from '@/ui/text';
+
+export type Entry = Due | Order | Visit;
+
+export function keyOf(entry: Entry): string {
+  const part = 'instalment' in entry ? entry.instalment : 'session' in entry ? entry.session : entry.item;
+  return `${entry.item.id}.${part.id}`;
+}
+
+export function WaitingRow({ entry }: { entry: Entry }): ReactElement {
+  if ('instalment' in entry) return <PaymentRow {...entry} />;
+  return 'session' in entry ? <VisitRow {...entry} /> : <OrderRow {...entry} />;
+}
+
+type Words = (string | null)[];
+
+interface LinesProps {
+  item: Item;
+  what: Words;
+  when: Words;
+  tone: Tone;
+  action: ReactNode;
+}
+
+function Line({ words, tone }: { words: Words; tone: Tone }): ReactElement | null {
+  const text = words.filter(Boolean).join(' · ');
+  if (!text) return null;
+  return (
+    <Text variant="small" tone={tone}>
+      {text}
+    </Text>
+  );
+}
+
+function TwoLineRow({ item, what, when, tone, action }: LinesProps): ReactElement {
+  const detail = (
+    <>
+      <Line words={what} tone="text" />
+      <Line words={when} tone={tone} />
+    </>
+  );
+  return <ItemRow item={item} detail={detail} action={action} />;
+}
+
+/** "2 days late · 8 Mar", "Due in 5 days · 15 Mar" or "No date yet". */
+function describeDueDate(dueDate: Day | null, today: Day): string {
+  if (dueDate === null) return t`No date yet`;
+  const daysLeft = daysBetween(today, dueDate);
+  const daysLate = -daysLeft;
+  const count =
+    daysLeft < 0
+      ? plural(daysLate, { one: '# day late', other: '# days late' })
+      : plural(daysLeft, { 0: 'Due today', 1: 'Due tomorrow', other: 'Due in # days' });
+  return `${count} · ${formatDay(dueDate, today)}`;
+}
+
+function describeWait(purchase: Purchase, today: Day): string | null {
+  const days = purchase.deliveredAt === null ? purchaseWait(purchase, today) : null;
+  if (days === null) return null;
+  return purchase.orderDate === today
+    ? t`Ordered today`
+    : plural(days, { one: 'Waiting # day', other: 'Waiting # days' });
+}
+
+function expectation(expected: Day | null, today: Day): { words: string | null; tone: Tone } {
+  if (expected === null) return { words: null, tone: 'muted' };
+  const day = formatDay(expected, today);
+  return expected < today
+    ? { words: t`Was expected ${day}`, tone: 'amber' }
+    : { words: t`Expected ${day}`, tone: 'muted' };
+}
+
+const URGENCY_TONES = { overdue: 'red', thisWeek: 'amber', none: 'muted' } as const;
+
+function PaymentRow({ item, instalment }: Due): ReactElement {
+  const money = useMoney();
+  const today = useToday();
+  const purchase = item.purchase!;
+  const { amount, dueDate } = instalment;
+  return (
+    <TwoLineRow
+      item={item}
+      what={[instalmentTitle(purchase, instalment), amount === null ? t`Not known yet` : money(amount)]}
+      when={[describeDueDate(dueDate, today), dueDate ? null : describeWait(purchase, today)]}
+      tone={URGENCY_TONES[urgencyOf(today)(dueDate)]}
+      action={<PayButton item={item} instalment={instalment} />}
+    />
+  );
+}
+
+function OrderRow({ item, purchase }: Order): ReactElement {
+  const today = useToday();
+  const { words, tone } = expectation(purchase.expectedDelivery, today);
+  return (
+    <TwoLineRow
+      item={item}
+      what={[describeWait(purchase, today) ?? t`Order date not known`]}
+      when={[words ?? purchase.store]}
+      tone={tone}
+      action={<ArrivedButton item={item} />}
+    />
+  );
+}
+
+function VisitRow({ item, session }: Visit): ReactElement {
+  const today = useToday();
+  const { words, tone } = expectation(session.expectedReturn, today);
+  return (
+    <TwoLineRow
+      item={item}
+      what={[describeMakeupWait(session, today), session.artist]}
+      when={[words]}
+      tone={tone}
+      action={<MakeupReturnButton compact item={item} session={session} />}
+    />
+  );
+}
