@@ -15,3 +15,6 @@ export const shelvesOf: (items: readonly Item[]) => Record<Shelf, readonly Item[
   for (const item of items) shelves[shelfOf(item)].push(item);
   return shelves;
 });
+
+/** Here or on its way: not wished for, cancelled, deleted or sold. */
+export const isKept = (item: Item): boolean => shelfOf(item) === 'collection' && !item.sale;

@@ -1,6 +1,6 @@
 import type { Settings } from './settings';
 import { nextDueDate, priceOf } from './status';
-import { compareText } from './text';
+import { byName, compareText } from './text';
 import type { Item } from './types';
 
 type Value = string | number | null;
@@ -27,6 +27,6 @@ export function sortItems(
     a === null || b === null ? Number(a === null) - Number(b === null) : sign * compare(a, b);
   return items
     .map((item) => ({ item, value: SORT_VALUES[key](item) }))
-    .sort((a, b) => compareValues(a.value, b.value) || compareText(a.item.name, b.item.name))
+    .sort((a, b) => compareValues(a.value, b.value) || byName(a.item, b.item))
     .map(({ item }) => item);
 }

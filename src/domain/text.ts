@@ -52,3 +52,5 @@ export function distinct(values: readonly string[]): string[] {
   const seen = new Set<string>();
   return values.filter((value) => seen.size < seen.add(fold(value)).size);
 }
+
+export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);

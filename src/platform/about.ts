@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { modelName, osName, osVersion } from 'expo-device';
+import { deviceName as givenName, modelName, osName, osVersion } from 'expo-device';
 import { Platform } from 'react-native';
 import { deviceLocale } from './region';
 
@@ -17,3 +17,6 @@ export const describeDevice = (): string =>
   ]
     .filter(Boolean)
     .join('\n');
+
+/** Names this device in its backups. A browser has no name of its own. */
+export const deviceName: string = (givenName ?? modelName ?? `Browser (${osName})`).slice(0, 80);

@@ -37,6 +37,8 @@ const folder: Folder = {
     return storedFile(copy, name);
   },
 
+  sizeOf: async (name) => (await CloudStorage.stat(pathOf(name), SCOPE)).size,
+
   put: ({ name, source }) =>
     CloudStorage.uploadFile(
       pathOf(name),

@@ -30,6 +30,7 @@ export function folderAt(directory: Directory): Folder {
       if (!file) throw new Error(`${name} is not in the folder`);
       return storedFile(file);
     },
+    sizeOf: async (name) => find(name)?.size ?? 0,
     put: (file) => new File(file.source as string).copy(directory, { overwrite: true }),
     async writeText(name, text) {
       find(name)?.delete();

@@ -15,9 +15,11 @@ export function folderOf(
   write: (name: string, content: Blob) => Promise<void>,
 ): Folder {
   const list = () => Array.fromAsync(directory.keys());
+  const open = async (name: string) => storedBlob(await (await directory.getFileHandle(name)).getFile());
   return {
     list,
-    open: async (name) => storedBlob(await (await directory.getFileHandle(name)).getFile()),
+    open,
+    sizeOf: async (name) => (await open(name)).size,
     put: (file) => write(file.name, file.source as Blob),
     writeText: (name, text) => write(name, new Blob([text])),
     async remove(name) {

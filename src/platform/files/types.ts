@@ -19,6 +19,7 @@ export interface Folder {
   list(): Promise<string[]>;
   /** May have to wait for a download, which `signal` cancels. */
   open(name: string, signal?: AbortSignal): Promise<StoredFile>;
+  sizeOf(name: string): Promise<number>;
   /** Copies a file in under its own name, replacing any that is there. A failure may leave a part of it. */
   put(file: StoredFile): Promise<void>;
   writeText(name: string, text: string): Promise<void>;

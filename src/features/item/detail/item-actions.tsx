@@ -7,7 +7,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { confirmAndDelete } from '@/components/delete-items';
-import { shelfOf } from '@/domain/shelves';
+import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Card } from '@/ui/card';
@@ -21,11 +21,10 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
   const close = () => setSheet(null);
-  const isKept = shelfOf(item) === 'collection' && !item.sale;
   const takesMakeup = item.category === 'head' || item.category === 'body';
   return (
     <Card tight>
-      {isKept && takesMakeup && item.makeup.length === 0 && (
+      {isKept(item) && takesMakeup && item.makeup.length === 0 && (
         <ListRow
           title={t`Send to an artist`}
           icon={Brush}
@@ -33,7 +32,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           onPress={() => openSessionEditor(item)}
         />
       )}
-      {isKept && (
+      {isKept(item) && (
         <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />
       )}
       <ListRow title={t`Share`} icon={Share} trailing={null} onPress={() => setSheet('share')} />

@@ -1,0 +1,72 @@
+import { t } from '@lingui/core/macro';
+import pLimit from 'p-limit';
+import { photoIdsOf } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
+import type { Character, Id, Item, Photo } from '@/domain/types';
+import type { Journal } from '@/journal/journal';
+import type { Bytes } from '@/platform/bytes';
+import type { Backup } from './format/open-backup';
+import { batchesOf, report, type Watch } from './progress';
+
+const PHOTOS_PER_BATCH = 16;
+const BATCHES_AT_ONCE = 3;
+
+export interface CopiedPhotos {
+  /** For the `photos` of the change that saves the records. */
+  rows: Photo[];
+  /** How many are neither here nor whole in the backup. */
+  missing: number;
+  /** Call it once the records are saved or given up. Until then no purge takes the files. */
+  release(): void;
+}
+
+/** Copies those photos of some records that this device lacks. No file that is here is touched. */
+export async function copyPhotos(
+  journal: Journal,
+  backup: Backup,
+  records: readonly (Item | Character)[],
+  { freeBytes = Infinity, ...watch }: Watch & { freeBytes?: number } = {},
+): Promise<CopiedPhotos> {
+  const named = [...new Set(records.flatMap(photoIdsOf))];
+  // In a turn of its own, so that a purge that is under way has ended.
+  const release = await journal.inTurn(() => journal.photoKeeper.hold(named));
+  try {
+    const here = new Set(named.length > 0 ? await journal.photos.list() : []);
+    const wanted = named.filter((id) => !here.has(id));
+    const needed = wanted.reduce((sum, id) => sum + (backup.photoFile(id)?.size ?? 0), 0);
+    const megabytes = Math.ceil(needed / 1024 / 1024);
+    if (needed > freeBytes)
+      throw new Refusal(t`This backup’s photos need ${megabytes} MB, which is more than the free space.`);
+
+    const copied = new Set<Id>();
+    let done = 0;
+    let failure: { error: unknown } | undefined;
+    async function copyBatch(ids: Id[]) {
+      if (failure) return;
+      report(watch, done / wanted.length);
+      const jpegs = new Map<Id, Bytes>();
+      for (const id of ids) {
+        const bytes = await backup.photoFile(id)?.read();
+        if (bytes) jpegs.set(id, bytes);
+      }
+      await journal.photos.write(jpegs);
+      for (const id of jpegs.keys()) copied.add(id);
+      done += ids.length;
+    }
+    const inTurn = pLimit(BATCHES_AT_ONCE);
+    await Promise.all(
+      batchesOf(wanted, PHOTOS_PER_BATCH).map((ids) =>
+        inTurn(() => copyBatch(ids).catch((error: unknown) => void (failure ??= { error }))),
+      ),
+    );
+    if (failure) throw failure.error;
+
+    const rows = wanted
+      .flatMap((id) => backup.photo(id) ?? [])
+      .map((photo) => ({ ...photo, crc32: copied.has(photo.id) ? backup.photoFile(photo.id)!.crc32 : null }));
+    return { rows, missing: wanted.length - copied.size, release };
+  } catch (error) {
+    release();
+    throw error;
+  }
+}

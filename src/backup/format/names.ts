@@ -1,0 +1,5 @@
+import type { Id } from '@/domain/types';
+
+export const DATA_FILE = 'data.json';
+
+export const photoPath = (id: Id): string => `photos/${id}.jpg`;

@@ -1,0 +1,102 @@
+import { t } from '@lingui/core/macro';
+import { Refusal } from '@/domain/refusal';
+import type { Id } from '@/domain/types';
+import { checksumOf, MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import type { Bytes } from '@/platform/bytes';
+import { readText, type StoredFile } from '@/platform/files/types';
+import { checkDataSize, checkEntryCount } from './limits';
+import { DATA_FILE, photoPath } from './names';
+import { readData, type BackupData } from './read-data';
+import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from './zip';
+
+export interface PhotoFile {
+  size: number;
+  crc32: number;
+  /** Null if it is damaged. */
+  read(): Promise<Bytes | null>;
+}
+
+export interface Backup extends BackupData {
+  /** False for an exported JSON, which names its photos but holds none. */
+  hasPhotos: boolean;
+  photoFile(id: Id): PhotoFile | undefined;
+}
+
+class FileReader extends Reader<StoredFile> {
+  constructor(private readonly file: StoredFile) {
+    super(file);
+    this.size = file.size;
+  }
+
+  override readUint8Array = (offset: number, length: number) => this.file.read(offset, length);
+}
+
+/** What archivers and file managers add by themselves. */
+const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.DS_Store$|\._|Thumbs\.db$|desktop\.ini$)/.test(name);
+
+async function listFiles(file: StoredFile): Promise<Map<string, FileEntry>> {
+  const files = new Map<string, FileEntry>();
+  let count = 0;
+  try {
+    for await (const entry of new ZipReader(new FileReader(file)).getEntriesGenerator({
+      filenameValidation: 'tolerant',
+    })) {
+      checkEntryCount(++count);
+      const name = entry.filename.replaceAll('\\', '/').replace(/^\.\//, '');
+      if (!entry.directory && !name.endsWith('/') && !isLitter(name)) files.set(name, entry);
+    }
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(t`This backup is cut off or damaged: its list of files cannot be read.`);
+  }
+  return files;
+}
+
+/** The folder that `data.json` stands in: none, unless the backup was unzipped and zipped again. */
+function rootOf(files: Map<string, FileEntry>): string {
+  const names = [...files.keys()];
+  const data = files.has(DATA_FILE) ? DATA_FILE : names.find((name) => name.endsWith(`/${DATA_FILE}`));
+  if (!data) throw new Refusal(t`This ZIP is not a Doll Journal backup: it has no data.json.`);
+  const root = data.slice(0, -DATA_FILE.length);
+  const isInPlace = (name: string) =>
+    !/^\/|(^|\/)\.\.\//.test(name) &&
+    name.startsWith(root) &&
+    (name === data || /^photos\/[^/]+$/.test(name.slice(root.length)));
+  const stray = names.find((name) => !isInPlace(name))?.slice(0, 200);
+  if (stray) throw new Refusal(t`This backup holds “${stray}”, which is outside its photos folder.`);
+  return root;
+}
+
+async function readEntry(entry: FileEntry): Promise<Bytes | null> {
+  const bytes = await entry.getData(new Uint8ArrayWriter(entry.uncompressedSize)).catch(() => null);
+  return bytes && checksumOf(bytes) === entry.crc32 ? bytes : null;
+}
+
+async function openZip(file: StoredFile): Promise<Backup> {
+  const files = await listFiles(file);
+  const root = rootOf(files);
+  const entry = files.get(root + DATA_FILE)!;
+  if (entry.encrypted) throw new Refusal(t`This ZIP has a password. Zip it again without one.`);
+  checkDataSize(entry.uncompressedSize);
+  const bytes = await readEntry(entry);
+  if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
+  return {
+    ...readData(new TextDecoder().decode(bytes)),
+    hasPhotos: true,
+    photoFile(id) {
+      const photo = files.get(root + photoPath(id));
+      if (!photo || photo.uncompressedSize > MAX_PHOTO_BYTES) return undefined;
+      return { size: photo.uncompressedSize, crc32: photo.crc32!, read: () => readEntry(photo) };
+    },
+  };
+}
+
+/** Opens a backup's ZIP or an exported JSON. Throws a Refusal that names what is wrong with it. */
+export async function openBackup(file: StoredFile): Promise<Backup> {
+  const start = new TextDecoder().decode(await file.read(0, 64));
+  if (start.startsWith('PK')) return openZip(file);
+  if (!start.trimStart().startsWith('{')) throw new Refusal(t`This file is not a Doll Journal backup.`);
+  checkDataSize(file.size);
+  return { ...readData(await readText(file)), hasPhotos: false, photoFile: () => undefined };
+}

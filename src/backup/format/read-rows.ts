@@ -1,0 +1,39 @@
+import { t } from '@lingui/core/macro';
+import type { Field } from '@/domain/field-kinds';
+import { Refusal } from '@/domain/refusal';
+import { fieldChecker } from '@/domain/schemas';
+
+export type Row = Record<string, unknown>;
+
+export function invalidRow(table: string, index: number, cause: string): Refusal {
+  const row = index + 1;
+  return new Refusal(t`This backup is damaged: row ${row} of “${table}” is not valid. ${cause}`);
+}
+
+/** A value as the app holds it. What cannot be read is passed on as it is, for the check to refuse. */
+function valueOf({ kind, blank }: Field, stored: unknown): unknown {
+  if (stored === undefined || stored === null) return kind === 'choice' ? null : blank;
+  if (kind === 'amount') {
+    const [, whole, fraction = ''] = /^(\d+)(?:\.(\d\d?))?$/.exec(String(stored)) ?? [];
+    return whole ? Number(whole + fraction.padEnd(2, '0')) : NaN;
+  }
+  const isInstant = kind === 'instant' && /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(String(stored));
+  return isInstant ? (new Date(stored as string).toJSON() ?? '') : stored;
+}
+
+/** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */
+export function rowReader<Shape>(table: string, columns: object): (row: Row, index: number) => Shape {
+  const described = Object.entries(columns).map(([name, field]: [string, Field]) => ({
+    name,
+    field,
+    check: fieldChecker(field),
+  }));
+  return (row, index) => {
+    const read: Row = {};
+    for (const { name, field, check } of described) {
+      const problem = check((read[name] = valueOf(field, row[name])));
+      if (problem) throw invalidRow(table, index, `(${name}: ${problem.slice(0, 200)})`);
+    }
+    return read as Shape;
+  };
+}

@@ -1,0 +1,29 @@
+import { str } from 'crc-32';
+import stringify from 'fast-json-stable-stringify';
+import type { Character, Item, Lineage } from '@/domain/types';
+
+/** How `theirs` stands to `ours`. */
+export type Descent = 'same' | 'newer' | 'older' | 'diverged';
+
+export function descentOf(theirs: Lineage, ours: Lineage): Descent {
+  const known = new Set(ours);
+  const shared = theirs.filter((revision) => known.has(revision)).length;
+  if (shared === theirs.length) return shared === ours.length ? 'same' : 'older';
+  return shared === ours.length ? 'newer' : 'diverged';
+}
+
+export const unite = (a: Lineage, b: Lineage): Lineage => [...new Set([...a, ...b])];
+
+/** A revision id that every device works out alike from the same text. */
+export const derivedRevision = (text: string): string =>
+  [text, `${text.length}${text}`].map((input) => (str(input) >>> 0).toString(16).padStart(8, '0')).join('');
+
+/** A record without its timestamps, as text that is equal for equal content. */
+export function contentOf(record: Item | Character): string {
+  return stringify({
+    ...record,
+    createdAt: null,
+    updatedAt: null,
+    deletedAt: 'deletedAt' in record && record.deletedAt !== null,
+  });
+}
