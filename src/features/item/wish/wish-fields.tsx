@@ -19,7 +19,6 @@ export function WishFields(): ReactElement {
       </SideBySide>
       <FormField
         {...field('link')}
-        placeholder="https://"
         hint={isPlainText ? t`Kept as text. A link opens if it starts with https:// or http://` : undefined}
       />
     </>
