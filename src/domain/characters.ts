@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { byName, isKept } from './fit/fit';
 import type { Label } from './labels';
 import { memoize } from './memoize';
-import { fold } from './text';
+import { isKept } from './shelves';
+import { byName, fold } from './text';
 import type { Category, Character, Id, Item } from './types';
 
 export const PART_GROUPS = ['head', 'body', 'eyes', 'wig', 'wardrobe', 'belongings'] as const;

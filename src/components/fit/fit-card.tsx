@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, type ReactElement } from 'react';
-import { fitListsOf, isKept } from '@/domain/fit/fit';
+import { fitListsOf } from '@/domain/fit/fit';
+import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';

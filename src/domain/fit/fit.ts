@@ -1,6 +1,6 @@
 import { memoize } from '../memoize';
-import { shelfOf } from '../shelves';
-import { compareText } from '../text';
+import { isKept } from '../shelves';
+import { byName } from '../text';
 import type { Category, Item } from '../types';
 import { canRead, fieldsOf, rulesOf, type FitField, type FitRule, type Measure } from './rules';
 
@@ -31,9 +31,6 @@ export interface FitList {
   unknown: number;
 }
 
-/** Here or on its way: not wished for, cancelled, deleted or sold. */
-export const isKept = (item: Item): boolean => shelfOf(item) === 'collection' && !item.sale;
-
 const keptByCategory = memoize((items: readonly Item[]) => {
   const kept: Partial<Record<Category, Item[]>> = {};
   for (const item of items) if (isKept(item)) (kept[item.category] ??= []).push(item);
@@ -58,8 +55,6 @@ export function fitOf(rule: FitRule, one: Item, other: Item): Fit {
 /** The two sizes in words, such as "7–8 in wig, 18.5 cm head". Empty where one is lacking. */
 export const reasonOf = ({ measure, part, doll }: Fit): string =>
   measure?.reason(part.details![measure.part], doll.details![measure.doll]) ?? '';
-
-export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);
 
 export function fitListsOf(item: Item, items: readonly Item[]): FitList[] {
   return rulesOf(item.category).map((rule) => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { openCharacter } from '@/components/characters/character-links';
 import { Portrait } from '@/components/characters/portrait';
 import { isOnItsWay } from '@/domain/characters';
-import { isKept } from '@/domain/fit/fit';
+import { isKept } from '@/domain/shelves';
 import type { Character, Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { Column } from '@/ui/layout';
