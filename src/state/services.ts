@@ -24,3 +24,11 @@ export const useJournal = (): Journal => useServices().journal;
 
 /** The collector's own journal, also while the sample is open. For reminders, backups and the theme. */
 export const useOwnJournal = (): Journal => useSession(({ own }) => own!.journal);
+
+/** The shell then mounts every screen afresh, so that no form carries a sample's record into the real journal. */
+export function leaveSample(): void {
+  const { sample } = useSession.getState();
+  if (!sample) return;
+  useSession.setState({ sample: null });
+  void sample.journal.close();
+}

@@ -47,7 +47,7 @@ const useStyles = makeStyles((palette) => ({
   },
   tight: { paddingVertical: space.s },
   // As tall with a button as without one.
-  header: { minHeight: 44, marginVertical: -space.s, rowGap: 0 },
+  header: { minHeight: 44, alignContent: 'center', marginVertical: -space.s, rowGap: 0 },
   tightHeader: { marginVertical: 0 },
   title: { flexShrink: 1 },
 }));

@@ -2,7 +2,7 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { create } from 'zustand';
 import { PendingQuestion } from './confirm';
 import { Dialog, type DialogProps } from './dialog';
-import { Toasts } from './toast';
+import { dismissToast, Toasts } from './toast';
 
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
 
@@ -22,6 +22,8 @@ export function Overlays({ sheetId }: { sheetId?: string }): ReactElement | null
 export function Sheet(props: DialogProps): ReactElement {
   const id = useId();
   useEffect(() => {
+    // An earlier message would cover the sheet.
+    dismissToast();
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);

@@ -20,7 +20,7 @@ interface Toast {
 
 const useToast = create<Toast | null>(() => null);
 
-const dismiss = () => useToast.setState(null, true);
+export const dismissToast = (): void => useToast.setState(null, true);
 
 export function showToast(toast: Toast): void {
   useToast.setState(toast, true);
@@ -35,11 +35,11 @@ export function Toasts(): ReactElement {
   const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TABS_AND_ADD_BUTTON;
   useEffect(() => {
     if (!toast || toast.failure) return;
-    const timer = setTimeout(dismiss, toast.action ? 10_000 : 4000);
+    const timer = setTimeout(dismissToast, toast.action ? 10_000 : 4000);
     return () => clearTimeout(timer);
   }, [toast]);
   const act = () => {
-    dismiss();
+    dismissToast();
     toast?.action?.onPress();
   };
   return (
@@ -56,7 +56,7 @@ export function Toasts(): ReactElement {
               </Text>
             </Touchable>
           )}
-          <Touchable aria-label={t`Dismiss`} onPress={dismiss} style={styles.button}>
+          <Touchable aria-label={t`Dismiss`} onPress={dismissToast} style={styles.button}>
             <Icon glyph={X} tone="page" size={18} />
           </Touchable>
         </Row>

@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type AnySchema } from 'yup';
+import { boolean, number, object, string, type AnySchema, type StringSchema } from 'yup';
 import { idSchema } from '@/domain/field-kinds';
 import type { Id, Instant } from '@/domain/types';
 
@@ -21,7 +21,7 @@ export interface BackupRecord {
 const count = number().integer().min(0);
 
 export const backupRecordSchema: AnySchema<BackupRecord> = object({
-  id: idSchema,
+  id: idSchema as StringSchema<Id>,
   createdAt: string()
     .required()
     .datetime({ allowOffset: true })

@@ -22,6 +22,7 @@ interface Props {
   hint?: string;
   placeholder?: string;
   autoFocus?: boolean;
+  onSubmitEditing?: () => void;
   /** For a line of text: suggests what earlier items hold, then the `usual` values. */
   earlier?: Earlier;
   usual?: readonly string[];

@@ -5,7 +5,7 @@ import { reminderKeeper } from '@/journal/reminder-keeper';
 import { memoize } from '@/domain/memoize';
 import type { Journal } from '@/journal/journal';
 import { notifier } from '@/platform/notifier';
-import { useOwnJournal, useSession } from '@/state/services';
+import { leaveSample, useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
 import { useOnReturn, useToday } from '@/state/today';
 import { showToast } from '@/ui/toast';
@@ -22,8 +22,9 @@ export function updateReminders(journal: Journal): void {
 }
 
 function openOwnItem(itemId: string) {
-  if (useSession.getState().sample) useSession.setState({ sample: null });
-  router.push(`/item/${itemId}`);
+  leaveSample();
+  // After the screens of the sample have gone.
+  setTimeout(() => router.push(`/item/${itemId}`));
 }
 
 /** Plans again at launch, after any change, on a new day, and on return, which may be in another time zone. */

@@ -1,3 +1,29 @@
-export function SampleBanner(): null {
-  return null;
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { leaveSample, useSession } from '@/state/services';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+
+export function SampleBanner(): ReactElement | null {
+  const styles = useStyles();
+  const isOpen = useSession(({ sample }) => sample !== null);
+  if (!isOpen) return null;
+  return (
+    <Row role="region" aria-label={t`Sample collection`} style={styles.bar}>
+      <Text
+        variant="label"
+        tone="accent"
+        style={styles.words}
+      >{t`Sample collection. Nothing here is kept.`}</Text>
+      <Button kind="plain" label={t`Leave`} aria-label={t`Leave the sample`} onPress={leaveSample} />
+    </Row>
+  );
 }
+
+const useStyles = makeStyles((palette) => ({
+  bar: { paddingLeft: space.l, paddingRight: space.s, backgroundColor: palette.tints.accent.ground },
+  words: { flex: 1 },
+}));

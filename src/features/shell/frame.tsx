@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useJournal } from '@/state/services';
+import { useJournal, useServices } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
 import { Overlays } from '@/ui/sheet';
 import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
@@ -15,6 +15,7 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
   const isDark = usePalette().scheme === 'dark';
   const { top, left, right } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const { isSample } = useServices();
   return (
     <View style={[styles.app, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
@@ -22,7 +23,7 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
       <View style={styles.beside}>
         {isWide && <SideRail />}
         <View style={styles.app}>
-          <Stack screenOptions={{ headerShown: false, contentStyle: styles.app }} />
+          <Stack key={String(isSample)} screenOptions={{ headerShown: false, contentStyle: styles.app }} />
         </View>
       </View>
       <Overlays />

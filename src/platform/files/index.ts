@@ -15,9 +15,13 @@ export function handOver({ source }: Pick<StoredFile, 'name' | 'source'>, type: 
   return shareAsync(source as string, { mimeType: type });
 }
 
-export function saveFile({ name, type, content }: NewFile): Promise<void> {
+/** Only on a phone, where sharing takes a file's address. */
+export function cachedFile(name: string, content: NewFile['content']): { name: string; source: string } {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(content);
-  return handOver({ name, source: file.uri }, type);
+  return { name, source: file.uri };
 }
+
+export const saveFile = async ({ name, type, content }: NewFile): Promise<void> =>
+  handOver(cachedFile(name, content), type);

@@ -1,0 +1,1 @@
+export { AddFromPhotosScreen as default } from '@/features/add-from-photos/add-from-photos-screen';

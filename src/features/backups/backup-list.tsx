@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import type { ListedBackup } from '@/backup/backups';
+import { attempt } from '@/components/outcomes';
+import type { Journal } from '@/journal/journal';
+import { useOwnJournal } from '@/state/services';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/list-row';
+import { Menu } from '@/ui/menu';
+import { Text } from '@/ui/text';
+import { describeOrigin, describeWhere, formatBytes } from './describe';
+import { updateListing, useListing } from './own-backups';
+import { previewListed } from './restoring';
+import { useIsBusy } from './task';
+
+const SHOWN_AT_FIRST = 4;
+
+async function confirmAndRemove(journal: Journal, backup: ListedBackup) {
+  const question = {
+    title: t`Delete this backup?`,
+    message: describeOrigin(backup),
+    action: t`Delete`,
+    destructive: true,
+  };
+  if (await confirm(question)) await attempt(updateListing(journal, (backups) => backups.remove(backup)));
+}
+
+export function BackupList(): ReactElement {
+  const journal = useOwnJournal();
+  const backups = useListing((listing) => listing?.backups);
+  const isBusy = useIsBusy();
+  const [chosen, setChosen] = useState<ListedBackup | null>(null);
+  const [showsAll, setShowsAll] = useState(false);
+  return (
+    <Card tight={Boolean(backups?.length)} title={t`Your backups`}>
+      {!backups?.length && <Text tone="muted">{backups ? t`None yet` : t`Looking for backups…`}</Text>}
+      {backups?.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((backup) => (
+        <ListRow
+          key={backup.id}
+          title={describeOrigin(backup)}
+          detail={[
+            backup.automatic ? t`Automatic` : t`Manual`,
+            formatBytes(backup.sizeBytes),
+            describeWhere(backup.isInPlace),
+          ].join(' · ')}
+          disabled={isBusy}
+          onPress={() => setChosen(backup)}
+        />
+      ))}
+      {backups && backups.length > SHOWN_AT_FIRST && !showsAll && (
+        <Button kind="plain" label={t`Show all`} onPress={() => setShowsAll(true)} />
+      )}
+      {chosen && (
+        <Menu
+          title={describeOrigin(chosen)}
+          entries={[
+            {
+              title: t`Restore`,
+              detail: t`Replace the journal with this backup`,
+              icon: ArchiveRestore,
+              onPress: () => previewListed(journal, chosen.id),
+            },
+            { title: t`Delete`, icon: Trash, onPress: () => confirmAndRemove(journal, chosen) },
+          ]}
+          onClose={() => setChosen(null)}
+        />
+      )}
+    </Card>
+  );
+}

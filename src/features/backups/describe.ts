@@ -1,0 +1,19 @@
+import { plural, t } from '@lingui/core/macro';
+import type { BackupRecord } from '@/backup/format/record';
+import { formatInstant } from '@/domain/days';
+import { backupPlace } from '@/platform/backup-place';
+import { deviceLocale } from '@/platform/region';
+
+export function formatBytes(bytes: number): string {
+  const power = Math.min(3, Math.max(1, Math.floor(Math.log10(bytes || 1) / 3)));
+  return `${(bytes / 1000 ** power).toLocaleString(deviceLocale, { maximumSignificantDigits: 3 })} ${['kB', 'MB', 'GB'][power - 1]}`;
+}
+
+export const describeOrigin = ({ deviceName, createdAt, itemCount }: BackupRecord): string =>
+  [deviceName, formatInstant(createdAt), plural(itemCount, { one: '# item', other: '# items' })].join(' · ');
+
+/** iCloud uploads later and unseen, so no more is claimed than that it was saved there. */
+export function describeWhere(isInPlace: boolean): string {
+  if (!isInPlace) return t`Only on this device`;
+  return backupPlace.kind === 'icloud' ? t`Saved to iCloud Drive` : t`Saved to your backup folder`;
+}

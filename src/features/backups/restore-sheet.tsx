@@ -1,0 +1,73 @@
+import { plural, t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { DAYS_TO_UNDO as days } from '@/backup/lasting-undo';
+import { useOwnJournal } from '@/state/services';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { describeOrigin } from './describe';
+import { closePreview, restorePreviewed, useRestorePreview } from './restoring';
+
+const MOST_NAMES = 5;
+
+const namesOf = (records: readonly { name: string }[]) =>
+  records
+    .slice(0, MOST_NAMES)
+    .map((record) => record.name)
+    .join(', ') + (records.length > MOST_NAMES ? '…' : '');
+
+export function RestoreSheet(): ReactElement | null {
+  const journal = useOwnJournal();
+  const preview = useRestorePreview();
+  if (!preview) return null;
+  const { removed, reverted } = preview.losses;
+  const { backup } = preview.restorable;
+  const { currency } = backup.settings;
+  const isHarmless = removed.length + reverted.length === 0;
+  const buttons = (
+    <>
+      <Button
+        kind={isHarmless ? 'primary' : 'danger'}
+        label={t`Restore`}
+        onPress={() => restorePreviewed(journal, preview)}
+      />
+    </>
+  );
+  return (
+    <Sheet title={t`Restore this backup?`} onClose={closePreview} footer={buttons}>
+      <Text variant="strong">{describeOrigin(backup.record)}</Text>
+      {isHarmless && <Banner tint="green" title={t`Nothing on this device would be lost`} />}
+      {removed.length > 0 && (
+        <Banner
+          tint="amber"
+          title={plural(removed.length, {
+            one: '# record is not in this backup and would go',
+            other: '# records are not in this backup and would go',
+          })}
+          detail={namesOf(removed)}
+        />
+      )}
+      {reverted.length > 0 && (
+        <Banner
+          tint="amber"
+          title={plural(reverted.length, {
+            one: '# record would lose changes made here',
+            other: '# records would lose changes made here',
+          })}
+          detail={namesOf(reverted)}
+        />
+      )}
+      {currency && currency !== journal.snapshot.settings.currency && (
+        <Banner title={t`The journal’s currency becomes ${currency}`} />
+      )}
+      {!backup.hasPhotos && (
+        <Banner
+          title={t`This file holds no photos`}
+          detail={t`Those that are already on this device are used.`}
+        />
+      )}
+      <Text tone="muted">{t`Restore replaces the journal and its settings on this device. Merge keeps what is here and adds the backup’s changes. Either can be undone for ${days} days.`}</Text>
+    </Sheet>
+  );
+}

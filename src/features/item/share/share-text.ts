@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro';
+import { DETAILS_FIELDS } from '@/domain/fields';
+import type { Item } from '@/domain/types';
+
+export type Occasion = 'show' | 'sale';
+
+/** Built from a list of what may be told, so that prices, stores and notes cannot slip in. */
+export function shareText({ name, category, details, makeup, creation }: Item, occasion: Occasion): string {
+  const fact = (label: string, value: string | undefined) => value && t`${label}: ${value}`;
+  const [lastMakeup] = makeup
+    .filter((session) => session.returnedAt)
+    .sort((a, b) => (b.sentAt ?? '').localeCompare(a.sentAt ?? ''));
+  const told = (['maker', 'sculpt', 'scale', 'resin', 'wigSize', 'eyeSize'] as const).map((key) =>
+    fact(DETAILS_FIELDS[key].label(), details?.[key]),
+  );
+  // A buyer of a head or a body also wants to hear a no.
+  const tellsNo = occasion === 'sale' && (category === 'head' || category === 'body');
+  const papers = (['hasBox', 'hasCertificate'] as const).map(
+    (key) => details && fact(DETAILS_FIELDS[key].label(), details[key] ? t`Yes` : tellsNo ? t`No` : ''),
+  );
+  const lines = [
+    occasion === 'sale' ? t`For sale: ${name}` : name,
+    ...told,
+    fact(t`Made by`, creation?.maker),
+    fact(t`Makeup`, lastMakeup?.artist),
+    ...papers,
+  ];
+  return lines.filter(Boolean).join('\n');
+}

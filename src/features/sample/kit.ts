@@ -1,0 +1,85 @@
+import { CLOTH, EYES, GROUNDS, HAIR, nth, SKIN, type Look } from '@/components/drawings/looks';
+import { drawingSvg, svgAddress } from '@/components/drawings/shapes';
+import { daysAfter, momentOf } from '@/domain/days';
+import { sumOf } from '@/domain/money';
+import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
+import type {
+  Category,
+  Cents,
+  Character,
+  Day,
+  Id,
+  Instalment,
+  InstalmentKind,
+  Item,
+  Purchase,
+} from '@/domain/types';
+import { newId } from '@/platform/new-id';
+
+const USUAL_LOOK: Look = {
+  hair: HAIR.chestnut,
+  skin: SKIN.normal,
+  eyes: EYES.cocoa,
+  cloth: CLOTH.rose,
+  style: 0,
+};
+
+/** Writes the sample's records briefly: days count from today, and prices are in dollars or the like. */
+export class SampleKit {
+  readonly items: Item[] = [];
+  readonly characters: Character[] = [];
+  readonly pictures = new Map<Id, string>();
+
+  constructor(
+    private readonly today: Day,
+    private readonly smallestUnit: Cents,
+  ) {}
+
+  day = (offset: number): Day => daysAfter(this.today, offset);
+
+  /** A hundred times as much in yen or won. */
+  price = (amount: number): Cents => amount * 100 * this.smallestUnit;
+
+  picture = (category: Category, look: Partial<Look>, ground: number): Id => {
+    const id = newId();
+    this.pictures.set(
+      id,
+      svgAddress(drawingSvg(category, { ...USUAL_LOOK, ...look }, nth(GROUNDS.light, ground))),
+    );
+    return id;
+  };
+
+  paid = (kind: InstalmentKind, amount: number, on: number): Instalment =>
+    newInstalment(kind, { amount: this.price(amount), paidAt: this.day(on) });
+
+  due = (kind: InstalmentKind, amount: number, on: number): Instalment =>
+    newInstalment(kind, { amount: this.price(amount), dueDate: this.day(on) });
+
+  order = (store: string, ordered: number, instalments: Instalment[], more?: Partial<Purchase>): Purchase =>
+    newPurchase({
+      store,
+      orderDate: this.day(ordered),
+      totalPrice: sumOf(instalments, ({ amount }) => amount),
+      instalments,
+      ...more,
+    });
+
+  bought = (store: string, amount: number, ordered: number, wait: number): Purchase =>
+    this.order(store, ordered, [this.paid('final', amount, ordered)], {
+      deliveredAt: this.day(ordered + wait),
+    });
+
+  /** The Gallery shows them in the order in which they are added. */
+  item = (name: string, category: Category, look: Partial<Look>, values: Partial<Item>): void => {
+    const place = this.items.length;
+    const updatedAt = momentOf(this.day(-1 - place)).toISOString();
+    const photoIds = [this.picture(category, look, place), ...(values.photoIds ?? [])];
+    this.items.push(newItem({ name, category, createdAt: updatedAt, updatedAt, ...values, photoIds }));
+  };
+
+  character = (values: Partial<Character>): Id[] => {
+    const character = newCharacter(values);
+    this.characters.push(character);
+    return [character.id];
+  };
+}

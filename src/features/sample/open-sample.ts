@@ -1,0 +1,42 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { dayOf } from '@/domain/days';
+import { smallestUnit } from '@/domain/money';
+import type { Id } from '@/domain/types';
+import { byId } from '@/journal/change';
+import { Journal } from '@/journal/journal';
+import type { Bytes } from '@/platform/bytes';
+import type { PhotoLibrary } from '@/platform/photos/store';
+import type { Services } from '@/state/services';
+import { sampleCollection } from './collection';
+
+/** The sample's drawings, and any photos that are tried out on it, all in memory. */
+function memoryLibrary(addresses: Map<Id, string>): PhotoLibrary {
+  const files = new Map<Id, Bytes>();
+  const read = async (id: Id) => files.get(id) ?? null;
+  return {
+    read,
+    readThumbnail: read,
+    peek: (id) => addresses.get(id),
+    locate: async (id) => addresses.get(id) ?? null,
+    list: async () => [...files.keys()],
+    remove: async (ids) => ids.forEach((id) => files.delete(id)),
+    async write(jpegs) {
+      for (const [id, bytes] of jpegs) {
+        files.set(id, bytes);
+        addresses.set(id, `data:image/jpeg;base64,${toBase64(bytes)}`);
+      }
+    },
+  };
+}
+
+/** A journal of its own that is never written to disk. It borrows only the collector's settings. */
+export async function openSample(own: Journal): Promise<Services> {
+  const { settings } = own.snapshot;
+  const { items, characters, pictures } = sampleCollection(dayOf(own.now()), smallestUnit(settings.currency));
+  const photos = memoryLibrary(pictures);
+  const sqlite = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  const journal = await Journal.open({ sqlite, photos, now: own.now, currency: settings.currency });
+  await journal.write({ items: byId(items), characters: byId(characters), settings });
+  return { journal, photos, isSample: true };
+}
