@@ -1,0 +1,149 @@
+// expo-file-system over real files. A `content://` address is a folder picked on Android, with its faults.
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+type Part = string | { uri: string };
+
+// The space checks that addresses are decoded where a plain path is needed.
+const root = fs.mkdtempSync(join(tmpdir(), 'doll journal '));
+afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
+
+export const phone = {
+  /** The path of what the collector picks next. Null cancels. */
+  pickedFolder: null as string | null,
+  grantWithdrawn: false,
+  /** A provider that runs out of room may stop without an error. */
+  cutsCopiesShort: false,
+  wipe() {
+    for (const folder of ['document', 'cache']) {
+      fs.rmSync(join(root, folder), { recursive: true, force: true });
+      fs.mkdirSync(join(root, folder));
+    }
+    Object.assign(phone, { pickedFolder: null, grantWithdrawn: false, cutsCopiesShort: false });
+  },
+};
+phone.wipe();
+
+class Entry {
+  readonly uri: string;
+
+  constructor(...parts: Part[]) {
+    this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
+  }
+
+  get isPicked() {
+    return this.uri.startsWith('content:');
+  }
+
+  get path() {
+    if (this.isPicked && phone.grantWithdrawn) throw new Error('Missing permission');
+    return fileURLToPath(this.uri.replace(/^content:/, 'file:'));
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+
+  delete() {
+    fs.rmSync(this.path, { recursive: true });
+  }
+}
+
+export const FileMode = { ReadOnly: 'r' };
+
+export class File extends Entry {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  create({ overwrite = false } = {}) {
+    if (this.isPicked) throw new Error('File.create does not work with content addresses');
+    fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  write(content: string | Uint8Array) {
+    if (!this.exists) this.create();
+    fs.writeFileSync(this.path, content);
+  }
+
+  text = async () => fs.readFileSync(this.path, 'utf8');
+  bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+
+  async copy(destination: File | Directory, { overwrite = false } = {}) {
+    const target = destination instanceof Directory ? new File(destination, this.name) : destination;
+    fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    if (target.isPicked && phone.cutsCopiesShort) fs.truncateSync(target.path, this.size >> 1);
+  }
+
+  async move(destination: File, options?: { overwrite: boolean }) {
+    await this.copy(destination, options);
+    this.delete();
+  }
+
+  open(mode = 'r+') {
+    const descriptor = fs.openSync(this.path, mode);
+    const handle = {
+      offset: 0,
+      close: () => fs.closeSync(descriptor),
+      writeBytes: (bytes: Uint8Array) =>
+        void (handle.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset)),
+      readBytes(length: number) {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
+      },
+    };
+    return handle;
+  }
+}
+
+export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!phone.pickedFolder)
+      throw Object.assign(new Error('The file picker was cancelled by the user'), {
+        code: 'ERR_PICKER_CANCELLED',
+      });
+    return new Directory(pathToFileURL(phone.pickedFolder).href.replace(/^file:/, 'content:'));
+  }
+
+  get size(): number {
+    return this.list().reduce((sum, entry) => sum + entry.size, 0);
+  }
+
+  create({ idempotent = false } = {}) {
+    if (this.isPicked) throw new Error('Directory.create does not work with content addresses');
+    fs.mkdirSync(this.path, { recursive: idempotent });
+  }
+
+  list() {
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) => new (entry.isDirectory() ? Directory : File)(this, encodeURIComponent(entry.name)));
+  }
+
+  createDirectory(name: string) {
+    const directory = new Directory(this, name);
+    fs.mkdirSync(directory.path);
+    return directory;
+  }
+
+  /** Android gives a second file of the same name a number. */
+  createFile(name: string) {
+    const isTaken = this.isPicked && new File(this, name).exists;
+    const file = new File(this, isTaken ? name.replace('.', ' (1).') : name);
+    fs.writeFileSync(file.path, '', { flag: 'wx' });
+    return file;
+  }
+}
+
+export const Paths = {
+  document: new Directory(pathToFileURL(join(root, 'document')).href),
+  cache: new Directory(pathToFileURL(join(root, 'cache')).href),
+  availableDiskSpace: 10 ** 10,
+  basename,
+};

@@ -1,0 +1,35 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { useSession } from '@/state/services';
+import { storedDatabases } from './native-sqlite';
+
+/** Starts the real app, from its own routes, on the journal that the last start left. */
+export async function startApp(initialUrl = '/') {
+  renderRouter('src/app', { initialUrl });
+  // The router's helper stops the clock, but SQLite and the files need a running one.
+  jest.useRealTimers();
+  await screen.findAllByRole('heading', {}, { timeout: 60_000 });
+  return useSession.getState().own!.journal;
+}
+
+export async function quitApp() {
+  screen.unmount();
+  await useSession.getState().own?.journal.close();
+  useSession.setState({ own: null, sample: null });
+}
+
+afterEach(async () => {
+  await quitApp();
+  storedDatabases.clear();
+});
+
+export async function press(
+  name: string | RegExp,
+  role: 'button' | 'radio' | 'switch' | 'checkbox' | 'link' = 'button',
+) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
