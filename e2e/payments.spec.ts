@@ -270,11 +270,19 @@ test('a double tap in the Waiting tab pays one payment, not also the next', asyn
   await chip(page, 'Layaway').click();
   await save(page);
   await page.goto('/waiting');
-  await button(page, 'Paid: Payment 2 of 3 for Spring head').hover();
+  const second = button(page, 'Paid: Payment 2 of 3 for Spring head');
+  const third = button(page, 'Paid: Payment 3 of 3 for Spring head');
+  await second.hover();
+  const place = (await second.boundingBox())!;
+  // Time stands still, so that the second tap is prompt however slow the machine is.
+  await page.clock.pauseAt(new Date(2027, 2, 10, 13));
   await page.mouse.down();
   await page.mouse.up();
-  await page.waitForFunction(`!document.querySelector('[aria-label^="Paid: Payment 2"]')`);
+  await expect.poll(() => third.boundingBox()).toMatchObject({ y: place.y });
   await page.mouse.down();
   await page.mouse.up();
+  await page.clock.resume();
+  await third.hover();
+  await expect(page.getByText('Payment 2 of 3 for “Spring head” paid')).toBeVisible();
   await expectFigures(page, 'Outstanding: $100.00');
 });
