@@ -44,7 +44,7 @@ const linkedByCharacter = memoize((items: readonly Item[]) => {
 export const linkedTo = (characterId: Id, items: readonly Item[]): readonly Item[] =>
   linkedByCharacter(items).get(characterId) ?? [];
 
-export const isOnItsWay = (item: Item): boolean => isKept(item) && item.purchase?.deliveredAt === null;
+export const isUndelivered = (item: Item): boolean => isKept(item) && item.purchase?.deliveredAt === null;
 
 /** A character's items, each list by name. */
 export interface Parts {
@@ -62,16 +62,16 @@ export function partsOf(linked: readonly Item[]): Parts {
   for (const item of [...linked].sort(byName)) {
     if (isKept(item)) current[PART_GROUP_OF[item.category]].push(item);
     else parts[item.wish ? 'wished' : 'former'].push(item);
-    if (isOnItsWay(item)) parts.onTheirWay.push(item);
+    if (isUndelivered(item)) parts.onTheirWay.push(item);
   }
   return parts;
 }
 
-/** A character without portraits borrows the photos of its head. */
-export function portraitsOf({ photoIds }: Character, linked: readonly Item[]): Id[] {
-  if (photoIds.length > 0) return photoIds;
-  const heads = linked.filter((item) => item.category === 'head' && isKept(item) && item.photoIds.length > 0);
-  return heads.sort(byName)[0]?.photoIds ?? [];
+/** The record whose pictures show a character: itself, or its head if it has no portrait. */
+export function faceOf(character: Character, linked: readonly Item[]): Character | Item {
+  if (character.photoIds.length > 0) return character;
+  const heads = linked.filter((item) => item.category === 'head' && isKept(item)).sort(byName);
+  return heads.find((head) => head.photoIds.length > 0) ?? heads[0] ?? character;
 }
 
 export const charactersByName: (characters: readonly Character[]) => readonly Character[] = memoize(

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { linkedTo, portraitsOf } from '@/domain/characters';
+import { faceOf, linkedTo } from '@/domain/characters';
 import type { Character } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { radius } from '@/ui/tokens';
@@ -14,10 +14,10 @@ export function Portrait({
   style: StyleProp<ViewStyle>;
 }): ReactElement {
   const { items } = useJournal().snapshot;
-  const [photoId] = portraitsOf(character, linkedTo(character.id, items));
+  const face = faceOf(character, linkedTo(character.id, items));
   return (
     <View style={[{ overflow: 'hidden' }, style]}>
-      <Cover photoId={photoId} category="head" seed={character.id} />
+      <Cover photoId={face.photoIds[0]} category="head" seed={face.id} />
     </View>
   );
 }

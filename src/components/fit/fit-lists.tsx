@@ -40,7 +40,7 @@ function FitSection({ list }: { list: FitList }): ReactElement {
           <Button
             kind="plain"
             label={action}
-            aria-label={`${title}: ${action}`}
+            aria-label={t`${title}: ${action}`}
             onPress={() => setOpen(true)}
             style={styles.action}
           />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { openCharacter } from '@/components/characters/character-links';
 import { Portrait } from '@/components/characters/portrait';
-import { isOnItsWay } from '@/domain/characters';
+import { isUndelivered } from '@/domain/characters';
 import { isKept } from '@/domain/shelves';
 import type { Character, Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
@@ -27,7 +27,7 @@ export function CharacterCard({
   linked: readonly Item[];
 }): ReactElement {
   const styles = useStyles();
-  const coming = linked.filter(isOnItsWay).length;
+  const coming = linked.filter(isUndelivered).length;
   return (
     <Touchable role="link" style={styles.card} onPress={() => openCharacter(character)}>
       {/* First for screen readers, and drawn under the picture. */}

@@ -7,7 +7,7 @@ import { Fact } from '@/components/facts';
 import { offerUndo } from '@/components/outcomes';
 import { PhotoCarousel } from '@/components/photos/photo-carousel';
 import { ShowcaseScreen } from '@/components/showcase-screen';
-import { linkedTo, partsOf, portraitsOf } from '@/domain/characters';
+import { faceOf, linkedTo, partsOf } from '@/domain/characters';
 import { formatDay } from '@/domain/days';
 import { CHARACTER_FIELDS } from '@/domain/fields';
 import type { Character, Day, Item } from '@/domain/types';
@@ -53,15 +53,14 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   const { id, name, profile, traits } = character;
   const linked = linkedTo(id, useSnapshot().items);
   const parts = useMemo(() => partsOf(linked), [linked]);
+  const face = faceOf(character, linked);
   const today = useToday();
   const head = parts.current.head[0]?.details;
   const sculpt = [head?.maker, head?.sculpt].filter(Boolean).join(' ');
   return (
     <ShowcaseScreen
       title={name}
-      picture={
-        <PhotoCarousel photoIds={portraitsOf(character, linked)} category="head" seed={id} name={name} />
-      }
+      picture={<PhotoCarousel photoIds={face.photoIds} category="head" seed={face.id} name={name} />}
       onEdit={() => router.push(`/character/${id}/edit`)}
     >
       <Column gap="s">

@@ -27,7 +27,7 @@ export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement 
   const { spent, owed, outstanding, notScheduled, makeupBalance, income, unknownCosts } = costOf(linked);
   if (linked.length === 0) return null;
   const lines: [string, Cents][] = [
-    [t`Payments due`, outstanding === owed ? 0 : outstanding],
+    [t`Outstanding payments`, outstanding === owed ? 0 : outstanding],
     [t`Not yet scheduled`, notScheduled],
     [t`Makeup balance`, makeupBalance],
     [t`Received for sold parts`, income],

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemLink } from '@/components/item-tile';
 import { Cover } from '@/components/photos/cover';
-import { isOnItsWay } from '@/domain/characters';
+import { isUndelivered } from '@/domain/characters';
 import { STATUS_LABELS } from '@/domain/labels';
 import { statusOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/tokens';
 import { ItemsSheet } from './items-sheet';
 
-const MOST_ROWS = 2;
+const MOST_CELLS = 8;
 
 function PartTile({ item }: { item: Item }): ReactElement {
   return (
@@ -30,7 +30,7 @@ function PartTile({ item }: { item: Item }): ReactElement {
           {statusOf(item) === 'at_makeup' ? (
             <Badge tint="violet" label={STATUS_LABELS.at_makeup()} />
           ) : (
-            isOnItsWay(item) && <Badge tint="blue" label={t`On its way`} />
+            isUndelivered(item) && <Badge tint="blue" label={t`On its way`} />
           )}
         </Row>
       </View>
@@ -41,53 +41,60 @@ function PartTile({ item }: { item: Item }): ReactElement {
 interface Props {
   title: string;
   items: readonly Item[];
-  /** Of the grid that the shelves share. Each takes as many as it needs. */
+  /** Of the grid that all groups share. */
   columns: number;
   onLink: () => void;
 }
 
-/** One group of a character's parts, or the empty place where it would be. */
+/** One group of a character's parts, or the empty place where it would be. Its cells flow on from the group before. */
 export function PartShelf({ title, items, columns, onLink }: Props): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const count = items.length;
-  const room = columns * MOST_ROWS;
-  const span = Math.max(1, Math.min(count, columns));
-  const cell = [styles.cell, { width: `${100 / span}%` as const }];
+  const cells = items
+    .slice(0, count > MOST_CELLS ? MOST_CELLS - 1 : count)
+    .map((item) => <PartTile key={item.id} item={item} />);
+  if (count > MOST_CELLS) {
+    cells.push(
+      <Button key="all" label={t`See all ${count}`} onPress={() => setOpen(true)} style={styles.picture} />,
+    );
+  } else if (count === 0) {
+    const label = t`Link items: ${title}`;
+    cells.push(
+      <IconButton
+        key="link"
+        kind="dashed"
+        icon={Plus}
+        label={label}
+        onPress={onLink}
+        style={styles.picture}
+      />,
+    );
+  }
   return (
-    <Column gap="xs" role="group" aria-label={title} style={{ width: `${(100 * span) / columns}%` }}>
-      <Text variant="label" tone="muted" level={3} style={styles.cell}>
-        {title}
-      </Text>
-      <Row wrap gap="none" style={styles.tiles}>
-        {items.slice(0, count > room ? room - 1 : room).map((item) => (
-          <View key={item.id} style={cell}>
-            <PartTile item={item} />
-          </View>
-        ))}
-        {count > room && (
-          <View style={cell}>
-            <Button label={t`See all ${count}`} onPress={() => setOpen(true)} style={styles.picture} />
-          </View>
-        )}
-        {count === 0 && (
-          <View style={cell}>
-            <IconButton
-              kind="dashed"
-              icon={Plus}
-              label={`${title}: ${t`Link items`}`}
-              onPress={onLink}
-              style={styles.picture}
-            />
-          </View>
-        )}
-      </Row>
+    <>
+      {cells.map((cell, place) => (
+        <Column key={cell.key} gap="xs" style={[styles.cell, { width: `${100 / columns}%` }]}>
+          <Text
+            variant="label"
+            tone="muted"
+            numberOfLines={1}
+            level={3}
+            aria-hidden={place > 0}
+            style={place > 0 && styles.unseen}
+          >
+            {title}
+          </Text>
+          {cell}
+        </Column>
+      ))}
       {isOpen && <ItemsSheet title={title} items={items} onClose={() => setOpen(false)} />}
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'flex-start', rowGap: space.s },
+  // Keeps the pictures of a row level.
+  unseen: { opacity: 0 },
   cell: { paddingHorizontal: space.xs },
   tile: { flexDirection: 'column-reverse', gap: space.xs, borderRadius: radius.s },
   picture: { aspectRatio: 1, borderRadius: radius.m, overflow: 'hidden' },
