@@ -1,38 +1,32 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { addModule, button, dialog, field, radio, save, text } from './support/app';
+import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
-const chip = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-const input = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const NAME = 'Spring head';
+
 const tick = (page: Page, payment: string) => page.getByRole('checkbox', { name: `${payment} paid` });
 const rows = (page: Page) => page.getByRole('list', { name: 'Payments' }).getByRole('listitem');
 const card = (page: Page, name = 'Purchase') => page.getByRole('group', { name, exact: true });
-const badge = (page: Page, name: string) => page.getByText(name, { exact: true }).filter({ visible: true });
 
-async function startItem(page: Page, module = /^Purchase/) {
-  await button(page, 'Add item').click();
-  await input(page, 'Name').fill('Spring head');
-  await chip(page, 'Head').click();
-  await button(page, 'Add module').click();
-  await button(page, module).click();
-}
-
-async function save(page: Page) {
-  await button(page, 'Save').click();
-  await expect(button(page, 'Edit')).toBeVisible();
+async function startItem(page: Page, module = 'Purchase') {
+  await button(page, 'Add item').first().click();
+  await field(page, 'Name').fill(NAME);
+  await radio(page, 'Head').click();
+  await addModule(page, module);
 }
 
 async function savePreorder(page: Page) {
   await startItem(page);
-  await input(page, 'Store').click();
+  await field(page, 'Store').click();
   await page.keyboard.type('Moon Atelier');
-  await chip(page, 'Preorder').click();
-  await input(page, 'Deposit').click();
+  await radio(page, 'Preorder').click();
+  await field(page, 'Deposit').click();
   await page.keyboard.type('100');
-  await input(page, 'Total price').click();
+  await field(page, 'Total price').click();
   await page.keyboard.type('300');
-  await input(page, 'Final payment due').click({ position: { x: 20, y: 20 } });
+  await field(page, 'Final payment due').click({ position: { x: 20, y: 20 } });
   await page.keyboard.type('03152027');
-  await save(page);
+  await save(page, NAME);
 }
 
 async function expectFigures(page: Page, ...figures: string[]) {
@@ -47,19 +41,19 @@ test.beforeEach(async ({ page }) => {
 
 test('check 3: a paid deposit and a final due in five days leave 200 outstanding', async ({ page }) => {
   await startItem(page);
-  await input(page, 'Total price').fill('300');
+  await field(page, 'Total price').fill('300');
   await expect(card(page).getByRole('radio', { checked: true })).toHaveCount(0);
   await button(page, 'Add payment').click();
-  await input(page, 'Amount').fill('100');
+  await field(page, 'Amount').fill('100');
   await page.getByRole('switch', { name: 'Paid' }).click();
   await button(page, 'Done').click();
   await button(page, 'Add payment').click();
-  await input(page, 'Amount').fill('200');
-  await input(page, 'Due date').fill('2027-03-15');
+  await field(page, 'Amount').fill('200');
+  await field(page, 'Due date').fill('2027-03-15');
   await button(page, 'Done').click();
-  await save(page);
+  await save(page, NAME);
 
-  await expect(badge(page, 'Awaiting payment')).toBeVisible();
+  await expect(text(page, 'Awaiting payment')).toBeVisible();
   await expect(card(page)).toContainText('$100.00 of $300.00Deposit paid');
   await expect(rows(page)).toHaveText([
     /^Deposit\$100.00Paid Mar 10$/,
@@ -70,18 +64,18 @@ test('check 3: a paid deposit and a final due in five days leave 200 outstanding
 
 test('check 8: bought for 100 and sold for 150 with fees of 10 nets 40', async ({ page }) => {
   await startItem(page);
-  await input(page, 'Total price').fill('100');
-  await save(page);
+  await field(page, 'Total price').fill('100');
+  await save(page, NAME);
   await button(page, 'Mark sold').click();
-  await input(page, 'Sale price').fill('150');
-  await input(page, 'Fees').fill('10');
-  await input(page, 'Sold on').fill('2027-03-09');
+  await field(page, 'Sale price').fill('150');
+  await field(page, 'Fees').fill('10');
+  await field(page, 'Sold on').fill('2027-03-09');
   await button(page, 'Save').click();
   await expect(page.getByText('It cannot be sold before it was ordered')).toBeVisible();
-  await input(page, 'Sold on').fill('2027-03-10');
+  await field(page, 'Sold on').fill('2027-03-10');
   await button(page, 'Save').click();
 
-  await expect(badge(page, 'Sold')).toBeVisible();
+  await expect(text(page, 'Sold')).toBeVisible();
   await expect(card(page, 'Sale')).toContainText('Profit of $40.00');
   await expectFigures(page, 'Sales income: $140.00', 'Net: $40.00');
 });
@@ -108,14 +102,14 @@ test('a preorder takes at most 10 taps besides typing, and one tap for each step
   await tick(page, 'Shipping fee').click();
   await button(page, 'Mark paid').click();
   await expect(page.getByText('Enter what you paid')).toBeVisible();
-  await input(page, 'Amount paid').fill('45');
-  await expect(chip(page, 'Add to total: $300.00 → $345.00')).toBeChecked();
+  await field(page, 'Amount paid').fill('45');
+  await expect(radio(page, 'Add to total: $300.00 → $345.00')).toBeChecked();
   await button(page, 'Mark paid').click();
   await expect(card(page)).toContainText('$345.00 of $345.00');
-  await expect(badge(page, 'Awaiting delivery')).toBeVisible();
+  await expect(text(page, 'Awaiting delivery')).toBeVisible();
 
   await button(page, 'Arrived: Spring head').click();
-  await expect(badge(page, 'Owned')).toBeVisible();
+  await expect(text(page, 'Owned')).toBeVisible();
   await button(page, /^Shipping fee/).click();
   await button(page, 'Remove payment').click();
   await expect(card(page)).toContainText('$300.00 of $300.00');
@@ -125,12 +119,12 @@ test('a layaway follows the price, and a preset asks before it replaces what was
   page,
 }) => {
   await startItem(page);
-  await chip(page, 'Layaway').click();
-  await input(page, 'Total price').fill('5oo');
-  await input(page, 'First payment').fill('2027-01-31');
+  await radio(page, 'Layaway').click();
+  await field(page, 'Total price').fill('5oo');
+  await field(page, 'First payment').fill('2027-01-31');
   await button(page, 'Save').click();
   await expect(page.getByText('Enter an amount, such as')).toBeVisible();
-  await input(page, 'Total price').fill('500');
+  await field(page, 'Total price').fill('500');
   await expect(page.getByText('Enter an amount, such as')).toBeHidden();
   await expect(rows(page)).toHaveText([
     /Deposit\$166.68Paid Jan 31/,
@@ -140,26 +134,26 @@ test('a layaway follows the price, and a preset asks before it replaces what was
   await button(page, 'More payments').click();
   await tick(page, 'Payment 2 of 4').click();
 
-  await chip(page, 'Already have it').click();
-  await expect(page.getByRole('dialog')).toContainText('Remove the payment you entered?');
-  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
-  await save(page);
+  await radio(page, 'Already have it').click();
+  await expect(dialog(page)).toContainText('Remove the payment you entered?');
+  await button(dialog(page), 'Cancel').click();
+  await save(page, NAME);
   await expect(card(page)).toContainText('$250.00 of $500.00');
   await expect(rows(page)).toHaveCount(4);
 });
 
 test('"Already have it" invents no date, and takes a price that is found later', async ({ page }) => {
   await startItem(page);
-  await chip(page, 'Already have it').click();
-  await expect(input(page, 'Order date')).toHaveValue('');
+  await radio(page, 'Already have it').click();
+  await expect(field(page, 'Order date')).toHaveValue('');
   await button(page, 'More about the order').click();
-  await input(page, 'Price in another currency').fill('KRW 650,000');
-  await save(page);
-  await expect(badge(page, 'Owned')).toBeVisible();
+  await field(page, 'Price in another currency').fill('KRW 650,000');
+  await save(page, NAME);
+  await expect(text(page, 'Owned')).toBeVisible();
 
   await button(page, 'Edit').click();
-  await input(page, 'Total price').pressSequentially('480');
-  await save(page);
+  await field(page, 'Total price').pressSequentially('480');
+  await save(page, NAME);
   await expect(card(page)).toContainText('$480.00 of $480.00');
   await expect(card(page)).toContainText('KRW 650,000');
   await expect(card(page)).not.toContainText(/Mar|Waiting|Took/);
@@ -169,13 +163,13 @@ test('a status set by hand gives way to payments; the remainder is offered; too 
   page,
 }) => {
   await startItem(page);
-  await input(page, 'Total price').fill('300');
-  await chip(page, 'Paid').click();
-  await save(page);
+  await field(page, 'Total price').fill('300');
+  await radio(page, 'Paid').click();
+  await save(page, NAME);
   await expect(card(page)).toContainText('$300.00 of $300.00Paid');
 
   await button(page, 'Add payment').click();
-  await input(page, 'Amount').fill('100');
+  await field(page, 'Amount').fill('100');
   await button(page, 'Save').click();
   await expect(card(page)).toContainText('$0.00 of $300.00Unpaid');
   await expect(rows(page)).toHaveCount(1);
@@ -183,9 +177,9 @@ test('a status set by hand gives way to payments; the remainder is offered; too 
   await expect(rows(page)).toHaveText([/Deposit\$100.00/, /Final payment\$200.00/]);
 
   await button(page, 'Edit').click();
-  await input(page, 'Total price').fill('250');
-  await expect(badge(page, 'The payments are $50.00 above the total price.')).toBeVisible();
-  await save(page);
+  await field(page, 'Total price').fill('250');
+  await expect(text(page, 'The payments are $50.00 above the total price.')).toBeVisible();
+  await save(page, NAME);
   await expect(card(page)).toContainText('$0.00 of $250.00');
 });
 
@@ -194,10 +188,9 @@ test('a removed Purchase takes its payments with it', async ({ page }) => {
   await button(page, 'Edit').click();
   await button(page, 'Remove Purchase').click();
   await button(page, 'Remove').click();
-  await button(page, 'Add module').click();
-  await button(page, /^Purchase/).click();
-  await expect(input(page, 'Total price')).toHaveValue('');
-  await save(page);
+  await addModule(page, 'Purchase');
+  await expect(field(page, 'Total price')).toHaveValue('');
+  await save(page, NAME);
   await expect(card(page)).toContainText('Price not known yet');
   await expect(rows(page)).toHaveCount(0);
 });
@@ -206,12 +199,12 @@ test('open payments stay after a sale, unless the buyer takes over', async ({ pa
   await savePreorder(page);
   await button(page, 'Mark sold').click();
   await button(page, 'Save').click();
-  await expect(badge(page, 'Sold')).toBeVisible();
+  await expect(text(page, 'Sold')).toBeVisible();
   await expect(rows(page)).toHaveCount(3);
   await button(page, 'Undo').click();
 
   await button(page, 'Mark sold').click();
-  await input(page, 'Sale price').fill('90');
+  await field(page, 'Sale price').fill('90');
   await page.getByRole('switch', { name: 'Buyer takes over' }).click();
   await button(page, 'Save').click();
   await expect(card(page, 'Sale')).toContainText('Loss of $10.00');
@@ -221,36 +214,36 @@ test('open payments stay after a sale, unless the buyer takes over', async ({ pa
 test('a cancelled order moves to its shelf, and what the shop kept stays in Finance', async ({ page }) => {
   await savePreorder(page);
   await button(page, 'Cancel order').click();
-  await input(page, 'Refund').fill('120');
-  await button(page, 'Cancel order').click();
+  await field(page, 'Refund').fill('120');
+  await button(dialog(page), 'Cancel order').click();
   await expect(page.getByText('A refund cannot be more than you paid')).toBeVisible();
-  await input(page, 'Refund').fill('70');
-  await button(page, 'Cancel order').click();
+  await field(page, 'Refund').fill('70');
+  await button(dialog(page), 'Cancel order').click();
   await expect(card(page)).toContainText(/\$300.00.*\$100.00Refund\$70.00Kept by the shop\$30.00/);
   await expectFigures(page, 'Total spent: $30.00', 'Total paid: $30.00', 'Outstanding: $0.00');
 
   await page.goto('/');
   await page.getByRole('tab', { name: '1 cancelled' }).click();
-  await page.getByText('Spring head').click();
+  await page.getByText(NAME).click();
   await button(page, 'Reopen order').click();
   await expect(card(page)).toContainText('$100.00 of $300.00');
 });
 
 test('coming back from the artist offers the balance, and Undo takes back both', async ({ page }) => {
-  await startItem(page, /^Makeup/);
-  await input(page, 'Fee').fill('120');
-  await input(page, 'Paid so far').fill('40');
-  await save(page);
+  await startItem(page, 'Makeup');
+  await field(page, 'Fee').fill('120');
+  await field(page, 'Paid so far').fill('40');
+  await save(page, NAME);
   await button(page, 'Back from the artist: Spring head').click();
   await button(page, 'Balance paid').click();
   await expect(card(page, 'Makeup')).toContainText('Paid so far$120.00');
   await button(page, 'Undo').click();
-  await expect(badge(page, 'At makeup')).toBeVisible();
+  await expect(text(page, 'At makeup')).toBeVisible();
   await expect(card(page, 'Makeup')).toContainText('Paid so far$40.00');
 
   await button(page, 'Back from the artist: Spring head').click();
   await button(page, 'Not yet').click();
-  await expect(badge(page, 'Owned')).toBeVisible();
+  await expect(text(page, 'Owned')).toBeVisible();
   await button(page, 'Balance paid ($80.00)').click();
   await expect(card(page, 'Makeup')).toContainText('Paid so far$120.00');
 });
@@ -266,9 +259,9 @@ test('a payment ticked in the editor counts as an unsaved change', async ({ page
 
 test('a double tap in the Waiting tab pays one payment, not also the next', async ({ page }) => {
   await startItem(page);
-  await input(page, 'Total price').fill('300');
-  await chip(page, 'Layaway').click();
-  await save(page);
+  await field(page, 'Total price').fill('300');
+  await radio(page, 'Layaway').click();
+  await save(page, NAME);
   await page.goto('/waiting');
   const second = button(page, 'Paid: Payment 2 of 3 for Spring head');
   const third = button(page, 'Paid: Payment 3 of 3 for Spring head');
