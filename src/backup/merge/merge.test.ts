@@ -1,0 +1,330 @@
+import { DAY_MS } from '@/domain/days';
+import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
+import { planReminders } from '@/domain/reminders';
+import type { Item } from '@/domain/types';
+import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
+import { deleteItems, editItem, saveItem } from '@/journal/edits';
+import { daysUntilPurge, purgeExpired, purgeItems } from '@/journal/purge';
+import { readLineages } from '@/storage/lineages';
+import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
+import { backupOf, mergeFrom, sync, type Device } from '@test/merging';
+import { merge, Outdated } from './merge';
+import { newsOf } from './news';
+import { previewMerge, type MergePreview } from './preview';
+
+const mira = newCharacter({ name: 'Mira' });
+const final = newInstalment('final', { amount: 200_00, dueDate: '2027-06-01' });
+const head = newItem({
+  name: 'Spring head',
+  ocIds: [mira.id],
+  purchase: newPurchase({ totalPrice: 200_00, instalments: [final] }),
+});
+const body = newItem({ name: 'Body', category: 'body' });
+const wig = newItem({ name: 'Blue wig', category: 'wig' });
+
+/** A phone and a tablet that hold the same journal. The tablet's clock is a year behind. */
+async function twoDevices() {
+  const shared = plainFolder();
+  const phone = await openBackedUpDevice('Phone', shared);
+  const tablet = await openBackedUpDevice('iPad', shared, { now: '2026-03-10T12:00:00' });
+  await saveCharacter(phone.journal, mira);
+  await saveItem(phone.journal, head);
+  await saveItem(phone.journal, body);
+  await sync(phone);
+  await sync(tablet);
+  return { phone, tablet, shared };
+}
+
+const edit = (device: Device, { id }: Item, values: Partial<Item>) =>
+  editItem(device.journal, id, (item) => ({ ...item, ...values }));
+const itemOn = (device: Device, { id }: Item) => device.journal.snapshot.item(id);
+const pull = async (device: Device, from: Device, choose?: Parameters<typeof mergeFrom>[2]) =>
+  mergeFrom(device.journal, await backupOf(from), choose);
+const summary = ({ effects }: MergePreview) =>
+  Object.entries(effects).flatMap(([effect, steps]) =>
+    steps.map(({ before, after }) => `${effect} ${(after ?? before)!.name}`),
+  );
+const stateOf = async ({ journal }: Device) => ({
+  records: new Set([...journal.snapshot.items, ...journal.snapshot.characters]),
+  lineages: await readLineages(journal.database),
+});
+const putPhoto = (device: Device, id: string) =>
+  device.photos.write(new Map([[id, new TextEncoder().encode(id)]]));
+
+describe('records', () => {
+  test('a newer one is taken, an older one ignored, a new one added, and an absent one left alone', async () => {
+    const { phone, tablet } = await twoDevices();
+    const shoes = newItem({ name: 'Boots' });
+    await edit(tablet, head, { name: 'Winter head' });
+    await saveItem(tablet.journal, wig);
+    await edit(phone, body, { notes: 'Restrung' });
+    await saveItem(phone.journal, shoes);
+    expect(summary(await pull(phone, tablet))).toEqual(['added Blue wig', 'changed Winter head']);
+    await phone.restart();
+    const held = phone.journal.snapshot.items.map(({ name, notes }) => name + notes);
+    expect(held.sort()).toEqual(['Blue wig', 'BodyRestrung', 'Boots', 'Winter head']);
+  });
+
+  test('only the photos that are missing are read', async () => {
+    const { phone, tablet } = await twoDevices();
+    await Promise.all([putPhoto(phone, 'old'), putPhoto(tablet, 'old'), putPhoto(tablet, 'new')]);
+    await edit(tablet, head, { photoIds: ['old', 'new', 'lost'] });
+    const backup = await backupOf(tablet);
+    const photoFile = jest.spyOn(backup, 'photoFile');
+    const item = jest.spyOn(backup, 'item');
+    expect((await mergeFrom(phone.journal, backup)).photos.missing).toBe(1);
+    expect(await phone.photos.read('new')).toEqual(await tablet.photos.read('new'));
+    expect(photoFile).not.toHaveBeenCalledWith('old');
+    expect(item).not.toHaveBeenCalledWith(body.id);
+  });
+
+  test('a payment ticked on the tablet stops reminding on the phone', async () => {
+    const { phone, tablet } = await twoDevices();
+    const reminders = ({ journal: { snapshot } } = phone) =>
+      planReminders(snapshot.items, snapshot.settings, phone.clock.now);
+    await edit(tablet, head, {
+      purchase: { ...head.purchase!, instalments: [{ ...final, paidAt: '2027-03-09' }] },
+    });
+    expect(reminders()).toHaveLength(1);
+    await pull(phone, tablet);
+    expect(reminders()).toEqual([]);
+  });
+});
+
+describe('conflicts', () => {
+  async function editedOnBoth() {
+    const devices = await twoDevices();
+    await edit(devices.phone, head, { notes: 'Chipped ear' });
+    await edit(devices.tablet, head, { notes: 'New lashes' });
+    return devices;
+  }
+
+  test('nothing is written until each is decided, and the other device does not ask again', async () => {
+    const { phone, tablet } = await editedOnBoth();
+    await saveItem(tablet.journal, wig);
+    const before = await stateOf(phone);
+    const preview = await previewMerge(phone.journal, await backupOf(tablet));
+    await expect(merge(phone.journal, preview, new Map())).rejects.toThrow(
+      'Choose what to keep of “Spring head”',
+    );
+    expect(await stateOf(phone)).toEqual(before);
+    await pull(phone, tablet, () => 'both');
+    await pull(tablet, phone);
+    expect(itemOn(tablet, head)!.notes).toBe('Chipped ear\nNew lashes');
+  });
+
+  test('equal content is no conflict, and makes no revision', async () => {
+    const { phone, tablet } = await editedOnBoth();
+    await edit(phone, head, { notes: 'New lashes' });
+    expect((await pull(phone, tablet)).undo).toBeNull();
+    expect((await stateOf(phone)).lineages.get(head.id)).toHaveLength(4);
+  });
+
+  test('two devices that decide alike agree, so a later edit is simply taken', async () => {
+    const { phone, tablet } = await editedOnBoth();
+    const fromPhone = await backupOf(phone);
+    await pull(phone, tablet, () => 'here');
+    await mergeFrom(tablet.journal, fromPhone, () => 'there');
+    await edit(tablet, head, { name: 'Winter head' });
+    expect(summary(await pull(phone, tablet))).toEqual(['changed Winter head']);
+  });
+
+  test('two devices that decide differently are asked once more', async () => {
+    const { phone, tablet } = await editedOnBoth();
+    const fromPhone = await backupOf(phone);
+    await pull(phone, tablet, () => 'here');
+    await mergeFrom(tablet.journal, fromPhone, () => 'here');
+    expect((await pull(phone, tablet, () => 'there')).conflicts).toHaveLength(1);
+    await pull(tablet, phone);
+    expect([phone, tablet].map((device) => itemOn(device, head)!.notes)).toEqual([
+      'New lashes',
+      'New lashes',
+    ]);
+  });
+
+  test('an edit between the preview and the write is not overwritten, and other choices still hold', async () => {
+    const { phone, tablet } = await editedOnBoth();
+    await edit(tablet, body, { name: 'Tan body' });
+    const backup = await backupOf(tablet);
+    const preview = await previewMerge(phone.journal, backup);
+    const choices = new Map([[preview.conflicts[0]!.differences[0]!.key, 'there' as const]]);
+    await edit(phone, body, { notes: 'Restrung' });
+    await expect(merge(phone.journal, preview, choices)).rejects.toThrow(Outdated);
+    expect(itemOn(phone, body)).toMatchObject({ name: 'Body', notes: 'Restrung' });
+    const { conflicts } = await previewMerge(phone.journal, backup);
+    expect(conflicts.map(({ differences }) => choices.has(differences[0]!.key))).toEqual([false, true]);
+  });
+});
+
+describe('deletions', () => {
+  test.each(['deleted', 'purged'])('an item %s there starts its 30 days on arrival', async (how) => {
+    const { phone, tablet } = await twoDevices();
+    await deleteItems(tablet.journal, [head.id]);
+    if (how === 'purged') await purgeItems(tablet.journal, [head.id]);
+    expect(summary(await pull(phone, tablet))).toEqual(['deleted Spring head']);
+    expect(daysUntilPurge(itemOn(phone, head)!, phone.clock.now)).toBe(30);
+    phone.clock.now = new Date(phone.clock.now.getTime() + 30 * DAY_MS);
+    await purgeExpired(phone.journal);
+    await pull(phone, tablet);
+    expect(itemOn(phone, head)).toBeUndefined();
+  });
+
+  test('an edit that the deleting device never saw brings the item back', async () => {
+    const { phone, tablet } = await twoDevices();
+    await deleteItems(tablet.journal, [head.id]);
+    await purgeItems(tablet.journal, [head.id]);
+    await edit(phone, head, { notes: 'Chipped ear' });
+    const fromPhone = await backupOf(phone);
+    expect(summary(await pull(phone, tablet))).toEqual(['spared Spring head']);
+    expect(summary(await mergeFrom(tablet.journal, fromPhone))).toEqual(['returned Spring head']);
+    expect(itemOn(tablet, head)).toEqual(itemOn(phone, head));
+    await deleteItems(tablet.journal, [head.id]);
+    expect(summary(await pull(phone, tablet))).toEqual(['deleted Spring head']);
+  });
+
+  test('links to a deleted character go, also from an item that was edited meanwhile', async () => {
+    const { phone, tablet } = await twoDevices();
+    await deleteCharacter(tablet.journal, mira.id);
+    await edit(phone, head, { notes: 'Chipped ear' });
+    expect(summary(await pull(phone, tablet))).toEqual(['deleted Mira']);
+    expect(itemOn(phone, head)).toMatchObject({ notes: 'Chipped ear', ocIds: [] });
+  });
+
+  test.each([
+    ['phone', false],
+    ['tablet', false],
+    ['phone', true],
+    ['tablet', true],
+  ] as const)(
+    'a character that comes back gets its links back (%s first, item edited: %s)',
+    async (first, isEdited) => {
+      const { phone, tablet } = await twoDevices();
+      await deleteCharacter(tablet.journal, mira.id);
+      if (isEdited) await edit(tablet, head, { notes: 'Chipped ear' });
+      await saveCharacter(phone.journal, { ...mira, profile: 'Afraid of moths' });
+      const [a, b] = first === 'phone' ? [phone, tablet] : [tablet, phone];
+      await pull(a, b);
+      await pull(b, a);
+      expect([a, b].map((device) => itemOn(device, head)!.ocIds)).toEqual([[mira.id], [mira.id]]);
+    },
+  );
+
+  test('a deletion of a character that is undone gives its links back on the other device', async () => {
+    const { phone, tablet } = await twoDevices();
+    const undo = await deleteCharacter(tablet.journal, mira.id);
+    await pull(phone, tablet);
+    await undo();
+    await pull(phone, tablet);
+    expect(itemOn(phone, head)!.ocIds).toEqual([mira.id]);
+  });
+
+  test('a link that was removed by hand stays removed', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(tablet, head, { ocIds: [] });
+    await pull(tablet, phone);
+    await pull(phone, tablet);
+    expect([phone, tablet].map((device) => itemOn(device, head)!.ocIds)).toEqual([[], []]);
+  });
+});
+
+describe('currency', () => {
+  test('amounts that would be relabelled are named', async () => {
+    const { phone, tablet } = await twoDevices();
+    await tablet.journal.write({ settings: { currency: 'EUR' } });
+    await saveItem(tablet.journal, { ...wig, purchase: newPurchase({ totalPrice: 35_00 }) });
+    await edit(tablet, body, { name: 'Tan body' });
+    expect((await pull(phone, tablet)).relabelled).toMatchObject([
+      { item: { name: 'Blue wig' }, amount: 35_00 },
+    ]);
+    expect(phone.journal.snapshot.settings.currency).toBe('USD');
+  });
+
+  test('a journal without items takes the currency of the backup', async () => {
+    const { phone, shared } = await twoDevices();
+    const laptop = await openBackedUpDevice('Laptop', shared, { currency: 'JPY' });
+    expect(await pull(laptop, phone)).toMatchObject({
+      relabelled: [],
+      currency: { before: 'JPY', after: 'USD' },
+    });
+    expect(laptop.journal.snapshot.settings.currency).toBe('USD');
+  });
+});
+
+describe('undo', () => {
+  test('puts records and lineages back, and the backup is news again', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(phone, body, { notes: 'Restrung' });
+    await edit(tablet, body, { notes: 'Yellowed' });
+    await saveItem(tablet.journal, wig);
+    await deleteCharacter(tablet.journal, mira.id);
+    await deleteItems(tablet.journal, [head.id]);
+    const before = await stateOf(phone);
+    await (
+      await pull(phone, tablet, () => 'there')
+    ).undo!();
+    expect(await stateOf(phone)).toEqual(before);
+    expect(newsOf(phone.journal.snapshot, (await phone.backups().refresh()).backups)).toHaveLength(1);
+  });
+
+  test('after the result has reached the other device, the two still come to agree', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(phone, head, { notes: 'Chipped ear' });
+    await edit(tablet, head, { notes: 'New lashes' });
+    const { undo } = await pull(phone, tablet, () => 'both');
+    await sync(phone);
+    await sync(tablet);
+    await undo!();
+    for (const device of [phone, tablet, phone]) await sync(device, () => 'here');
+    expect(itemOn(phone, head)).toEqual(itemOn(tablet, head));
+  });
+});
+
+describe('sync', () => {
+  const idle = { read: 0, wrote: 0 };
+
+  test('two devices with nothing new write nothing', async () => {
+    const { phone, tablet } = await twoDevices();
+    expect([await sync(phone), await sync(tablet)]).toEqual([idle, idle]);
+    await edit(tablet, head, { notes: 'New lashes' });
+    await edit(phone, body, { notes: 'Restrung' });
+    expect([await sync(tablet), await sync(phone), await sync(tablet), await sync(phone)]).toEqual([
+      { read: 0, wrote: 1 },
+      { read: 1, wrote: 1 },
+      { read: 1, wrote: 0 },
+      idle,
+    ]);
+  });
+
+  test('no backup is made of what two backups in the store hold between them', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(tablet, head, { notes: 'New lashes' });
+    await edit(phone, body, { notes: 'Restrung' });
+    await Promise.all([backupOf(phone), backupOf(tablet)]);
+    expect([await sync(phone), await sync(tablet)]).toEqual([
+      { read: 1, wrote: 0 },
+      { read: 1, wrote: 0 },
+    ]);
+  });
+
+  test('what a restore took from the store is sent again by a device that still has it', async () => {
+    const { phone, tablet } = await twoDevices();
+    const earlier = await backupOf(phone);
+    await saveItem(phone.journal, wig);
+    await sync(phone);
+    await sync(tablet);
+    await restoreFrom(phone.journal, earlier);
+    for (const device of [phone, tablet, phone]) await sync(device);
+    expect(itemOn(phone, wig)).toBeDefined();
+  });
+
+  test('the latest backup is found although the clock went back', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(tablet, head, { notes: 'First' });
+    await sync(tablet);
+    tablet.clock.now = new Date('2020-01-01');
+    await edit(tablet, head, { notes: 'Second' });
+    await sync(tablet);
+    await sync(phone);
+    expect(itemOn(phone, head)!.notes).toBe('Second');
+  });
+});

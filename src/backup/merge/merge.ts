@@ -1,0 +1,75 @@
+import { t } from '@lingui/core/macro';
+import { Refusal } from '@/domain/refusal';
+import type { Character, Id, Instant, Item, Lineage } from '@/domain/types';
+import type { Journal } from '@/journal/journal';
+import type { Undo } from '@/journal/undo';
+import { readLineages } from '@/storage/lineages';
+import { writeUndoably, type LineagePlan } from '../lasting-undo';
+import { contentOf, derivedRevision, descentOf } from '../lineage';
+import { isItem, resolve, type AnyRecord, type Choices } from './conflict';
+import { notesOfMerge } from './news';
+import { planMerge, type Step } from './plan';
+import { hasAnythingToShow, type MergePreview } from './preview';
+
+/** The merge would no longer do what its preview showed. */
+export class Outdated extends Refusal {}
+
+const isSameStep = (a: Step, b: Step) =>
+  a.id === b.id && a.before === b.before && descentOf(a.lineage, b.lineage) === 'same';
+
+function outcomeOf({ after, conflict }: Step, choices: Choices, now: Instant): AnyRecord | null {
+  if (!conflict) return after;
+  const { record, problem } = resolve(conflict, choices);
+  const { name } = conflict.copies.here;
+  if (!record) throw new Refusal(problem ?? t`Choose what to keep of “${name}” first.`);
+  return { ...record, updatedAt: now };
+}
+
+/** The same on every device that settles the same copies the same way, so that they do not disagree again. */
+const revisionAfter = (lineage: Lineage, outcome: AnyRecord): string =>
+  derivedRevision([...lineage].sort().join() + contentOf(outcome));
+
+function writesOf(steps: readonly Step[], choices: Choices, now: Instant) {
+  const items = new Map<Id, Item>();
+  const characters = new Map<Id, Character | null>();
+  const lineages = new Map<Id, Lineage>();
+  for (const step of steps) {
+    const { id, before, lineage, isRevision } = step;
+    const outcome = outcomeOf(step, choices, now);
+    lineages.set(id, isRevision ? [...lineage, revisionAfter(lineage, outcome!)] : lineage);
+    if (outcome === before) continue;
+    if (outcome && isItem(outcome)) items.set(id, outcome);
+    else characters.set(id, outcome);
+  }
+  return { items, characters, lineages };
+}
+
+/** Does what the preview showed, in one transaction. There is no undo where it had nothing to show. */
+export async function merge(journal: Journal, preview: MergePreview, choices: Choices): Promise<Undo | null> {
+  const { backup, currency, photos } = preview;
+  const plan: LineagePlan = (snapshot, lineages) => {
+    const now = journal.now().toISOString();
+    const { steps, backupHoldsAll } = planMerge(snapshot, lineages, backup, now);
+    const relabels = currency.after !== currency.before;
+    const isAsShown =
+      snapshot.settings.currency === currency.before &&
+      !(relabels && snapshot.items.length > 0) &&
+      steps.length === preview.steps.length &&
+      steps.every((step, index) => isSameStep(step, preview.steps[index]!));
+    if (!isAsShown) throw new Outdated(t`The journal changed meanwhile. Look over the merge once more.`);
+    return {
+      ...writesOf(steps, choices, now),
+      photos: photos.rows,
+      settings: relabels ? { currency: currency.after } : {},
+      device: notesOfMerge(snapshot, backup.record, {
+        changesAnything: steps.length > 0,
+        makesRevision: steps.some((step) => step.isRevision),
+        backupHoldsAll,
+      }),
+    };
+  };
+  if (hasAnythingToShow(preview))
+    return writeUndoably(journal, { kind: 'merge', deviceName: backup.record.deviceName }, plan);
+  await journal.write(async (snapshot) => plan(snapshot, await readLineages(journal.database)));
+  return null;
+}

@@ -1,0 +1,48 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Choice, Difference, Fact, Pair } from '@/backup/merge/difference';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Option } from './option';
+
+interface Props {
+  difference: Difference;
+  owners: Pair<string>;
+  wordsOf: (fact: Fact) => string;
+  choice: Choice | undefined;
+  onChoose: (choice: Choice) => void;
+}
+
+export const titleOf = ({ part, field }: Difference): string =>
+  [part, field?.label()].filter(Boolean).join(' · ');
+
+export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose }: Props): ReactElement {
+  const { field, options } = difference;
+  const title = titleOf(difference);
+  const option = (side: Choice, owner: string, facts: Fact[] | null) => (
+    <Option
+      owner={owner}
+      facts={facts}
+      labelled={!field}
+      wordsOf={wordsOf}
+      chosen={choice === side}
+      onChoose={() => onChoose(side)}
+    />
+  );
+  return (
+    <Column gap="s" role="radiogroup" aria-label={title}>
+      <Text variant="label">{title}</Text>
+      <Row style={styles.sides}>
+        <View style={styles.side}>{option('here', owners.here, options.here)}</View>
+        <View style={styles.side}>{option('there', owners.there, options.there)}</View>
+      </Row>
+      {options.both && option('both', t`Keep both`, options.both)}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'stretch' },
+  side: { flex: 1, minWidth: 0 },
+});
