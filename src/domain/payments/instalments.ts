@@ -33,7 +33,7 @@ export function instalmentTitle(purchase: Purchase, instalment: Instalment): str
   return t`Payment ${number} of ${count}`;
 }
 
-const addedBy = (rows: readonly Instalment[]): Cents =>
+export const addedBy = (rows: readonly Instalment[]): Cents =>
   sumOf(rows, ({ kind, addedToTotal, amount }) => (isFee(kind) && addedToTotal ? amount || 0 : 0));
 
 /** The total follows the fees that were added to it. */
@@ -47,7 +47,7 @@ function withRows(purchase: Purchase, instalments: Instalment[]): Purchase {
   };
 }
 
-const byKind = (a: Instalment, b: Instalment) =>
+export const byKind = (a: Instalment, b: Instalment): number =>
   INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind);
 
 /** Adds the instalment, or replaces the one with its id. */
