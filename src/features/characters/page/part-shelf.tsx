@@ -78,7 +78,7 @@ export function PartShelf({ title, items, columns, onLink }: Props): ReactElemen
             variant="label"
             tone="muted"
             numberOfLines={1}
-            level={3}
+            level={place === 0 ? 3 : undefined}
             aria-hidden={place > 0}
             style={place > 0 && styles.unseen}
           >
