@@ -10,6 +10,9 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 
+/** Half the default: the sheet opens sooner with fewer rows drawn out of sight. */
+const DRAW_DISTANCE = 125;
+
 interface Props<Entry> {
   title: string;
   entries: readonly Entry[];
@@ -47,6 +50,7 @@ export function SearchSheet<Entry extends { id: Id }>({
       <Column grow style={styles.list}>
         <FlashList
           data={found}
+          drawDistance={DRAW_DISTANCE}
           renderItem={({ item }) => row(item)}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { fitOf, type Fit, type FitList } from '@/domain/fit/fit';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
 import { searchTextOf } from '@/domain/search';
-import { byName } from '@/domain/text';
 import type { Item } from '@/domain/types';
 import { markFit } from '@/journal/fit-edits';
 import { useJournal } from '@/state/services';
@@ -40,16 +39,11 @@ function Verdicts({ fit, name }: { fit: Fit; name: string }): ReactElement {
   );
 }
 
-function fittingFirst({ fitting, candidates }: FitList): Item[] {
-  const fits = new Set(fitting);
-  return [...fitting, ...candidates.filter((candidate) => !fits.has(candidate)).sort(byName)];
-}
-
 /** All of a category held against one item, with the owner's verdict on each. */
 export function FitSheet({ list, onClose }: { list: FitList; onClose: () => void }): ReactElement {
   const { snapshot } = useJournal();
-  // The order is kept while the sheet is open, so that a row does not run from under the finger.
-  const [entries] = useState(() => fittingFirst(list));
+  // Those that fit come first. The order is kept so that a marked row does not run from under the finger.
+  const [entries] = useState(() => [...new Set([...list.fitting, ...list.candidates])]);
   const category = CATEGORY_GROUP_LABELS[list.category]();
   const { name } = list.item;
 

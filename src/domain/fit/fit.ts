@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize, onePerName } from '../memoize';
 import { isKept } from '../shelves';
 import { byName } from '../text';
 import type { Category, Item } from '../types';
@@ -21,7 +21,7 @@ export interface FitList {
   item: Item;
   rule: FitRule;
   category: Category;
-  /** All that the collector has of that category, in no particular order. */
+  /** All that the collector has of that category, by name. */
   candidates: readonly Item[];
   /** By name, those that the owner has tried first. */
   fitting: Item[];
@@ -31,11 +31,9 @@ export interface FitList {
   unknown: number;
 }
 
-const keptByCategory = memoize((items: readonly Item[]) => {
-  const kept: Partial<Record<Category, Item[]>> = {};
-  for (const item of items) if (isKept(item)) (kept[item.category] ??= []).push(item);
-  return kept;
-});
+const keptByCategory = memoize((items: readonly Item[]) =>
+  onePerName((category) => items.filter((item) => item.category === category && isKept(item)).sort(byName)),
+);
 
 const markOn = (item: Item, other: Item) => item.fitMarks.find((mark) => mark.itemId === other.id)?.fits;
 
@@ -59,7 +57,7 @@ export const reasonOf = ({ measure, part, doll }: Fit): string =>
 export function fitListsOf(item: Item, items: readonly Item[]): FitList[] {
   return rulesOf(item.category).map((rule) => {
     const category = rule.doll === item.category ? rule.part : rule.doll;
-    const candidates = keptByCategory(items)[category] ?? [];
+    const candidates = keptByCategory(items)(category);
     const [tried, bySize]: [Item[], Item[]] = [[], []];
     let unknown = 0;
     for (const candidate of candidates) {
@@ -69,8 +67,7 @@ export function fitListsOf(item: Item, items: readonly Item[]): FitList[] {
     }
     const fields = fieldsOf(rule, item.category);
     const missing = fields.some((field) => canRead(field, item.details)) ? [] : fields;
-    const fitting = [...tried.sort(byName), ...bySize.sort(byName)];
-    return { item, rule, category, candidates, fitting, missing, unknown };
+    return { item, rule, category, candidates, fitting: [...tried, ...bySize], missing, unknown };
   });
 }
 
