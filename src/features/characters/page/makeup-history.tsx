@@ -14,7 +14,7 @@ const STEP = 6;
 export function MakeupHistory({ linked }: { linked: readonly Item[] }): ReactElement | null {
   const [shown, setShown] = useState(STEP);
   const sessions = linked
-    .flatMap((item) => item.makeup.map((session) => ({ ...session, item })))
+    .flatMap((item) => item.makeup.map((session) => ({ ...session, id: `${item.id} ${session.id}`, item })))
     .sort((a, b) => (a.sentAt ?? '').localeCompare(b.sentAt ?? ''));
   if (sessions.length === 0) return null;
   return (
