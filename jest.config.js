@@ -1,13 +1,16 @@
 const { readdirSync } = require('node:fs');
 const { parse } = require('node:path');
 
+// Far from UTC and with daylight saving, where mistakes about days show.
+process.env.TZ = 'America/Los_Angeles';
+
 // Each file in test/doubles stands in for the package of its name.
 const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [
   `^${parse(file).name}$`,
   `<rootDir>/test/doubles/${file}`,
 ]);
 
-const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js';
+const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js|nanoid';
 
 function project(displayName, platform, extension) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -21,6 +24,7 @@ function project(displayName, platform, extension) {
     moduleNameMapper: {
       ...Object.fromEntries(doubles),
       '^@/(.*)$': '<rootDir>/src/$1',
+      '^@zip.js/(.*)$': '<rootDir>/node_modules/@zip.js/$1',
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },

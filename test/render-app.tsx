@@ -1,4 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import type { Journal } from '@/journal/journal';
 import { useSession } from '@/state/services';
 import { storedDatabases } from './native-sqlite';
 
@@ -8,7 +10,7 @@ export async function startApp(initialUrl = '/') {
   // The router's helper stops the clock, but SQLite and the files need a running one.
   jest.useRealTimers();
   await screen.findAllByRole('heading', {}, { timeout: 60_000 });
-  return useSession.getState().own!.journal;
+  return useSession.getState().own?.journal as Journal;
 }
 
 export async function quitApp() {
@@ -32,4 +34,12 @@ export async function press(
 
 export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** The system's picker answers with a time of day too. A late one shows any slip into UTC. */
+export async function pickDay(label: string, day: string) {
+  await press(label);
+  const picker = screen.UNSAFE_root.find((node) => node.props.onValueChange);
+  act(() => picker.props.onValueChange({}, new Date(`${day}T23:30`)));
+  if (Platform.OS === 'ios') await press('Done');
 }

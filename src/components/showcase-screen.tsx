@@ -1,14 +1,16 @@
 import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { goBack, Page } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { useIsWide } from '@/ui/theme';
+import { makeStyles, useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
+
+const PAST_PICTURE = 240;
 
 interface Props {
   title: string;
@@ -20,16 +22,25 @@ interface Props {
 
 /** The page of an item or a character. Its pictures lead: on top, or beside the rest where there is room. */
 export function ShowcaseScreen({ title, picture, onEdit, children }: Props): ReactElement {
+  const styles = useStyles();
   const isWide = useIsWide();
+  const [isScrolled, setScrolled] = useState(false);
+  // Over words rather than the picture, the buttons need a ground of their own.
+  const isTitled = isScrolled && !isWide;
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <Page title={title}>
       <Row
         spread
         pointerEvents="box-none"
-        style={isWide ? [styles.bar, styles.wide] : [styles.bar, styles.floating]}
+        style={[styles.bar, isWide ? styles.wide : styles.floating, isTitled && styles.titled]}
       >
         <IconButton kind="outline" label={t`Back`} icon={ChevronLeft} onPress={goBack} style={styles.round} />
+        {isTitled && (
+          <Text variant="heading" numberOfLines={1} style={styles.body}>
+            {title}
+          </Text>
+        )}
         <Button kind="outline" label={t`Edit`} onPress={onEdit} style={styles.round} />
       </Row>
       <View style={[styles.body, isWide && [styles.wide, styles.columns]]}>
@@ -37,6 +48,8 @@ export function ShowcaseScreen({ title, picture, onEdit, children }: Props): Rea
         <ScrollView
           style={styles.body}
           keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={50}
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PAST_PICTURE)}
           contentContainerStyle={{ paddingBottom }}
         >
           {!isWide && <View style={styles.pictureAbove}>{picture}</View>}
@@ -52,9 +65,10 @@ export function ShowcaseScreen({ title, picture, onEdit, children }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.l, paddingVertical: space.m },
+const useStyles = makeStyles((palette) => ({
+  bar: { paddingHorizontal: space.l, paddingVertical: space.s },
   floating: { position: 'absolute', left: 0, right: 0, zIndex: 1 },
+  titled: { backgroundColor: palette.page, boxShadow: `0 1px 0 ${palette.line}` },
   round: { borderRadius: radius.round },
   body: { flex: 1 },
   wide: { width: '100%', maxWidth: 1200, alignSelf: 'center' },
@@ -71,4 +85,4 @@ const styles = StyleSheet.create({
   words: { paddingHorizontal: space.l },
   wordsBelow: { paddingTop: space.l },
   title: { marginBottom: -space.s },
-});
+}));

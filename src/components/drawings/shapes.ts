@@ -95,8 +95,8 @@ function body({ skin, cloth }: Look): string {
     line(torso, '#B9776A', 2, 0.3) +
     path(torso, skin) +
     dot(100, 31, 8, '#D9A590') +
-    line('M85 77q15 7 30 0', '#B9776A', 1.5, 0.5) +
-    path('M82 98h36l5 20H102l-2-4-2 4H77z', cloth)
+    path('M87 48h4q9 12 18 0h4c2 10 5 14 5 22-3 14 2 30 10 56H72c8-26 13-42 10-56 0-8 3-12 5-22z', cloth) +
+    line('M73 126h54M83 84h34', CREAM, 4)
   );
 }
 

@@ -1,0 +1,334 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
+import { anyCharacter, anyItem } from '@test/arbitraries';
+import { fileOf, openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
+import { newCharacter, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
+import { byId } from '@/journal/change';
+import { DEVICE_ID } from '@/journal/device-state';
+import { deleteItems, saveItem } from '@/journal/edits';
+import type { Journal } from '@/journal/journal';
+import { purgeExpired, purgeItems } from '@/journal/purge';
+import { readLineages } from '@/storage/lineages';
+import { copyPhotos } from './copy-photos';
+import { openBackup } from './format/open-backup';
+import { undoablesOf, undoLasting } from './lasting-undo';
+import { descentOf } from './lineage';
+import { checkBackup, lossesOf } from './restore';
+
+// A phone has none of these, so the archive code must do without.
+beforeAll(() => {
+  const lacking = () => {
+    throw new Error('Not on a phone');
+  };
+  Object.assign(globalThis, {
+    Blob: lacking,
+    CompressionStream: undefined,
+    DecompressionStream: undefined,
+    Worker: undefined,
+  });
+});
+
+const PHOTOS = ['front', 'before', 'after', 'portrait'];
+const jpegOf = (id: string) => strToU8(`jpeg of ${id} `.repeat(50)) as Uint8Array<ArrayBuffer>;
+const namesIn = (journal: Journal) => journal.snapshot.items.map((item) => item.name).sort();
+
+const ren = newCharacter({ name: 'Ren', photoIds: ['portrait'] });
+const head = newItem({
+  name: 'Head',
+  photoIds: ['front'],
+  ocIds: [ren.id],
+  purchase: newPurchase({
+    totalPrice: 300_00,
+    instalments: [newInstalment('deposit', { amount: 100_50, paidAt: 'unknown' })],
+  }),
+  makeup: [newMakeupSession({ beforePhotoIds: ['before'], afterPhotoIds: ['after'] })],
+});
+
+async function collector() {
+  const device = await openBackedUpDevice('iPad', null);
+  await device.photos.write(new Map(PHOTOS.map((id) => [id, jpegOf(id)])));
+  await device.journal.write({ items: byId([head]), characters: byId([ren]) });
+  const file = await device.backups().asFile('backup.zip', plainFolder(), {});
+  const zip = new Uint8Array(readFileSync(file.source as string));
+  return { device, journal: device.journal, file, zip, entries: unzipSync(zip) };
+}
+
+const restoreBytes = async (journal: Journal, content: string | Uint8Array) =>
+  restoreFrom(journal, await openBackup(await fileOf(content)));
+
+it('acceptance check 12: everything returns, each photo byte for byte', async () => {
+  const { device, journal } = await collector();
+  const { backups } = await device.backups().backUp(false);
+  await deleteItems(journal, [head.id]);
+  await journal.write({ characters: new Map([[ren.id, null]]) });
+  await purgeItems(journal, [head.id]);
+  await device.restart();
+  await purgeExpired(device.journal);
+  expect(await device.photos.list()).toEqual([]);
+
+  await restoreFrom(device.journal, await device.backups().open(backups[0]!.id));
+  await device.restart();
+  expect(device.journal.snapshot).toMatchObject({ items: [head], characters: [ren] });
+  for (const id of PHOTOS) expect(await device.photos.read(id)).toEqual(jpegOf(id));
+});
+
+it('gives back any journal unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyItem), fc.array(anyCharacter), async (items, characters) => {
+      const [from, to] = [
+        await openBackedUpDevice('a', null, { currency: 'JPY' }),
+        await openBackedUpDevice('b', null),
+      ];
+      await from.journal.write({
+        items: byId(items),
+        characters: byId(characters),
+        settings: { leadDays: 7 },
+      });
+      const deviceId = to.journal.snapshot.device(DEVICE_ID);
+      await restoreFrom(
+        to.journal,
+        await openBackup(await from.backups().asFile('x.zip', plainFolder(), {})),
+      );
+      await to.restart();
+      const { settings } = from.journal.snapshot;
+      expect([
+        to.journal.snapshot.items,
+        to.journal.snapshot.characters,
+        to.journal.snapshot.settings,
+      ]).toEqual([items, characters, settings]);
+      expect(await readLineages(to.journal.database)).toEqual(await readLineages(from.journal.database));
+      expect(to.journal.snapshot.device(DEVICE_ID)).toBe(deviceId);
+    }),
+    { seed: 3, numRuns: 20 },
+  );
+});
+
+it('writes the documented layout, with photos uncompressed', async () => {
+  const { zip, entries } = await collector();
+  expect(Object.keys(entries).sort()).toEqual(
+    ['data.json', ...PHOTOS.map((id) => `photos/${id}.jpg`)].sort(),
+  );
+  expect(Buffer.from(zip).includes(Buffer.from(jpegOf('front')))).toBe(true);
+  expect(JSON.parse(strFromU8(entries['data.json']!))).toMatchObject({
+    schemaVersion: 1,
+    record: { deviceName: 'iPad', itemCount: 1 },
+    purchases: [{ itemId: head.id, totalPrice: '300.00', currency: 'USD', paymentStatus: 'deposit_paid' }],
+    instalments: [{ amount: '100.50' }],
+    photos: expect.arrayContaining([expect.objectContaining({ localPath: 'photos/front.jpg' })]),
+  });
+});
+
+it('takes a backup that was unzipped and zipped again on a Mac', async () => {
+  const { entries } = await collector();
+  const rezipped = zipSync(
+    {
+      'My backup': { ...entries, '.DS_Store': strToU8('x') },
+      '__MACOSX/My backup/._data.json': strToU8('x'),
+    },
+    { level: 6 },
+  );
+  const { journal, photos } = await openBackedUpDevice('Laptop', null);
+  expect((await restoreBytes(journal, rezipped)).missing).toBe(0);
+  expect([journal.snapshot.items, await photos.read('after')]).toEqual([[head], jpegOf('after')]);
+});
+
+it('restores an exported JSON with the photos that are here', async () => {
+  const { device, journal } = await collector();
+  const json = await device.backups().asJson();
+  await saveItem(journal, { ...head, name: 'Renamed' });
+  expect((await restoreBytes(journal, json)).missing).toBe(0);
+  expect(journal.snapshot.items).toEqual([head]);
+});
+
+it("restores a file that has only the specification's fields", async () => {
+  const at = '2025-03-02T10:00:00Z';
+  const data = {
+    schemaVersion: 1,
+    record: { id: '7f3c', createdAt: at, deviceName: 'iPad', itemCount: 1, sizeBytes: 1, schemaVersion: 1 },
+    settings: { currency: 'EUR', viewMode: 'list', sortKey: 'updatedAt', lastBackupAt: at },
+    items: [
+      {
+        id: 'a',
+        name: 'Body',
+        category: 'body',
+        photoIds: [],
+        tags: [],
+        notes: '',
+        ocIds: [],
+        createdAt: at,
+        updatedAt: at,
+        deletedAt: null,
+      },
+    ],
+    purchases: [
+      {
+        itemId: 'a',
+        store: 'Moon',
+        totalPrice: '520.00',
+        currency: 'EUR',
+        orderDate: '2019-06-15',
+        expectedDelivery: null,
+        deliveredAt: null,
+        paymentStatus: 'paid',
+      },
+    ],
+    ...{ instalments: [], makeupSessions: [], sales: [], creations: [], ocs: [], photos: [] },
+  };
+  const { journal } = await openBackedUpDevice('Phone', null);
+  await restoreBytes(journal, `\ufeff${JSON.stringify(data, null, 2)}`);
+  expect(journal.snapshot.item('a')?.purchase).toMatchObject({ totalPrice: 520_00, manualStatus: 'paid' });
+  expect(journal.snapshot.settings).toMatchObject({ currency: 'EUR', viewMode: 'list', sortKey: 'updated' });
+});
+
+describe('a bad file', () => {
+  type Data = Record<string, Record<string, unknown>[]>;
+  type Made = Awaited<ReturnType<typeof collector>>;
+  const edited =
+    (edit: (data: Data) => unknown) =>
+    ({ entries }: Made) => {
+      const data = JSON.parse(strFromU8(entries['data.json']!));
+      edit(data);
+      return zipSync({ ...entries, 'data.json': strToU8(JSON.stringify(data)) });
+    };
+  const withEntries =
+    (more: Zippable) =>
+    ({ entries }: Made) =>
+      zipSync({ ...entries, ...more });
+
+  it.each<[string, (made: Made) => string | Uint8Array]>([
+    [
+      'Update the app to restore this backup',
+      edited((data) => Object.assign(data, { schemaVersion: 2, items: 'changed' })),
+    ],
+    ['cut off or damaged', ({ zip }) => zip.slice(0, zip.length - 300)],
+    [
+      'its data.json cannot be read',
+      ({ zip }) => zip.map((byte, index) => (index === 200 ? byte ^ 1 : byte)),
+    ],
+    ['it has no data.json', () => zipSync({ 'photos/a.jpg': jpegOf('a') })],
+    ['not a Doll Journal backup', () => 'Name,Price'],
+    ['not a Doll Journal backup', () => ''],
+    ['cut off or are not JSON', () => '{"schemaVersion":1,"ite'],
+    ['“photos/../../x.jpg”, which is outside', withEntries({ 'photos/../../x.jpg': jpegOf('x') })],
+    ['“notes.txt”, which is outside', withEntries({ 'notes.txt': jpegOf('x') })],
+    [
+      'row 1 of “instalments” is not valid. (amount',
+      edited((data) => (data.instalments![0]!.amount = '1.005')),
+    ],
+    ['row 1 of “items” is not valid. (category', edited((data) => delete data.items![0]!.category)],
+    [
+      'row 1 of “items” is not valid. (photoIds',
+      edited((data) => (data.items![0]!.photoIds = ['../journal'])),
+    ],
+    ['row 1 of “items” is not valid. (tags', edited((data) => (data.items![0]!.tags = '[]'))],
+    [
+      'It cannot return before it was sent',
+      edited((data) =>
+        Object.assign(data.makeupSessions![0]!, { sentAt: '2027-01-02', returnedAt: '2027-01-01' }),
+      ),
+    ],
+    [
+      'row 2 of “items” is not valid. It stands there twice',
+      edited((data) => data.items!.push(data.items![0]!)),
+    ],
+    ['row 1 of “instalments” is not valid. It belongs to nothing', edited((data) => data.purchases!.pop())],
+    ['its “sales” is missing', edited((data) => delete data.sales)],
+  ])('gets “%s” and changes nothing', async (message, spoil) => {
+    const content = spoil(await collector());
+    const { journal, photos } = await openBackedUpDevice('Phone', null);
+    await saveItem(journal, newItem({ name: 'Mine' }));
+    const error = await restoreBytes(journal, content).catch((refusal) => refusal);
+    expect([error instanceof Refusal, error.message]).toEqual([true, expect.stringContaining(message)]);
+    expect([namesIn(journal), await photos.list()]).toEqual([['Mine'], []]);
+  });
+
+  it('counts missing and damaged photos, and restores the rest', async () => {
+    const { entries } = await collector();
+    delete entries['photos/before.jpg'];
+    const zip = zipSync(entries, { level: 0 });
+    zip[Buffer.from(zip).indexOf('jpeg of after')]! ^= 1;
+    const { journal, photos } = await openBackedUpDevice('Phone', null);
+    expect((await restoreBytes(journal, zip)).missing).toBe(2);
+    expect([namesIn(journal), (await photos.list()).sort()]).toEqual([['Head'], ['front', 'portrait']]);
+  });
+
+  it('is refused at once past a limit', async () => {
+    const { file } = await collector();
+    const { journal } = await openBackedUpDevice('Phone', null);
+    await expect(copyPhotos(journal, await openBackup(file), [head], { freeBytes: 10 })).rejects.toThrow(
+      'more than the free space',
+    );
+    await expect(openBackup({ ...(await fileOf('{')), size: 300 * 1024 * 1024 })).rejects.toThrow(
+      'at most 256 MB',
+    );
+  });
+});
+
+describe('going back', () => {
+  async function afterMoreWork() {
+    const made = await collector();
+    await made.device.photos.write(new Map([['new', jpegOf('new')]]));
+    await saveItem(made.journal, newItem({ id: 'wig', name: 'Wig', photoIds: ['new'] }));
+    await saveItem(made.journal, { ...head, name: 'Renamed' });
+    return {
+      ...made,
+      backup: await openBackup(made.file),
+      before: await readLineages(made.journal.database),
+    };
+  }
+
+  it('says what would be lost', async () => {
+    const { journal, backup } = await afterMoreWork();
+    expect(await lossesOf(journal, await checkBackup(backup))).toMatchObject({
+      removed: [{ name: 'Wig' }],
+      reverted: [{ name: 'Renamed' }],
+    });
+  });
+
+  it('descends from both sides, and leaves no trace of what the backup lacks', async () => {
+    const { journal, backup, before } = await afterMoreWork();
+    await restoreFrom(journal, backup);
+    const after = await readLineages(journal.database);
+    expect([descentOf(after.get(head.id)!, before.get(head.id)!), after.has('wig')]).toEqual([
+      'newer',
+      false,
+    ]);
+  });
+
+  it('can be undone weeks later, photos and lineages included, even after a second restore', async () => {
+    const { device, backup, before } = await afterMoreWork();
+    await restoreFrom(device.journal, backup);
+    await restoreFrom(device.journal, backup);
+    device.clock.now = new Date('2027-04-08');
+    await device.restart();
+    await purgeExpired(device.journal);
+    for (const { key } of undoablesOf(device.journal.snapshot, device.clock.now))
+      await undoLasting(device.journal, key);
+    expect([namesIn(device.journal), await device.photos.read('new')]).toEqual([
+      ['Renamed', 'Wig'],
+      jpegOf('new'),
+    ]);
+    expect(await readLineages(device.journal.database)).toEqual(before);
+  });
+
+  it('keeps an edit made after the restore when it is undone', async () => {
+    const { journal, backup } = await afterMoreWork();
+    const { undo } = await restoreFrom(journal, backup);
+    await saveItem(journal, { ...head, name: 'Edited since' });
+    await undo();
+    expect(namesIn(journal)).toEqual(['Edited since', 'Wig']);
+  });
+
+  it('lets the replaced photos go after 30 days', async () => {
+    const { device, backup } = await afterMoreWork();
+    await restoreFrom(device.journal, backup);
+    device.clock.now = new Date('2027-04-10');
+    await device.restart();
+    await purgeExpired(device.journal);
+    expect([undoablesOf(device.journal.snapshot, device.clock.now), await device.photos.read('new')]).toEqual(
+      [[], null],
+    );
+  });
+});

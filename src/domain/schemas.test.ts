@@ -1,0 +1,48 @@
+import type { ValidationError } from 'yup';
+import { newCreation, newItem, newMakeupSession, newPurchase, newSale } from './records';
+import { dayOrderProblem, itemSchema } from './schemas';
+import type { Item } from './types';
+
+function problemsOf(values: Partial<Item>) {
+  try {
+    itemSchema.validateSync(newItem({ name: 'Head', ...values }), { abortEarly: false });
+    return [];
+  } catch (error) {
+    return (error as ValidationError).inner.map(({ path, message }) => `${path}: ${message}`);
+  }
+}
+
+it.each<[Partial<Item>, string]>([
+  [{ name: ' ' }, 'name: Enter a name'],
+  [{ name: 'x'.repeat(81) }, 'name: Use at most 80 characters'],
+  [{ notes: 'x'.repeat(20_001) }, 'notes: Use at most 20000 characters'],
+  [{ photoIds: [...'abcdefghij'] }, 'photoIds: There is room for 9 photos'],
+  [{ photoIds: ['../x'] }, 'photoIds[0]: '],
+  [{ purchase: newPurchase({ totalPrice: -1 }) }, 'purchase.totalPrice: An amount cannot be below 0'],
+  [{ purchase: newPurchase({ totalPrice: NaN }) }, 'purchase.totalPrice: Enter an amount, such as 14.99'],
+  [{ purchase: newPurchase({ orderDate: '2027-02-29' }) }, 'purchase.orderDate: Enter a whole, real date'],
+  [{ purchase: newPurchase({ orderDate: 'unknown' }) }, 'purchase.orderDate: Enter a whole, real date'],
+])('refuses %j', (values, problem) => {
+  expect(problemsOf(values)).toEqual([expect.stringContaining(problem)]);
+});
+
+it.each<[Partial<Item>, string]>([
+  [
+    { makeup: [newMakeupSession({ sentAt: '2027-01-02', returnedAt: '2027-01-01' })] },
+    'makeup[0].returnedAt',
+  ],
+  [
+    { purchase: newPurchase({ orderDate: '2027-01-02' }), sale: newSale({ soldAt: '2027-01-01' }) },
+    'sale.soldAt',
+  ],
+  [{ creation: newCreation({ startedAt: '2027-01-02', finishedAt: '2027-01-01' }) }, 'creation.finishedAt'],
+])('refuses days out of order, on the later field: %#', (values, path) => {
+  expect(problemsOf(values)).toEqual([`${path}: ${dayOrderProblem(newItem(values))}`]);
+});
+
+it('accepts 80 emoji, a return on the day of sending, and an unknown day', () => {
+  const makeup = ['2027-01-02', 'unknown'].map((returnedAt) =>
+    newMakeupSession({ sentAt: '2027-01-02', returnedAt }),
+  );
+  expect(problemsOf({ name: '🎀'.repeat(80), makeup })).toEqual([]);
+});

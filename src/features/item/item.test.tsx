@@ -1,0 +1,76 @@
+import { screen, waitFor } from 'expo-router/testing-library';
+import { File, Paths, phone } from '@test/doubles/expo-file-system';
+import { unreleased } from '@test/doubles/expo-image-manipulator';
+import { picker } from '@test/doubles/expo-image-picker';
+import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
+import { DRAFTS, keepDraft } from '@/journal/drafts';
+
+beforeEach(phone.wipe);
+
+function picked(fileName: string, content: string) {
+  const file = new File(Paths.cache, fileName);
+  file.write(content);
+  return { uri: file.uri, fileName };
+}
+
+it('adds an item with a photo, and has it after a restart', async () => {
+  await startApp();
+  expect(await screen.findByText('No items yet')).toBeOnTheScreen();
+  await press('Add item');
+  await type('Name', 'Blue wig');
+  await press('Wig', 'radio');
+  picker.next = [picked('wig.heic', '4000x3000'), picked('notes.pdf', '%PDF')];
+  await press('Add photos');
+  expect(await screen.findByText('“notes.pdf” is not a picture that can be read here.')).toBeOnTheScreen();
+  await press('Save');
+  expect(await screen.findByRole('heading', { name: 'Blue wig' })).toBeOnTheScreen();
+  await quitApp();
+
+  Paths.cache.list().forEach((entry) => entry.delete());
+  const journal = await startApp();
+  expect(await screen.findByRole('link', { name: /Blue wig/ })).toHaveTextContent(/Owned/);
+  const [photoId] = journal.snapshot.items[0]!.photoIds;
+  expect(new TextDecoder().decode((await journal.photos.read(photoId!))!)).toBe('2048x1536');
+  await waitFor(async () =>
+    expect(await new File(Paths.cache, 'thumbnails', `${photoId}.jpg`).text()).toBe('560x420'),
+  );
+  expect(unreleased.size).toBe(0);
+});
+
+it('explains a denied camera and offers the library', async () => {
+  picker.allowsCamera = false;
+  await startApp('/item/new');
+  await press('Take a photo');
+  expect(await screen.findByText('The camera is not allowed')).toBeOnTheScreen();
+  picker.next = [picked('head.jpg', '600x800')];
+  await press('Choose from the library');
+  expect(await screen.findByLabelText('Photos: photo 1 of 1')).toBeOnTheScreen();
+});
+
+it('reopens the form, with the picked photo, after the system ended the app', async () => {
+  const journal = await startApp('/item/new');
+  await type('Name', 'Half typed');
+  await press('Add photos');
+  await waitFor(() =>
+    expect(journal.snapshot.device(DRAFTS)).toEqual({ '/item/new?': { name: 'Half typed' } }),
+  );
+  // An app that is ended cleans nothing up.
+  screen.unmount();
+  await keepDraft(journal, '/item/new?', { name: 'Half typed' }, []);
+  await quitApp();
+
+  picker.pending = [picked('head.jpg', '600x800')];
+  await startApp();
+  expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Photos: photo 1 of 1')).toBeOnTheScreen();
+});
+
+it("takes a day from the system's date picker, late in the evening too", async () => {
+  const journal = await startApp('/item/new?category=clothes');
+  await type('Name', 'Dress');
+  await press('Add module');
+  await press(/^Creation/);
+  await pickDay('Started on', '2026-12-31');
+  await press('Save');
+  await waitFor(() => expect(journal.snapshot.items[0]?.creation?.startedAt).toBe('2026-12-31'));
+});

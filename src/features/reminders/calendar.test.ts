@@ -1,0 +1,39 @@
+import { newInstalment, newItem, newPurchase } from '@/domain/records';
+import { planReminders } from '@/domain/reminders';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { calendarOf } from './calendar';
+
+const settings = { ...DEFAULT_SETTINGS, currency: 'USD' };
+const final = newInstalment('final', { id: 'final', amount: 120_00, dueDate: '2027-03-15' });
+
+function linesOf(name: string, now: Date) {
+  const item = newItem({ id: 'head', name, purchase: newPurchase({ instalments: [final] }) });
+  return calendarOf(planReminders([item], settings, now), settings, now)
+    .replaceAll('\r\n\t', '')
+    .split(/\r\n|\r|\n/);
+}
+
+it('puts the due date in the calendar, with an alarm at the reminder time', () => {
+  const alarm = new Date('2027-03-12T09:00').toISOString().replace(/[-:]|\.000/g, '');
+  expect(linesOf('Spring head', new Date('2027-03-01'))).toEqual(
+    expect.arrayContaining([
+      'DTSTART;VALUE=DATE:20270315',
+      'SUMMARY:Final payment for Spring head ($120.00)',
+      `TRIGGER;VALUE=DATE-TIME:${alarm}`,
+    ]),
+  );
+});
+
+it('gives a later file the same id and a higher sequence', () => {
+  const [first, second] = ['2027-03-01', '2027-03-02'].map((day) => linesOf('Head', new Date(day)));
+  const valueOf = (lines: string[], key: string) =>
+    lines.find((line) => line.startsWith(key))!.slice(key.length);
+  expect(valueOf(second!, 'UID:')).toBe(valueOf(first!, 'UID:'));
+  expect(Number(valueOf(second!, 'SEQUENCE:'))).toBeGreaterThan(Number(valueOf(first!, 'SEQUENCE:')));
+});
+
+it('keeps a name as text', () => {
+  const lines = linesOf('a;b,c\rEND:VEVENT\nX:1', new Date('2027-03-01'));
+  expect(lines).toContain('SUMMARY:Final payment for a\\;b\\,c END:VEVENT X:1 ($120.00)');
+  expect(lines.filter((line) => line.startsWith('END:VEVENT'))).toHaveLength(1);
+});

@@ -1,0 +1,22 @@
+import type { ImagePickerAsset } from 'expo-image-picker';
+
+export const picker = {
+  allowsCamera: true,
+  /** What the collector picks next. */
+  next: [] as Partial<ImagePickerAsset>[],
+  /** Picked while Android had ended the app. It is given out once. */
+  pending: [] as Partial<ImagePickerAsset>[],
+};
+
+const resultOf = (assets: Partial<ImagePickerAsset>[]) =>
+  assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+
+export const requestCameraPermissionsAsync = async () => ({ granted: picker.allowsCamera });
+export const launchImageLibraryAsync = async () => resultOf(picker.next.splice(0));
+export const getPendingResultAsync = async () =>
+  picker.pending.length > 0 ? resultOf(picker.pending.splice(0)) : null;
+
+export async function launchCameraAsync() {
+  if (!picker.allowsCamera) throw new Error('Missing camera permission');
+  return resultOf(picker.next.splice(0));
+}
