@@ -24,5 +24,5 @@ test('a character goes from the empty album to its own page, and back to the alb
   expect(screen.getByText('$300.00')).toBeOnTheScreen();
   expect(screen.getByText('On their way')).toBeOnTheScreen();
   await press('Back');
-  expect(await screen.findByRole('link', { name: /Aria.*1 part/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('link', { name: 'Aria' })).toHaveTextContent(/1 part/);
 });
