@@ -6,7 +6,8 @@ import type { Backup } from '@/backup/format/open-backup';
 import { checkBackup, restore } from '@/backup/restore';
 import type { Journal } from '@/journal/journal';
 import type { OwnFolder, StoredFile } from '@/platform/files/types';
-import { openDevice, temporaryFolder } from './device';
+import { openDevice } from './device';
+import { temporaryFolder } from './temporary';
 
 export async function fileAt(path: string): Promise<StoredFile> {
   const bytes = new Uint8Array(await fs.readFile(path));

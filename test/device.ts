@@ -1,20 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Journal } from '@/journal/journal';
 import type { PhotoStore } from '@/platform/photos/store';
-
-const folders: string[] = [];
-afterAll(() => Promise.all(folders.map((folder) => rm(folder, { recursive: true, force: true }))));
-
-export function temporaryFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'doll-journal-'));
-  folders.push(folder);
-  return folder;
-}
+import { temporaryFolder } from './temporary';
 
 export function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
   const pathOf = (id: string) => join(folder, `${id}.jpg`);

@@ -1,5 +1,9 @@
 import '@/locales/i18n';
+import { removeTemporaryFolders } from './temporary';
 
+afterAll(removeTemporaryFolders);
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('./native-sqlite'));
 jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
   registerDatabaseForDevToolsAsync() {},

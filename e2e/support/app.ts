@@ -119,6 +119,7 @@ export async function seed(page: Page, items: SeedItem[]) {
     buffer: Buffer.from(JSON.stringify(data)),
   });
   await button(dialog(page), 'Restore').click();
+  await expect(page.getByText('Backup restored')).toBeVisible();
   await button(page, 'Dismiss').click();
   await openTab(page, 'Gallery');
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/domain/days';
-import type { Id, Instant } from '@/domain/types';
+import type { Instant } from '@/domain/types';
 import { CHANGE_COUNT, deviceValue, type DeviceValue } from '@/journal/device-state';
 import type { Snapshot } from '@/journal/snapshot';
 
@@ -24,6 +24,3 @@ export function isBackupDue(snapshot: Snapshot, now: Date): boolean {
   // A last backup in the future means that the clock was wrong.
   return !last || Math.abs(now.getTime() - Date.parse(last.at)) > DAY_MS;
 }
-
-/** The backups whose changes this device has taken in. */
-export const SEEN_BACKUPS: DeviceValue<Id[]> = deviceValue('seenBackups', []);

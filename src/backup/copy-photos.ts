@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Character, Id, Item, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
+import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
 import { batchesOf, report, type Watch } from './progress';
 
@@ -61,8 +62,11 @@ export async function copyPhotos(
     );
     if (failure) throw failure.error;
 
-    const rows = wanted
-      .flatMap((id) => backup.photo(id) ?? [])
+    const described = new Set(
+      named.length > 0 ? (await readPhotos(journal.database)).map((photo) => photo.id) : [],
+    );
+    const rows = named
+      .flatMap((id) => (copied.has(id) || !described.has(id) ? (backup.photo(id) ?? []) : []))
       .map((photo) => ({ ...photo, crc32: copied.has(photo.id) ? backup.photoFile(photo.id)!.crc32 : null }));
     return { rows, missing: wanted.length - copied.size, release };
   } catch (error) {

@@ -13,6 +13,7 @@ import { newId } from '@/platform/new-id';
 import { readKeepsake } from '@/storage/keepsakes';
 import { readLineages } from '@/storage/lineages';
 import { descentOf } from './lineage';
+import { TAKEN_IN } from './merge/news';
 
 export const DAYS_TO_UNDO = 30;
 
@@ -35,14 +36,11 @@ interface Earlier {
   characters: [Id, Character | null][];
   lineages: [id: Id, before: Lineage | null, after: Lineage | null][];
   settings: Partial<Settings>;
-  device: Record<string, unknown>;
 }
 
 /** A change that names the lineage of every record that it writes. */
 export interface LineageChange extends Change {
   lineages: NonNullable<Change['lineages']>;
-  /** The device's own values that an undo sets. */
-  deviceOnUndo?: Change['device'];
 }
 
 export type LineagePlan = (
@@ -65,7 +63,6 @@ function earlierOf(snapshot: Snapshot, lineages: ReadonlyMap<Id, Lineage>, chang
     settings: Object.fromEntries(
       Object.keys(settings).map((key) => [key, snapshot.settings[key as keyof Settings]]),
     ),
-    device: change.deviceOnUndo ?? {},
   };
 }
 
@@ -113,7 +110,8 @@ export async function undoLasting(journal: Journal, key: string): Promise<number
       lineages: new Map(untouched(earlier.lineages).map(([id, before]) => [id, before])),
       settings: earlier.settings,
       device: {
-        ...earlier.device,
+        // Merges can be undone in any order, so every other device's backup is news again.
+        ...TAKEN_IN.set({}),
         ...UNDOABLES.set(snapshot.device(UNDOABLES).filter((undoable) => undoable.key !== key)),
       },
       keepsakes: { [key]: null },

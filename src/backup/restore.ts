@@ -8,10 +8,10 @@ import type { Snapshot } from '@/journal/snapshot';
 import type { Undo } from '@/journal/undo';
 import { breathe } from '@/platform/breathe';
 import { readLineages } from '@/storage/lineages';
-import { SEEN_BACKUPS } from './backup-state';
 import type { Backup } from './format/open-backup';
 import { writeUndoably } from './lasting-undo';
 import { contentOf, descentOf, unite } from './lineage';
+import { countOf, TAKEN_IN } from './merge/news';
 import { batchesOf, report, type Watch } from './progress';
 
 const DAYS_PURGE_PAUSES = 7;
@@ -127,8 +127,7 @@ export function restore(
       ...planRestore(snapshot, lineages, restorable),
       photos,
       settings,
-      device: { ...PURGE_PAUSED_UNTIL.set(pausedUntil), ...SEEN_BACKUPS.set([record.id]) },
-      deviceOnUndo: SEEN_BACKUPS.set(snapshot.device(SEEN_BACKUPS)),
+      device: { ...PURGE_PAUSED_UNTIL.set(pausedUntil), ...TAKEN_IN.set(countOf(record)) },
     }),
     onProgress,
   );

@@ -44,7 +44,7 @@ export const settingsSchema: Schema<Settings> = object({
   viewMode: oneOf(VIEW_MODES),
   sortKey: oneOf(SORT_KEYS),
   sortDir: oneOf(SORT_DIRECTIONS),
-  reminderFlags: object({ final: flag, shipping: flag, delivery: flag }),
+  reminderFlags: object({ final: flag, shipping: flag, delivery: flag }).required(),
   leadDays: number<Settings['leadDays']>().required().oneOf(LEAD_DAYS),
   remindTime: string()
     .required()

@@ -1,14 +1,12 @@
 // expo-file-system over real files. A `content://` address is a folder picked on Android, with its faults.
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { temporaryFolder } from '../temporary';
 
 type Part = string | { uri: string };
 
-// The space checks that addresses are decoded where a plain path is needed.
-const root = fs.mkdtempSync(join(tmpdir(), 'doll journal '));
-afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
+const root = temporaryFolder();
 
 export const phone = {
   /** The path of what the collector picks next. Null cancels. */

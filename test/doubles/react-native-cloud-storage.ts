@@ -1,10 +1,9 @@
 // iCloud Documents over real files, with the ways in which the library and iOS surprise.
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
+import { temporaryFolder } from '../temporary';
 
-const container = fs.mkdtempSync(join(tmpdir(), 'icloud-'));
-afterAll(() => fs.rmSync(container, { recursive: true, force: true }));
+const container = temporaryFolder();
 
 const placeholderOf = (path: string) => join(dirname(path), `.${basename(path)}.icloud`);
 

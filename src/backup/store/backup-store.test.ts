@@ -1,6 +1,6 @@
 // One contract for every place that holds backups.
 import { fileAt, plainFolder } from '@test/backups';
-import { temporaryFolder } from '@test/device';
+import { temporaryFolder } from '@test/temporary';
 import { phone } from '@test/doubles/expo-file-system';
 import { icloud } from '@test/doubles/react-native-cloud-storage';
 import { backupPlace as android } from '@/platform/backup-place/index.android';

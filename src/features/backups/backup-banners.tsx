@@ -11,6 +11,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { chooseFolder, saveBackupAsFile } from './actions';
 import { describeOrigin } from './describe';
+import { MergeBanner } from './merge/merge-banner';
 import { useListing } from './own-backups';
 import { previewListed } from './restoring';
 import { TroubleBanner } from './trouble-banner';
@@ -36,6 +37,7 @@ export function BackupBanners(): ReactElement | null {
   }
   return (
     <>
+      <MergeBanner />
       {settings.autoBackup && <TroubleBanner />}
       {backupPlace.kind === 'folder' && items.length >= A_FEW_ITEMS && !device(HAS_LEFT_DEVICE) && (
         <Banner icon={ShieldAlert} title={t`No backup has left this device yet`}>

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import type { ListedBackup } from '@/backup/backups';
@@ -13,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
 import { describeOrigin, describeWhere, formatBytes } from './describe';
+import { mergeListed } from './merge/actions';
 import { updateListing, useListing } from './own-backups';
 import { previewListed } from './restoring';
 import { useIsBusy } from './task';
@@ -58,6 +60,12 @@ export function BackupList(): ReactElement {
         <Menu
           title={describeOrigin(chosen)}
           entries={[
+            {
+              title: t`Merge`,
+              detail: t`Keep what is here, and add the changes in this backup`,
+              icon: Merge,
+              onPress: () => mergeListed(journal, chosen.id),
+            },
             {
               title: t`Restore`,
               detail: t`Replace the journal with this backup`,

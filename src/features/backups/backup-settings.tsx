@@ -19,6 +19,7 @@ import { Text } from '@/ui/text';
 import { SwitchRow } from '@/ui/toggles';
 import { backUpNow, chooseFolder, exportJson, saveBackupAsFile } from './actions';
 import { BackupList } from './backup-list';
+import { SyncButton } from './merge/sync-button';
 import { updateListing, useListing } from './own-backups';
 import { previewFile } from './restoring';
 import { StorageNote } from './storage-note';
@@ -59,6 +60,7 @@ function OwnBackupSettings(): ReactElement {
             disabled={disabled}
             onPress={() => backUpNow(journal)}
           />
+          {hasFolder && <SyncButton />}
         </SideBySide>
         <Column gap="none">
           <SwitchRow

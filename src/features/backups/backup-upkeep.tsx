@@ -6,6 +6,7 @@ import type { Journal } from '@/journal/journal';
 import { askToKeepStorage } from '@/platform/files/folder';
 import { useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
+import { MergeHost } from './merge/merge-host';
 import { updateListing } from './own-backups';
 import { RestoreSheet } from './restore-sheet';
 import { TaskBar } from './task';
@@ -45,6 +46,7 @@ export function BackupUpkeep(): ReactElement {
     <>
       <TaskBar />
       <RestoreSheet />
+      <MergeHost />
     </>
   );
 }

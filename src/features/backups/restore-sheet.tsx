@@ -7,6 +7,7 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { describeOrigin } from './describe';
+import { mergeOpened } from './merge/actions';
 import { closePreview, restorePreviewed, useRestorePreview } from './restoring';
 
 const MOST_NAMES = 5;
@@ -27,6 +28,13 @@ export function RestoreSheet(): ReactElement | null {
   const isHarmless = removed.length + reverted.length === 0;
   const buttons = (
     <>
+      <Button
+        label={t`Merge`}
+        onPress={() => {
+          closePreview();
+          void mergeOpened(journal, backup);
+        }}
+      />
       <Button
         kind={isHarmless ? 'primary' : 'danger'}
         label={t`Restore`}

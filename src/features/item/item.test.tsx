@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { cleanup, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths, phone } from '@test/doubles/expo-file-system';
 import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
@@ -55,7 +55,7 @@ it('reopens the form, with the picked photo, after the system ended the app', as
     expect(journal.snapshot.device(DRAFTS)).toEqual({ '/item/new?': { name: 'Half typed' } }),
   );
   // An app that is ended cleans nothing up.
-  screen.unmount();
+  cleanup();
   await keepDraft(journal, '/item/new?', { name: 'Half typed' }, []);
   await quitApp();
 
