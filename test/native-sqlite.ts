@@ -38,6 +38,8 @@ class NativeDatabase {
   }
 
   async closeAsync() {
+    // As in SQLite itself, closing undoes a transaction that is still open.
+    this.database.run('savepoint closing; rollback');
     if (this.path !== ':memory:') storedDatabases.set(this.path, this.database.export());
     this.database.close();
   }

@@ -1,6 +1,10 @@
 import '@/locales/i18n';
 import { removeTemporaryFolders } from './temporary';
 
+// The app draws when its database answers, which no test can wrap in act().
+const report = console.error;
+console.error = (...parts) => String(parts[0]).includes('not wrapped in act') || report(...parts);
+
 afterAll(removeTemporaryFolders);
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

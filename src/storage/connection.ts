@@ -31,14 +31,22 @@ interface Tables {
 export type Database = Kysely<Tables>;
 
 /** The part of expo-sqlite that the journal uses. */
-export type Sqlite = Pick<SQLiteDatabase, 'getAllAsync' | 'closeAsync'>;
+export type Sqlite = Pick<SQLiteDatabase, 'prepareAsync' | 'closeAsync'>;
 
 /** Callers queue for the one connection, so that no query slips into another's transaction. */
 function queuedDriver(sqlite: Sqlite): Driver {
   const connection: DatabaseConnection = {
-    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
-      rows: await sqlite.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]),
-    }),
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      const statement = await sqlite.prepareAsync(sql);
+      try {
+        return {
+          rows: await (await statement.executeAsync<Row>(parameters as SQLiteBindValue[])).getAllAsync(),
+        };
+      } finally {
+        // After a failure this fails too, and in a browser its message would hide the cause.
+        await statement.finalizeAsync().catch(() => {});
+      }
+    },
     streamQuery: () => {
       throw new Error('The journal does not stream queries');
     },
