@@ -1,0 +1,68 @@
+import { t } from '@lingui/core/macro';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactElement } from 'react';
+import { SearchSheet } from '@/components/search-sheet';
+import { fold } from '@/domain/text';
+import { COLUMNS } from '@/spreadsheet/columns';
+import type { SheetColumn, Target } from '@/spreadsheet/import/layout';
+import { columnTitle } from '@/spreadsheet/import/row';
+import { HEADERS } from '@/spreadsheet/words/headers';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { Capped } from './capped';
+
+const TARGETS = (['toNotes', 'drop', ...HEADERS.meanings] as const).map((id) => ({ id }));
+
+const labelOf = (target: Target): string =>
+  target === 'toNotes' ? t`Keep in the notes` : target === 'drop' ? t`Leave out` : COLUMNS[target].label();
+const textOf = ({ id }: { id: Target }) => fold(labelOf(id));
+
+interface Props {
+  columns: readonly SheetColumn[];
+  onMatch: (index: number, target: Target) => void;
+}
+
+export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
+  const [changing, setChanging] = useState<SheetColumn | null>(null);
+  return (
+    <Card tight title={t`Columns`}>
+      <Capped entries={columns} first={20}>
+        {(column) => (
+          <ListRow
+            title={`${columnTitle(column)} → ${labelOf(column.target)}`}
+            tone={column.target === 'drop' ? 'muted' : 'text'}
+            detail={String(column.examples[0]).slice(0, 60)}
+            onPress={() => setChanging(column)}
+          />
+        )}
+      </Capped>
+      {changing && (
+        <SearchSheet
+          title={columnTitle(changing)}
+          header={
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {changing.examples.slice(0, 3).join(' · ')}
+            </Text>
+          }
+          entries={TARGETS}
+          textOf={textOf}
+          row={({ id }) => (
+            <ListRow
+              title={labelOf(id)}
+              role="radio"
+              aria-checked={id === changing.target}
+              trailing={id === changing.target ? <Icon glyph={Check} tone="accent" /> : null}
+              onPress={() => {
+                onMatch(changing.index, id);
+                setChanging(null);
+              }}
+            />
+          )}
+          onClose={() => setChanging(null)}
+        />
+      )}
+    </Card>
+  );
+}

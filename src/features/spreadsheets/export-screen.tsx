@@ -1,0 +1,124 @@
+import { plural, t } from '@lingui/core/macro';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Printer from 'lucide-react-native/icons/printer';
+import { useMemo, useState, type ReactElement } from 'react';
+import { attempt } from '@/components/outcomes';
+import { shelvesOf } from '@/domain/shelves';
+import { sortItems } from '@/domain/sort';
+import type { Item } from '@/domain/types';
+import { breathe } from '@/platform/breathe';
+import { saveFile } from '@/platform/files';
+import { printPage } from '@/platform/print';
+import { writeCsv } from '@/spreadsheet/export/csv';
+import { isStillOwned, writeInventory } from '@/spreadsheet/export/inventory';
+import { useShownItems } from '@/state/gallery';
+import { useServices } from '@/state/services';
+import { useCurrency, useSnapshot } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ChoiceChips } from '@/ui/chips';
+import { EmptyState } from '@/ui/empty-state';
+import { ProgressBar } from '@/ui/progress-bar';
+import { BackButton, Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SwitchRow } from '@/ui/toggles';
+
+const countOf = ({ length }: readonly Item[]) => plural(length, { one: '# item', other: '# items' });
+
+function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
+  const snapshot = useSnapshot();
+  const today = useToday();
+  const [isBusy, setBusy] = useState(false);
+
+  async function save() {
+    setBusy(true);
+    const name = `doll-journal-${today}.csv`;
+    await attempt(
+      breathe().then(() => saveFile({ name, type: 'text/csv', content: writeCsv(items, snapshot) })),
+    );
+    setBusy(false);
+  }
+
+  return (
+    <Card title={t`Spreadsheet`} aside={<Text tone="muted">{countOf(items)}</Text>}>
+      <Text tone="muted">{t`A CSV file for Excel, Numbers or LibreOffice, which can be imported again. It has no photos: only a backup is a complete copy.`}</Text>
+      <Button kind="primary" icon={FileDown} label={t`Export spreadsheet`} busy={isBusy} onPress={save} />
+    </Card>
+  );
+}
+
+function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
+  const { photos } = useServices();
+  const currency = useCurrency();
+  const today = useToday();
+  const [hidesPrices, setHidesPrices] = useState(false);
+  const [progress, setProgress] = useState<number | null>(null);
+  const owned = items.filter(isStillOwned);
+
+  async function print() {
+    setProgress(0);
+    const page = writeInventory(owned, {
+      currency,
+      today,
+      showPrices: !hidesPrices,
+      readThumbnail: (id) => photos.readThumbnail(id),
+      onProgress: setProgress,
+    });
+    await attempt(page.then((html) => printPage(`doll-inventory-${today}`, html)));
+    setProgress(null);
+  }
+
+  return (
+    <Card title={t`Inventory`} aside={<Text tone="muted">{countOf(owned)}</Text>}>
+      <Text tone="muted">{t`For your insurance: what you still own, with photos, details, the price paid and the estimated value. Print it, or save it as a PDF.`}</Text>
+      <SwitchRow label={t`Hide prices`} value={hidesPrices} onChange={setHidesPrices} />
+      {progress !== null && <ProgressBar label={t`Preparing the inventory`} fraction={progress} />}
+      <Button
+        icon={Printer}
+        label={t`Print inventory`}
+        disabled={owned.length === 0}
+        busy={progress !== null}
+        onPress={print}
+      />
+    </Card>
+  );
+}
+
+export function ExportScreen(): ReactElement {
+  const { items } = useSnapshot();
+  const everything = useMemo(() => {
+    const { collection, wishlist, cancelled } = shelvesOf(items);
+    return [collection, wishlist, cancelled].flatMap((shelf) => sortItems(shelf, 'name', 'asc'));
+  }, [items]);
+  const shown = useShownItems();
+  const [isFiltered, setFiltered] = useState(false);
+  const canFilter = shown.length > 0 && shown.length < everything.length;
+  const chosen = canFilter && isFiltered ? shown : everything;
+  return (
+    <Screen title={t`Export or print`} leading={<BackButton />}>
+      {canFilter && (
+        <ChoiceChips
+          label={t`Which items`}
+          options={[
+            { value: false, label: t`Everything` },
+            { value: true, label: t`What the Gallery shows now` },
+          ]}
+          value={isFiltered}
+          onChange={setFiltered}
+        />
+      )}
+      {everything.length === 0 ? (
+        <EmptyState
+          title={t`Nothing to export yet`}
+          message={t`Add an item or import a spreadsheet first.`}
+        />
+      ) : (
+        <>
+          <SpreadsheetCard items={chosen} />
+          <InventoryCard items={chosen} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { plural, t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { useChangeSettings } from '@/components/change-settings';
+import type { Answers, Question } from '@/spreadsheet/import/questions';
+import { useSnapshot } from '@/state/snapshot';
+import { Badge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ChoiceChips } from '@/ui/chips';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { Capped } from './capped';
+
+// From this many of one topic, a single answer for them all is offered first.
+const MANY = 3;
+// "$" could be any of a dozen, which is a choice for Settings.
+const MOST_CURRENCIES = 3;
+
+function withAllAtOnce(questions: readonly Question[], answers: Answers): Question[] {
+  const texts = {
+    category: t`One category for all that you do not answer below?`,
+    status: t`One status for all that you do not answer below?`,
+  };
+  const topics = (['status', 'category'] as const).flatMap((topic) => {
+    const own = questions.filter((question) => question.topic === topic);
+    return own.length < MANY
+      ? own
+      : [{ ...own[0]!, id: topic, text: texts[topic], answer: answers[topic] }, ...own];
+  });
+  return [...questions.filter(({ topic }) => !topic), ...topics];
+}
+
+/** An empty journal can simply take the sheet's currency. */
+function AdoptCurrency({ currencies }: { currencies: string[] }): ReactElement | null {
+  const change = useChangeSettings();
+  if (useSnapshot().items.length > 0) return null;
+  return (
+    <Row wrap>
+      {currencies.slice(0, MOST_CURRENCIES).map((currency) => (
+        <Button
+          key={currency}
+          label={t`Switch my journal to ${currency}`}
+          onPress={() => change({ currency })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+interface Props {
+  questions: readonly Question[];
+  answers: Answers;
+  onAnswer: (id: string, answer: string) => void;
+}
+
+export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactElement {
+  const open = questions.filter(({ answer }) => !answer).length;
+  return (
+    <Card
+      title={plural(questions.length, { one: 'One question', other: '# questions' })}
+      aside={
+        <Badge tint={open > 0 ? 'amber' : 'green'} label={open > 0 ? t`${open} to answer` : t`Answered`} />
+      }
+    >
+      <Capped entries={withAllAtOnce(questions, answers)} first={12}>
+        {({ id, text, options, answer, currencies }) => (
+          <Column gap="s">
+            <Text variant="strong">{text}</Text>
+            {currencies && <AdoptCurrency currencies={currencies} />}
+            <ChoiceChips
+              label={text}
+              options={options}
+              value={answer}
+              onChange={(value) => onAnswer(id, value)}
+            />
+          </Column>
+        )}
+      </Capped>
+    </Card>
+  );
+}

@@ -1,0 +1,57 @@
+import { t } from '@lingui/core/macro';
+import type { Field } from '@/domain/field-kinds';
+import * as fields from '@/domain/fields';
+import { INSTALMENT_KIND_LABELS, MODULE_LABELS } from '@/domain/labels';
+import { HEADERS, type ColumnKey } from './words/headers';
+import { CATEGORY_WORDS, CREATION_WORDS, PAYMENT_WORDS, STANDING_WORDS } from './words/values';
+import type { Vocabulary } from './words/vocabulary';
+
+/** What a column can mean. A key such as `sale.price` is that field of that module, or of that kind of payment. */
+export type Column = Pick<Field, 'kind' | 'label'> & { words?: Vocabulary<string> };
+
+const MODULE_FIELDS: Record<string, Record<string, Field>> = {
+  purchase: fields.PURCHASE_FIELDS,
+  details: fields.DETAILS_FIELDS,
+  makeup: fields.MAKEUP_FIELDS,
+  sale: fields.SALE_FIELDS,
+  creation: fields.CREATION_FIELDS,
+  wish: fields.WISH_FIELDS,
+};
+const GROUP_LABELS: Record<string, () => string> = { ...MODULE_LABELS, ...INSTALMENT_KIND_LABELS };
+
+const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
+  name: fields.ITEM_FIELDS.name,
+  category: { ...fields.ITEM_FIELDS.category, words: CATEGORY_WORDS },
+  tags: fields.ITEM_FIELDS.tags,
+  characters: fields.ITEM_FIELDS.ocIds,
+  notes: fields.ITEM_FIELDS.notes,
+  status: { kind: 'choice', label: () => t`Status`, words: STANDING_WORDS },
+  owned: { kind: 'flag', label: () => t`Owned, yes or no` },
+  wished: { kind: 'flag', label: () => t`Wished for, yes or no` },
+  price: { kind: 'amount', label: () => t`Price before shipping` },
+  currency: { kind: 'line', label: () => t`Currency` },
+  paid: { kind: 'amount', label: () => t`Amount paid` },
+  owed: { kind: 'amount', label: () => t`Still owed` },
+  paidAt: fields.INSTALMENT_FIELDS.paidAt,
+  morePayments: { kind: 'notes', label: () => t`More payments` },
+  journalId: { kind: 'line', label: () => t`Journal id` },
+  'purchase.manualStatus': { words: PAYMENT_WORDS },
+  'creation.type': { words: CREATION_WORDS },
+  'sale.soldAt': { kind: 'pastDay' },
+};
+
+function describe(key: ColumnKey): Column {
+  const [group, name] = key.split('.') as [string, string?];
+  if (!name) return PARTICULAR[key] as Column;
+  const { kind, label } = (MODULE_FIELDS[group] ?? (fields.INSTALMENT_FIELDS as Record<string, Field>))[
+    name
+  ]!;
+  return { kind, label: () => `${GROUP_LABELS[group]!()} · ${label()}`, ...PARTICULAR[key] };
+}
+
+export const COLUMNS = Object.fromEntries(HEADERS.meanings.map((key) => [key, describe(key)])) as Record<
+  ColumnKey,
+  Column
+>;
+
+export const isDayColumn = (key: ColumnKey): boolean => ['day', 'pastDay'].includes(COLUMNS[key].kind);

@@ -1,0 +1,120 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { i18n } from '@lingui/core';
+import { plural, t } from '@lingui/core/macro';
+import { formatDay } from '@/domain/days';
+import { detailLabel, filledDetails } from '@/domain/details';
+import { fieldText } from '@/domain/field-text';
+import { DETAILS_FIELDS, MAKEUP_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
+import { figuresOf } from '@/domain/finance/figures';
+import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { formatAmount, sumOf } from '@/domain/money';
+import { Refusal } from '@/domain/refusal';
+import { shelfOf } from '@/domain/shelves';
+import { compareText, distinct } from '@/domain/text';
+import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
+
+export const MAX_INVENTORY = 5000;
+
+export interface InventoryOptions {
+  currency: string;
+  today: Day;
+  showPrices: boolean;
+  readThumbnail: (id: Id) => Promise<Uint8Array | null>;
+  onProgress?: (fraction: number) => void;
+}
+
+const STYLE = `
+@page { margin: 16mm 14mm }
+body { margin: 0; color: #2b2226; background: #fff; font: 9.5pt/1.4 system-ui, sans-serif }
+h1, h2 { font-family: Georgia, serif; margin: 0 }
+h1 { font-size: 22pt } h2 { font-size: 13pt; padding-top: 5mm }
+p { margin: 1mm 0 5mm } p, small, thead th { color: #6f6269 }
+table { width: 100%; border-collapse: collapse; table-layout: fixed }
+tr { break-inside: avoid } .heading { break-after: avoid }
+th, td { padding: 2mm 0; text-align: left; vertical-align: top; border-bottom: 0.2mm solid #ddd2cd; overflow-wrap: anywhere }
+small { display: block; font-size: 8.5pt }
+img { display: block; width: 22mm; height: 22mm; object-fit: cover; border-radius: 2mm }
+.photo { width: 26mm } .amount { width: 30mm; text-align: right; font-variant-numeric: tabular-nums }
+.sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
+
+const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+/** What is in the collector's hands, or at an artist's: not sold, wished for or still on order. */
+export const isStillOwned = (item: Item): boolean =>
+  shelfOf(item) === 'collection' && !item.sale && item.purchase?.deliveredAt !== null;
+
+/** With its makeup and materials. Null where no cost is known. */
+function paidFor(item: Item): Cents | null {
+  const { spent } = figuresOf(item);
+  return spent > 0 || item.purchase?.totalPrice === 0 ? spent : null;
+}
+
+const valueOf = (item: Item) => item.details?.estimatedValue ?? null;
+
+function factsOf({ details, category, purchase, makeup }: Item, currency: string): string {
+  const keys = filledDetails(details).filter((key) => key !== 'estimatedValue');
+  const facts = [
+    ...keys.map((key) => [
+      detailLabel(key, category),
+      fieldText(DETAILS_FIELDS[key], details![key], currency),
+    ]),
+    [MAKEUP_FIELDS.artist.label(), distinct(makeup.map(({ artist }) => artist).filter(Boolean)).join(', ')],
+    ...(['store', 'orderDate', 'orderNumber'] as const).map((key) => [
+      PURCHASE_FIELDS[key].label(),
+      fieldText(PURCHASE_FIELDS[key], purchase?.[key] ?? null, currency),
+    ]),
+  ];
+  return facts.flatMap(([label, value]) => (value ? `${label}: ${value}` : [])).join(' · ');
+}
+
+/** A page to print, of those of the items that are still owned. It holds its own photos and loads nothing. */
+export async function writeInventory(all: readonly Item[], options: InventoryOptions): Promise<string> {
+  const { currency, today, showPrices, readThumbnail, onProgress } = options;
+  const items = all.filter(isStillOwned).sort((a, b) => compareText(a.name, b.name));
+  if (items.length > MAX_INVENTORY)
+    throw new Refusal(
+      t`An inventory holds at most ${MAX_INVENTORY} items. Filter the Gallery and print it in parts.`,
+    );
+
+  const money = (amount: Cents | null) => (amount === null ? '–' : formatAmount(amount, currency));
+  const priceCells = (tag: string, ...texts: string[]) =>
+    showPrices ? texts.map((text) => `<${tag} class="amount">${escape(text)}</${tag}>`).join('') : '';
+  function sumRow(style: string, label: string, summed: Item[]): string {
+    const sums = [paidFor, valueOf].map((of) =>
+      money(summed.some((item) => of(item) !== null) ? sumOf(summed, of) : null),
+    );
+    return showPrices
+      ? `<tr class="${style}"><td></td><td>${escape(label)}</td>${priceCells('td', ...sums)}</tr>`
+      : '';
+  }
+
+  const rows: string[] = [];
+  for (const category of CATEGORIES) {
+    const group = items.filter((item) => item.category === category);
+    if (group.length === 0) continue;
+    const heading = escape(`${CATEGORY_GROUP_LABELS[category]()} · ${group.length}`);
+    rows.push(`<tr class="heading"><td colspan="${showPrices ? 4 : 2}"><h2>${heading}</h2></td></tr>`);
+    for (const item of group) {
+      const photo = item.photoIds[0] && (await readThumbnail(item.photoIds[0]));
+      const picture = photo ? `<img alt="" src="data:image/jpeg;base64,${toBase64(photo)}">` : '';
+      const words = `<b>${escape(item.name)}</b><small>${escape(factsOf(item, currency))}</small>`;
+      rows.push(
+        `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(paidFor(item)), money(valueOf(item)))}</tr>`,
+      );
+      if (rows.length % 50 === 0) onProgress?.(Math.min(1, rows.length / items.length));
+    }
+    rows.push(sumRow('sum', t`Subtotal`, group));
+  }
+
+  const title = escape(t`Collection inventory`);
+  const summary = escape(
+    `${formatDay(today)} · ${plural(items.length, { one: '# item', other: '# items' })}`,
+  );
+  const note = escape(
+    t`The price paid includes shipping, makeup and materials. A dash is an amount that is not known, and adds nothing to the totals.`,
+  );
+  return `<!doctype html><html lang="${escape(i18n.locale)}"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head>
+<body><h1>${title}</h1><p>${summary}</p><table>
+<thead><tr><th class="photo"></th><th>${escape(t`Item`)}</th>${priceCells('th', t`Price paid`, t`Estimated value`)}</tr></thead>
+<tbody>${rows.join('\n')}${sumRow('sum total', t`Total`, items)}</tbody></table>${showPrices ? `<p>${note}</p>` : ''}</body></html>`;
+}

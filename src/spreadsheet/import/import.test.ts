@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { totalsOf } from '@/domain/finance/figures';
+import { characterSchema, itemSchema } from '@/domain/schemas';
+import { statusOf } from '@/domain/status';
+import { preview, previewOf } from '@test/spreadsheets';
+import { pastedSource } from '../read/source';
+import { HEADERS } from '../words/headers';
+
+// The columns and their cells, then the status and the amounts spent, paid and outstanding.
+test.each<[string, string, string, number, number, number]>([
+  ['Price', '300', 'owned', 300, 300, 0],
+  ['Price,Shipping', '300,20', 'owned', 320, 320, 0],
+  ['Price,Shipping,Total', '300,20,320', 'owned', 320, 320, 0],
+  ['Price,Shipping,Shipping due', '300,20,2027-05-01', 'awaiting_payment', 320, 300, 20],
+  ['Price,Deposit', '300,100', 'awaiting_delivery', 300, 100, 0],
+  ['Price,Deposit,Final due', '300,100,2027-05-01', 'awaiting_payment', 300, 100, 200],
+  ['Deposit,Final', '100,200', 'awaiting_payment', 300, 100, 200],
+  ['Deposit,Final,Status', '100,200,Arrived', 'owned', 300, 300, 0],
+  ['Deposit,Final,Final paid,Arrived', '100,200,yes,no', 'awaiting_delivery', 300, 300, 0],
+  ['总价,定金,尾款,邮费,状态', '300,100,200,20,已到家', 'owned', 320, 320, 0],
+  ['Price,Paid', '300,120', 'awaiting_delivery', 300, 120, 0],
+  ['Price,Paid', '300,300', 'owned', 300, 300, 0],
+  ['Price,Paid', '300,Yes', 'owned', 300, 300, 0],
+  ['Price,Paid', '300,No', 'awaiting_delivery', 300, 0, 0],
+  ['Paid', '300', 'owned', 300, 300, 0],
+  ['Price,Balance', '300,180', 'awaiting_payment', 300, 120, 180],
+  ['Price,Paid,Due date', '300,120,2027-05-01', 'awaiting_payment', 300, 120, 180],
+  ['Price,Deposit,Final,Amount paid', '300,100,200,300', 'owned', 300, 300, 0],
+  ['Price,Status', '300,Pre-order', 'awaiting_delivery', 300, 0, 0],
+  ['価格,状況', '300,発送済み', 'awaiting_delivery', 300, 300, 0],
+  ['Price,Delivery date', '300,2027-06-01', 'awaiting_delivery', 300, 0, 0],
+  ['Price,Sold for', '300,350', 'sold', 300, 300, 0],
+  ['Price,Sold,Sale price', '300,No,350', 'owned', 300, 300, 0],
+  ['Price,Face-up artist,Face-up fee', '300,Kiki,60', 'owned', 360, 360, 0],
+  ['Price,Face-up artist,Expected back', '300,Kiki,2027-05-01', 'at_makeup', 300, 300, 0],
+])('%s: %s', async (header, cells, status, ...amounts) => {
+  const { items, questions, problems } = await preview(`Name,Category,${header}\nLuna,head,${cells}`);
+  const { spent, paid, outstanding } = totalsOf(items);
+  expect([questions, problems]).toEqual([[], []]);
+  expect([statusOf(items[0]!), spent / 100, paid / 100, outstanding / 100]).toEqual([status, ...amounts]);
+});
+
+test('heading rows give the category, and totals are no items', async () => {
+  const { items, leftOut, questions } = await preview(
+    'Item,Cost\nHeads\nTotal Eclipse,10\nHeads total,10\nWigs\nBob,5\n合计,15\n,15',
+  );
+  expect(items.map(({ name, category }) => `${name}: ${category}`)).toEqual([
+    'Total Eclipse: head',
+    'Bob: wig',
+  ]);
+  expect([leftOut.length, questions]).toEqual([5, []]);
+});
+
+test('a foreign price can stay a memo, with the payments beside it', async () => {
+  const file = 'Name,Type,Price,Deposit\nA,wig,"KRW 650,000",200000\nB,wig,$20,';
+  const { items } = await preview(file, { answers: { 'currency:KRW': 'memo' } });
+  expect(items[0]).toMatchObject({ purchase: { totalPrice: null, foreignPrice: 'KRW 650,000' } });
+  expect(totalsOf(items)).toMatchObject({ spent: 20_00, paid: 20_00 });
+});
+
+test('matches can be changed, and unknown statuses are the collector’s to explain', async () => {
+  const file = 'Name,Type,Status,Wo,Secret\nA,wig,Lent,Etsy,x1\nB,wig,Gone,Etsy,x2';
+  const answers = { status: 'owned', 'status:status:gone': 'leftOut' };
+  const { items } = await preview(file, { answers, targets: { 3: 'purchase.store', 4: 'drop' } });
+  expect(items).toMatchObject([{ name: 'A', notes: 'Status: Lent', purchase: { store: 'Etsy' } }]);
+});
+
+test('whatever a sheet holds, its items are valid and its words are kept', () => {
+  const anyCell = fc.oneof(
+    fc.constantFrom(
+      '',
+      '',
+      '0',
+      '25.50',
+      '999999999.99',
+      '-3',
+      'yes',
+      'no',
+      '?',
+      'Sold',
+      'Wished',
+      'Ordered',
+      'Paid',
+      'wig',
+    ),
+    fc.constantFrom('2026-03-14', '2025-01-02', '2035-01-01', '2026-03', '€5', 'odd words', '🎎'.repeat(501)),
+    fc.string({ unit: 'binary', maxLength: 4 }).filter((text) => !text.includes('\0')),
+  );
+  const anyColumns = fc.shuffledSubarray(HEADERS.meanings.slice(1), { minLength: 3, maxLength: 30 });
+  const anySheet = anyColumns.chain((keys) =>
+    fc.tuple(fc.constant(keys), fc.array(anyCell, { minLength: keys.length, maxLength: keys.length })),
+  );
+  fc.assert(
+    fc.property(anySheet, ([keys, cells]) => {
+      const rows = [
+        ['Name', ...keys.map((key) => HEADERS.wordFor(key))],
+        ['Luna', ...cells],
+      ];
+      const { items, characters } = previewOf(pastedSource(Papa.unparse(rows)));
+      expect(items).toHaveLength(1);
+      expect(itemSchema.validateSync(items[0])).toEqual(items[0]);
+      for (const character of characters) characterSchema.validateSync(character);
+      const words = cells.filter(
+        (cell, index) => cell === 'odd words' && !['journalId', 'currency'].includes(keys[index]!),
+      );
+      expect(JSON.stringify([items, characters]).split('odd words').length).toBeGreaterThan(words.length);
+    }),
+    { seed: 7, numRuns: 500 },
+  );
+});

@@ -1,0 +1,67 @@
+import { t } from '@lingui/core/macro';
+import { formatDay } from '@/domain/days';
+import { formatBareAmount } from '@/domain/money';
+import { doubtfulAmount, readSheetAmount, type LoneMark } from '../read/amounts';
+import { possibleOrders, readDay, type DayOrder } from '../read/days';
+import type { Cell } from '../read/table';
+import { currenciesOf } from '../words/currencies';
+import type { Interview } from './questions';
+
+/** The column decides; failing that the file's other dates; failing that the collector. */
+export function dayOrderOf(column: Cell[], file: () => Cell[], interview: Interview): DayOrder {
+  const { orders, example } = possibleOrders(column);
+  if (orders.length === 1) return orders[0]!;
+  const [shown, ...others] = possibleOrders(file()).orders;
+  if (others.length === 0 && orders.includes(shown!)) return shown!;
+  const answer = interview.ask<DayOrder>(`dates:${orders.join()}`, () => ({
+    text: t`How are dates such as ${example} written?`,
+    options: orders.map((value) => {
+      const day = readDay(example, value);
+      const order = { dmy: t`Day first`, mdy: t`Month first`, ymd: t`Year first` }[value];
+      return { value, label: day ? `${order} · ${formatDay(day)}` : order };
+    }),
+  }));
+  return answer ?? orders[0]!;
+}
+
+export function loneMarkOf(column: Cell[], file: () => Cell[], interview: Interview): LoneMark {
+  const example = doubtfulAmount(column, file);
+  if (!example) return 'thousands';
+  const answer = interview.ask<LoneMark>(`amounts:${example.at(-4)}`, () => {
+    const whole = example.replace(/\D/, '');
+    const cents = readSheetAmount(example, 'decimals');
+    const small = cents === null ? example : formatBareAmount(cents, 'USD');
+    return {
+      text: t`How much is ${example}?`,
+      options: [
+        { value: 'thousands', label: t`${whole}: the mark groups thousands` },
+        { value: 'decimals', label: t`${small}: the mark starts the decimals` },
+      ],
+    };
+  });
+  return answer ?? 'thousands';
+}
+
+/** Gives a test of whether amounts with a sign are kept as a memo only. Signs for one currency share a question. */
+export function memoTest(currency: string, interview: Interview): (sign: string) => boolean {
+  const asked: string[] = [];
+  const verdicts = new Map([['', false]]);
+
+  function decide(own: string): boolean {
+    if (currenciesOf(own).includes(currency)) return false;
+    const sign =
+      asked.find((other) => currenciesOf(other).some((code) => currenciesOf(own).includes(code))) ?? own;
+    asked.push(sign);
+    const answer = interview.ask(`currency:${sign}`, () => ({
+      text: t`The sheet has amounts in ${sign}, and your journal is in ${currency}. Nothing is converted. What should happen to them?`,
+      options: [
+        { value: 'keep', label: t`Count the same figures as ${currency}` },
+        { value: 'memo', label: t`Note them, and leave the price unknown` },
+      ],
+      currencies: currenciesOf(sign),
+    }));
+    return answer === 'memo';
+  }
+
+  return (sign) => verdicts.get(sign) ?? verdicts.set(sign, decide(sign)).get(sign)!;
+}

@@ -1,0 +1,33 @@
+const DOLLARS = 'USD CAD AUD NZD SGD HKD TWD MXN CLP ARS COP';
+const CODES = `${DOLLARS} EUR GBP JPY CNY KRW CHF SEK NOK DKK PLN CZK HUF RUB UAH BRL INR THB PHP MYR IDR VND ILS ZAR TRY`;
+
+/** The currencies that a sign may stand for. */
+const SIGNS: Record<string, string> = {
+  ...Object.fromEntries(CODES.split(' ').map((code) => [code, code])),
+  ...{ $: DOLLARS, US$: 'USD', 'US $': 'USD', C$: 'CAD', CA$: 'CAD', A$: 'AUD', AU$: 'AUD', NZ$: 'NZD' },
+  ...{ S$: 'SGD', HK$: 'HKD', NT$: 'TWD', MX$: 'MXN', R$: 'BRL', DOLLARS, 美元: 'USD', ドル: DOLLARS },
+  ...{ '¥': 'CNY JPY', 'CN¥': 'CNY', RMB: 'CNY', YUAN: 'CNY', 元: 'CNY TWD HKD', 块: 'CNY', 人民币: 'CNY' },
+  ...{ 'JP¥': 'JPY', 円: 'JPY', YEN: 'JPY', 日元: 'JPY', '₩': 'KRW', 원: 'KRW', WON: 'KRW', 韩元: 'KRW' },
+  ...{ '€': 'EUR', EURO: 'EUR', EUROS: 'EUR', '£': 'GBP', KR: 'SEK NOK DKK', ZŁ: 'PLN', KČ: 'CZK' },
+  ...{ $US: 'USD', $CA: 'CAD', $AU: 'AUD', FR: 'CHF', RS: 'INR', RM: 'MYR', РУБ: 'RUB', 港币: 'HKD' },
+  ...{ '₽': 'RUB', '₴': 'UAH', '₹': 'INR', '฿': 'THB', '₱': 'PHP', '₫': 'VND', '₪': 'ILS', '₺': 'TRY' },
+};
+
+const SIGN = Object.keys(SIGNS)
+  .sort((a, b) => b.length - a.length)
+  .join('|')
+  .replaceAll('$', '\\$');
+const ANY_SIGN = new RegExp(`(?<![A-Z])(?:${SIGN})(?![A-Z])`, 'gi');
+
+export const currenciesOf = (sign: string): string[] => (SIGNS[sign] ?? sign).split(' ');
+
+/** Takes the currency out of an amount or a header. Of "$20 CAD" the more exact sign is kept. */
+export function splitSign(text: string): { sign: string; rest: string } {
+  let sign = '';
+  const rest = text.normalize('NFKC').replace(ANY_SIGN, (written) => {
+    const found = written.toUpperCase();
+    if (!sign || currenciesOf(found).length < currenciesOf(sign).length) sign = found;
+    return '';
+  });
+  return { sign, rest: rest.trim() };
+}

@@ -1,0 +1,59 @@
+import type { Category, CreationType, PaymentStatus } from '@/domain/types';
+import { Vocabulary } from './vocabulary';
+
+export const CATEGORY_WORDS: Vocabulary<Category> = new Vocabulary({
+  head: 'Head, heads, faceplate, faceplates | 娃头, 头, 单头, 头部, 娃頭, 脸壳 | ヘッド, 頭',
+  body: 'Body, bodies | 娃体, 素体, 身体, 体, 单体, 娃體, 素體 | ボディ, ボディー',
+  eyeball:
+    'Eyeballs, eyeball, eye, eyes, eye chips | 眼珠, 眼睛, 眼, 眼片, 眼球 | アイ, ドールアイ, グラスアイ, レジンアイ, 目',
+  wig: 'Wig, wigs, hair | 假发, 毛, 头发, 假毛, 假髮 | ウィッグ, ウイッグ',
+  clothes:
+    'Clothes, clothing, outfit, outfits, dress, dresses, costume, costumes, apparel | 娃衣, 衣服, 服装, 服饰, 套装 | ドール服, 衣装, 服, 洋服, お洋服, アウトフィット, ドレス',
+  shoes: 'Shoes, shoe, boots, footwear | 鞋子, 娃鞋, 鞋 | 靴, シューズ, ブーツ, くつ',
+  dollhouse: "Dollhouse, dollhouses, doll's house, room box | 娃屋 | ドールハウス",
+  diy_kit:
+    'DIY kit, diy kits, diy, kit, kits | 材料包, diy材料包, 手作材料包 | 手作りキット, キット, diyキット',
+});
+
+/** Where a row stands. `shipped` is paid for and not here yet; `leftOut` is only ever the collector's choice. */
+export type Standing = 'owned' | 'ordered' | 'shipped' | 'wished' | 'sold' | 'leftOut';
+
+export const STANDING_WORDS: Vocabulary<Exclude<Standing, 'leftOut'>> = new Vocabulary({
+  owned:
+    'Owned, own, have, have it, got it, home, at home, arrived, received, delivered, in collection, in hand, collected, for sale | 已到家, 到家, 已到货, 到货, 已收货, 已拥有, 拥有, 已入, 在家, 已到, 交易成功 | 所持, 所有, 所持済み, お迎え, お迎え済み, お迎え済, 到着済み, 到着',
+  ordered:
+    'Ordered, on order, preorder, preordered, pending, waiting, layaway, on layaway, in production, awaiting payment, awaiting delivery, deposit paid | 已下单, 预定, 预订, 已预定, 已预订, 预售, 待补款, 等待补款, 待付尾款, 已付定金, 待发货, 未到货, 未到家, 制作中 | 注文済み, 注文済, 予約, 予約済み, 予約済, 予約中, 注文中, 到着待ち, お迎え待ち, 発送待ち',
+  shipped:
+    'Shipped, in transit, on its way, on the way | 已发货, 在途, 运输中, 待收货 | 発送済み, 発送済, 配送中',
+  wished:
+    'Wished, wish, wishlist, wishlisted, want, wanted, iso, to buy | 想要, 心愿, 心愿单, 想买, 种草, 愿望单 | 欲しい, ほしい, 欲しいもの, 検討中, 未所持',
+  sold: 'Sold, sold on, rehomed | 已出, 已售, 已售出, 已卖, 已卖出, 已转 | 売却済み, 売却済, 売却, 里子, 里子済み',
+});
+
+export const PAYMENT_WORDS: Vocabulary<PaymentStatus> = new Vocabulary({
+  paid: 'Paid, paid in full, fully paid, paid off, full, yes, y, true, x, ✓, ✔, ✅ | 已付清, 全款, 已付, 已付款, 已付全款, 付清, 已补款, 是 | 支払い済み, 支払済, 支払済み, 一括払い, 一括, 済, はい, ○',
+  deposit_paid:
+    'Deposit paid, deposit, partial, partly paid, partially paid, layaway | 已付定金, 定金, 分期, 待补款 | 内金支払い済み, 内金, 内金済, 分割払い',
+  unpaid: 'Unpaid, not paid, no, n, false | 未付款, 未付, 待付款, 否 | 未払い, 未, いいえ',
+});
+
+export const CREATION_WORDS: Vocabulary<CreationType> = new Vocabulary({
+  diy: 'Made it myself, diy | 自制 | 自作',
+  custom_commission: 'Custom commission, commission | 定制 | オーダーメイド',
+});
+
+/** What a cell may say in place of an amount or a date. */
+export const PLAIN_WORDS: Vocabulary<'yes' | 'no' | 'unknown' | 'nothing' | 'free'> = new Vocabulary({
+  yes: 'Yes, y, true, x, ok, done, paid, owned, have, arrived, received, delivered, sold, ✓, ✔, ☑, ✅ | 是, 有, 已付, 已到, 已到家, 已出 | はい, あり, 済, 済み, ○, ◯',
+  no: 'No, n, false, not yet, unpaid, not paid, pending, ✗, ✘, ❌ | 否, 没有, 未付, 未到 | いいえ, 未, まだ, ×',
+  unknown: 'Unknown, ?, ??, ???, tbd, tba, tbc, not known | 未知, 待定, 不详 | 不明, 未定',
+  nothing: 'None, n/a, null, nil, nan | 无, 暂无 | なし, 無し, 無',
+  free: 'Free, free shipping | 免费, 包邮 | 無料, 送料無料',
+});
+
+const TOTAL = '(grand |sub-? ?)?totals?|sum|summe|gesamt|合计|总计|小计|共计|总价|合計|總計|小計|総計|総額';
+
+/** "Total", "Subtotal:", "Heads total", "Total spent (4 items)", but not "Total Eclipse head". */
+export const TOTAL_LABEL: RegExp = new RegExp(
+  `^(${TOTAL})( (spent|cost|price|paid|value|\\d+( items)?)|金额|金額)?\\s*(\\(.*\\))?\\s*(:.*)?$|^\\S+ (sub)?total:?$`,
+);

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import { strToU8, zipSync } from 'fflate';
+import { previewImport, type Choices } from '@/spreadsheet/import/preview';
+import { openSource, type Source } from '@/spreadsheet/read/source';
+
+// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for a whole one. A phone has no Buffer.
+jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const asOnAPhone = jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js');
+  Object.assign(globalThis, { Buffer });
+  return asOnAPhone;
+});
+
+export const TODAY = '2027-03-10';
+
+export const sample = (name: string) => readFileSync(`${__dirname}/../src/spreadsheet/samples/${name}`);
+
+export function open(content: string | Uint8Array, name = 'list.csv') {
+  const bytes = new Uint8Array(typeof content === 'string' ? strToU8(content) : content);
+  return openSource({ name, size: bytes.length, read: async () => bytes });
+}
+
+type Options = Partial<Choices & Parameters<typeof previewImport>[2]>;
+
+export function previewOf(
+  { tables, refusal }: Source,
+  { answers = {}, targets = {}, ...journal }: Options = {},
+) {
+  if (refusal) throw new Error(refusal);
+  const empty = { items: [], characters: [], currency: 'USD', today: TODAY };
+  return previewImport(tables[0]!, { answers, targets }, { ...empty, ...journal });
+}
+
+export const preview = async (content: string | Uint8Array, options?: Options) =>
+  previewOf(await open(content), options);
+
+/** An XLSX file. A `Date` becomes a serial number with a date format, as Excel stores it. */
+export function workbook(sheets: Record<string, (string | number | Date)[][]>, from1904 = false) {
+  const SCHEMAS = 'http://schemas.openxmlformats.org';
+  const names = Object.keys(sheets);
+  function cell(value: string | number | Date, at: string) {
+    if (typeof value === 'number') return `<c r="${at}"><v>${value}</v></c>`;
+    if (typeof value === 'string')
+      return value && `<c r="${at}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;')}</t></is></c>`;
+    return `<c r="${at}" s="1"><v>${value.getTime() / 86_400_000 + (from1904 ? 24107 : 25569)}</v></c>`;
+  }
+  const rowsOf = (name: string) =>
+    sheets[name]!.map(
+      (row, y) =>
+        `<row r="${y + 1}">${row.map((value, x) => cell(value, `${String.fromCharCode(65 + x)}${y + 1}`)).join('')}</row>`,
+    ).join('');
+  const link = (id: string, type: string, target: string) =>
+    `<Relationship Id="${id}" Type="${SCHEMAS}/officeDocument/2006/relationships/${type}" Target="${target}"/>`;
+  const parts = {
+    'xl/workbook.xml': `<workbook xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><workbookPr date1904="${Number(from1904)}"/><sheets>${names.map((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="r${n}"/>`).join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, n) => link(`r${n}`, 'worksheet', `worksheets/sheet${n}.xml`)).join('')}${link('s', 'styles', 'styles.xml')}</Relationships>`,
+    'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
+    ...Object.fromEntries(
+      names.map((name, n) => [
+        `xl/worksheets/sheet${n}.xml`,
+        `<worksheet><sheetData>${rowsOf(name)}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
+}
