@@ -1,24 +1,35 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
 import { formatDay } from '@/domain/days';
-import type { Due } from '@/domain/finance/due';
+import { amountDue, type Due } from '@/domain/finance/due';
 import { instalmentTitle } from '@/domain/payments/instalments';
+import type { Cents } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 
 export const keyOfDue = ({ item, instalment }: Due): string => `${item.id}.${instalment.id}`;
 
+export const countPayments = (count: number): string =>
+  plural(count, { one: '# payment', other: '# payments' });
+
+/** Their sum, which is not called 0 where the amounts are only not known. */
+export function formatDues(dues: readonly Due[], money: (amount: Cents) => string): string {
+  const amount = amountDue(dues);
+  const isUnknown = amount === 0 && dues.some(({ instalment }) => instalment.amount === null);
+  return isUnknown ? t`Not known yet` : money(amount);
+}
+
 export function DueRow({ item, instalment }: Due): ReactElement {
   const money = useMoney();
   const today = useToday();
-  const { amount, dueDate } = instalment;
+  const { dueDate } = instalment;
   const title = instalmentTitle(item.purchase!, instalment);
   return (
     <ItemRow
       item={item}
       detail={dueDate ? `${title} · ${formatDay(dueDate, today)}` : title}
-      figure={amount === null ? t`Not known yet` : money(amount)}
+      figure={formatDues([{ item, instalment }], money)}
     />
   );
 }

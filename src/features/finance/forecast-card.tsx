@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { formatDues } from './due-row';
 import { openList } from './links';
 
 /** What falls due in the rest of this month and in each of the five after it. */
@@ -19,9 +20,7 @@ export function ForecastCard({ items, today }: { items: readonly Item[]; today: 
   const money = useMoney();
   const months = monthsFrom(today, 6).map((month) => {
     const dues = duesIn(items, month, today);
-    const isUnknown = dues.length > 0 && dues.every(({ instalment }) => instalment.amount === null);
-    const amount = amountDue(dues);
-    return { month, amount, isFree: dues.length === 0, figure: isUnknown ? t`Not known yet` : money(amount) };
+    return { month, amount: amountDue(dues), isFree: dues.length === 0, figure: formatDues(dues, money) };
   });
   if (months.every(({ isFree }) => isFree)) return null;
   const most = Math.max(1, ...months.map(({ amount }) => amount));

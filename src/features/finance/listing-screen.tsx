@@ -5,7 +5,7 @@ import { ItemRow } from '@/components/item-row';
 import { ListScreen } from '@/components/long-lists';
 import { NotFound } from '@/components/notice';
 import { dealersOf, type Trade } from '@/domain/finance/dealings';
-import { amountDue, dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
+import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
 import { figuresOf, type Figures } from '@/domain/finance/figures';
 import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
 import { soldItemsOf } from '@/domain/finance/sales';
@@ -16,11 +16,10 @@ import type { Day, Item } from '@/domain/types';
 import { useMoney, useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { DealerRow, nameOf } from './dealers-card';
-import { DueRow, keyOfDue } from './due-row';
+import { countPayments, DueRow, formatDues, keyOfDue } from './due-row';
 import { DUE_GROUP_LABELS, FIGURE_LABELS, TRADE_LABELS } from './labels';
 import type { ListName } from './links';
 import { SaleRow } from './sales-card';
-import { countPayments } from './upcoming-card';
 
 const isKeyOf = <Table extends object>(table: Table, key: string): key is keyof Table & string =>
   Object.keys(table).includes(key);
@@ -48,7 +47,7 @@ function Shares({ title, shares, counted }: SharesProps): ReactElement {
 
 function Dues({ title, dues }: { title: string; dues: Due[] }): ReactElement {
   const money = useMoney();
-  const subtitle = `${money(amountDue(dues))} · ${countPayments(dues.length)}`;
+  const subtitle = `${formatDues(dues, money)} · ${countPayments(dues.length)}`;
   return (
     <ListScreen title={title} subtitle={subtitle} rows={dues} keyOf={keyOfDue}>
       {(due) => <DueRow {...due} />}

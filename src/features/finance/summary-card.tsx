@@ -86,7 +86,7 @@ export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
 const useStyles = makeStyles((palette) => ({
   figure: { minHeight: TARGET, maxWidth: '100%', borderRadius: radius.s },
   // A long amount takes a line of its own rather than breaking in two.
-  half: { flexGrow: 1, minWidth: '47%' },
+  half: { minWidth: '47%' },
   lines: { marginBottom: -space.s, borderTopWidth: 1, borderColor: palette.line },
   rule: { paddingTop: space.m },
 }));

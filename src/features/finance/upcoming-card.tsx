@@ -1,7 +1,7 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { CappedRows } from '@/components/long-lists';
-import { amountDue, dueGroupsOf, type Due, type DueGroup } from '@/domain/finance/due';
+import { dueGroupsOf, type Due, type DueGroup } from '@/domain/finance/due';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
@@ -10,14 +10,11 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { AmountRow } from './amount-row';
-import { DueRow, keyOfDue } from './due-row';
+import { countPayments, DueRow, formatDues, keyOfDue } from './due-row';
 import { DUE_GROUP_LABELS } from './labels';
 import { listAddress, openList } from './links';
 
 const ROWS_SHOWN: Record<DueGroup, number> = { overdue: 3, next60: 8, later: 0, noDate: 0 };
-
-export const countPayments = (count: number): string =>
-  plural(count, { one: '# payment', other: '# payments' });
 
 function Group({ group, dues }: { group: DueGroup; dues: Due[] }): ReactElement | null {
   const styles = useStyles();
@@ -30,7 +27,7 @@ function Group({ group, dues }: { group: DueGroup; dues: Due[] }): ReactElement 
       <AmountRow
         title={title}
         detail={most === 0 ? countPayments(dues.length) : undefined}
-        figure={money(amountDue(dues))}
+        figure={formatDues(dues, money)}
         tone={group === 'overdue' ? 'red' : 'text'}
         onPress={() => openList('due', group)}
       />

@@ -57,9 +57,9 @@ function TwoLineRow({ item, what, when, tone, action }: LinesProps): ReactElemen
   return <ItemRow item={item} detail={detail} action={action} />;
 }
 
-/** "2 days late · 8 Mar", "Due in 5 days · 15 Mar" or "No date yet". */
+/** "2 days late · 8 Mar", "Due in 5 days · 15 Mar" or "No date". */
 function describeDueDate(dueDate: Day | null, today: Day): string {
-  if (dueDate === null) return t`No date yet`;
+  if (dueDate === null) return t`No date`;
   const daysLeft = daysBetween(today, dueDate);
   const daysLate = -daysLeft;
   const count =
