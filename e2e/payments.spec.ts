@@ -215,10 +215,10 @@ test('a cancelled order moves to its shelf, and what the shop kept stays in Fina
   await savePreorder(page);
   await button(page, 'Cancel order').click();
   await field(page, 'Refund').fill('120');
-  await button(dialog(page), 'Cancel order').click();
+  await button(page, 'Yes, cancel it').click();
   await expect(page.getByText('A refund cannot be more than you paid')).toBeVisible();
   await field(page, 'Refund').fill('70');
-  await button(dialog(page), 'Cancel order').click();
+  await button(page, 'Yes, cancel it').click();
   await expect(card(page)).toContainText(/\$300.00.*\$100.00Refund\$70.00Kept by the shop\$30.00/);
   await expectFigures(page, 'Total spent: $30.00', 'Total paid: $30.00', 'Outstanding: $0.00');
 

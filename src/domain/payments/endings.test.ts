@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anyItem } from '../../../test/arbitraries';
+import { anyItem } from '@test/arbitraries';
 import { figuresOf } from '../finance/figures';
 import { MAX_AMOUNT } from '../money';
 import { newInstalment, newPurchase } from '../records';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anyAmount } from '../../../test/arbitraries';
+import { anyAmount } from '@test/arbitraries';
 import { newInstalment, newPurchase } from '../records';
 import { INSTALMENT_KINDS } from '../types';
 import {

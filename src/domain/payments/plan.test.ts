@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { anyAmount, anyDay } from '../../../test/arbitraries';
+import { anyAmount, anyDay } from '@test/arbitraries';
 import { UNKNOWN_DAY } from '../days';
 import { smallestUnit, sumOf } from '../money';
 import { newInstalment, newItem, newPurchase } from '../records';

@@ -76,7 +76,7 @@ export function CancelSheet({ item, purchase, onClose }: Props): ReactElement {
   return (
     <FormSheet<Values>
       title={cancelledAt ? t`Change refund` : t`Cancel this order?`}
-      action={cancelledAt ? t`Save` : t`Cancel order`}
+      action={cancelledAt ? t`Save` : t`Yes, cancel it`}
       schema={schema}
       initial={{ cancelledAt: cancelledAt ?? today, paid, refund: paid === 0 ? 0 : refund }}
       onSave={(values) => edit(item, done, (latest) => cancelled(latest, values as Cancellation))}
