@@ -48,6 +48,7 @@ test('acceptance check 12: items, modules and photos return from a manual backup
   await itemLinks(page).click();
   await button(page, 'Delete').click();
   await button(dialog(page), 'Delete').click();
+  await expect(text(page, 'No items yet')).toBeVisible();
   await page.goto('/deleted');
   await button(page, 'Remove all').click();
   await button(dialog(page), 'Remove for good').click();

@@ -136,6 +136,7 @@ test('many items are changed and deleted at once, with Undo', async ({ page }) =
   await button(page, 'Set where they are kept').click();
   await field(page, 'Kept in').fill('Attic');
   await button(page, 'Apply').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByRole('searchbox').fill('attic');
   await expectShown(page, ['One', 'Two']);
   await select();

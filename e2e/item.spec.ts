@@ -29,6 +29,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
         await button(page, 'Edit').click();
         await expect(field(page, 'Started on')).toHaveValue('2026-03-01');
         await save(page, 'Dress');
+        await expect(page).not.toHaveURL(/edit/);
         await page.reload();
       }
       await expect(text(page, 'Mar 1, 2026')).toBeVisible();
@@ -97,8 +98,7 @@ test('a double tap on Save makes one item, and tags are suggested from earlier o
 
 test('a full disk is told, and keeps the form', async ({ page, context, baseURL }) => {
   await page.goto('/item/new?category=head');
-  await field(page, 'Name').fill('Head');
-  await button(page, 'Tags, notes and characters').click();
+  await expect(field(page, 'Name')).toBeVisible();
   const browser = await context.newCDPSession(page);
   await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL!, quotaSize: 1 });
   await page.reload();

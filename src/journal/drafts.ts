@@ -21,6 +21,7 @@ export async function keepDraft(
 }
 
 export async function dropDraft(journal: Journal, address: string): Promise<void> {
+  if (!(await journal.inTurn(({ device }) => device(DRAFTS)[address]))) return;
   await journal.write((snapshot) => {
     const others = Object.entries(snapshot.device(DRAFTS)).filter(([other]) => other !== address);
     return { device: DRAFTS.set(Object.fromEntries(others)), keepsakes: { [`draft ${address}`]: null } };

@@ -1,5 +1,5 @@
 import { composeAsync } from 'expo-mail-composer';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 interface Mail {
   /** Empty for no recipient. */
@@ -11,11 +11,14 @@ interface Mail {
 /** Answers whether a mail app was asked to open. Whether anything was sent cannot be known. */
 export function composeMail({ to, subject, body }: Mail): Promise<boolean> {
   const link = `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
-  // The composer of iOS needs an Apple Mail account; a link reaches any mail app.
-  return composeAsync({ recipients: to ? [to] : [], subject, body })
-    .catch(() => Linking.openURL(link))
-    .then(
-      () => true,
-      () => false,
-    );
+  const openLink = () => Linking.openURL(link);
+  // The composer of iOS needs an Apple Mail account, and that of the web writes spaces as plus signs.
+  const opening =
+    Platform.OS === 'web'
+      ? openLink()
+      : composeAsync({ recipients: to ? [to] : [], subject, body }).catch(openLink);
+  return opening.then(
+    () => true,
+    () => false,
+  );
 }

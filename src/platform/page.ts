@@ -14,7 +14,7 @@ export function onShortcut(_key: string, _action: () => void): () => void {
   return () => {};
 }
 
-/** Has the browser ask before the page is closed. Returns the way to stop. */
-export function askBeforeClosing(): () => void {
+/** Has the browser ask before the page is closed, and calls `onBack` in place of its Back. Returns the way to stop. */
+export function holdPage(_onBack: () => void): () => void {
   return () => {};
 }

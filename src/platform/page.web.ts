@@ -1,13 +1,5 @@
 import type * as Page from './page';
 
-function listen<Type extends keyof WindowEventMap>(
-  type: Type,
-  listener: (event: WindowEventMap[Type]) => void,
-) {
-  addEventListener(type, listener);
-  return () => removeEventListener(type, listener);
-}
-
 export const applyColorScheme: typeof Page.applyColorScheme = (theme, background) => {
   document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
   document.body.style.background = background;
@@ -19,13 +11,29 @@ export const setPageTitle: typeof Page.setPageTitle = (title) => {
   document.title = `${title} · Doll Journal`;
 };
 
-export const onShortcut: typeof Page.onShortcut = (key, action) =>
-  listen('keydown', (event) => {
+export const onShortcut: typeof Page.onShortcut = (key, action) => {
+  function listener(event: KeyboardEvent) {
     const isTyping = event.target instanceof Element && event.target.closest('input, textarea, [aria-modal]');
     if (event.key !== key || event.ctrlKey || event.metaKey || event.altKey || isTyping) return;
     event.preventDefault();
     action();
-  });
+  }
+  addEventListener('keydown', listener);
+  return () => removeEventListener('keydown', listener);
+};
 
-export const askBeforeClosing: typeof Page.askBeforeClosing = () =>
-  listen('beforeunload', (event) => event.preventDefault());
+export const holdPage: typeof Page.holdPage = (onBack) => {
+  const { state } = history;
+  const { href } = location;
+  const holding = new AbortController();
+  const { signal } = holding;
+  addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+  // The router follows the browser's Back without asking the screen, so it must not hear of it.
+  const stay = (event: Event) => {
+    event.stopImmediatePropagation();
+    history.pushState(state, '', href);
+    onBack();
+  };
+  addEventListener('popstate', stay, { signal, capture: true });
+  return () => holding.abort();
+};

@@ -6,7 +6,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { AnySchema } from 'yup';
 import type { Id } from '@/domain/types';
-import { askBeforeClosing } from '@/platform/page';
+import { holdPage } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
 import { goBack, Screen } from '@/ui/screen';
 import { confirmDiscard, Form, useRecordForm } from './record-form';
@@ -44,8 +44,8 @@ export function EditorScreen<Values extends FieldValues>({
   const record = useRecordForm(schema, initial);
   const { isDirty } = record.form.formState;
   const saved = useRef(false);
-  const keepDraft = useDraft(record.form, address, photosOf);
-  useEffect(() => (isDirty ? askBeforeClosing() : undefined), [isDirty]);
+  const draft = useDraft(record.form, address, photosOf);
+  useEffect(() => (isDirty ? holdPage(goBack) : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
@@ -53,6 +53,8 @@ export function EditorScreen<Values extends FieldValues>({
   async function save(next: (values: Values) => void) {
     if (saved.current || !(await record.submit(onSave))) return;
     saved.current = true;
+    // Before leaving: a draft that outlived its save would be offered, and saved, a second time.
+    await draft.drop();
     next(record.form.getValues());
   }
 
@@ -62,7 +64,7 @@ export function EditorScreen<Values extends FieldValues>({
       leading={<IconButton label={t`Cancel`} icon={X} onPress={goBack} />}
       actions={<Button kind="primary" label={t`Save`} busy={record.saving} onPress={() => save(onSaved)} />}
     >
-      <KeepDraftContext value={keepDraft}>
+      <KeepDraftContext value={draft.keep}>
         <Form of={record}>{children}</Form>
       </KeepDraftContext>
       {onAnother && <Button kind="plain" label={t`Save and add another`} onPress={() => save(onAnother)} />}

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
-import { createContext, use, useEffect, useEffectEvent, type Context } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, type Context } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import type { Id } from '@/domain/types';
 import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
@@ -24,8 +24,9 @@ export function useDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   address: string,
   photosOf: (values: Values) => Id[],
-): KeepDraft {
+): Record<'keep' | 'drop', () => Promise<void>> {
   const journal = useJournal();
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function keep() {
     const values = form.getValues();
@@ -34,6 +35,12 @@ export function useDraft<Values extends FieldValues>(
     return quietly(keepDraft(journal, address, Object.fromEntries(changed), photosOf(values)));
   }
 
+  function drop() {
+    clearTimeout(timer.current);
+    return quietly(dropDraft(journal, address));
+  }
+
+  const dropLatest = useEffectEvent(drop);
   const keepLatest = useEffectEvent(keep);
   useEffect(() => {
     const draft = journal.snapshot.device(DRAFTS)[address] ?? {};
@@ -41,20 +48,18 @@ export function useDraft<Values extends FieldValues>(
       form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
       showToast({ message: t`Your unsaved changes were kept.` });
     }
-    let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = form.subscribe({
       formState: { values: true },
       callback() {
-        clearTimeout(timer);
-        timer = setTimeout(keepLatest, PAUSE_MS);
+        clearTimeout(timer.current);
+        timer.current = setTimeout(() => keepLatest(), PAUSE_MS);
       },
     });
     return () => {
       stop();
-      clearTimeout(timer);
-      void quietly(dropDraft(journal, address));
+      void dropLatest();
     };
   }, [form, journal, address]);
 
-  return keep;
+  return { keep, drop };
 }

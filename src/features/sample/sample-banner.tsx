@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { leaveSample, useSession } from '@/state/services';
 import { Button } from '@/ui/button';
@@ -6,6 +7,12 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+
+function leave() {
+  leaveSample();
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}
 
 export function SampleBanner(): ReactElement | null {
   const styles = useStyles();
@@ -18,7 +25,7 @@ export function SampleBanner(): ReactElement | null {
         tone="accent"
         style={styles.words}
       >{t`Sample collection. Nothing here is kept.`}</Text>
-      <Button kind="plain" label={t`Leave`} aria-label={t`Leave the sample`} onPress={leaveSample} />
+      <Button kind="plain" label={t`Leave`} aria-label={t`Leave the sample`} onPress={leave} />
     </Row>
   );
 }
