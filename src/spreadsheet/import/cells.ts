@@ -44,7 +44,7 @@ function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Faul
 export function readerOf(key: ColumnKey, index: number, sheet: Sheet): (cell: Cell) => Reading {
   const { kind, words } = COLUMNS[key];
   const { lines, columns, interview, from1904, today } = sheet;
-  const cellsAt = (at: number) => [...new Set(lines.map(({ cells }) => cells[at] ?? ''))];
+  const cellsAt = (at: number) => lines.map(({ cells }) => cells[at] ?? '').filter((cell) => cell !== '');
   const cellsOfKind = (test: (other: ColumnKey) => boolean) => () =>
     columns.flatMap((other) =>
       other.target in COLUMNS && test(other.target as ColumnKey) ? cellsAt(other.index) : [],

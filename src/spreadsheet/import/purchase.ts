@@ -1,6 +1,6 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_AMOUNT, sumOf } from '@/domain/money';
-import { isFee } from '@/domain/payments/instalments';
+import { byKind, isFee } from '@/domain/payments/instalments';
 import { newInstalment, newPurchase } from '@/domain/records';
 import { paidOn } from '@/domain/status';
 import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Purchase } from '@/domain/types';
@@ -17,9 +17,11 @@ const isOpen = ({ paidAt }: Instalment) => paidAt === null;
 /** The purchase exactly as the row's cells state it. */
 export function statedPurchase(row: Row): Purchase {
   const instalments = INSTALMENT_KINDS.flatMap((kind) => {
-    const isStated = row.mentions(kind) || row.peek(`${kind}.amount`) === null || row.has('journalId');
+    const amount = row.peek(`${kind}.amount`);
+    // In a collector's own sheet a lone 0 means that there is no such payment.
+    const isStated = row.mentions(kind) || amount === null || (amount === 0 && row.has('journalId'));
     const values = row.fields<Instalment>(kind);
-    return isStated && (row.has(`${kind}.amount`) || row.mentions(kind)) ? [newInstalment(kind, values)] : [];
+    return isStated ? [newInstalment(kind, values)] : [];
   });
   const listed = row.take('morePayments');
   const more = listed ? readPayments(listed) : [];
@@ -27,9 +29,7 @@ export function statedPurchase(row: Row): Purchase {
   return newPurchase({
     foreignPrice: row.foreignPrice,
     ...row.fields<Purchase>('purchase'),
-    instalments: INSTALMENT_KINDS.flatMap((kind) =>
-      [...instalments, ...(more ?? [])].filter((one) => one.kind === kind),
-    ),
+    instalments: instalments.concat(more ?? []).sort(byKind),
   });
 }
 
@@ -135,7 +135,7 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
     const amount = restOf(purchase);
     if (isPaidUp && (amount ?? !hasParts)) instalments.push(newInstalment('final', { amount, paidAt }));
   }
-  instalments.sort((a, b) => INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind));
+  instalments.sort(byKind);
   if (isKnown(paidAt) && !instalments.some((payment) => payment.paidAt === paidAt)) row.keep('paidAt');
   if (instalments.length > 0) purchase.manualStatus = null;
 

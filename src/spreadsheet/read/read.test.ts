@@ -102,7 +102,7 @@ describe('amounts', () => {
 
 describe('refusals name the file', () => {
   const refusalOf = (content: string | Uint8Array) => preview(content).catch((error: Error) => error.message);
-  const huge = zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') });
+  const huge = zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }, { level: 0 });
   // The size that the archive's directory declares for its one part.
   new DataView(huge.buffer).setUint32(Buffer.from(huge).indexOf('PK\x01\x02') + 24, 201 * 2 ** 20, true);
 
