@@ -72,11 +72,12 @@ test('a character’s page gathers its parts, cost and makeup, and Undo brings i
     { name: 'Blue wig', category: 'wig', purchase: { ...paid, totalPrice: '25.00' } },
   ]);
   await addCharacter(page, 'Aria', ['Spring head', 'Old head', 'Slim body'], async () => {
-    for (const [index, [key, value]] of Object.entries({ Likes: 'Tea', Age: '19' }).entries()) {
-      await button(page, 'Add trait').click();
-      await field(group(page, `Trait ${index + 1}`), 'Trait').fill(key);
-      await field(group(page, `Trait ${index + 1}`), 'Value').fill(value);
-    }
+    await button(page, 'Likes').click();
+    await expect(field(page, 'Value')).toBeFocused();
+    await field(page, 'Value').fill('Tea');
+    await button(page, 'Add trait').click();
+    await field(group(page, 'Trait 2'), 'Trait').fill('Age');
+    await field(group(page, 'Trait 2'), 'Value').fill('19');
     await button(group(page, 'Trait 2'), 'Move or remove').click();
     await button(page, 'Move up').click();
   });

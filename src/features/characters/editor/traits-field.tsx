@@ -5,32 +5,38 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form/form-field';
 import { line } from '@/domain/field-kinds';
 import { CHARACTER_FIELDS } from '@/domain/fields';
-import { byPopularity } from '@/domain/text';
+import { byPopularity, distinct } from '@/domain/text';
 import type { Character } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Chip, ChipGroup } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Menu, type MenuEntry } from '@/ui/menu';
 import { space } from '@/ui/tokens';
 
+const MOST_SUGGESTIONS = 8;
 const KEY = line(() => t`Trait`);
 const VALUE = line(() => t`Value`);
 
 function suggestedKeys(characters: readonly Character[]): string[] {
   const earlier = byPopularity(characters.flatMap(({ traits }) => traits.map((trait) => trait.key)));
-  return [...earlier, t`Age`, t`Birthday`, t`Personality`, t`Likes`, t`Dislikes`, t`Pronouns`];
+  return distinct([...earlier, t`Age`, t`Birthday`, t`Personality`, t`Likes`, t`Dislikes`, t`Pronouns`]);
 }
 
 export function TraitsField(): ReactElement {
   const { fields, append, move, remove } = useFieldArray<Character, 'traits'>({ name: 'traits' });
   const { snapshot } = useJournal();
   const [usual] = useState(() => suggestedKeys(snapshot.characters));
+  const used = useWatch({ compute: ({ traits }: Character) => traits.map((trait) => trait.key) });
+  const suggested = usual.filter((key) => !used.includes(key)).slice(0, MOST_SUGGESTIONS);
+  const add = (key: string) =>
+    append({ key, value: '' }, { focusName: `traits.${fields.length}.${key ? 'value' : 'key'}` });
   const [menuAt, setMenuAt] = useState<number | null>(null);
   const titleAt = (index: number, number = index + 1) => t`Trait ${number}`;
   const actionsAt = (index: number): MenuEntry[] => [
@@ -45,7 +51,7 @@ export function TraitsField(): ReactElement {
       {fields.map(({ id }, index) => (
         <Row key={id} role="group" aria-label={titleAt(index)} style={styles.trait}>
           <View style={styles.key}>
-            <FormField name={`traits.${index}.key`} field={KEY} usual={usual} />
+            <FormField name={`traits.${index}.key`} field={KEY} />
           </View>
           <View style={styles.value}>
             <FormField name={`traits.${index}.value`} field={VALUE} />
@@ -58,7 +64,12 @@ export function TraitsField(): ReactElement {
           />
         </Row>
       ))}
-      <Button icon={Plus} label={t`Add trait`} onPress={() => append({ key: '', value: '' })} />
+      <ChipGroup label={t`Suggestions`} scrollInset={0}>
+        {suggested.map((key) => (
+          <Chip key={key} label={key} icon={Plus} onPress={() => add(key)} />
+        ))}
+      </ChipGroup>
+      <Button icon={Plus} label={t`Add trait`} onPress={() => add('')} />
       {menuAt !== null && (
         <Menu title={titleAt(menuAt)} entries={actionsAt(menuAt)} onClose={() => setMenuAt(null)} />
       )}

@@ -33,7 +33,8 @@ function LinkSheet({ characterId, startWith, onClose }: LinkProps): ReactElement
 
 export function PartsCard({ characterId, parts }: { characterId: Id; parts: Parts }): ReactElement {
   const [linking, setLinking] = useState<PartFilter | null>(null);
-  const columns = useWindowDimensions().width < 600 ? 3 : 4;
+  const { width } = useWindowDimensions();
+  const columns = width < 360 ? 2 : width < 600 ? 3 : 4;
   const groups = PART_GROUPS.filter((group) => group !== 'belongings' || parts.current[group].length > 0);
   return (
     <Card
