@@ -22,18 +22,19 @@ export const onShortcut: typeof Page.onShortcut = (key, action) => {
   return () => removeEventListener('keydown', listener);
 };
 
+let held: { state: unknown; href: string; onBack: () => void } | null = null;
+
+addEventListener('beforeunload', (event) => held && event.preventDefault());
+
+// The router follows the browser's Back without asking the screen. This listener comes before its own.
+addEventListener('popstate', (event) => {
+  if (!held) return;
+  event.stopImmediatePropagation();
+  history.pushState(held.state, '', held.href);
+  held.onBack();
+});
+
 export const holdPage: typeof Page.holdPage = (onBack) => {
-  const { state } = history;
-  const { href } = location;
-  const holding = new AbortController();
-  const { signal } = holding;
-  addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
-  // The router follows the browser's Back without asking the screen, so it must not hear of it.
-  const stay = (event: Event) => {
-    event.stopImmediatePropagation();
-    history.pushState(state, '', href);
-    onBack();
-  };
-  addEventListener('popstate', stay, { signal, capture: true });
-  return () => holding.abort();
+  held = { state: history.state, href: location.href, onBack };
+  return () => void (held = null);
 };
