@@ -1,7 +1,7 @@
 import { totalsOf, type Figures } from './finance/figures';
 import type { Cents, Item } from './types';
 
-export interface CharacterCost extends Figures {
+interface CharacterCost extends Figures {
   /** All that is left to pay, whether or not a payment has been planned for it. */
   owed: Cents;
 }

@@ -58,7 +58,7 @@ const BY_SCALE: Measure = {
   reason: (clothesScale, bodyScale) => t`${clothesScale} clothes, ${bodyScale} body`,
 };
 
-export const FIT_RULES: readonly FitRule[] = [
+const FIT_RULES: readonly FitRule[] = [
   {
     part: 'wig',
     doll: 'head',
