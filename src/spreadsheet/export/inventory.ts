@@ -13,7 +13,7 @@ import { shelfOf } from '@/domain/shelves';
 import { compareText, distinct } from '@/domain/text';
 import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
 
-export const MAX_INVENTORY = 5000;
+const MAX_INVENTORY = 5000;
 
 export interface InventoryOptions {
   currency: string;
@@ -34,7 +34,7 @@ tr { break-inside: avoid } .heading { break-after: avoid }
 th, td { padding: 2mm 0; text-align: left; vertical-align: top; border-bottom: 0.2mm solid #ddd2cd; overflow-wrap: anywhere }
 small { display: block; font-size: 8.5pt }
 img { display: block; width: 22mm; height: 22mm; object-fit: cover; border-radius: 2mm }
-.photo { width: 26mm } .amount { width: 30mm; text-align: right; font-variant-numeric: tabular-nums }
+.amount { width: 32mm; text-align: right; font-variant-numeric: tabular-nums }
 .sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
 
 const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
@@ -106,6 +106,7 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
     rows.push(sumRow('sum', t`Subtotal`, group));
   }
 
+  const photoWidth = items.some(({ photoIds }) => photoIds.length > 0) ? 26 : 0;
   const title = escape(t`Collection inventory`);
   const summary = escape(
     `${formatDay(today)} · ${plural(items.length, { one: '# item', other: '# items' })}`,
@@ -115,6 +116,6 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
   );
   return `<!doctype html><html lang="${escape(i18n.locale)}"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head>
 <body><h1>${title}</h1><p>${summary}</p><table>
-<thead><tr><th class="photo"></th><th>${escape(t`Item`)}</th>${priceCells('th', t`Price paid`, t`Estimated value`)}</tr></thead>
+<thead><tr><th style="width: ${photoWidth}mm"></th><th>${escape(t`Item`)}</th>${priceCells('th', t`Price paid`, t`Estimated value`)}</tr></thead>
 <tbody>${rows.join('\n')}${sumRow('sum total', t`Total`, items)}</tbody></table>${showPrices ? `<p>${note}</p>` : ''}</body></html>`;
 }

@@ -19,7 +19,7 @@ export interface SheetColumn {
   target: Target;
 }
 
-export interface Layout {
+interface Layout {
   header: Line | undefined;
   /** No header was understood, so the columns were matched by their cells. */
   isGuessed: boolean;
@@ -34,12 +34,16 @@ const isDate = (cell: Cell) => DAY_ORDERS.some((order) => readDay(cell, order));
 const isFigure = (cell: Cell) => isAmount(cell) || isDate(cell);
 const isYesOrNo = (cell: Cell) => ['yes', 'no'].includes(PLAIN_WORDS.meaningOf(String(cell)) ?? '');
 
-/** "Price (€)", "Price USD" and "名称/Name" mean what their known part does. */
+const WITH_SHIPPING = /(incl\S*|inc\.?|with|w\/|\+) ?(ship|post)|含[邮运]|包邮|送料込/i;
+
+/** "Price (€)", "Date (sold)" and "名称/Name" mean what their known part does. */
 function meaningsOf(header: Cell): readonly ColumnKey[] {
   const whole = String(header).normalize('NFKC');
   const bare = splitSign(whole).rest.replace(/\([^)]*\)|\[[^\]]*\]| in$/g, '');
-  const tries = [whole, bare, ...bare.split(/[/\n]|(?<=[^\0-\x7f]) +(?=[a-z])/i)];
-  return tries.map((text) => HEADERS.meaningsOf(text)).find(({ length }) => length > 0) ?? [];
+  const turned = whole.replace(/^(.*)\((.*)\)$/, '$2 $1');
+  const tries = [whole, turned, bare, ...bare.split(/[/\n]|(?<=[^\0-\x7f]) +(?=[a-z])/i)];
+  const meanings = tries.map((text) => HEADERS.meaningsOf(text)).find(({ length }) => length > 0) ?? [];
+  return meanings[0] === 'price' && WITH_SHIPPING.test(whole) ? ['purchase.totalPrice'] : meanings;
 }
 
 function fits(key: ColumnKey, cell: Cell): boolean {

@@ -82,6 +82,9 @@ describe('amounts', () => {
     );
   });
 
+  test('the yen sign as a Japanese Excel saves it', () =>
+    expect(readSheetAmount('\\12,800', 'thousands')).toBe(12800_00));
+
   test.each(['-5', '(5.00)', '10-20', '2 x 30', '40 each', '12%', '1.2.3', '1000000000'])(
     '%s is unreadable',
     (cell) => expect(readSheetAmount(cell, 'thousands')).toBeNull(),

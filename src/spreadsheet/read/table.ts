@@ -20,7 +20,7 @@ export interface Table {
 }
 
 export const MAX_ROWS = 100_000;
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 /** How far down the header may stand. */
 export const HEADER_ROOM = 50;
 

@@ -10,13 +10,15 @@ const SIGNS: Record<string, string> = {
   ...{ 'JP¥': 'JPY', 円: 'JPY', YEN: 'JPY', 日元: 'JPY', '₩': 'KRW', 원: 'KRW', WON: 'KRW', 韩元: 'KRW' },
   ...{ '€': 'EUR', EURO: 'EUR', EUROS: 'EUR', '£': 'GBP', KR: 'SEK NOK DKK', ZŁ: 'PLN', KČ: 'CZK' },
   ...{ $US: 'USD', $CA: 'CAD', $AU: 'AUD', FR: 'CHF', RS: 'INR', RM: 'MYR', РУБ: 'RUB', 港币: 'HKD' },
+  // In Shift_JIS and EUC-KR the yen and won signs have the backslash's place.
+  '\\': 'JPY KRW',
   ...{ '₽': 'RUB', '₴': 'UAH', '₹': 'INR', '฿': 'THB', '₱': 'PHP', '₫': 'VND', '₪': 'ILS', '₺': 'TRY' },
 };
 
 const SIGN = Object.keys(SIGNS)
   .sort((a, b) => b.length - a.length)
   .join('|')
-  .replaceAll('$', '\\$');
+  .replace(/[$\\]/g, '\\$&');
 const ANY_SIGN = new RegExp(`(?<![A-Z])(?:${SIGN})(?![A-Z])`, 'gi');
 
 export const currenciesOf = (sign: string): string[] => (SIGNS[sign] ?? sign).split(' ');

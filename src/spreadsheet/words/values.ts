@@ -46,12 +46,13 @@ export const CREATION_WORDS: Vocabulary<CreationType> = new Vocabulary({
 export const PLAIN_WORDS: Vocabulary<'yes' | 'no' | 'unknown' | 'nothing' | 'free'> = new Vocabulary({
   yes: 'Yes, y, true, x, ok, done, paid, owned, have, arrived, received, delivered, sold, ✓, ✔, ☑, ✅ | 是, 有, 已付, 已到, 已到家, 已出 | はい, あり, 済, 済み, ○, ◯',
   no: 'No, n, false, not yet, unpaid, not paid, pending, ✗, ✘, ❌ | 否, 没有, 未付, 未到 | いいえ, 未, まだ, ×',
-  unknown: 'Unknown, ?, ??, ???, tbd, tba, tbc, not known | 未知, 待定, 不详 | 不明, 未定',
+  unknown: 'Unknown, ?, tbd, tba, tbc, not known | 未知, 待定, 不详 | 不明, 未定',
   nothing: 'None, n/a, null, nil, nan | 无, 暂无 | なし, 無し, 無',
   free: 'Free, free shipping | 免费, 包邮 | 無料, 送料無料',
 });
 
-const TOTAL = '(grand |sub-? ?)?totals?|sum|summe|gesamt|合计|总计|小计|共计|总价|合計|總計|小計|総計|総額';
+const TOTAL =
+  '(grand |sub-? ?)?totals?|sum|average|平均|summe|gesamt|合计|总计|小计|共计|总价|合計|總計|小計|総計|総額';
 
 /** "Total", "Subtotal:", "Heads total", "Total spent (4 items)", but not "Total Eclipse head". */
 export const TOTAL_LABEL: RegExp = new RegExp(

@@ -1,8 +1,11 @@
 import { i18n } from '@lingui/core';
 import { fold } from '@/domain/text';
 
-/** What is left of a word for comparing: no case, accents, spaces or punctuation. */
-export const wordKey = (text: string): string => fold(text).replace(/[^\p{L}\p{N}✓✔☑✅✗✘❌○◯×?]/gu, '');
+/** What is left of a word for comparing: no case, accents, spaces or punctuation. A lone "?" is a word. */
+const wordKey = (text: string): string =>
+  fold(text)
+    .replace(/[^\p{L}\p{N}✓✔☑✅✗✘❌○◯×?]/gu, '')
+    .replace(/(?<=.)\?+$/, '');
 
 const LANGUAGES = ['en', 'zh', 'ja'];
 
