@@ -1,6 +1,7 @@
 import { compareText } from '../text';
 import type { Cents, Item } from '../types';
 import { figuresOf, isCounted } from './figures';
+import { compareDays } from './periods';
 
 export interface SoldItem {
   item: Item;
@@ -16,7 +17,7 @@ const soldOn = (item: Item) => item.sale?.soldAt ?? '';
 export const soldItemsOf = (items: readonly Item[]): SoldItem[] =>
   items
     .filter((item) => item.sale && isCounted(item))
-    .sort((a, b) => compareText(soldOn(b), soldOn(a)) || compareText(a.name, b.name))
+    .sort((a, b) => compareDays(soldOn(b), soldOn(a)) || compareText(a.name, b.name))
     .map((item) => {
       const { income, spent, net, unknownCosts } = figuresOf(item);
       return { item, income, spent, profit: item.sale!.price === null || unknownCosts > 0 ? null : net };
