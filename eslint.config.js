@@ -27,6 +27,7 @@ const zones = [
     from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
     message: 'Imports run down the layers, never up.',
   })),
+  { target: 'src', from: 'test', message: 'Only tests use the helpers of tests.' },
   { target: 'src/ui', from: ['src/state', 'src/journal'], message: 'The kit knows nothing about dolls.' },
   ...readdirSync(`${__dirname}/src/features`).map((feature) => ({
     target: `src/features/${feature}`,

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Item } from '@/domain/types';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
