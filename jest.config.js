@@ -28,6 +28,7 @@ function project(displayName, platform, extension) {
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: { ...preset.transform, '\\.po$': '<rootDir>/test/po-transform.js' },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES}|`),
     ),

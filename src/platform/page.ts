@@ -9,6 +9,8 @@ export function applyColorScheme(theme: 'light' | 'dark' | 'system', background:
 
 export function setPageTitle(_title: string): void {}
 
+export function setPageLanguage(_language: string): void {}
+
 /** Runs `action` when a key is pressed outside any field or dialog. Returns the way to stop. */
 export function onShortcut(_key: string, _action: () => void): () => void {
   return () => {};

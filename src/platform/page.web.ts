@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type * as Page from './page';
 
 export const applyColorScheme: typeof Page.applyColorScheme = (theme, background) => {
@@ -8,7 +9,12 @@ export const applyColorScheme: typeof Page.applyColorScheme = (theme, background
 };
 
 export const setPageTitle: typeof Page.setPageTitle = (title) => {
-  document.title = `${title} · Doll Journal`;
+  document.title = `${title} · ${t`Doll Journal`}`;
+};
+
+// Screen readers choose their voice by it, and browsers the Chinese or Japanese shape of a character.
+export const setPageLanguage: typeof Page.setPageLanguage = (language) => {
+  document.documentElement.lang = language;
 };
 
 export const onShortcut: typeof Page.onShortcut = (key, action) => {

@@ -1,6 +1,10 @@
 import { getLocales } from 'expo-localization';
 
-const [preferred] = getLocales();
+const locales = getLocales();
+const [preferred] = locales;
+
+/** The languages that the device's owner reads, the best first, as BCP 47 tags. */
+export const deviceLanguages: readonly string[] = locales.map(({ languageTag }) => languageTag);
 
 /** How the device writes numbers and dates, as a BCP 47 tag. */
 export const deviceLocale: string = preferred.languageTag;

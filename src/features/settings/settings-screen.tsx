@@ -18,6 +18,7 @@ import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { CurrencySheet } from './currency-sheet';
+import { LanguageChoice } from './language-choice';
 
 const THEME_LABELS = { system: () => t`System`, light: () => t`Light`, dark: () => t`Dark` };
 
@@ -52,6 +53,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
             onChange={(theme) => change({ theme })}
           />
         </Labelled>
+        <LanguageChoice />
       </Card>
       {backups}
       <Card tight title={t`Your collection`}>
