@@ -34,7 +34,7 @@ tr { break-inside: avoid } .heading { break-after: avoid }
 th, td { padding: 2mm 0; text-align: left; vertical-align: top; border-bottom: 0.2mm solid #ddd2cd; overflow-wrap: anywhere }
 small { display: block; font-size: 8.5pt }
 img { display: block; width: 22mm; height: 22mm; object-fit: cover; border-radius: 2mm }
-.amount { width: 32mm; text-align: right; font-variant-numeric: tabular-nums }
+.amount { width: 33mm; padding-left: 3mm; text-align: right; font-variant-numeric: tabular-nums }
 .sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
 
 const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
