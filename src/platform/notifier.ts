@@ -51,6 +51,9 @@ export const notifier: Notifier = {
         identifier: id,
         content: { title, body, sound: true, data: { itemId } },
         trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
+      }).catch((error: unknown) => {
+        // iOS refuses a time that has passed, in whole seconds. The later ones must still be scheduled.
+        if (at.getTime() > Date.now() + 1000) throw error;
       });
     }
   },

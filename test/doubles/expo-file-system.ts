@@ -14,18 +14,20 @@ export const phone = {
   grantWithdrawn: false,
   /** A provider that runs out of room may stop without an error. */
   cutsCopiesShort: false,
+  /** How often a picked folder was listed, which is slow. */
+  listings: 0,
   wipe() {
     for (const folder of ['document', 'cache']) {
       fs.rmSync(join(root, folder), { recursive: true, force: true });
       fs.mkdirSync(join(root, folder));
     }
-    Object.assign(phone, { pickedFolder: null, grantWithdrawn: false, cutsCopiesShort: false });
+    Object.assign(phone, { pickedFolder: null, grantWithdrawn: false, cutsCopiesShort: false, listings: 0 });
   },
 };
 phone.wipe();
 
 class Entry {
-  readonly uri: string;
+  uri: string;
 
   constructor(...parts: Part[]) {
     this.uri = parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
@@ -35,17 +37,22 @@ class Entry {
     return this.uri.startsWith('content:');
   }
 
+  /** Without its grant a folder looks empty and its files look gone. Only reading and writing fail. */
+  get isHidden() {
+    return this.isPicked && phone.grantWithdrawn;
+  }
+
   get path() {
-    if (this.isPicked && phone.grantWithdrawn) throw new Error('Missing permission');
+    if (this.isHidden) throw new Error('Missing permission');
     return fileURLToPath(this.uri.replace(/^content:/, 'file:'));
   }
 
   get name() {
-    return basename(this.path);
+    return basename(decodeURIComponent(this.uri));
   }
 
   get exists() {
-    return fs.existsSync(this.path);
+    return !this.isHidden && fs.existsSync(this.path);
   }
 
   delete() {
@@ -82,6 +89,7 @@ export class File extends Entry {
   async move(destination: File, options?: { overwrite: boolean }) {
     await this.copy(destination, options);
     this.delete();
+    this.uri = destination.uri;
   }
 
   open(mode = 'r+') {
@@ -92,6 +100,7 @@ export class File extends Entry {
       writeBytes: (bytes: Uint8Array) =>
         void (handle.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset)),
       readBytes(length: number) {
+        if (handle.offset < 0 || length < 0) throw new Error('iOS would end the app here');
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
       },
@@ -119,6 +128,8 @@ export class Directory extends Entry {
   }
 
   list() {
+    if (this.isHidden) return [];
+    if (this.isPicked) phone.listings++;
     return fs
       .readdirSync(this.path, { withFileTypes: true })
       .map((entry) => new (entry.isDirectory() ? Directory : File)(this, encodeURIComponent(entry.name)));

@@ -15,6 +15,8 @@ const fresh = () => ({
   answer: 'allow' as 'allow' | 'deny',
   questions: 0,
   permission: { status: Platform.OS === 'android' ? 'denied' : 'undetermined', canAskAgain: true },
+  /** The device's clock, which only `passTime` moves. */
+  now: new Date(0),
   channels: new Set<string>(),
   pending: new Map<string, Request>(),
   lastResponse: null as NotificationResponse | null,
@@ -24,6 +26,7 @@ export const system = {
   ...fresh(),
   reset: () => void Object.assign(system, fresh()),
   passTime(now: Date) {
+    system.now = now;
     for (const [id, { trigger }] of system.pending) if (trigger.date <= now) system.pending.delete(id);
   },
   tap(request: Pick<Request, 'content'>) {
@@ -55,6 +58,10 @@ export async function scheduleNotificationAsync(request: Request) {
   if (trigger.type !== 'date') throw new Error(`Trigger of type: ${trigger.type} is not supported`);
   if (Platform.OS === 'android' && !system.channels.has(trigger.channelId!))
     throw new Error('No such channel');
+  if (trigger.date <= system.now) {
+    if (Platform.OS === 'ios') throw new Error('Failed to schedule notification');
+    return identifier;
+  }
   if (system.pending.has(identifier) || system.pending.size < MOST_PENDING)
     system.pending.set(identifier, request);
   return identifier;

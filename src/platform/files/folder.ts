@@ -8,6 +8,8 @@ export function storedFile(file: File, name: string = file.name): StoredFile {
     size,
     source: file.uri,
     async read(offset, length) {
+      // A damaged ZIP can point anywhere, and iOS ends the app at a negative number.
+      if (offset < 0 || offset >= size || length <= 0) return new Uint8Array(0);
       const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = offset;
@@ -21,10 +23,15 @@ export function storedFile(file: File, name: string = file.name): StoredFile {
 
 /** Also for a folder that the collector picked on Android, whose files have no path and are found by listing it. */
 export function folderAt(directory: Directory): Folder {
-  const find = (name: string) =>
-    directory.list().find((entry): entry is File => entry instanceof File && entry.name === name);
+  // A listing there asks the provider about every file, on the JavaScript thread, so the last one is kept.
+  let listed = new Map<string, File>();
+  function listFiles() {
+    const files = directory.list().filter((entry) => entry instanceof File);
+    return (listed = new Map(files.map((file) => [file.name, file])));
+  }
+  const find = (name: string) => (listed.get(name)?.exists ? listed : listFiles()).get(name);
   return {
-    list: async () => directory.list().map((entry) => entry.name),
+    list: async () => [...listFiles().keys()],
     async open(name) {
       const file = find(name);
       if (!file) throw new Error(`${name} is not in the folder`);

@@ -1,13 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { storedFile } from './folder';
 import type { NewFile, StoredFile } from './types';
 
 /** Null if the collector cancels. Any file can be picked: what it is shows when it is read. */
 export async function pickFile(): Promise<StoredFile | null> {
-  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-  return picked ? storedFile(new File(picked.uri), picked.name) : null;
+  // On Android the picker would copy on the main thread, and a large backup would freeze the app.
+  const isCopied = Platform.OS === 'ios';
+  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: isCopied })).assets ?? [];
+  if (!picked) return null;
+  // All picked files share one name here, so that old ones do not pile up.
+  const copy = new File(Paths.cache, 'picked-file');
+  await new File(picked.uri)[isCopied ? 'move' : 'copy'](copy, { overwrite: true });
+  return storedFile(copy, picked.name);
 }
 
 /** Gives a file to the collector: the share sheet on a phone, a download in a browser. */
