@@ -31,12 +31,13 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function Frame({ children }: { children: ReactNode }): ReactElement {
+/** A new language mounts everything afresh, so that no old word stays on a screen or in a reminder. */
+export function Frame({ language, children }: { language: string; children: ReactNode }): ReactElement {
   const theme = useSelected(useJournal(), ({ settings }) => settings.theme);
   useUpkeep();
   return (
     <ThemeProvider theme={theme}>
-      <Screens>{children}</Screens>
+      <Screens key={language}>{children}</Screens>
     </ThemeProvider>
   );
 }

@@ -9,6 +9,7 @@ import { KeyboardProvider } from '@/ui/keyboard';
 import { ThemeProvider } from '@/ui/theme';
 import { HEADING_FONT } from '@/ui/tokens';
 import { Frame } from './frame';
+import { useLanguage } from './language';
 import { ObstacleNotice } from './notices';
 import { openOwnJournal, useObstacle } from './opening';
 
@@ -19,9 +20,9 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
   const [fontLoaded, fontError] = useFonts({ [HEADING_FONT]: Fraunces_600SemiBold });
   const isOpen = useSession(({ own }) => own !== null);
   const obstacle = useObstacle();
+  const language = useLanguage();
   // A browser swaps the font in when it arrives; a phone would not.
-  const isReady =
-    (isOpen || obstacle !== null) && (fontLoaded || fontError !== null || Platform.OS === 'web');
+  const isReady = language !== null && (fontLoaded || fontError !== null || Platform.OS === 'web');
 
   useEffect(() => {
     if (!useSession.getState().own) void openOwnJournal();
@@ -35,7 +36,7 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
     return <ThemeProvider theme="system">{obstacle && <ObstacleNotice obstacle={obstacle} />}</ThemeProvider>;
   return (
     <KeyboardProvider>
-      <Frame>{children}</Frame>
+      <Frame language={language}>{children}</Frame>
     </KeyboardProvider>
   );
 }
