@@ -70,12 +70,16 @@ describe('records', () => {
     await Promise.all([putPhoto(phone, 'old'), putPhoto(tablet, 'old'), putPhoto(tablet, 'new')]);
     await edit(tablet, head, { photoIds: ['old', 'new', 'lost'] });
     const backup = await backupOf(tablet);
-    const photoFile = jest.spyOn(backup, 'photoFile');
+    const write = jest.spyOn(phone.photos, 'write');
     const item = jest.spyOn(backup, 'item');
     expect((await mergeFrom(phone.journal, backup)).photos.missing).toBe(1);
     expect(await phone.photos.read('new')).toEqual(await tablet.photos.read('new'));
-    expect(photoFile).not.toHaveBeenCalledWith('old');
+    expect(write.mock.calls.flatMap(([jpegs]) => [...jpegs.keys()])).toEqual(['new']);
     expect(item).not.toHaveBeenCalledWith(body.id);
+
+    await putPhoto(tablet, 'lost');
+    await pull(phone, tablet);
+    expect(await phone.photos.list()).toContain('lost');
   });
 
   test('a payment ticked on the tablet stops reminding on the phone', async () => {

@@ -1,3 +1,4 @@
+import { photoIdsOf } from '@/domain/records';
 import { ITEM_TABLE_NAMES, ITEM_TABLES, toTables } from '@/domain/tables';
 import { compareText } from '@/domain/text';
 import type { Cents, Item } from '@/domain/types';
@@ -74,7 +75,13 @@ export async function previewMerge(
     const amount = firstAmountOf(item);
     return amount ? [{ item, amount }] : [];
   });
-  const written = steps.flatMap(({ after, conflict }) => conflict?.copies.there ?? after ?? []);
+  const written = steps.flatMap(
+    ({ before, after, conflict }) => conflict?.copies.there ?? (after && after !== before ? after : []),
+  );
+  // A photo that an earlier backup lacked is made good too.
+  const illustrated = [...snapshot.items, ...snapshot.characters].filter((record) =>
+    photoIdsOf(record).some((id) => backup.photoFile(id)),
+  );
   return {
     backup,
     steps,
@@ -82,7 +89,7 @@ export async function previewMerge(
     conflicts: byName.flatMap((step) => step.conflict ?? []),
     currency: { before, after },
     relabelled,
-    photos: await copyPhotos(journal, backup, written, watch),
+    photos: await copyPhotos(journal, backup, [...written, ...illustrated], watch),
   };
 }
 
