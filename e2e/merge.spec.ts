@@ -30,7 +30,7 @@ const item = (page: Page, name: string) => itemLinks(page).filter({ hasText: nam
 const card = (page: Page, name: string) => dialog(page).getByRole('group', { name, exact: true });
 const option = (page: Page, difference: string, name: RegExp) =>
   page.getByRole('radiogroup', { name: difference, exact: true }).getByRole('radio', { name });
-const finalPaid = (page: Page) => page.getByRole('checkbox', { name: 'Final payment paid' });
+const finalPaid = (page: Page) => page.getByRole('checkbox', { name: /^(Final|Full) payment paid$/ });
 
 async function edit(page: Page, name: string, label: 'Name' | 'Notes', value: string) {
   await item(page, name).click();

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { MAX_NOTES } from '@/domain/field-kinds';
+import { byKind } from '@/domain/payments/instalments';
 import {
   newCharacter,
   newInstalment,
@@ -12,6 +13,7 @@ import type { Item } from '@/domain/types';
 import { anyItem } from '@test/arbitraries';
 import { differencesOf, resolve, type AnyRecord } from './conflict';
 import type { Choice, Difference } from './difference';
+import { mixItems } from './mix';
 
 const labelOf = ({ part, field }: Difference) => [part, field?.label()].filter(Boolean).join(': ');
 const labels = (here: AnyRecord, there: AnyRecord) => differencesOf({ here, there }).map(labelOf);
@@ -131,10 +133,11 @@ test('a mix that is no valid item names its problem', () => {
 test('choosing one side throughout gives that side, on whichever device it is chosen', () => {
   fc.assert(
     fc.property(anyItem, anyItem, (a, other) => {
+      a.purchase?.instalments.sort(byKind);
       const { id, importKey, createdAt, updatedAt, deletedAt } = a;
       const b = { ...other, id, importKey, createdAt, updatedAt, deletedAt };
-      expect(decide(a, b, 'here').record).toEqual(a);
-      expect(decide(b, a, 'there').record).toEqual(a);
+      expect(mixItems({ here: a, there: b }, () => 'here')).toEqual(a);
+      expect(mixItems({ here: b, there: a }, () => 'there')).toEqual(a);
     }),
     { seed: 6, numRuns: 100 },
   );

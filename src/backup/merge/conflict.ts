@@ -40,7 +40,11 @@ export function differencesOf(copies: Pair<AnyRecord>): Difference[] {
 }
 
 export function resolve({ copies, differences }: Conflict, choices: Choices): Resolution {
-  if (!differences.every(({ key }) => choices.has(key))) return {};
+  const chosen = new Set(differences.map(({ key }) => choices.get(key)));
+  if (chosen.has(undefined)) return {};
+  // A whole side is valid as it is, which keeps deciding thousands at once quick.
+  if (chosen.size === 1 && !chosen.has('both'))
+    return { record: chosen.has('here') ? copies.here : copies.there };
   const mixed = mix(copies, ({ key }) => choices.get(key)!);
   try {
     return { record: (isItem(mixed) ? itemSchema : characterSchema).validateSync(mixed) };

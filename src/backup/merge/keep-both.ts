@@ -16,12 +16,17 @@ function sharedStart(a: readonly string[], b: readonly string[]): number {
   return index < 0 ? a.length : index;
 }
 
+/** How many entries two lists begin with alike, and how many others they end with alike. */
+export function sharedEnds(a: readonly string[], b: readonly string[]): { start: number; end: number } {
+  const start = sharedStart(a, b);
+  return { start, end: sharedStart(a.slice(start).reverse(), b.slice(start).reverse()) };
+}
+
 /** The lines that both texts begin and end with stand once. */
 function joinTexts(a: string, b: string, separator: string): string {
   if (a.includes(b) || b.includes(a)) return a.length > b.length ? a : b;
   const [first, second] = inOrder(a.split(separator), b.split(separator));
-  const start = sharedStart(first, second);
-  const end = sharedStart(first.slice(start).reverse(), second.slice(start).reverse());
+  const { start, end } = sharedEnds(first, second);
   return [...first.slice(0, first.length - end), ...second.slice(start)].join(separator);
 }
 

@@ -1,19 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { formatDay } from '@/domain/days';
 import * as fields from '@/domain/fields';
-import { INSTALMENT_KIND_LABELS, MODULE_LABELS } from '@/domain/labels';
-import { sumOf } from '@/domain/money';
-import type { Cents, Character, Id, Instalment, Item, MakeupSession, Purchase } from '@/domain/types';
+import { MODULE_LABELS } from '@/domain/labels';
+import { addedBy, byKind, instalmentTitle } from '@/domain/payments/instalments';
+import type { Character, Id, Instalment, Item, MakeupSession, Purchase } from '@/domain/types';
 import { factsOf, mapPair, Mixer, onBothSides, type Choose, type Fact, type Pair } from './difference';
 import { uniteLists } from './keep-both';
 
-const titled = (...words: (string | null)[]) => words.filter(Boolean).join(' · ');
-
-const instalmentTitle = ({ kind, dueDate }: Instalment) =>
-  titled(INSTALMENT_KIND_LABELS[kind](), dueDate && formatDay(dueDate));
-
 const sessionTitle = ({ artist, sentAt }: MakeupSession) =>
-  titled(MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt));
+  [MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)].filter(Boolean).join(' · ');
 
 function mixRows<Row extends { id: Id }>(
   mixer: Mixer,
@@ -31,39 +26,35 @@ function mixRows<Row extends { id: Id }>(
 function purchaseFacts(purchase: Purchase): Fact[] {
   const { amount, dueDate, paidAt } = fields.INSTALMENT_FIELDS;
   const payments = purchase.instalments.flatMap((row) => [
-    { field: { ...amount, label: INSTALMENT_KIND_LABELS[row.kind] }, value: row.amount },
+    { field: { ...amount, label: () => instalmentTitle(purchase, row) }, value: row.amount },
     ...factsOf({ dueDate, paidAt }, row),
   ]);
   return [...factsOf(fields.PURCHASE_FIELDS, purchase), ...payments];
 }
 
-const addedFees = ({ instalments }: Purchase): Cents =>
-  sumOf(instalments, (row) => (row.addedToTotal ? row.amount : 0));
-
 const withFees = (purchase: Purchase, sign: 1 | -1): Purchase => ({
   ...purchase,
-  totalPrice: purchase.totalPrice === null ? null : purchase.totalPrice + sign * addedFees(purchase),
+  totalPrice:
+    purchase.totalPrice === null ? null : purchase.totalPrice + sign * addedBy(purchase.instalments),
 });
+
+const cancellingOf = ({ cancelledAt, refund, totalBeforeCancelling, paidBeforeCancelling }: Purchase) =>
+  [cancelledAt, refund, totalBeforeCancelling, paidBeforeCancelling].join();
 
 function mixPurchases(mixer: Mixer, pair: Pair<Purchase | null>): Purchase | null {
   // Cancelling rewrites the total and every payment from one another, so no mix of them would add up.
   if (!onBothSides(pair) || cancellingOf(pair.here) !== cancellingOf(pair.there))
     return mixer.asWhole(pair, purchaseFacts);
-  // A fee that was added to the total moves the total with it, so only the price without such fees is asked about.
-  const prices = mapPair(pair, (purchase) => withFees(purchase, -1));
-  const { totalPrice } = fields.PURCHASE_FIELDS;
-  const hasFees = addedFees(pair.here) + addedFees(pair.there) > 0;
-  const price = hasFees ? { ...totalPrice, label: () => t`Price before added fees` } : totalPrice;
-  const order = mixer.byField({ ...fields.PURCHASE_FIELDS, totalPrice: price }, prices);
   const rows = mapPair(pair, (purchase) => purchase.instalments);
-  return withFees(
-    { ...order, instalments: mixRows(mixer, fields.INSTALMENT_FIELDS, rows, instalmentTitle) },
-    1,
-  );
+  // A fee that was added to the total takes the total with it, so only the price without such fees is asked about.
+  const prices = mapPair(pair, (purchase) => withFees(purchase, -1));
+  const totalPrice = { ...fields.PURCHASE_FIELDS.totalPrice };
+  if (addedBy([...rows.here, ...rows.there]) > 0) totalPrice.label = () => t`Price before added fees`;
+  const order = mixer.byField({ ...fields.PURCHASE_FIELDS, totalPrice }, prices);
+  const titleOf = (row: Instalment) => instalmentTitle(rows.here.includes(row) ? pair.here : pair.there, row);
+  const instalments = mixRows(mixer, fields.INSTALMENT_FIELDS, rows, titleOf).sort(byKind);
+  return withFees({ ...order, instalments }, 1);
 }
-
-const cancellingOf = ({ cancelledAt, refund, totalBeforeCancelling, paidBeforeCancelling }: Purchase) =>
-  [cancelledAt, refund, totalBeforeCancelling, paidBeforeCancelling].join();
 
 export function mixItems(pair: Pair<Item>, choose: Choose): Item {
   const mixer = new Mixer(choose, pair.here.id);

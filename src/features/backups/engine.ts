@@ -3,4 +3,4 @@ export { Backups } from '@/backup/backups';
 export { copyPhotos } from '@/backup/copy-photos';
 export { openBackup } from '@/backup/format/open-backup';
 export { checkBackup, lossesOf, restore } from '@/backup/restore';
-export { bringIn, bringInListed, syncNow } from './merge/flows';
+export { prepareMerge, reviewMerge } from './merge/review';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Choice, Difference, Fact, Pair } from '@/backup/merge/difference';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { excerpter } from './excerpt';
 import { Option } from './option';
 
 interface Props {
@@ -20,12 +21,14 @@ export const titleOf = ({ part, field }: Difference): string =>
 export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose }: Props): ReactElement {
   const { field, options } = difference;
   const title = titleOf(difference);
+  const shorten =
+    field?.kind === 'notes' ? excerpter(wordsOf(options.here![0]!), wordsOf(options.there![0]!)) : String;
   const option = (side: Choice, owner: string, facts: Fact[] | null) => (
     <Option
       owner={owner}
       facts={facts}
       labelled={!field}
-      wordsOf={wordsOf}
+      wordsOf={(fact) => shorten(wordsOf(fact))}
       chosen={choice === side}
       onChoose={() => onChoose(side)}
     />

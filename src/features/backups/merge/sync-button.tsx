@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
 import { useOwnJournal } from '@/state/services';
 import { Button } from '@/ui/button';
-import { loadEngine } from '../own-backups';
 import { useIsBusy } from '../task';
+import { syncNow } from './actions';
 
 export function SyncButton(): ReactElement {
   const journal = useOwnJournal();
@@ -13,7 +13,7 @@ export function SyncButton(): ReactElement {
   const [isSyncing, setSyncing] = useState(false);
   const sync = async () => {
     setSyncing(true);
-    await attempt(loadEngine().then(({ syncNow }) => syncNow(journal)));
+    await attempt(syncNow(journal));
     setSyncing(false);
   };
   return <Button label={t`Sync now`} icon={RefreshCw} busy={isSyncing} disabled={isBusy} onPress={sync} />;

@@ -10,14 +10,13 @@ import {
 } from '@/backup/merge/conflict';
 import type { Choice, Difference, Fact } from '@/backup/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
-import { formatAmount, sumOf } from '@/domain/money';
+import { formatAmount } from '@/domain/money';
+import { unplannedOf } from '@/domain/payments/instalments';
 import { settledOn } from '@/domain/status';
 import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { DifferenceChoice } from './difference-choice';
 import { factWords } from './fact-words';
@@ -30,15 +29,16 @@ interface Props {
   choices: Choices;
   resolution: Resolution;
   onChoose: (differences: Difference[], choice: Choice) => void;
-  onNext: () => void;
-  onBack: () => void;
 }
+
+const touchesPayments = ({ copies: { here, there } }: Conflict) =>
+  isItem(here) && isItem(there) && !dequal(here.purchase, there.purchase);
 
 /** What the chosen payments come to, since rows from two plans can count one payment twice. */
 function PaymentResult({ record, currency }: { record: AnyRecord; currency: string }): ReactElement | null {
   const purchase = isItem(record) ? record.purchase : null;
   if (!purchase || purchase.totalPrice === null) return null;
-  const excess = sumOf(purchase.instalments, (row) => row.amount) - purchase.totalPrice;
+  const excess = -unplannedOf(purchase)!;
   const total = formatAmount(purchase.totalPrice, currency);
   const paid = formatAmount(settledOn(purchase), currency);
   const above = formatAmount(excess, currency);
@@ -52,51 +52,46 @@ function PaymentResult({ record, currency }: { record: AnyRecord; currency: stri
 }
 
 /** One record that was changed on both devices. */
-export function ConflictSheet(props: Props): ReactElement {
-  const { journal, preview, conflict, choices, resolution, onChoose, onNext, onBack } = props;
+export function ConflictChoices({
+  journal,
+  preview,
+  conflict,
+  choices,
+  resolution,
+  onChoose,
+}: Props): ReactElement {
   const { conflicts, backup } = preview;
   const { deviceName } = backup.record;
   const currency = preview.currency.after;
-  const { copies, differences } = conflict;
+  const { differences } = conflict;
   const place = conflicts.indexOf(conflict) + 1;
   const count = conflicts.length;
   const nameOf = (id: Id) =>
     [journal.snapshot, backup].map((side) => side.item(id) ?? side.character(id)).find(Boolean)?.name ??
     t`a removed item`;
   const wordsOf = (fact: Fact) => factWords(fact, currency, nameOf);
-  const footer = (
-    <>
-      <Button kind="outline" label={t`Back`} onPress={onBack} />
-      <Button kind="primary" label={t`Next`} disabled={!resolution.record} onPress={onNext} />
-    </>
-  );
   return (
-    <Sheet title={copies.here.name} onClose={onBack} footer={footer}>
-      <Column gap="l">
-        <Text variant="small" tone="muted">
-          {t`${place} of ${count} changed on both devices. Choose what to keep.`}
-        </Text>
-        {differences.length > 1 && (
-          <SideButtons deviceName={deviceName} onChoose={(side) => onChoose(differences, side)} />
-        )}
-        {differences.map((difference) => (
-          <DifferenceChoice
-            key={difference.key}
-            difference={difference}
-            owners={{ here: t`This device`, there: deviceName }}
-            wordsOf={wordsOf}
-            choice={choices.get(difference.key)}
-            onChoose={(choice) => onChoose([difference], choice)}
-          />
-        ))}
-        {resolution.problem && <Banner tint="red" title={resolution.problem} />}
-        {resolution.record && touchesPayments(conflict) && (
-          <PaymentResult record={resolution.record} currency={currency} />
-        )}
-      </Column>
-    </Sheet>
+    <Column gap="l">
+      <Text variant="small" tone="muted">
+        {t`${place} of ${count} changed on both devices. Choose what to keep.`}
+      </Text>
+      {differences.length > 1 && (
+        <SideButtons deviceName={deviceName} onChoose={(side) => onChoose(differences, side)} />
+      )}
+      {differences.map((difference) => (
+        <DifferenceChoice
+          key={difference.key}
+          difference={difference}
+          owners={{ here: t`This device`, there: deviceName }}
+          wordsOf={wordsOf}
+          choice={choices.get(difference.key)}
+          onChoose={(choice) => onChoose([difference], choice)}
+        />
+      ))}
+      {resolution.problem && <Banner tint="red" title={resolution.problem} />}
+      {resolution.record && touchesPayments(conflict) && (
+        <PaymentResult record={resolution.record} currency={currency} />
+      )}
+    </Column>
   );
 }
-
-const touchesPayments = ({ copies: { here, there } }: Conflict) =>
-  isItem(here) && isItem(there) && !dequal(here.purchase, there.purchase);

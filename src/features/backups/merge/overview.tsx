@@ -1,0 +1,57 @@
+import { plural, t } from '@lingui/core/macro';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import type { Conflict } from '@/backup/merge/conflict';
+import type { Side } from '@/backup/merge/difference';
+import type { MergePreview } from '@/backup/merge/preview';
+import { formatInstant } from '@/domain/days';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { CappedCard } from './capped-card';
+import { titleOf } from './difference-choice';
+import { Cautions, Effects } from './effects';
+import { SideButtons } from './side-buttons';
+
+interface Props {
+  preview: MergePreview;
+  /** The conflicts that are not decided yet. */
+  open: Conflict[];
+  onShow: (conflict: Conflict) => void;
+  onChooseRest: (side: Side) => void;
+}
+
+export function Overview({ preview, open, onShow, onChooseRest }: Props): ReactElement {
+  const { deviceName, createdAt } = preview.backup.record;
+  const date = formatInstant(createdAt);
+  const count = open.length;
+  const conflictRow = (conflict: Conflict) => (
+    <ListRow
+      key={conflict.copies.here.id}
+      title={conflict.copies.here.name}
+      detail={open.includes(conflict) ? conflict.differences.map(titleOf).join(', ') : t`Decided`}
+      trailing={open.includes(conflict) ? undefined : <Icon glyph={Check} tone="green" />}
+      onPress={() => onShow(conflict)}
+    />
+  );
+  return (
+    <Column>
+      <Text variant="small" tone="muted">
+        {t`From its backup of ${date}. You can undo the merge afterwards.`}
+      </Text>
+      <Cautions preview={preview} />
+      <CappedCard title={t`Changed on both devices`} entries={preview.conflicts} row={conflictRow}>
+        {count > 1 && (
+          <>
+            <Text variant="small" tone="muted">
+              {plural(count, { other: 'Or decide the # that are still open at once:' })}
+            </Text>
+            <SideButtons deviceName={deviceName} onChoose={onChooseRest} />
+          </>
+        )}
+      </CappedCard>
+      <Effects preview={preview} />
+    </Column>
+  );
+}
