@@ -90,6 +90,8 @@ test('two devices exchange files, and both end up with everything', async ({ pag
   await expect(phone.getByRole('radiogroup').filter({ hasText: 'This device' })).toHaveCount(1);
   await expect(button(phone, 'Next')).toBeDisabled();
   await option(phone, 'Notes', /^Keep both/).click();
+  // Off the option, which is dimmed under the pointer.
+  await phone.mouse.move(0, 0);
   expect((await new AxeBuilder({ page: phone }).include('[role=dialog]').analyze()).violations).toEqual([]);
   await button(phone, 'Next').click();
   await confirmMerge(phone);

@@ -37,8 +37,8 @@ test('a merge keeps its choices through an edit made meanwhile, and ends the rem
   await press('Merge');
   await screen.findByText(/^The journal changed meanwhile/);
   await press('Decide 1');
-  await press(/^This device.*Winter head/, 'radio');
-  await press(/^iPad.*2027/, 'radio');
+  await press('Winter head', 'radio');
+  await press(/2027/, 'radio');
   await press('Next');
   await press('Merge');
   await screen.findByText('Changes from iPad merged');
