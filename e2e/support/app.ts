@@ -74,8 +74,8 @@ interface SeedItem {
   details?: object;
 }
 
-/** Fills an empty journal by restoring a hand-made `data.json`, and ends on the Gallery. Ids are `item-0` and so on. */
-export async function seed(page: Page, items: SeedItem[]) {
+/** A hand-made `data.json`. Ids are `item-0` and so on. */
+export function backupOf(items: SeedItem[]): Upload {
   const at = '2026-01-01T00:00:00Z';
   const rowsOf = (key: keyof SeedItem) =>
     items.flatMap((item, index) =>
@@ -112,12 +112,13 @@ export async function seed(page: Page, items: SeedItem[]) {
     ocs: [],
     photos: [],
   };
+  return { name: 'data.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(data)) };
+}
+
+/** Fills an empty journal by restoring a backup, and ends on the Gallery. */
+export async function seed(page: Page, items: SeedItem[]) {
   await page.goto('/settings');
-  await upload(page, button(page, /^Restore from file/), {
-    name: 'data.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify(data)),
-  });
+  await upload(page, button(page, /^Restore from file/), backupOf(items));
   await button(dialog(page), 'Restore').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
   await button(page, 'Dismiss').click();

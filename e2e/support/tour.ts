@@ -1,0 +1,191 @@
+import type { Locator, Page } from '@playwright/test';
+import { addModule, backupOf, button, dialog, field, heading, itemLinks, openSample, openTab, seed, text, upload } from './app';
+import { jpegOf } from './pictures';
+import { expect } from './test';
+
+/** Called at each stop, while the screen or dialog of that name is shown. */
+export type Inspect = (name: string, page: Page) => Promise<void>;
+
+/** Leads through the app by keyboard. */
+function guide(page: Page, inspect: Inspect) {
+  const stop = (name: string) => inspect(name, page);
+  const modals = page.locator('[aria-modal]');
+
+  /** Opens a dialog, and checks that Escape closes it and hands the focus back. */
+  async function peek(name: string, opener: Locator, within?: () => Promise<unknown>) {
+    const before = await modals.count();
+    const element = await opener.elementHandle();
+    await opener.press('Enter');
+    await expect(modals).toHaveCount(before + 1);
+    await expect(dialog(page).locator(':scope:focus-within'), `${name} takes the focus`).toBeAttached();
+    await stop(name);
+    await within?.();
+    await page.keyboard.press('Escape');
+    await expect(modals).toHaveCount(before);
+    await expect.configure({ soft: true, timeout: 1000 }).poll(() => element!.evaluate((node) => node.matches(':focus')), `${name} returns the focus`).toBe(true);
+  }
+
+  /** Opens a screen, and comes back from it. */
+  async function enter(name: string, opener: Locator, within?: () => Promise<unknown>) {
+    const address = page.url();
+    await opener.press('Enter');
+    await expect(page).not.toHaveURL(address);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1);
+    await stop(name);
+    await within?.();
+    await button(page, /^(Back|Cancel)$/).first().press('Enter');
+    await expect(page).toHaveURL(address);
+  }
+
+  async function item(name: string, within?: () => Promise<unknown>) {
+    await page.getByRole('searchbox').fill(name);
+    await enter(name, itemLinks(page).filter({ hasText: name }), within);
+  }
+
+  async function tab(name: string) {
+    await openTab(page, name);
+    await expect(heading(page, name)).toBeVisible();
+    await stop(name);
+  }
+
+  return { page, stop, peek, enter, item, tab };
+}
+
+const jsonFile = (buffer: Buffer) => ({ name: 'data.json', mimeType: 'application/json', buffer });
+
+const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> = {
+  async 'the Gallery'({ page, stop, peek }) {
+    await openSample(page);
+    await stop('grid');
+    await peek('sort', button(page, 'Sort'));
+    await peek('filter', button(page, 'Filter'));
+    await peek('more', button(page, 'More'));
+    await button(page, 'Show as a list').press('Enter');
+    await stop('list');
+    await button(page, 'Show as a table').press('Enter');
+    await stop('table');
+    await button(page, 'Show as a grid').press('Enter');
+    await button(page, 'More').press('Enter');
+    await button(page, 'Select items').press('Enter');
+    await page.getByRole('checkbox').first().press('Space');
+    await stop('selecting');
+    await peek('bulk edits', button(page, 'Change selected'), async () => {
+      await button(page, 'Add tags').press('Enter');
+      await stop('bulk tags');
+    });
+    await peek('question', button(page, 'Delete selected'));
+  },
+
+  async items({ page, peek, enter, item }) {
+    await openSample(page);
+    await item('Spring head', async () => {
+      await peek('photo viewer', button(page, /^Spring head: photo 1/));
+      await peek('mark sold', button(page, 'Mark sold'));
+      await peek('share', button(page, 'Share'));
+      await peek('what fits', page.getByRole('group', { name: 'What fits' }).getByRole('button').first());
+      await enter('makeup session', button(page, 'Add session'));
+    });
+    await item('Autumn head', async () => {
+      await peek('payment', button(page, /^Final payment/));
+      await peek('cancel order', button(page, 'Cancel order'));
+    });
+    await item('Honey head');
+    await page.getByRole('tab', { name: /wish/ }).press('Space');
+    await item('Cherry blossom wig', () => peek('order a wish', button(page, 'I ordered it')));
+  },
+
+  async 'the item editor'({ page, stop, peek }) {
+    await page.goto('/item/new');
+    await button(page, 'Save').press('Enter');
+    await expect(page.getByRole('alert').first()).toBeVisible();
+    await stop('editor with errors');
+    await upload(page, button(page, 'Add photos'), await jpegOf(page, 'head.jpg'));
+    await peek('photo menu', button(page, 'Photos: photo 1 of 1'));
+    await peek('add module', button(page, 'Add module'));
+    for (const name of ['Purchase', 'Makeup', 'Sale', 'Creation', 'Details']) await addModule(page, name);
+    await field(page, 'Total price').fill('500');
+    await page.getByRole('radio', { name: 'Layaway' }).press('Space');
+    await button(page, /^Tags, notes and characters/).press('Enter');
+    await stop('editor with every module');
+    await peek('character picker', button(page, 'Link a character'));
+  },
+
+  async 'characters, waiting and finance'({ page, peek, enter, tab }) {
+    await openSample(page);
+    await tab('OC Album');
+    await enter('character', itemLinks(page).filter({ hasText: 'Hana' }), async () => {
+      await peek('part picker', button(page, 'Link items'));
+      await enter('character editor', button(page, 'Edit'));
+    });
+    await tab('Waiting');
+    await tab('Finance');
+    await peek('period', button(page, /^Period/));
+    await enter('items behind a figure', page.getByRole('main').locator('[tabindex="0"]', { hasText: 'Total paid' }).last());
+  },
+
+  async 'settings and spreadsheets'({ page, stop, peek, enter, tab }) {
+    await seed(page, [{ name: 'Head', purchase: { totalPrice: '90' }, instalments: [{ kind: 'final', amount: '90', dueDate: '2099-01-01' }] }, { name: 'Wig' }]);
+    await itemLinks(page).filter({ hasText: 'Wig' }).press('Enter');
+    await button(page, 'Delete').press('Enter');
+    await button(dialog(page), 'Delete').press('Enter');
+    await expect(button(page, 'Undo')).toBeVisible();
+    await stop('toast');
+    await tab('Settings');
+    await peek('currency', button(page, /^Currency/));
+    await enter('reminders', button(page, /^Reminders/));
+    await enter('recently deleted', button(page, /^Recently deleted/));
+    await enter('feedback', button(page, /^Feedback/));
+    await enter('export', button(page, 'Export or print'));
+    await enter('import', button(page, 'Import spreadsheet'));
+    await page.goto('/import');
+    await upload(page, button(page, 'Choose a file'), 'src/spreadsheet/samples/unclear-dates.tsv');
+    await expect(button(page, 'Import 3 items')).toBeVisible();
+    await stop('import preview');
+    await peek('column', button(page, /^Cost/));
+  },
+
+  async backups({ page, stop, peek }) {
+    await seed(page, [{ name: 'Slim body', notes: 'Left knee is loose' }, { name: 'Blue wig' }]);
+    await openTab(page, 'Settings');
+    await button(page, 'Back up now').press('Enter');
+    await expect(text(page, /^Last backup: .*no changes since$/)).toBeVisible();
+    await peek('backup menu', button(page, /2 items Manual/));
+    await upload(page, button(page, /^Restore from file/), jsonFile(Buffer.from('{"schemaVersion":2}')));
+    await expect(page.getByText('Update the app to restore this backup')).toBeVisible();
+    await stop('failure');
+    await upload(page, button(page, /^Restore from file/), backupOf([{ name: 'Slim body', notes: 'Restrung in May' }, { name: 'Blue wig' }, { name: 'Boots' }]));
+    await expect(heading(page, 'Restore this backup?')).toBeVisible();
+    await stop('restore');
+    await button(dialog(page), 'Merge').press('Enter');
+    await expect(button(page, /^Decide/)).toBeVisible();
+    await stop('merge');
+    await button(page, /^Decide/).press('Enter');
+    await dialog(page).getByRole('radio').first().press('Space');
+    await stop('conflict');
+  },
+
+  async 'an empty journal, and notices'({ page, stop, tab }) {
+    await page.goto('/');
+    for (const name of ['Gallery', 'Waiting', 'OC Album', 'Finance']) await tab(name);
+    for (const [address, title] of [
+      ['/add-from-photos', 'Add from photos'],
+      ['/nowhere', 'This is not in your journal'],
+    ] as const) {
+      await page.goto(address);
+      await expect(heading(page, title)).toBeVisible();
+      await stop(title);
+    }
+    const second = await page.context().newPage();
+    await second.goto('/');
+    await button(second, 'Use it here').press('Enter');
+    await expect(heading(page, 'The journal is open in another tab')).toBeVisible();
+    await page.bringToFront();
+    await stop('open in another tab');
+  },
+};
+
+/** Every screen and dialog, in legs that each start from an empty journal. */
+export const TOUR = Object.entries(LEGS).map(([name, leg]) => ({
+  name,
+  walk: (page: Page, inspect: Inspect) => leg(guide(page, inspect)),
+}));
