@@ -38,6 +38,19 @@
         outline: 2px solid light-dark(#a63d62, #f09ab8);
         outline-offset: 1px;
       }
+      /* A screen takes the focus only so that Tab and screen readers start there. */
+      [tabindex='-1']:focus-visible {
+        outline: none;
+      }
+      /* A picture that fills its frame would hide a ring around it. */
+      button:focus-visible:has(> img)::after {
+        content: '';
+        position: absolute;
+        inset: 6px;
+        border-radius: 16px;
+        outline: inherit;
+        box-shadow: 0 0 0 5px light-dark(#fff, #272024);
+      }
       /* A covered screen stays laid out: at a size of zero a list mounts every row and forgets its place. */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -1,5 +1,18 @@
 import type { Locator, Page } from '@playwright/test';
-import { addModule, backupOf, button, dialog, field, heading, itemLinks, openSample, openTab, seed, text, upload } from './app';
+import {
+  addModule,
+  backupOf,
+  button,
+  dialog,
+  field,
+  heading,
+  itemLinks,
+  openSample,
+  openTab,
+  seed,
+  text,
+  upload,
+} from './app';
 import { jpegOf } from './pictures';
 import { expect } from './test';
 
@@ -22,7 +35,9 @@ function guide(page: Page, inspect: Inspect) {
     await within?.();
     await page.keyboard.press('Escape');
     await expect(modals).toHaveCount(before);
-    await expect.configure({ soft: true, timeout: 1000 }).poll(() => element!.evaluate((node) => node.matches(':focus')), `${name} returns the focus`).toBe(true);
+    await expect
+      .poll(() => element!.evaluate((node) => node.matches(':focus')), `${name} returns the focus`)
+      .toBe(true);
   }
 
   /** Opens a screen, and comes back from it. */
@@ -31,10 +46,17 @@ function guide(page: Page, inspect: Inspect) {
     await opener.press('Enter');
     await expect(page).not.toHaveURL(address);
     await expect(page.getByRole('heading', { level: 1 })).toHaveCount(1);
+    await expect(
+      page.getByRole('main').locator(':scope:focus-within'),
+      `${name} takes the focus`,
+    ).toBeAttached();
     await stop(name);
     await within?.();
-    await button(page, /^(Back|Cancel)$/).first().press('Enter');
+    await button(page, /^(Back|Cancel)$/)
+      .first()
+      .press('Enter');
     await expect(page).toHaveURL(address);
+    await expect(opener, `${name} returns the focus`).toBeFocused();
   }
 
   async function item(name: string, within?: () => Promise<unknown>) {
@@ -120,11 +142,21 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await tab('Waiting');
     await tab('Finance');
     await peek('period', button(page, /^Period/));
-    await enter('items behind a figure', page.getByRole('main').locator('[tabindex="0"]', { hasText: 'Total paid' }).last());
+    await enter(
+      'items behind a figure',
+      page.getByRole('main').locator('[tabindex="0"]', { hasText: 'Total paid' }).last(),
+    );
   },
 
   async 'settings and spreadsheets'({ page, stop, peek, enter, tab }) {
-    await seed(page, [{ name: 'Head', purchase: { totalPrice: '90' }, instalments: [{ kind: 'final', amount: '90', dueDate: '2099-01-01' }] }, { name: 'Wig' }]);
+    await seed(page, [
+      {
+        name: 'Head',
+        purchase: { totalPrice: '90' },
+        instalments: [{ kind: 'final', amount: '90', dueDate: '2099-01-01' }],
+      },
+      { name: 'Wig' },
+    ]);
     await itemLinks(page).filter({ hasText: 'Wig' }).press('Enter');
     await button(page, 'Delete').press('Enter');
     await button(dialog(page), 'Delete').press('Enter');
@@ -153,7 +185,11 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await upload(page, button(page, /^Restore from file/), jsonFile(Buffer.from('{"schemaVersion":2}')));
     await expect(page.getByText('Update the app to restore this backup')).toBeVisible();
     await stop('failure');
-    await upload(page, button(page, /^Restore from file/), backupOf([{ name: 'Slim body', notes: 'Restrung in May' }, { name: 'Blue wig' }, { name: 'Boots' }]));
+    await upload(
+      page,
+      button(page, /^Restore from file/),
+      backupOf([{ name: 'Slim body', notes: 'Restrung in May' }, { name: 'Blue wig' }, { name: 'Boots' }]),
+    );
     await expect(heading(page, 'Restore this backup?')).toBeVisible();
     await stop('restore');
     await button(dialog(page), 'Merge').press('Enter');

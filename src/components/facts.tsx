@@ -5,6 +5,7 @@ import { fieldText } from '@/domain/field-text';
 import { useCurrency } from '@/state/snapshot';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { space } from '@/ui/tokens';
 
 interface FactProps {
@@ -55,6 +56,6 @@ export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): Reac
 
 const styles = StyleSheet.create({
   facts: { alignItems: 'flex-start', rowGap: space.m },
-  short: { width: '50%', paddingRight: space.s },
+  short: { width: '50%', minWidth: textWidth(104), maxWidth: '100%', paddingRight: space.s },
   long: { width: '100%' },
 });

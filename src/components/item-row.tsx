@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
 import { ItemLink, type ItemLinkProps } from './item-tile';
@@ -20,29 +21,31 @@ interface Props extends ItemLinkProps {
 export function ItemRow({ detail, figure, action, ...link }: Props): ReactElement {
   const { item, selected } = link;
   return (
-    <Row gap="m">
+    <Row wrap gap="m" style={styles.row}>
       <ItemLink {...link} style={styles.link}>
         {selected !== undefined && <Tick checked={selected} />}
         <View style={styles.picture}>
           <Cover photoId={item.photoIds[0]} category={item.category} seed={item.id} />
         </View>
-        <Column grow gap="none" style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {item.name}
-          </Text>
-          {typeof detail === 'string' ? (
-            <Text variant="small" tone="muted">
-              {detail}
+        <Row wrap grow gap="m" style={styles.line}>
+          <Column gap="none" style={styles.words}>
+            <Text variant="strong" numberOfLines={2}>
+              {item.name}
             </Text>
-          ) : (
-            (detail ?? (
-              <Row wrap gap="xs">
-                <StatusBadges item={item} />
-              </Row>
-            ))
-          )}
-        </Column>
-        {figure ? <Text variant="label">{figure}</Text> : null}
+            {typeof detail === 'string' ? (
+              <Text variant="small" tone="muted">
+                {detail}
+              </Text>
+            ) : (
+              (detail ?? (
+                <Row wrap gap="xs">
+                  <StatusBadges item={item} />
+                </Row>
+              ))
+            )}
+          </Column>
+          {figure ? <Text variant="label">{figure}</Text> : null}
+        </Row>
       </ItemLink>
       {action}
     </Row>
@@ -50,8 +53,12 @@ export function ItemRow({ detail, figure, action, ...link }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  // With large text the button, and the figure, go under the words.
+  row: { justifyContent: 'flex-end', rowGap: 0 },
   link: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: textWidth(148),
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
@@ -59,5 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.s,
   },
   picture: { width: 52, height: 52, borderRadius: radius.m, overflow: 'hidden' },
-  words: { gap: 2 },
+  line: { rowGap: 2 },
+  words: { gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: textWidth(96) },
 });

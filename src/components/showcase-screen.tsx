@@ -7,23 +7,28 @@ import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { goBack, Page } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { makeStyles, useIsWide } from '@/ui/theme';
+import { makeStyles, useRoom } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
+import { PhotoCarousel, type Pictures } from './photos/photo-carousel';
+import { PhotoViewer } from './photos/photo-viewer';
 
 const PAST_PICTURE = 240;
+const ROOM_FOR_TWO_COLUMNS = 720;
 
 interface Props {
   title: string;
-  /** Fills the space that it is given. */
-  picture: ReactNode;
+  pictures: Pictures;
   onEdit: () => void;
   children: ReactNode;
 }
 
 /** The page of an item or a character. Its pictures lead: on top, or beside the rest where there is room. */
-export function ShowcaseScreen({ title, picture, onEdit, children }: Props): ReactElement {
+export function ShowcaseScreen({ title, pictures, onEdit, children }: Props): ReactElement {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isWide = useRoom() >= ROOM_FOR_TWO_COLUMNS;
+  // Held here, so that the zoom stays open when a turn of the device moves the pictures.
+  const [zoomed, setZoomed] = useState<number | null>(null);
+  const picture = <PhotoCarousel {...pictures} name={title} onZoom={setZoomed} />;
   const [isScrolled, setScrolled] = useState(false);
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;
@@ -37,7 +42,7 @@ export function ShowcaseScreen({ title, picture, onEdit, children }: Props): Rea
       >
         <IconButton kind="outline" label={t`Back`} icon={ChevronLeft} onPress={goBack} style={styles.round} />
         {isTitled && (
-          <Text variant="heading" numberOfLines={1} style={styles.body}>
+          <Text aria-hidden variant="heading" numberOfLines={1} style={styles.body}>
             {title}
           </Text>
         )}
@@ -61,6 +66,14 @@ export function ShowcaseScreen({ title, picture, onEdit, children }: Props): Rea
           </Column>
         </ScrollView>
       </View>
+      {zoomed !== null && (
+        <PhotoViewer
+          label={title}
+          photoIds={pictures.photoIds}
+          first={zoomed}
+          onClose={() => setZoomed(null)}
+        />
+      )}
     </Page>
   );
 }
@@ -74,7 +87,7 @@ const useStyles = makeStyles((palette) => ({
   wide: { width: '100%', maxWidth: 1200, alignSelf: 'center' },
   columns: { flexDirection: 'row', gap: space.s, paddingLeft: space.l },
   pictureBeside: {
-    width: '45%',
+    width: '42%',
     aspectRatio: 4 / 5,
     maxHeight: '96%',
     alignSelf: 'flex-start',

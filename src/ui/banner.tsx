@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { textWidth } from './text-scale';
 import { usePalette } from './theme';
 import { radius, space, type Tint } from './tokens';
 
@@ -43,6 +44,6 @@ export function Banner({ title, detail, tint = 'neutral', icon, children }: Prop
 
 const styles = StyleSheet.create({
   banner: { rowGap: 0, justifyContent: 'flex-end', paddingHorizontal: space.m, borderRadius: radius.m },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.m },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180), paddingVertical: space.m },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
 });

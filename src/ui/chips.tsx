@@ -31,7 +31,7 @@ export function Chip({ label, checked, icon, ...rest }: ChipProps): ReactElement
   return (
     <Touchable {...rest} aria-checked={checked} style={styles.target}>
       <View style={[styles.chip, checked && styles.checked]}>
-        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
         {glyph && <Icon glyph={glyph} tone={tone} size={16} />}
@@ -131,7 +131,7 @@ const useStyles = makeStyles((palette) => ({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: space.xs,
-    borderRadius: radius.round,
+    borderRadius: radius.xl,
   },
   chip: {
     flexDirection: 'row',
@@ -141,7 +141,8 @@ const useStyles = makeStyles((palette) => ({
     minHeight: 36,
     minWidth: TARGET,
     paddingHorizontal: 14,
-    borderRadius: radius.round,
+    paddingVertical: space.xs,
+    borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,

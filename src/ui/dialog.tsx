@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { useFocusReturn } from './focus';
 import { AboveKeyboard } from './keyboard';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -32,6 +33,7 @@ export function Dialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const centred = useWindowDimensions().width >= 600;
+  useFocusReturn();
   return (
     <Modal
       transparent

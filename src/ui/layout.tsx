@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { textWidth } from './text-scale';
 import { space } from './tokens';
 
 interface Props extends ViewProps {
@@ -14,7 +15,7 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   grow: { flex: 1, minWidth: 0 },
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 148 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(148) },
 });
 
 export function Column({ gap = 'm', grow, style, ...rest }: Props): ReactElement {

@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.m,
     minHeight: 48,
-    paddingVertical: space.xs,
+    paddingVertical: 6,
     borderRadius: radius.s,
   },
 });

@@ -1,14 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { router, useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setPageTitle } from '@/platform/page';
 import { IconButton } from './button';
+import { useScreenFocus } from './focus';
 import { FormScrollView } from './keyboard';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { textWidth } from './text-scale';
 import { makeStyles } from './theme';
 import { READABLE_WIDTH, space } from './tokens';
 
@@ -26,8 +28,10 @@ export function BackButton(): ReactElement {
 export function Page({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+  const screen = useRef<View>(null);
+  useScreenFocus(screen);
   return (
-    <View role="main" style={styles.page}>
+    <View ref={screen} role="main" tabIndex={-1} style={styles.page}>
       {children}
     </View>
   );
@@ -59,9 +63,9 @@ export function Screen({
   const column = [styles.column, { maxWidth }];
   return (
     <Page title={title}>
-      <Row style={[column, styles.header, Boolean(leading) && styles.smallHeader]}>
+      <Row wrap style={[column, styles.header, Boolean(leading) && styles.smallHeader]}>
         {leading}
-        <Column grow gap="none">
+        <Column gap="none" style={styles.titles}>
           <Text variant={leading ? 'heading' : 'title'} level={1} numberOfLines={2}>
             {title}
           </Text>
@@ -87,7 +91,15 @@ export function Screen({
 const useStyles = makeStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   column: { width: '100%', alignSelf: 'center' },
-  header: { minHeight: 68, paddingHorizontal: space.l, paddingTop: space.l, paddingBottom: space.s },
+  header: {
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+    minHeight: 68,
+    paddingHorizontal: space.l,
+    paddingTop: space.l,
+    paddingBottom: space.s,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(88) },
   smallHeader: { minHeight: 60, paddingLeft: space.s, paddingTop: space.s },
   content: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs },
   fill: { flex: 1 },

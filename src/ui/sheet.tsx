@@ -12,7 +12,7 @@ export function Overlays({ sheetId }: { sheetId?: string }): ReactElement | null
   if (!isOnTop) return null;
   return (
     <>
-      <Toasts />
+      <Toasts atTop={sheetId !== undefined} />
       <PendingQuestion />
     </>
   );

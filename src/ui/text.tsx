@@ -1,25 +1,31 @@
 import type { ReactElement } from 'react';
 import { Platform, Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { scalable } from './text-scale';
 import { makeStyles } from './theme';
 import { HEADING_FONT, type Palette, type Tint } from './tokens';
 
-// Phones scale text by themselves; a browser's text size setting reaches only rem.
-const scalable = (points: number) =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
-
-export const textSize = (size: number, line: number): TextStyle => ({
-  fontSize: scalable(size),
-  lineHeight: scalable(line),
+export const textSize = (size: number, line: number, most?: number): TextStyle => ({
+  fontSize: scalable(size, most),
+  lineHeight: scalable(line, most),
 });
 
-const SERIF = {
-  fontFamily: Platform.select({ web: `${HEADING_FONT}, Georgia, serif`, default: HEADING_FONT }),
-};
+// Fraunces has no Chinese or Japanese: those headings are set in the system's own semibold.
+const SERIF = Platform.select<TextStyle>({
+  web: {
+    fontFamily: `${HEADING_FONT}, Georgia, sans-serif`,
+    fontWeight: '600',
+    fontSynthesis: 'none',
+  } as TextStyle,
+  default: { fontFamily: HEADING_FONT },
+});
+
+/** Text that is large already grows less, as the systems' own titles do, so that its words stay whole. */
+const MOST_GROWTH: Record<string, number> = { display: 1.3, title: 1.5, heading: 1.75 };
 
 const VARIANTS = StyleSheet.create({
-  display: { ...SERIF, ...textSize(34, 42) },
-  title: { ...SERIF, ...textSize(28, 36) },
-  heading: { ...SERIF, ...textSize(19, 26) },
+  display: { ...SERIF, ...textSize(34, 42, MOST_GROWTH.display) },
+  title: { ...SERIF, ...textSize(28, 36, MOST_GROWTH.title) },
+  heading: { ...SERIF, ...textSize(19, 26, MOST_GROWTH.heading) },
   body: textSize(16, 22),
   strong: { ...textSize(16, 22), fontWeight: '600' },
   small: textSize(14, 19),
@@ -49,5 +55,12 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone = 'text', level, style, ...rest }: Props): ReactElement {
   const tones = useTones();
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
-  return <NativeText {...heading} {...rest} style={[VARIANTS[variant], tones[tone], style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      {...heading}
+      {...rest}
+      style={[VARIANTS[variant], tones[tone], style]}
+    />
+  );
 }

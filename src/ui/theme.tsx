@@ -2,6 +2,7 @@ import { createContext, use, useEffect, type ReactElement, type ReactNode } from
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { memoize } from '@/domain/memoize';
 import { applyColorScheme } from '@/platform/page';
+import { useTextScale } from './text-scale';
 import { DARK, LIGHT, RAIL_WIDTH, type Palette } from './tokens';
 
 const PaletteContext = createContext(LIGHT);
@@ -30,11 +31,16 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   };
 }
 
-/** Whether there is room for the side rail and for two columns. */
-export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+/** The window's width as text sees it: larger text leaves less room. */
+export const useRoom = (): number => useWindowDimensions().width / useTextScale();
+
+/** Whether there is room for the side rail. */
+export const useIsWide = (): boolean => useRoom() >= 900;
+
+const LEAST_ROOM_FOR_TWO = 240;
 
 /** How many things of a width fit side by side on a page. The defaults suit a grid of pictures. */
 export function useColumnCount(leastWidth: number = 176, fewest: number = 2): number {
-  const room = useWindowDimensions().width - (useIsWide() ? RAIL_WIDTH : 0);
-  return Math.max(fewest, Math.floor(room / leastWidth));
+  const room = useRoom() - (useIsWide() ? RAIL_WIDTH : 0);
+  return room < LEAST_ROOM_FOR_TWO ? 1 : Math.max(fewest, Math.floor(room / leastWidth));
 }

@@ -27,12 +27,23 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-const CLEAR_OF_TABS_AND_ADD_BUTTON = 140;
+const useFloor = create<number>(() => 0);
 
-export function Toasts(): ReactElement {
+/** Keeps toasts above the controls that fill this much of the window's foot. */
+export function useToastFloor(height: number): void {
+  useEffect(() => {
+    useFloor.setState(height, true);
+    return () => useFloor.setState(0, true);
+  }, [height]);
+}
+
+/** At the foot of the window, or at its top over a sheet, whose buttons are at the foot. */
+export function Toasts({ atTop }: { atTop: boolean }): ReactElement {
   const styles = useStyles();
   const toast = useToast();
-  const bottom = useSafeAreaInsets().bottom + CLEAR_OF_TABS_AND_ADD_BUTTON;
+  const { top, bottom } = useSafeAreaInsets();
+  const floor = useFloor();
+  const place = atTop ? { top: top + space.s } : { bottom: bottom + floor + space.m };
   useEffect(() => {
     if (!toast || toast.failure) return;
     const timer = setTimeout(dismissToast, toast.action ? 10_000 : 4000);
@@ -43,7 +54,7 @@ export function Toasts(): ReactElement {
     toast?.action?.onPress();
   };
   return (
-    <View role="status" pointerEvents="box-none" style={[styles.area, { bottom }]}>
+    <View role="status" pointerEvents="box-none" style={[styles.area, place]}>
       {toast && (
         <Row gap="none" style={[styles.toast, toast.failure && styles.failure]}>
           <Text variant="small" tone="page" style={styles.message}>

@@ -15,7 +15,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.86 },
+  // Not paler, which would cost muted text its contrast.
+  hovered: { filter: 'brightness(0.96)' },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });

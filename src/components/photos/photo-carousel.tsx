@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import type { Category, Id } from '@/domain/types';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
@@ -12,26 +12,33 @@ import { Touchable } from '@/ui/touchable';
 import { CategoryDrawing } from '../drawings/category-drawing';
 import { Cover } from './cover';
 import { Photo } from './photo';
-import { describePhoto, PhotoViewer } from './photo-viewer';
+import { describePhoto } from './photo-viewer';
 
-interface Props {
+export interface Pictures {
   photoIds: readonly Id[];
   category: Category;
   seed: Id;
-  name: string;
 }
 
-/** Fills its parent. A tap opens the zoom. */
-export function PhotoCarousel({ photoIds, name, ...drawn }: Props): ReactElement {
+interface Props extends Pictures {
+  name: string;
+  onZoom: (index: number) => void;
+}
+
+/** Fills its parent. */
+export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
   const pager = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(0);
-  const [zoomed, setZoomed] = useState<number | null>(null);
   const count = photoIds.length;
   if (count === 0) return <CategoryDrawing {...drawn} />;
-  const turn = (step: number) => pager.current?.scrollTo({ x: ((page + step + count) % count) * size.width });
+  const turn = async (step: number) =>
+    pager.current?.scrollTo({
+      x: ((page + step + count) % count) * size.width,
+      animated: !(await AccessibilityInfo.isReduceMotionEnabled()),
+    });
   return (
     <View
       style={StyleSheet.absoluteFill}
@@ -52,7 +59,7 @@ export function PhotoCarousel({ photoIds, name, ...drawn }: Props): ReactElement
             key={id}
             aria-label={describePhoto(name, index, count)}
             style={size}
-            onPress={() => setZoomed(index)}
+            onPress={() => onZoom(index)}
           >
             {index > 0 && <Photo id={id} />}
             {Math.abs(index - page) <= 1 && <Photo id={id} size="full" />}
@@ -85,9 +92,6 @@ export function PhotoCarousel({ photoIds, name, ...drawn }: Props): ReactElement
             />
           )}
         </Row>
-      )}
-      {zoomed !== null && (
-        <PhotoViewer label={name} photoIds={photoIds} first={zoomed} onClose={() => setZoomed(null)} />
       )}
     </View>
   );

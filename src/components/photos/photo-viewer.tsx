@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Id } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
+import { useFocusReturn } from '@/ui/focus';
 import { Row } from '@/ui/layout';
 import { DARK, space } from '@/ui/tokens';
 import { Photo } from './photo';
@@ -34,6 +35,7 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
   const [zoom, setZoom] = useState(NO_ZOOM);
+  useFocusReturn();
   const count = photoIds.length;
   const isZoomed = zoom.scale > 1;
   const turn = (step: number | undefined) => {

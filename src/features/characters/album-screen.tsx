@@ -1,12 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Cover } from '@/components/photos/cover';
 import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
 import { matcher } from '@/domain/text';
+import { onShortcut } from '@/platform/page';
 import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -40,6 +41,8 @@ function EmptyAlbum(): ReactElement {
 export function AlbumScreen(): ReactElement {
   const { characters, items } = useSnapshot();
   const [query, setQuery] = useState('');
+  const search = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
   const columns = useColumnCount(220);
   const AddButton = useIsWide() ? Button : IconButton;
   const count = characters.length;
@@ -62,7 +65,7 @@ export function AlbumScreen(): ReactElement {
     >
       {(count >= SEARCH_FROM || query !== '') && (
         <View style={styles.search}>
-          <SearchField label={t`Search characters`} value={query} onChange={setQuery} />
+          <SearchField ref={search} label={t`Search characters`} value={query} onChange={setQuery} />
         </View>
       )}
       <FlashList

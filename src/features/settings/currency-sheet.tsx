@@ -41,6 +41,7 @@ export function CurrencySheet({ onClose }: { onClose: () => void }): ReactElemen
         ListEmptyComponent={<Text tone="muted">{t`Nothing matches`}</Text>}
         renderItem={({ item: { code, name } }) => (
           <ListRow
+            aria-current={code === settings.currency}
             title={code}
             detail={name}
             trailing={code === settings.currency ? <Tick checked /> : null}

@@ -10,7 +10,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
+import { useToastFloor } from '@/ui/toast';
 import { radius, RAIL_WIDTH, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -22,10 +24,12 @@ const TABS = [
   { path: '/settings', icon: Settings, label: () => t`Settings` },
 ];
 
+const useIsOnTab = () => useSegments()[0] === '(tabs)';
+
 function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
   const styles = useStyles();
   const here = usePathname();
-  const isOnTab = useSegments()[0] === '(tabs)';
+  const isOnTab = useIsOnTab();
   return TABS.map(({ path, icon, label }) => {
     const isHere = path === here;
     const tone = isHere ? 'accent' : 'muted';
@@ -54,8 +58,13 @@ function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
   });
 }
 
+const BAR_HEIGHT = 60;
+const ADD_BUTTON_HEIGHT = 72;
+
 export function TabBar(): ReactElement {
   const styles = useStyles();
+  const hasAddButton = usePathname() === '/';
+  useToastFloor(useIsOnTab() ? BAR_HEIGHT + (hasAddButton ? ADD_BUTTON_HEIGHT : 0) : 0);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <TabLinks />
@@ -74,13 +83,27 @@ export function SideRail(): ReactElement {
 }
 
 const useStyles = makeStyles((palette) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
-  barTab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.card,
+  },
+  barTab: {
+    flex: 1,
+    maxWidth: 120,
+    borderRadius: radius.m,
+    outlineOffset: -2,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+  },
   // Five labels share the narrowest screen, so they keep their size, as the system's tab bars do.
   barLabel: { fontSize: 11, lineHeight: 14, textAlign: 'center' },
   pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.round },
   rail: {
-    width: RAIL_WIDTH,
+    width: textWidth(RAIL_WIDTH),
     gap: space.xs,
     padding: space.m,
     borderRightWidth: 1,

@@ -18,6 +18,7 @@ import { Card } from '@/ui/card';
 import { Chip, ChipGroup } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Menu, type MenuEntry } from '@/ui/menu';
+import { textWidth } from '@/ui/text-scale';
 import { space } from '@/ui/tokens';
 
 const MOST_SUGGESTIONS = 8;
@@ -49,7 +50,7 @@ export function TraitsField(): ReactElement {
   return (
     <Card title={CHARACTER_FIELDS.traits.label()}>
       {fields.map(({ id }, index) => (
-        <Row key={id} role="group" aria-label={titleAt(index)} style={styles.trait}>
+        <Row wrap key={id} role="group" aria-label={titleAt(index)} style={styles.trait}>
           <View style={styles.key}>
             <FormField name={`traits.${index}.key`} field={KEY} />
           </View>
@@ -79,8 +80,8 @@ export function TraitsField(): ReactElement {
 
 const styles = StyleSheet.create({
   trait: { alignItems: 'flex-start' },
-  key: { flex: 4, minWidth: 0 },
-  value: { flex: 5, minWidth: 0 },
+  key: { flexGrow: 1, flexBasis: textWidth(80), minWidth: 0 },
+  value: { flexGrow: 2, flexShrink: 1, flexBasis: textWidth(112), minWidth: 0 },
   // Level with the inputs, below their labels.
-  more: { marginTop: space.xl, marginLeft: -space.s, marginRight: -space.m },
+  more: { marginTop: textWidth(22), marginLeft: -space.s, marginRight: -space.s },
 });

@@ -5,7 +5,6 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fact } from '@/components/facts';
 import { offerUndo } from '@/components/outcomes';
-import { PhotoCarousel } from '@/components/photos/photo-carousel';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { faceOf, linkedTo, partsOf } from '@/domain/characters';
 import { formatDay } from '@/domain/days';
@@ -60,7 +59,7 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   return (
     <ShowcaseScreen
       title={name}
-      picture={<PhotoCarousel photoIds={face.photoIds} category="head" seed={face.id} name={name} />}
+      pictures={{ photoIds: face.photoIds, category: 'head', seed: face.id }}
       onEdit={() => router.push(`/character/${id}/edit`)}
     >
       <Column gap="s">

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { offerUndo } from '@/components/outcomes';
 import { linkedTo, PART_GROUP_LABELS, PART_GROUPS, type Parts } from '@/domain/characters';
 import type { Id } from '@/domain/types';
@@ -9,6 +9,7 @@ import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
+import { useRoom } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { PartPicker, type PartFilter } from '../part-picker';
 import { PartShelf } from './part-shelf';
@@ -33,8 +34,8 @@ function LinkSheet({ characterId, startWith, onClose }: LinkProps): ReactElement
 
 export function PartsCard({ characterId, parts }: { characterId: Id; parts: Parts }): ReactElement {
   const [linking, setLinking] = useState<PartFilter | null>(null);
-  const { width } = useWindowDimensions();
-  const columns = width < 360 ? 2 : width < 600 ? 3 : 4;
+  const room = useRoom();
+  const columns = room < 360 ? 2 : room < 1100 ? 3 : 4;
   const groups = PART_GROUPS.filter((group) => group !== 'belongings' || parts.current[group].length > 0);
   return (
     <Card

@@ -11,6 +11,7 @@ import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { usePalette } from '@/ui/theme';
 import { radius, space, TARGET, type Palette } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -82,12 +83,15 @@ const styles = StyleSheet.create({
   legend: { flexGrow: 1, flexShrink: 1, flexBasis: 250 },
   entry: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.s,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.s,
     minHeight: TARGET,
     borderRadius: radius.s,
   },
   dot: { width: 12, height: 12, borderRadius: radius.round },
-  name: { flex: 1 },
-  part: { minWidth: 36, textAlign: 'right' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(88) },
+  part: { minWidth: textWidth(32), textAlign: 'right' },
 });

@@ -13,9 +13,8 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chips';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+import { RadioRow } from '@/ui/toggles';
 import { space } from '@/ui/tokens';
 import { AmountRow } from '../amount-row';
 import { openList } from '../links';
@@ -96,13 +95,11 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
         <Sheet title={t`Period`} onClose={() => setIsChoosing(false)}>
           <Column gap="none" role="radiogroup" aria-label={t`Period`}>
             {spans.map((other) => (
-              <ListRow
+              <RadioRow
                 key={other.id}
-                role="radio"
-                aria-checked={other === span}
-                title={other.label}
-                tone={other === span ? 'accent' : 'text'}
-                trailing={<Text variant="label">{money(totalOf(other))}</Text>}
+                label={other.label}
+                figure={money(totalOf(other))}
+                checked={other === span}
                 onPress={() => {
                   setChosenId(other.id);
                   setIsChoosing(false);

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { CharacterLinks } from '@/components/characters/character-links';
 import { FitCard } from '@/components/fit/fit-card';
-import { PhotoCarousel } from '@/components/photos/photo-carousel';
 import { StatusBadges } from '@/components/status-badges';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import type { Item } from '@/domain/types';
@@ -26,7 +25,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
   return (
     <ShowcaseScreen
       title={name}
-      picture={<PhotoCarousel photoIds={photoIds} category={category} seed={id} name={name} />}
+      pictures={{ photoIds, category, seed: id }}
       onEdit={() => router.push(`/item/${id}/edit`)}
     >
       <Column gap="s">

@@ -53,7 +53,7 @@ export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Prop
         onPress={onTick}
         style={styles.tick}
       >
-        <Tick checked={isPaid} />
+        <Tick task checked={isPaid} />
       </Touchable>
       <Touchable accessibilityHint={t`Opens this payment to edit it`} onPress={onOpen} style={styles.body}>
         <Column gap="none">

@@ -1,0 +1,9 @@
+// A phone moves its reader's focus between screens and dialogs by itself.
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+/** Gives a screen the focus whenever it is shown: where it last was there, or else at its start. */
+export function useScreenFocus(_screen: RefObject<View | null>): void {}
+
+/** Hands the focus back to whatever opened the calling dialog. */
+export function useFocusReturn(): void {}
