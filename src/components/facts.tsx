@@ -56,6 +56,6 @@ export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): Reac
 
 const styles = StyleSheet.create({
   facts: { alignItems: 'flex-start', rowGap: space.m },
-  short: { width: '50%', minWidth: textWidth(104), maxWidth: '100%', paddingRight: space.s },
+  short: { flexGrow: 1, width: '50%', minWidth: textWidth(104), maxWidth: '100%', paddingRight: space.s },
   long: { width: '100%' },
 });

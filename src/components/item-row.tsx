@@ -21,7 +21,7 @@ interface Props extends ItemLinkProps {
 export function ItemRow({ detail, figure, action, ...link }: Props): ReactElement {
   const { item, selected } = link;
   return (
-    <Row wrap gap="m" style={styles.row}>
+    <Row wrap style={styles.row}>
       <ItemLink {...link} style={styles.link}>
         {selected !== undefined && <Tick checked={selected} />}
         <View style={styles.picture}>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   },
   picture: { width: 52, height: 52, borderRadius: radius.m, overflow: 'hidden' },
   line: { rowGap: 2 },
-  words: { gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: textWidth(96) },
+  words: { gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112) },
 });

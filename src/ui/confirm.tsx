@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
+import { afterDialog } from '@/platform/after-dialog';
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { Text } from './text';
@@ -22,7 +23,7 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {
       useQuestion.setState(null, true);
-      resolve(yes);
+      afterDialog(() => resolve(yes));
     };
     useQuestion.setState({ ...question, answer }, true);
   });

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type AndroidNativeProps } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -21,6 +21,12 @@ export interface DateFieldProps extends LabelledProps {
   onChange: (value: string | null) => void;
   /** So that a form can lead to the field with an error. */
   ref?: (input: { focus(): void } | null) => void;
+}
+
+/** Keeps its first props: a new callback would turn the open dialog back to the day it started on. */
+function AndroidPicker(props: AndroidNativeProps): ReactElement {
+  const [first] = useState(props);
+  return <DateTimePicker {...first} />;
 }
 
 export function DateField({
@@ -58,7 +64,7 @@ export function DateField({
       </Row>
       {/* Android's picker is a dialog of its own; that of iOS is a view. */}
       {picked && Platform.OS === 'android' && (
-        <DateTimePicker
+        <AndroidPicker
           mode={mode}
           value={picked}
           onValueChange={(_, moment) => choose(moment)}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
+import { textWidth } from './text-scale';
 import { space } from './tokens';
 
 interface Props {
@@ -41,5 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
   },
   centred: { textAlign: 'center' },
-  actions: { width: '100%', maxWidth: 300, marginTop: space.s },
+  actions: { width: '100%', maxWidth: textWidth(300), marginTop: space.s },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column } from './layout';
 import { Text, type Tone } from './text';
+import { textWidth } from './text-scale';
 import { radius, space } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -20,7 +21,7 @@ export function ListRow({ title, detail, icon, tone = 'text', trailing, ...rest 
   return (
     <Touchable {...rest} style={styles.row}>
       {icon && <Icon glyph={icon} tone={tone === 'text' ? 'muted' : tone} />}
-      <Column grow gap="none">
+      <Column gap="none" style={styles.words}>
         <Text tone={tone}>{title}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -37,9 +38,14 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.m,
+    // With large text the row's end goes under its words.
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.m,
     minHeight: 48,
     paddingVertical: 6,
     borderRadius: radius.s,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(88) },
 });

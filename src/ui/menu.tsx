@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { afterDialog } from '@/platform/after-dialog';
 import type { Glyph } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
@@ -29,7 +30,7 @@ export function Menu({ title, entries, onClose }: Props): ReactElement {
             trailing={null}
             onPress={() => {
               onClose();
-              onPress();
+              afterDialog(onPress);
             }}
           />
         ))}

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fold, matcher } from '@/domain/text';
 import { Chip, ChipGroup } from './chips';
 import { Labelled, useInputStyles, type LabelledProps } from './labelled';
+import { textWidth } from './text-scale';
 import { usePalette } from './theme';
 
 const MOST_SUGGESTIONS = 8;
@@ -67,4 +68,4 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: 96, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({ multiline: { minHeight: textWidth(96), textAlignVertical: 'top' } });

@@ -66,7 +66,7 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
   }
   return (
     <OneTapButton
-      label={compact ? t`Back` : t`Back from the artist`}
+      label={compact ? t({ message: 'Back', context: 'home from the artist' }) : t`Back from the artist`}
       aria-label={t`Back from the artist: ${name}`}
       onPress={() => attempt(comeBack())}
     />

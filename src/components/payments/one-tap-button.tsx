@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { Button } from '@/ui/button';
+import { space } from '@/ui/tokens';
 
 const DOUBLE_TAP_MS = 350;
 
@@ -15,7 +16,7 @@ export function OneTapButton({ onPress, ...button }: ComponentProps<typeof Butto
     setTimeout(() => useJustTapped.setState(false), DOUBLE_TAP_MS);
     onPress();
   }
-  return <Button {...button} style={justTapped && styles.deaf} onPress={press} />;
+  return <Button {...button} style={[styles.snug, justTapped && styles.deaf]} onPress={press} />;
 }
 
-const styles = StyleSheet.create({ deaf: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ snug: { paddingHorizontal: space.m }, deaf: { pointerEvents: 'none' } });

@@ -34,7 +34,7 @@ export function ForecastCard({ items, today }: { items: readonly Item[]; today: 
           style={styles.month}
           onPress={() => openList('month', month)}
         >
-          <Row spread>
+          <Row spread wrap gap="xs">
             <Text variant="small">{formatPeriod(month)}</Text>
             <Text variant="label" tone={isFree ? 'muted' : 'text'}>
               {figure}

@@ -92,7 +92,7 @@ function LayawayFields({ plan, setPlan }: Planning): ReactElement {
           <IconButton
             kind="outline"
             icon={Plus}
-            label={t`More payments`}
+            label={t({ message: 'More payments', context: 'raises the number of monthly payments' })}
             disabled={rows.length >= LAYAWAY_PAYMENTS.most}
             onPress={() => setPlan(lengthenLayaway(plan))}
           />

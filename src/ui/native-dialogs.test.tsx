@@ -1,0 +1,49 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { confirm, PendingQuestion } from './confirm';
+import { DateField } from './date-field';
+import { Menu } from './menu';
+import { ThemeProvider } from './theme';
+
+const wrapper = ({ children }: { children: ReactNode }) => (
+  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <ThemeProvider theme="light">{children}</ThemeProvider>
+  </SafeAreaInsetsContext>
+);
+const countOpen = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
+const only = (os: string) => (Platform.OS === os ? it : () => {});
+
+async function expectNoneOpenAfter(name: string) {
+  countOpen.mockClear();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  await waitFor(() => expect(countOpen).toHaveReturnedWith(0));
+}
+
+only('ios')('a menu has gone before its action runs', async () => {
+  function Example() {
+    const [isOpen, setOpen] = useState(true);
+    const entries = [{ title: 'Delete', icon: X, onPress: countOpen }];
+    return isOpen && <Menu title="More" entries={entries} onClose={() => setOpen(false)} />;
+  }
+  render(<Example />, { wrapper });
+  await expectNoneOpenAfter('Delete');
+});
+
+only('ios')('a question has gone before its answer is acted on', async () => {
+  void confirm({ title: 'Sure?', message: '', action: 'Yes' }).then(countOpen);
+  render(<PendingQuestion />, { wrapper });
+  await expectNoneOpenAfter('Yes');
+});
+
+only('android')('an open date picker is not reset when its form is drawn again', () => {
+  const field = () => <DateField label="Due" value={null} onChange={() => {}} />;
+  const picker = () => screen.UNSAFE_root.find((node) => String(node.type) === 'DateTimePicker').props;
+  render(field(), { wrapper });
+  fireEvent.press(screen.getByRole('button', { name: 'Due' }));
+  const first = picker();
+  screen.rerender(field());
+  expect(picker()).toEqual(first);
+});
