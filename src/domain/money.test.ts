@@ -66,3 +66,17 @@ it('shows yen without decimals unless there are some', () => {
     '$1,200.00',
   ]);
 });
+
+it.each(['ar-EG', 'bn-BD'])(
+  'fills a field with an amount that it reads back, on an iPhone in %s',
+  (locale) => {
+    const { NumberFormat } = Intl;
+    const onIos = jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation(
+        (_, options) => new NumberFormat(locale, { ...options, numberingSystem: undefined }),
+      );
+    jest.isolateModules(() => expect(jest.requireActual('./money').amountAsTyped(1499)).toBe('14.99'));
+    onIos.mockRestore();
+  },
+);

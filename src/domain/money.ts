@@ -15,7 +15,8 @@ const plainFormat = new Intl.NumberFormat(deviceLocale, {
   minimumFractionDigits: 2,
   numberingSystem: 'latn',
 });
-const [localeGroupMark = ',', localeDecimalMark = '.'] = plainFormat.format(12345.6).match(/\D/g) ?? [];
+// The marks are named, since iOS ignores `numberingSystem` and may write other digits.
+const [localeGroupMark = ',', localeDecimalMark = '.'] = plainFormat.format(12345.6).match(/[.,'’\s]/g) ?? [];
 
 function decimalMarkAt(digits: string, groupMark: string): number {
   const last = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
