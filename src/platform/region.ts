@@ -1,4 +1,6 @@
+import '@/locales/plural-rules';
 import { getLocales } from 'expo-localization';
+import { currencyOfRegion } from './currencies';
 
 const locales = getLocales();
 const [preferred] = locales;
@@ -11,4 +13,7 @@ export const deviceLocale: string = preferred.languageTag;
 
 export const deviceRegion: string | null = preferred.regionCode;
 
-export const deviceCurrency: string = preferred.currencyCode ?? 'USD';
+/** A browser names no currency, and often no region: "ja" then stands for Japan. */
+export const deviceCurrency: string =
+  preferred.currencyCode ??
+  currencyOfRegion(deviceRegion ?? new Intl.Locale(deviceLocale).maximize().region ?? 'US');

@@ -18,7 +18,7 @@ export function LanguageChoice(): ReactElement {
         label={t`Language`}
         options={LANGUAGES.map((value) => ({
           value,
-          label: value === 'system' ? t`Same as device` : LANGUAGE_NAMES[value],
+          label: value === 'system' ? t`Automatic` : LANGUAGE_NAMES[value],
         }))}
         value={chosen}
         onChange={(language) => attempt(journal.write({ settings: { language } }))}
