@@ -56,6 +56,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* So does a tab that is not shown, which would leave its controls in the way of the Tab key. */
+      [aria-hidden='true'] main {
+        visibility: hidden;
+      }
       @media (prefers-reduced-motion: reduce) {
         * {
           animation: none !important;

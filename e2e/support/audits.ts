@@ -43,11 +43,15 @@ export function findCutOff(): string[] {
   return [...found];
 }
 
-/** What a pointer can press and Tab does not reach. */
-export function findPointerOnly(): string[] {
+/** What a pointer can press and Tab does not reach, and what Tab reaches on a covered screen. */
+export function findKeyboardFaults(): string[] {
   const scope = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  const covered = [...scope.querySelectorAll('[aria-hidden=true] [tabindex="0"]')].filter((element) =>
+    element.checkVisibility({ visibilityProperty: true }),
+  );
   return [...scope.querySelectorAll('div, button, a, span')]
     .filter((element) => getComputedStyle(element).cursor === 'pointer')
     .filter((element) => !element.closest('[tabindex="0"], [aria-disabled=true], [aria-hidden=true]'))
+    .concat(covered)
     .map((element) => element.outerHTML.slice(0, 200));
 }

@@ -28,7 +28,7 @@ function guide(page: Page, inspect: Inspect) {
   async function peek(name: string, opener: Locator, within?: () => Promise<unknown>) {
     const before = await modals.count();
     const element = await opener.elementHandle();
-    await opener.press('Enter');
+    await opener.press('Space');
     await expect(modals).toHaveCount(before + 1);
     await expect(dialog(page).locator(':scope:focus-within'), `${name} takes the focus`).toBeAttached();
     await stop(name);
@@ -109,9 +109,11 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     });
     await item('Autumn head', async () => {
       await peek('payment', button(page, /^Final payment/));
+      await peek('amount paid', page.getByRole('checkbox', { name: 'Shipping fee paid' }));
       await peek('cancel order', button(page, 'Cancel order'));
     });
     await item('Honey head');
+    await item('Sage pinafore');
     await page.getByRole('tab', { name: /wish/ }).press('Space');
     await item('Cherry blossom wig', () => peek('order a wish', button(page, 'I ordered it')));
   },
@@ -137,7 +139,9 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await tab('OC Album');
     await enter('character', itemLinks(page).filter({ hasText: 'Hana' }), async () => {
       await peek('part picker', button(page, 'Link items'));
-      await enter('character editor', button(page, 'Edit'));
+      await enter('character editor', button(page, 'Edit'), () =>
+        peek('trait menu', button(page, 'Move or remove').first()),
+      );
     });
     await tab('Waiting');
     await tab('Finance');
@@ -174,6 +178,15 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await expect(button(page, 'Import 3 items')).toBeVisible();
     await stop('import preview');
     await peek('column', button(page, /^Cost/));
+    await button(page, 'Choose another').press('Enter');
+    await upload(page, button(page, 'Choose a file'), 'src/spreadsheet/samples/china-preorders.csv');
+    await peek('encoding', button(page, 'Change encoding'));
+    await page.goto('/item/item-1');
+    await expect(button(page, 'Restore')).toBeVisible();
+    await stop('deleted item');
+    await page.goto('/waiting/toPay');
+    await expect(itemLinks(page)).toHaveCount(1);
+    await stop('a whole section of Waiting');
   },
 
   async backups({ page, stop, peek }) {
@@ -211,6 +224,11 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
       await expect(heading(page, title)).toBeVisible();
       await stop(title);
     }
+    await page.goto('/add-from-photos');
+    await page.getByRole('radio', { name: 'Wig' }).press('Space');
+    await upload(page, button(page, 'Choose photos'), await jpegOf(page, 'wig.jpg'));
+    await expect(field(page, 'Name')).toBeVisible();
+    await stop('naming a photo');
     const second = await page.context().newPage();
     await second.goto('/');
     await button(second, 'Use it here').press('Enter');

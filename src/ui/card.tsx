@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { Button } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -17,6 +18,7 @@ interface Props {
 
 export function Card({ title, aside, tight, style, children }: Props): ReactElement {
   const styles = useStyles();
+  const endsInButton = isValidElement(aside) && aside.type === Button;
   return (
     <Column
       gap={tight ? 'none' : 'm'}
@@ -25,7 +27,7 @@ export function Card({ title, aside, tight, style, children }: Props): ReactElem
       style={[styles.card, tight && styles.tight, style]}
     >
       {title && (
-        <Row spread wrap style={[styles.header, tight && styles.tightHeader]}>
+        <Row spread wrap style={[styles.header, tight && styles.tightHeader, endsInButton && styles.flush]}>
           <Text variant="heading" level={2} style={styles.title}>
             {title}
           </Text>
@@ -49,5 +51,7 @@ const useStyles = makeStyles((palette) => ({
   // As tall with a button as without one.
   header: { minHeight: 44, alignContent: 'center', marginVertical: -space.s, rowGap: 0 },
   tightHeader: { marginVertical: 0 },
+  // A plain button's word lines up with the card's text, and its padding reaches into the margin.
+  flush: { marginRight: -space.s },
   title: { flexShrink: 1 },
 }));

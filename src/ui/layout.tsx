@@ -18,8 +18,13 @@ const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(148) },
 });
 
+// Both ways by name, since in a browser `gap` would win over a caller's own `rowGap`.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, size]) => [name, { rowGap: size, columnGap: size }])),
+);
+
 export function Column({ gap = 'm', grow, style, ...rest }: Props): ReactElement {
-  return <View {...rest} style={[gap !== 'none' && { gap: space[gap] }, grow && styles.grow, style]} />;
+  return <View {...rest} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({

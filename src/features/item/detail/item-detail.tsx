@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { CharacterLinks } from '@/components/characters/character-links';
 import { FitCard } from '@/components/fit/fit-card';
@@ -34,14 +35,14 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
           <Text variant="small" tone="muted">
             {[CATEGORY_LABELS[category](), details?.scale, details?.resin].filter(Boolean).join(' · ')}
           </Text>
+          {tags.length > 0 && (
+            <Row wrap gap="xs" role="group" aria-label={t`Tags`} style={styles.tags}>
+              {tags.map((tag) => (
+                <Badge key={tag} label={tag} tint="neutral" />
+              ))}
+            </Row>
+          )}
         </Row>
-        {tags.length > 0 && (
-          <Row wrap gap="xs" role="group" aria-label={t`Tags`}>
-            {tags.map((tag) => (
-              <Badge key={tag} label={tag} tint="neutral" />
-            ))}
-          </Row>
-        )}
         {notes !== '' && <Text selectable>{notes}</Text>}
         <CharacterLinks item={item} />
       </Column>
@@ -64,3 +65,5 @@ export function ItemDetailScreen(): ReactElement {
     </RouteItem>
   );
 }
+
+const styles = StyleSheet.create({ tags: { flexShrink: 1 } });
