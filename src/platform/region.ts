@@ -1,6 +1,6 @@
-import '@/locales/plural-rules';
 import { getLocales } from 'expo-localization';
 import { currencyOfRegion } from './currencies';
+import { likelyRegion } from './likely-region';
 
 const locales = getLocales();
 const [preferred] = locales;
@@ -15,5 +15,4 @@ export const deviceRegion: string | null = preferred.regionCode;
 
 /** A browser names no currency, and often no region: "ja" then stands for Japan. */
 export const deviceCurrency: string =
-  preferred.currencyCode ??
-  currencyOfRegion(deviceRegion ?? new Intl.Locale(deviceLocale).maximize().region ?? 'US');
+  preferred.currencyCode ?? currencyOfRegion(deviceRegion ?? likelyRegion(deviceLocale) ?? 'US');
