@@ -33,6 +33,10 @@ export type Database = Kysely<Tables>;
 /** The part of expo-sqlite that the journal uses. */
 export type Sqlite = Pick<SQLiteDatabase, 'prepareAsync' | 'closeAsync'>;
 
+// A browser pays for each page that it reads or writes, and for each file that it opens. So pages are
+// large and stay in memory, and the one connection keeps its lock, and with it its rollback file.
+const PRAGMAS = ['foreign_keys = on', 'page_size = 32768', 'cache_size = -32768', 'temp_store = memory', 'locking_mode = exclusive', 'journal_size_limit = 1048576'];
+
 /** Callers queue for the one connection, so that no query slips into another's transaction. */
 function queuedDriver(sqlite: Sqlite): Driver {
   const connection: DatabaseConnection = {
@@ -55,7 +59,9 @@ function queuedDriver(sqlite: Sqlite): Driver {
   const inTurn = pLimit(1);
   let endTurn = () => {};
   return {
-    init: () => run('pragma foreign_keys = on'),
+    async init() {
+ for (const pragma of PRAGMAS) await run(`pragma ${pragma}`);
+ },
     acquireConnection: () =>
       new Promise((acquired) => {
         void inTurn(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));

@@ -6,7 +6,7 @@ import { batchesOf, report, type Watch } from '../progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { writeData, type Contents } from './write-data';
-import { Uint8ArrayReader, ZipWriter } from './zip';
+import { ZipWriter } from './zip';
 
 const PHOTOS_PER_BATCH = 16;
 const BLOCK_BYTES = 4 * 1024 * 1024;
@@ -38,6 +38,17 @@ function blockWriter(append: Append): WritableStream<Uint8Array> {
   });
 }
 
+/** The library's own reader would copy the bytes once more. */
+const inOnePiece = (bytes: Bytes) => ({
+  size: bytes.length,
+  readable: new ReadableStream<Bytes>({
+    start(stream) {
+      stream.enqueue(bytes);
+      stream.close();
+    },
+  }),
+});
+
 /** Streams the ZIP, holding a few photos at a time. A photo whose file is gone is left out. */
 export async function writeArchive(
   contents: Contents,
@@ -52,7 +63,7 @@ export async function writeArchive(
   });
   // With its checksum given, an entry is a plain copy.
   const add = (name: string, bytes: Bytes, crc32: number | null) =>
-    zip.add(name, new Uint8ArrayReader(bytes), {
+    zip.add(name, inOnePiece(bytes), {
       passThrough: true,
       compressionMethod: 0,
       dataDescriptor: false,

@@ -3,7 +3,6 @@ import { configure } from '@zip.js/zip.js/lib/zip-core-native.js';
 // This build inflates in plain JavaScript, since a phone has neither workers nor WebAssembly.
 export {
   Reader,
-  Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,

@@ -1,4 +1,6 @@
 import '@/locales/i18n';
+// Now, not on first use: it must listen to the browser's Back before the router does.
+import '@/platform/page';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
