@@ -47,7 +47,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const { viewMode, sortKey, sortDir } = useSettings();
   const asked = useGallery();
   const tilesAcross = useColumnCount();
-  const rowsAcross = useColumnCount(420, 1);
+  const rowsAcross = useColumnCount(384, 1);
   const list = useRef<FlashListRef<Item>>(null);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />,

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { ItemLink, type ItemLinkProps } from '@/components/item-tile';
 import { StatusBadges } from '@/components/status-badges';
 import { CATEGORY_LABELS } from '@/domain/labels';
@@ -8,25 +8,26 @@ import { settledOn } from '@/domain/status';
 import { useMoney } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { Tick } from '@/ui/toggles';
 import { space, TARGET } from '@/ui/tokens';
 
 export function TableHeading(): ReactElement {
   const styles = useStyles();
-  const columns = [
-    [t`Name`, styles.name],
-    [t`Category`, styles.category],
-    [t`Status`, styles.status],
-    [t`Paid / total`, styles.money],
-  ] as const;
+  const label = (words: string, style: TextStyle) => (
+    <Text variant="caption" tone="muted" style={style}>
+      {words}
+    </Text>
+  );
   return (
     <View style={[styles.row, styles.heading]}>
-      {columns.map(([label, style]) => (
-        <Text key={label} variant="caption" tone="muted" style={style}>
-          {label}
-        </Text>
-      ))}
+      <Row wrap style={styles.what}>
+        {label(t`Name`, styles.name)}
+        {label(t`Category`, styles.category)}
+      </Row>
+      {label(t`Status`, styles.status)}
+      {label(t`Paid / total`, styles.money)}
     </View>
   );
 }
@@ -38,15 +39,17 @@ export function TableRow(props: ItemLinkProps): ReactElement {
   const { purchase } = item;
   return (
     <ItemLink {...props} style={styles.row}>
-      <Row style={styles.name}>
-        {selected !== undefined && <Tick checked={selected} />}
-        <Text variant="label" numberOfLines={2} style={styles.name}>
-          {item.name}
+      <Row wrap style={styles.what}>
+        <Row style={styles.name}>
+          {selected !== undefined && <Tick checked={selected} />}
+          <Text variant="label" numberOfLines={2} style={styles.name}>
+            {item.name}
+          </Text>
+        </Row>
+        <Text variant="small" tone="muted" style={styles.category}>
+          {CATEGORY_LABELS[item.category]()}
         </Text>
       </Row>
-      <Text variant="small" tone="muted" style={styles.category}>
-        {CATEGORY_LABELS[item.category]()}
-      </Text>
       <Row wrap gap="xs" style={styles.status}>
         <StatusBadges item={item} />
       </Row>
@@ -68,16 +71,20 @@ const useStyles = makeStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.s,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: space.s,
     minHeight: TARGET,
     paddingVertical: space.xs,
     borderBottomWidth: 1,
     borderColor: palette.line,
   },
   heading: { minHeight: 0 },
-  name: { flex: 6 },
-  category: { flex: 4 },
-  status: { flex: 5 },
-  money: { flex: 5, justifyContent: 'flex-end', rowGap: 0, textAlign: 'right' },
+  // Where the columns do not fit, the category goes under the name, and then the rest on a line of its own.
+  what: { flexGrow: 10, flexShrink: 1, flexBasis: textWidth(104), rowGap: 0 },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(88) },
+  category: { flexGrow: 1, flexBasis: textWidth(68) },
+  status: { flexGrow: 3, flexBasis: textWidth(78) },
+  money: { flexGrow: 2, flexBasis: textWidth(74), justifyContent: 'flex-end', rowGap: 0, textAlign: 'right' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

@@ -4,9 +4,8 @@ import { useChangeSettings } from '@/components/change-settings';
 import { useSettings } from '@/state/snapshot';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Column } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { Tick } from '@/ui/toggles';
+import { RadioRow } from '@/ui/toggles';
 
 const KEY_LABELS = {
   name: () => t`Name`,
@@ -25,12 +24,10 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
     <Sheet title={t`Sort by`} onClose={onClose}>
       <Column gap="none" role="radiogroup" aria-label={t`Sort by`}>
         {optionsOf(KEY_LABELS).map(({ value, label }) => (
-          <ListRow
+          <RadioRow
             key={value}
-            role="radio"
-            aria-checked={value === sortKey}
-            title={label}
-            trailing={<Tick checked={value === sortKey} />}
+            label={label}
+            checked={value === sortKey}
             onPress={() => change({ sortKey: value })}
           />
         ))}

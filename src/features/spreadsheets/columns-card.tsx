@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { SearchSheet } from '@/components/search-sheet';
 import { fold } from '@/domain/text';
@@ -8,9 +7,9 @@ import type { SheetColumn, Target } from '@/spreadsheet/import/layout';
 import { columnTitle } from '@/spreadsheet/import/row';
 import { HEADERS } from '@/spreadsheet/words/headers';
 import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { RadioRow } from '@/ui/toggles';
 import { Capped } from './capped';
 
 const TARGETS = (['toNotes', 'drop', ...HEADERS.meanings] as const).map((id) => ({ id }));
@@ -49,11 +48,9 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
           entries={TARGETS}
           textOf={textOf}
           row={({ id }) => (
-            <ListRow
-              title={labelOf(id)}
-              role="radio"
-              aria-checked={id === changing.target}
-              trailing={id === changing.target ? <Icon glyph={Check} tone="accent" /> : null}
+            <RadioRow
+              label={labelOf(id)}
+              checked={id === changing.target}
               onPress={() => {
                 onMatch(changing.index, id);
                 setChanging(null);

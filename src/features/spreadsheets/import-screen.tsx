@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { layoutOf } from '@/spreadsheet/import/layout';
 import { decodeSource, type Source } from '@/spreadsheet/read/source';
 import { Banner } from '@/ui/banner';
@@ -8,7 +9,7 @@ import { Button } from '@/ui/button';
 import { ChoiceChips } from '@/ui/chips';
 import { Icon } from '@/ui/icon';
 import { Labelled } from '@/ui/labelled';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { ChooseSource } from './choose-source';
@@ -28,13 +29,13 @@ function SourcePreview({ opened, onLeave }: { opened: Source; onLeave: () => voi
   const table = tables[at];
   return (
     <>
-      <Row>
-        <Icon glyph={FileSpreadsheet} tone="muted" />
-        <Column grow>
-          <Text variant="strong" numberOfLines={1}>
+      <Row wrap spread>
+        <Row style={styles.shrinking}>
+          <Icon glyph={FileSpreadsheet} tone="muted" />
+          <Text variant="strong" style={styles.shrinking}>
             {name}
           </Text>
-        </Column>
+        </Row>
         <Button kind="plain" label={t`Choose another`} onPress={onLeave} />
       </Row>
       {refusal && <Banner tint="red" title={refusal} />}
@@ -73,3 +74,5 @@ export function ImportScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

@@ -7,7 +7,7 @@ import type { Id } from '@/domain/types';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
-import { Tick } from '@/ui/toggles';
+import { Dot } from '@/ui/toggles';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
@@ -35,7 +35,7 @@ function Pictures({ photoIds }: { photoIds: Id[] }): ReactElement {
   );
 }
 
-/** One side of a difference, to be ticked. */
+/** One side of a difference, to be chosen. */
 export function Option({ owner, facts, labelled, wordsOf, chosen, onChoose }: Props): ReactElement {
   const styles = useStyles();
   return (
@@ -46,7 +46,7 @@ export function Option({ owner, facts, labelled, wordsOf, chosen, onChoose }: Pr
       style={[styles.option, chosen && styles.chosen]}
     >
       <Row>
-        <Tick checked={chosen} />
+        <Dot checked={chosen} />
         <Text variant="caption" tone="muted" style={styles.owner}>
           {owner}
         </Text>
@@ -84,7 +84,7 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
-  chosen: { borderColor: palette.tints.green.ink, backgroundColor: palette.tints.green.ground },
+  chosen: { borderColor: palette.accent, backgroundColor: palette.tints.accent.ground },
   owner: { flexShrink: 1 },
   picture: { width: 40, height: 40, borderRadius: radius.s, overflow: 'hidden' },
 }));
