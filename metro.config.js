@@ -10,7 +10,9 @@ config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 
 // A module runs when it is first used, not when the app starts.
-config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } });
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // ECharts pins a tslib whose entry Metro cannot load.

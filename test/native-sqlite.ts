@@ -33,6 +33,8 @@ class NativeDatabase {
     this.database = new Database(storedDatabases.get(this.path));
   }
 
+  execAsync = async (sql: string) => void this.database.run(sql);
+
   async prepareAsync(statement: NativeStatement, sql: string) {
     statement.statement = this.database.prepare(sql);
   }

@@ -1,5 +1,6 @@
 import { act, cleanup, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
+import { openOwnJournal } from '@/features/shell/opening';
 import type { Journal } from '@/journal/journal';
 import { useSession } from '@/state/services';
 import { storedDatabases } from './native-sqlite';
@@ -8,6 +9,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 /** Starts the real app, from its own routes, on the journal that the last start left. */
 export async function startApp(initialUrl = '/') {
+  void openOwnJournal();
   renderRouter('src/app', { initialUrl });
   // The router's helper stops the clock, but SQLite and the files need a running one.
   jest.useRealTimers();

@@ -33,7 +33,8 @@ export async function copyPhotos(
   const release = await journal.inTurn(() => journal.photoKeeper.hold(named));
   try {
     const here = new Set(named.length > 0 ? await journal.photos.list() : []);
-    const wanted = named.filter((id) => !here.has(id));
+    const offsetOf = (id: Id) => backup.photoFile(id)?.offset ?? 0;
+    const wanted = named.filter((id) => !here.has(id)).sort((a, b) => offsetOf(a) - offsetOf(b));
     const needed = wanted.reduce((sum, id) => sum + (backup.photoFile(id)?.size ?? 0), 0);
     const megabytes = Math.ceil(needed / 1024 / 1024);
     if (needed > freeBytes)

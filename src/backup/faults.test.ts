@@ -27,7 +27,19 @@ async function saveWithPhoto({ photos, journal }: Device, id: string, name: stri
 function sabotage(targets: object[], failAt: number, isFatal: boolean) {
   let count = 0;
   const spies = targets.flatMap((target) =>
-    ['prepareAsync', 'write', 'read', 'list', 'remove', 'open', 'put', 'sizeOf', 'writeText', 'create']
+    [
+      'execAsync',
+      'prepareAsync',
+      'write',
+      'read',
+      'list',
+      'remove',
+      'open',
+      'put',
+      'sizeOf',
+      'writeText',
+      'create',
+    ]
       .filter((method) => method in target)
       .map((method) => {
         const methods = target as Record<string, (...parameters: unknown[]) => Promise<unknown>>;

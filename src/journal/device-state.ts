@@ -1,4 +1,4 @@
-import type { Instant } from '@/domain/types';
+import type { Id, Instant } from '@/domain/types';
 
 /** A value that belongs to this device alone: no backup holds it and no restore changes it. */
 export interface DeviceValue<Value> {
@@ -18,3 +18,6 @@ export const DEVICE_ID: DeviceValue<string> = deviceValue('deviceId', '');
 export const CHANGE_COUNT: DeviceValue<number> = deviceValue('changeCount', 0);
 
 export const PURGE_PAUSED_UNTIL: DeviceValue<Instant> = deviceValue('purgePausedUntil', '');
+
+/** What the Gallery of a large journal shows first, and so what is read first. */
+export const FIRST_SCREEN: DeviceValue<Id[]> = deviceValue('firstScreen', []);

@@ -7,9 +7,9 @@ import { Refusal } from '@/domain/refusal';
 import { readLineages } from '@/storage/lineages';
 import { WrittenByNewerApp } from '@/storage/migrations';
 import { byId, removing } from './change';
-import { CHANGE_COUNT, PURGE_PAUSED_UNTIL } from './device-state';
+import { CHANGE_COUNT, FIRST_SCREEN, PURGE_PAUSED_UNTIL } from './device-state';
 import { deleteItems, editItem, saveItem } from './edits';
-import type { Journal } from './journal';
+import { Journal } from './journal';
 import { purgeExpired, purgeItems } from './purge';
 
 const revisions = async (journal: Journal, id: string) =>
@@ -60,6 +60,18 @@ describe('the write path', () => {
       editItem(journal, item.id, (latest) => ({ ...latest, purchase: newPurchase() })),
     ]);
     expect(journal.snapshot.item(item.id)).toMatchObject({ notes: 'Seam', purchase: {} });
+  });
+
+  it('shows a first screen early, and holds its writes back until all is read', async () => {
+    const { journal, sqlite, photos } = await openDevice();
+    const items = ['a', 'b', 'c'].map((id) => newItem({ id, name: id, purchase: newPurchase() }));
+    await journal.write({ items: byId(items), device: FIRST_SCREEN.set(['b', 'gone']) });
+    const onFirstScreen = jest.fn((early: Journal) => [early.snapshot, early.inTurn((snapshot) => snapshot)]);
+    await Journal.open({ sqlite, photos, now: journal.now, currency: 'USD' }, onFirstScreen);
+    expect(await Promise.all(onFirstScreen.mock.results[0]!.value)).toMatchObject([
+      { isWhole: false, items: [items[1]] },
+      { isWhole: true, items },
+    ]);
   });
 
   it('refuses an invalid item', async () => {

@@ -9,7 +9,7 @@ import { migrate } from '@/storage/migrations';
 import { readCharacters, readItems, writeCharacters, writeItems, writePhotos } from '@/storage/records';
 import { readValues, writeValues } from '@/storage/values';
 import { newRevision, settle, type Change } from './change';
-import { DEVICE_ID } from './device-state';
+import { DEVICE_ID, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
 import { Memory, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
@@ -30,6 +30,7 @@ export class Journal {
   readonly photoKeeper = new PhotoKeeper();
   private readonly listeners = new Set<() => void>();
   private readonly queue = pLimit(1);
+  private reading = Promise.resolve();
 
   private constructor(
     /** For reading what is not in memory, such as lineages. */
@@ -39,7 +40,11 @@ export class Journal {
     private readonly memory: Memory,
   ) {}
 
-  static async open({ sqlite, photos, now, currency }: JournalParts): Promise<Journal> {
+  /** `onFirstScreen` gets the journal before it is whole, if it is a large one. Its writes wait for the rest. */
+  static async open(
+    { sqlite, photos, now, currency }: JournalParts,
+    onFirstScreen?: (journal: Journal) => void,
+  ): Promise<Journal> {
     const database = connect(sqlite);
     await migrate(database);
     const settings = {
@@ -47,13 +52,31 @@ export class Journal {
       currency,
       ...(await readValues(database, 'settings')),
     } as Settings;
-    const device = await readValues(database, 'deviceState');
-    const memory = new Memory(await readItems(database), await readCharacters(database), settings, device);
-    const journal = new Journal(database, photos, now, memory);
+    const journal = new Journal(
+      database,
+      photos,
+      now,
+      new Memory(settings, await readValues(database, 'deviceState')),
+    );
+    await (journal.reading = journal.read(onFirstScreen));
     // The currency is stored at once, so that moving to another region relabels nothing.
     if (!journal.snapshot.device(DEVICE_ID))
       await journal.write({ device: DEVICE_ID.set(newId()), settings: { currency } });
     return journal;
+  }
+
+  private async read(onFirstScreen?: (journal: Journal) => void): Promise<void> {
+    const firstIds = this.snapshot.device(FIRST_SCREEN);
+    if (onFirstScreen && firstIds.length > 0) {
+      this.memory.fill(await readItems(this.database, firstIds), [], false);
+      onFirstScreen(this);
+    }
+    this.memory.fill(await readItems(this.database), await readCharacters(this.database), true);
+    this.announce();
+  }
+
+  private announce(): void {
+    for (const listener of this.listeners) listener();
   }
 
   get snapshot(): Snapshot {
@@ -67,7 +90,7 @@ export class Journal {
 
   /** Runs a task between writes, so that memory and disk agree for as long as it takes. It must not write. */
   inTurn<Result>(task: (snapshot: Snapshot) => Result | Promise<Result>): Promise<Result> {
-    return this.queue(() => task(this.snapshot));
+    return this.queue(() => this.reading.then(() => task(this.snapshot)));
   }
 
   /** The one write path: one transaction, then memory, then listeners. A failure changes nothing. */
@@ -88,7 +111,7 @@ export class Journal {
       const undoPlan = planUndo(snapshot, settled);
       this.photoKeeper.track(snapshot, settled);
       this.memory.apply(settled);
-      for (const listener of this.listeners) listener();
+      this.announce();
       return async () => void (await this.write(undoPlan));
     });
   }

@@ -5,6 +5,8 @@ import type { DeviceValue } from './device-state';
 
 /** The journal as it is on disk. A part keeps its identity until it changes, so it can key a memo. */
 export interface Snapshot {
+  /** False for the moment after a launch in which only the Gallery's first items have been read. */
+  isWhole: boolean;
   /** Those of every shelf, in no particular order. */
   items: readonly Item[];
   characters: readonly Character[];
@@ -26,8 +28,11 @@ export interface Delta {
 class Records<Value extends { id: Id }> {
   readonly byId = new Map<Id, Value>();
 
-  constructor(public list: readonly Value[]) {
-    for (const record of list) this.byId.set(record.id, record);
+  list: readonly Value[] = [];
+
+  fill(records: readonly Value[]): void {
+    for (const record of records) this.byId.set(record.id, record);
+    this.list = records;
   }
 
   apply(writes: Writes<Value>): void {
@@ -41,26 +46,29 @@ class Records<Value extends { id: Id }> {
 
 export class Memory {
   snapshot: Snapshot;
-  private readonly items: Records<Item>;
-  private readonly characters: Records<Character>;
+  private readonly items = new Records<Item>();
+  private readonly characters = new Records<Character>();
 
   constructor(
-    items: Item[],
-    characters: Character[],
     settings: Settings,
     private readonly device: Record<string, unknown>,
   ) {
-    this.items = new Records(items);
-    this.characters = new Records(characters);
     this.snapshot = {
-      items,
-      characters,
+      isWhole: false,
+      items: [],
+      characters: [],
       settings,
       item: (id) => this.items.byId.get(id),
       character: (id) => this.characters.byId.get(id),
       device: <Value>({ key, initial }: DeviceValue<Value>) =>
         key in device ? (device[key] as Value) : initial,
     };
+  }
+
+  fill(items: Item[], characters: Character[], isWhole: boolean): void {
+    this.items.fill(items);
+    this.characters.fill(characters);
+    this.snapshot = { ...this.snapshot, items, characters, isWhole };
   }
 
   apply({ items, characters, settings, device }: Delta): void {

@@ -1,6 +1,6 @@
 import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
 import {
-  CompiledQuery,
+  type CompiledQuery,
   Kysely,
   SqliteAdapter,
   SqliteIntrospector,
@@ -31,11 +31,18 @@ interface Tables {
 export type Database = Kysely<Tables>;
 
 /** The part of expo-sqlite that the journal uses. */
-export type Sqlite = Pick<SQLiteDatabase, 'prepareAsync' | 'closeAsync'>;
+export type Sqlite = Pick<SQLiteDatabase, 'execAsync' | 'prepareAsync' | 'closeAsync'>;
 
 // A browser pays for each page that it reads or writes, and for each file that it opens. So pages are
 // large and stay in memory, and the one connection keeps its lock, and with it its rollback file.
-const PRAGMAS = ['foreign_keys = on', 'page_size = 32768', 'cache_size = -32768', 'temp_store = memory', 'locking_mode = exclusive', 'journal_size_limit = 1048576'];
+const PRAGMAS = [
+  'foreign_keys = on',
+  'page_size = 32768',
+  'cache_size = -32768',
+  'temp_store = memory',
+  'locking_mode = exclusive',
+  'journal_size_limit = 1048576',
+];
 
 /** Callers queue for the one connection, so that no query slips into another's transaction. */
 function queuedDriver(sqlite: Sqlite): Driver {
@@ -55,22 +62,19 @@ function queuedDriver(sqlite: Sqlite): Driver {
       throw new Error('The journal does not stream queries');
     },
   };
-  const run = async (sql: string) => void (await connection.executeQuery(CompiledQuery.raw(sql)));
   const inTurn = pLimit(1);
   let endTurn = () => {};
   return {
-    async init() {
- for (const pragma of PRAGMAS) await run(`pragma ${pragma}`);
- },
+    init: () => sqlite.execAsync(PRAGMAS.map((pragma) => `pragma ${pragma};`).join('')),
     acquireConnection: () =>
       new Promise((acquired) => {
         void inTurn(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));
       }),
     releaseConnection: async () => endTurn(),
-    beginTransaction: () => run('begin immediate'),
-    commitTransaction: () => run('commit'),
+    beginTransaction: () => sqlite.execAsync('begin immediate'),
+    commitTransaction: () => sqlite.execAsync('commit'),
     // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
-    rollbackTransaction: () => run('rollback').catch(() => {}),
+    rollbackTransaction: () => sqlite.execAsync('rollback').catch(() => {}),
     destroy: () => sqlite.closeAsync(),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { CHARACTER_FIELDS } from '@/domain/fields';
 import { fromTables, ITEM_TABLE_NAMES, ITEM_TABLES, toTables, type ItemTables } from '@/domain/tables';
 import type { Character, Id, Item, Photo } from '@/domain/types';
@@ -21,9 +22,15 @@ export async function removeRows(
   if (ids.length > 0) await database.deleteFrom(table).where('id', 'in', eachOf(ids)).execute();
 }
 
-export async function readItems(database: Database): Promise<Item[]> {
+/** All of them, unless `ids` are given. */
+export async function readItems(database: Database, ids?: readonly Id[]): Promise<Item[]> {
+  const where = (table: string) =>
+    ids && sql`${sql.id(table === 'items' ? 'id' : 'itemId')} in ${eachOf(ids)}`;
   const tables = await Promise.all(
-    ITEM_TABLE_NAMES.map(async (table) => [table, await readRows(database, table, ITEM_TABLES[table])]),
+    ITEM_TABLE_NAMES.map(async (table) => [
+      table,
+      await readRows(database, table, ITEM_TABLES[table], where(table)),
+    ]),
   );
   return fromTables(Object.fromEntries(tables) as ItemTables);
 }

@@ -17,14 +17,20 @@ function asJson([name, field]: [string, Columns[string]]): RawBuilder<unknown> {
 }
 
 /** In the order in which they were written. */
-export async function readRows<Row>(database: Database, table: string, columns: Columns): Promise<Row[]> {
+export async function readRows<Row>(
+  database: Database,
+  table: string,
+  columns: Columns,
+  where: RawBuilder<unknown> = sql`true`,
+): Promise<Row[]> {
   const names = Object.keys(columns);
   const values = sql.join(Object.entries(columns).map(asJson));
   const rows: Row[] = [];
   for (let after = 0; ;) {
     const page = await sql<{ json: string; last: number }>`
       select json_group_array(json_array(${values})) as json, max(rowid) as last
-      from (select rowid, * from ${sql.id(table)} where rowid > ${after} order by rowid limit ${sql.lit(ROWS_PER_READ)})
+      from (select rowid, * from ${sql.id(table)} where rowid > ${after} and ${where}
+        order by rowid limit ${sql.lit(ROWS_PER_READ)})
     `.execute(database);
     const { json, last } = page.rows[0]!;
     const tuples = JSON.parse(json) as unknown[][];

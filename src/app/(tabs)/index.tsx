@@ -13,6 +13,8 @@ const banners = (
   </>
 );
 
+const starters = <TrySampleButton />;
+
 export default function Gallery(): ReactElement {
-  return <GalleryScreen banners={banners} starters={<TrySampleButton />} />;
+  return <GalleryScreen banners={banners} starters={starters} />;
 }

@@ -6,11 +6,14 @@ import type { Bytes } from '@/platform/bytes';
 import { readText, type StoredFile } from '@/platform/files/types';
 import { checkDataSize, checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
+import { withReadAhead } from './read-ahead';
 import { readData, type BackupData } from './read-data';
 import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from './zip';
 
 export interface PhotoFile {
   size: number;
+  /** Photos are read fastest in the order of their offsets. */
+  offset: number;
   crc32: number;
   /** Null if it is damaged. */
   read(): Promise<Bytes | null>;
@@ -68,8 +71,24 @@ function rootOf(files: Map<string, FileEntry>): string {
   return root;
 }
 
-async function readEntry(entry: FileEntry): Promise<Bytes | null> {
-  const bytes = await entry.getData(new Uint8ArrayWriter(entry.uncompressedSize)).catch(() => null);
+const LOCAL_HEADER_BYTES = 30;
+
+/** An entry that is not compressed is a plain stretch of the file, after its header, name and extra field. */
+async function readStored(file: StoredFile, { offset, uncompressedSize }: FileEntry): Promise<Bytes> {
+  const header = await file.read(offset, LOCAL_HEADER_BYTES);
+  const lengths = new DataView(header.buffer, header.byteOffset + 26, 4);
+  return file.read(
+    offset + LOCAL_HEADER_BYTES + lengths.getUint16(0, true) + lengths.getUint16(2, true),
+    uncompressedSize,
+  );
+}
+
+async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | null> {
+  const reading =
+    entry.compressionMethod === 0
+      ? readStored(file, entry)
+      : entry.getData(new Uint8ArrayWriter(entry.uncompressedSize));
+  const bytes = await reading.catch(() => null);
   return bytes && checksumOf(bytes) === entry.crc32 ? bytes : null;
 }
 
@@ -79,15 +98,21 @@ async function openZip(file: StoredFile): Promise<Backup> {
   const entry = files.get(root + DATA_FILE)!;
   if (entry.encrypted) throw new Refusal(t`This ZIP has a password. Zip it again without one.`);
   checkDataSize(entry.uncompressedSize);
-  const bytes = await readEntry(entry);
+  const bytes = await readEntry(file, entry);
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
+  const nearby = withReadAhead(file);
   return {
     ...readData(new TextDecoder().decode(bytes)),
     hasPhotos: true,
     photoFile(id) {
       const photo = files.get(root + photoPath(id));
       if (!photo || photo.uncompressedSize > MAX_PHOTO_BYTES) return undefined;
-      return { size: photo.uncompressedSize, crc32: photo.crc32!, read: () => readEntry(photo) };
+      return {
+        size: photo.uncompressedSize,
+        offset: photo.offset,
+        crc32: photo.crc32!,
+        read: () => readEntry(nearby, photo),
+      };
     },
   };
 }

@@ -1,18 +1,22 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { WhenWhole } from '@/components/when-whole';
 import { onShortcut } from '@/platform/page';
 import { useShownItems } from '@/state/gallery';
+import { useSnapshot } from '@/state/snapshot';
 import { IconButton } from '@/ui/button';
 import { Page } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { addItem } from './add-item';
 import { EmptyGallery } from './empty-gallery';
+import { useFirstScreen } from './first-screen';
 import { GalleryHeader } from './gallery-header';
 import { ItemList } from './item-list';
+import { useSearchWarmup } from './search-warmup';
 import { useSelection } from './selection/selection';
 import { SelectionBar } from './selection/selection-bar';
 
@@ -27,11 +31,21 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
   const items = useShownItems();
   const isSelecting = useSelection((selection) => selection !== null);
   const isWide = useIsWide();
+  const empty = useMemo(
+    () => (
+      <WhenWhole>
+        <EmptyGallery starters={starters} />
+      </WhenWhole>
+    ),
+    [starters],
+  );
+  useFirstScreen(items);
+  useSearchWarmup(useSnapshot().items);
   useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
   return (
     <Page title={t`Gallery`}>
       <GalleryHeader shown={items.length} />
-      <ItemList items={items} banners={banners} empty={<EmptyGallery starters={starters} />} />
+      <ItemList items={items} banners={banners} empty={empty} />
       {isSelecting ? (
         <SelectionBar shown={items} />
       ) : (

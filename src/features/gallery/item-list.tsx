@@ -3,6 +3,7 @@ import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode
 import { StyleSheet, View } from 'react-native';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
+import { WhenWhole } from '@/components/when-whole';
 import type { Settings } from '@/domain/settings';
 import { priceOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
@@ -53,10 +54,12 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
     ({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />,
     [viewMode],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [asked, sortKey, sortDir, viewMode],
+  );
   return (
     <FlashList
-      key={viewMode}
       ref={list}
       data={items}
       numColumns={{ grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode]}
@@ -67,7 +70,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       ListEmptyComponent={empty}
       ListHeaderComponent={
         <Column gap="s" style={styles.top}>
-          {banners}
+          <WhenWhole>{banners}</WhenWhole>
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>
       }

@@ -19,7 +19,9 @@ const LABELS = {
 export function ShelfTabs({ shown }: { shown: number }): ReactElement {
   const styles = useStyles();
   const open = useGallery((gallery) => gallery.shelf);
-  const shelves = shelvesOf(useSnapshot().items);
+  const { items, isWhole } = useSnapshot();
+  const shelves = shelvesOf(items);
+  if (!isWhole) return <Row style={styles.tab} />;
   const offered = (['collection', 'wishlist', 'cancelled'] as const).filter(
     (shelf) => shelf !== 'cancelled' || shelf === open || shelves.cancelled.length > 0,
   );

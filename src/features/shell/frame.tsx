@@ -3,12 +3,15 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WhenWhole, wholeExceptFor } from '@/components/when-whole';
 import { useJournal, useServices } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
 import { Overlays } from '@/ui/sheet';
 import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
 import { SideRail } from './navigation';
 import { useUpkeep } from './upkeep';
+
+const screenLayout = wholeExceptFor('(tabs)');
 
 function Screens({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -19,11 +22,15 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.app, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {children}
+      <WhenWhole>{children}</WhenWhole>
       <View style={styles.beside}>
         {isWide && <SideRail />}
         <View style={styles.app}>
-          <Stack key={String(isSample)} screenOptions={{ headerShown: false, contentStyle: styles.app }} />
+          <Stack
+            key={String(isSample)}
+            screenLayout={screenLayout}
+            screenOptions={{ headerShown: false, contentStyle: styles.app }}
+          />
         </View>
       </View>
       <Overlays />

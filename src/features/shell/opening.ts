@@ -17,9 +17,11 @@ export async function openOwnJournal(): Promise<void> {
       letGo: async () => useSession.getState().own?.journal.close(),
     });
     const photos = openPhotoLibrary();
-    const journal = await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency });
-    useSession.setState({ own: { journal, photos, isSample: false } });
+    const show = (journal: Journal) =>
+      useSession.getState().own ?? useSession.setState({ own: { journal, photos, isSample: false } });
+    show(await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency }, show));
   } catch (error) {
+    useSession.setState({ own: null });
     useObstacle.setState({ error }, true);
   }
 }

@@ -1,6 +1,3 @@
-import '@/locales/i18n';
-// Now, not on first use: it must listen to the browser's Back before the router does.
-import '@/platform/page';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
@@ -13,7 +10,7 @@ import { HEADING_FONT } from '@/ui/tokens';
 import { Frame } from './frame';
 import { useLanguage } from './language';
 import { ObstacleNotice } from './notices';
-import { openOwnJournal, useObstacle } from './opening';
+import { useObstacle } from './opening';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -26,9 +23,6 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
   // A browser swaps the font in when it arrives; a phone would not.
   const isReady = language !== null && (fontLoaded || fontError !== null || Platform.OS === 'web');
 
-  useEffect(() => {
-    if (!useSession.getState().own) void openOwnJournal();
-  }, []);
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);

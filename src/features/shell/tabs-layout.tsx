@@ -1,13 +1,17 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { wholeExceptFor } from '@/components/when-whole';
 import { useIsWide } from '@/ui/theme';
 import { TabBar } from './navigation';
+
+const screenLayout = wholeExceptFor('index');
 
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   return (
     <Tabs
       backBehavior="history"
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
       tabBar={() => !isWide && <TabBar />}
     />
