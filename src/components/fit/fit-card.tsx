@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { fitListsOf } from '@/domain/fit/fit';
 import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
@@ -7,13 +7,19 @@ import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { FitLists } from './fit-lists';
 
-export function FitCard({ item }: { item: Item }): ReactElement | null {
-  const { items } = useSnapshot();
-  const lists = useMemo(() => (isKept(item) || item.wish ? fitListsOf(item, items) : []), [item, items]);
+const Fits = memo(function Fits({ item, items }: { item: Item; items: readonly Item[] }) {
+  const lists = isKept(item) || item.wish ? fitListsOf(item, items) : [];
   if (lists.length === 0) return null;
   return (
     <Card title={item.wish ? t`What it would fit` : t`What fits`}>
       <FitLists item={item} lists={lists} />
     </Card>
   );
+});
+
+/** Drawn after the rest of the page, since it looks through the whole collection. */
+export function FitCard({ item }: { item: Item }): ReactElement | null {
+  const items = useDeferredValue<readonly Item[] | null>(useSnapshot().items, null);
+  const shown = useDeferredValue(item);
+  return items && <Fits item={shown} items={items} />;
 }

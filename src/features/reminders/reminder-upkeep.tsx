@@ -35,7 +35,7 @@ export function ReminderUpkeep(): null {
   const today = useToday();
   useEffect(() => {
     // After the screen that made the change has been drawn.
-    const timer = setTimeout(() => updateReminders(journal), 100);
+    const timer = setTimeout(() => updateReminders(journal), 300);
     return () => clearTimeout(timer);
   }, [journal, items, settings, today]);
   useOnReturn(() => updateReminders(journal));

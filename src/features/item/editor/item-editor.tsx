@@ -5,6 +5,7 @@ import { CharacterLinksField } from '@/components/characters/character-links-fie
 import { EditorScreen } from '@/components/form/editor-screen';
 import { FormField } from '@/components/form/form-field';
 import { TagsField } from '@/components/form/tags-field';
+import { NotFound } from '@/components/notice';
 import { ITEM_FIELDS } from '@/domain/fields';
 import { duplicateOf, newItem, newWish, photoIdsOf } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
@@ -13,7 +14,7 @@ import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 
 import { showToast } from '@/ui/toast';
-import { backToItem, RouteItem } from '../route-item';
+import { backToItem } from '../route-item';
 import { Modules } from './modules';
 import { MoreFields } from './more-fields';
 
@@ -84,17 +85,17 @@ export function NewItemScreen(): ReactElement {
   );
 }
 
+/** It does not follow the journal: redrawing the form after its own save would only delay leaving it. */
 export function EditItemScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const item = useJournal().snapshot.item(id);
+  if (!item) return <NotFound />;
   return (
-    <RouteItem>
-      {(item) => (
-        <ItemEditor
-          title={t`Edit item`}
-          address={`/item/${item.id}/edit`}
-          initial={item}
-          onSaved={() => backToItem(item)}
-        />
-      )}
-    </RouteItem>
+    <ItemEditor
+      title={t`Edit item`}
+      address={`/item/${id}/edit`}
+      initial={item}
+      onSaved={() => backToItem(item)}
+    />
   );
 }
