@@ -8,6 +8,7 @@ import { shelfOf } from '@/domain/shelves';
 import { paymentStatusOf, settledOn, statusOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
 import { Memory } from '@/journal/snapshot';
+import { loadLanguage } from '@/locales/languages';
 import { anyItem } from '@test/arbitraries';
 import { preview, previewOf, TODAY } from '@test/spreadsheets';
 import { pastedSource } from '../read/source';
@@ -42,8 +43,9 @@ function hasSumsInRange(item: Item) {
 
 afterEach(() => i18n.activate('en'));
 
-test.each(['en', 'zh', 'ja'])('an export in %s imports back', (locale) => {
-  i18n.loadAndActivate({ locale, messages: {} });
+test.each(['en', 'zh-Hans', 'ja'] as const)('an export in %s imports back', async (language) => {
+  await loadLanguage(language);
+  i18n.activate(language);
   for (const key of HEADERS.meanings) expect(HEADERS.meaningOf(HEADERS.wordFor(key))).toBe(key);
   fc.assert(
     fc.property(fc.array(anyItem.filter(hasSumsInRange), { minLength: 1, maxLength: 4 }), (any) => {
