@@ -6,7 +6,7 @@ import { Journal } from '@/journal/journal';
 import type { PhotoStore } from '@/platform/photos/store';
 import { temporaryFolder } from './temporary';
 
-export function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
+function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
   const pathOf = (id: string) => join(folder, `${id}.jpg`);
   return {
     write: async (jpegs) =>

@@ -24,7 +24,7 @@ export interface Field<Value = unknown> {
 
 export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
 
-export const textSchema = (max: number): AnySchema =>
+const textSchema = (max: number): AnySchema =>
   string()
     .defined()
     .test({

@@ -53,9 +53,10 @@ export async function insertRows(
   if (rows.length === 0) return;
   const names = Object.keys(columns);
   const tuples = rows.map((row) => names.map((name) => row[name as keyof typeof row]));
+  // As binary JSON each row is parsed once, not once for each column.
   await sql`
+    with tuples as materialized (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
     insert into ${sql.id(table)} (${sql.join(names.map((name) => sql.id(name)))})
-    select ${sql.raw(names.map((_, index) => `value ->> ${index}`).join())}
-    from json_each(${JSON.stringify(tuples)})
+    select ${sql.raw(names.map((_, index) => `tuple ->> '$[${index}]'`).join())} from tuples
   `.execute(database);
 }

@@ -8,7 +8,7 @@ import { DATA_FILE, photoPath } from './names';
 import { writeData, type Contents } from './write-data';
 import { ZipWriter } from './zip';
 
-const PHOTOS_PER_BATCH = 16;
+const PHOTOS_PER_BATCH = 8;
 const BLOCK_BYTES = 4 * 1024 * 1024;
 
 /** Gathers a ZIP's many small pieces into large writes, one of which is under way while the next fills. */
