@@ -1,7 +1,7 @@
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 
-const WINDOW_BYTES = 4 * 1024 * 1024;
+const WINDOW_BYTES = 2 * 1024 * 1024;
 const MOST_WINDOWS = 4;
 
 /** Serves small reads from a few large ones, since each read of a file is a trip to another process. */
