@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { newId } from '@/platform/new-id';
 import { blankOf } from './field-kinds';
 import * as fields from './fields';
@@ -82,3 +83,10 @@ export const sessionPhotoIds = (session: MakeupSession): Id[] => [
 
 export const photoIdsOf = (record: Item | Character): Id[] =>
   'makeup' in record ? [...record.photoIds, ...record.makeup.flatMap(sessionPhotoIds)] : record.photoIds;
+
+/** The fields of `edited` that differ from those of `initial`. */
+export function changedFields<Shape extends object>(edited: Shape, initial: Partial<Shape>): Partial<Shape> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(([key, value]) => !dequal(value, initial[key as keyof Shape])),
+  ) as Partial<Shape>;
+}

@@ -10,7 +10,13 @@ import { openOwnFolder } from '@/platform/files/folder';
 export const loadEngine = (): Promise<typeof import('./engine')> => import('./engine');
 
 export const backupsOf: (journal: Journal) => Promise<Backups> = memoize(async (journal) => {
-  const [{ Backups }, ownFolder] = await Promise.all([loadEngine(), openOwnFolder('backups')]);
+  const [{ Backups }, ownFolder, outbox] = await Promise.all([
+    loadEngine(),
+    openOwnFolder('backups'),
+    openOwnFolder('outbox'),
+  ]);
+  // A file that was handed over before this launch has been saved by now.
+  for (const name of await outbox.list()) await outbox.remove(name);
   return new Backups({ journal, ownFolder, place: backupPlace, deviceName });
 });
 

@@ -1,9 +1,12 @@
-import { cleanup, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, cleanup, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths, phone } from '@test/doubles/expo-file-system';
 import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
 import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
+import { newItem } from '@/domain/records';
 import { DRAFTS, keepDraft } from '@/journal/drafts';
+import { editItem, saveItem } from '@/journal/edits';
 
 beforeEach(phone.wipe);
 
@@ -73,4 +76,16 @@ it("takes a day from the system's date picker, late in the evening too", async (
   await pickDay('Started on', '2026-12-31');
   await press('Save');
   await waitFor(() => expect(journal.snapshot.items[0]?.creation?.startedAt).toBe('2026-12-31'));
+});
+
+it('keeps a change that arrived while the editor was open', async () => {
+  const journal = await startApp();
+  await saveItem(journal, newItem({ id: 'head', name: 'Head' }));
+  act(() => router.push('/item/head/edit'));
+  await type('Name', 'Renamed');
+  await editItem(journal, 'head', (item) => ({ ...item, notes: 'From the tablet' }));
+  await press('Save');
+  await waitFor(() =>
+    expect(journal.snapshot.item('head')).toMatchObject({ name: 'Renamed', notes: 'From the tablet' }),
+  );
 });

@@ -7,10 +7,10 @@ import { FormField } from '@/components/form/form-field';
 import { TagsField } from '@/components/form/tags-field';
 import { NotFound } from '@/components/notice';
 import { ITEM_FIELDS } from '@/domain/fields';
-import { duplicateOf, newItem, newWish, photoIdsOf } from '@/domain/records';
+import { changedFields, duplicateOf, newItem, newWish, photoIdsOf } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import { CATEGORIES, type Category, type Item } from '@/domain/types';
-import { saveItem } from '@/journal/edits';
+import { editItem, saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 
 import { showToast } from '@/ui/toast';
@@ -22,19 +22,14 @@ interface Props {
   title: string;
   address: string;
   initial: Item;
+  onSave: (item: Item) => Promise<unknown>;
   onSaved: () => void;
   onAnother?: (saved: Item) => void;
 }
 
 function ItemEditor(props: Props): ReactElement {
-  const journal = useJournal();
   return (
-    <EditorScreen
-      {...props}
-      schema={itemSchema}
-      photosOf={photoIdsOf}
-      onSave={(item) => saveItem(journal, item)}
-    >
+    <EditorScreen {...props} schema={itemSchema} photosOf={photoIdsOf}>
       <FormField name="photoIds" field={ITEM_FIELDS.photoIds} />
       <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
       <FormField name="category" field={ITEM_FIELDS.category} />
@@ -61,9 +56,9 @@ export function NewItemScreen(): ReactElement {
     wish?: string;
     copy?: string;
   }>();
-  const { snapshot } = useJournal();
+  const journal = useJournal();
   const [initial, setInitial] = useState(() => {
-    const original = snapshot.item(copy ?? '');
+    const original = journal.snapshot.item(copy ?? '');
     return original ? duplicateOf(original) : blankItem(category, Boolean(wish));
   });
   const [query] = useState(
@@ -76,6 +71,7 @@ export function NewItemScreen(): ReactElement {
       title={initial.wish ? t`New wish` : t`New item`}
       address={`/item/new?${query}`}
       initial={initial}
+      onSave={(item) => saveItem(journal, item)}
       onSaved={() => router.replace(`/item/${initial.id}`)}
       onAnother={({ name, ...saved }) => {
         showToast({ message: t`“${name}” saved` });
@@ -88,13 +84,16 @@ export function NewItemScreen(): ReactElement {
 /** It does not follow the journal: redrawing the form after its own save would only delay leaving it. */
 export function EditItemScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const item = useJournal().snapshot.item(id);
+  const journal = useJournal();
+  const [item] = useState(() => journal.snapshot.item(id));
   if (!item) return <NotFound />;
   return (
     <ItemEditor
       title={t`Edit item`}
       address={`/item/${id}/edit`}
       initial={item}
+      // Only what was edited, since an undo or a merge may have changed the rest meanwhile.
+      onSave={(edited) => editItem(journal, id, (latest) => ({ ...latest, ...changedFields(edited, item) }))}
       onSaved={() => backToItem(item)}
     />
   );
