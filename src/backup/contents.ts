@@ -8,11 +8,11 @@ import { readPhotos } from '@/storage/records';
 import { SCHEMA_VERSION } from './format/record';
 import type { Contents } from './format/write-data';
 
-/** Gives `use` the journal as it is at one moment, and keeps its photos meanwhile. Editing can go on. */
+/** Gives `work` the journal as it is at one moment, and keeps its photos meanwhile. Editing can go on. */
 export async function withContents<Result>(
   journal: Journal,
   origin: { deviceName: string; automatic: boolean },
-  use: (contents: Contents) => Promise<Result>,
+  work: (contents: Contents) => Promise<Result>,
 ): Promise<Result> {
   let release = () => {};
   try {
@@ -40,7 +40,7 @@ export async function withContents<Result>(
         };
       },
     );
-    return await use(contents);
+    return await work(contents);
   } finally {
     release();
   }
