@@ -95,3 +95,9 @@ export function sumOf<Entry>(entries: readonly Entry[], amountOf: (entry: Entry)
   for (const entry of entries) sum += amountOf(entry) ?? 0;
   return sum;
 }
+
+/** Null where not one of the amounts is known, since that sum is not 0. */
+export const knownSumOf = <Entry>(
+  entries: readonly Entry[],
+  amountOf: (entry: Entry) => Cents | null,
+): Cents | null => (entries.some((entry) => amountOf(entry) !== null) ? sumOf(entries, amountOf) : null);

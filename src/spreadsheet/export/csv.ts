@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { UNKNOWN_DAY } from '@/domain/days';
-import { amountAsTyped, sumOf, toDecimal } from '@/domain/money';
+import { amountAsTyped, knownSumOf, toDecimal } from '@/domain/money';
 import { paymentStatusOf, settledOn } from '@/domain/status';
 import { distinct } from '@/domain/text';
 import { INSTALMENT_KINDS, type Item, type MakeupSession } from '@/domain/types';
@@ -30,8 +30,8 @@ function makeupSummary(sessions: readonly MakeupSession[]): MakeupSession | unde
   return {
     ...(sessions.find(({ returnedAt }) => returnedAt === null) ?? sessions.at(-1)!),
     artist: distinct(sessions.map(({ artist }) => artist).filter(Boolean)).join('; '),
-    fee: sumOf(sessions, ({ fee }) => fee),
-    depositPaid: sumOf(sessions, ({ depositPaid }) => depositPaid),
+    fee: knownSumOf(sessions, ({ fee }) => fee),
+    depositPaid: knownSumOf(sessions, ({ depositPaid }) => depositPaid),
   };
 }
 

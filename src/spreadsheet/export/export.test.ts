@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import fc from 'fast-check';
 import { totalsOf } from '@/domain/finance/figures';
 import { MAX_AMOUNT } from '@/domain/money';
-import { newDetails, newItem, newPurchase, newSale, newWish } from '@/domain/records';
+import { newDetails, newItem, newMakeupSession, newPurchase, newSale, newWish } from '@/domain/records';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { shelfOf } from '@/domain/shelves';
 import { paymentStatusOf, settledOn, statusOf } from '@/domain/status';
@@ -104,4 +104,30 @@ describe('the inventory', () => {
   });
 
   test('can hide every amount', async () => expect(await pageOf(false)).not.toMatch(/\$|300|450/));
+});
+
+test.each([
+  [[null, null], null],
+  [[null, 50_00], 50_00],
+])('makeup fees of %j go out as %j, never as 0', async (fees, fee) => {
+  const makeup = fees.map((fee) => newMakeupSession({ artist: 'Mika', fee }));
+  const csv = csvOf([newItem({ name: 'Luna', category: 'head', makeup })]);
+  expect((await preview(csv)).items[0]!.makeup).toMatchObject([{ fee, depositPaid: null }]);
+});
+
+test('the inventory does not give a makeup fee as the price of a doll whose price is not known', async () => {
+  const painted = (fee: number, totalPrice?: number | null) =>
+    newItem({
+      name: 'Luna',
+      category: 'head',
+      makeup: [newMakeupSession({ fee })],
+      purchase: totalPrice === undefined ? null : newPurchase({ totalPrice, deliveredAt: TODAY }),
+    });
+  const page = await writeInventory([painted(70_00), painted(80_00, null), painted(50_00, 300_00)], {
+    currency: 'USD',
+    today: TODAY,
+    showPrices: true,
+    readThumbnail: async () => null,
+  });
+  expect(page.match(/\$[\d.]+/g)).toEqual(['$350.00', '$350.00', '$350.00']);
 });

@@ -7,7 +7,7 @@ import { fieldText } from '@/domain/field-text';
 import { DETAILS_FIELDS, MAKEUP_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { figuresOf } from '@/domain/finance/figures';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { formatAmount, sumOf } from '@/domain/money';
+import { formatAmount, knownSumOf } from '@/domain/money';
 import { Refusal } from '@/domain/refusal';
 import { shelfOf } from '@/domain/shelves';
 import { compareText, distinct } from '@/domain/text';
@@ -43,10 +43,11 @@ const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.ch
 export const isStillOwned = (item: Item): boolean =>
   shelfOf(item) === 'collection' && !item.sale && item.purchase?.deliveredAt !== null;
 
-/** With its makeup and materials. Null where no cost is known. */
+/** With its makeup and materials. Null where its own price is not known: a makeup fee must not pass for it. */
 function paidFor(item: Item): Cents | null {
-  const { spent } = figuresOf(item);
-  return spent > 0 || item.purchase?.totalPrice === 0 ? spent : null;
+  const { purchase, creation } = item;
+  const price = purchase ? purchase.totalPrice : (creation?.materialsCost ?? null);
+  return price === null ? null : figuresOf(item).spent;
 }
 
 const valueOf = (item: Item) => item.details?.estimatedValue ?? null;
@@ -80,9 +81,7 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
   const priceCells = (tag: string, ...texts: string[]) =>
     showPrices ? texts.map((text) => `<${tag} class="amount">${escape(text)}</${tag}>`).join('') : '';
   function sumRow(style: string, label: string, summed: Item[]): string {
-    const sums = [paidFor, valueOf].map((of) =>
-      money(summed.some((item) => of(item) !== null) ? sumOf(summed, of) : null),
-    );
+    const sums = [paidFor, valueOf].map((of) => money(knownSumOf(summed, of)));
     return showPrices
       ? `<tr class="${style}"><td></td><td>${escape(label)}</td>${priceCells('td', ...sums)}</tr>`
       : '';
