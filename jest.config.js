@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 const { parse } = require('node:path');
 
 // Far from UTC and with daylight saving, where mistakes about days show.
@@ -12,13 +13,13 @@ const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [
 
 const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js|nanoid';
 
-function project(displayName, platform, extension) {
+function project(platform, extensions) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
-    displayName,
+    displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: [`**/*.test.${extension}`],
+    testMatch: extensions.map((extension) => `**/*.test.${extension}`),
     cacheDirectory: '<rootDir>/.cache/jest',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
@@ -38,7 +39,9 @@ function project(displayName, platform, extension) {
 module.exports = {
   // The first test of a file also pays for compiling what it imports lazily.
   testTimeout: 120_000,
-  projects: [
+  maxWorkers: Math.min(4, availableParallelism()),
+  // Screens run under both presets, the rest under one.
+  projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
     project('core', 'ios', 'ts'),
     project('ios', 'ios', 'tsx'),
     project('android', 'android', 'tsx'),

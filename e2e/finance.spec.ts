@@ -140,6 +140,12 @@ test('an address that names no list says so', async ({ page }) => {
   }
 });
 
+test('an artist whose fee is not known is never shown as free', async ({ page }) => {
+  await seed(page, [{ name: 'Head', makeup: [{ artist: 'Ren', sentAt: '2026-01-01' }] }]);
+  await openTab(page, 'Finance');
+  await expect(link(page, 'Ren 1 session Not known yet')).toBeVisible();
+});
+
 test('a payment that is not quoted yet is never shown as 0', async ({ page }) => {
   await seed(page, [
     { name: 'Body', purchase: { totalPrice: '600.00' }, instalments: [{ kind: 'shipping' }] },

@@ -43,7 +43,7 @@ describe('the write path', () => {
     const item = newItem({ name: 'Head' });
     await saveItem(device.journal, item);
     await sql`pragma max_page_count = 1`.execute(device.journal.database);
-    const longer = { ...item, name: 'Renamed', notes: 'x'.repeat(20_000) };
+    const longer = { ...item, name: 'Renamed', notes: '娃'.repeat(20_000) };
     await expect(saveItem(device.journal, longer)).rejects.toThrow(/full/);
     expect(device.journal.snapshot.item(item.id)?.name).toBe('Head');
     await sql`pragma max_page_count = 10000`.execute(device.journal.database);

@@ -9,6 +9,8 @@ import { largestFirst, type Share } from './spending';
 /** One order from a store, or one session with an artist. */
 export interface Dealing extends Share {
   name: string;
+  /** Whether its amount is known. If not, it adds 0. */
+  isPriced: boolean;
   /** In days, once the wait is over and both its ends are known. */
   wait: number | null;
 }
@@ -19,14 +21,16 @@ const DEALINGS: Record<Trade, (item: Item, today: Day) => Dealing[]> = {
   store(item, today) {
     const { purchase } = item;
     if (!purchase) return [];
+    const { totalPrice } = purchase;
     const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
-    return [{ item, name: purchase.store, amount: purchase.totalPrice ?? 0, wait }];
+    return [{ item, name: purchase.store, amount: totalPrice ?? 0, isPriced: totalPrice !== null, wait }];
   },
   artist: (item, today) =>
     item.makeup.map((session) => ({
       item,
       name: session.artist,
       amount: session.fee ?? 0,
+      isPriced: session.fee !== null,
       wait: session.returnedAt === null ? null : makeupWait(session, today),
     })),
 };

@@ -1,4 +1,4 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { CappedRows } from '@/components/long-lists';
 import { dealersOf, type Dealer, type Trade } from '@/domain/finance/dealings';
@@ -25,7 +25,7 @@ export function DealerRow({ dealer, trade }: { dealer: Dealer; trade: Trade }): 
     <AmountRow
       title={nameOf(dealer, trade)}
       detail={facts.join(' · ')}
-      figure={money(dealer.amount)}
+      figure={dealer.dealings.some(({ isPriced }) => isPriced) ? money(dealer.amount) : t`Not known yet`}
       onPress={() => openList(trade, dealer.key)}
     />
   );
