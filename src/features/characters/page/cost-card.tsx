@@ -1,17 +1,18 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { costOf } from '@/domain/character-cost';
 import type { Cents, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
-import { Column, Row, SideBySide } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text, type Tone } from '@/ui/text';
 
 function Figure({ label, amount, tone }: { label: string; amount: Cents; tone?: Tone }): ReactElement {
   const money = useMoney();
   return (
-    <Column gap="none" role="group" aria-label={label}>
+    <Column gap="none" role="group" aria-label={label} style={styles.figure}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -34,10 +35,10 @@ export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement 
   ];
   return (
     <Card>
-      <SideBySide>
+      <Row wrap gap="m">
         <Figure label={t`Cost in all`} amount={spent} />
         <Figure label={t`Still owed`} amount={owed} tone={owed > 0 ? 'amber' : 'muted'} />
-      </SideBySide>
+      </Row>
       {owed > 0 && spent > 0 && <ProgressBar label={t`Paid so far`} fraction={1 - owed / spent} />}
       {lines
         .filter(([, amount]) => amount !== 0)
@@ -57,3 +58,6 @@ export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement 
     </Card>
   );
 }
+
+// A long amount takes a line of its own rather than breaking in two.
+const styles = StyleSheet.create({ figure: { minWidth: '47%', maxWidth: '100%' } });

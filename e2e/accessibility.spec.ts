@@ -1,0 +1,132 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { button, dialog, field, heading, itemLinks, openSample, openTab, radio, seed } from './support/app';
+import { findCutOff, findKeyboardFaults } from './support/audits';
+import { expect, test } from './support/test';
+import { TOUR } from './support/tour';
+
+const CONDITIONS = [
+  { name: 'light, at 320 px', colorScheme: 'light', width: 320, text: '100%' },
+  { name: 'dark, with 200% text', colorScheme: 'dark', width: 390, text: '200%' },
+] as const;
+
+async function violationsOn(page: Page) {
+  // The app has no frames, so axe needs no second page to gather their results in.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+async function inspect(stop: string, page: Page) {
+  for (const { name, colorScheme, width, text } of CONDITIONS) {
+    await page.emulateMedia({ colorScheme });
+    // Tall, since axe judges the contrast only of what is in view.
+    await page.setViewportSize({ width, height: 1600 });
+    await page.evaluate((size) => void (document.documentElement.style.fontSize = size), text);
+    await expect.poll(() => page.evaluate(findCutOff), `${stop}, ${name}`).toEqual([]);
+    expect.soft(await violationsOn(page), `${stop}, ${name}`).toEqual([]);
+  }
+  expect.soft(await page.evaluate(findKeyboardFaults), stop).toEqual([]);
+}
+
+for (const { name, walk } of TOUR) {
+  test(`by keyboard, with no axe violation and nothing cut off: ${name}`, ({ page }) => {
+    test.slow();
+    return walk(page, inspect);
+  });
+}
+
+test('the notices of a crash and of a journal that cannot be opened', async ({ page, faults }) => {
+  await seed(page, [{ name: 'Head', purchase: { orderDate: '2026-01-05' } }]);
+  await page.evaluate(() => Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null }));
+  await itemLinks(page).click();
+  await expect(heading(page, 'Something went wrong on this screen')).toBeVisible();
+  await inspect('crash', page);
+  await page.addInitScript(() => Object.defineProperty(navigator, 'locks', { value: undefined }));
+  await page.goto('/');
+  await expect(heading(page, 'The journal could not be opened')).toBeVisible();
+  await inspect('not opened', page);
+  expect(faults.splice(0)).not.toEqual([]);
+});
+
+test('on a wide screen Tab passes every control with a visible ring, and axe finds nothing', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openSample(page);
+  await itemLinks(page).filter({ hasText: 'Autumn head' }).click();
+  await expect(page.getByRole('main')).toBeFocused();
+  for (const control of await page.getByRole('main').locator('[tabindex="0"]').all()) {
+    await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+    await expect(control).toHaveCSS('outline', 'rgb(166, 61, 98) solid 2px');
+  }
+  expect(await violationsOn(page)).toEqual([]);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.getByRole('link', { name: 'Finance' }).press('Enter');
+  await expect(page.getByRole('main').filter({ has: heading(page, 'Finance') })).toBeFocused();
+  expect(await violationsOn(page)).toEqual([]);
+});
+
+test('/ searches and n opens a new item, but not while typing or under a dialog', async ({ page }) => {
+  await openSample(page);
+  await button(page, 'Sort').press('Enter');
+  await expect(button(dialog(page), 'Close')).toBeFocused();
+  await page.keyboard.press('n');
+  await page.keyboard.press('Shift+Tab');
+  await expect(radio(dialog(page), 'Descending')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await page.keyboard.type('/navy');
+  await expect(page.getByRole('searchbox')).toHaveValue('navy');
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('n');
+  await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test('with reduced motion nothing glides, grows or spins', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openSample(page);
+  await itemLinks(page).filter({ hasText: 'Spring head' }).click();
+  const second = button(page, 'Spring head: photo 2 of 2');
+  const place = await button(page, 'Spring head: photo 1 of 2').boundingBox();
+  const firstMove = await second.evaluateHandle((photo) => ({
+    x: new Promise<number>((resolve) =>
+      addEventListener('scroll', () => resolve(photo.getBoundingClientRect().x), { capture: true }),
+    ),
+  }));
+  await button(page, 'Next photo').click();
+  expect(Math.abs((await firstMove.evaluate(({ x }) => x)) - place!.x)).toBeLessThan(2);
+
+  await openTab(page, 'Finance');
+  const drawings = await page
+    .getByTestId('bars')
+    .locator('svg')
+    .evaluate(async (chart) => {
+      const seen = new Set<string>();
+      for (let frame = 0; frame < 10; frame++) {
+        await new Promise(requestAnimationFrame);
+        seen.add(chart.innerHTML);
+      }
+      return { different: seen.size, running: document.getAnimations().length };
+    });
+  expect(drawings).toEqual({ different: 1, running: 0 });
+});
+
+test('every status is said in words as well as in colour', async ({ page }) => {
+  await openSample(page);
+  await button(page, 'Show as a list').click();
+  for (const [name, status] of [
+    ['Spring head', 'Owned'],
+    ['Winter sleeping head', 'At makeup'],
+    ['Rose tea dress', 'Awaiting delivery'],
+    ['Garden cottage', 'Awaiting paymentOverdue'],
+    ['Honey head', 'Sold'],
+  ] as const) {
+    await page.getByRole('searchbox').fill(name);
+    await expect(itemLinks(page).filter({ hasText: name })).toContainText(status);
+  }
+  await openTab(page, 'Waiting');
+  await expect(itemLinks(page).filter({ hasText: 'Garden cottage' }).first()).toContainText('2 days late');
+  await expect(itemLinks(page).filter({ hasText: 'Autumn head' }).first()).toContainText('Due in 5 days');
+});
