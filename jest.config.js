@@ -42,8 +42,4 @@ module.exports = {
   maxWorkers: Math.min(4, availableParallelism()),
   // Screens run under both presets, the rest under one.
   projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
-    project('core', 'ios', 'ts'),
-    project('ios', 'ios', 'tsx'),
-    project('android', 'android', 'tsx'),
-  ],
 };

@@ -14,6 +14,9 @@ import { confirm } from '@/ui/confirm';
 import { showToast } from '@/ui/toast';
 import { attempt } from '../outcomes';
 
+// A save that is quicker than this shows no spinner, and costs no redraw of the form.
+const NOTICEABLE_MS = 200;
+
 type Work = Set<Promise<unknown>>;
 
 const WorkContext = createContext<Work | null>(null);
@@ -48,13 +51,14 @@ export function useRecordForm<Values extends FieldValues>(
   async function submit(save: (values: Values) => Promise<unknown>) {
     if (busy.current) return false;
     busy.current = true;
-    setSaving(true);
+    const slow = setTimeout(setSaving, NOTICEABLE_MS, true);
     await Promise.allSettled(work);
     let saved = false;
     await form.handleSubmit(
       async (values) => void (saved = await attempt(save(values))),
       () => showToast({ message: t`Not saved yet: check the marked fields.` }),
     )();
+    clearTimeout(slow);
     busy.current = false;
     setSaving(false);
     return saved;

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { dequal } from 'dequal';
 import { createContext, use, useEffect, useEffectEvent, useRef, type Context } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { changedFields } from '@/domain/records';
 import type { Id } from '@/domain/types';
 import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
 import { useJournal } from '@/state/services';
@@ -30,9 +30,8 @@ export function useDraft<Values extends FieldValues>(
 
   function keep() {
     const values = form.getValues();
-    const initial: FieldValues = form.formState.defaultValues!;
-    const changed = Object.entries(values).filter(([key, value]) => !dequal(value, initial[key]));
-    return quietly(keepDraft(journal, address, Object.fromEntries(changed), photosOf(values)));
+    const changed = changedFields<FieldValues>(values, form.formState.defaultValues!);
+    return quietly(keepDraft(journal, address, changed, photosOf(values)));
   }
 
   function drop() {
