@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useFocusReturn } from './focus';
 import { AboveKeyboard } from './keyboard';
+import { Layer } from './layer';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -35,14 +36,7 @@ export function Dialog({
   const centred = useWindowDimensions().width >= 600;
   useFocusReturn();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onClose={onClose}>
       <AboveKeyboard
         style={[styles.scrim, centred && styles.centredScrim, { paddingTop: insets.top + space.xl }]}
       >
@@ -81,7 +75,7 @@ export function Dialog({
         </View>
       </AboveKeyboard>
       {overlay}
-    </Modal>
+    </Layer>
   );
 }
 

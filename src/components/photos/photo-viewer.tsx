@@ -5,12 +5,13 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactElement } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Id } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { useFocusReturn } from '@/ui/focus';
+import { Layer } from '@/ui/layer';
 import { Row } from '@/ui/layout';
 import { DARK, space } from '@/ui/tokens';
 import { Photo } from './photo';
@@ -45,14 +46,7 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
   };
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => turn(KEY_STEPS[key]) };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={describePhoto(label, index, count)}
-      onRequestClose={onClose}
-    >
+    <Layer label={describePhoto(label, index, count)} onClose={onClose}>
       <View {...keys} style={[styles.viewer, { paddingTop: top + space.l, paddingBottom: bottom + space.l }]}>
         <Zoomable zoom={zoom} onZoom={setZoom} onSwipe={turn}>
           <Photo id={photoIds[index]!} size="full" fit="contain" />
@@ -79,7 +73,7 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
           </Row>
         )}
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -23,11 +23,18 @@ function PricedRow(props: ItemLinkProps): ReactElement {
 
 const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
 
-const Cell = memo(function Cell({ item, viewMode }: { item: Item; viewMode: Settings['viewMode'] }) {
+interface CellProps {
+  item: Item;
+  viewMode: Settings['viewMode'];
+  /** Keeps a row's price away from the picture of the row beside it. */
+  isSpaced: boolean;
+}
+
+const Cell = memo(function Cell({ item, viewMode, isSpaced }: CellProps) {
   const selected = useSelection((selection) => selection?.has(item.id));
   const Shown = VIEWS[viewMode];
   return (
-    <View style={[styles.cell, viewMode === 'grid' && styles.tile]}>
+    <View style={[styles.cell, viewMode === 'grid' && styles.tile, isSpaced && styles.spaced]}>
       <Shown
         item={item}
         selected={selected}
@@ -51,8 +58,10 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const rowsAcross = useColumnCount(384, 1);
   const list = useRef<FlashListRef<Item>>(null);
   const renderItem = useCallback(
-    ({ item }: { item: Item }) => <Cell item={item} viewMode={viewMode} />,
-    [viewMode],
+    ({ item }: { item: Item }) => (
+      <Cell item={item} viewMode={viewMode} isSpaced={viewMode === 'list' && rowsAcross > 1} />
+    ),
+    [viewMode, rowsAcross],
   );
   useEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -85,5 +94,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: space.l - GUTTER, paddingBottom: CLEAR_OF_ADD_BUTTON },
   top: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
   cell: { paddingHorizontal: GUTTER },
+  spaced: { paddingRight: space.xxl },
   tile: { paddingVertical: GUTTER },
 });

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+
+interface Props {
+  label: string;
+  /** Escape, or Android's Back. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the whole window, the system's bars included, and holds the focus. */
+export function Layer({ label, onClose, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
