@@ -24,23 +24,31 @@ export interface Delta {
   device: Record<string, unknown>;
 }
 
-/** Records by id and as a list. The map is changed in place, since copying it would slow every save. */
+/** Records as a list, with each one's place in it. A change copies the list, which is quick, and not the places. */
 class Records<Value extends { id: Id }> {
-  readonly byId = new Map<Id, Value>();
-
   list: readonly Value[] = [];
+  private readonly places = new Map<Id, number>();
+
+  get(id: Id): Value | undefined {
+    return this.list[this.places.get(id) ?? -1];
+  }
 
   fill(records: readonly Value[]): void {
-    for (const record of records) this.byId.set(record.id, record);
     this.list = records;
+    this.places.clear();
+    records.forEach(({ id }, place) => this.places.set(id, place));
   }
 
   apply(writes: Writes<Value>): void {
+    if (writes.size === 0) return;
+    const list = this.list.slice();
     for (const [id, record] of writes) {
-      if (record) this.byId.set(id, record);
-      else this.byId.delete(id);
+      if (!record) continue;
+      if (!this.places.has(id)) this.places.set(id, list.length);
+      list[this.places.get(id)!] = record;
     }
-    if (writes.size > 0) this.list = Array.from(this.byId.values());
+    this.list = list;
+    if ([...writes.values()].includes(null)) this.fill(list.filter(({ id }) => writes.get(id) !== null));
   }
 }
 
@@ -58,8 +66,8 @@ export class Memory {
       items: [],
       characters: [],
       settings,
-      item: (id) => this.items.byId.get(id),
-      character: (id) => this.characters.byId.get(id),
+      item: (id) => this.items.get(id),
+      character: (id) => this.characters.get(id),
       device: <Value>({ key, initial }: DeviceValue<Value>) =>
         key in device ? (device[key] as Value) : initial,
     };

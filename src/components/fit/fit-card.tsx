@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { fitListsOf } from '@/domain/fit/fit';
 import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
@@ -7,7 +7,14 @@ import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { FitLists } from './fit-lists';
 
-const Fits = memo(function Fits({ item, items }: { item: Item; items: readonly Item[] }) {
+const AFTER_PAINT_MS = 50;
+
+interface Props {
+  item: Item;
+  items: readonly Item[];
+}
+
+const Fits = memo(function Fits({ item, items }: Props) {
   const lists = isKept(item) || item.wish ? fitListsOf(item, items) : [];
   if (lists.length === 0) return null;
   return (
@@ -17,9 +24,13 @@ const Fits = memo(function Fits({ item, items }: { item: Item; items: readonly I
   );
 });
 
-/** Drawn after the rest of the page, since it looks through the whole collection. */
+/** Drawn after the rest of the page has been painted, since it looks through the whole collection. */
 export function FitCard({ item }: { item: Item }): ReactElement | null {
-  const items = useDeferredValue<readonly Item[] | null>(useSnapshot().items, null);
-  const shown = useDeferredValue(item);
-  return items && <Fits item={shown} items={items} />;
+  const { items } = useSnapshot();
+  const [shown, setShown] = useState<Props>();
+  useEffect(() => {
+    const timer = setTimeout(setShown, AFTER_PAINT_MS, { item, items });
+    return () => clearTimeout(timer);
+  }, [item, items]);
+  return shown ? <Fits {...shown} /> : null;
 }
