@@ -107,6 +107,22 @@ test('acceptance check 9: a keyword finds a tag, and any script', async ({ page 
   }
 });
 
+test('rows follow each other without gaps after a change of view', async ({ page }) => {
+  await seed(
+    page,
+    ['One', 'Two', 'Three', 'Four', 'Five'].map((name) => ({ name })),
+  );
+  for (const view of ['list', 'table']) {
+    await button(page, `Show as a ${view}`).click();
+    const widestGap = () =>
+      itemLinks(page).evaluateAll((links) => {
+        const boxes = links.map((link) => link.getBoundingClientRect()).sort((a, b) => a.top - b.top);
+        return Math.max(...boxes.slice(1).map(({ top }, index) => Math.abs(top - boxes[index]!.bottom)));
+      });
+    await expect.poll(widestGap).toBeLessThan(2);
+  }
+});
+
 test('the place in a long list is kept after an item, a tab and the browser’s Back', async ({ page }) => {
   await seed(
     page,

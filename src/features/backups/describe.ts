@@ -6,7 +6,7 @@ import { deviceLocale } from '@/platform/region';
 
 export function formatBytes(bytes: number): string {
   const power = Math.min(3, Math.max(1, Math.floor(Math.log10(bytes || 1) / 3)));
-  return `${(bytes / 1000 ** power).toLocaleString(deviceLocale, { maximumSignificantDigits: 3 })} ${['kB', 'MB', 'GB'][power - 1]}`;
+  return `${(Math.max(bytes, 1000) / 1000 ** power).toLocaleString(deviceLocale, { maximumSignificantDigits: 3 })} ${['kB', 'MB', 'GB'][power - 1]}`;
 }
 
 export const describeOrigin = ({ deviceName, createdAt, itemCount }: BackupRecord): string =>

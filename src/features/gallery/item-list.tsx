@@ -56,6 +56,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const asked = useGallery();
   const tilesAcross = useColumnCount();
   const rowsAcross = useColumnCount(384, 1);
+  const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
   const list = useRef<FlashListRef<Item>>(null);
   const renderItem = useCallback(
     ({ item }: { item: Item }) => (
@@ -63,15 +64,14 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
     ),
     [viewMode, rowsAcross],
   );
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [asked, sortKey, sortDir, viewMode],
-  );
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
   return (
     <FlashList
+      // A list that was kept would leave gaps where the other layout's rows were taller.
+      key={`${viewMode} ${columns}`}
       ref={list}
       data={items}
-      numColumns={{ grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode]}
+      numColumns={columns}
       renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
