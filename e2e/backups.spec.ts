@@ -60,6 +60,7 @@ test('acceptance check 12: items, modules and photos return from a manual backup
   await button(dialog(page), 'Restore').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
   await openTab(page, 'Gallery');
+  await expect(page.getByRole('main').locator('img')).toHaveJSProperty('naturalWidth', 300);
   await itemLinks(page).click();
   await expect(text(page, 'Atelier Ren')).toBeVisible();
   expect(await storedPhotos(page)).toEqual(photos);

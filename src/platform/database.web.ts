@@ -15,7 +15,6 @@ export const openJournalDatabase: typeof Database.openJournalDatabase = async ({
   const waiting = setTimeout(() => onHeldElsewhere(() => tabs.postMessage('take over')), PATIENCE_MS);
   await new Promise<void>(
     (granted) => void navigator.locks.request(NAME, () => new Promise(() => granted())),
-  );
-  clearTimeout(waiting);
+  ).finally(() => clearTimeout(waiting));
   return openDatabaseAsync(NAME);
 };
