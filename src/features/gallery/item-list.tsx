@@ -68,7 +68,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   return (
     <FlashList
       // A list that was kept would leave gaps where the other layout's rows were taller.
-      key={`${viewMode} ${columns}`}
+      key={viewMode}
       ref={list}
       data={items}
       numColumns={columns}
