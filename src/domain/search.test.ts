@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { NO_FILTER, type Filter } from './filter';
 import { newDetails, newInstalment, newItem, newMakeupSession, newPurchase, newSale } from './records';
 import { findItems } from './search';
-import { sortItems } from './sort';
+import { inNameOrder, sortItems } from './sort';
 import type { Item } from './types';
 
 const namesOf = (items: readonly Item[]) => items.map((item) => item.name);
@@ -96,5 +97,14 @@ describe('sorting', () => {
     ['nextDue', 'asc', ['head 9', 'Head 10', 'émile']],
   ] as const)('by %s, %s, with blanks last', (key, direction, names) => {
     expect(namesOf(sortItems(items, key, direction))).toEqual(names);
+  });
+
+  it('gives the same name order whatever order it starts from', () => {
+    const all = Array.from({ length: 30 }, (_, number) => newItem({ name: `Wig ${number}` }));
+    fc.assert(
+      fc.property(fc.shuffledSubarray(all), fc.shuffledSubarray(all), (present, earlier) => {
+        expect(inNameOrder(present, earlier)).toEqual(all.filter((item) => present.includes(item)));
+      }),
+    );
   });
 });

@@ -15,7 +15,14 @@ const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
 
 const comparePlainly = (a: NonNullable<Value>, b: NonNullable<Value>) => (a < b ? -1 : a > b ? 1 : 0);
 
-/** Blank values come last in both directions. Equal ones go by name. */
+/** Comparing names is slow, and a list that is nearly in order needs few comparisons: so it starts from `earlier`. */
+export function inNameOrder(items: readonly Item[], earlier: readonly Item[]): Item[] {
+  const fresh = new Set(items);
+  const unchanged = earlier.filter((item) => fresh.delete(item));
+  return [...unchanged, ...fresh].sort(byName);
+}
+
+/** Blank values come last in both directions. Equal ones keep their order. */
 export function sortItems(
   items: readonly Item[],
   key: Settings['sortKey'],
@@ -27,6 +34,6 @@ export function sortItems(
     a === null || b === null ? Number(a === null) - Number(b === null) : sign * compare(a, b);
   return items
     .map((item) => ({ item, value: SORT_VALUES[key](item) }))
-    .sort((a, b) => compareValues(a.value, b.value) || byName(a.item, b.item))
+    .sort((a, b) => compareValues(a.value, b.value))
     .map(({ item }) => item);
 }

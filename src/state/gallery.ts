@@ -1,10 +1,12 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { NO_FILTER, type Filter } from '@/domain/filter';
+import { memoize } from '@/domain/memoize';
 import { findItems } from '@/domain/search';
 import { shelvesOf, type Shelf } from '@/domain/shelves';
-import { sortItems } from '@/domain/sort';
+import { inNameOrder, sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
+import { useArrangement } from './arrangement';
 import { useSession } from './services';
 import { useSnapshot } from './snapshot';
 
@@ -14,18 +16,22 @@ interface GalleryState {
   filter: Filter;
 }
 
-/** What the Gallery is asked to show. The sort and the view are settings, since they are remembered. */
+/** What the Gallery is asked to show. */
 export const useGallery = create<GalleryState>(() => ({ shelf: 'collection', query: '', filter: NO_FILTER }));
 
 useSession.subscribe(() => useGallery.setState(useGallery.getInitialState()));
 
-/** The items that the Gallery shows, in its order. */
+let lastNameOrder: readonly Item[] = [];
+const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));
+
+/** The items that the Gallery shows, in its order. Those that sort alike go by name. */
 export function useShownItems(): readonly Item[] {
-  const { items, settings } = useSnapshot();
-  const { sortKey, sortDir } = settings;
+  const { items } = useSnapshot();
+  const sortKey = useArrangement('sortKey');
+  const sortDir = useArrangement('sortDir');
   const { shelf, query, filter } = useGallery();
   const sorted = useMemo(
-    () => sortItems(shelvesOf(items)[shelf], sortKey, sortDir),
+    () => sortItems(shelvesOf(nameOrderOf(items))[shelf], sortKey, sortDir),
     [items, shelf, sortKey, sortDir],
   );
   return useMemo(() => findItems(sorted, query, filter), [sorted, query, filter]);

@@ -7,8 +7,9 @@ import { WhenWhole } from '@/components/when-whole';
 import type { Settings } from '@/domain/settings';
 import { priceOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
+import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
-import { useMoney, useSettings } from '@/state/snapshot';
+import { useMoney } from '@/state/snapshot';
 import { Column } from '@/ui/layout';
 import { useColumnCount } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -45,6 +46,14 @@ const Cell = memo(function Cell({ item, viewMode, isSpaced }: CellProps) {
   );
 });
 
+// By default a list lays its first rows out two at a time, and in a browser draws twice as far ahead.
+const DRAWING = {
+  overrideProps: { initialDrawBatchSize: 24 },
+  drawDistance: 250,
+  scrollEventThrottle: 32,
+  maintainVisibleContentPosition: { disabled: true },
+};
+
 interface Props {
   items: readonly Item[];
   banners: ReactNode;
@@ -52,7 +61,9 @@ interface Props {
 }
 
 export function ItemList({ items, banners, empty }: Props): ReactElement {
-  const { viewMode, sortKey, sortDir } = useSettings();
+  const viewMode = useArrangement('viewMode');
+  const sortKey = useArrangement('sortKey');
+  const sortDir = useArrangement('sortDir');
   const asked = useGallery();
   const tilesAcross = useColumnCount();
   const rowsAcross = useColumnCount(384, 1);
@@ -73,7 +84,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       data={items}
       numColumns={columns}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
+      {...DRAWING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListEmptyComponent={empty}

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useChangeSettings } from '@/components/change-settings';
-import { useSettings } from '@/state/snapshot';
+import { attempt } from '@/components/outcomes';
+import { arrange, useArrangement, type Arrangement } from '@/state/arrangement';
+import { useJournal } from '@/state/services';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
@@ -18,8 +19,10 @@ const KEY_LABELS = {
 const DIRECTION_LABELS = { asc: () => t`Ascending`, desc: () => t`Descending` };
 
 export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { sortKey, sortDir } = useSettings();
-  const change = useChangeSettings();
+  const sortKey = useArrangement('sortKey');
+  const sortDir = useArrangement('sortDir');
+  const journal = useJournal();
+  const change = (choice: Partial<Arrangement>) => attempt(arrange(journal, choice));
   return (
     <Sheet title={t`Sort by`} onClose={onClose}>
       <Column gap="none" role="radiogroup" aria-label={t`Sort by`}>

@@ -3,8 +3,9 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Table from 'lucide-react-native/icons/table-2';
 import type { ReactElement } from 'react';
-import { useChangeSettings } from '@/components/change-settings';
-import { useSettings } from '@/state/snapshot';
+import { attempt } from '@/components/outcomes';
+import { arrange, useArrangement } from '@/state/arrangement';
+import { useJournal } from '@/state/services';
 import { IconButton } from '@/ui/button';
 
 const NEXT_VIEW = {
@@ -14,7 +15,7 @@ const NEXT_VIEW = {
 } as const;
 
 export function ViewToggle(): ReactElement {
-  const { viewMode, icon, label } = NEXT_VIEW[useSettings().viewMode];
-  const change = useChangeSettings();
-  return <IconButton label={label()} icon={icon} onPress={() => change({ viewMode })} />;
+  const { viewMode, icon, label } = NEXT_VIEW[useArrangement('viewMode')];
+  const journal = useJournal();
+  return <IconButton label={label()} icon={icon} onPress={() => attempt(arrange(journal, { viewMode }))} />;
 }
