@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { openDevice } from '@test/device';
 import { system } from '@test/doubles/expo-notifications';
 import { daysAfter } from '@/domain/days';
@@ -64,3 +65,28 @@ it('schedules everything again on a cold start, whatever the list says', async (
   await reminderKeeper(journal, notifier)();
   expect([...system.pending.values()].map((request) => request === stale)).toEqual([false]);
 });
+
+if (Platform.OS === 'android')
+  describe('an alarm that Android has not rung on time', () => {
+    async function runningLate() {
+      const { journal, clock } = await openDevice();
+      await saveItem(journal, dueIn(10)).then(reminderKeeper(journal, notifier));
+      clock.now = system.now = new Date('2027-03-17T09:20');
+      const update = reminderKeeper(journal, notifier);
+      await update();
+      return { journal, update };
+    }
+
+    it('survives a start of the app, and goes with its item', async () => {
+      const { journal, update } = await runningLate();
+      expect(pendingDays()).toEqual([10]);
+      await deleteItems(journal, ['in-10']).then(update);
+      expect(pendingDays()).toEqual([]);
+    });
+
+    it('goes when the reminder is moved to another time that has passed', async () => {
+      const { journal, update } = await runningLate();
+      await journal.write({ settings: { remindTime: '08:00' } }).then(update);
+      expect(pendingDays()).toEqual([]);
+    });
+  });

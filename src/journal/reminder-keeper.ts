@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
+import { DAY_MS } from '@/domain/days';
 import { REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
-import { MOST_SCHEDULED, planReminders } from '@/domain/reminders';
+import { MOST_SCHEDULED, planReminders, type Reminder } from '@/domain/reminders';
 import type { Notice, Notifier } from '@/platform/notifier-types';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
@@ -8,9 +9,13 @@ import type { Journal } from './journal';
 /** The system's question comes unasked only once. After that the Reminders screen leads the way. */
 export const ASKED_TO_NOTIFY: DeviceValue<boolean> = deviceValue('askedToNotify', false);
 
-function noticesOf(journal: Journal): Notice[] {
+/** `passed` are those of the last 24 hours that still hold, since Android may not have shown them yet. */
+function planOf(journal: Journal): { notices: Notice[]; passed: Reminder[] } {
   const { items, settings } = journal.snapshot;
-  return planReminders(items, settings, journal.now())
+  const now = journal.now();
+  const plan = planReminders(items, settings, new Date(now.getTime() - DAY_MS));
+  const notices = plan
+    .filter(({ at }) => at > now)
     .slice(0, MOST_SCHEDULED)
     .map((reminder) => ({
       id: reminder.id,
@@ -19,6 +24,7 @@ function noticesOf(journal: Journal): Notice[] {
       title: REMINDER_KIND_LABELS[reminder.kind](),
       body: reminderText(reminder, settings),
     }));
+  return { notices, passed: plan.filter(({ at }) => at <= now) };
 }
 
 /** Gives a function that makes what the device has scheduled match the journal. Calls take turns. */
@@ -31,16 +37,16 @@ export function reminderKeeper(journal: Journal, notifier: Notifier): () => Prom
     if (
       permission === 'askable' &&
       !journal.snapshot.device(ASKED_TO_NOTIFY) &&
-      noticesOf(journal).length > 0
+      planOf(journal).notices.length > 0
     ) {
       await journal.write({ device: ASKED_TO_NOTIFY.set(true) });
       permission = await notifier.ask();
     }
-    const notices = permission === 'granted' ? noticesOf(journal) : [];
-    const wanted = JSON.stringify(notices);
+    const { notices, passed } = permission === 'granted' ? planOf(journal) : { notices: [], passed: [] };
+    const wanted = JSON.stringify([notices, passed]);
     if (wanted === scheduled) return;
     scheduled = undefined;
-    await notifier.schedule(notices);
+    await notifier.schedule(notices, passed);
     scheduled = wanted;
   }
 

@@ -14,8 +14,8 @@ export interface Notifier {
   worksWhileClosed: boolean;
   permission(): Promise<Permission>;
   ask(): Promise<Permission>;
-  /** Makes these the only pending ones. */
-  schedule(notices: readonly Notice[]): Promise<void>;
+  /** Makes these the only pending ones. One of `passed` that the system has yet to show is left to arrive. */
+  schedule(notices: readonly Notice[], passed: readonly Pick<Notice, 'id' | 'at'>[]): Promise<void>;
   /** Also reports the tap that started the app. Returns the way to stop. */
   onTap(open: (itemId: string) => void): () => void;
 }

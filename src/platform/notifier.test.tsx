@@ -1,4 +1,5 @@
-import { system } from '@test/doubles/expo-notifications';
+import { Platform } from 'react-native';
+import { AndroidImportance, system } from '@test/doubles/expo-notifications';
 import { notifier } from './notifier';
 
 beforeEach(system.reset);
@@ -13,6 +14,15 @@ const noticeIn = (id: string, ms: number) => ({
 
 it('schedules the later notices when the first has just passed', async () => {
   system.passTime(new Date());
-  await notifier.schedule([noticeIn('passed', -500), noticeIn('tomorrow', 86_400_000)]);
+  await notifier.schedule([noticeIn('passed', -500), noticeIn('tomorrow', 86_400_000)], []);
   expect([...system.pending.keys()]).toEqual(['tomorrow']);
 });
+
+if (Platform.OS === 'android')
+  it('counts as denied while the channel of its notices is turned off', async () => {
+    expect(await notifier.ask()).toBe('granted');
+    await notifier.schedule([noticeIn('tomorrow', 86_400_000)], []);
+    const { channelId } = system.pending.get('tomorrow')!.trigger;
+    system.channels.get(channelId!)!.importance = AndroidImportance.NONE;
+    expect(await notifier.permission()).toBe('denied');
+  });

@@ -23,10 +23,24 @@ async function createChannel() {
   });
 }
 
-function permissionOf({ status, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
-  if (status === 'granted') return 'granted';
+/** Android lets a channel be turned off while the app stays allowed. */
+async function isChannelOff(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function permissionOf({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<Permission> {
+  if (status === 'granted') return (await isChannelOff()) ? 'denied' : 'granted';
   return canAskAgain ? 'askable' : 'denied';
 }
+
+/** Only Android lists a trigger with its moment. */
+const alarmTimeOf = (trigger: Notifications.NotificationTrigger): unknown =>
+  trigger && 'value' in trigger ? trigger.value : null;
 
 export const notifier: Notifier = {
   worksWhileClosed: true,
@@ -39,10 +53,12 @@ export const notifier: Notifier = {
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
-  async schedule(notices) {
+  async schedule(notices, passed) {
     const wanted = new Set(notices.map((notice) => notice.id));
-    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    for (const { identifier, trigger } of await Notifications.getAllScheduledNotificationsAsync()) {
+      const isLate = passed.some(({ id, at }) => id === identifier && at.getTime() === alarmTimeOf(trigger));
+      if (!wanted.has(identifier) && !isLate)
+        await Notifications.cancelScheduledNotificationAsync(identifier);
     }
     await createChannel();
     // Those on the list are scheduled again too, since on Android the list can outlive its alarms.

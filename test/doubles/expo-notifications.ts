@@ -7,7 +7,7 @@ type Request = NotificationRequestInput & {
   trigger: { type: string; date: Date; channelId?: string };
 };
 
-const MOST_PENDING = 64;
+const MOST_PENDING = { ios: 64, android: 500 };
 const tapListeners = new Set<(response: NotificationResponse) => void>();
 
 const fresh = () => ({
@@ -15,9 +15,9 @@ const fresh = () => ({
   answer: 'allow' as 'allow' | 'deny',
   questions: 0,
   permission: { status: Platform.OS === 'android' ? 'denied' : 'undetermined', canAskAgain: true },
-  /** The device's clock, which only `passTime` moves. */
+  /** The device's clock. Setting it without `passTime` leaves alarms late, as Android may. */
   now: new Date(0),
-  channels: new Set<string>(),
+  channels: new Map<string, { importance: number }>(),
   pending: new Map<string, Request>(),
   lastResponse: null as NotificationResponse | null,
 });
@@ -36,12 +36,17 @@ export const system = {
   },
 };
 
-export const AndroidImportance = { HIGH: 6 };
+export const AndroidImportance = { NONE: 2, HIGH: 6 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = async (id: string) => void system.channels.add(id);
 export const getPermissionsAsync = async () => system.permission;
+export const getNotificationChannelAsync = async (id: string) => system.channels.get(id) ?? null;
+
+/** Once a channel exists, its importance is the collector's to set. */
+export async function setNotificationChannelAsync(id: string, channel: { importance: number }) {
+  if (!system.channels.has(id)) system.channels.set(id, channel);
+}
 
 export async function requestPermissionsAsync() {
   const isAndroid = Platform.OS === 'android';
@@ -56,18 +61,25 @@ export async function requestPermissionsAsync() {
 export async function scheduleNotificationAsync(request: Request) {
   const { identifier, trigger } = request;
   if (trigger.type !== 'date') throw new Error(`Trigger of type: ${trigger.type} is not supported`);
-  if (Platform.OS === 'android' && !system.channels.has(trigger.channelId!))
-    throw new Error('No such channel');
   if (trigger.date <= system.now) {
     if (Platform.OS === 'ios') throw new Error('Failed to schedule notification');
+    system.pending.delete(identifier);
     return identifier;
   }
-  if (system.pending.has(identifier) || system.pending.size < MOST_PENDING)
+  if (system.pending.has(identifier) || system.pending.size < Platform.select(MOST_PENDING)!)
     system.pending.set(identifier, request);
+  else if (Platform.OS === 'android') throw new Error('Maximum limit of concurrent alarms 500 reached');
   return identifier;
 }
 
-export const getAllScheduledNotificationsAsync = async () => [...system.pending.values()];
+export const getAllScheduledNotificationsAsync = async () =>
+  [...system.pending.values()].map(({ trigger: { date, channelId }, ...request }) => ({
+    ...request,
+    trigger:
+      Platform.OS === 'android'
+        ? { type: 'date', value: date.getTime(), channelId }
+        : { type: 'timeInterval', seconds: (date.getTime() - system.now.getTime()) / 1000 },
+  }));
 export const cancelScheduledNotificationAsync = async (id: string) => void system.pending.delete(id);
 export const getLastNotificationResponse = () => system.lastResponse;
 export const clearLastNotificationResponse = () => void (system.lastResponse = null);
