@@ -2,6 +2,8 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 
 export const picker = {
   allowsCamera: true,
+  /** Asked for by the camera itself, up to Android 9. */
+  allowsStorage: true,
   /** What the collector picks next. */
   next: [] as Partial<ImagePickerAsset>[],
   /** Picked while Android had ended the app. It is given out once. */
@@ -17,6 +19,7 @@ export const getPendingResultAsync = async () =>
   picker.pending.length > 0 ? resultOf(picker.pending.splice(0)) : null;
 
 export async function launchCameraAsync() {
-  if (!picker.allowsCamera) throw new Error('Missing camera permission');
+  if (!picker.allowsCamera || !picker.allowsStorage)
+    throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
   return resultOf(picker.next.splice(0));
 }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { folderAt } from '../files/folder';
+import { onCode } from '../on-code';
 import { BACKUPS_FOLDER, type BackupPlace } from './types';
 
 const choice = () => new File(Paths.document, 'backup-folder.txt');
@@ -22,10 +23,7 @@ export const backupPlace: BackupPlace = {
   connect: async () => (choice().exists ? folderAt(backupsIn(new Directory(await choice().text()))) : null),
 
   async choose() {
-    const picked = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-      if (error.code === 'ERR_PICKER_CANCELLED') return null;
-      throw error;
-    });
+    const picked = await Directory.pickDirectoryAsync().catch(onCode('ERR_PICKER_CANCELLED', null));
     if (!picked) return false;
     backupsIn(picked);
     choice().write(picked.uri);

@@ -3,14 +3,16 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { Paths, phone } from '@test/doubles/expo-file-system';
 import { temporaryFolder } from '@test/temporary';
-import { pickFile } from '.';
+import { handOver, pickFile } from '.';
 import { folderAt } from './folder';
 import { readText } from './types';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 beforeEach(phone.wipe);
 
@@ -35,6 +37,17 @@ it('keeps only the last picked file in the cache', async () => {
   const file = await pick('second.zip', 'two');
   expect([file.name, await readText(file)]).toEqual(['second.zip', 'two']);
   expect(readdirSync(Paths.cache.path)).toHaveLength(1);
+});
+
+it('reports no failure for a double tap, but does for any other', async () => {
+  const share = () => handOver({ name: 'a.csv', source: 'file:///a.csv' }, 'text/csv');
+  jest.mocked(getDocumentAsync).mockRejectedValueOnce({ code: 'ERR_PICKING_IN_PROGRESS' });
+  jest
+    .mocked(shareAsync)
+    .mockRejectedValueOnce({ code: 'ERR_SHARING_IN_PROGRESS' })
+    .mockRejectedValueOnce({ code: 'ERR_SHARING_FAILED' });
+  expect([await pickFile(), await share()]).toEqual([null, undefined]);
+  await expect(share()).rejects.toEqual({ code: 'ERR_SHARING_FAILED' });
 });
 
 it.each([

@@ -5,6 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { onCode } from '../on-code';
 import type { PickedPicture } from './store';
 
 export type PictureOrigin = 'library' | 'camera';
@@ -35,7 +36,9 @@ export async function pickPictures(
     );
   }
   const { granted } = await requestCameraPermissionsAsync();
-  return granted ? picturesOf(await launchCameraAsync()) : 'denied';
+  if (!granted) return 'denied';
+  // Up to Android 9 the camera goes on to ask for storage.
+  return launchCameraAsync().then(picturesOf, onCode('ERR_USER_REJECTED_PERMISSIONS', 'denied'));
 }
 
 /** What was picked while Android had ended the app. */
