@@ -14,6 +14,8 @@ export const phone = {
   grantWithdrawn: false,
   /** A provider that runs out of room may stop without an error. */
   cutsCopiesShort: false,
+  /** Android closes the descriptor of the next handle on a picked file, as its garbage collector can. */
+  losesNextHandle: false,
   /** How often a picked folder was listed, which is slow. */
   listings: 0,
   wipe() {
@@ -21,7 +23,13 @@ export const phone = {
       fs.rmSync(join(root, folder), { recursive: true, force: true });
       fs.mkdirSync(join(root, folder));
     }
-    Object.assign(phone, { pickedFolder: null, grantWithdrawn: false, cutsCopiesShort: false, listings: 0 });
+    Object.assign(phone, {
+      pickedFolder: null,
+      grantWithdrawn: false,
+      cutsCopiesShort: false,
+      losesNextHandle: false,
+      listings: 0,
+    });
   },
 };
 phone.wipe();
@@ -94,6 +102,8 @@ export class File extends Entry {
 
   open(mode = 'r+') {
     const descriptor = fs.openSync(this.path, mode);
+    const isLost = this.isPicked && phone.losesNextHandle;
+    if (isLost) phone.losesNextHandle = false;
     const handle = {
       offset: 0,
       close: () => fs.closeSync(descriptor),
@@ -101,6 +111,7 @@ export class File extends Entry {
         void (handle.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset)),
       readBytes(length: number) {
         if (handle.offset < 0 || length < 0) throw new Error('iOS would end the app here');
+        if (isLost) throw new Error('Bad file descriptor');
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, handle.offset));
       },

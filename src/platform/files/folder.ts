@@ -1,5 +1,16 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import type { Bytes } from '../bytes';
 import type { Folder, OwnFolder, StorageUse, StoredFile } from './types';
+
+function readPart(file: File, offset: number, length: number): Bytes {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
 
 export function storedFile(file: File, name: string = file.name): StoredFile {
   const { size } = file;
@@ -10,13 +21,9 @@ export function storedFile(file: File, name: string = file.name): StoredFile {
     async read(offset, length) {
       // A damaged ZIP can point anywhere, and iOS ends the app at a negative number.
       if (offset < 0 || offset >= size || length <= 0) return new Uint8Array(0);
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(Math.min(length, size - offset));
-      } finally {
-        handle.close();
-      }
+      const read = async () => readPart(file, offset, Math.min(length, size - offset));
+      // In a picked folder a handle does not hold on to its descriptor, so Android's garbage collector may close it.
+      return read().catch(read);
     },
   };
 }
