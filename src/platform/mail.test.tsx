@@ -1,16 +1,25 @@
 import { composeAsync } from 'expo-mail-composer';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { composeMail } from './mail';
 
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn() }));
 
 const mail = { to: '', subject: 'Feedback', body: 'a&bcc=x@example.com\n娃头' };
 
-it('opens the composer, with no recipient while none is set', async () => {
-  jest.mocked(composeAsync).mockResolvedValueOnce({ status: 'sent' } as never);
-  expect(await composeMail(mail)).toBe(true);
-  expect(composeAsync).toHaveBeenCalledWith({ recipients: [], subject: mail.subject, body: mail.body });
-});
+if (Platform.OS === 'ios')
+  it('opens the composer, with no recipient while none is set', async () => {
+    jest.mocked(composeAsync).mockResolvedValueOnce({ status: 'sent' } as never);
+    expect(await composeMail(mail)).toBe(true);
+    expect(composeAsync).toHaveBeenCalledWith({ recipients: [], subject: mail.subject, body: mail.body });
+  });
+
+if (Platform.OS === 'android')
+  it('opens a link, and not the composer that always reports success', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
+    expect(await composeMail({ ...mail, to: 'help@example.com' })).toBe(true);
+    expect(openURL).toHaveBeenCalledWith(expect.stringContaining('mailto:help@example.com?'));
+    expect(composeAsync).not.toHaveBeenCalled();
+  });
 
 it('falls back to a link in which the text stays text, and says when that fails too', async () => {
   jest.mocked(composeAsync).mockRejectedValue(new Error('Mail services are not available'));

@@ -12,11 +12,12 @@ interface Mail {
 export function composeMail({ to, subject, body }: Mail): Promise<boolean> {
   const link = `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body)}`;
   const openLink = () => Linking.openURL(link);
-  // The composer of iOS needs an Apple Mail account, and that of the web writes spaces as plus signs.
+  // The composer of iOS needs an Apple Mail account. That of the web writes spaces as plus signs, and that
+  // of Android offers no mail app on some phones, and still reports success.
   const opening =
-    Platform.OS === 'web'
-      ? openLink()
-      : composeAsync({ recipients: to ? [to] : [], subject, body }).catch(openLink);
+    Platform.OS === 'ios'
+      ? composeAsync({ recipients: to ? [to] : [], subject, body }).catch(openLink)
+      : openLink();
   return opening.then(
     () => true,
     () => false,
