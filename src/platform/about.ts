@@ -8,11 +8,14 @@ export const appVersion: string = Constants.expoConfig?.version ?? '';
 /** Empty unless the build was given one. */
 export const feedbackAddress: string = Constants.expoConfig?.extra?.feedbackAddress ?? '';
 
+// Some Android phones give their build's fingerprint as the name.
+const systemName = Platform.OS === 'android' ? 'Android' : osName;
+
 export const describeDevice = (): string =>
   [
     `${Constants.expoConfig?.name} ${appVersion} (${Platform.OS})`,
     modelName,
-    `${osName} ${osVersion ?? ''}`.trim(),
+    `${systemName} ${osVersion ?? ''}`.trim(),
     deviceLocale,
   ]
     .filter(Boolean)
