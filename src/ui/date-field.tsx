@@ -69,6 +69,7 @@ export function DateField({
           value={picked}
           onValueChange={(_, moment) => choose(moment)}
           onDismiss={close}
+          onError={close}
         />
       )}
       {picked && Platform.OS === 'ios' && (

@@ -49,7 +49,9 @@ export function Dialog({
           style={[
             styles.panel,
             tall && styles.tall,
-            centred ? styles.centredPanel : { paddingBottom: insets.bottom },
+            centred
+              ? [styles.centredPanel, { marginBottom: insets.bottom + space.xl }]
+              : { paddingBottom: insets.bottom },
           ]}
         >
           <Row style={styles.header}>
@@ -92,7 +94,6 @@ const useStyles = makeStyles((palette) => ({
   centredPanel: {
     maxWidth: 560,
     maxHeight: 820,
-    marginBottom: space.xl,
     borderRadius: radius.xl,
     borderWidth: 1,
     borderColor: palette.line,

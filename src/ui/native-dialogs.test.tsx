@@ -1,15 +1,18 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { confirm, PendingQuestion } from './confirm';
 import { DateField } from './date-field';
+import { Dialog } from './dialog';
 import { Menu } from './menu';
 import { ThemeProvider } from './theme';
 
+const NAVIGATION_BAR = 48;
+
 const wrapper = ({ children }: { children: ReactNode }) => (
-  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+  <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: NAVIGATION_BAR, left: 0 }}>
     <ThemeProvider theme="light">{children}</ThemeProvider>
   </SafeAreaInsetsContext>
 );
@@ -46,4 +49,22 @@ only('android')('an open date picker is not reset when its form is drawn again',
   const first = picker();
   screen.rerender(field());
   expect(picker()).toEqual(first);
+});
+
+only('android')('a date picker that could not open is taken down, so that it can be asked for again', () => {
+  const pickers = () => screen.UNSAFE_root.findAll((node) => String(node.type) === 'DateTimePicker');
+  render(<DateField label="Due" value={null} onChange={() => {}} />, { wrapper });
+  fireEvent.press(screen.getByRole('button', { name: 'Due' }));
+  act(() => pickers()[0]!.props.onError(new Error('Not attached to an Activity')));
+  expect(pickers()).toEqual([]);
+});
+
+it('a dialog in a wide window turns with the device, and stays above the navigation bar', () => {
+  render(<Dialog title="Filter" onClose={() => {}} />, { wrapper });
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('portrait-upside-down');
+  const panel = screen
+    .UNSAFE_getAllByType(View)
+    .map((view) => StyleSheet.flatten(view.props.style))
+    .find((style) => style?.maxHeight);
+  expect(panel.marginBottom).toBeGreaterThan(NAVIGATION_BAR);
 });
