@@ -2,7 +2,9 @@ import { dequal } from 'dequal';
 import { newId } from '@/platform/new-id';
 import { blankOf } from './field-kinds';
 import * as fields from './fields';
+import { addedBy } from './payments/instalments';
 import type {
+  Cents,
   Character,
   Creation,
   Details,
@@ -60,10 +62,20 @@ export function newInstalment(kind: InstalmentKind, values?: Partial<Instalment>
   return { ...BLANK_INSTALMENT, id: newId(), kind, remind: canRemind(kind), ...values };
 }
 
+/** Without the fees that were added to it, since their rows are not copied and would be added again. */
+function priceToCopy({
+  cancelledAt,
+  totalBeforeCancelling,
+  totalPrice,
+  instalments,
+}: Purchase): Cents | null {
+  if (cancelledAt) return totalBeforeCancelling;
+  return totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
+}
+
 /** Another of the same thing: what it is and where it is sold, without this one's history. */
 export function duplicateOf(item: Item): Item {
   const { name, category, photoIds, tags, notes, details, wish, purchase } = item;
-  const totalPrice = purchase?.cancelledAt ? purchase.totalBeforeCancelling : (purchase?.totalPrice ?? null);
   return newItem({
     name,
     category,
@@ -71,8 +83,8 @@ export function duplicateOf(item: Item): Item {
     tags,
     notes,
     details,
-    wish,
-    purchase: purchase && newPurchase({ store: purchase.store, totalPrice }),
+    wish: wish && { ...wish, closesAt: null },
+    purchase: purchase && newPurchase({ store: purchase.store, totalPrice: priceToCopy(purchase) }),
   });
 }
 
