@@ -1,4 +1,7 @@
 import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { LANGUAGES } from '@/domain/settings';
 
 const expo = (command: string) =>
   JSON.parse(
@@ -21,13 +24,27 @@ it('gives the iOS app its iCloud container and no push', () => {
   });
 });
 
+it('shows the container in Files', () => {
+  expect(ios.infoPlist.NSUbiquitousContainers[`iCloud.${config.ios.bundleIdentifier}`]).toMatchObject({
+    NSUbiquitousContainerIsDocumentScopePublic: true,
+  });
+});
+
 it('explains the camera and the photos, and asks for no microphone', () => {
   expect(ios.infoPlist).toMatchObject({
     NSCameraUsageDescription: expect.stringContaining('dolls'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('dolls'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('share'),
   });
   expect(Object.keys(ios.infoPlist)).not.toContain('NSMicrophoneUsageDescription');
 });
+
+it.each(LANGUAGES.filter((language) => language !== 'system'))(
+  'has each permission text in %s',
+  (language) => {
+    expect(Object.keys(config.locales[language].ios)).toEqual(Object.keys(config.locales.en.ios));
+  },
+);
 
 it('asks Android for no microphone and no exact alarms', () => {
   const permissions: Record<string, string>[] = android.manifest.manifest['uses-permission'].map(
@@ -41,6 +58,26 @@ it('asks Android for no microphone and no exact alarms', () => {
     'android:name': 'android.permission.RECORD_AUDIO',
     'tools:node': 'remove',
   });
+});
+
+it('links no Android library that would add exact alarms to the manifest', () => {
+  type Project = { sourceDir: string };
+  const { modules } = expo('expo-modules-autolinking resolve --platform android');
+  const { dependencies } = expo('expo-modules-autolinking react-native-config --platform android');
+  const projects: Project[] = [
+    ...modules.flatMap((module: { projects?: Project[] }) => module.projects ?? []),
+    ...Object.values<{ platforms: { android: Project } }>(dependencies).map(
+      ({ platforms }) => platforms.android,
+    ),
+  ];
+  const manifests = projects
+    .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
+    .filter((path) => existsSync(path));
+  const named = manifests.flatMap(
+    (path) => readFileSync(path, 'utf8').match(/android\.permission\.\w+/g) ?? [],
+  );
+  expect(named).toContain('android.permission.POST_NOTIFICATIONS');
+  expect(named.join()).not.toContain('EXACT_ALARM');
 });
 
 it('links the native libraries, although they are development dependencies', () => {
