@@ -10,9 +10,11 @@ export function memoize<Argument extends object, Answer>(
   };
 }
 
-/** Builds one value for each name. For Intl's formatters, which are slow to make. */
-export function onePerName<Value>(build: (name: string) => Value): (name: string) => Value {
-  const built = new Map<string, Value>();
+/** Builds one value for each name. For what is slow to make and often asked for again, as Intl's formatters are. */
+export function onePerName<Value, Name extends string | number = string>(
+  build: (name: Name) => Value,
+): (name: Name) => Value {
+  const built = new Map<Name, Value>();
   return (name) => {
     if (!built.has(name)) built.set(name, build(name));
     return built.get(name)!;

@@ -1,4 +1,5 @@
 import { dayOf, daysAfter, momentOf } from './days';
+import { onePerName } from './memoize';
 import { canRemind } from './records';
 import type { Settings } from './settings';
 import { shelfOf } from './shelves';
@@ -28,10 +29,11 @@ export const reminderTime = (dueDate: Day, { leadDays, remindTime }: Timing): Da
 /** Every reminder that is still to come, the soonest first. */
 export function planReminders(items: readonly Item[], timing: Timing, now: Date): Reminder[] {
   const today = dayOf(now);
+  const timeFor = onePerName((dueDate) => reminderTime(dueDate, timing));
   const plan: Reminder[] = [];
   function add(item: Item, part: string, kind: ReminderKind, amount: Cents | null, dueDate: Day | null) {
     if (!dueDate || dueDate < today || !timing.reminderFlags[kind]) return;
-    const at = reminderTime(dueDate, timing);
+    const at = timeFor(dueDate);
     if (at > now)
       plan.push({ id: `${item.id}.${part}`, itemId: item.id, name: item.name, kind, amount, dueDate, at });
   }

@@ -8,7 +8,7 @@ import { eachOf, insertRows, readRows, type Columns } from './rows';
 /** New values by id. Null removes. */
 export type Writes<Value> = ReadonlyMap<string, Value | null>;
 
-const ITEMS_PER_WRITE = 1000;
+const ITEMS_PER_WRITE = 2000;
 const PHOTO_COLUMNS: Columns = { id: null, width: null, height: null, crc32: null };
 
 const kept = <Value>(values: Iterable<Value | null>): Value[] =>

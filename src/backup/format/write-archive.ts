@@ -15,13 +15,13 @@ const BLOCK_BYTES = 4 * 1024 * 1024;
 function blockWriter(append: Append): WritableStream<Uint8Array> {
   let block = new Uint8Array(BLOCK_BYTES);
   let filled = 0;
-  let writing = Promise.resolve();
+  let writing = Promise.resolve(new ArrayBuffer(BLOCK_BYTES));
   async function flush() {
-    await writing;
+    const spare = await writing;
     writing = append(block.subarray(0, filled));
     // Its failure is met at the next flush.
     writing.catch(() => {});
-    block = new Uint8Array(BLOCK_BYTES);
+    block = new Uint8Array(spare);
     filled = 0;
   }
   return new WritableStream({
@@ -34,7 +34,10 @@ function blockWriter(append: Append): WritableStream<Uint8Array> {
         if (filled === BLOCK_BYTES) await flush();
       }
     },
-    close: () => flush().then(() => writing),
+    async close() {
+      await flush();
+      await writing;
+    },
   });
 }
 

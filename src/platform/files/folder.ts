@@ -63,7 +63,10 @@ export async function openOwnFolder(name: string): Promise<OwnFolder> {
       const file = new File(directory, fileName);
       file.create({ overwrite: true });
       const handle = file.open();
-      await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+      await fill(async (bytes) => {
+        handle.writeBytes(bytes);
+        return bytes.buffer;
+      }).finally(() => handle.close());
     },
   };
 }

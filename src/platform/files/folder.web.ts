@@ -37,7 +37,7 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
   async function create(name: string, fill: (append: Append) => Promise<void>) {
     const worker = new Worker(new URL('./write-worker.web', window.location.href));
     const step = (request: WriteStep, transfer?: Transferable[]) =>
-      callWorker<void>(worker, request, transfer);
+      callWorker<ArrayBuffer>(worker, request, transfer);
     try {
       await step({ open: [folder, name] });
       await fill((bytes) => step({ append: bytes }, [bytes.buffer])).finally(() => step({}));
@@ -47,7 +47,7 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
   }
 
   const write = (name: string, content: Blob) =>
-    create(name, (append) => content.stream().pipeTo(new WritableStream({ write: append })));
+    create(name, (append) => content.stream().pipeTo(new WritableStream({ write: async (bytes) => void (await append(bytes)) })));
   return { ...folderOf(directory, write), create };
 };
 

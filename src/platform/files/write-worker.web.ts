@@ -26,6 +26,7 @@ answerCalls(async ({ open, append }: WriteStep) => {
     file.truncate(0);
   } else if (append) {
     if (file.write(append) !== append.length) throw new Error('The disk is full');
+    return append.buffer;
   } else {
     file.flush();
     file.close();

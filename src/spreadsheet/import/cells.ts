@@ -56,21 +56,21 @@ export function readerOf(key: ColumnKey, index: number, sheet: Sheet): (cell: Ce
       cellsOfKind((other) => COLUMNS[other].kind === 'amount'),
       interview,
     );
-    return (cell) => {
+    return onePerName((cell: Cell) => {
       const value = readSheetAmount(cell, loneMark);
       return value === null ? inWords(cell, { unknown: null, free: 0 }, 'amount') : { value };
-    };
+    });
   }
   if (isDayColumn(key)) {
     const order = dayOrderOf(cellsAt(index), cellsOfKind(isDayColumn), interview);
     const said = kind === 'day' ? { unknown: null } : { yes: UNKNOWN_DAY, no: false, unknown: null };
-    return (cell) => {
+    return onePerName((cell: Cell): Reading => {
       const value = readDay(cell, order, from1904);
       if (value) return { value };
       const year = yearOfPartialDay(cell);
       if (!year) return inWords(cell, said, 'day');
       return { value: kind === 'pastDay' && year <= today ? UNKNOWN_DAY : null, fault: 'partialDay' };
-    };
+    });
   }
   if (kind === 'flag') {
     return (cell) =>

@@ -74,6 +74,7 @@ export const yearOfPartialDay = (cell: Cell): string | undefined =>
  */
 export function possibleOrders(cells: readonly Cell[]): { orders: DayOrder[]; example: Cell } {
   const readings = [...new Set(cells)]
+    .filter((cell) => !isDay(String(cell)))
     .map((cell) => ({ cell, days: DAY_ORDERS.map((order) => readDay(cell, order)) }))
     .filter(({ days }) => new Set(days).size > 1);
   const indexes = [0, 1, 2];
