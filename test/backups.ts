@@ -38,7 +38,7 @@ export function plainFolder(path = temporaryFolder()): OwnFolder & { path: strin
     remove: (name) => fs.rm(at(name), { force: true }),
     async create(name, fill) {
       await fs.writeFile(at(name), '');
-      await fill((bytes) => fs.appendFile(at(name), bytes).then(() => bytes.buffer));
+      await fill((pieces) => fs.appendFile(at(name), Buffer.concat(pieces)));
     },
   };
 }

@@ -21,7 +21,7 @@ export function callWorker<Result>(
 export function answerCalls<Request>(answer: (request: Request) => Promise<unknown>): void {
   self.onmessage = ({ data, ports: [port] }: MessageEvent<Request>) =>
     answer(data).then(
-      (result) => port!.postMessage({ result }, result instanceof ArrayBuffer ? [result] : []),
+      (result) => port!.postMessage({ result }),
       (error: unknown) => port!.postMessage({ error: new Error(String(error)) }),
     );
 }

@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { reach, type AnySchema } from 'yup';
 import { CHARACTER_FIELDS } from '@/domain/fields';
+import { memoize } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
-import { dayOrderProblem } from '@/domain/schemas';
+import { dayOrderProblem, fieldChecker } from '@/domain/schemas';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 import { fromTables, ITEM_TABLE_NAMES, ITEM_TABLES, type ItemTables } from '@/domain/tables';
 import type { Character, Id, Item, Lineage, Photo } from '@/domain/types';
@@ -118,6 +119,8 @@ function readPhotos(rows: Row[]): Map<Id, Photo> {
 
 function itemReader(data: Row) {
   const placesIn = {} as Record<keyof ItemTables, Map<Id, number[]>>;
+  // Shared, so that an item's id is checked once and not in every table.
+  const checkerOf = memoize(fieldChecker);
   const tables = ITEM_TABLE_NAMES.map((table) => {
     const rows = tableOf(data, table);
     const owners = placesIn[table === 'instalments' ? 'purchases' : 'items'];
@@ -125,7 +128,7 @@ function itemReader(data: Row) {
       table === 'items'
         ? indexRows(table, rows, 'id', () => true)
         : indexRows(table, rows, 'itemId', (id) => owners.has(id));
-    return { table, rows, read: rowReader(table, ITEM_TABLES[table]) };
+    return { table, rows, read: rowReader(table, ITEM_TABLES[table], checkerOf) };
   });
   // Without instalments, the format's `paymentStatus` is the one that was set by hand.
   for (const row of tableOf(data, 'purchases')) {

@@ -22,11 +22,15 @@ function valueOf({ kind, blank }: Field, stored: unknown): unknown {
 }
 
 /** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */
-export function rowReader<Shape>(table: string, columns: object): (row: Row, index: number) => Shape {
+export function rowReader<Shape>(
+  table: string,
+  columns: object,
+  checkerOf: typeof fieldChecker = fieldChecker,
+): (row: Row, index: number) => Shape {
   const described = Object.entries(columns).map(([name, field]: [string, Field]) => ({
     name,
     field,
-    check: fieldChecker(field),
+    check: checkerOf(field),
   }));
   return (row, index) => {
     const read: Row = {};

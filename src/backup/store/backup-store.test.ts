@@ -28,7 +28,7 @@ const recordOf = (id: string, createdAt = '2027-03-01T00:00:00.000Z'): BackupRec
 
 async function phoneArchive(id: string) {
   const outbox = await openOwnFolder('outbox');
-  await outbox.create(`${id}.zip`, (append) => append(new TextEncoder().encode(CONTENT)));
+  await outbox.create(`${id}.zip`, (append) => append([new TextEncoder().encode(CONTENT)]));
   return outbox.open(`${id}.zip`);
 }
 

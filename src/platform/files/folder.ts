@@ -63,10 +63,9 @@ export async function openOwnFolder(name: string): Promise<OwnFolder> {
       const file = new File(directory, fileName);
       file.create({ overwrite: true });
       const handle = file.open();
-      await fill(async (bytes) => {
-        handle.writeBytes(bytes);
-        return bytes.buffer;
-      }).finally(() => handle.close());
+      await fill(async (pieces) => pieces.forEach((piece) => handle.writeBytes(piece))).finally(() =>
+        handle.close(),
+      );
     },
   };
 }

@@ -37,17 +37,24 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
   async function create(name: string, fill: (append: Append) => Promise<void>) {
     const worker = new Worker(new URL('./write-worker.web', window.location.href));
     const step = (request: WriteStep, transfer?: Transferable[]) =>
-      callWorker<ArrayBuffer>(worker, request, transfer);
+      callWorker<void>(worker, request, transfer);
     try {
       await step({ open: [folder, name] });
-      await fill((bytes) => step({ append: bytes }, [bytes.buffer])).finally(() => step({}));
+      await fill((append) =>
+        step(
+          { append },
+          append.map(({ buffer }) => buffer),
+        ),
+      ).finally(() => step({}));
     } finally {
       worker.terminate();
     }
   }
 
   const write = (name: string, content: Blob) =>
-    create(name, (append) => content.stream().pipeTo(new WritableStream({ write: async (bytes) => void (await append(bytes)) })));
+    create(name, (append) =>
+      content.stream().pipeTo(new WritableStream({ write: (piece) => append([piece]) })),
+    );
   return { ...folderOf(directory, write), create };
 };
 

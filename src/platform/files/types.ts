@@ -27,8 +27,8 @@ export interface Folder {
   remove(name: string): Promise<void>;
 }
 
-/** Appends to a file. It takes the bytes' buffer over, and hands it back to be filled again. */
-export type Append = (bytes: Bytes) => Promise<ArrayBuffer>;
+/** Appends to a file. It may take the pieces over, so they are not used again. */
+export type Append = (pieces: Bytes[]) => Promise<void>;
 
 /** A folder in the app's own storage, where a file can be built piece by piece. */
 export interface OwnFolder extends Folder {

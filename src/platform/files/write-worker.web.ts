@@ -4,7 +4,7 @@ import { answerCalls } from '../worker-calls.web';
 /** With neither part, the file is closed. */
 export interface WriteStep {
   open?: [folder: string, name: string];
-  append?: Bytes;
+  append?: Bytes[];
 }
 
 interface SyncFile {
@@ -25,8 +25,7 @@ answerCalls(async ({ open, append }: WriteStep) => {
     ).createSyncAccessHandle();
     file.truncate(0);
   } else if (append) {
-    if (file.write(append) !== append.length) throw new Error('The disk is full');
-    return append.buffer;
+    for (const piece of append) if (file.write(piece) !== piece.length) throw new Error('The disk is full');
   } else {
     file.flush();
     file.close();
