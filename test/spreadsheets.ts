@@ -35,14 +35,20 @@ export function previewOf(
 export const preview = async (content: string | Uint8Array, options?: Options) =>
   previewOf(await open(content), options);
 
+type Written = string | number | Date | { amount: number; format: string } | { error: string };
+
 /** An XLSX file. A `Date` becomes a serial number with a date format, as Excel stores it. */
-export function workbook(sheets: Record<string, (string | number | Date)[][]>, from1904 = false) {
+export function workbook(sheets: Record<string, Written[][]>, from1904 = false) {
   const SCHEMAS = 'http://schemas.openxmlformats.org';
   const names = Object.keys(sheets);
-  function cell(value: string | number | Date, at: string) {
+  const formats: string[] = [];
+  function cell(value: Written, at: string) {
     if (typeof value === 'number') return `<c r="${at}"><v>${value}</v></c>`;
     if (typeof value === 'string')
       return value && `<c r="${at}" t="inlineStr"><is><t>${value.replaceAll('&', '&amp;')}</t></is></c>`;
+    if ('error' in value) return `<c r="${at}" t="e"><f>1/0</f><v>${value.error}</v></c>`;
+    if ('format' in value)
+      return `<c r="${at}" s="${1 + formats.push(value.format)}"><f>A1</f><v>${value.amount}</v></c>`;
     return `<c r="${at}" s="1"><v>${value.getTime() / 86_400_000 + (from1904 ? 24107 : 25569)}</v></c>`;
   }
   const rowsOf = (name: string) =>
@@ -55,13 +61,13 @@ export function workbook(sheets: Record<string, (string | number | Date)[][]>, f
   const parts = {
     'xl/workbook.xml': `<workbook xmlns:r="${SCHEMAS}/officeDocument/2006/relationships"><workbookPr date1904="${Number(from1904)}"/><sheets>${names.map((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="r${n}"/>`).join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, n) => link(`r${n}`, 'worksheet', `worksheets/sheet${n}.xml`)).join('')}${link('s', 'styles', 'styles.xml')}</Relationships>`,
-    'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>',
     ...Object.fromEntries(
       names.map((name, n) => [
         `xl/worksheets/sheet${n}.xml`,
         `<worksheet><sheetData>${rowsOf(name)}</sheetData></worksheet>`,
       ]),
     ),
+    'xl/styles.xml': `<styleSheet><numFmts>${formats.map((code, n) => `<numFmt numFmtId="${164 + n}" formatCode="${code.replaceAll('"', '&quot;')}"/>`).join('')}</numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>${formats.map((_, n) => `<xf numFmtId="${164 + n}"/>`).join('')}</cellXfs></styleSheet>`,
   };
   return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
 }

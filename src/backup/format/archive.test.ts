@@ -11,12 +11,18 @@ test.each([
   ['a clock set before the first date of a ZIP', 2, '1970-01-02T12:00:00'],
 ])('a backup is whole with %s', async (_, count, now) => {
   const { journal } = await openDevice({ now });
-  const photos = Array.from({ length: count }, (_, id) => ({ id: `${id}`, width: 1, height: 1, crc32: null }));
+  const photos = Array.from({ length: count }, (_, id) => ({
+    id: `${id}`,
+    width: 1,
+    height: 1,
+    crc32: null,
+  }));
   const store = { ...journal.photos, read: async (id: string) => jpegOf(id) };
   const folder = plainFolder();
   await withContents(journal, { deviceName: 'Phone', automatic: false }, (contents) =>
     folder.create('backup.zip', (append) => writeArchive({ ...contents, photos }, store, append, {})),
   );
   const backup = await openBackup(await folder.open('backup.zip'));
-  for (const id of ['0', `${count - 1}`]) expect([...(await backup.photoFile(id)!.read())!]).toEqual([...jpegOf(id)]);
+  for (const id of ['0', `${count - 1}`])
+    expect([...(await backup.photoFile(id)!.read())!]).toEqual([...jpegOf(id)]);
 });

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { totalsOf } from '@/domain/finance/figures';
 import { characterSchema, itemSchema } from '@/domain/schemas';
 import { statusOf } from '@/domain/status';
-import { preview, previewOf } from '@test/spreadsheets';
+import { preview, previewOf, workbook } from '@test/spreadsheets';
 import { pastedSource } from '../read/source';
 import { HEADERS } from '../words/headers';
 
@@ -37,6 +37,8 @@ test.each<[string, string, string, number, number, number]>([
   ['Price,Sold,Sale price', '300,No,350', 'owned', 300, 300, 0],
   ['Price,Face-up artist,Face-up fee', '300,Kiki,60', 'owned', 360, 360, 0],
   ['Price,Face-up artist,Expected back', '300,Kiki,2027-05-01', 'at_makeup', 300, 300, 0],
+  ['Price,Status', '300,At makeup', 'at_makeup', 300, 300, 0],
+  ['价格,状态,妆师', '300,送妆中,Kiki', 'at_makeup', 300, 300, 0],
 ])('%s: %s', async (header, cells, status, ...amounts) => {
   const { items, questions, problems } = await preview(`Name,Category,${header}\nLuna,head,${cells}`);
   const { spent, paid, outstanding } = totalsOf(items);
@@ -111,4 +113,39 @@ test('whatever a sheet holds, its items are valid and its words are kept', () =>
     }),
     { seed: 7, numRuns: 500 },
   );
+});
+
+describe('what only the face of an XLSX cell shows', () => {
+  const priced = (price: Parameters<typeof workbook>[0][string][0][0]) =>
+    preview(
+      workbook({
+        Dolls: [
+          ['Name', 'Category', 'Price'],
+          ['Luna', 'head', price],
+        ],
+      }),
+    );
+
+  test.each([
+    ['#,##0.00\\ [$€-407];[Red]\\-#,##0.00\\ [$€-407]', ['currency:€']],
+    ['"¥"#,##0;"¥"\\-#,##0', ['currency:¥']],
+    ['[$KRW]\\ #,##0', ['currency:KRW']],
+    ['_("$"* #,##0.00_)', []],
+    ['#,##0.00\\ _€', []],
+    ['[$-407]0.00', []],
+  ])('the format %s asks %j', async (format, asked) => {
+    const { questions, items, problems } = await priced({ amount: 1200.505, format });
+    expect([questions.map(({ id }) => id), items[0]!.purchase!.totalPrice, problems]).toEqual([
+      asked,
+      1200_51,
+      [],
+    ]);
+  });
+
+  test('an error is listed, and kept in the notes', async () => {
+    expect(await priced({ error: '#DIV/0!' })).toMatchObject({
+      problems: [{ row: 2, column: 'Price', text: '#DIV/0!' }],
+      items: [{ notes: 'Price: #DIV/0!' }],
+    });
+  });
 });

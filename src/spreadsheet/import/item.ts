@@ -60,7 +60,12 @@ function notBefore(earlier: Day | null | undefined, later: Day | null, row: Row,
   return null;
 }
 
-function makeupOf(row: Row): MakeupSession[] {
+function makeupOf(row: Row, standing: Standing | undefined): MakeupSession[] {
+  if (standing === 'atMakeup')
+    // A session that has a return date is an earlier one.
+    return row.peek('makeup.returnedAt')
+      ? [...makeupOf(row, 'owned'), newMakeupSession()]
+      : [newMakeupSession(row.fields('makeup'))];
   if (!row.mentions('makeup') && !(isExported(row) && row.has('makeup.returnedAt'))) return [];
   const session = newMakeupSession(row.fields('makeup'));
   const { sentAt, expectedReturn, returnedAt, fee } = session;
@@ -124,7 +129,7 @@ export function itemOf(row: Row, verdicts: Verdicts): Item {
     tags: listOf(row, 'tags', MAX_LINE),
     ocIds: listOf(row, 'characters', MAX_CHARACTER_NAME).map(characterId),
     purchase,
-    makeup: makeupOf(row),
+    makeup: makeupOf(row, standing),
     sale: saleOf(row, standing, purchase),
     creation,
     details: Object.keys(details).length > 0 ? newDetails(details) : null,

@@ -8,6 +8,7 @@ import type { Row } from './row';
 
 const STANDING_LABELS: Record<Standing, Label> = {
   owned: () => t`Owned`,
+  atMakeup: () => t`At makeup`,
   ordered: () => t`Ordered`,
   shipped: () => t`Paid, on its way`,
   wished: () => t`Wished for`,

@@ -108,7 +108,7 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   const { totalPrice } = purchase;
   const paid = statedPaid ?? (owed !== null && totalPrice !== null ? Math.max(0, totalPrice - owed) : null);
 
-  const isHere = purchase.deliveredAt !== null || standing === 'owned' || standing === 'sold';
+  const isHere = purchase.deliveredAt !== null || ['owned', 'atMakeup', 'sold'].includes(standing ?? '');
   const isAway =
     !isHere && (isWaiting || purchase.expectedDelivery !== null || row.has('purchase.deliveredAt'));
   const hasParts = instalments.some(({ kind }) => !isFee(kind));

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { Refusal } from '@/domain/refusal';
+import { signsOfStyles, withShownCells } from './shown-cells';
 import { addLine, HEADER_ROOM, MAX_ROWS, notASpreadsheet, tooManyColumns, tooManyRows } from './table';
 import type { Cell, Table } from './table';
 
@@ -13,7 +14,7 @@ const FILLED_FAR_DOWN = /[<:]c r="[A-Z]+(\d{6,})"[^>/]*>/g;
 
 function unzip(name: string, bytes: Uint8Array): Unzipped {
   let size = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter(part) {
       if (!/^xl\/.*\.(xml|rels)$/.test(part.name)) return false;
       size += part.originalSize;
@@ -23,13 +24,18 @@ function unzip(name: string, bytes: Uint8Array): Unzipped {
       );
     },
   });
-  for (const [path, part] of Object.entries(parts)) {
-    const xml = path.startsWith('xl/worksheets/') ? strFromU8(part) : '';
+}
+
+function prepareSheets(name: string, parts: Unzipped): void {
+  const signs = signsOfStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  for (const path of Object.keys(parts).filter((part) => part.startsWith('xl/worksheets/'))) {
+    const xml = strFromU8(parts[path]!);
     if (FILLED_PAST_COLUMN_200.test(xml)) throw tooManyColumns(name);
     for (const [, row] of xml.matchAll(FILLED_FAR_DOWN))
       if (Number(row) > MAX_ROWS + HEADER_ROOM) throw tooManyRows(name);
+    const shown = withShownCells(xml, signs);
+    if (shown !== xml) parts[path] = strToU8(shown);
   }
-  return parts;
 }
 
 function cellOf(value: unknown): Cell {
@@ -42,6 +48,7 @@ function cellOf(value: unknown): Cell {
 export async function readWorkbook(name: string, bytes: Uint8Array): Promise<Table[]> {
   try {
     const parts = unzip(name, bytes);
+    prepareSheets(name, parts);
     const from1904 = /date1904="(1|true)"/.test(strFromU8(parts['xl/workbook.xml']!));
     // Packed without compression, because to inflate a large part the reader wants a Worker, which phones lack.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer as ArrayBuffer);

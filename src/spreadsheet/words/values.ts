@@ -16,11 +16,13 @@ export const CATEGORY_WORDS: Vocabulary<Category> = new Vocabulary({
 });
 
 /** Where a row stands. `shipped` is paid for and not here yet; `leftOut` is only ever the collector's choice. */
-export type Standing = 'owned' | 'ordered' | 'shipped' | 'wished' | 'sold' | 'leftOut';
+export type Standing = 'owned' | 'atMakeup' | 'ordered' | 'shipped' | 'wished' | 'sold' | 'leftOut';
 
 export const STANDING_WORDS: Vocabulary<Exclude<Standing, 'leftOut'>> = new Vocabulary({
   owned:
     'Owned, own, have, have it, got it, home, at home, arrived, received, delivered, in collection, in hand, collected, for sale | 已到家, 到家, 已到货, 到货, 已收货, 已拥有, 拥有, 已入, 在家, 已到, 交易成功 | 所持, 所有, 所持済み, お迎え, お迎え済み, お迎え済, 到着済み, 到着',
+  atMakeup:
+    'At makeup, at the artist, at artist, at faceup, away for faceup | 送妆中, 送妆, 在妆师处 | メイク中, メイク依頼中',
   ordered:
     'Ordered, on order, preorder, preordered, pending, waiting, layaway, on layaway, in production, awaiting payment, awaiting delivery, deposit paid | 已下单, 预定, 预订, 已预定, 已预订, 预售, 待补款, 等待补款, 待付尾款, 已付定金, 待发货, 未到货, 未到家, 制作中 | 注文済み, 注文済, 予約, 予約済み, 予約済, 予約中, 注文中, 到着待ち, お迎え待ち, 発送待ち',
   shipped:
