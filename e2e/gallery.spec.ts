@@ -83,8 +83,10 @@ test('acceptance check 7: the price sort, and the view, are kept after a restart
   await button(page, 'Close').click();
   await button(page, 'Show as a list').click();
   await expect(text(page, '$50.00')).toBeVisible();
-  await page.reload();
-  await expectShown(page, ['Hundred', 'Fifty', 'Thirty', 'Ten', 'Gift']);
+  await addItem(page, 'Bow', 'Clothes');
+  await page.goto('/');
+  await expect(text(page, '$50.00')).toBeVisible();
+  await expectShown(page, ['Hundred', 'Fifty', 'Thirty', 'Ten', 'Bow', 'Gift']);
   await button(page, 'Show as a table').click();
   await expect(text(page, 'Paid / total')).toBeVisible();
 });
@@ -107,19 +109,25 @@ test('acceptance check 9: a keyword finds a tag, and any script', async ({ page 
   }
 });
 
-test('rows follow each other without gaps after a change of view', async ({ page }) => {
+test('rows follow each other without gaps after a change of view or width', async ({ page }) => {
   await seed(
     page,
-    ['One', 'Two', 'Three', 'Four', 'Five'].map((name) => ({ name })),
+    Array.from({ length: 8 }, (_, index) => ({ name: `Wig ${index}` })),
   );
-  for (const view of ['list', 'table']) {
+  const widestGap = () =>
+    itemLinks(page).evaluateAll((links) => {
+      const all = links.map((link) => link.getBoundingClientRect());
+      const left = Math.min(...all.map((box) => box.left));
+      const boxes = all.filter((box) => box.left === left).sort((a, b) => a.top - b.top);
+      return Math.max(...boxes.slice(1).map(({ top }, index) => Math.abs(top - boxes[index]!.bottom)));
+    });
+  for (const [view, gap] of Object.entries({ list: 0, table: 0, grid: 12 })) {
     await button(page, `Show as a ${view}`).click();
-    const widestGap = () =>
-      itemLinks(page).evaluateAll((links) => {
-        const boxes = links.map((link) => link.getBoundingClientRect()).sort((a, b) => a.top - b.top);
-        return Math.max(...boxes.slice(1).map(({ top }, index) => Math.abs(top - boxes[index]!.bottom)));
-      });
-    await expect.poll(widestGap).toBeLessThan(2);
+    for (const width of [1280, 500, 820, 320]) {
+      await page.setViewportSize({ width, height: 844 });
+      await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn, 100))));
+      await expect.poll(widestGap, `${view} at ${width} px`).toBeLessThan(gap + 2);
+    }
   }
 });
 

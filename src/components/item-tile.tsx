@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Item } from '@/domain/types';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
@@ -64,7 +64,8 @@ export function ItemTile(props: ItemLinkProps): ReactElement {
 
 const styles = StyleSheet.create({
   tile: { flexDirection: 'column-reverse', gap: 6, borderRadius: radius.s },
-  picture: { aspectRatio: 1, borderRadius: radius.l, overflow: 'hidden' },
+  // In a browser the picture rounds its own corners, which paints faster than a clip.
+  picture: { aspectRatio: 1, borderRadius: radius.l, overflow: Platform.OS === 'web' ? 'visible' : 'hidden' },
   badges: {
     position: 'absolute',
     left: space.s,

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import type { PictureProps } from './picture';
 
-const FILL = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
+const FILL = {
+  position: 'absolute',
+  inset: 0,
+  borderRadius: 'inherit',
+  width: '100%',
+  height: '100%',
+} as const;
 
 /** Keyed by its address, so that a recycled tile never shows the last item's picture. */
 export function Picture({ uri, fit, ground }: PictureProps): ReactElement {

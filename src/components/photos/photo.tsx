@@ -23,6 +23,17 @@ function usePhotoAddress(id: Id, size: PhotoSize): string | null | undefined {
   return atHand ?? (found?.id === id && found.uri === null ? null : undefined);
 }
 
+/** Finds a thumbnail before it is shown, so that its tile is drawn once and not twice. */
+export function useThumbnailAhead(id: Id | undefined): void {
+  const { photos } = useServices();
+  useEffect(() => {
+    if (!id || photos.peek(id, 'thumbnail')) return;
+    const search = new AbortController();
+    photos.locate(id, 'thumbnail', search.signal).catch(() => {});
+    return () => search.abort();
+  }, [photos, id]);
+}
+
 interface Props {
   id: Id;
   size?: PhotoSize;

@@ -3,10 +3,11 @@ import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode
 import { StyleSheet, View } from 'react-native';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
+import { useThumbnailAhead } from '@/components/photos/photo';
 import { WhenWhole } from '@/components/when-whole';
 import type { Settings } from '@/domain/settings';
 import { priceOf } from '@/domain/status';
-import type { Item } from '@/domain/types';
+import type { Id, Item } from '@/domain/types';
 import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
 import { useMoney } from '@/state/snapshot';
@@ -23,15 +24,18 @@ function PricedRow(props: ItemLinkProps): ReactElement {
 }
 
 const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
+const ROWS_AHEAD = 2;
 
 interface CellProps {
   item: Item;
+  comingPhotoId: Id | undefined;
   viewMode: Settings['viewMode'];
   /** Keeps a row's price away from the picture of the row beside it. */
   isSpaced: boolean;
 }
 
-const Cell = memo(function Cell({ item, viewMode, isSpaced }: CellProps) {
+const Cell = memo(function Cell({ item, comingPhotoId, viewMode, isSpaced }: CellProps) {
+  useThumbnailAhead(comingPhotoId);
   const selected = useSelection((selection) => selection?.has(item.id));
   const Shown = VIEWS[viewMode];
   return (
@@ -70,10 +74,15 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
   const list = useRef<FlashListRef<Item>>(null);
   const renderItem = useCallback(
-    ({ item }: { item: Item }) => (
-      <Cell item={item} viewMode={viewMode} isSpaced={viewMode === 'list' && rowsAcross > 1} />
+    ({ item, index }: { item: Item; index: number }) => (
+      <Cell
+        item={item}
+        comingPhotoId={viewMode === 'grid' ? items[index + ROWS_AHEAD * columns]?.photoIds[0] : undefined}
+        viewMode={viewMode}
+        isSpaced={viewMode === 'list' && columns > 1}
+      />
     ),
-    [viewMode, rowsAcross],
+    [items, viewMode, columns],
   );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
   return (

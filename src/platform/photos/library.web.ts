@@ -23,8 +23,9 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
     const stored = await database.get(size, id);
     if (stored || size === 'full') return stored;
     return inTurn(async () => {
-      const full = signal?.aborted ? undefined : await database.get('full', id);
-      if (!full) return undefined;
+      if (signal?.aborted) return undefined;
+      const [madeMeanwhile, full] = await Promise.all([database.get(size, id), database.get('full', id)]);
+      if (madeMeanwhile || !full) return madeMeanwhile;
       const thumbnail = asBlob((await toJpeg(full, PHOTO_SIDES.thumbnail)).bytes);
       // On a full disk it is still shown, and made again next time.
       database.put('thumbnail', thumbnail, id).catch(() => {});
