@@ -1,6 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { button, dialog, field, heading, itemLinks, openSample, openTab, radio, seed } from './support/app';
+import {
+  addModule,
+  button,
+  dialog,
+  field,
+  heading,
+  itemLinks,
+  openSample,
+  openTab,
+  radio,
+  seed,
+  upload,
+} from './support/app';
 import { findCutOff, findKeyboardFaults } from './support/audits';
 import { expect, test } from './support/test';
 import { TOUR } from './support/tour';
@@ -81,6 +93,51 @@ test('/ searches and n opens a new item, but not while typing or under a dialog'
   await page.keyboard.press('Tab');
   await page.keyboard.press('n');
   await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test('arrow keys choose among chips, radio rows and tabs, and go round', async ({ page }) => {
+  await page.goto('/');
+  await radio(page, 'All').focus();
+  for (const [key, name] of [
+    ['ArrowRight', 'Heads'],
+    ['Control+ArrowRight', 'Heads'],
+    ['End', 'DIY kits'],
+    ['ArrowDown', 'All'],
+    ['ArrowLeft', 'DIY kits'],
+    ['Home', 'All'],
+  ] as const) {
+    await page.keyboard.press(key);
+    await expect(radio(page, name)).toBeChecked();
+    await expect(radio(page, name)).toBeFocused();
+    await expect(radio(page, name)).toBeInViewport();
+  }
+  await page.getByRole('tab', { selected: true }).press('ArrowRight');
+  await expect(page.getByRole('tab', { name: 'Wishlist', selected: true })).toBeFocused();
+  await button(page, 'Sort').press('Enter');
+  await radio(page, 'Last updated').press('ArrowUp');
+  await expect(radio(page, 'Price')).toBeChecked();
+});
+
+test('where a choice rewrites a form or closes its sheet, arrows move and Space chooses', async ({
+  page,
+}) => {
+  await page.goto('/item/new');
+  await addModule(page, 'Purchase');
+  await radio(page, 'Paid in full').press('ArrowRight');
+  await expect(radio(page, 'Preorder')).toBeFocused();
+  await expect(radio(page, 'Preorder')).not.toBeChecked();
+  await page.keyboard.press('Space');
+  await expect(radio(page, 'Preorder')).toBeChecked();
+  await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
+
+  await button(page, 'Import spreadsheet').click();
+  await upload(page, button(page, 'Choose a file'), 'src/spreadsheet/samples/unclear-dates.tsv');
+  await button(page, /^Cost/).click();
+  await expect(radio(page, 'Notes')).toBeAttached();
+  await radio(page, 'Keep in the notes').focus();
+  for (const key of ['End', 'ArrowDown', 'ArrowDown', 'Space']) await page.keyboard.press(key);
+  await expect(button(page, /^Cost → Leave out/)).toBeVisible();
 });
 
 test('with reduced motion nothing glides, grows or spins', async ({ page }) => {

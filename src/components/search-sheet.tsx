@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { matcher } from '@/domain/text';
 import type { Id } from '@/domain/types';
+import { DELIBERATE } from '@/ui/arrow-keys';
 import { Column } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
@@ -12,6 +13,7 @@ import { space } from '@/ui/tokens';
 
 /** Half the default: the sheet opens sooner with fewer rows drawn out of sight. */
 const DRAW_DISTANCE = 125;
+const WHOLE_LIST = 20_000;
 
 interface Props<Entry> {
   title: string;
@@ -19,6 +21,8 @@ interface Props<Entry> {
   /** The folded text that the search looks through. Declare it outside the component. */
   textOf: (entry: Entry) => string;
   row: (entry: Entry) => ReactElement;
+  /** The rows are radios, few enough to be drawn all at once for the arrow keys. */
+  isChoice?: boolean;
   /** Said where there are no entries at all. */
   empty?: string;
   /** Between the search and the list. */
@@ -33,6 +37,7 @@ export function SearchSheet<Entry extends { id: Id }>({
   entries,
   textOf,
   row,
+  isChoice,
   empty,
   header,
   footer,
@@ -43,14 +48,15 @@ export function SearchSheet<Entry extends { id: Id }>({
     const matches = matcher(query);
     return query ? entries.filter((entry) => matches(textOf(entry))) : entries;
   }, [entries, query, textOf]);
+  const choice = isChoice && ({ ...DELIBERATE, role: 'radiogroup', 'aria-label': title } as const);
   return (
     <Sheet tall title={title} onClose={onClose} footer={footer?.(query.trim())}>
       <SearchField label={t`Search`} value={query} onChange={setQuery} />
       {header}
-      <Column grow style={styles.list}>
+      <Column {...choice} grow style={styles.list}>
         <FlashList
           data={found}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={isChoice ? WHOLE_LIST : DRAW_DISTANCE}
           renderItem={({ item }) => row(item)}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

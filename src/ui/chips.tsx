@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DELIBERATE } from './arrow-keys';
 import { Icon, type Glyph } from './icon';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -45,13 +46,22 @@ interface GroupProps {
   role?: 'group' | 'radiogroup';
   /** One line that scrolls sideways, with this much room at its ends, instead of lines that wrap. */
   scrollInset?: number;
+  /** See `DELIBERATE`. */
+  deliberate?: boolean;
   children: ReactNode;
 }
 
-export function ChipGroup({ label, role = 'group', scrollInset, children }: GroupProps): ReactElement {
+export function ChipGroup({
+  label,
+  role = 'group',
+  scrollInset,
+  deliberate,
+  children,
+}: GroupProps): ReactElement {
   const styles = useStyles();
   const chips = (
     <View
+      {...(deliberate && DELIBERATE)}
       role={role}
       aria-label={label}
       style={[styles.group, scrollInset === undefined ? styles.wrap : { paddingHorizontal: scrollInset }]}
@@ -72,7 +82,7 @@ export function ChipGroup({ label, role = 'group', scrollInset, children }: Grou
   );
 }
 
-interface ChoiceProps<Value> extends Pick<GroupProps, 'label' | 'scrollInset'> {
+interface ChoiceProps<Value> extends Pick<GroupProps, 'label' | 'scrollInset' | 'deliberate'> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;

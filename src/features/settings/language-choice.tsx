@@ -15,6 +15,7 @@ export function LanguageChoice(): ReactElement {
   return (
     <Labelled label={t`Language`}>
       <ChoiceChips
+        deliberate
         label={t`Language`}
         options={LANGUAGES.map((value) => ({
           value,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WhenWhole, wholeExceptFor } from '@/components/when-whole';
 import { useJournal, useServices } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
+import { useArrowKeys } from '@/ui/arrow-keys';
 import { Overlays } from '@/ui/sheet';
 import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
 import { SideRail } from './navigation';
@@ -42,6 +43,7 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
 export function Frame({ language, children }: { language: string; children: ReactNode }): ReactElement {
   const theme = useSelected(useJournal(), ({ settings }) => settings.theme);
   useUpkeep();
+  useArrowKeys();
   return (
     <ThemeProvider theme={theme}>
       <Screens key={language}>{children}</Screens>

@@ -39,6 +39,7 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
       </Capped>
       {changing && (
         <SearchSheet
+          isChoice
           title={columnTitle(changing)}
           header={
             <Text variant="small" tone="muted" numberOfLines={2}>

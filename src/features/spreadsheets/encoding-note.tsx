@@ -46,6 +46,7 @@ export function EncodingNote({ encoding, sample, isInDoubt, onChange }: Props): 
       {isChoosing && (
         <Sheet title={t`Encoding`} onClose={() => setChoosing(false)}>
           <ChoiceChips
+            deliberate
             label={t`Encoding`}
             options={Object.entries(encodings()).map(([value, script]) => ({
               value,

@@ -9,6 +9,7 @@ import { timelineOf, type Bar, type Timeline } from '@/domain/finance/spending';
 import { sumOf } from '@/domain/money';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
+import { DELIBERATE } from '@/ui/arrow-keys';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chips';
@@ -93,7 +94,7 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
       </Column>
       {isChoosing && (
         <Sheet title={t`Period`} onClose={() => setIsChoosing(false)}>
-          <Column gap="none" role="radiogroup" aria-label={t`Period`}>
+          <Column {...DELIBERATE} gap="none" role="radiogroup" aria-label={t`Period`}>
             {spans.map((other) => (
               <RadioRow
                 key={other.id}

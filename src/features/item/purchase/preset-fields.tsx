@@ -126,6 +126,7 @@ export function PresetFields(planning: Planning): ReactElement | null {
     <>
       <Labelled label={label}>
         <ChoiceChips
+          deliberate
           label={label}
           options={optionsOf(PRESET_LABELS)}
           value={plan.preset ?? undefined}
