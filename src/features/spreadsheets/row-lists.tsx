@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { StatusBadges } from '@/components/status-badges';
 import { formatDay } from '@/domain/days';
 import { MAX_NOTES } from '@/domain/field-kinds';
@@ -12,6 +13,7 @@ import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { Capped } from './capped';
 
 const PROBLEM_LABELS: Record<ProblemKind, Label> = {
@@ -71,11 +73,11 @@ function ItemLine({ item }: { item: Item }): ReactElement {
   const { store, orderDate } = item.purchase ?? {};
   const facts = [CATEGORY_LABELS[item.category](), store, orderDate && formatDay(orderDate)];
   return (
-    <Row gap="m">
-      <Column grow>
+    <Row wrap gap="m" style={styles.item}>
+      <Column style={styles.words}>
         <Lines title={item.name} detail={facts.filter(Boolean).join(' · ')} />
       </Column>
-      <Column gap="xs" style={{ alignItems: 'flex-end' }}>
+      <Column gap="xs" style={styles.figures}>
         {price !== null && <Text variant="label">{money(price)}</Text>}
         <StatusBadges item={item} />
       </Column>
@@ -90,3 +92,9 @@ export function ItemsCard({ items }: { items: readonly Item[] }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { justifyContent: 'flex-end', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
+  figures: { alignItems: 'flex-end' },
+});
