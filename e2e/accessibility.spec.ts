@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
 import {
   addModule,
   button,
@@ -13,38 +11,15 @@ import {
   seed,
   upload,
 } from './support/app';
-import { findCutOff, findKeyboardFaults } from './support/audits';
+import { inspect, violationsOn } from './support/inspect';
+import { raiseSchemaVersion } from './support/database-file';
 import { expect, test } from './support/test';
 import { TOUR } from './support/tour';
-
-const CONDITIONS = [
-  { name: 'light, at 320 px', colorScheme: 'light', width: 320, text: '100%' },
-  { name: 'dark, with 200% text', colorScheme: 'dark', width: 390, text: '200%' },
-] as const;
-
-async function violationsOn(page: Page) {
-  // The app has no frames, so axe needs no second page to gather their results in.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-}
-
-async function inspect(stop: string, page: Page) {
-  for (const { name, colorScheme, width, text } of CONDITIONS) {
-    await page.emulateMedia({ colorScheme });
-    // Tall, since axe judges the contrast only of what is in view.
-    await page.setViewportSize({ width, height: 1600 });
-    await page.evaluate((size) => void (document.documentElement.style.fontSize = size), text);
-    await expect.poll(() => page.evaluate(findCutOff), `${stop}, ${name}`).toEqual([]);
-    expect.soft(await violationsOn(page), `${stop}, ${name}`).toEqual([]);
-  }
-  expect.soft(await page.evaluate(findKeyboardFaults), stop).toEqual([]);
-}
 
 for (const { name, walk } of TOUR) {
   test(`by keyboard, with no axe violation and nothing cut off: ${name}`, ({ page }) => {
     test.slow();
-    return walk(page, inspect);
+    return walk(page);
   });
 }
 
@@ -59,6 +34,24 @@ test('the notices of a crash and of a journal that cannot be opened', async ({ p
   await expect(heading(page, 'The journal could not be opened')).toBeVisible();
   await inspect('not opened', page);
   expect(faults.splice(0)).not.toEqual([]);
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the notice of a journal that a newer app saved', async ({ page }) => {
+    await page.goto('/');
+    await expect(heading(page, 'No items yet')).toBeVisible();
+    // A page of the same origin that leaves the database's file free.
+    await page.route('/blank', (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+    );
+    await page.goto('/blank');
+    await expect(() => page.evaluate(raiseSchemaVersion)).toPass();
+    await page.goto('/');
+    await expect(heading(page, 'Update the app to open this journal')).toBeVisible();
+    await inspect('newer journal', page);
+  });
 });
 
 test('on a wide screen Tab passes every control with a visible ring, and axe finds nothing', async ({

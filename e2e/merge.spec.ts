@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import {
   addItem,
@@ -14,6 +13,7 @@ import {
   text,
   upload,
 } from './support/app';
+import { inspect, violationsOn } from './support/inspect';
 import { expect, test as base, watch } from './support/test';
 
 /** `tablet` is a second browser profile, with storage of its own. */
@@ -92,7 +92,7 @@ test('two devices exchange files, and both end up with everything', async ({ pag
   await option(phone, 'Notes', /^Keep both/).click();
   // Off the option, which is dimmed under the pointer.
   await phone.mouse.move(0, 0);
-  expect((await new AxeBuilder({ page: phone }).include('[role=dialog]').analyze()).violations).toEqual([]);
+  expect(await violationsOn(phone)).toEqual([]);
   await button(phone, 'Next').click();
   await confirmMerge(phone);
 
@@ -177,6 +177,7 @@ test('over a shared folder a banner tells of a new backup, and with nothing new 
 
   await phone.goto('/');
   await expect(text(phone, /has a new backup$/)).toBeVisible();
+  await inspect('merge banner', phone);
   await button(phone, 'Bring in its changes').click();
   await confirmMerge(phone);
   await expect(itemLinks(phone)).toHaveCount(3);

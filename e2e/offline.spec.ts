@@ -4,6 +4,7 @@ import { appendFileSync, cpSync, symlinkSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { addItem, button, field, heading, openTab, text } from './support/app';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 async function listening() {
@@ -99,6 +100,8 @@ test('a new version is offered on the Gallery, and leaves an open form alone', a
       await expect(text(page, 'A new version is ready')).toBeHidden();
     });
     await button(page, 'Back').click();
+    await expect(text(page, 'A new version is ready')).toBeVisible();
+    await inspect('update banner', page);
     await Promise.all([page.waitForEvent('load'), button(page, 'Restart').click()]);
     await expect(text(page, 'Blue wig')).toBeVisible();
     await expect(text(page, 'A new version is ready')).toBeHidden();

@@ -12,6 +12,7 @@ import {
   seed,
   text,
 } from './support/app';
+import { inspect } from './support/inspect';
 import { expect, test } from './support/test';
 
 const preorder = {
@@ -74,6 +75,7 @@ test('acceptance check 11: a denied permission shows how to allow it', async ({ 
   await expect(heading(page, 'A browser cannot notify while it is closed')).toBeVisible();
   await button(page, 'Open system settings').click();
   await expect(dialog(page)).toContainText('set Notifications to Allow');
+  await inspect('how to allow notifications', page);
 });
 
 test('an open page notifies once, and a click opens the item', async ({ page }) => {

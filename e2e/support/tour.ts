@@ -13,14 +13,12 @@ import {
   text,
   upload,
 } from './app';
+import { inspect } from './inspect';
 import { jpegOf } from './pictures';
 import { expect } from './test';
 
-/** Called at each stop, while the screen or dialog of that name is shown. */
-export type Inspect = (name: string, page: Page) => Promise<void>;
-
 /** Leads through the app by keyboard. */
-function guide(page: Page, inspect: Inspect) {
+function guide(page: Page) {
   const stop = (name: string) => inspect(name, page);
   const modals = page.locator('[aria-modal]');
 
@@ -98,7 +96,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await peek('question', button(page, 'Delete selected'));
   },
 
-  async items({ page, peek, enter, item }) {
+  async items({ page, stop, peek, enter, item }) {
     await openSample(page);
     await item('Spring head', async () => {
       await peek('photo viewer', button(page, /^Spring head: photo 1/));
@@ -112,10 +110,18 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
       await peek('amount paid', page.getByRole('checkbox', { name: 'Shipping fee paid' }));
       await peek('cancel order', button(page, 'Cancel order'));
     });
+    await item('Winter sleeping head', async () => {
+      await button(page, /^Back from the artist/).press('Enter');
+      await expect(button(page, 'Not yet')).toBeVisible();
+      await stop('balance of the makeup');
+      await button(page, 'Not yet').press('Enter');
+    });
     await item('Honey head');
     await item('Sage pinafore');
     await page.getByRole('tab', { name: /wish/ }).press('Space');
     await item('Cherry blossom wig', () => peek('order a wish', button(page, 'I ordered it')));
+    await page.getByRole('tab', { name: /cancelled/ }).press('Space');
+    await item('Ochre cape');
   },
 
   async 'the item editor'({ page, stop, peek }) {
@@ -131,6 +137,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await page.getByRole('radio', { name: 'Layaway' }).press('Space');
     await button(page, /^Tags, notes and characters/).press('Enter');
     await stop('editor with every module');
+    await peek('new payment', button(page, 'Add payment'));
     await peek('character picker', button(page, 'Link a character'));
   },
 
@@ -150,6 +157,23 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
       'items behind a figure',
       page.getByRole('main').locator('[tabindex="0"]', { hasText: 'Total paid' }).last(),
     );
+  },
+
+  async 'a large wardrobe'({ page, peek }) {
+    const dresses = Array.from({ length: 9 }, (_, index) => ({
+      name: `Dress ${index}`,
+      category: 'clothes',
+    }));
+    const parts = [{ name: 'Head' }, ...dresses];
+    await seed(page, parts);
+    await page.goto('/character/new');
+    await field(page, 'Name').fill('Hana');
+    await button(page, 'Link items').press('Enter');
+    for (const { name } of parts) await page.getByRole('checkbox', { name }).press('Space');
+    await button(page, 'Done').press('Enter');
+    await button(page, 'Save').press('Enter');
+    await peek('all of a group', button(page, 'See all 9'));
+    await peek('sizes', button(page, 'Add sizes'));
   },
 
   async 'settings and spreadsheets'({ page, stop, peek, enter, tab }) {
@@ -238,8 +262,11 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
   },
 };
 
-/** Every screen and dialog, in legs that each start from an empty journal. */
+/**
+ * The screens and dialogs, in legs that each start from an empty journal. What takes a second device,
+ * a new version or a refused permission is inspected by the test that sets it up.
+ */
 export const TOUR = Object.entries(LEGS).map(([name, leg]) => ({
   name,
-  walk: (page: Page, inspect: Inspect) => leg(guide(page, inspect)),
+  walk: (page: Page) => leg(guide(page)),
 }));
