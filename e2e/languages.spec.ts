@@ -1,6 +1,17 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import { button, download, heading, itemLinks, openTab, radio, seed, text, upload } from './support/app';
+import {
+  button,
+  download,
+  expectAbove,
+  heading,
+  itemLinks,
+  openTab,
+  radio,
+  seed,
+  text,
+  upload,
+} from './support/app';
 import { expect, test } from './support/test';
 
 const LANGUAGES = [
@@ -151,3 +162,11 @@ for (const { language, locale, name, words, actions, ...expected } of LANGUAGES)
     await expect(text(page, expected.known)).toBeVisible();
   });
 }
+
+test('a short button does not squeeze a banner’s explanation into a narrow column', async ({ page }) => {
+  await page.goto('/settings');
+  await radio(page, '日本語').click();
+  await button(page, '表を読み込む').click();
+  await upload(page, button(page, 'ファイルを選択'), 'src/spreadsheet/samples/china-preorders.csv');
+  await expectAbove(text(page, /^GB18030/), button(page, '文字コードを変更'));
+});

@@ -75,6 +75,13 @@ test('feedback shows its details before sending, and keeps its draft', async ({ 
   await expect(field(page, 'Your question, problem or idea')).toHaveValue('More wigs, please');
 });
 
+test('on a tablet, Settings shows import and restore without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1100 });
+  await page.goto('/settings');
+  for (const name of ['Import spreadsheet', /^Restore from file/])
+    await expect(button(page, name)).toBeInViewport();
+});
+
 test('the rail leads anywhere from any screen', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await openSample(page);

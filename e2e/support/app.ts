@@ -43,6 +43,13 @@ export async function addItem(page: Page, name: string, category: string, more?:
   await save(page, name);
 }
 
+export async function expectAbove(upper: Locator, lower: Locator) {
+  await expect(async () => {
+    const [top, bottom] = await Promise.all([upper.boundingBox(), lower.boundingBox()]);
+    expect(top!.y + top!.height).toBeLessThanOrEqual(bottom!.y);
+  }).toPass({ timeout: 10_000 });
+}
+
 export const goBack = (page: Page) => button(page, 'Back').click();
 
 export async function upload(page: Page, opener: Locator, files: string | Upload | Upload[]) {

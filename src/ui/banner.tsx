@@ -20,7 +20,7 @@ export function Banner({ title, detail, tint = 'neutral', icon, children }: Prop
   const backgroundColor = usePalette().tints[tint].ground;
   return (
     <Row wrap role={tint === 'red' ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
-      <Row gap="m" style={styles.message}>
+      <Row gap="m" style={[styles.message, Boolean(detail) && styles.long]}>
         {icon && <Icon glyph={icon} tone={tint} />}
         <Column grow gap="none">
           <Text variant="label" tone={tint}>
@@ -45,5 +45,6 @@ export function Banner({ title, detail, tint = 'neutral', icon, children }: Prop
 const styles = StyleSheet.create({
   banner: { rowGap: 0, justifyContent: 'flex-end', paddingHorizontal: space.m, borderRadius: radius.m },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(180), paddingVertical: space.m },
+  long: { flexBasis: textWidth(260) },
   actions: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -6,6 +6,7 @@ import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
+import { SideBySide } from '@/ui/layout';
 import { FormSheet } from '../form/form-sheet';
 import { DetailField } from './detail-field';
 
@@ -21,11 +22,13 @@ export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void 
       onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
       onClose={onClose}
     >
-      {rulesOf(category)
-        .flatMap((rule) => fieldsOf(rule, category))
-        .map((field) => (
-          <DetailField key={field} name={field} category={category} />
-        ))}
+      <SideBySide>
+        {rulesOf(category)
+          .flatMap((rule) => fieldsOf(rule, category))
+          .map((field) => (
+            <DetailField key={field} name={field} category={category} />
+          ))}
+      </SideBySide>
     </FormSheet>
   );
 }

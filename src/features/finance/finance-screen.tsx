@@ -48,7 +48,7 @@ export function FinanceScreen(): ReactElement {
   const summary = <SummaryCard figures={figures} />;
   if (Object.values(figures).every((figure) => figure === 0)) {
     return (
-      <Screen title={t`Finance`}>
+      <Screen title={t`Finance`} maxWidth={WIDE_PAGE}>
         {summary}
         <EmptyState
           picture={<Icon glyph={ChartColumn} tone="accent" size={48} />}

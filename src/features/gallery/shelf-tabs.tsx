@@ -56,6 +56,6 @@ export function ShelfTabs({ shown }: { shown: number }): ReactElement {
 const useStyles = makeStyles((palette) => ({
   tabs: { flexShrink: 1, rowGap: 0 },
   tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingBottom: space.xs },
-  label: { paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
+  label: { alignSelf: 'flex-start', paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   open: { borderColor: palette.accent },
 }));

@@ -8,6 +8,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
+import { TwoColumns, WIDE_PAGE } from '@/components/two-columns';
 import { shelvesOf } from '@/domain/shelves';
 import { appVersion } from '@/platform/about';
 import { useSnapshot } from '@/state/snapshot';
@@ -28,8 +29,8 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
   const change = useChangeSettings();
   const [isChoosingCurrency, setChoosingCurrency] = useState(false);
   const count = shelvesOf(items).deleted.length;
-  return (
-    <Screen title={t`Settings`}>
+  const general = (
+    <>
       <Card tight>
         <ListRow
           title={t`Reminders`}
@@ -55,7 +56,6 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
         </Labelled>
         <LanguageChoice />
       </Card>
-      {backups}
       <Card tight title={t`Your collection`}>
         <ListRow title={t`Import spreadsheet`} icon={FileUp} onPress={() => router.push('/import')} />
         <ListRow title={t`Export or print`} icon={FileDown} onPress={() => router.push('/export')} />
@@ -74,6 +74,11 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
           onPress={() => router.push('/feedback')}
         />
       </Card>
+    </>
+  );
+  return (
+    <Screen title={t`Settings`} maxWidth={WIDE_PAGE}>
+      <TwoColumns first={general} second={backups} />
       <Text
         variant="small"
         tone="muted"

@@ -61,5 +61,5 @@ export function PartsCard({ characterId, parts }: { characterId: Id; parts: Part
 }
 
 const styles = StyleSheet.create({
-  shelves: { alignItems: 'flex-start', rowGap: space.s, marginHorizontal: -space.xs },
+  shelves: { alignItems: 'flex-start', rowGap: space.l, marginHorizontal: -space.xs },
 });
