@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addModule, button, dialog, field, radio, save, text } from './support/app';
+import { addModule, button, dialog, expectAbove, field, radio, save, text } from './support/app';
 import { expect, test } from './support/test';
 
 const NAME = 'Spring head';
@@ -77,6 +77,7 @@ test('check 8: bought for 100 and sold for 150 with fees of 10 nets 40', async (
 
   await expect(text(page, 'Sold')).toBeVisible();
   await expect(card(page, 'Sale')).toContainText('Profit of $40.00');
+  await expectAbove(card(page, 'Sale'), card(page));
   await expectFigures(page, 'Sales income: $140.00', 'Net: $40.00');
 });
 

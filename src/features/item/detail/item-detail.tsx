@@ -47,9 +47,9 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
         <CharacterLinks item={item} />
       </Column>
       {item.wish && <WishCard item={item} wish={item.wish} />}
+      {item.sale && <SaleCard item={item} sale={item.sale} />}
       {item.purchase && <PurchaseCard item={item} purchase={item.purchase} />}
       {item.makeup.length > 0 && <MakeupCard item={item} />}
-      {item.sale && <SaleCard item={item} sale={item.sale} />}
       {item.creation && <CreationCard creation={item.creation} />}
       {details && <DetailsCard item={item} details={details} />}
       <FitCard item={item} />
