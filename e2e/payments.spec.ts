@@ -147,6 +147,7 @@ test('"Already have it" invents no date, and takes a price that is found later',
   await startItem(page);
   await radio(page, 'Already have it').click();
   await expect(field(page, 'Order date')).toHaveValue('');
+  await expect(page.getByRole('checkbox', { name: 'Delivered, date unknown' })).toBeChecked();
   await button(page, 'More about the order').click();
   await field(page, 'Price in another currency').fill('KRW 650,000');
   await save(page, NAME);

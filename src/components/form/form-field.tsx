@@ -26,6 +26,8 @@ interface Props {
   /** For a line of text: suggests what earlier items hold, then the `usual` values. */
   earlier?: Earlier;
   usual?: readonly string[];
+  /** For a past day: says that it did happen, since "unknown" alone also reads as "not yet". */
+  undated?: string;
 }
 
 /** The right control for any described field, bound to the surrounding form. */
@@ -36,6 +38,7 @@ export function FormField({
   hint,
   earlier,
   usual = [],
+  undated = t`Date unknown`,
   ...typing
 }: Props): ReactElement {
   const {
@@ -58,8 +61,7 @@ export function FormField({
           <Row>
             <Chip
               role="checkbox"
-              label={t`Date unknown`}
-              aria-label={t`${label}: Date unknown`}
+              label={undated}
               checked={isUnknown}
               onPress={() => onChange(isUnknown ? null : UNKNOWN_DAY)}
             />

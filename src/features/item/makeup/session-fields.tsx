@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
@@ -21,7 +22,7 @@ export function SessionFields({ prefix = '' }: { prefix?: string }): ReactElemen
         <FormField {...field('sentAt')} />
         <FormField {...field('expectedReturn')} />
       </SideBySide>
-      <FormField {...field('returnedAt')} />
+      <FormField {...field('returnedAt')} undated={t`Returned, date unknown`} />
       <FormField {...field('beforePhotoIds')} />
       <FormField {...field('afterPhotoIds')} />
       <FormField {...field('notes')} />

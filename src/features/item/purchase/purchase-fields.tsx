@@ -102,7 +102,7 @@ export function PurchaseFields(): ReactElement | null {
         />
         {!isCancelled && <FormField {...field('expectedDelivery')} />}
       </SideBySide>
-      {!isCancelled && <FormField {...field('deliveredAt')} />}
+      {!isCancelled && <FormField {...field('deliveredAt')} undated={t`Delivered, date unknown`} />}
       <OrderNotes purchase={purchase} />
     </>
   );
