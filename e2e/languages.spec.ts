@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import {
+  backupOf,
   button,
   download,
   expectAbove,
@@ -169,4 +170,12 @@ test('a short button does not squeeze a banner’s explanation into a narrow col
   await button(page, '表を読み込む').click();
   await upload(page, button(page, 'ファイルを選択'), 'src/spreadsheet/samples/china-preorders.csv');
   await expectAbove(text(page, /^GB18030/), button(page, '文字コードを変更'));
+});
+
+test('a restore lists what would be lost with the language’s own comma', async ({ page }) => {
+  await seed(page, [{ name: 'Pip' }, ...ITEMS]);
+  await openTab(page, 'Settings');
+  await radio(page, '简体中文').click();
+  await upload(page, button(page, /^从文件恢复/), backupOf([{ name: 'Pip' }]));
+  await expect(text(page, /^(Luna、Hana|Hana、Luna)$/)).toBeVisible();
 });

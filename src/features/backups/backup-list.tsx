@@ -13,7 +13,7 @@ import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
-import { describeOrigin, describeWhere, formatBytes } from './describe';
+import { describeContent, describeOrigin, describeWhere, formatBytes } from './describe';
 import { mergeListed } from './merge/actions';
 import { updateListing, useListing } from './own-backups';
 import { previewListed } from './restoring';
@@ -43,9 +43,10 @@ export function BackupList(): ReactElement {
       {backups?.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((backup) => (
         <ListRow
           key={backup.id}
-          title={describeOrigin(backup)}
+          title={describeContent(backup)}
           detail={[
             backup.automatic ? t`Automatic` : t`Manual`,
+            backup.deviceName,
             formatBytes(backup.sizeBytes),
             describeWhere(backup.isInPlace),
           ].join(' · ')}
@@ -58,7 +59,7 @@ export function BackupList(): ReactElement {
       )}
       {chosen && (
         <Menu
-          title={describeOrigin(chosen)}
+          title={describeContent(chosen)}
           entries={[
             {
               title: t`Merge`,

@@ -9,8 +9,15 @@ export function formatBytes(bytes: number): string {
   return `${(Math.max(bytes, 1000) / 1000 ** power).toLocaleString(deviceLocale, { maximumSignificantDigits: 3 })} ${['kB', 'MB', 'GB'][power - 1]}`;
 }
 
-export const describeOrigin = ({ deviceName, createdAt, itemCount }: BackupRecord): string =>
-  [deviceName, formatInstant(createdAt), plural(itemCount, { one: '# item', other: '# items' })].join(' · ');
+export const describeContent = ({ createdAt, itemCount }: BackupRecord): string =>
+  [formatInstant(createdAt), plural(itemCount, { one: '# item', other: '# items' })].join(' · ');
+
+export const describeOrigin = (backup: BackupRecord): string =>
+  `${backup.deviceName} · ${describeContent(backup)}`;
+
+/** With the comma of the app's language. */
+export const listOf = ([first = '', ...rest]: readonly string[]): string =>
+  rest.reduce((list, next) => t`${list}, ${next}`, first);
 
 /** iCloud uploads later and unseen, so no more is claimed than that it was saved there. */
 export function describeWhere(isInPlace: boolean): string {

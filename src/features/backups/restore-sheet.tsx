@@ -6,17 +6,23 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { describeOrigin } from './describe';
+import { describeOrigin, listOf } from './describe';
 import { mergeOpened } from './merge/actions';
 import { closePreview, restorePreviewed, useRestorePreview } from './restoring';
 
 const MOST_NAMES = 5;
 
-const namesOf = (records: readonly { name: string }[]) =>
-  records
-    .slice(0, MOST_NAMES)
-    .map((record) => record.name)
-    .join(', ') + (records.length > MOST_NAMES ? '…' : '');
+function Loss({
+  title,
+  records,
+}: {
+  title: string;
+  records: readonly { name: string }[];
+}): ReactElement | null {
+  if (records.length === 0) return null;
+  const names = listOf(records.slice(0, MOST_NAMES).map((record) => record.name));
+  return <Banner tint="amber" title={title} detail={names + (records.length > MOST_NAMES ? '…' : '')} />;
+}
 
 export function RestoreSheet(): ReactElement | null {
   const journal = useOwnJournal();
@@ -29,6 +35,7 @@ export function RestoreSheet(): ReactElement | null {
   const buttons = (
     <>
       <Button
+        kind={isHarmless ? 'outline' : 'primary'}
         label={t`Merge`}
         onPress={() => {
           closePreview();
@@ -46,26 +53,20 @@ export function RestoreSheet(): ReactElement | null {
     <Sheet title={t`Restore this backup?`} onClose={closePreview} footer={buttons}>
       <Text variant="strong">{describeOrigin(backup.record)}</Text>
       {isHarmless && <Banner tint="green" title={t`Nothing on this device would be lost`} />}
-      {removed.length > 0 && (
-        <Banner
-          tint="amber"
-          title={plural(removed.length, {
-            one: '# record is not in this backup and would go',
-            other: '# records are not in this backup and would go',
-          })}
-          detail={namesOf(removed)}
-        />
-      )}
-      {reverted.length > 0 && (
-        <Banner
-          tint="amber"
-          title={plural(reverted.length, {
-            one: '# record would lose changes made here',
-            other: '# records would lose changes made here',
-          })}
-          detail={namesOf(reverted)}
-        />
-      )}
+      <Loss
+        records={removed}
+        title={plural(removed.length, {
+          one: '# record is not in this backup and would go',
+          other: '# records are not in this backup and would go',
+        })}
+      />
+      <Loss
+        records={reverted}
+        title={plural(reverted.length, {
+          one: '# record would lose changes made here',
+          other: '# records would lose changes made here',
+        })}
+      />
       {currency && currency !== journal.snapshot.settings.currency && (
         <Banner title={t`The journal’s currency becomes ${currency}`} />
       )}

@@ -73,7 +73,9 @@ export function ConflictChoices({
   return (
     <Column gap="l">
       <Text variant="small" tone="muted">
-        {t`${place} of ${count} changed on both devices. Choose what to keep.`}
+        {count === 1
+          ? t`Changed on both devices. Choose what to keep.`
+          : t`${place} of ${count} changed on both devices. Choose what to keep.`}
       </Text>
       {differences.length > 1 && (
         <SideButtons deviceName={deviceName} onChoose={(side) => onChoose(differences, side)} />

@@ -9,6 +9,7 @@ import { DAYS_UNTIL_PURGE as days } from '@/journal/purge';
 import { Banner } from '@/ui/banner';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { listOf } from '../describe';
 import { CappedCard } from './capped-card';
 import { titleOf } from './difference-choice';
 
@@ -31,7 +32,7 @@ function recordRow({ id, before, after }: Step): ReactElement {
 
 function changeRow({ id, before, after }: Step): ReactElement {
   const changed = differencesOf({ here: before!, there: after! }).map(titleOf);
-  return <Line key={id} name={after!.name} detail={changed.join(', ')} />;
+  return <Line key={id} name={after!.name} detail={listOf(changed)} />;
 }
 
 export function Cautions({ preview }: { preview: MergePreview }): ReactElement {

@@ -3,16 +3,17 @@ import type { Fact } from '@/backup/merge/difference';
 import { fieldText } from '@/domain/field-text';
 import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS } from '@/domain/fields';
 import type { FitMark, Id, Trait } from '@/domain/types';
+import { listOf } from '../describe';
 
 /** Any field's value in words, empty where it has none. `nameOf` knows the records of both sides. */
 export function factWords({ field, value }: Fact, currency: string, nameOf: (id: Id) => string): string {
-  if (field === ITEM_FIELDS.ocIds) return (value as Id[]).map(nameOf).join(', ');
+  if (field === ITEM_FIELDS.ocIds) return listOf((value as Id[]).map(nameOf));
   if (field === ITEM_FIELDS.fitMarks)
     return (value as FitMark[]).map((mark) => fitWords(mark, nameOf)).join('\n');
   if (field === CHARACTER_FIELDS.traits)
     return (value as Trait[]).map((trait) => `${trait.key}: ${trait.value}`).join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
-  if (field.kind === 'list') return (value as string[]).join(', ');
+  if (field.kind === 'list') return listOf(value as string[]);
   if (field.kind === 'flag' && !value) return t`No`;
   if (field.kind !== 'photos') return fieldText(field, value, currency);
   const count = (value as Id[]).length;

@@ -9,6 +9,7 @@ import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { listOf } from '../describe';
 import { CappedCard } from './capped-card';
 import { titleOf } from './difference-choice';
 import { Cautions, Effects } from './effects';
@@ -30,7 +31,7 @@ export function Overview({ preview, open, onShow, onChooseRest }: Props): ReactE
     <ListRow
       key={conflict.copies.here.id}
       title={conflict.copies.here.name}
-      detail={open.includes(conflict) ? conflict.differences.map(titleOf).join(', ') : t`Decided`}
+      detail={open.includes(conflict) ? listOf(conflict.differences.map(titleOf)) : t`Decided`}
       trailing={open.includes(conflict) ? undefined : <Icon glyph={Check} tone="green" />}
       onPress={() => onShow(conflict)}
     />
