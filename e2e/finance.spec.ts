@@ -85,7 +85,7 @@ test('the figures reconcile, and each line, payment, sale and store opens its it
   await expect(heading(page, 'Spring head')).toBeVisible();
   await goBack(page);
 
-  await expect(card(page, 'Profit on sales')).toContainText('$10.00 profit');
+  await expect(card(page, 'Profit on sales')).toContainText('Profit of $10.00');
   await expect(link(page, 'Ren 1 session · typical wait 14 days $30.00')).toBeVisible();
   await expect(link(page, /^Moon Atelier 2 orders · typical wait 30 days \$410\.00/i)).toBeVisible();
   await link(page, /^100%/).click();

@@ -12,7 +12,7 @@ export function PayButton({ item, instalment }: { item: Item; instalment: Instal
   return (
     <>
       <OneTapButton
-        label={t`Paid`}
+        label={t({ message: 'Paid', context: 'a button, not a status' })}
         aria-label={t`Paid: ${payment} for ${name}`}
         onPress={() => pay(item, instalment)}
       />

@@ -13,7 +13,7 @@ export function SaleRow(sold: SoldItem): ReactElement {
   const money = useMoney();
   const { item, profit } = sold;
   const income = money(sold.income);
-  const cost = money(sold.spent);
+  const spent = money(sold.spent);
   const amount = money(Math.abs(profit ?? 0));
   const detail =
     profit === null ? (
@@ -21,9 +21,9 @@ export function SaleRow(sold: SoldItem): ReactElement {
     ) : (
       <>
         <Text variant="label" tone={profit < 0 ? 'red' : 'green'}>
-          {profit < 0 ? t`${amount} loss` : t`${amount} profit`}
+          {profit < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
         </Text>
-        <Text variant="small" tone="muted">{t`Brought in ${income}, cost ${cost}`}</Text>
+        <Text variant="small" tone="muted">{t`${income} received, ${spent} spent`}</Text>
       </>
     );
   return <ItemRow item={item} detail={detail} />;
