@@ -6,6 +6,8 @@ export const picker = {
   allowsStorage: true,
   /** What the collector picks next. */
   next: [] as Partial<ImagePickerAsset>[],
+  /** The next time that the library opens, it never answers. */
+  endsApp: false,
   /** Picked while Android had ended the app. It is given out once. */
   pending: [] as Partial<ImagePickerAsset>[],
 };
@@ -14,9 +16,13 @@ const resultOf = (assets: Partial<ImagePickerAsset>[]) =>
   assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 
 export const requestCameraPermissionsAsync = async () => ({ granted: picker.allowsCamera });
-export const launchImageLibraryAsync = async () => resultOf(picker.next.splice(0));
 export const getPendingResultAsync = async () =>
   picker.pending.length > 0 ? resultOf(picker.pending.splice(0)) : null;
+
+export async function launchImageLibraryAsync() {
+  if (picker.endsApp) await new Promise(() => (picker.endsApp = false));
+  return resultOf(picker.next.splice(0));
+}
 
 export async function launchCameraAsync() {
   if (!picker.allowsCamera || !picker.allowsStorage)

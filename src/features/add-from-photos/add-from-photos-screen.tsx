@@ -8,8 +8,9 @@ import { ITEM_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { newItem } from '@/domain/records';
 import type { Category, Item } from '@/domain/types';
+import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
 import { saveItem } from '@/journal/edits';
-import { acceptDroppedPictures, pickPictures } from '@/platform/photos/picker';
+import { acceptDroppedPictures, pickPictures, recoverPictures } from '@/platform/photos/picker';
 import type { PickedPicture } from '@/platform/photos/store';
 import { useJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
@@ -22,12 +23,17 @@ import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { NamingStep } from './naming-step';
 
+const ADDRESS = '/add-from-photos';
+
 /** Each photo is saved as an item at once, so that stopping halfway loses none. */
 export function AddFromPhotosScreen(): ReactElement {
   const journal = useJournal();
   const intake = usePhotoIntake();
   const view = useRef<View>(null);
-  const [category, setCategory] = useState<Category>('head');
+  const [draft] = useState(
+    () => journal.snapshot.device(DRAFTS)[ADDRESS] as Pick<Item, 'category'> | undefined,
+  );
+  const [category, setCategory] = useState<Category>(draft?.category ?? 'head');
   const [items, setItems] = useState<Item[]>([]);
   const [step, setStep] = useState(0);
   const count = items.length + intake.waiting;
@@ -39,11 +45,16 @@ export function AddFromPhotosScreen(): ReactElement {
       await saveItem(journal, item);
       setItems((earlier) => [...earlier, item]);
     });
-  const takeDropped = useEffectEvent(take);
-  useEffect(() => acceptDroppedPictures(view.current, takeDropped), []);
+  const takeUnasked = useEffectEvent(take);
+  useEffect(() => acceptDroppedPictures(view.current, takeUnasked), []);
+  useEffect(() => {
+    if (draft) void attempt(dropDraft(journal, ADDRESS).then(recoverPictures).then(takeUnasked));
+  }, [journal, draft]);
 
   async function choose() {
-    const pictures = await pickPictures('library', 0);
+    // Android may end the app while the picker is open. The draft brings this screen back.
+    await keepDraft(journal, ADDRESS, { category }, []);
+    const pictures = await pickPictures('library', 0).finally(() => dropDraft(journal, ADDRESS));
     if (pictures !== 'denied') await take(pictures);
   }
 

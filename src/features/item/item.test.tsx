@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, cleanup, screen, waitFor } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths, phone } from '@test/doubles/expo-file-system';
 import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
@@ -66,6 +66,24 @@ it('reopens the form, with the picked photo, after the system ended the app', as
   await startApp();
   expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Photos: photo 1 of 1')).toBeOnTheScreen();
+});
+
+it('goes on with "Add from photos" after Android ended the app', async () => {
+  const before = await startApp('/add-from-photos');
+  await press('Wig', 'radio');
+  picker.endsApp = true;
+  fireEvent.press(screen.getByText('Choose photos'));
+  await waitFor(() => expect(picker.endsApp).toBe(false));
+  expect(before.snapshot.items).toEqual([]);
+  await quitApp();
+
+  picker.pending = [picked('wig.jpg', '600x800')];
+  const journal = await startApp();
+  await screen.findByText('Item 1 of 1');
+  expect([journal.snapshot.items, journal.snapshot.device(DRAFTS)]).toEqual([
+    [expect.objectContaining({ category: 'wig' })],
+    {},
+  ]);
 });
 
 it("takes a day from the system's date picker, late in the evening too", async () => {
