@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { anyItem } from '@test/arbitraries';
 import { moneyExamples } from '@test/money-examples';
 import { sumOf } from '../money';
-import { newInstalment, newItem, newMakeupSession, newPurchase, newWish } from '../records';
+import { newInstalment, newItem, newMakeupSession, newPurchase, newSale, newWish } from '../records';
 import { shelvesOf } from '../shelves';
 import { makeupWait, paymentStatusOf, purchaseWait, statusOf } from '../status';
 import { amountDue, dueGroupsOf } from './due';
@@ -23,7 +23,7 @@ describe.each(moneyExamples)('$title', ({ items, today, expected }) => {
   });
 
   test('the five figures and the lines beside them', () => {
-    const { unknownCosts, ...figures } = totalsOf(items);
+    const { unknownCosts, unknownSales, ...figures } = totalsOf(items);
     expect(figures).toEqual({ ...expected.finance, ...expected.beside });
   });
 
@@ -40,7 +40,7 @@ const anyItems = fc.array(anyItem, { maxLength: 6 });
 test('the lines reconcile Total paid and Outstanding with Total spent', () => {
   fc.assert(
     fc.property(anyItems, (items) => {
-      const { spent, aboveTotal, income, net, unknownCosts, ...parts } = totalsOf(items);
+      const { spent, aboveTotal, income, net, unknownCosts, unknownSales, ...parts } = totalsOf(items);
       expect(sumOf(Object.values(parts), (part) => part) - aboveTotal).toBe(spent);
       expect(Math.min(aboveTotal, ...Object.values(parts))).toBeGreaterThanOrEqual(0);
     }),
@@ -74,6 +74,11 @@ test('an amount that is not known adds nothing and is counted once', () => {
     figuresOf(newItem({ purchase: newPurchase({ totalPrice, instalments: [newInstalment(kind)] }) }));
   expect(ordered(600_00, 'shipping')).toMatchObject({ spent: 600_00, outstanding: 0, unknownCosts: 1 });
   expect(ordered(null, 'final')).toMatchObject({ spent: 0, unknownCosts: 1 });
+  expect(figuresOf(newItem({ sale: newSale() }))).toMatchObject({
+    income: 0,
+    unknownCosts: 0,
+    unknownSales: 1,
+  });
 });
 
 test('paying an artist more than the fee is above the total, and offsets no other balance', () => {

@@ -21,9 +21,13 @@ export interface Figures {
   makeupBalance: Cents;
   /** Payments beyond the price or fee that they belong to. */
   aboveTotal: Cents;
-  /** How many costs are not known yet. Each adds nothing to the amounts above. */
+  /** How many costs, and how many sale prices, are not known yet. Each adds nothing to the amounts above. */
   unknownCosts: number;
+  unknownSales: number;
 }
+
+/** The figures that are counts, not amounts. */
+export const COUNTS: readonly (keyof Figures)[] = ['unknownCosts', 'unknownSales'];
 
 /** Deleted items and wishes are in no figure. A cancelled order is: its loss stays. */
 export function isCounted(item: Item): boolean {
@@ -73,6 +77,7 @@ export function totalsOf(items: readonly Item[]): Figures {
     makeupBalance: 0,
     aboveTotal: 0,
     unknownCosts: 0,
+    unknownSales: 0,
   };
   for (const item of items) {
     if (!isCounted(item)) continue;
@@ -84,6 +89,7 @@ export function totalsOf(items: readonly Item[]): Figures {
       figures.materials += creation.materialsCost ?? 0;
     }
     if (sale) figures.income += (sale.price ?? 0) - (sale.fees ?? 0);
+    if (sale?.price === null) figures.unknownSales += 1;
   }
   figures.net = figures.income - figures.spent;
   return figures;

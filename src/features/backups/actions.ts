@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { Platform } from 'react-native';
 import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
 import type { Listing } from '@/backup/backups';
 import { Cancelled } from '@/backup/progress';
@@ -9,6 +10,7 @@ import type { Journal } from '@/journal/journal';
 import { backupPlace } from '@/platform/backup-place';
 import { handOver, saveFile } from '@/platform/files';
 import { openOwnFolder } from '@/platform/files/folder';
+import { confirm } from '@/ui/confirm';
 import { showToast } from '@/ui/toast';
 import { describeWhere } from './describe';
 import { backupsOf, updateListing } from './own-backups';
@@ -31,6 +33,16 @@ export function backUpNow(journal: Journal): Promise<void> {
   );
 }
 
+/** Android's share sheet answers alike when it is cancelled, and the warning must then stay. */
+const wasSaved = async () =>
+  Platform.OS !== 'android' ||
+  confirm({
+    title: t`Did you save the file?`,
+    message: t`A backup is safe only once it is off this device.`,
+    action: t`It is saved`,
+    refusal: t`I cancelled`,
+  });
+
 export function saveBackupAsFile(journal: Journal): Promise<void> {
   return runTask(t`Making the backup file…`, async (watch) => {
     const backups = await backupsOf(journal);
@@ -38,7 +50,8 @@ export function saveBackupAsFile(journal: Journal): Promise<void> {
       await backups.asFile(fileName(journal, 'zip'), await openOwnFolder('outbox'), watch),
       'application/zip',
     );
-    await journal.write({ device: HAS_LEFT_DEVICE.set(true) });
+    if (!journal.snapshot.device(HAS_LEFT_DEVICE) && (await wasSaved()))
+      await journal.write({ device: HAS_LEFT_DEVICE.set(true) });
   });
 }
 

@@ -16,6 +16,7 @@ export const FIGURE_LABELS: Record<keyof Figures, Label> = {
   makeupBalance: () => t`Makeup balance`,
   aboveTotal: () => t`Payments above the total`,
   unknownCosts: () => t`Amounts not known yet`,
+  unknownSales: () => t`Sale prices not known`,
 };
 
 export const DUE_GROUP_LABELS: Record<DueGroup, Label> = {

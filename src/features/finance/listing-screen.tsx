@@ -6,7 +6,7 @@ import { ListScreen } from '@/components/long-lists';
 import { NotFound } from '@/components/notice';
 import { dealersOf, type Trade } from '@/domain/finance/dealings';
 import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
-import { figuresOf, type Figures } from '@/domain/finance/figures';
+import { COUNTS, figuresOf, type Figures } from '@/domain/finance/figures';
 import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
 import { soldItemsOf } from '@/domain/finance/sales';
 import { costsOf, perItem, type Share } from '@/domain/finance/spending';
@@ -84,7 +84,7 @@ const oneDealer = (trade: Trade): Listing =>
 const LISTINGS: Record<ListName, Listing> = {
   figure: ({ of, items }) =>
     isKeyOf(FIGURE_LABELS, of) && (
-      <Shares title={FIGURE_LABELS[of]()} shares={sharesIn(of, items)} counted={of === 'unknownCosts'} />
+      <Shares title={FIGURE_LABELS[of]()} shares={sharesIn(of, items)} counted={COUNTS.includes(of)} />
     ),
   period: ({ of, items }) =>
     isPeriod(of) && (

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import type { Figures } from '@/domain/finance/figures';
+import { COUNTS, type Figures } from '@/domain/finance/figures';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
@@ -44,6 +44,7 @@ export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
   const styles = useStyles();
   const money = useMoney();
   const lines = LINES.filter((line) => figures[line] > 0);
+  const counts = COUNTS.filter((count) => figures[count] > 0);
   return (
     <Card>
       <Figure name="spent" figures={figures} />
@@ -55,7 +56,7 @@ export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
         <Figure name="income" figures={figures} />
         <Figure name="net" figures={figures} />
       </Row>
-      {lines.length + figures.unknownCosts > 0 && (
+      {lines.length + counts.length > 0 && (
         <Column gap="none" style={styles.lines}>
           {lines.length > 0 && (
             <Text variant="small" tone="muted" style={styles.rule}>
@@ -70,13 +71,14 @@ export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
               onPress={() => openList('figure', line)}
             />
           ))}
-          {figures.unknownCosts > 0 && (
+          {counts.map((count) => (
             <AmountRow
-              title={FIGURE_LABELS.unknownCosts()}
-              figure={figures.unknownCosts.toLocaleString()}
-              onPress={() => openList('figure', 'unknownCosts')}
+              key={count}
+              title={FIGURE_LABELS[count]()}
+              figure={figures[count].toLocaleString()}
+              onPress={() => openList('figure', count)}
             />
-          )}
+          ))}
         </Column>
       )}
     </Card>

@@ -32,7 +32,7 @@ function describeWait({ item, purchase }: Props, today: Day): string | null {
   if (days === null) return null;
   if (purchase.deliveredAt)
     return plural(days, { 0: 'Arrived the same day', one: 'Took # day', other: 'Took # days' });
-  return item.sale
+  return item.sale || purchase.orderDate! > today
     ? null
     : plural(days, { 0: 'Ordered today', one: 'Waiting # day', other: 'Waiting # days' });
 }
