@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { CappedRows } from '@/components/long-lists';
+import { CappedRows } from '@/ui/long-lists';
 import { dealersOf, type Dealer, type Trade } from '@/domain/finance/dealings';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { TwoColumns, WIDE_PAGE } from '@/components/two-columns';
+import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { totalsOf } from '@/domain/finance/figures';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';

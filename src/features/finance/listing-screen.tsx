@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
-import { ListScreen } from '@/components/long-lists';
+import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
 import { dealersOf, type Trade } from '@/domain/finance/dealings';
 import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';

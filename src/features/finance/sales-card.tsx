@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
-import { CappedRows } from '@/components/long-lists';
+import { CappedRows } from '@/ui/long-lists';
 import { soldItemsOf, type SoldItem } from '@/domain/finance/sales';
 import type { Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { CappedRows } from '@/components/long-lists';
+import { CappedRows } from '@/ui/long-lists';
 import { dueGroupsOf, type Due, type DueGroup } from '@/domain/finance/due';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';

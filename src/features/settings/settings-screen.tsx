@@ -8,7 +8,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
-import { TwoColumns, WIDE_PAGE } from '@/components/two-columns';
+import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { shelvesOf } from '@/domain/shelves';
 import { appVersion } from '@/platform/about';
 import { useSnapshot } from '@/state/snapshot';

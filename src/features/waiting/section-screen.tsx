@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { ListScreen } from '@/components/long-lists';
+import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
 import { waitingOf } from '@/domain/waiting';
 import { useSnapshot } from '@/state/snapshot';

@@ -3,10 +3,10 @@ import { FlashList } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
-import { BackButton, goBack, Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { BackButton, goBack, Screen } from './screen';
+import { space } from './tokens';
 
 interface Rows<Row> {
   rows: readonly Row[];

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '@/ui/layout';
-import { useColumnCount } from '@/ui/theme';
+import { Column } from './layout';
+import { useColumnCount } from './theme';
 
 /** The `maxWidth` of a screen that holds `TwoColumns`. */
 export const WIDE_PAGE = 1120;
