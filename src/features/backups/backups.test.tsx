@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { press, startApp } from '@test/render-app';
 import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
