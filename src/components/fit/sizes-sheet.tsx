@@ -6,7 +6,6 @@ import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
-import { SideBySide } from '@/ui/layout';
 import { FormSheet } from '../form/form-sheet';
 import { DetailField } from './detail-field';
 
@@ -22,13 +21,11 @@ export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void 
       onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
       onClose={onClose}
     >
-      <SideBySide>
-        {rulesOf(category)
-          .flatMap((rule) => fieldsOf(rule, category))
-          .map((field) => (
-            <DetailField key={field} name={field} category={category} />
-          ))}
-      </SideBySide>
+      {rulesOf(category)
+        .flatMap((rule) => fieldsOf(rule, category))
+        .map((field) => (
+          <DetailField key={field} name={field} category={category} />
+        ))}
     </FormSheet>
   );
 }

@@ -21,6 +21,11 @@ import { useIsBusy } from './task';
 
 const SHOWN_AT_FIRST = 4;
 
+function detailOf({ automatic, deviceName, sizeBytes, isInPlace }: ListedBackup): string {
+  const kind = automatic ? t`Automatic` : t`Manual`;
+  return `${kind} · ${deviceName}\n${formatBytes(sizeBytes)} · ${describeWhere(isInPlace)}`;
+}
+
 async function confirmAndRemove(journal: Journal, backup: ListedBackup) {
   const question = {
     title: t`Delete this backup?`,
@@ -44,12 +49,7 @@ export function BackupList(): ReactElement {
         <ListRow
           key={backup.id}
           title={describeContent(backup)}
-          detail={[
-            backup.automatic ? t`Automatic` : t`Manual`,
-            backup.deviceName,
-            formatBytes(backup.sizeBytes),
-            describeWhere(backup.isInPlace),
-          ].join(' · ')}
+          detail={detailOf(backup)}
           disabled={isBusy}
           onPress={() => setChosen(backup)}
         />

@@ -66,6 +66,11 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
           onPress={() => router.push('/deleted')}
         />
       </Card>
+    </>
+  );
+  const backupsAndFeedback = (
+    <>
+      {backups}
       <Card tight>
         <ListRow
           title={t`Feedback`}
@@ -78,7 +83,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
   );
   return (
     <Screen title={t`Settings`} maxWidth={WIDE_PAGE}>
-      <TwoColumns first={general} second={backups} />
+      <TwoColumns first={general} second={backupsAndFeedback} />
       <Text
         variant="small"
         tone="muted"
