@@ -19,6 +19,8 @@ export default defineConfig({
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Each test has a new profile, which would store the whole app again. The offline tests allow it.
+    serviceWorkers: 'block',
     actionTimeout: 10_000,
     launchOptions: { executablePath: findBrowser() },
     screenshot: 'only-on-failure',

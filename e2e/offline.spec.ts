@@ -40,6 +40,8 @@ async function install(folder: string) {
   return { start, address: `http://localhost:${port}` };
 }
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the command explains itself, and never takes another port', async () => {
   const { server, port } = await listening();
   expect(await outcomeOf('--no-open', '--port', String(port))).toEqual({

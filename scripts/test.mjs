@@ -1,8 +1,13 @@
 import './install.mjs';
 import { browserInstaller, findBrowser } from './browser.mjs';
-import { run } from './run.mjs';
+import { run, runSideBySide } from './run.mjs';
 
 if (!findBrowser()) run(browserInstaller());
 
-for (const part of ['format:check', 'lint', 'typecheck', 'test:unit', 'test:bundles', 'test:browser'])
-  run(`npm run ${part}`);
+// Neither of these keeps every core busy by itself. The tests do.
+await runSideBySide(
+  'npm run format:check && npm run lint && npm run typecheck && npm run build',
+  'npm run test:bundles',
+);
+run('npm run test:unit');
+run('npm run test:browser');
