@@ -36,22 +36,18 @@ test('the notices of a crash and of a journal that cannot be opened', async ({ p
   expect(faults.splice(0)).not.toEqual([]);
 });
 
-test.describe(() => {
-  test.use({ serviceWorkers: 'block' });
-
-  test('the notice of a journal that a newer app saved', async ({ page }) => {
-    await page.goto('/');
-    await expect(heading(page, 'No items yet')).toBeVisible();
-    // A page of the same origin that leaves the database's file free.
-    await page.route('/blank', (route) =>
-      route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-    );
-    await page.goto('/blank');
-    await expect(() => page.evaluate(raiseSchemaVersion)).toPass();
-    await page.goto('/');
-    await expect(heading(page, 'Update the app to open this journal')).toBeVisible();
-    await inspect('newer journal', page);
-  });
+test('the notice of a journal that a newer app saved', async ({ page }) => {
+  await page.goto('/');
+  await expect(heading(page, 'No items yet')).toBeVisible();
+  // A page of the same origin that leaves the database's file free.
+  await page.route('/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
+  await page.goto('/blank');
+  await expect(() => page.evaluate(raiseSchemaVersion)).toPass();
+  await page.goto('/');
+  await expect(heading(page, 'Update the app to open this journal')).toBeVisible();
+  await inspect('newer journal', page);
 });
 
 test('on a wide screen Tab passes every control with a visible ring, and axe finds nothing', async ({

@@ -77,7 +77,7 @@ const ITEMS = [
   { name: 'Hana', purchase: { totalPrice: '450.00', deliveredAt: '2026-05-01' } },
 ];
 
-test.use({ timezoneId: 'UTC', serviceWorkers: 'block' });
+test.use({ timezoneId: 'UTC' });
 
 /** Which catalogs the page has fetched. */
 function watchCatalogs(page: Page) {

@@ -25,6 +25,19 @@ test('a second tab is told, and can take the journal over', async ({ page, conte
   await expect(heading(page, 'Blue wig')).toBeVisible();
 });
 
+test('a page that is slow to start does not take itself for another tab', async ({ page }) => {
+  await page.addInitScript(() => {
+    const { locks } = navigator;
+    const request = locks.request.bind(locks);
+    const late = (granted: () => unknown) => new Promise((end) => setTimeout(end, 1500)).then(granted);
+    Object.assign(locks, {
+      request: (name: string, granted: () => unknown) => request(name, () => late(granted)),
+    });
+  });
+  await page.goto('/');
+  expect(await page.getByRole('heading').first().textContent()).toBe('Gallery');
+});
+
 test('a crash in a screen leads back to the Gallery', async ({ page, faults }) => {
   await seed(page, [{ name: 'Head', purchase: { orderDate: '2026-01-05' } }]);
   await page.evaluate(() => Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: null }));

@@ -12,7 +12,11 @@ export const openJournalDatabase: typeof Database.openJournalDatabase = async ({
   const tabs = new BroadcastChannel(NAME);
   // Only leaving the page frees the database's files. Each other tab then queues behind the one that asked.
   tabs.onmessage = () => void letGo().finally(() => location.reload());
-  const waiting = setTimeout(() => onHeldElsewhere(() => tabs.postMessage('take over')), PATIENCE_MS);
+  const waiting = setTimeout(async () => {
+    // A busy page may run this before it hears that the lock is its own.
+    const { pending = [] } = await navigator.locks.query();
+    if (pending.some(({ name }) => name === NAME)) onHeldElsewhere(() => tabs.postMessage('take over'));
+  }, PATIENCE_MS);
   await new Promise<void>(
     (granted) => void navigator.locks.request(NAME, () => new Promise(() => granted())),
   ).finally(() => clearTimeout(waiting));
