@@ -31,6 +31,21 @@ test('a photo with orientation 6 and GPS tags comes out upright with none, and o
   expect(Object.values(await storedPhotos(page)).map((bytes) => bytes.includes('Exif'))).toEqual([false]);
 });
 
+test('a photo that could not be converted while the server was away can be added afterwards', async ({
+  page,
+  context,
+  faults,
+}) => {
+  const photo = await jpegOf(page, 'head.jpg');
+  await context.route(/convert-worker/, (route) => route.abort(), { times: 1 });
+  await button(page, 'Add item').click();
+  await upload(page, button(page, 'Add photos'), photo);
+  await expect(page.getByRole('alert')).toContainText('head.jpg');
+  faults.splice(0);
+  await upload(page, button(page, 'Add photos'), photo);
+  await expect(button(page, 'Photos: photo 1 of 1')).toBeVisible();
+});
+
 test('nine photos at most, which can be dropped, pasted, reordered and removed', async ({ page }) => {
   const [tall, wide] = [await jpegOf(page, 'tall.jpg', { width: 100 }), await jpegOf(page, 'wide.jpg')];
   const hand = (type: string, photo: typeof tall) =>

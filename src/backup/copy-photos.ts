@@ -9,7 +9,7 @@ import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
 import { batchesOf, report, type Watch } from './progress';
 
-const PHOTOS_PER_BATCH = 8;
+const PHOTOS_PER_BATCH = 16;
 const BATCHES_AT_ONCE = 3;
 
 export interface CopiedPhotos {

@@ -12,11 +12,11 @@ export const useObstacle = create<Obstacle | null>(() => null);
 
 export async function openOwnJournal(): Promise<void> {
   try {
+    const photos = openPhotoLibrary();
     const sqlite = await openJournalDatabase({
       onHeldElsewhere: (takeOver) => useObstacle.setState({ takeOver }, true),
       letGo: async () => useSession.getState().own?.journal.close(),
     });
-    const photos = openPhotoLibrary();
     const show = (journal: Journal) =>
       useSession.getState().own ?? useSession.setState({ own: { journal, photos, isSample: false } });
     show(await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency }, show));

@@ -1,7 +1,13 @@
-import { callWorker } from '../worker-calls.web';
+import { transfer } from 'comlink';
+import { workerOnDemand } from '../workers.web';
 import type * as Folders from './folder';
 import type { Append, Folder, StoredFile } from './types';
-import type { WriteStep } from './write-worker.web';
+import type { FileWriter } from './write-worker.web';
+
+// Only in a worker can every browser write such a file in place.
+const writer = workerOnDemand<FileWriter>(
+  () => new Worker(new URL('./write-worker.web', window.location.href)),
+);
 
 export const storedBlob = (file: File): StoredFile => ({
   name: file.name,
@@ -33,22 +39,12 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
     await navigator.storage.getDirectory()
   ).getDirectoryHandle(folder, { create: true });
 
-  // Through a worker: only there can every browser write such a file in place.
   async function create(name: string, fill: (append: Append) => Promise<void>) {
-    const worker = new Worker(new URL('./write-worker.web', window.location.href));
-    const step = (request: WriteStep, transfer?: Transferable[]) =>
-      callWorker<void>(worker, request, transfer);
-    try {
-      await step({ open: [folder, name] });
-      await fill((append) =>
-        step(
-          { append },
-          append.map(({ buffer }) => buffer),
-        ),
-      ).finally(() => step({}));
-    } finally {
-      worker.terminate();
-    }
+    const { append, close } = await (await writer()).create(folder, name);
+    await fill((pieces) => {
+      const buffers = pieces.map(({ buffer }) => buffer);
+      return append(transfer(pieces, buffers));
+    }).finally(() => close());
   }
 
   const write = (name: string, content: Blob) =>

@@ -1,11 +1,6 @@
+import { proxy } from 'comlink';
 import type { Bytes } from '../bytes';
-import { answerCalls } from '../worker-calls.web';
-
-/** With neither part, the file is closed. */
-export interface WriteStep {
-  open?: [folder: string, name: string];
-  append?: Bytes[];
-}
+import { offer } from '../workers.web';
 
 interface SyncFile {
   write(bytes: Bytes): number;
@@ -14,20 +9,30 @@ interface SyncFile {
   close(): void;
 }
 
-let file: SyncFile;
-
-answerCalls(async ({ open, append }: WriteStep) => {
-  if (open) {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(open[0]);
-    const handle = await folder.getFileHandle(open[1], { create: true });
-    file = await (
+const writer = {
+  async create(folder: string, name: string) {
+    const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
+    const handle = await directory.getFileHandle(name, { create: true });
+    const file = await (
       handle as unknown as { createSyncAccessHandle(): Promise<SyncFile> }
     ).createSyncAccessHandle();
     file.truncate(0);
-  } else if (append) {
-    for (const piece of append) if (file.write(piece) !== piece.length) throw new Error('The disk is full');
-  } else {
-    file.flush();
-    file.close();
-  }
-});
+    return proxy({
+      append(pieces: Bytes[]) {
+        for (const piece of pieces)
+          if (file.write(piece) !== piece.length) throw new Error('The disk is full');
+      },
+      close() {
+        try {
+          file.flush();
+        } finally {
+          file.close();
+        }
+      },
+    });
+  },
+};
+
+export type FileWriter = typeof writer;
+
+offer(writer);

@@ -1,7 +1,7 @@
-import { answerCalls } from '../worker-calls.web';
+import { offer } from '../workers.web';
 import { JPEG_QUALITY, sizeWithin, type Jpeg } from './store';
 
-answerCalls(async ({ source, side }: { source: Blob; side: number }): Promise<Jpeg> => {
+async function convert(source: Blob, side: number): Promise<Jpeg> {
   const picture = await createImageBitmap(source);
   const { width, height } = sizeWithin(side, picture);
   const canvas = new OffscreenCanvas(width, height);
@@ -14,4 +14,8 @@ answerCalls(async ({ source, side }: { source: Blob; side: number }): Promise<Jp
   picture.close();
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
   return { bytes: new Uint8Array(await jpeg.arrayBuffer()), width, height };
-});
+}
+
+export type Converter = typeof convert;
+
+offer(convert);

@@ -1,14 +1,18 @@
 import pLimit from 'p-limit';
-import { callWorker } from '../worker-calls.web';
+import { workerOnDemand } from '../workers.web';
 import type * as Convert from './convert';
-import type { Jpeg } from './store';
+import type { Converter } from './convert-worker.web';
 
 // Two, so that a thumbnail need not wait for the next large photo.
-const inTurn = pLimit(2);
-const idle: Worker[] = [];
+const idle = Array.from({ length: 2 }, () =>
+  workerOnDemand<Converter>(() => new Worker(new URL('./convert-worker.web', window.location.href))),
+);
+const inTurn = pLimit(idle.length);
 
 export const toJpeg: typeof Convert.toJpeg = (source, side) =>
-  inTurn(async () => {
-    const worker = idle.pop() ?? new Worker(new URL('./convert-worker.web', window.location.href));
-    return callWorker<Jpeg>(worker, { source, side }).finally(() => idle.push(worker));
+  inTurn(() => {
+    const worker = idle.pop()!;
+    return worker()
+      .then((convert) => convert(source as Blob, side))
+      .finally(() => idle.push(worker));
   });

@@ -1,44 +1,41 @@
-import { openDB } from 'idb';
+import { transfer } from 'comlink';
 import pLimit from 'p-limit';
-import type { Bytes } from '../bytes';
+import { workerOnDemand } from '../workers.web';
 import { toJpeg } from './convert';
 import type * as Library from './library';
+import type { PhotoFiles } from './library-worker.web';
 import { PHOTO_SIDES, type PhotoSize } from './store';
 
-const SIZES: PhotoSize[] = ['full', 'thumbnail'];
 const MOST_ADDRESSES = 600;
 
-const asBlob = (bytes: Bytes) => new Blob([bytes], { type: 'image/jpeg' });
-const asBytes = async (blob: Blob | undefined) => (blob ? new Uint8Array(await blob.arrayBuffer()) : null);
+const files = workerOnDemand<PhotoFiles>(
+  () => new Worker(new URL('./library-worker.web', window.location.href)),
+);
+const inTurn = pLimit(2);
+
+async function makeThumbnail(id: string, signal?: AbortSignal): Promise<void> {
+  const { blobOf, keepThumbnail } = await files();
+  if (signal?.aborted || (await blobOf(id, 'thumbnail'))) return;
+  const full = await blobOf(id, 'full');
+  if (full) await keepThumbnail(id, (await toJpeg(full, PHOTO_SIDES.thumbnail)).bytes);
+}
 
 export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
-  const opening = openDB<Record<PhotoSize, { key: string; value: Blob }>>('photos', 1, {
-    upgrade: (database) => SIZES.forEach((size) => database.createObjectStore(size)),
-  });
   const addresses = new Map<string, string>();
-  const inTurn = pLimit(2);
+  // It starts beside SQLite. A failure is told to whoever needs a photo.
+  files().catch(() => {});
 
-  async function blobOf(id: string, size: PhotoSize, signal?: AbortSignal): Promise<Blob | undefined> {
-    const database = await opening;
-    const stored = await database.get(size, id);
-    if (stored || size === 'full') return stored;
-    return inTurn(async () => {
-      if (signal?.aborted) return undefined;
-      const [madeMeanwhile, full] = await Promise.all([database.get(size, id), database.get('full', id)]);
-      if (madeMeanwhile || !full) return madeMeanwhile;
-      const thumbnail = asBlob((await toJpeg(full, PHOTO_SIDES.thumbnail)).bytes);
-      // On a full disk it is still shown, and made again next time.
-      database.put('thumbnail', thumbnail, id).catch(() => {});
-      return thumbnail;
-    });
-  }
-
-  function addressOf(key: string, blob: Blob): string {
-    if (!addresses.has(key)) addresses.set(key, URL.createObjectURL(blob));
+  async function addressOf(id: string, size: PhotoSize): Promise<string | null> {
+    const { makeAddress, dropAddress } = await files();
+    const key = `${size} ${id}`;
+    const made = await makeAddress(id, size);
+    if (!made) return null;
+    if (addresses.has(key)) void dropAddress(made);
+    else addresses.set(key, made);
     for (const [oldest, address] of addresses) {
       if (addresses.size <= MOST_ADDRESSES) break;
       addresses.delete(oldest);
-      URL.revokeObjectURL(address);
+      void dropAddress(address);
     }
     return addresses.get(key)!;
   }
@@ -46,22 +43,23 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
   return {
     peek: (id, size) => addresses.get(`${size} ${id}`),
     async locate(id, size, signal) {
-      const blob = await blobOf(id, size, signal);
-      return blob ? addressOf(`${size} ${id}`, blob) : null;
+      const address = await addressOf(id, size);
+      if (address || size === 'full') return address;
+      await inTurn(makeThumbnail, id, signal);
+      return addressOf(id, size);
     },
-    read: async (id) => asBytes(await blobOf(id, 'full')),
-    readThumbnail: async (id) => asBytes(await blobOf(id, 'thumbnail')),
-    list: async () => (await opening).getAllKeys('full'),
+    read: async (id) => (await files()).read(id, 'full'),
+    async readThumbnail(id) {
+      await inTurn(makeThumbnail, id);
+      return (await files()).read(id, 'thumbnail');
+    },
+    list: async () => (await files()).list(),
     async write(jpegs) {
-      const { store, done } = (await opening).transaction('full', 'readwrite', { durability: 'strict' });
-      await Promise.all([done, ...[...jpegs].map(([id, bytes]) => store.put(asBlob(bytes), id))]);
+      // Copies, since a view would take the whole buffer behind it along.
+      const copies = new Map([...jpegs].map(([id, bytes]) => [id, bytes.slice()]));
+      const buffers = [...copies.values()].map(({ buffer }) => buffer);
+      await (await files()).write(transfer(copies, buffers));
     },
-    async remove(ids) {
-      const transaction = (await opening).transaction(SIZES, 'readwrite');
-      await Promise.all([
-        transaction.done,
-        ...SIZES.flatMap((size) => ids.map((id) => transaction.objectStore(size).delete(id))),
-      ]);
-    },
+    remove: async (ids) => (await files()).remove(ids),
   };
 };

@@ -1,0 +1,52 @@
+// A worker, because making a blob or its address holds up the thread that does it.
+import { transfer } from 'comlink';
+import { openDB } from 'idb';
+import type { Bytes } from '../bytes';
+import { offer } from '../workers.web';
+import type { PhotoSize } from './store';
+
+const SIZES: PhotoSize[] = ['full', 'thumbnail'];
+
+const opening = openDB<Record<PhotoSize, { key: string; value: Blob }>>('photos', 1, {
+  upgrade: (database) => SIZES.forEach((size) => database.createObjectStore(size)),
+});
+
+/** Thumbnails that a full disk had no room for. They are still shown, and made again at the next launch. */
+const unstored = new Map<string, Blob>();
+
+const asBlob = (bytes: Bytes) => new Blob([bytes], { type: 'image/jpeg' });
+const blobOf = async (id: string, size: PhotoSize) =>
+  (size === 'thumbnail' && unstored.get(id)) || (await opening).get(size, id);
+
+const files = {
+  blobOf,
+  async read(id: string, size: PhotoSize) {
+    const buffer = await (await blobOf(id, size))?.arrayBuffer();
+    return buffer ? transfer(new Uint8Array(buffer), [buffer]) : null;
+  },
+  async makeAddress(id: string, size: PhotoSize) {
+    const blob = await blobOf(id, size);
+    return blob && URL.createObjectURL(blob);
+  },
+  dropAddress: (address: string) => URL.revokeObjectURL(address),
+  list: async () => (await opening).getAllKeys('full'),
+  async write(jpegs: ReadonlyMap<string, Bytes>) {
+    const { store, done } = (await opening).transaction('full', 'readwrite', { durability: 'strict' });
+    await Promise.all([done, ...[...jpegs].map(([id, bytes]) => store.put(asBlob(bytes), id))]);
+  },
+  async keepThumbnail(id: string, bytes: Bytes) {
+    const thumbnail = asBlob(bytes);
+    await (await opening).put('thumbnail', thumbnail, id).catch(() => unstored.set(id, thumbnail));
+  },
+  async remove(ids: readonly string[]) {
+    const transaction = (await opening).transaction(SIZES, 'readwrite');
+    await Promise.all([
+      transaction.done,
+      ...SIZES.flatMap((size) => ids.map((id) => transaction.objectStore(size).delete(id))),
+    ]);
+  },
+};
+
+export type PhotoFiles = typeof files;
+
+offer(files);
