@@ -29,6 +29,7 @@ const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
   owned: { kind: 'flag', label: () => t`Owned, yes or no` },
   wished: { kind: 'flag', label: () => t`Wished for, yes or no` },
   price: { kind: 'amount', label: () => t`Price before shipping` },
+  quantity: { kind: 'line', label: () => t`Quantity` },
   currency: { kind: 'line', label: () => t`Currency` },
   paid: { kind: 'amount', label: () => t`Amount paid` },
   owed: { kind: 'amount', label: () => t`Still owed` },

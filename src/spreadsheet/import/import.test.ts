@@ -149,3 +149,48 @@ describe('what only the face of an XLSX cell shows', () => {
     });
   });
 });
+
+const asked = async (text: string) => (await preview(text)).questions.map(({ id }) => id);
+
+describe('a row with more cells than the header', () => {
+  const HEADER = 'Name,Category,Price,Store\n';
+
+  test.each([
+    ['Luna,head,1,200.50,Moon', ['shifted']],
+    ['Luna,head,1,200.50,\nBob,wig,5,Moon', ['shifted']],
+    ['Luna,head,"1,200.50",Moon\nBob,wig', []],
+    ['Luna,head,300,Moon,\nBob,wig,5,Moon,', []],
+  ])('%j asks %j', async (rows, questions) => expect(await asked(HEADER + rows)).toEqual(questions));
+
+  test('can keep its cells in the notes, and so gets no wrong price', async () => {
+    const { items } = await preview(`${HEADER}Luna,head,1,200.50,Moon\nBob,wig,5,Moon`, {
+      answers: { shifted: 'notes' },
+    });
+    expect(items).toMatchObject([
+      { name: 'Luna', category: 'head', purchase: null, notes: '1\n200.50\nMoon' },
+      { name: 'Bob', purchase: { totalPrice: 5_00 } },
+    ]);
+  });
+});
+
+describe('a quantity', () => {
+  test.each([
+    ['Qty,Price', '3,10', ['quantity']],
+    ['数量,单价', '３个,10', ['quantity']],
+    ['Qty,Price', '1,10', []],
+    ['Qty,Price,Total', '3,10,30', []],
+  ])('%s of %s asks %j', async (header, cells, questions) =>
+    expect(await asked(`Name,Category,${header}\nJade,eyes,${cells}`)).toEqual(questions),
+  );
+
+  test.each([
+    ['each', '10', 30_00],
+    ['all', '10', 10_00],
+    ['each', '999999999', null],
+  ])('with the price for %s at %s gives a total of %s', async (quantity, price, totalPrice) => {
+    const { items } = await preview(`Name,Category,Qty,Price\nJade,eyes,3,${price}`, {
+      answers: { quantity },
+    });
+    expect(items).toMatchObject([{ purchase: { totalPrice }, notes: expect.stringContaining('Qty: 3') }]);
+  });
+});

@@ -91,6 +91,10 @@ export class Row {
     return values as Partial<Shape>;
   }
 
+  correct(key: ColumnKey, value: Value): void {
+    this.byKey.get(key)!.value = value;
+  }
+
   /** Keeps a cell in the notes, and lists it if it is a problem. */
   keep(key: ColumnKey, kind?: ProblemKind): void {
     const entry = this.byKey.get(key);

@@ -9,6 +9,8 @@ export interface Line {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: Cell[];
+  /** How many cells were written, with the empty ones at its end. */
+  width: number;
 }
 
 /** A sheet without its empty rows. */
@@ -45,5 +47,6 @@ export function addLine({ name, lines }: Table, number: number, written: readonl
   const cells = written.map(tidy);
   while (cells.at(-1) === '') cells.pop();
   if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
-  if (cells.length > 0 && lines.push({ number, cells }) > MAX_ROWS + HEADER_ROOM) throw tooManyRows(name);
+  if (cells.length > 0 && lines.push({ number, cells, width: written.length }) > MAX_ROWS + HEADER_ROOM)
+    throw tooManyRows(name);
 }

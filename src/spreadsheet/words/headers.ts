@@ -16,6 +16,7 @@ const WORDS = {
     'Price, cost, purchase price, price paid, paid price, item price, unit price, amount, bought for, spent, preis, prix, precio | 价格, 价钱, 单价, 金额, 购入价, 购入价格, 购买价格, 入手价, 买入价, 花费, 全款, 價格, 價錢 | 価格, 値段, 金額, 購入価格, 購入金額, 本体価格, 単価, 代金',
   'purchase.totalPrice':
     'Total price, total, total cost, total amount, total spent, grand total, order total, price incl shipping, price with shipping, cost with shipping, total with shipping | 总价, 总额, 总金额, 合计, 总计, 總價 | 合計金額, 合計, 総額',
+  quantity: 'Quantity, qty, pieces, pcs, count | 数量, 件数, 个数, 數量 | 数量, 個数, 点数',
   currency: 'Currency | 币种, 货币, 幣別 | 通貨',
   paid: 'Amount paid, paid, paid so far, total paid, paid amount, paid to date | 已付金额, 已付, 已付款, 已支付, 实付, 实付款, 实付金额 | 支払済み額, 支払額, 支払い済み, 支払済, 支払金額',
   owed: 'Still owed, owed, owing, amount owed, amount due, outstanding, remaining, remaining balance, balance, balance due, left to pay | 待付金额, 待付, 未付, 未付金额, 欠款 | 未払い額, 未払い, 残高',
