@@ -9,6 +9,7 @@ import {
   itemLinks,
   addItem,
   goBack,
+  openSample,
   openTab,
   radio,
   text,
@@ -102,4 +103,13 @@ test('the inventory is printed with its photos, for the Gallery’s filter', asy
         .evaluate((image: HTMLImageElement) => image.naturalWidth),
     )
     .toBeGreaterThan(0);
+});
+
+test('the sample’s inventory has its pictures', async ({ page }) => {
+  await openSample(page);
+  await button(page, 'More').click();
+  await button(page, 'Export or print').click();
+  await button(page, 'Print inventory').click();
+  const picture = page.frameLocator('iframe').locator('tr', { hasText: 'Spring head' }).locator('img');
+  await expect(picture).not.toHaveJSProperty('naturalWidth', 0);
 });

@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { dayOf } from '@/domain/days';
 import { smallestUnit } from '@/domain/money';
@@ -6,6 +5,7 @@ import type { Id } from '@/domain/types';
 import { byId } from '@/journal/change';
 import { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
+import { embed } from '@/platform/photos/embed';
 import type { PhotoLibrary } from '@/platform/photos/store';
 import type { Services } from '@/state/services';
 import { sampleCollection } from './collection';
@@ -13,18 +13,18 @@ import { sampleCollection } from './collection';
 /** The sample's drawings, and any photos that are tried out on it, all in memory. */
 function memoryLibrary(addresses: Map<Id, string>): PhotoLibrary {
   const files = new Map<Id, Bytes>();
-  const read = async (id: Id) => files.get(id) ?? null;
+  const locate = async (id: Id) => addresses.get(id) ?? null;
   return {
-    read,
-    readThumbnail: read,
+    locate,
+    embedThumbnail: locate,
     peek: (id) => addresses.get(id),
-    locate: async (id) => addresses.get(id) ?? null,
+    read: async (id) => files.get(id) ?? null,
     list: async () => [...files.keys()],
     remove: async (ids) => ids.forEach((id) => files.delete(id)),
     async write(jpegs) {
       for (const [id, bytes] of jpegs) {
         files.set(id, bytes);
-        addresses.set(id, `data:image/jpeg;base64,${toBase64(bytes)}`);
+        addresses.set(id, embed(bytes));
       }
     },
   };

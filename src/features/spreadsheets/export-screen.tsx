@@ -62,7 +62,7 @@ function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
       currency,
       today,
       showPrices: !hidesPrices,
-      readThumbnail: (id) => photos.readThumbnail(id),
+      embedThumbnail: (id) => photos.embedThumbnail(id),
       onProgress: setProgress,
     });
     await attempt(page.then((html) => printPage(`doll-inventory-${today}`, html)));

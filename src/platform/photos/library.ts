@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import pLimit from 'p-limit';
 import type { Bytes } from '../bytes';
 import { toJpeg } from './convert';
+import { embed } from './embed';
 import { PHOTO_SIDES, type PhotoLibrary, type PhotoSize } from './store';
 
 /** Paths are worked out at each start, since iOS moves the app's folder with every update. */
@@ -42,7 +43,10 @@ export function openPhotoLibrary(): PhotoLibrary {
     peek,
     locate,
     read: (id) => bytesAt(peek(id, 'full')),
-    readThumbnail: async (id) => bytesAt(await locate(id, 'thumbnail')),
+    async embedThumbnail(id) {
+      const jpeg = await bytesAt(await locate(id, 'thumbnail'));
+      return jpeg && embed(jpeg);
+    },
     list: async () =>
       folders.full.exists ? folders.full.list().map((file) => Paths.basename(file.name, '.jpg')) : [],
     async write(jpegs) {

@@ -2,6 +2,7 @@ import { transfer } from 'comlink';
 import pLimit from 'p-limit';
 import { workerOnDemand } from '../workers.web';
 import { toJpeg } from './convert';
+import { embed } from './embed';
 import type * as Library from './library';
 import type { PhotoFiles } from './library-worker.web';
 import { PHOTO_SIDES, type PhotoSize } from './store';
@@ -49,9 +50,10 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
       return addressOf(id, size);
     },
     read: async (id) => (await files()).read(id, 'full'),
-    async readThumbnail(id) {
+    async embedThumbnail(id) {
       await inTurn(makeThumbnail, id);
-      return (await files()).read(id, 'thumbnail');
+      const jpeg = await (await files()).read(id, 'thumbnail');
+      return jpeg && embed(jpeg);
     },
     list: async () => (await files()).list(),
     async write(jpegs) {

@@ -21,7 +21,8 @@ export interface PhotoLibrary extends PhotoStore {
   peek(id: string, size: PhotoSize): string | undefined;
   /** Null if the photo has no file. Once `signal` is aborted, a thumbnail that is still to be made is not. */
   locate(id: string, size: PhotoSize, signal?: AbortSignal): Promise<string | null>;
-  readThumbnail(id: string): Promise<Bytes | null>;
+  /** As an address that holds the picture itself, for a page that leaves the app. */
+  embedThumbnail(id: string): Promise<string | null>;
 }
 
 export interface Jpeg {

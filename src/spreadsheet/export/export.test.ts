@@ -92,7 +92,7 @@ describe('the inventory', () => {
       currency: 'USD',
       today: TODAY,
       showPrices,
-      readThumbnail: async () => new Uint8Array([1, 2, 3]),
+      embedThumbnail: async () => 'data:image/jpeg;base64,AQID',
     });
 
   test('sums what is still owned, and escapes the collector’s words', async () => {
@@ -127,7 +127,7 @@ test('the inventory does not give a makeup fee as the price of a doll whose pric
     currency: 'USD',
     today: TODAY,
     showPrices: true,
-    readThumbnail: async () => null,
+    embedThumbnail: async () => null,
   });
   expect(page.match(/\$[\d.]+/g)).toEqual(['$350.00', '$350.00', '$350.00']);
 });

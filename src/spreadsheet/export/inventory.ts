@@ -1,4 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
 import { formatDay } from '@/domain/days';
@@ -19,7 +18,7 @@ export interface InventoryOptions {
   currency: string;
   today: Day;
   showPrices: boolean;
-  readThumbnail: (id: Id) => Promise<Uint8Array | null>;
+  embedThumbnail: (id: Id) => Promise<string | null>;
   onProgress?: (fraction: number) => void;
 }
 
@@ -70,7 +69,7 @@ function factsOf({ details, category, purchase, makeup }: Item, currency: string
 
 /** A page to print, of those of the items that are still owned. It holds its own photos and loads nothing. */
 export async function writeInventory(all: readonly Item[], options: InventoryOptions): Promise<string> {
-  const { currency, today, showPrices, readThumbnail, onProgress } = options;
+  const { currency, today, showPrices, embedThumbnail, onProgress } = options;
   const items = all.filter(isStillOwned).sort((a, b) => compareText(a.name, b.name));
   if (items.length > MAX_INVENTORY)
     throw new Refusal(
@@ -94,8 +93,8 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
     const heading = escape(`${CATEGORY_GROUP_LABELS[category]()} · ${group.length}`);
     rows.push(`<tr class="heading"><td colspan="${showPrices ? 4 : 2}"><h2>${heading}</h2></td></tr>`);
     for (const item of group) {
-      const photo = item.photoIds[0] && (await readThumbnail(item.photoIds[0]));
-      const picture = photo ? `<img alt="" src="data:image/jpeg;base64,${toBase64(photo)}">` : '';
+      const photo = item.photoIds[0] && (await embedThumbnail(item.photoIds[0]));
+      const picture = photo ? `<img alt="" src="${escape(photo)}">` : '';
       const words = `<b>${escape(item.name)}</b><small>${escape(factsOf(item, currency))}</small>`;
       rows.push(
         `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(paidFor(item)), money(valueOf(item)))}</tr>`,
