@@ -18,6 +18,15 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for a whole one. A phone has no Buffer.
+jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const asOnAPhone = jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js');
+  Object.assign(globalThis, { Buffer });
+  return asOnAPhone;
+});
+
 // Nothing is laid out here, so lists are told the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const sized = (width: number, height: number) => () => ({ x: 0, y: 0, width, height });

@@ -3,15 +3,6 @@ import { strToU8, zipSync } from 'fflate';
 import { previewImport, type Choices } from '@/spreadsheet/import/preview';
 import { openSource, type Source } from '@/spreadsheet/read/source';
 
-// Seeing Node's Buffer, the decoder would take Expo's UTF-8-only TextDecoder for a whole one. A phone has no Buffer.
-jest.mock('../node_modules/@exodus/bytes/fallback/platform.native.js', () => {
-  const { Buffer } = globalThis;
-  Object.assign(globalThis, { Buffer: undefined });
-  const asOnAPhone = jest.requireActual('../node_modules/@exodus/bytes/fallback/platform.native.js');
-  Object.assign(globalThis, { Buffer });
-  return asOnAPhone;
-});
-
 export const TODAY = '2027-03-10';
 
 export const sample = (name: string) => readFileSync(`${__dirname}/../src/spreadsheet/samples/${name}`);
