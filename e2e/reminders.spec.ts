@@ -90,3 +90,36 @@ test('an open page notifies once, and a click opens the item', async ({ page }) 
   await page.evaluate('shown[0].onclick()');
   await expect(heading(page, 'Spring head')).toBeVisible();
 });
+
+test.describe('a browser on a phone', () => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
+
+  test('notifies through the service worker, and a tap opens the item', async ({ page, context }) => {
+    await page.addInitScript(() => {
+      window.Notification = new Proxy(Notification, {
+        construct() {
+          throw new TypeError('Illegal constructor');
+        },
+      });
+      ServiceWorkerRegistration.prototype.showNotification = async (_title, shown) =>
+        void Object.assign(window, { shown });
+    });
+    await seed(page, [preorder]);
+    await expect.poll(() => page.evaluate('navigator.serviceWorker.controller?.state')).toBe('activated');
+    await page.clock.runFor(1000);
+    await page.clock.setSystemTime(new Date('2027-03-12T09:00+01:00'));
+    await page.clock.runFor(30_000);
+    expect(await page.evaluate('shown.body')).toBe(TEXT);
+    await context.serviceWorkers()[0]!.evaluate(
+      (data) => {
+        // Only a real tap may bring a window to the front.
+        const waitUntil = (work: Promise<unknown>) => work.catch(() => {});
+        dispatchEvent(
+          Object.assign(new Event('notificationclick'), { notification: { data, close() {} }, waitUntil }),
+        );
+      },
+      await page.evaluate('shown.data'),
+    );
+    await expect(heading(page, 'Spring head')).toBeVisible();
+  });
+});

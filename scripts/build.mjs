@@ -55,6 +55,7 @@ async function addServiceWorker() {
     globDirectory: 'dist',
     globPatterns: ['**/*'],
     swDest: 'dist/service-worker.js',
+    importScripts: ['/notification-tap.js'],
     navigateFallback: '/index.html',
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     clientsClaim: true,

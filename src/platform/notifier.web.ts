@@ -13,7 +13,7 @@ let pending: readonly Notice[] = [];
 let openItem: ((itemId: string) => void) | undefined;
 
 function show({ id, itemId, title, body }: Notice) {
-  const options = { body, tag: id, requireInteraction: true };
+  const options = { body, tag: id, requireInteraction: true, data: { itemId } };
   try {
     new Notification(title, options).onclick = () => {
       window.focus();
@@ -44,6 +44,12 @@ export const notifier: Notifier = {
   },
   onTap(open) {
     openItem = open;
-    return () => (openItem = undefined);
+    // From `public/notification-tap.js`.
+    const follow = ({ data }: MessageEvent<{ itemId?: string }>) => data.itemId && open(data.itemId);
+    navigator.serviceWorker?.addEventListener('message', follow);
+    return () => {
+      openItem = undefined;
+      navigator.serviceWorker?.removeEventListener('message', follow);
+    };
   },
 };
