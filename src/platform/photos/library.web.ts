@@ -21,6 +21,11 @@ async function makeThumbnail(id: string, signal?: AbortSignal): Promise<void> {
   if (full) await keepThumbnail(id, (await toJpeg(full, PHOTO_SIDES.thumbnail)).bytes);
 }
 
+/** Asks for a thumbnail. Where there is none, it is made and asked for again. */
+async function withThumbnail<Form>(id: string, ask: () => Promise<Form | null>, signal?: AbortSignal) {
+  return (await ask()) ?? inTurn(makeThumbnail, id, signal).then(ask);
+}
+
 export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
   const addresses = new Map<string, string>();
   // It starts beside SQLite. A failure is told to whoever needs a photo.
@@ -43,16 +48,11 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
 
   return {
     peek: (id, size) => addresses.get(`${size} ${id}`),
-    async locate(id, size, signal) {
-      const address = await addressOf(id, size);
-      if (address || size === 'full') return address;
-      await inTurn(makeThumbnail, id, signal);
-      return addressOf(id, size);
-    },
+    locate: (id, size, signal) =>
+      size === 'full' ? addressOf(id, size) : withThumbnail(id, () => addressOf(id, size), signal),
     read: async (id) => (await files()).read(id, 'full'),
     async embedThumbnail(id) {
-      await inTurn(makeThumbnail, id);
-      const jpeg = await (await files()).read(id, 'thumbnail');
+      const jpeg = await withThumbnail(id, async () => (await files()).read(id, 'thumbnail'));
       return jpeg && embed(jpeg);
     },
     list: async () => (await files()).list(),
