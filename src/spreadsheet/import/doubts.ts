@@ -3,15 +3,13 @@ import { t } from '@lingui/core/macro';
 import { MAX_AMOUNT } from '@/domain/money';
 import { fold } from '@/domain/text';
 import type { Line } from '../read/table';
+import type { Sheet } from './cells';
+import type { SheetColumn } from './layout';
 import type { Interview } from './questions';
-import type { Row } from './row';
+import { rowReader, type Row } from './row';
 
 /** Gives a test for rows whose cells stand under the wrong headers, as after a typed `1,200` without quotation marks. */
-export function shiftTest(
-  header: Line | undefined,
-  lines: readonly Line[],
-  interview: Interview,
-): (line: Line) => boolean {
+function shiftTest({ lines, interview }: Sheet, header: Line | undefined): (line: Line) => boolean {
   const room = header?.width ?? Infinity;
   const allEndInSeparator = lines.every(({ width }) => width > room);
   return ({ number: row, width, cells }) =>
@@ -23,6 +21,21 @@ export function shiftTest(
         { value: 'notes', label: t`Keep their cells in the notes` },
       ],
     })) === 'notes';
+}
+
+const whenShifted = (column: SheetColumn): SheetColumn =>
+  ['name', 'category'].includes(column.target) ? column : { ...column, header: '', target: 'toNotes' };
+
+/** Reads a sheet's rows. Of a shifted one it takes the name and the category, and leaves the rest for the notes. */
+export function shiftAwareReader(
+  sheet: Sheet,
+  header: Line | undefined,
+  currency: string,
+): (line: Line) => Row {
+  const readRow = rowReader(sheet, currency);
+  const readShiftedRow = rowReader({ ...sheet, columns: sheet.columns.map(whenShifted) }, currency);
+  const isShifted = shiftTest(sheet, header);
+  return (line) => (isShifted(line) ? readShiftedRow(line) : readRow(line));
 }
 
 /** Where a row has several pieces and no total, its price may be that of one. */
@@ -41,6 +54,7 @@ export function priceAllPieces(row: Row, interview: Interview): void {
   }));
   if (answer !== 'each') return;
   const total = Number(price) * quantity;
-  row.correct('price', total > MAX_AMOUNT ? null : total);
-  row.keep('price', total > MAX_AMOUNT ? 'amount' : undefined);
+  const isTooLarge = total > MAX_AMOUNT;
+  row.correct('price', isTooLarge ? null : total);
+  row.keep('price', isTooLarge ? 'amount' : undefined);
 }

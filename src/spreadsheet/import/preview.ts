@@ -8,12 +8,12 @@ import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import type { Undo } from '@/journal/undo';
 import type { Line, Table } from '../read/table';
-import { priceAllPieces, shiftTest } from './doubts';
+import { priceAllPieces, shiftAwareReader } from './doubts';
 import { itemOf } from './item';
 import { columnLetter, isPrice, layoutOf, type SheetColumn, type Target } from './layout';
 import { categoryOf, standingOf } from './meanings';
 import { Interview, type Answers, type Question } from './questions';
-import { rowReader, type Problem } from './row';
+import type { Problem } from './row';
 import { rowKeys, sortLines } from './rows';
 
 export interface Choices {
@@ -59,9 +59,6 @@ function withOnePrice(columns: SheetColumn[], lines: readonly Line[], interview:
   });
 }
 
-const whenShifted = (column: SheetColumn): SheetColumn =>
-  ['name', 'category'].includes(column.target) ? column : { ...column, header: '', target: 'toNotes' };
-
 /** Links to the character of a name, and makes one where there is none. */
 function characterFinder(existing: readonly Character[], made: Character[]): (name: string) => Id {
   const ids = new Map(existing.map(({ id, name }) => [fold(name), id]));
@@ -98,16 +95,14 @@ export function previewImport(table: Table, { answers, targets }: Choices, journ
 
   const columns = withOnePrice(matched, lines, interview);
   const sheet = { lines, columns, interview, today, from1904: table.from1904 };
-  const readRow = rowReader(sheet, currency);
-  const readShiftedRow = rowReader({ ...sheet, columns: columns.map(whenShifted) }, currency);
-  const isShifted = shiftTest(layout.header, lines, interview);
+  const readRow = shiftAwareReader(sheet, layout.header, currency);
   const characters: Character[] = [];
   const characterId = characterFinder(journal.characters, characters);
   const items: Item[] = [];
   const problems: Problem[] = [];
   const leftOut = [...layout.titles, ...others];
   for (const { line, importKey } of fresh) {
-    const row = isShifted(line) ? readShiftedRow(line) : readRow(line);
+    const row = readRow(line);
     const standing = standingOf(row, interview);
     if (standing === 'leftOut') {
       leftOut.push(line);
