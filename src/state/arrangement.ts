@@ -1,13 +1,13 @@
-import { create } from 'zustand';
 import type { Settings } from '@/domain/settings';
 import type { Journal } from '@/journal/journal';
+import { journalStore } from './journal-store';
 import { useJournal } from './services';
 import { useSelected } from './snapshot';
 
 /** The Gallery's sort and view. They are settings, since they are remembered. */
 export type Arrangement = Pick<Settings, 'sortKey' | 'sortDir' | 'viewMode'>;
 
-const useUnsaved = create<Partial<Arrangement>>(() => ({}));
+const useUnsaved = journalStore<Partial<Arrangement>>(() => ({}));
 
 export function useArrangement<Key extends keyof Arrangement>(key: Key): Arrangement[Key] {
   const saved = useSelected(useJournal(), ({ settings }) => settings[key]);

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { create } from 'zustand';
 import { NO_FILTER, type Filter } from '@/domain/filter';
 import { memoize } from '@/domain/memoize';
 import { findItems } from '@/domain/search';
@@ -7,7 +6,7 @@ import { shelvesOf, type Shelf } from '@/domain/shelves';
 import { inNameOrder, sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
 import { useArrangement } from './arrangement';
-import { useSession } from './services';
+import { journalStore, type JournalStore } from './journal-store';
 import { useSnapshot } from './snapshot';
 
 interface GalleryState {
@@ -17,9 +16,11 @@ interface GalleryState {
 }
 
 /** What the Gallery is asked to show. */
-export const useGallery = create<GalleryState>(() => ({ shelf: 'collection', query: '', filter: NO_FILTER }));
-
-useSession.subscribe(() => useGallery.setState(useGallery.getInitialState()));
+export const useGallery: JournalStore<GalleryState> = journalStore<GalleryState>(() => ({
+  shelf: 'collection',
+  query: '',
+  filter: NO_FILTER,
+}));
 
 let lastNameOrder: readonly Item[] = [];
 const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));

@@ -22,6 +22,12 @@ export const useServices = (): Services => useSession(({ own, sample }) => (samp
 
 export const useJournal = (): Journal => useServices().journal;
 
+/** For code outside a component. */
+export function shownJournal(): Journal {
+  const { own, sample } = useSession.getState();
+  return (sample ?? own)!.journal;
+}
+
 /** The collector's own journal, also while the sample is open. For reminders, backups and the theme. */
 export const useOwnJournal = (): Journal => useSession(({ own }) => own!.journal);
 

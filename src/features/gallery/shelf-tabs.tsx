@@ -8,6 +8,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { stopSelecting } from './selection/selection';
 
 const LABELS = {
   collection: (count: number) => plural(count, { one: '# item', other: '# items' }),
@@ -34,7 +35,10 @@ export function ShelfTabs({ shown }: { shown: number }): ReactElement {
             role="tab"
             aria-selected={shelf === open}
             style={styles.tab}
-            onPress={() => useGallery.setState({ shelf })}
+            onPress={() => {
+              if (shelf !== useGallery.getState().shelf) stopSelecting();
+              useGallery.setState({ shelf });
+            }}
           >
             <Text
               variant="label"

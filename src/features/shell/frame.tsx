@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WhenWhole, wholeExceptFor } from '@/components/when-whole';
@@ -9,6 +9,7 @@ import { useSelected } from '@/state/snapshot';
 import { useArrowKeys } from '@/ui/arrow-keys';
 import { Overlays } from '@/ui/sheet';
 import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
+import { dismissToast } from '@/ui/toast';
 import { SideRail } from './navigation';
 import { useUpkeep } from './upkeep';
 
@@ -41,7 +42,10 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
 
 /** A new language mounts everything afresh, so that no old word stays on a screen or in a reminder. */
 export function Frame({ language, children }: { language: string; children: ReactNode }): ReactElement {
-  const theme = useSelected(useJournal(), ({ settings }) => settings.theme);
+  const journal = useJournal();
+  // A message, and the Undo that it offers, goes with its journal.
+  useLayoutEffect(() => dismissToast, [journal]);
+  const theme = useSelected(journal, ({ settings }) => settings.theme);
   useUpkeep();
   useArrowKeys();
   return (

@@ -1,9 +1,10 @@
-import { create } from 'zustand';
 import type { Id, Item } from '@/domain/types';
-import { useGallery } from '@/state/gallery';
+import { journalStore, type JournalStore } from '@/state/journal-store';
 
 /** The chosen items. Null while the Gallery is not selecting. */
-export const useSelection = create<ReadonlySet<Id> | null>(() => null);
+export const useSelection: JournalStore<ReadonlySet<Id> | null> = journalStore<ReadonlySet<Id> | null>(
+  () => null,
+);
 
 export const select = (ids: Iterable<Id>): void => useSelection.setState(new Set(ids), true);
 
@@ -16,5 +17,3 @@ export function toggleSelected({ id }: Item): void {
   if (!ids.delete(id)) ids.add(id);
   select(ids);
 }
-
-useGallery.subscribe((now, before) => now.shelf !== before.shelf && stopSelecting());
