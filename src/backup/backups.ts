@@ -4,7 +4,7 @@ import { DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import type { BackupPlace } from '@/platform/backup-place/types';
 import type { Bytes } from '@/platform/bytes';
-import type { OwnFolder, StoredFile } from '@/platform/files/types';
+import type { Append, OwnFolder, StoredFile } from '@/platform/files/types';
 import { BACKUP_FAILED, changesSinceBackup, HAS_LEFT_DEVICE, LAST_BACKUP } from './backup-state';
 import { withContents } from './contents';
 import { openBackup, type Backup } from './format/open-backup';
@@ -68,6 +68,14 @@ export class Backups {
       await this.build(outbox, () => name, false, watch);
       return outbox.open(name);
     });
+  }
+
+  /** The same file, for a device with no room to build it. */
+  stream(append: Append, watch: Watch): Promise<void> {
+    const { journal, deviceName } = this.parts;
+    return withContents(journal, { deviceName, automatic: false }, (contents) =>
+      writeArchive(contents, journal.photos, append, watch),
+    );
   }
 
   asJson(): Promise<Bytes> {

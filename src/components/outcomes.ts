@@ -4,10 +4,13 @@ import { Refusal } from '@/domain/refusal';
 import type { Undo } from '@/journal/undo';
 import { showToast } from '@/ui/toast';
 
+export const isStorageFull = (error: unknown): boolean =>
+  /disk is full|disk I\/O|quota|ENOSPC|no space|enough space|out of space/i.test(String(error));
+
 export function describeFailure(error: unknown): string {
   if (error instanceof Refusal || error instanceof ValidationError) return error.message;
   const cause = String(error);
-  if (/disk is full|disk I\/O|quota|ENOSPC|no space/i.test(cause)) {
+  if (isStorageFull(error)) {
     return t`Nothing was saved: this device seems to be out of storage. Free some space and try again.`;
   }
   return t`That did not work, and nothing was changed. (${cause})`;

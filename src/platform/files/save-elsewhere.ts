@@ -1,0 +1,32 @@
+import { Directory, type File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { onCode } from '../on-code';
+import type { Append } from './types';
+
+type Fill = (append: Append) => Promise<void>;
+
+async function writeInto(file: File, fill: Fill): Promise<void> {
+  // In a picked folder Android may close a handle early. On iOS, appending to a full drive ends the app.
+  if (Platform.OS === 'android')
+    return fill(async (pieces) => pieces.forEach((piece) => file.write(piece, { append: true })));
+  const handle = file.open();
+  await fill(async (pieces) => pieces.forEach((piece) => handle.writeBytes(piece))).finally(() =>
+    handle.close(),
+  );
+}
+
+/** Saves a file without using the app's own storage: on a phone, into a picked folder. False if cancelled. */
+export async function saveElsewhere(name: string, type: string, fill: Fill): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch(
+    onCode(Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED', null),
+  );
+  if (!folder) return false;
+  const file = folder.createFile(name, type);
+  try {
+    await writeInto(file, fill);
+    return true;
+  } catch (error) {
+    file.delete();
+    throw error;
+  }
+}
