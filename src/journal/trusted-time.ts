@@ -1,0 +1,31 @@
+import { DAY_MS } from '@/domain/days';
+import { logged } from '@/platform/log';
+import { deviceValue } from './device-state';
+import type { Journal } from './journal';
+
+/** In milliseconds. `confirmed` is the last reading that the clock went on from for a day. */
+export interface ClockReadings {
+  confirmed: number;
+  latest: number;
+}
+
+const CLOCK_READINGS = deviceValue<ClockReadings | null>('clockReadings', null);
+
+export function afterReading(earlier: ClockReadings | null, now: number): ClockReadings {
+  if (!earlier) return { confirmed: 0, latest: now };
+  if (now < earlier.latest) return { confirmed: Math.min(earlier.confirmed, now), latest: now };
+  return now - earlier.latest < DAY_MS ? earlier : { confirmed: earlier.latest, latest: now };
+}
+
+/**
+ * A time that has surely passed: two readings of the clock, a day or more apart, both reached it.
+ * Whatever is removed for its age is measured against this. It may write, so no plan of a write calls it.
+ */
+export async function trustedTime(journal: Journal): Promise<Date> {
+  const earlier = journal.snapshot.device(CLOCK_READINGS);
+  const readings = afterReading(earlier, journal.now().getTime());
+  // A full disk must not stop the removals that would make room.
+  if (readings !== earlier)
+    await journal.write({ device: CLOCK_READINGS.set(readings) }).catch(logged('noting the time'));
+  return new Date(readings.confirmed);
+}
