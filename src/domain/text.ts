@@ -17,19 +17,43 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const WHOLE_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
+const BEYOND_ASCII = /[^\n -~]/;
+
 /** Text without case, accents or width, for matching and grouping. */
-export const fold = (text: string): string =>
-  text
+export function fold(text: string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
+  return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(WHOLE_LETTERS, (letter) => PLAIN_LETTERS[letter]!)
     .normalize('NFC');
+}
+
+/** What people write between the ends of a range, for use inside a pattern's brackets. */
+export const DASHES = '\\-‐–—−~〜';
+const DASH = new RegExp(`[${DASHES}]`, 'g');
+const HIRAGANA_TO_KATAKANA = 0x60;
+
+function bothKana(kana: string): string {
+  const other = kana.charCodeAt(0) + (kana < 'ァ' ? HIRAGANA_TO_KATAKANA : -HIRAGANA_TO_KATAKANA);
+  return `[${kana}${String.fromCharCode(other)}]`;
+}
+
+export const wordsOf = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
+
+/** A pattern for a folded word however it is written: in either kana, with any dash, "14mm" also as "14 mm". */
+export const spellingsOf = (word: string): string =>
+  word
+    .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
+    .replace(DASH, ` ?[${DASHES}] ?`)
+    .replace(/[ぁ-ゖァ-ヶ]/g, bothKana)
+    .replace(/\d(?=mm|cm|in)/g, '$& ?');
 
 /** A test for folded text: every word of the query must stand in it. */
-export function matcher(query: string): (folded: string) => boolean {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  return (folded) => words.every((word) => folded.includes(word));
+export function matcher(query: string, patternOf: (word: string) => string = spellingsOf): (folded: string) => boolean {
+  const patterns = wordsOf(query).map((word) => new RegExp(patternOf(word)));
+  return (folded) => patterns.every((pattern) => pattern.test(folded));
 }
 
 export const compareText: (a: string, b: string) => number = new Intl.Collator(deviceLocale, {

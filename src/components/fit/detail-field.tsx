@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { detailLabel, usualDetails, type DetailKey } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
-import { formatSize, readSize, SIZE_FIELDS, type SizeField } from '@/domain/fit/sizes';
+import { readingsOf } from '@/domain/fit/read-size';
+import { formatSize, SIZE_FIELDS, type SizeField } from '@/domain/fit/sizes';
 import { onePerName } from '@/domain/memoize';
 import type { Category } from '@/domain/types';
 import { FormField } from '../form/form-field';
@@ -23,12 +24,11 @@ const earlierDetail = onePerName<Earlier>((key) => (item) => {
 });
 
 function sizeHint(field: SizeField, text: string): string {
-  const reading = readSize(field, text);
+  const [size, other] = readingsOf(field, text).map(formatSize);
   const example = EXAMPLES[field];
   if (!text.trim()) return t`Such as ${example}`;
-  if (!reading) return t`Kept as typed, but not read as a size. Try ${example}`;
-  const size = formatSize(reading);
-  return t`Read as ${size}`;
+  if (!size) return t`Kept as typed, but not read as a size. Try ${example}`;
+  return other ? t`Could mean ${size} or ${other}. Type the one that you mean` : t`Read as ${size}`;
 }
 
 /** One field of the surrounding form's `details`. A size says how it was read, and is never refused. */

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { fitOf, type FitList } from '@/domain/fit/fit';
+import type { FitList } from '@/domain/fit/fit';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
 import type { Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
@@ -20,15 +20,15 @@ const MOST_SHOWN = 3;
 function FitSection({ list }: { list: FitList }): ReactElement {
   const { snapshot } = useJournal();
   const [isOpen, setOpen] = useState(false);
-  const { item, rule, fitting, candidates } = list;
+  const { side, fitting } = list;
   const title = CATEGORY_GROUP_LABELS[list.category]();
   const count = fitting.length;
   const action = count > MOST_SHOWN ? t`See all ${count}` : t`Try on`;
   const gaps = describeGaps(list);
   // Collectors know a doll by its character's name sooner than by its head's.
   const detailOf = (other: Item) => {
-    const wearers = other.category === rule.doll ? other.ocIds.map((id) => snapshot.character(id)?.name) : [];
-    return [...wearers, describeFit(fitOf(rule, item, other))].join(' · ');
+    const wearers = side === 'part' ? other.ocIds.map((id) => snapshot.character(id)?.name) : [];
+    return [...wearers, describeFit(list, other)].join(' · ');
   };
   return (
     <Column gap="none" role="group" aria-label={title}>
@@ -36,15 +36,13 @@ function FitSection({ list }: { list: FitList }): ReactElement {
         <Text variant="strong" level={3}>
           {title}
         </Text>
-        {candidates.length > 0 && (
-          <Button
+                  <Button
             kind="plain"
             label={action}
             aria-label={t`${title}: ${action}`}
             onPress={() => setOpen(true)}
             style={styles.action}
           />
-        )}
       </Row>
       {fitting.slice(0, MOST_SHOWN).map((other) => (
         <ItemRow key={other.id} item={other} detail={detailOf(other)} />
@@ -62,13 +60,14 @@ function FitSection({ list }: { list: FitList }): ReactElement {
 /** The lists of one item, and a way to add the sizes that they lack. */
 export function FitLists({ item, lists }: { item: Item; lists: readonly FitList[] }): ReactElement {
   const [isMeasuring, setMeasuring] = useState(false);
+  const gaps = lists.flatMap(({ gap }) => gap ?? []);
   return (
     <Column gap="l">
       {lists.map((list) => (
         <FitSection key={list.category} list={list} />
       ))}
-      {lists.some((list) => list.missing.length > 0) && (
-        <Button icon={Ruler} label={t`Add sizes`} onPress={() => setMeasuring(true)} />
+      {gaps.length > 0 && (
+        <Button icon={Ruler} label={gaps.some(({ text }) => text) ? t`Correct sizes` : t`Add sizes`} onPress={() => setMeasuring(true)} />
       )}
       {isMeasuring && <SizesSheet item={item} onClose={() => setMeasuring(false)} />}
     </Column>

@@ -49,13 +49,13 @@ export function FitSheet({ list, onClose }: { list: FitList; onClose: () => void
 
   function row(entry: Item) {
     const other = snapshot.item(entry.id) ?? entry;
-    const fit = fitOf(list.rule, list.item, other);
+    const fit = fitOf(list, list.item, other);
     return (
       <ItemRow
         item={other}
         detail={
           <Text variant="small" tone={fit.fits ? 'green' : 'muted'}>
-            {describeFit(fit)}
+            {describeFit(list, other)}
           </Text>
         }
         action={<Verdicts fit={fit} name={other.name} />}

@@ -1,34 +1,46 @@
 import { plural, t } from '@lingui/core/macro';
-import { reasonOf, type Fit, type FitList } from '@/domain/fit/fit';
-import type { FitField } from '@/domain/fit/rules';
+import { fitOf, gapOf, oppositeFieldsOf, reasonOf, type FitList, type Gap } from '@/domain/fit/fit';
+import { readingsOf } from '@/domain/fit/read-size';
+import { formatSize } from '@/domain/fit/sizes';
+import type { Item } from '@/domain/types';
 
-export function describeFit(fit: Fit): string {
-  const reason = reasonOf(fit);
-  if (fit.mark !== null) return fit.mark ? t`You marked it as fitting` : t`You marked it as not fitting`;
-  if (fit.fits === null) return t`No size to compare`;
-  return fit.fits ? reason : t`Other size: ${reason}`;
+function describeUnread({ field, text }: Gap): string {
+  const [one, other] = field === 'scale' ? [] : readingsOf(field, text).map(formatSize);
+  return one && other ? t`“${text}” could mean ${one} or ${other}.` : t`“${text}” could not be read as a size.`;
 }
 
-function askFor(field: FitField, { item, missing }: FitList): string {
-  const { name, category } = item;
-  if (missing.length > 1) return t`Add the head girth or wig size of “${name}”.`;
-  if (field === 'scale') return t`Add the scale of “${name}”.`;
-  if (field === 'eyeSize') return t`Add the eye size of “${name}”.`;
-  if (field === 'neckGirth') return t`Add the neck girth of “${name}”.`;
-  if (field !== 'footLength') return t`Add the wig size of “${name}”.`;
-  return category === 'shoes' ? t`Add the shoe length of “${name}”.` : t`Add the foot length of “${name}”.`;
+/** How another item goes with the list's own. */
+export function describeFit(list: FitList, other: Item): string {
+  const fit = fitOf(list, list.item, other);
+  const reason = reasonOf(fit);
+  if (fit.mark !== null) return fit.mark ? t`You marked it as fitting` : t`You marked it as not fitting`;
+  if (fit.fits !== null) return fit.fits ? reason : t`Other size: ${reason}`;
+  const unread = [gapOf(other, oppositeFieldsOf(list)), list.gap].find((gap) => gap?.text);
+  return unread ? describeUnread(unread) : t`No size to compare`;
+}
+
+function askFor({ field }: Gap, { side }: FitList): string {
+  if (field === 'scale') return t`Add the scale.`;
+  if (field === 'eyeSize') return t`Add the eye size.`;
+  if (field === 'neckGirth') return t`Add the neck girth.`;
+  if (field === 'footLength') return side === 'part' ? t`Add the shoe length.` : t`Add the foot length.`;
+  return side === 'part' ? t`Add the wig size.` : t`Add the head girth or wig size.`;
 }
 
 /** Why a list may be shorter than it should be. Empty where all is known. */
 export function describeGaps(list: FitList): string {
-  const { missing, candidates, fitting, unknown } = list;
-  if (missing[0]) return askFor(missing[0], list);
-  if (candidates.length === 0) return t`None in your collection yet.`;
-  if (unknown > 0) {
-    return plural(unknown, {
-      one: '# of yours has no size to compare.',
-      other: '# of yours have no size to compare.',
-    });
-  }
-  return fitting.length === 0 ? t`None of yours fits.` : '';
+  const { gap, fitting, unsized, unread } = list;
+  if (gap) return gap.text ? describeUnread(gap) : askFor(gap, list);
+  if (unsized + unread === 0) return fitting.length === 0 ? t`None of yours fits.` : '';
+  return [
+    unsized > 0 &&
+      plural(unsized, { one: '# of yours has no size to compare.', other: '# of yours have no size to compare.' }),
+    unread > 0 &&
+      plural(unread, {
+        one: '# of yours has a size that could not be read.',
+        other: '# of yours have sizes that could not be read.',
+      }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { fieldsOf, rulesOf } from '@/domain/fit/rules';
+import { fitFieldsOf } from '@/domain/fit/rules';
 import { newDetails } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
@@ -21,8 +21,7 @@ export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void 
       onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
       onClose={onClose}
     >
-      {rulesOf(category)
-        .flatMap((rule) => fieldsOf(rule, category))
+      {fitFieldsOf(category)
         .map((field) => (
           <DetailField key={field} name={field} category={category} />
         ))}

@@ -26,6 +26,8 @@ test.each<[Side, Side, boolean | null, string]>([
   [head({ wigSize: '7-8' }), wig('6-7'), false, '6–7 in wig, head takes 7–8 in'],
   [head({ wigSize: '6-7' }), wig('6-6.5'), true, '6–6.5 in wig, head takes 6–7 in'],
   [head({ headGirth: '18.5', wigSize: '6-7' }), wig('6-7'), true, '6–7 in wig, head takes 6–7 in'],
+  [head({ headGirth: '18.5', wigSize: '6-7' }), wig('7-8'), false, '7–8 in wig, head takes 6–7 in'],
+  [head({ headGirth: '18.5', wigSize: 'small' }), wig('7-8'), true, '7–8 in wig, 18.5 cm head'],
   [head({ scale: '1/4' }), wig('7-8'), null, ''],
   [head({ headGirth: '18.5' }), wig('smallish'), null, ''],
   [head({ eyeSize: '14mm' }), eyes('14'), true, '14 mm eyes, head takes 14 mm'],
@@ -47,7 +49,7 @@ test.each<[Side, Side, boolean | null, string]>([
     listOf(doll, part.category, [doll, part]),
     listOf(part, doll.category, [doll, part]),
   ];
-  const fit = fitOf(ofDoll.rule, doll, part);
+  const fit = fitOf(ofDoll, doll, part);
   expect([fit.fits, reasonOf(fit)]).toEqual([fits, reason]);
   expect([ofDoll.fitting, ofPart.fitting]).toEqual(fits ? [[part], [doll]] : [[], []]);
 });
@@ -65,13 +67,18 @@ test('lists only what is owned or ordered', () => {
   expect(fitting.map(({ name }) => name)).toEqual(['ordered', 'owned']);
 });
 
-test('names the sizes that are missing or cannot be read', () => {
-  const lists = fitListsOf(make('head', { eyeSize: '14', neckGirth: 'slim' }), [make('eyeball', {})]);
-  expect(lists.map(({ category, missing, unknown }) => [category, missing, unknown])).toEqual([
-    ['wig', ['headGirth', 'wigSize'], 0],
-    ['eyeball', [], 1],
-    ['body', ['neckGirth'], 0],
+test('tells a size that is missing from one that cannot be read', () => {
+  const others = [make(...wig('7-8')), make(...eyes('')), make(...eyes('tiny')), make(...body({}))];
+  const lists = fitListsOf(make('head', { eyeSize: '14', neckGirth: 'slim' }), others);
+  expect(lists.map(({ category, gap, unsized, unread }) => [category, gap, unsized, unread])).toEqual([
+    ['wig', { field: 'wigSize', text: '' }, 0, 0],
+    ['eyeball', null, 1, 1],
+    ['body', { field: 'neckGirth', text: 'slim' }, 1, 0],
   ]);
+});
+
+test('has no list for a category of which there is nothing', () => {
+  expect(fitListsOf(make('head', {}), [make(...wig(''))]).map((list) => list.category)).toEqual(['wig']);
 });
 
 test.each([

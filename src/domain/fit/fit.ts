@@ -2,7 +2,7 @@ import { memoize, onePerName } from '../memoize';
 import { isKept } from '../shelves';
 import { byName } from '../text';
 import type { Category, Item } from '../types';
-import { canRead, fieldsOf, rulesOf, type FitField, type FitRule, type Measure } from './rules';
+import { canRead, countsAs, fieldsOf, otherSide, rolesOf, type FitField, type Measure, type Role } from './rules';
 
 /** How two items go together. */
 export interface Fit {
@@ -17,59 +17,79 @@ export interface Fit {
 }
 
 /** What one item goes with in one other category. */
-export interface FitList {
+export interface FitList extends Role {
   item: Item;
-  rule: FitRule;
   category: Category;
   /** All that the collector has of that category, by name. */
   candidates: readonly Item[];
   /** By name, those that the owner has tried first. */
   fitting: Item[];
-  /** The fields of which the item needs one before sizes can say anything; none if it has one. */
-  missing: FitField[];
-  /** How many candidates nothing is known about. */
-  unknown: number;
+  /** What keeps the item's own size from saying anything, if something does. */
+  gap: Gap | null;
+  /** How many candidates say nothing for want of a size, and for a size that cannot be read. */
+  unsized: number;
+  unread: number;
+}
+
+export interface Gap {
+  field: FitField;
+  /** What stands there and cannot be read. Empty if the size is missing. */
+  text: string;
 }
 
 const keptByCategory = memoize((items: readonly Item[]) =>
-  onePerName((category) => items.filter((item) => item.category === category && isKept(item)).sort(byName)),
+  onePerName((category: Category) => items.filter((item) => countsAs(item.category, category) && isKept(item)).sort(byName)),
 );
 
 const markOn = (item: Item, other: Item) => item.fitMarks.find((mark) => mark.itemId === other.id)?.fits;
 
-/** The same answer in whichever order the two are given. */
-export function fitOf(rule: FitRule, one: Item, other: Item): Fit {
-  const [doll, part] = one.category === rule.doll ? [one, other] : [other, one];
-  const mark = markOn(doll, part) ?? markOn(part, doll) ?? null;
-  let measure: Measure | null = null;
-  for (const tried of rule.measures) {
-    const agrees = tried.agree(part.details?.[tried.part] ?? '', doll.details?.[tried.doll] ?? '');
-    if (agrees) return { doll, part, mark, measure: tried, fits: mark ?? true };
-    if (agrees === false) measure ??= tried;
-  }
-  return { doll, part, mark, measure, fits: mark ?? (measure ? false : null) };
+const textOf = (item: Item, field: FitField) => item.details?.[field] ?? '';
+
+export function gapOf(item: Item, fields: readonly FitField[]): Gap | null {
+  if (fields.some((field) => canRead(field, textOf(item, field)))) return null;
+  const field = fields.find((filled) => textOf(item, filled)) ?? fields[0]!;
+  return { field, text: textOf(item, field) };
 }
+
+/** `item` plays the role, and `other` the opposite one. */
+export function fitOf({ rule, side }: Role, item: Item, other: Item): Fit {
+  const [doll, part] = side === 'doll' ? [item, other] : [other, item];
+  const mark = markOn(doll, part) ?? markOn(part, doll) ?? null;
+  for (const measure of rule.measures) {
+    const agrees = measure.agree(textOf(part, measure.part), textOf(doll, measure.doll));
+    if (agrees !== null) return { doll, part, mark, measure, fits: mark ?? agrees };
+  }
+  return { doll, part, mark, measure: null, fits: mark };
+}
+
+/** The fields that the other items of a role's list need. */
+export const oppositeFieldsOf = ({ rule, side }: Role): FitField[] => fieldsOf({ rule, side: otherSide(side) });
 
 /** The two sizes in words, such as "7–8 in wig, 18.5 cm head". Empty where one is lacking. */
 export const reasonOf = ({ measure, part, doll }: Fit): string =>
   measure?.reason(part.details![measure.part], doll.details![measure.doll]) ?? '';
 
-export function fitListsOf(item: Item, items: readonly Item[]): FitList[] {
-  return rulesOf(item.category).map((rule) => {
-    const category = rule.doll === item.category ? rule.part : rule.doll;
-    const candidates = keptByCategory(items)(category);
-    const [tried, bySize]: [Item[], Item[]] = [[], []];
-    let unknown = 0;
-    for (const candidate of candidates) {
-      const { fits, mark } = fitOf(rule, item, candidate);
-      if (fits) (mark ? tried : bySize).push(candidate);
-      if (fits === null) unknown += 1;
-    }
-    const fields = fieldsOf(rule, item.category);
-    const missing = fields.some((field) => canRead(field, item.details)) ? [] : fields;
-    return { item, rule, category, candidates, fitting: [...tried, ...bySize], missing, unknown };
-  });
+function fitListOf(role: Role, item: Item, items: readonly Item[]): FitList {
+  const category = role.rule[otherSide(role.side)];
+  const candidates = keptByCategory(items)(category).filter(({ id }) => id !== item.id);
+  const theirFields = oppositeFieldsOf(role);
+  const [tried, bySize]: [Item[], Item[]] = [[], []];
+  const silent = { unsized: 0, unread: 0 };
+  for (const candidate of candidates) {
+    const { fits, mark } = fitOf(role, item, candidate);
+    if (fits) (mark ? tried : bySize).push(candidate);
+    const theirGap = fits === null && gapOf(candidate, theirFields);
+    if (theirGap) silent[theirGap.text ? 'unread' : 'unsized'] += 1;
+  }
+  const gap = gapOf(item, fieldsOf(role));
+  return { ...role, ...silent, item, category, candidates, fitting: [...tried, ...bySize], gap };
 }
+
+/** One for each category that goes with the item, and of which the collector has something. */
+export const fitListsOf = (item: Item, items: readonly Item[]): FitList[] =>
+  rolesOf(item.category)
+    .map((role) => fitListOf(role, item, items))
+    .filter(({ candidates }) => candidates.length > 0);
 
 /** Those of a pair that change with a new verdict. The doll holds it, and null takes it back. */
 export function withMark(doll: Item, part: Item, fits: boolean | null): Item[] {

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { onePerName } from '../memoize';
-import type { Category, Details } from '../types';
+import type { Category } from '../types';
+import { readSize } from './read-size';
 import { readScales } from './scales';
-import { formatSize, readSize, sizesAgree, type SizeField, type Tolerance } from './sizes';
+import { formatSize, sizesAgree, type SizeField, type Tolerance } from './sizes';
 
 export type FitField = SizeField | 'scale';
 
@@ -16,27 +16,24 @@ export interface Measure {
   reason(part: string, doll: string): string;
 }
 
+export type Side = 'doll' | 'part';
+
 export interface FitRule {
   part: Category;
   doll: Category;
-  /** The pair fits if any of them agrees. */
+  /** The first that can be read on both sides decides. */
   measures: Measure[];
 }
 
-// A collection repeats a few spellings many times, so each is read once.
-const sizeReader = onePerName((field) => onePerName((text) => readSize(field as SizeField, text)));
-const scalesIn = onePerName(readScales);
-
-export const canRead = (field: FitField, details: Details | null): boolean =>
-  details !== null &&
-  (field === 'scale' ? scalesIn(details.scale).length > 0 : sizeReader(field)(details[field]) !== null);
+export const canRead = (field: FitField, text: string): boolean =>
+  field === 'scale' ? readScales(text).length > 0 : readSize(field, text) !== null;
 
 function bySize(
   [part, doll]: [SizeField, SizeField],
   tolerance: Tolerance,
   word: (partSize: string, dollSize: string) => string,
 ): Measure {
-  const [readPart, readDoll] = [sizeReader(part), sizeReader(doll)];
+  const [readPart, readDoll] = [(text: string) => readSize(part, text), (text: string) => readSize(doll, text)];
   return {
     part,
     doll,
@@ -52,7 +49,7 @@ const BY_SCALE: Measure = {
   part: 'scale',
   doll: 'scale',
   agree(partText, dollText) {
-    const [ofPart, ofDoll] = [scalesIn(partText), scalesIn(dollText)];
+    const [ofPart, ofDoll] = [readScales(partText), readScales(dollText)];
     return ofPart.length > 0 && ofDoll.length > 0 ? ofPart.some((scale) => ofDoll.includes(scale)) : null;
   },
   reason: (clothesScale, bodyScale) => t`${clothesScale} clothes, ${bodyScale} body`,
@@ -63,8 +60,8 @@ const FIT_RULES: readonly FitRule[] = [
     part: 'wig',
     doll: 'head',
     measures: [
-      bySize(['wigSize', 'headGirth'], [5, 5], (wigSize, girth) => t`${wigSize} wig, ${girth} head`),
       bySize(['wigSize', 'wigSize'], [5, 5], (wigSize, size) => t`${wigSize} wig, head takes ${size}`),
+      bySize(['wigSize', 'headGirth'], [5, 5], (wigSize, girth) => t`${wigSize} wig, ${girth} head`),
     ],
   },
   {
@@ -95,11 +92,25 @@ const FIT_RULES: readonly FitRule[] = [
   },
 ];
 
-/** The rules in which a category stands on either side. */
-export const rulesOf = (category: Category): FitRule[] =>
-  FIT_RULES.filter((rule) => rule.part === category || rule.doll === category);
+export const otherSide = (side: Side): Side => (side === 'doll' ? 'part' : 'doll');
 
-/** The fields of a category that a rule reads. One of them is enough. */
-export const fieldsOf = (rule: FitRule, category: Category): FitField[] => [
-  ...new Set(rule.measures.map((measure) => (rule.doll === category ? measure.doll : measure.part))),
+export const countsAs = (category: Category, role: Category): boolean => category === role;
+
+/** A rule, and the side of it on which an item stands. */
+export interface Role {
+  rule: FitRule;
+  side: Side;
+}
+
+export const rolesOf = (category: Category): Role[] =>
+  FIT_RULES.flatMap((rule) =>
+    (['doll', 'part'] as const).flatMap((side) => (countsAs(category, rule[side]) ? { rule, side } : [])),
+  );
+
+/** The fields that a role reads. One of them is enough. */
+export const fieldsOf = ({ rule, side }: Role): FitField[] => [
+  ...new Set(rule.measures.map((measure) => measure[side])),
 ];
+
+/** All that decide what fits a category. */
+export const fitFieldsOf = (category: Category): FitField[] => [...new Set(rolesOf(category).flatMap(fieldsOf))];

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import fc from 'fast-check';
+import { readingsOf, readSize } from './read-size';
 import { readScales } from './scales';
-import { formatSize, readSize, SIZE_FIELDS, sizesAgree, type Size, type SizeField } from './sizes';
+import { formatSize, SIZE_FIELDS, sizesAgree, type Size, type SizeField } from './sizes';
 
 const read = (field: SizeField, text: string) => {
   const size = readSize(field, text);
@@ -36,6 +39,15 @@ test.each<[SizeField, string, string[]]>([
   ['neckGirth', '75 mm', ['75']],
   ['footLength', '5.5 cm', ['5.5', '5.5cm', '5.5センチ']],
   ['footLength', '55 mm', ['55', '55 mm']],
+  ['wigSize', '8–9 in', ['8-9 for 60cm dolls', '三分 8-9寸', '8-9", hair length 30cm', '8-9 1/3', 'No. 12, 8-9']],
+  ['headGirth', '22 cm', ['head 22cm, neck 9cm', '頭囲：約22cm', '22cm (eyes 16mm)']],
+  ['eyeSize', '14 mm', ['14/7', '2 pairs 14mm', '14mm x 2', 'small iris 14mm', '虹膜7mm 14mm', 'OB11 14']],
+  ['eyeSize', '12–16 mm', ['12/14/16mm', '12,14,16']],
+  [
+    'footLength',
+    '5.5 cm',
+    ['5.5 x 2.5 cm', '2.5×5.5cm', 'outer 6cm inner 5.5cm', '6cm outside 5.5cm inside', '6cm, 5.5cm (inside)', '长5.5cm 宽2.5cm'],
+  ],
 ])('a %s reads as %s', (field, meaning, spellings) => {
   expect(spellings.map((text) => read(field, text))).toEqual(spellings.map(() => meaning));
 });
@@ -50,11 +62,38 @@ test.each<[SizeField, string]>([
   ['wigSize', '0'],
   ['wigSize', '-7'],
   ['headGirth', '9'],
-  ['eyeSize', '14/7'],
+  ['eyeSize', 'iris 7mm'],
+  ['eyeSize', '2 pairs'],
+  ['wigSize', 'SD13'],
+  ['wigSize', '30cm long'],
   ['eyeSize', '3/4"'],
-  ['footLength', '5.5 x 2.5 cm'],
+  ['footLength', 'outside 7cm'],
 ])('a %s of “%s” is not guessed at', (field, text) => {
   expect(readSize(field, text)).toBeNull();
+});
+
+test.each<[SizeField, string, string[]]>([
+  ['headGirth', '9', ['9 cm', '9 in']],
+  ['wigSize', '7,8', ['7.8 in', '7–8 in']],
+  ['wigSize', '7-8 1/4', ['7–8.25 in', '7–8 in']],
+  ['wigSize', '6-7 in / 21-23 cm', ['6–7 in', '21–23 cm']],
+  ['eyeSize', '10mm or 18mm', ['10 mm', '18 mm']],
+  ['footLength', '7cm (6.2cm)', ['7 cm', '6.2 cm']],
+])('a %s of “%s” has two readings, and neither is used', (field, text, readings) => {
+  expect(readingsOf(field, text).map(formatSize)).toEqual(readings);
+  expect(readSize(field, text)).toBeNull();
+});
+
+const SHOP_FIELDS: Record<string, SizeField> = {
+  'wig size': 'wigSize',
+  'head girth': 'headGirth',
+  'eye size': 'eyeSize',
+  'shoe length': 'footLength',
+};
+const [, ...shopSizes] = readFileSync(join(__dirname, 'shop-sizes.tsv'), 'utf8').trim().split(/\r?\n/);
+
+test.each(shopSizes.map((line) => line.split('\t')))('a shop’s %s “%s” is %s', (name, text, reading) => {
+  expect(name === 'scale' ? readScales(text).join(' and ') : read(SHOP_FIELDS[name]!, text)).toBe(reading);
 });
 
 test.each([
@@ -68,7 +107,11 @@ test.each([
     ['1/6', '1/4'],
     ['1/4, 1/6', 'MSD/YoSD'],
   ],
-  [['blythe'], ['Blythe', ' BLYTHE ']],
+  [['Blythe'], ['Blythe', ' BLYTHE ', '小布']],
+  [['1/4'], ['45 cm', '1/4, slim', 'MSD (43cm)']],
+  [['20cm'], ['20cm']],
+  [['40cm cotton'], ['40cm cotton']],
+  [['licca', 'momoko'], ['Licca / Momoko']],
   [[], ['', ' ']],
 ])('the scales %j have many names', (scales, names) => {
   expect(names.map(readScales)).toEqual(names.map(() => scales));

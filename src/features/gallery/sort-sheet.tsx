@@ -16,6 +16,9 @@ const KEY_LABELS = {
   nextDue: () => t`Next due date`,
 };
 
+/** Names are read from A, and what is due soonest matters most. Otherwise the latest or dearest leads. */
+const firstDirection = (key: Arrangement['sortKey']) => (key === 'name' || key === 'nextDue' ? 'asc' : 'desc');
+
 const DIRECTION_LABELS = { asc: () => t`Ascending`, desc: () => t`Descending` };
 
 export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -31,7 +34,7 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
             key={value}
             label={label}
             checked={value === sortKey}
-            onPress={() => change({ sortKey: value })}
+            onPress={() => value !== sortKey && change({ sortKey: value, sortDir: firstDirection(value) })}
           />
         ))}
       </Column>
