@@ -22,9 +22,19 @@ interface Props extends TouchableProps {
   kind?: ButtonKind;
   icon?: Glyph;
   busy?: boolean;
+  /** Narrower, for the end of a row. */
+  snug?: boolean;
 }
 
-export function Button({ label, kind = 'tinted', icon, busy = false, style, ...rest }: Props): ReactElement {
+export function Button({
+  label,
+  kind = 'tinted',
+  icon,
+  busy = false,
+  snug,
+  style,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
   const ink = inkOf(usePalette(), TONES[kind]);
   return (
@@ -32,7 +42,7 @@ export function Button({ label, kind = 'tinted', icon, busy = false, style, ...r
       {...rest}
       aria-busy={busy}
       disabled={busy || rest.disabled}
-      style={[styles.base, styles.padded, styles[kind], style]}
+      style={[styles.base, styles.padded, snug && styles.snug, styles[kind], style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
@@ -46,7 +56,7 @@ export function Button({ label, kind = 'tinted', icon, busy = false, style, ...r
   );
 }
 
-interface IconProps extends Omit<Props, 'busy'> {
+interface IconProps extends Omit<Props, 'busy' | 'snug'> {
   icon: Glyph;
   /** Shown in a corner when above 0. The label must say it too. */
   count?: number;
@@ -87,6 +97,7 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: radius.m,
   },
   padded: { paddingHorizontal: space.l, paddingVertical: space.xs },
+  snug: { paddingHorizontal: space.m },
   square: { paddingHorizontal: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: palette.accent },

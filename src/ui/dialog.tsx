@@ -1,13 +1,21 @@
 import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useFocusReturn } from './focus';
 import { AboveKeyboard } from './keyboard';
 import { Layer } from './layer';
 import { Column, Row } from './layout';
+import { isSecondTap, noteTouch } from './second-tap';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
@@ -20,6 +28,16 @@ export interface DialogProps {
   /** For a child that scrolls by itself, such as a long list. The dialog then takes its full height. */
   tall?: boolean;
   children?: ReactNode;
+}
+
+/** Not a `Touchable`, which would take the focus. The second of the taps that opened the dialog may land here. */
+function Outside({ onTap }: { onTap: () => void }): ReactElement {
+  const tap = (event: GestureResponderEvent) => isSecondTap(event) || onTap();
+  const listeners =
+    Platform.OS === 'web'
+      ? { onClick: tap }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: tap };
+  return <View {...listeners} onTouchStart={noteTouch} style={StyleSheet.absoluteFill} />;
 }
 
 /** Rises from the bottom on a phone and stands in the middle on anything wider. Features use `Sheet`. */
@@ -40,11 +58,7 @@ export function Dialog({
       <AboveKeyboard
         style={[styles.scrim, centred && styles.centredScrim, { paddingTop: insets.top + space.xl }]}
       >
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
+        <Outside onTap={onClose} />
         <View
           style={[
             styles.panel,

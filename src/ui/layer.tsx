@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { useComposingEscape } from './composition';
 
 interface Props {
   label: string;
@@ -10,6 +11,7 @@ interface Props {
 
 /** Covers the whole window, the system's bars included, and holds the focus. */
 export function Layer({ label, onClose, children }: Props): ReactElement {
+  useComposingEscape();
   return (
     <Modal
       transparent

@@ -1,15 +1,20 @@
-import type { ReactElement, Ref } from 'react';
+import { useRef, type ReactElement, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
   type ViewStyle,
 } from 'react-native';
+import { isSecondTap, noteTouch } from './second-tap';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  onPress: () => void;
+  /** Return the promise of any work: the control takes no other press until that has ended. */
+  onPress: () => unknown;
+  /** For a stepper or an arrow, where each of several quick taps is meant. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
@@ -21,15 +26,29 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
-/** The base of everything that is tapped. */
-export function Touchable({ role = 'button', onPress, style, ...rest }: TouchableProps): ReactElement {
+/** The base of everything that is tapped. A tap happens once: the second of a double tap does nothing. */
+export function Touchable({
+  role = 'button',
+  onPress,
+  repeats,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
+  const isWorking = useRef(false);
+  function press(event?: GestureResponderEvent) {
+    if ((isSecondTap(event) && !repeats) || isWorking.current) return;
+    const work = onPress();
+    if (!(work instanceof Promise)) return;
+    isWorking.current = true;
+    return work.finally(() => (isWorking.current = false));
+  }
   // In a browser the space bar presses only buttons, and a link that has no address takes no Enter.
   const key = role === 'link' ? 'Enter' : ' ';
   const keyboard = role !== 'button' && {
     onKeyDown(event: KeyboardEvent) {
       if (event.key !== key || rest.disabled) return;
       event.preventDefault();
-      onPress();
+      if (!event.repeat) press();
     },
   };
   return (
@@ -37,7 +56,8 @@ export function Touchable({ role = 'button', onPress, style, ...rest }: Touchabl
       {...rest}
       {...keyboard}
       role={role}
-      onPress={() => onPress()}
+      onTouchStart={noteTouch}
+      onPress={press}
       style={({ pressed, hovered }) => [
         style,
         hovered && styles.hovered,

@@ -6,9 +6,9 @@ import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { announceUndo, attempt, offerUndo } from '../outcomes';
-import { OneTapButton } from './one-tap-button';
 
 interface Props {
   item: Item;
@@ -48,7 +48,8 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
   if (session.returnedAt !== null) {
     if (compact || !isOwing) return null;
     return (
-      <OneTapButton
+      <Button
+        snug
         label={t`Balance paid (${balance})`}
         onPress={() => offerUndo(t`Makeup for “${name}” paid`, payBalance())}
       />
@@ -57,7 +58,8 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
   if (session.sentAt !== null && session.sentAt > today) {
     const label = compact ? t`Sent` : t`Sent today`;
     return (
-      <OneTapButton
+      <Button
+        snug
         label={label}
         aria-label={t`Sent today: ${name}`}
         onPress={() => offerUndo(t`“${name}” is on its way to the artist`, change({ sentAt: today }))}
@@ -65,7 +67,8 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
     );
   }
   return (
-    <OneTapButton
+    <Button
+      snug
       label={compact ? t({ message: 'Back', context: 'home from the artist' }) : t`Back from the artist`}
       aria-label={t`Back from the artist: ${name}`}
       onPress={() => attempt(comeBack())}

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import type { Instalment, Item } from '@/domain/types';
-import { OneTapButton } from './one-tap-button';
+import { Button } from '@/ui/button';
 import { usePay } from './use-pay';
 
 export function PayButton({ item, instalment }: { item: Item; instalment: Instalment }): ReactElement {
@@ -11,7 +11,8 @@ export function PayButton({ item, instalment }: { item: Item; instalment: Instal
   const payment = instalmentTitle(item.purchase!, instalment);
   return (
     <>
-      <OneTapButton
+      <Button
+        snug
         label={t({ message: 'Paid', context: 'a button, not a status' })}
         aria-label={t`Paid: ${payment} for ${name}`}
         onPress={() => pay(item, instalment)}

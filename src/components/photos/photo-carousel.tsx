@@ -73,6 +73,7 @@ export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): Reac
               kind="outline"
               label={t`Previous photo`}
               icon={ChevronLeft}
+              repeats
               onPress={() => turn(-1)}
               style={styles.round}
             />
@@ -87,6 +88,7 @@ export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): Reac
               kind="outline"
               label={t`Next photo`}
               icon={ChevronRight}
+              repeats
               onPress={() => turn(1)}
               style={styles.round}
             />

@@ -66,10 +66,17 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
               kind="outline"
               label={t`Previous photo`}
               icon={ChevronLeft}
+              repeats
               onPress={() => turn(-1)}
             />
             <Badge tint="neutral" label={`${index + 1} / ${count}`} />
-            <IconButton kind="outline" label={t`Next photo`} icon={ChevronRight} onPress={() => turn(1)} />
+            <IconButton
+              kind="outline"
+              label={t`Next photo`}
+              icon={ChevronRight}
+              repeats
+              onPress={() => turn(1)}
+            />
           </Row>
         )}
       </View>

@@ -84,6 +84,7 @@ function LayawayFields({ plan, setPlan }: Planning): ReactElement {
             icon={Minus}
             label={t`Fewer payments`}
             disabled={rows.length <= LAYAWAY_PAYMENTS.fewest}
+            repeats
             onPress={shorten}
           />
           <Text variant="strong" aria-live="polite">
@@ -94,6 +95,7 @@ function LayawayFields({ plan, setPlan }: Planning): ReactElement {
             icon={Plus}
             label={t({ message: 'More payments', context: 'raises the number of monthly payments' })}
             disabled={rows.length >= LAYAWAY_PAYMENTS.most}
+            repeats
             onPress={() => setPlan(lengthenLayaway(plan))}
           />
         </Row>
