@@ -45,6 +45,12 @@ const HEAVY_ROOTS = ['lucide-react-native', 'date-fns', 'echarts', '@wuba/react-
   }),
 );
 
+const UNMASKED_AMOUNTS = {
+  name: '@/domain/money',
+  importNames: ['formatAmount', 'formatBareAmount', 'toDecimal'],
+  message: 'A screen writes amounts with useMoney, which obeys "Hide prices".',
+};
+
 const notInHermes = (what) => ({ ...what, message: 'Hermes lacks this. Use it only in a .web file.' });
 const MISSING_INTL = [
   'PluralRules',
@@ -99,6 +105,11 @@ module.exports = defineConfig(
         ),
       ],
     },
+  },
+  {
+    files: ['src/{features,components}/**/*.tsx'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { paths: [...HEAVY_ROOTS, UNMASKED_AMOUNTS] }] },
   },
   {
     files: WITHOUT_REACT.map((layer) => `src/${layer}/**/*.ts`),

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Field, Fields } from '@/domain/field-kinds';
 import { fieldText } from '@/domain/field-text';
-import { useCurrency } from '@/state/snapshot';
+import { PURCHASE_FIELDS } from '@/domain/fields';
+import { PRICE_MASK, useMoney, usePricesHidden } from '@/state/snapshot';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
@@ -37,10 +38,12 @@ interface Props<Shape> {
 
 /** Those fields of a record that have a value. */
 export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): ReactElement | null {
-  const currency = useCurrency();
+  const money = useMoney();
+  const hidesPrices = usePricesHidden();
   const facts = (only ?? (Object.keys(fields) as (keyof Shape)[])).flatMap((key) => {
     const field: Field = fields[key];
-    const value = fieldText(field, of[key], currency);
+    const text = fieldText(field, of[key], money);
+    const value = text && hidesPrices && field === PURCHASE_FIELDS.foreignPrice ? PRICE_MASK : text;
     return value
       ? [<Fact key={String(key)} label={field.label()} value={value} long={field.kind === 'notes'} />]
       : [];

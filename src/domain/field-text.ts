@@ -1,14 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { formatDay, formatInstant } from './days';
 import type { Field } from './field-kinds';
-import { formatAmount } from './money';
+import type { Cents } from './types';
 
 /** A field's value in words; empty where it has none. Lists and photos are for their own components. */
-export function fieldText(field: Field, value: unknown, currency: string): string {
+export function fieldText(field: Field, value: unknown, money: (amount: Cents) => string): string {
   if (value === null || value === false) return '';
   switch (field.kind) {
     case 'amount':
-      return formatAmount(value as number, currency);
+      return money(value as Cents);
     case 'day':
     case 'pastDay':
       return formatDay(value as string);

@@ -25,17 +25,18 @@ export function reminderSubject({ kind, name }: Reminder): string {
   return kind === 'shipping' ? t`Shipping fee for ${name}` : t`Delivery of ${name}`;
 }
 
-/** Worded for the day on which it fires. */
+/** Worded for the day on which it fires. A `mask` stands in for the amount. */
 export function reminderText(
   reminder: Reminder,
   { leadDays, currency }: Pick<Settings, 'leadDays' | 'currency'>,
+  mask?: string,
 ): string {
   const subject = reminderSubject(reminder);
   const when = plural(leadDays, { 0: 'today', 1: 'tomorrow', other: 'in # days' });
   const isDelivery = reminder.kind === 'delivery';
   if (reminder.amount === null)
     return isDelivery ? t`${subject}: expected ${when}` : t`${subject}: due ${when}, amount not known yet`;
-  const amount = formatBareAmount(reminder.amount, currency);
+  const amount = mask ?? formatBareAmount(reminder.amount, currency);
   return isDelivery ? t`${subject} (${amount}): expected ${when}` : t`${subject}: ${amount} due ${when}`;
 }
 

@@ -17,6 +17,8 @@ export interface TextFieldProps
   suggest?: () => readonly string[];
   /** What a tap on a suggestion does, if not fill the field. */
   onSuggestion?: (text: string) => void;
+  /** Stands in for the text until the field has had the focus. */
+  mask?: string;
   ref?: Ref<TextInput>;
 }
 
@@ -38,6 +40,7 @@ export function TextField({
   onChange,
   suggest,
   onSuggestion = onChange,
+  mask,
   ...input
 }: TextFieldProps): ReactElement {
   const box = useInputStyles();
@@ -53,6 +56,7 @@ export function TextField({
         autoComplete="off"
         placeholderTextColor={palette.muted}
         {...input}
+        value={mask && input.value && !offered ? mask : input.value}
         onChangeText={onChange}
         onFocus={() => setOffered(true)}
         style={[box.box, input.multiline && styles.multiline, Boolean(error) && box.invalid, input.style]}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { amountAsTyped, describeAmountProblem, readAmount } from '@/domain/money';
 import type { Cents } from '@/domain/types';
-import { useCurrency } from '@/state/snapshot';
+import { PRICE_MASK, useCurrency, usePricesHidden } from '@/state/snapshot';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
@@ -27,6 +27,7 @@ export function AmountField({ value, onChange, error, ...rest }: Props): ReactEl
     <TextField
       inputMode="decimal"
       placeholder={currency}
+      mask={usePricesHidden() ? PRICE_MASK : undefined}
       {...rest}
       error={error && text && typeof reading === 'string' ? describeAmountProblem(reading) : error}
       value={text}

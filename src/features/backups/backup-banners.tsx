@@ -1,16 +1,12 @@
 import { t } from '@lingui/core/macro';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
+import { SlotBanner } from '@/components/banner-slot';
 import { CHANGE_COUNT } from '@/journal/device-state';
 import { backupPlace } from '@/platform/backup-place';
 import { useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { chooseFolder, saveBackupAsFile } from './actions';
-import { describeOrigin } from './describe';
 import { MergeBanner } from './merge/merge-banner';
 import { useListing } from './own-backups';
 import { previewListed } from './restoring';
@@ -25,27 +21,27 @@ export function BackupBanners(): ReactElement | null {
   if (isSample) return null;
   if (device(CHANGE_COUNT) === 0) {
     return newest ? (
-      <Banner
+      <SlotBanner
+        id={`restore ${newest.id}`}
         tint="blue"
-        icon={ArchiveRestore}
         title={t`There is a backup of your journal`}
-        detail={describeOrigin(newest)}
-      >
-        <Button kind="plain" label={t`Restore it`} onPress={() => previewListed(journal, newest.id)} />
-      </Banner>
+        action={t`Restore it`}
+        onPress={() => previewListed(journal, newest.id)}
+      />
     ) : null;
   }
   return (
     <>
       <MergeBanner />
-      {settings.autoBackup && <TroubleBanner />}
+      {settings.autoBackup && <TroubleBanner inSlot />}
       {backupPlace.kind === 'folder' && items.length >= A_FEW_ITEMS && !device(HAS_LEFT_DEVICE) && (
-        <Banner icon={ShieldAlert} title={t`No backup has left this device yet`}>
-          {backupPlace.choose && (
-            <Button kind="plain" label={t`Choose a folder`} onPress={() => chooseFolder(journal)} />
-          )}
-          <Button kind="plain" label={t`Save a file`} onPress={() => saveBackupAsFile(journal)} />
-        </Banner>
+        <SlotBanner
+          id="backup advice"
+          tint="neutral"
+          title={t`No backup has left this device yet`}
+          action={backupPlace.choose ? t`Choose a folder` : t`Save a file`}
+          onPress={() => (backupPlace.choose ? chooseFolder : saveBackupAsFile)(journal)}
+        />
       )}
     </>
   );

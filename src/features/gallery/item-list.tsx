@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BannerSlot } from '@/components/banner-slot';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
 import { useThumbnailAhead } from '@/components/photos/photo';
@@ -99,7 +100,9 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       ListEmptyComponent={empty}
       ListHeaderComponent={
         <Column gap="s" style={styles.top}>
-          <WhenWhole>{banners}</WhenWhole>
+          <WhenWhole>
+            <BannerSlot>{banners}</BannerSlot>
+          </WhenWhole>
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>
       }

@@ -11,7 +11,7 @@ import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
 import { saveFile } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
 import { useServices } from '@/state/services';
-import { useSettings, useSnapshot } from '@/state/snapshot';
+import { PRICE_MASK, usePricesHidden, useSettings, useSnapshot } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -62,6 +62,7 @@ export function RemindersScreen(): ReactElement {
   const { journal, isSample } = useServices();
   const { items, settings } = useSnapshot();
   const change = useChangeSettings();
+  const mask = usePricesHidden() ? PRICE_MASK : undefined;
   const { reminderFlags } = settings;
   const plan = planReminders(items, settings, journal.now());
   const later = plan.length - MOST_SCHEDULED;
@@ -119,7 +120,7 @@ export function RemindersScreen(): ReactElement {
             key={reminder.id}
             role="link"
             title={formatReminderTime(reminder.at)}
-            detail={reminderText(reminder, settings)}
+            detail={reminderText(reminder, settings, mask)}
             onPress={() => openItem({ id: reminder.itemId })}
           />
         ))}

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
+// eslint-disable-next-line no-restricted-imports -- An example, which is nobody's price.
 import { formatAmount } from '@/domain/money';
 import { fold, matcher } from '@/domain/text';
 import { useSnapshot } from '@/state/snapshot';

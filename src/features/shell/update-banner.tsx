@@ -1,10 +1,8 @@
 import { t } from '@lingui/core/macro';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
+import { SlotBanner } from '@/components/banner-slot';
 import { watchForUpdate } from '@/platform/app-update';
-import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 
 const useUpdate = create<{ restart?: () => void }>(() => ({}));
 
@@ -15,8 +13,13 @@ export function UpdateBanner(): ReactElement | null {
   const { restart } = useUpdate();
   if (!restart) return null;
   return (
-    <Banner tint="blue" icon={Sparkles} title={t`A new version is ready`}>
-      <Button kind="plain" label={t`Restart`} onPress={restart} />
-    </Banner>
+    <SlotBanner
+      id="update"
+      tint="blue"
+      title={t`A new version is ready`}
+      action={t`Restart`}
+      putOffDays={1}
+      onPress={restart}
+    />
   );
 }

@@ -1,17 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { SlotBanner } from '@/components/banner-slot';
 import { countByUrgency } from '@/domain/waiting';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { usePalette } from '@/ui/theme';
-import { radius, space, TARGET } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
 
 function describe(overdue: number, thisWeek: number): string {
   if (overdue === 0)
@@ -22,36 +15,17 @@ function describe(overdue: number, thisWeek: number): string {
 
 /** Leads from the Gallery to Waiting while a payment is late or due within a week. */
 export function DueStrip(): ReactElement | null {
-  const { tints } = usePalette();
   const { items } = useSnapshot();
   const today = useToday();
   const { overdue, thisWeek } = useMemo(() => countByUrgency(items, today), [items, today]);
   if (overdue + thisWeek === 0) return null;
-  const tint = overdue > 0 ? 'red' : 'amber';
   return (
-    <Touchable
-      role="link"
-      style={[styles.strip, { backgroundColor: tints[tint].ground }]}
+    <SlotBanner
+      id={`payments ${overdue} ${thisWeek}`}
+      tint={overdue > 0 ? 'red' : 'amber'}
+      title={describe(overdue, thisWeek)}
+      putOffDays={1}
       onPress={() => router.navigate('/waiting')}
-    >
-      <Icon glyph={Clock} tone={tint} size={18} />
-      <Text variant="label" tone={tint} style={styles.words}>
-        {describe(overdue, thisWeek)}
-      </Text>
-      <Icon glyph={ChevronRight} tone={tint} size={18} />
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.s,
-    minHeight: TARGET,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderRadius: radius.m,
-  },
-  words: { flex: 1 },
-});

@@ -51,17 +51,14 @@ function paidFor(item: Item): Cents | null {
 
 const valueOf = (item: Item) => item.details?.estimatedValue ?? null;
 
-function factsOf({ details, category, purchase, makeup }: Item, currency: string): string {
+function factsOf({ details, category, purchase, makeup }: Item, money: (amount: Cents) => string): string {
   const keys = filledDetails(details).filter((key) => key !== 'estimatedValue');
   const facts = [
-    ...keys.map((key) => [
-      detailLabel(key, category),
-      fieldText(DETAILS_FIELDS[key], details![key], currency),
-    ]),
+    ...keys.map((key) => [detailLabel(key, category), fieldText(DETAILS_FIELDS[key], details![key], money)]),
     [MAKEUP_FIELDS.artist.label(), distinct(makeup.map(({ artist }) => artist).filter(Boolean)).join(', ')],
     ...(['store', 'orderDate', 'orderNumber'] as const).map((key) => [
       PURCHASE_FIELDS[key].label(),
-      fieldText(PURCHASE_FIELDS[key], purchase?.[key] ?? null, currency),
+      fieldText(PURCHASE_FIELDS[key], purchase?.[key] ?? null, money),
     ]),
   ];
   return facts.flatMap(([label, value]) => (value ? `${label}: ${value}` : [])).join(' · ');
@@ -95,7 +92,7 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
     for (const item of group) {
       const photo = item.photoIds[0] && (await embedThumbnail(item.photoIds[0]));
       const picture = photo ? `<img alt="" src="${escape(photo)}">` : '';
-      const words = `<b>${escape(item.name)}</b><small>${escape(factsOf(item, currency))}</small>`;
+      const words = `<b>${escape(item.name)}</b><small>${escape(factsOf(item, money))}</small>`;
       rows.push(
         `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(paidFor(item)), money(valueOf(item)))}</tr>`,
       );

@@ -10,11 +10,11 @@ import {
 } from '@/backup/merge/conflict';
 import type { Choice, Difference, Fact } from '@/backup/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
-import { formatAmount } from '@/domain/money';
 import { unplannedOf } from '@/domain/payments/instalments';
 import { settledOn } from '@/domain/status';
 import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
+import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -36,12 +36,13 @@ const touchesPayments = ({ copies: { here, there } }: Conflict) =>
 
 /** What the chosen payments come to, since rows from two plans can count one payment twice. */
 function PaymentResult({ record, currency }: { record: AnyRecord; currency: string }): ReactElement | null {
+  const money = useMoney();
   const purchase = isItem(record) ? record.purchase : null;
   if (!purchase || purchase.totalPrice === null) return null;
   const excess = -unplannedOf(purchase)!;
-  const total = formatAmount(purchase.totalPrice, currency);
-  const paid = formatAmount(settledOn(purchase), currency);
-  const above = formatAmount(excess, currency);
+  const total = money(purchase.totalPrice, currency);
+  const paid = money(settledOn(purchase), currency);
+  const above = money(excess, currency);
   return (
     <Banner
       tint={excess > 0 ? 'amber' : 'neutral'}
@@ -60,6 +61,7 @@ export function ConflictChoices({
   resolution,
   onChoose,
 }: Props): ReactElement {
+  const money = useMoney();
   const { conflicts, backup } = preview;
   const { deviceName } = backup.record;
   const currency = preview.currency.after;
@@ -69,7 +71,7 @@ export function ConflictChoices({
   const nameOf = (id: Id) =>
     [journal.snapshot, backup].map((side) => side.item(id) ?? side.character(id)).find(Boolean)?.name ??
     t`a removed item`;
-  const wordsOf = (fact: Fact) => factWords(fact, currency, nameOf);
+  const wordsOf = (fact: Fact) => factWords(fact, (amount) => money(amount, currency), nameOf);
   return (
     <Column gap="l">
       <Text variant="small" tone="muted">

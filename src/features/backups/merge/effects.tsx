@@ -4,8 +4,8 @@ import { differencesOf, isItem } from '@/backup/merge/conflict';
 import type { Step } from '@/backup/merge/plan';
 import type { MergePreview } from '@/backup/merge/preview';
 import { CATEGORY_LABELS } from '@/domain/labels';
-import { formatAmount } from '@/domain/money';
 import { DAYS_UNTIL_PURGE as days } from '@/journal/purge';
+import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -36,6 +36,7 @@ function changeRow({ id, before, after }: Step): ReactElement {
 }
 
 export function Cautions({ preview }: { preview: MergePreview }): ReactElement {
+  const money = useMoney();
   const { before, after: currency } = preview.currency;
   const backupCurrency = preview.backup.settings.currency!;
   const { missing } = preview.photos;
@@ -43,7 +44,7 @@ export function Cautions({ preview }: { preview: MergePreview }): ReactElement {
     <Line
       key={item.id}
       name={item.name}
-      detail={`${formatAmount(amount, backupCurrency)} → ${formatAmount(amount, currency)}`}
+      detail={`${money(amount, backupCurrency)} → ${money(amount, currency)}`}
     />
   );
   return (

@@ -2,11 +2,15 @@ import { plural, t } from '@lingui/core/macro';
 import type { Fact } from '@/backup/merge/difference';
 import { fieldText } from '@/domain/field-text';
 import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS } from '@/domain/fields';
-import type { FitMark, Id, Trait } from '@/domain/types';
+import type { Cents, FitMark, Id, Trait } from '@/domain/types';
 import { listOf } from '../describe';
 
 /** Any field's value in words, empty where it has none. `nameOf` knows the records of both sides. */
-export function factWords({ field, value }: Fact, currency: string, nameOf: (id: Id) => string): string {
+export function factWords(
+  { field, value }: Fact,
+  money: (amount: Cents) => string,
+  nameOf: (id: Id) => string,
+): string {
   if (field === ITEM_FIELDS.ocIds) return listOf((value as Id[]).map(nameOf));
   if (field === ITEM_FIELDS.fitMarks)
     return (value as FitMark[]).map((mark) => fitWords(mark, nameOf)).join('\n');
@@ -15,7 +19,7 @@ export function factWords({ field, value }: Fact, currency: string, nameOf: (id:
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
   if (field.kind === 'list') return listOf(value as string[]);
   if (field.kind === 'flag' && !value) return t`No`;
-  if (field.kind !== 'photos') return fieldText(field, value, currency);
+  if (field.kind !== 'photos') return fieldText(field, value, money);
   const count = (value as Id[]).length;
   return plural(count, { one: '# photo', other: '# photos' });
 }

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { formatPeriod, UNDATED } from '@/domain/finance/periods';
 import type { Bar } from '@/domain/finance/spending';
 import { deviceLocale } from '@/platform/region';
-import { useMoney } from '@/state/snapshot';
+import { useMoney, usePricesHidden } from '@/state/snapshot';
 import { Text } from '@/ui/text';
 import { makeStyles, usePalette } from '@/ui/theme';
 import { radius, space, type Palette } from '@/ui/tokens';
@@ -23,7 +23,12 @@ const highestOf = (bars: readonly Bar[]) => Math.max(...bars.map(({ amount }) =>
 const gutterOf = (bars: readonly Bar[]) =>
   (axisNumber.format(Math.ceil(highestOf(bars) / 50)).length + 1) * DIGIT_WIDTH + 4;
 
-function optionOf(bars: readonly Bar[], width: number, palette: Palette): EChartsOption {
+function optionOf(
+  bars: readonly Bar[],
+  width: number,
+  palette: Palette,
+  hidesPrices: boolean,
+): EChartsOption {
   const left = gutterOf(bars);
   const names = (width - left) / bars.length < ROOM_FOR_SHORT_NAME ? 'narrow' : 'short';
   const fontFamily = Platform.select({ web: 'system-ui, sans-serif', default: 'sans-serif' });
@@ -41,7 +46,11 @@ function optionOf(bars: readonly Bar[], width: number, palette: Palette): EChart
       type: 'value',
       splitNumber: 3,
       minInterval: 100,
-      axisLabel: { ...label, formatter: (cents: number) => axisNumber.format(cents / 100) },
+      axisLabel: {
+        ...label,
+        show: !hidesPrices,
+        formatter: (cents: number) => axisNumber.format(cents / 100),
+      },
       splitLine: { lineStyle: { color: palette.line } },
     },
     series: {
@@ -65,7 +74,11 @@ export function BarChart({ bars, caption }: { bars: readonly Bar[]; caption: str
   const money = useMoney();
   const [width, setWidth] = useState(0);
   const [pointed, setPointed] = useState<Bar | null>(null);
-  const option = useMemo(() => optionOf(bars, width, palette), [bars, width, palette]);
+  const hidesPrices = usePricesHidden();
+  const option = useMemo(
+    () => optionOf(bars, width, palette, hidesPrices),
+    [bars, width, palette, hidesPrices],
+  );
   const describe = ({ period, amount }: Bar) => `${formatPeriod(period)}: ${money(amount)}`;
   return (
     <>
