@@ -13,7 +13,7 @@ import type { Glyph } from '@/ui/icon';
 import { CreationFields } from '../creation/creation-fields';
 import { DetailsFields } from '../details/details-fields';
 import { MakeupFields } from '../makeup/makeup-fields';
-import { PurchaseFields } from '../purchase/purchase-fields';
+import { PurchaseFields } from '@/components/purchase/purchase-fields';
 import { SaleFields } from '../sale/sale-fields';
 import { WishFields } from '../wish/wish-fields';
 

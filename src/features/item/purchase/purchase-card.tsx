@@ -16,8 +16,8 @@ import { Card } from '@/ui/card';
 import { Column, Row, SideBySide } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { CancelSheet } from './cancel-sheet';
-import { SavedPayments } from './saved-payments';
+import { CancelSheet } from '@/components/purchase/cancel-sheet';
+import { SavedPayments } from '@/components/purchase/saved-payments';
 
 interface Props {
   item: Item;

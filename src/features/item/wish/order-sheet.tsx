@@ -9,7 +9,7 @@ import { asOrdered } from '@/domain/wishes';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { PurchaseFields } from '../purchase/purchase-fields';
+import { PurchaseFields } from '@/components/purchase/purchase-fields';
 
 interface Props {
   item: Item;

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { attempt } from '@/components/outcomes';
-import { usePay } from '@/components/payments/use-pay';
-import { usePurchaseEdit } from '@/components/payments/use-purchase-edit';
+import { attempt } from '../outcomes';
+import { usePay } from '../payments/use-pay';
+import { usePurchaseEdit } from '../payments/use-purchase-edit';
 import {
   changeInstalment,
   instalmentTitle,

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useReminderNote } from '@/components/reminder-note';
+import { useReminderNote } from '../reminder-note';
 import { daysBetween, formatDay, isDay } from '@/domain/days';
 import { instalmentTitle, isAmount } from '@/domain/payments/instalments';
 import type { Day, Instalment, Purchase } from '@/domain/types';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { FormField } from '@/components/form/form-field';
-import { AmountSheet } from '@/components/payments/amount-sheet';
+import { FormField } from '../form/form-field';
+import { AmountSheet } from '../payments/amount-sheet';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { putRow, removeRow } from '@/domain/payments/plan';
 import type { Instalment, Item } from '@/domain/types';

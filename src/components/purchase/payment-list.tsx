@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
-import { attempt } from '@/components/outcomes';
+import { attempt } from '../outcomes';
 import { nextKindOf, remainderOf, unplannedOf } from '@/domain/payments/instalments';
 import { newInstalment } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';

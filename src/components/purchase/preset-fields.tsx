@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { AmountField } from '@/components/form/amount-field';
+import { AmountField } from '../form/amount-field';
 import { priceRowsOf } from '@/domain/payments/instalments';
 import {
   choosePreset,
