@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
-import { ItemLink, type ItemLinkProps } from './item-tile';
+import { DIMMED, ItemLink, type ItemLinkProps } from './item-tile';
 import { Cover } from './photos/cover';
 import { StatusBadges } from './status-badges';
 
@@ -24,8 +24,8 @@ export function ItemRow({ detail, figure, action, ...link }: Props): ReactElemen
     <Row wrap style={styles.row}>
       <ItemLink {...link} style={styles.link}>
         {selected !== undefined && <Tick checked={selected} />}
-        <View style={styles.picture}>
-          <Cover photoId={item.photoIds[0]} category={item.category} seed={item.id} />
+        <View style={[styles.picture, item.sale && DIMMED]}>
+          <Cover of={item} />
         </View>
         <Row wrap grow gap="m" style={styles.line}>
           <Column gap="none" style={styles.words}>
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.s,
   },
-  picture: { width: 52, height: 52, borderRadius: radius.m, overflow: 'hidden' },
+  picture: { width: 45, height: 60, borderRadius: radius.s, overflow: 'hidden' },
   line: { rowGap: 2 },
   words: { gap: 2, flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112) },
 });

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Item } from '@/domain/types';
+import { useToday } from '@/state/today';
+import { Badge } from '@/ui/badge';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
-import { Cover } from './photos/cover';
-import { StatusBadges } from './status-badges';
+import { Cover, PORTRAIT } from './photos/cover';
+import { badgesOf } from './status-badges';
 
 export const openItem = ({ id }: Pick<Item, 'id'>): void => router.push(`/item/${id}`);
 
@@ -39,41 +41,55 @@ export function ItemLink({
   );
 }
 
+/** For the picture of what was sold. */
+export const DIMMED: ViewStyle = { opacity: 0.45 };
+
 export function ItemTile(props: ItemLinkProps): ReactElement {
   const { item, selected } = props;
+  const [status, alarm] = badgesOf(item, useToday());
   return (
     <ItemLink {...props} style={styles.tile}>
-      {/* First for screen readers, and drawn under the picture. */}
-      <Text variant="label" numberOfLines={1}>
+      <View style={[styles.picture, item.sale && DIMMED]}>
+        <Cover of={item} />
+      </View>
+      <Text variant="label" tone={item.sale ? 'muted' : 'text'} numberOfLines={1}>
         {item.name}
       </Text>
-      <View style={styles.picture}>
-        <Cover photoId={item.photoIds[0]} category={item.category} seed={item.id} />
-        <View style={styles.badges}>
-          <StatusBadges item={item} />
+      {/* Most things are simply owned, so that is said softly and what waits stands out. */}
+      <Text
+        variant="caption"
+        tone={QUIET_TINTS.includes(status!.tint) ? 'muted' : status!.tint}
+        numberOfLines={1}
+        style={styles.status}
+      >
+        {status!.label}
+      </Text>
+      {alarm && (
+        <View style={styles.alarm}>
+          <Badge {...alarm} />
         </View>
-        {selected !== undefined && (
-          <View style={styles.tick}>
-            <Tick checked={selected} />
-          </View>
-        )}
-      </View>
+      )}
+      {selected !== undefined && (
+        <View style={styles.tick}>
+          <Tick checked={selected} />
+        </View>
+      )}
     </ItemLink>
   );
 }
 
+const QUIET_TINTS = ['green', 'neutral'];
+
 const styles = StyleSheet.create({
-  tile: { flexDirection: 'column-reverse', gap: 6, borderRadius: radius.s },
+  tile: { borderRadius: radius.s },
   // In a browser the picture rounds its own corners, which paints faster than a clip.
-  picture: { aspectRatio: 1, borderRadius: radius.l, overflow: Platform.OS === 'web' ? 'visible' : 'hidden' },
-  badges: {
-    position: 'absolute',
-    left: space.s,
-    right: space.s,
-    bottom: space.s,
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    gap: space.xs,
+  picture: {
+    aspectRatio: PORTRAIT,
+    marginBottom: 6,
+    borderRadius: radius.m,
+    overflow: Platform.OS === 'web' ? 'visible' : 'hidden',
   },
+  status: { fontWeight: '400' },
+  alarm: { position: 'absolute', top: space.s, left: space.s },
   tick: { position: 'absolute', top: space.s, right: space.s },
 });

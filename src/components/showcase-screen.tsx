@@ -1,34 +1,43 @@
 import { t } from '@lingui/core/macro';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Character, Item } from '@/domain/types';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { goBack, Page } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, useRoom } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { PhotoCarousel, type Pictures } from './photos/photo-carousel';
+import { PORTRAIT } from './photos/cover';
+import { PhotoCarousel } from './photos/photo-carousel';
 import { PhotoViewer } from './photos/photo-viewer';
 
-const PAST_PICTURE = 240;
+/** Of the window's height, so that the name shows under a tall photo. */
+const MOST_PICTURE = 0.6;
+const DRAWING_HEIGHT = 240;
+const BAR_HEIGHT = 60;
 const ROOM_FOR_TWO_COLUMNS = 720;
 
 interface Props {
   title: string;
-  pictures: Pictures;
+  /** Whose photos lead the page. */
+  pictured: Item | Character;
   onEdit: () => void;
   children: ReactNode;
 }
 
 /** The page of an item or a character. Its pictures lead: on top, or beside the rest where there is room. */
-export function ShowcaseScreen({ title, pictures, onEdit, children }: Props): ReactElement {
+export function ShowcaseScreen({ title, pictured, onEdit, children }: Props): ReactElement {
   const styles = useStyles();
   const isWide = useRoom() >= ROOM_FOR_TWO_COLUMNS;
   // Held here, so that the zoom stays open when a turn of the device moves the pictures.
   const [zoomed, setZoomed] = useState<number | null>(null);
-  const picture = <PhotoCarousel {...pictures} name={title} onZoom={setZoomed} />;
+  const picture = <PhotoCarousel of={pictured} name={title} onZoom={setZoomed} />;
+  const { width, height } = useWindowDimensions();
+  const pictureHeight =
+    pictured.photoIds.length > 0 ? Math.min(width / PORTRAIT, height * MOST_PICTURE) : DRAWING_HEIGHT;
   const [isScrolled, setScrolled] = useState(false);
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;
@@ -54,10 +63,12 @@ export function ShowcaseScreen({ title, pictures, onEdit, children }: Props): Re
           style={styles.body}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={50}
-          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > PAST_PICTURE)}
+          onScroll={({ nativeEvent }) =>
+            setScrolled(nativeEvent.contentOffset.y > pictureHeight - BAR_HEIGHT)
+          }
           contentContainerStyle={{ paddingBottom }}
         >
-          {!isWide && <View style={styles.pictureAbove}>{picture}</View>}
+          {!isWide && <View style={{ height: pictureHeight }}>{picture}</View>}
           <Column gap="l" style={[styles.words, !isWide && styles.wordsBelow]}>
             <Text variant="title" level={1} selectable style={styles.title}>
               {title}
@@ -69,7 +80,7 @@ export function ShowcaseScreen({ title, pictures, onEdit, children }: Props): Re
       {zoomed !== null && (
         <PhotoViewer
           label={title}
-          photoIds={pictures.photoIds}
+          photoIds={pictured.photoIds}
           first={zoomed}
           onClose={() => setZoomed(null)}
         />
@@ -88,13 +99,12 @@ const useStyles = makeStyles((palette) => ({
   columns: { flexDirection: 'row', gap: space.s, paddingLeft: space.l },
   pictureBeside: {
     width: '42%',
-    aspectRatio: 4 / 5,
+    aspectRatio: PORTRAIT,
     maxHeight: '96%',
     alignSelf: 'flex-start',
     borderRadius: radius.xl,
     overflow: 'hidden',
   },
-  pictureAbove: { width: '100%', aspectRatio: 1.1, maxHeight: 480 },
   words: { paddingHorizontal: space.l },
   wordsBelow: { paddingTop: space.l },
   title: { marginBottom: -space.s },

@@ -16,7 +16,8 @@ const TINTS: Record<Status, Tint> = {
   sold: 'neutral',
 };
 
-function badgesOf(item: Item, today: Day): { label: string; tint: Tint }[] {
+/** The status first, then whatever else is urgent. */
+export function badgesOf(item: Item, today: Day): { label: string; tint: Tint }[] {
   const shelf = shelfOf(item);
   if (shelf === 'wishlist') return [{ label: t`Wish`, tint: 'accent' }];
   if (shelf === 'cancelled') return [{ label: t`Cancelled`, tint: 'neutral' }];

@@ -1,4 +1,4 @@
-import type { Settings } from './settings';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { nextDueDate, priceOf } from './status';
 import { byName, compareText } from './text';
 import type { Item } from './types';
@@ -22,7 +22,7 @@ export function inNameOrder(items: readonly Item[], earlier: readonly Item[]): I
   return [...unchanged, ...fresh].sort(byName);
 }
 
-/** Blank values come last in both directions. Equal ones keep their order. */
+/** Blank values come last in both directions. Equal ones keep their order. Selling is an update, but puts nothing first. */
 export function sortItems(
   items: readonly Item[],
   key: Settings['sortKey'],
@@ -32,8 +32,9 @@ export function sortItems(
   const compare = (key === 'name' ? compareText : comparePlainly) as typeof comparePlainly;
   const compareValues = (a: Value, b: Value) =>
     a === null || b === null ? Number(a === null) - Number(b === null) : sign * compare(a, b);
+  const putsSoldLast = key === DEFAULT_SETTINGS.sortKey && direction === DEFAULT_SETTINGS.sortDir;
   return items
-    .map((item) => ({ item, value: SORT_VALUES[key](item) }))
-    .sort((a, b) => compareValues(a.value, b.value))
+    .map((item) => ({ item, value: SORT_VALUES[key](item), rank: putsSoldLast && item.sale ? 1 : 0 }))
+    .sort((a, b) => a.rank - b.rank || compareValues(a.value, b.value))
     .map(({ item }) => item);
 }

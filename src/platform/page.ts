@@ -20,3 +20,8 @@ export function onShortcut(_key: string, _action: () => void): () => void {
 export function holdPage(_onBack: () => void): () => void {
   return () => {};
 }
+
+/** Hides the browser's own bars, and calls `onLeave` if the collector brings them back. Returns the way to stop. */
+export function fillScreen(_onLeave: () => void): () => void {
+  return () => {};
+}

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { logged } from './log';
 import type * as Page from './page';
 
 export const applyColorScheme: typeof Page.applyColorScheme = (theme, background) => {
@@ -43,4 +44,16 @@ addEventListener('popstate', (event) => {
 export const holdPage: typeof Page.holdPage = (onBack) => {
   held = { state: history.state, href: location.href, onBack };
   return () => void (held = null);
+};
+
+export const fillScreen: typeof Page.fillScreen = (onLeave) => {
+  const leave = () => document.fullscreenElement || onLeave();
+  // An iPhone's browser has no full screen, and none allows it without a tap just before.
+  if (document.fullscreenEnabled && navigator.userActivation.isActive)
+    document.documentElement.requestFullscreen().catch(logged('full screen'));
+  document.addEventListener('fullscreenchange', leave);
+  return () => {
+    document.removeEventListener('fullscreenchange', leave);
+    if (document.fullscreenElement) document.exitFullscreen().catch(logged('full screen'));
+  };
 };

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { afterDialog } from '@/platform/after-dialog';
 import type { Glyph } from './icon';
 import { Column } from './layout';
@@ -16,10 +16,12 @@ interface Props {
   title: string;
   entries: readonly MenuEntry[];
   onClose: () => void;
+  /** Settings under the actions, which leave the sheet open. */
+  children?: ReactNode;
 }
 
 /** A sheet of actions, which closes when one is chosen. */
-export function Menu({ title, entries, onClose }: Props): ReactElement {
+export function Menu({ title, entries, onClose, children }: Props): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
       <Column gap="xs">
@@ -34,6 +36,7 @@ export function Menu({ title, entries, onClose }: Props): ReactElement {
             }}
           />
         ))}
+        {children}
       </Column>
     </Sheet>
   );

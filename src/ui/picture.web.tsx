@@ -10,11 +10,24 @@ const FILL = {
 } as const;
 
 /** Keyed by its address, so that a recycled tile never shows the last item's picture. */
-export function Picture({ uri, fit, ground }: PictureProps): ReactElement {
-  const style = { ...FILL, objectFit: fit, background: ground };
-  return uri ? (
-    <img key={uri} src={uri} alt="" draggable={false} decoding="async" style={style} />
-  ) : (
-    <div style={style} />
+export function Picture({ uri, fit, position, blur, ground, onAspect }: PictureProps): ReactElement {
+  const style = {
+    ...FILL,
+    objectFit: fit,
+    objectPosition: position && `${position.left}% ${position.top}%`,
+    filter: blur ? `blur(${blur}px)` : undefined,
+    background: ground,
+  };
+  if (!uri) return <div style={style} />;
+  return (
+    <img
+      key={uri}
+      src={uri}
+      alt=""
+      draggable={false}
+      decoding="async"
+      style={style}
+      onLoad={onAspect && (({ currentTarget: image }) => onAspect(image.naturalWidth / image.naturalHeight))}
+    />
   );
 }

@@ -19,6 +19,10 @@ export function ThemeProvider({ theme, children }: Props): ReactElement {
   return <PaletteContext value={palette}>{children}</PaletteContext>;
 }
 
+export function AlwaysDark({ children }: { children: ReactNode }): ReactElement {
+  return <PaletteContext value={DARK}>{children}</PaletteContext>;
+}
+
 export const usePalette = (): Palette => use(PaletteContext);
 
 /** Makes a hook that gives the styles for the present theme. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BackupBanners } from '@/features/backups/backup-banners';
+import { RestoreButton } from '@/features/backups/restore-button';
 import { GalleryScreen } from '@/features/gallery/gallery-screen';
 import { TrySampleButton } from '@/features/sample/try-sample-button';
 import { UpdateBanner } from '@/features/shell/update-banner';
@@ -13,7 +14,12 @@ const banners = (
   </>
 );
 
-const starters = <TrySampleButton />;
+const starters = (
+  <>
+    <TrySampleButton />
+    <RestoreButton />
+  </>
+);
 
 export default function Gallery(): ReactElement {
   return <GalleryScreen banners={banners} starters={starters} />;

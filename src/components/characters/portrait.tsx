@@ -17,7 +17,7 @@ export function Portrait({
   const face = faceOf(character, linkedTo(character.id, items));
   return (
     <View style={[{ overflow: 'hidden' }, style]}>
-      <Cover photoId={face.photoIds[0]} category="head" seed={face.id} />
+      <Cover of={face} />
     </View>
   );
 }

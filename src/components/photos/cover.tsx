@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import type { Category, Id } from '@/domain/types';
+import type { Character, Item } from '@/domain/types';
 import { CategoryDrawing } from '../drawings/category-drawing';
 import { Photo } from './photo';
 
-interface Props {
-  photoId: Id | undefined;
-  category: Category;
-  seed: Id;
+/** The shape of a tile: that of a phone's photo, held upright. */
+export const PORTRAIT: number = 3 / 4;
+
+export function StandIn({ of }: { of: Item | Character }): ReactElement {
+  return <CategoryDrawing category={'category' in of ? of.category : 'head'} seed={of.id} />;
 }
 
-/** Fills its parent with a thumbnail, or with a drawing where there is no photo. */
-export function Cover({ photoId, ...drawn }: Props): ReactElement {
-  const drawing = <CategoryDrawing {...drawn} />;
+/** Fills its parent with the thumbnail of a record's first photo, or with a drawing where there is none. */
+export function Cover({ of }: { of: Item | Character }): ReactElement {
+  const [photoId] = of.photoIds;
+  const drawing = <StandIn of={of} />;
   return photoId ? <Photo id={photoId} missing={drawing} /> : drawing;
 }

@@ -3,37 +3,49 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
-import type { Category, Id } from '@/domain/types';
+import type { Character, Id, Item } from '@/domain/types';
 import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { makeStyles, useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { CategoryDrawing } from '../drawings/category-drawing';
-import { Cover } from './cover';
+import { StandIn } from './cover';
 import { Photo } from './photo';
 import { describePhoto } from './photo-viewer';
 
-export interface Pictures {
-  photoIds: readonly Id[];
-  category: Category;
-  seed: Id;
+const BACKDROP_BLUR = 28;
+
+/** The whole photo, on a blur of itself where its shape leaves room. */
+function WholePhoto({ id, isNear }: { id: Id; isNear: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.backdrop}>
+        <Photo id={id} blur={BACKDROP_BLUR} />
+      </View>
+      {/* The thumbnail is at hand, and shows until the photo is. */}
+      <Photo id={id} fit="contain" />
+      {isNear && <Photo id={id} size="full" fit="contain" />}
+    </>
+  );
 }
 
-interface Props extends Pictures {
+interface Props {
+  of: Item | Character;
   name: string;
   onZoom: (index: number) => void;
 }
 
 /** Fills its parent. */
-export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): ReactElement {
+export function PhotoCarousel({ of, name, onZoom }: Props): ReactElement {
+  const { photoIds } = of;
   const styles = useStyles();
   const isWide = useIsWide();
   const pager = useRef<ScrollView>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(0);
   const count = photoIds.length;
-  if (count === 0) return <CategoryDrawing {...drawn} />;
+  if (count === 0) return <StandIn of={of} />;
   const turn = async (step: number) =>
     pager.current?.scrollTo({
       x: ((page + step + count) % count) * size.width,
@@ -44,8 +56,6 @@ export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): Reac
       style={StyleSheet.absoluteFill}
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
-      {/* The thumbnail is at hand, and shows until the photo is. */}
-      <Cover photoId={photoIds[0]} {...drawn} />
       <ScrollView
         ref={pager}
         horizontal
@@ -58,11 +68,10 @@ export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): Reac
           <Touchable
             key={id}
             aria-label={describePhoto(name, index, count)}
-            style={size}
+            style={[size, styles.page]}
             onPress={() => onZoom(index)}
           >
-            {index > 0 && <Photo id={id} />}
-            {Math.abs(index - page) <= 1 && <Photo id={id} size="full" />}
+            <WholePhoto id={id} isNear={Math.abs(index - page) <= 1} />
           </Touchable>
         ))}
       </ScrollView>
@@ -100,6 +109,9 @@ export function PhotoCarousel({ photoIds, name, onZoom, ...drawn }: Props): Reac
 }
 
 const useStyles = makeStyles((palette) => ({
+  page: { overflow: 'hidden' },
+  // Larger than the page, since a blur fades at its edges.
+  backdrop: { position: 'absolute', inset: -2 * BACKDROP_BLUR, opacity: 0.7 },
   controls: { position: 'absolute', left: space.m, right: space.m, bottom: space.m },
   centred: { justifyContent: 'center' },
   round: { borderRadius: radius.round },

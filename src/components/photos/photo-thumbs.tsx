@@ -4,6 +4,7 @@ import type { Id } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { PORTRAIT } from './cover';
 import { Photo } from './photo';
 import { describePhoto, PhotoViewer } from './photo-viewer';
 
@@ -30,6 +31,6 @@ export function PhotoThumbs({ photoIds, label }: { photoIds: readonly Id[]; labe
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, borderRadius: radius.m, overflow: 'hidden' },
+  frame: { aspectRatio: PORTRAIT, borderRadius: radius.m, overflow: 'hidden' },
   more: { position: 'absolute', right: space.s, bottom: space.s },
 });

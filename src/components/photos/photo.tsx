@@ -1,6 +1,7 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { cropAround, USUAL_FOCUS, type Point } from '@/domain/focus';
 import type { Id } from '@/domain/types';
 import type { PhotoSize } from '@/platform/photos/store';
 import { useServices } from '@/state/services';
@@ -34,19 +35,38 @@ export function useThumbnailAhead(id: Id | undefined): void {
   }, [photos, id]);
 }
 
-interface Props {
+interface Props extends Pick<PictureProps, 'blur' | 'onAspect'> {
   id: Id;
   size?: PhotoSize;
   fit?: PictureProps['fit'];
+  /** What a crop keeps. */
+  focus?: Point;
   /** Shown if the photo has no file. */
   missing?: ReactElement;
 }
 
 /** Fills its parent. */
-export function Photo({ id, size = 'thumbnail', fit = 'cover', missing }: Props): ReactElement {
+export function Photo({
+  id,
+  size = 'thumbnail',
+  fit = 'cover',
+  focus = USUAL_FOCUS,
+  missing,
+  ...picture
+}: Props): ReactElement {
   const uri = usePhotoAddress(id, size);
   const { ground } = usePalette().tints.neutral;
-  if (uri !== null) return <Picture uri={uri} fit={fit} ground={size === 'thumbnail' ? ground : undefined} />;
+  const isCropped = fit === 'cover';
+  if (uri !== null)
+    return (
+      <Picture
+        {...picture}
+        uri={uri}
+        fit={fit}
+        position={isCropped ? cropAround(focus) : undefined}
+        ground={isCropped ? ground : undefined}
+      />
+    );
   return (
     missing ?? (
       <View style={[StyleSheet.absoluteFill, styles.missing, { backgroundColor: ground }]}>

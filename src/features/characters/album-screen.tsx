@@ -4,7 +4,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Cover } from '@/components/photos/cover';
+import { CategoryDrawing } from '@/components/drawings/category-drawing';
 import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
 import { matcher } from '@/domain/text';
 import { onShortcut } from '@/platform/page';
@@ -27,7 +27,7 @@ function EmptyAlbum(): ReactElement {
     <EmptyState
       picture={
         <View style={styles.cameo}>
-          <Cover photoId={undefined} category="head" seed="album" />
+          <CategoryDrawing category="head" seed="album" />
         </View>
       }
       title={t`Create your first character`}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Cover } from '@/components/photos/cover';
+import { CategoryDrawing } from '@/components/drawings/category-drawing';
 import { NO_FILTER } from '@/domain/filter';
 import { shelvesOf } from '@/domain/shelves';
 import { useGallery } from '@/state/gallery';
@@ -25,7 +25,7 @@ const cabinet = (
 function Picture({ category, tilt }: { category: 'wig' | 'head' | 'clothes'; tilt: number }): ReactElement {
   return (
     <View style={[styles.picture, tilt === 0 ? styles.middle : { transform: [{ rotate: `${tilt}deg` }] }]}>
-      <Cover photoId={undefined} category={category} seed={category} />
+      <CategoryDrawing category={category} seed={category} />
     </View>
   );
 }
@@ -61,8 +61,8 @@ export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElemen
       message={t`Add a head, a wig or a whole preorder. It all stays on this device.`}
     >
       <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} />
-      <Button label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
       {starters}
+      <Button kind="plain" label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
     </EmptyState>
   );
 }

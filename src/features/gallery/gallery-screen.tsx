@@ -19,6 +19,7 @@ import { ItemList } from './item-list';
 import { useSearchWarmup } from './search-warmup';
 import { useSelection } from './selection/selection';
 import { SelectionBar } from './selection/selection-bar';
+import { SlidingBar } from './sliding-bar';
 
 interface Props {
   /** What other features have to say, above the items. */
@@ -44,8 +45,9 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
   useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
   return (
     <Page title={t`Gallery`}>
-      <GalleryHeader shown={items.length} />
-      <ItemList items={items} banners={banners} empty={empty} />
+      <SlidingBar bar={<GalleryHeader shown={items} />}>
+        {(under) => <ItemList {...under} items={items} banners={banners} empty={empty} />}
+      </SlidingBar>
       {isSelecting ? (
         <SelectionBar shown={items} />
       ) : (

@@ -1,22 +1,29 @@
+import { plural } from '@lingui/core/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BannerSlot } from '@/components/banner-slot';
+import { useDeviceValue } from '@/components/device-value';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
 import { useThumbnailAhead } from '@/components/photos/photo';
 import { WhenWhole } from '@/components/when-whole';
+import { groupItems, type Group } from '@/domain/groups';
 import type { Settings } from '@/domain/settings';
+import { shelvesOf } from '@/domain/shelves';
 import { priceOf } from '@/domain/status';
 import type { Id, Item } from '@/domain/types';
 import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
-import { useMoney } from '@/state/snapshot';
-import { Column } from '@/ui/layout';
+import { useMoney, useSnapshot } from '@/state/snapshot';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { useColumnCount } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { TableHeading, TableRow } from './item-table';
 import { toggleSelected, useSelection } from './selection/selection';
+import type { UnderBar } from './sliding-bar';
+import { GROUPING, SMALL_TILES } from './view-options';
 
 function PricedRow(props: ItemLinkProps): ReactElement {
   const money = useMoney();
@@ -26,6 +33,8 @@ function PricedRow(props: ItemLinkProps): ReactElement {
 
 const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
 const ROWS_AHEAD = 2;
+const TILE = 176;
+const SMALL_TILE = 116;
 
 interface CellProps {
   item: Item;
@@ -59,39 +68,76 @@ const DRAWING = {
   maintainVisibleContentPosition: { disabled: true },
 };
 
-interface Props {
+type Entry = Item | Group;
+
+const isGroup = (entry: Entry | undefined): entry is Group => entry !== undefined && 'items' in entry;
+const typeOf = (entry: Entry) => (isGroup(entry) ? 'group' : 'item');
+const coverOf = (entry: Entry | undefined) => (isGroup(entry) ? undefined : entry?.photoIds[0]);
+
+function spanGroups(layout: { span?: number }, entry: Entry, _index: number, columns: number) {
+  layout.span = isGroup(entry) ? columns : 1;
+}
+
+function GroupHeading({ title, items }: Group): ReactElement {
+  return (
+    <Row style={[styles.cell, styles.group]}>
+      <Text variant="heading" level={2} numberOfLines={1} style={styles.groupTitle}>
+        {title}
+      </Text>
+      <Text variant="small" tone="muted">
+        {items.length}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props extends UnderBar {
   items: readonly Item[];
   banners: ReactNode;
   empty: ReactElement;
 }
 
-export function ItemList({ items, banners, empty }: Props): ReactElement {
+export function ItemList({ items, banners, empty, inset, onScroll }: Props): ReactElement {
   const viewMode = useArrangement('viewMode');
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const asked = useGallery();
-  const tilesAcross = useColumnCount();
+  const { characters, items: all, isWhole } = useSnapshot();
+  const [grouping] = useDeviceValue(GROUPING);
+  const [isSmall] = useDeviceValue(SMALL_TILES);
+  const entries = useMemo<readonly Entry[]>(() => {
+    if (grouping === 'none') return items;
+    // The first items of a large journal would make groups that then jump.
+    return isWhole ? groupItems(items, grouping, characters).flatMap((group) => [group, ...group.items]) : [];
+  }, [items, grouping, characters, isWhole]);
+  const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
   const rowsAcross = useColumnCount(384, 1);
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlashListRef<Entry>>(null);
   const renderItem = useCallback(
-    ({ item, index }: { item: Item; index: number }) => (
-      <Cell
-        item={item}
-        comingPhotoId={viewMode === 'grid' ? items[index + ROWS_AHEAD * columns]?.photoIds[0] : undefined}
-        viewMode={viewMode}
-        isSpaced={viewMode === 'list' && columns > 1}
-      />
-    ),
-    [items, viewMode, columns],
+    ({ item, index }: { item: Entry; index: number }) =>
+      isGroup(item) ? (
+        <GroupHeading {...item} />
+      ) : (
+        <Cell
+          item={item}
+          comingPhotoId={viewMode === 'grid' ? coverOf(entries[index + ROWS_AHEAD * columns]) : undefined}
+          viewMode={viewMode}
+          isSpaced={viewMode === 'list' && columns > 1}
+        />
+      ),
+    [entries, viewMode, columns],
   );
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
   return (
     <FlashList
       // A list that was kept would leave gaps where the other layout's rows were taller.
-      key={viewMode}
+      key={`${viewMode} ${grouping} ${isSmall}`}
       ref={list}
-      data={items}
+      data={entries}
+      getItemType={typeOf}
+      overrideItemLayout={grouping === 'none' ? undefined : spanGroups}
+      onScroll={onScroll}
       numColumns={columns}
       renderItem={renderItem}
       {...DRAWING}
@@ -99,10 +145,13 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       contentContainerStyle={styles.list}
       ListEmptyComponent={empty}
       ListHeaderComponent={
-        <Column gap="s" style={styles.top}>
+        <Column gap="none" style={[styles.cell, { paddingTop: inset }]}>
           <WhenWhole>
             <BannerSlot>{banners}</BannerSlot>
           </WhenWhole>
+          <Text variant="small" tone="muted" aria-live="polite">
+            {items.length < shelvesOf(all)[asked.shelf].length && plural(items.length, { other: '# shown' })}
+          </Text>
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>
       }
@@ -115,8 +164,9 @@ const CLEAR_OF_ADD_BUTTON = 88;
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.l - GUTTER, paddingBottom: CLEAR_OF_ADD_BUTTON },
-  top: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
   cell: { paddingHorizontal: GUTTER },
   spaced: { paddingRight: space.xxl },
   tile: { paddingVertical: GUTTER },
+  group: { alignItems: 'baseline', paddingTop: space.m },
+  groupTitle: { flexShrink: 1 },
 });

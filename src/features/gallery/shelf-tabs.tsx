@@ -1,12 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { shelvesOf } from '@/domain/shelves';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
-import { space, TARGET } from '@/ui/tokens';
+import { TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { stopSelecting } from './selection/selection';
 
@@ -16,19 +17,24 @@ const LABELS = {
   cancelled: (count: number) => plural(count, { other: '# cancelled' }),
 };
 
-/** The shelves with their counts, and how many of the open one's items match. */
-export function ShelfTabs({ shown }: { shown: number }): ReactElement {
+/** The shelves with their counts, in the room that the header leaves. */
+export function ShelfTabs(): ReactElement {
   const styles = useStyles();
   const open = useGallery((gallery) => gallery.shelf);
   const { items, isWhole } = useSnapshot();
   const shelves = shelvesOf(items);
-  if (!isWhole) return <Row style={styles.tab} />;
+  if (!isWhole) return <Row grow />;
   const offered = (['collection', 'wishlist', 'cancelled'] as const).filter(
     (shelf) => shelf !== 'cancelled' || shelf === open || shelves.cancelled.length > 0,
   );
   return (
-    <Row spread>
-      <Row wrap gap="l" role="tablist" aria-label={t`Shelves`} style={styles.tabs}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
+      <Row gap="m" role="tablist" aria-label={t`Shelves`}>
         {offered.map((shelf) => (
           <Touchable
             key={shelf}
@@ -50,16 +56,13 @@ export function ShelfTabs({ shown }: { shown: number }): ReactElement {
           </Touchable>
         ))}
       </Row>
-      <Text variant="small" tone="muted" aria-live="polite">
-        {shown < shelves[open].length && plural(shown, { other: '# shown' })}
-      </Text>
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
-  tabs: { flexShrink: 1, rowGap: 0 },
-  tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingBottom: space.xs },
+  line: { flex: 1 },
+  tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingTop: 6, outlineOffset: -2 },
   label: { alignSelf: 'flex-start', paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   open: { borderColor: palette.accent },
 }));

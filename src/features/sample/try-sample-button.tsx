@@ -13,6 +13,6 @@ async function enterSample(own: Journal) {
 export function TrySampleButton(): ReactElement | null {
   const { journal, isSample } = useServices();
   return isSample ? null : (
-    <Button kind="plain" label={t`Try a sample collection`} onPress={() => attempt(enterSample(journal))} />
+    <Button label={t`Try a sample collection`} onPress={() => attempt(enterSample(journal))} />
   );
 }

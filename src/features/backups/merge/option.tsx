@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Fact } from '@/backup/merge/difference';
-import { Cover } from '@/components/photos/cover';
+import { Photo } from '@/components/photos/photo';
 import type { Id } from '@/domain/types';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -28,7 +28,7 @@ function Pictures({ photoIds }: { photoIds: Id[] }): ReactElement {
     <Row wrap gap="xs">
       {photoIds.map((id) => (
         <View key={id} style={styles.picture}>
-          <Cover photoId={id} category="head" seed={id} />
+          <Photo id={id} />
         </View>
       ))}
     </Row>

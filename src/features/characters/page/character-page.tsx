@@ -57,11 +57,7 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   const head = parts.current.head[0]?.details;
   const sculpt = [head?.maker, head?.sculpt].filter(Boolean).join(' ');
   return (
-    <ShowcaseScreen
-      title={name}
-      pictures={{ photoIds: face.photoIds, category: 'head', seed: face.id }}
-      onEdit={() => router.push(`/character/${id}/edit`)}
-    >
+    <ShowcaseScreen title={name} pictured={face} onEdit={() => router.push(`/character/${id}/edit`)}>
       <Column gap="s">
         <Text variant="small" tone="muted">
           {[sculpt, head?.scale, describePartCount(linked)].filter(Boolean).join(' · ')}

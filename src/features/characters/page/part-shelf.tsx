@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemLink } from '@/components/item-tile';
-import { Cover } from '@/components/photos/cover';
+import { Cover, PORTRAIT } from '@/components/photos/cover';
 import { isUndelivered } from '@/domain/characters';
 import { STATUS_LABELS } from '@/domain/labels';
 import { statusOf } from '@/domain/status';
@@ -25,7 +25,7 @@ function PartTile({ item }: { item: Item }): ReactElement {
         {item.name}
       </Text>
       <View style={styles.picture}>
-        <Cover photoId={item.photoIds[0]} category={item.category} seed={item.id} />
+        <Cover of={item} />
         <Row style={styles.badge}>
           {statusOf(item) === 'at_makeup' ? (
             <Badge tint="violet" label={STATUS_LABELS.at_makeup()} />
@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   unseen: { opacity: 0 },
   cell: { paddingHorizontal: space.xs },
   tile: { flexDirection: 'column-reverse', gap: space.xs, borderRadius: radius.s },
-  picture: { aspectRatio: 1, borderRadius: radius.m, overflow: 'hidden' },
+  picture: { aspectRatio: PORTRAIT, borderRadius: radius.m, overflow: 'hidden' },
   badge: { position: 'absolute', left: space.xs, right: space.xs, bottom: space.xs },
 });

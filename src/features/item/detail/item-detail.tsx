@@ -22,13 +22,9 @@ import { DeletedItem } from './deleted-item';
 import { ItemActions } from './item-actions';
 
 function ItemDetail({ item }: { item: Item }): ReactElement {
-  const { id, name, category, photoIds, tags, notes, details } = item;
+  const { id, name, category, tags, notes, details } = item;
   return (
-    <ShowcaseScreen
-      title={name}
-      pictures={{ photoIds, category, seed: id }}
-      onEdit={() => router.push(`/item/${id}/edit`)}
-    >
+    <ShowcaseScreen title={name} pictured={item} onEdit={() => router.push(`/item/${id}/edit`)}>
       <Column gap="s">
         <Row wrap>
           <StatusBadges item={item} />

@@ -1,0 +1,19 @@
+/** A place in a photo, in per cent from its left and its top. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Where a standing doll's face is. */
+export const USUAL_FOCUS: Point = { x: 50, y: 15 };
+
+export const withinPhoto = (percent: number): number => Math.round(Math.min(100, Math.max(0, percent)));
+
+/**
+ * How much of what a crop cuts off lies to the left and above, in per cent. It needs no sizes: a crop that
+ * keeps half of the photo is centred on the focus, and any that keeps a quarter holds it.
+ */
+export const cropAround = ({ x, y }: Point): { left: number; top: number } => ({
+  left: withinPhoto(2 * x - 50),
+  top: withinPhoto(2 * y - 50),
+});

@@ -1,0 +1,25 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Images from 'lucide-react-native/icons/images';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import type { Item } from '@/domain/types';
+import { Menu } from '@/ui/menu';
+import { startSelecting } from './selection/selection';
+import { ViewOptions } from './view-options';
+
+export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose: () => void }): ReactElement {
+  const entries = [
+    { title: t`Select items`, icon: ListChecks, onPress: startSelecting },
+    { title: t`Add from photos`, icon: Images, onPress: () => router.push('/add-from-photos') },
+    { title: t`Export or print`, icon: FileDown, onPress: () => router.push('/export') },
+  ];
+  const slideshow = { title: t`Slideshow`, icon: Play, onPress: () => router.push('/slideshow') };
+  return (
+    <Menu title={t`More`} entries={shown.length > 0 ? [slideshow, ...entries] : entries} onClose={onClose}>
+      <ViewOptions />
+    </Menu>
+  );
+}
