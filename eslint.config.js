@@ -75,7 +75,10 @@ const TESTS = ['**/*.test.*'];
 module.exports = defineConfig(
   { ignores: ['dist', '.cache', '.expo', 'ios', 'android', 'test-results'] },
   expo,
-  { files: ['*.js', '{bin,scripts,plugins,bench}/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['*.js', 'test/*.js', '{bin,scripts,plugins,bench}/**'],
+    languageOptions: { globals: globals.node },
+  },
   {
     rules: {
       'import/no-named-as-default': 'off',

@@ -1,4 +1,4 @@
-const { readdirSync } = require('node:fs');
+const { readdirSync, readFileSync } = require('node:fs');
 const { availableParallelism } = require('node:os');
 const { parse } = require('node:path');
 
@@ -13,14 +13,20 @@ const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [
 
 const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js|nanoid';
 
-function project(platform, extensions) {
+const testsThatDifferOnAndroid = readdirSync(`${__dirname}/src`, { recursive: true })
+  .filter((file) => file.endsWith('.test.tsx'))
+  .filter((file) => /\b(Platform|Android)\b/.test(readFileSync(`${__dirname}/src/${file}`, 'utf8')))
+  .map((file) => `<rootDir>/src/${file}`);
+
+function project(platform, own) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
   return {
     ...preset,
     displayName: platform,
+    // Jest keeps compiled files by this id, which would otherwise come from the clone's path.
+    id: `doll-journal-${own.displayName ?? platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: extensions.map((extension) => `**/*.test.${extension}`),
-    cacheDirectory: '<rootDir>/.cache/jest',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     moduleNameMapper: {
       ...Object.fromEntries(doubles),
@@ -29,10 +35,15 @@ function project(platform, extensions) {
       '^@test/(.*)$': '<rootDir>/test/$1',
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    transform: { ...preset.transform, '\\.po$': '<rootDir>/test/po-transform.js' },
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['<rootDir>/test/transform.js', babelOptions],
+      '\\.po$': '<rootDir>/test/po-transform.js',
+    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES}|`),
     ),
+    ...own,
   };
 }
 
@@ -40,6 +51,18 @@ module.exports = {
   // The first test of a file also pays for compiling what it imports lazily.
   testTimeout: 300_000,
   maxWorkers: Math.min(4, availableParallelism()),
-  // Screens run under both presets, the rest under one.
-  projects: [project('ios', ['ts', 'tsx']), project('android', ['tsx'])],
+  projects: [
+    // The rules need nothing of React Native.
+    project('ios', {
+      displayName: 'domain',
+      testMatch: ['<rootDir>/src/domain/**/*.test.ts'],
+      setupFiles: [],
+      setupFilesAfterEnv: ['<rootDir>/src/locales/i18n.ts'],
+    }),
+    project('ios', {
+      testMatch: ['**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/src/domain/.*\\.test\\.ts$'],
+    }),
+    project('android', { testMatch: testsThatDifferOnAndroid }),
+  ],
 };

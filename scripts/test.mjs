@@ -4,9 +4,10 @@ import { run, runSideBySide } from './run.mjs';
 
 if (!findBrowser()) run(browserInstaller());
 
-// Neither of these keeps every core busy by itself. The tests do.
+// None of these keeps every core busy by itself. The tests do.
 await runSideBySide(
-  'npm run format:check && npm run lint && npm run typecheck && npm run build',
+  'npm run lint',
+  'npm run format:check && npm run typecheck && npm run build',
   'npm run test:bundles',
 );
 run('npm run test:unit');

@@ -7,6 +7,7 @@ import { dayOf, daysAfter, momentOf } from '@/domain/days';
 import { newItem } from '@/domain/records';
 import { saveItem } from '@/journal/edits';
 
+// Android and iOS differ in how they ask for the permission.
 beforeEach(system.reset);
 
 const today = dayOf(new Date());
