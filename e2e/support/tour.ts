@@ -165,7 +165,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
       category: 'clothes',
     }));
     const parts = [{ name: 'Head' }, ...dresses];
-    await seed(page, parts);
+    await seed(page, [...parts, { name: 'Wig', category: 'wig' }]);
     await page.goto('/character/new');
     await field(page, 'Name').fill('Hana');
     await button(page, 'Link items').press('Enter');

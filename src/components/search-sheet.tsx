@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { matcher } from '@/domain/text';
+import { searchMatcher } from '@/domain/search';
 import type { Id } from '@/domain/types';
 import { DELIBERATE } from '@/ui/arrow-keys';
 import { Column } from '@/ui/layout';
@@ -45,7 +45,7 @@ export function SearchSheet<Entry extends { id: Id }>({
 }: Props<Entry>): ReactElement {
   const [query, setQuery] = useState('');
   const found = useMemo(() => {
-    const matches = matcher(query);
+    const matches = searchMatcher(query);
     return query ? entries.filter((entry) => matches(textOf(entry))) : entries;
   }, [entries, query, textOf]);
   const choice = isChoice && ({ ...DELIBERATE, role: 'radiogroup', 'aria-label': title } as const);

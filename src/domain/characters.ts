@@ -79,5 +79,5 @@ export const charactersByName: (characters: readonly Character[]) => readonly Ch
 );
 
 export const characterTextOf: (character: Character) => string = memoize(({ name, profile, traits }) =>
-  fold([name, profile, ...traits.map((trait) => trait.value)].join('\n')),
+  fold([name, profile, ...traits.flatMap(({ key, value }) => [key, value])].join('\n')),
 );

@@ -1,25 +1,8 @@
-import { onePerName } from './memoize';
-import { paymentStatusOf, statusOf } from './status';
-import { fold } from './text';
+import { DIMENSIONS, type Dimension } from './filter-dimensions';
+import type { Surroundings } from './search-text';
 import type { Day, Item } from './types';
 
-/** Names group regardless of case, accents and width. */
-export const groupKey: (name: string) => string = onePerName(fold);
-
-/** What an item is in each dimension of the filter. */
-const DIMENSIONS = {
-  category: (item) => item.category,
-  status: statusOf,
-  payment: (item) => (item.purchase ? paymentStatusOf(item.purchase) : ''),
-  store: (item) => groupKey(item.purchase?.store ?? ''),
-  makeup: (item) => String(item.makeup.length > 0),
-  sold: (item) => String(item.sale !== null),
-  character: (item) => item.ocIds,
-  maker: (item) => groupKey(item.details?.maker ?? ''),
-  scale: (item) => groupKey(item.details?.scale ?? ''),
-} satisfies Record<string, (item: Item) => string | string[]>;
-
-export type Dimension = keyof typeof DIMENSIONS;
+export { groupKey } from './filter-dimensions';
 
 export interface Filter {
   chosen: Partial<Record<Dimension, readonly string[]>>;
@@ -29,19 +12,36 @@ export interface Filter {
 
 export const NO_FILTER: Filter = { chosen: {}, orderedFrom: null, orderedTo: null };
 
+const inUse = ({ chosen }: Filter) =>
+  Object.entries(chosen).filter(([, values]) => values.length > 0) as [Dimension, readonly string[]][];
+
+export const orderDaysOf = (item: Item, _journal: Surroundings): Day[] =>
+  item.purchase?.orderDate ? [item.purchase.orderDate] : [];
+
 /** One test for each dimension in use: an item must pass them all, and passes one with any chosen value. */
-export function testsOf({ chosen, orderedFrom, orderedTo }: Filter): ((item: Item) => boolean)[] {
-  const tests = Object.entries(chosen)
-    .filter(([, values]) => values.length > 0)
-    .map(([dimension, values]) => (item: Item) => {
-      const own = DIMENSIONS[dimension as Dimension](item);
-      return typeof own === 'string' ? values.includes(own) : own.some((value) => values.includes(value));
-    });
-  if (orderedFrom || orderedTo) {
-    tests.push(({ purchase }) => {
-      const day = purchase?.orderDate;
-      return Boolean(day && day >= (orderedFrom ?? day) && day <= (orderedTo ?? day));
-    });
-  }
+export function testsOf(filter: Filter): ((item: Item, journal: Surroundings) => boolean)[] {
+  const { orderedFrom, orderedTo } = filter;
+  const tests = inUse(filter).map(
+    ([dimension, values]) =>
+      (item: Item, journal: Surroundings) =>
+        DIMENSIONS[dimension].has(item, values, journal),
+  );
+  const isInRange = (day: Day) => day >= (orderedFrom ?? day) && day <= (orderedTo ?? day);
+  if (orderedFrom || orderedTo) tests.push((item, journal) => orderDaysOf(item, journal).some(isInRange));
   return tests;
+}
+
+/** Keeps the order of `items`. */
+export const filterItems = (items: readonly Item[], filter: Filter, journal: Surroundings): readonly Item[] =>
+  testsOf(filter).reduce((found, test) => found.filter((item) => test(item, journal)), items);
+
+/** Drops the choices that stand for nothing any more, such as a renamed store. With none, it gives the same filter. */
+export function withoutStaleChoices(filter: Filter, journal: Surroundings): Filter {
+  return inUse(filter).reduce((kept, [dimension, values]) => {
+    // One that was remembered by another version of the app may name a dimension that this one lacks.
+    const known = values.filter((value) => DIMENSIONS[dimension]?.knows(value, journal));
+    return known.length === values.length
+      ? kept
+      : { ...kept, chosen: { ...kept.chosen, [dimension]: known } };
+  }, filter);
 }

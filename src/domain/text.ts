@@ -51,8 +51,8 @@ export const spellingsOf = (word: string): string =>
     .replace(/\d(?=mm|cm|in)/g, '$& ?');
 
 /** A test for folded text: every word of the query must stand in it. */
-export function matcher(query: string, patternOf: (word: string) => string = spellingsOf): (folded: string) => boolean {
-  const patterns = wordsOf(query).map((word) => new RegExp(patternOf(word)));
+export function matcher(query: string): (folded: string) => boolean {
+  const patterns = wordsOf(query).map((word) => new RegExp(spellingsOf(word)));
   return (folded) => patterns.every((pattern) => pattern.test(folded));
 }
 

@@ -1,12 +1,14 @@
-import { useMemo } from 'react';
-import { NO_FILTER, type Filter } from '@/domain/filter';
+import { useEffect, useMemo } from 'react';
+import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/domain/filter';
 import { memoize } from '@/domain/memoize';
-import { findItems } from '@/domain/search';
 import { shelvesOf, type Shelf } from '@/domain/shelves';
 import { inNameOrder, sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
+import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
 import { useArrangement } from './arrangement';
 import { journalStore, type JournalStore } from './journal-store';
+import { useSearch } from './search';
+import { useServices, useSession } from './services';
 import { useSnapshot } from './snapshot';
 
 interface GalleryState {
@@ -15,19 +17,38 @@ interface GalleryState {
   filter: Filter;
 }
 
+const TAB_KEY = 'gallery';
+
 /** What the Gallery is asked to show. */
-export const useGallery: JournalStore<GalleryState> = journalStore<GalleryState>(() => ({
+export const useGallery: JournalStore<GalleryState> = journalStore<GalleryState>((journal) => ({
   shelf: 'collection',
   query: '',
   filter: NO_FILTER,
+  ...(journal === useSession.getState().own?.journal && recallFromTab<GalleryState>(TAB_KEY)),
 }));
+
+/** Keeps what is asked over a reload, and drops from the filter what the journal no longer has. */
+function useGalleryUpkeep(): void {
+  const snapshot = useSnapshot();
+  const { isSample } = useServices();
+  const asked = useGallery();
+  const { filter } = asked;
+  useEffect(() => {
+    if (!isSample) rememberInTab(TAB_KEY, asked);
+  }, [asked, isSample]);
+  useEffect(() => {
+    const current = snapshot.isWhole ? withoutStaleChoices(filter, snapshot) : filter;
+    if (current !== filter) useGallery.setState({ filter: current });
+  }, [filter, snapshot]);
+}
 
 let lastNameOrder: readonly Item[] = [];
 const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));
 
 /** The items that the Gallery shows, in its order. Those that sort alike go by name. */
 export function useShownItems(): readonly Item[] {
-  const { items } = useSnapshot();
+  const snapshot = useSnapshot();
+  const { items } = snapshot;
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const { shelf, query, filter } = useGallery();
@@ -35,5 +56,7 @@ export function useShownItems(): readonly Item[] {
     () => sortItems(shelvesOf(nameOrderOf(items))[shelf], sortKey, sortDir),
     [items, shelf, sortKey, sortDir],
   );
-  return useMemo(() => findItems(sorted, query, filter), [sorted, query, filter]);
+  const filtered = useMemo(() => filterItems(sorted, filter, snapshot), [sorted, filter, snapshot]);
+  useGalleryUpkeep();
+  return useSearch(filtered, query, snapshot);
 }

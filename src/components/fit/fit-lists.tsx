@@ -36,13 +36,13 @@ function FitSection({ list }: { list: FitList }): ReactElement {
         <Text variant="strong" level={3}>
           {title}
         </Text>
-                  <Button
-            kind="plain"
-            label={action}
-            aria-label={t`${title}: ${action}`}
-            onPress={() => setOpen(true)}
-            style={styles.action}
-          />
+        <Button
+          kind="plain"
+          label={action}
+          aria-label={t`${title}: ${action}`}
+          onPress={() => setOpen(true)}
+          style={styles.action}
+        />
       </Row>
       {fitting.slice(0, MOST_SHOWN).map((other) => (
         <ItemRow key={other.id} item={other} detail={detailOf(other)} />
@@ -67,7 +67,11 @@ export function FitLists({ item, lists }: { item: Item; lists: readonly FitList[
         <FitSection key={list.category} list={list} />
       ))}
       {gaps.length > 0 && (
-        <Button icon={Ruler} label={gaps.some(({ text }) => text) ? t`Correct sizes` : t`Add sizes`} onPress={() => setMeasuring(true)} />
+        <Button
+          icon={Ruler}
+          label={gaps.some(({ text }) => text) ? t`Correct sizes` : t`Add sizes`}
+          onPress={() => setMeasuring(true)}
+        />
       )}
       {isMeasuring && <SizesSheet item={item} onClose={() => setMeasuring(false)} />}
     </Column>

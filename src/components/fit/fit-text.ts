@@ -6,7 +6,9 @@ import type { Item } from '@/domain/types';
 
 function describeUnread({ field, text }: Gap): string {
   const [one, other] = field === 'scale' ? [] : readingsOf(field, text).map(formatSize);
-  return one && other ? t`“${text}” could mean ${one} or ${other}.` : t`“${text}” could not be read as a size.`;
+  return one && other
+    ? t`“${text}” could mean ${one} or ${other}.`
+    : t`“${text}” could not be read as a size.`;
 }
 
 /** How another item goes with the list's own. */
@@ -34,7 +36,10 @@ export function describeGaps(list: FitList): string {
   if (unsized + unread === 0) return fitting.length === 0 ? t`None of yours fits.` : '';
   return [
     unsized > 0 &&
-      plural(unsized, { one: '# of yours has no size to compare.', other: '# of yours have no size to compare.' }),
+      plural(unsized, {
+        one: '# of yours has no size to compare.',
+        other: '# of yours have no size to compare.',
+      }),
     unread > 0 &&
       plural(unread, {
         one: '# of yours has a size that could not be read.',

@@ -21,10 +21,9 @@ export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void 
       onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
       onClose={onClose}
     >
-      {fitFieldsOf(category)
-        .map((field) => (
-          <DetailField key={field} name={field} category={category} />
-        ))}
+      {fitFieldsOf(category).map((field) => (
+        <DetailField key={field} name={field} category={category} />
+      ))}
     </FormSheet>
   );
 }

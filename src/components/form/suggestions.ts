@@ -22,5 +22,4 @@ export function useEarlier(earlier: Earlier | undefined): () => string[] {
 
 export const earlierStore: Earlier = (item) => item.purchase?.store;
 export const earlierMaker: Earlier = (item) => item.details?.maker;
-export const earlierScale: Earlier = (item) => item.details?.scale;
 export const earlierPlace: Earlier = (item) => item.details?.place;

@@ -2,7 +2,16 @@ import { memoize, onePerName } from '../memoize';
 import { isKept } from '../shelves';
 import { byName } from '../text';
 import type { Category, Item } from '../types';
-import { canRead, countsAs, fieldsOf, otherSide, rolesOf, type FitField, type Measure, type Role } from './rules';
+import {
+  canRead,
+  countsAs,
+  fieldsOf,
+  otherSide,
+  rolesOf,
+  type FitField,
+  type Measure,
+  type Role,
+} from './rules';
 
 /** How two items go together. */
 export interface Fit {
@@ -38,7 +47,9 @@ export interface Gap {
 }
 
 const keptByCategory = memoize((items: readonly Item[]) =>
-  onePerName((category: Category) => items.filter((item) => countsAs(item.category, category) && isKept(item)).sort(byName)),
+  onePerName((category: Category) =>
+    items.filter((item) => countsAs(item.category, category) && isKept(item)).sort(byName),
+  ),
 );
 
 const markOn = (item: Item, other: Item) => item.fitMarks.find((mark) => mark.itemId === other.id)?.fits;
@@ -63,7 +74,8 @@ export function fitOf({ rule, side }: Role, item: Item, other: Item): Fit {
 }
 
 /** The fields that the other items of a role's list need. */
-export const oppositeFieldsOf = ({ rule, side }: Role): FitField[] => fieldsOf({ rule, side: otherSide(side) });
+export const oppositeFieldsOf = ({ rule, side }: Role): FitField[] =>
+  fieldsOf({ rule, side: otherSide(side) });
 
 /** The two sizes in words, such as "7–8 in wig, 18.5 cm head". Empty where one is lacking. */
 export const reasonOf = ({ measure, part, doll }: Fit): string =>

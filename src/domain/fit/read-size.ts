@@ -160,10 +160,13 @@ function sizesIn(field: SizeField, spelling: string): Size[] {
     .map((mention) => (isSizeAlone ? mention : { ...mention, sizes: mention.sizes.filter(isPlausible) }))
     .filter(({ sizes }) => sizes.length > 0);
   const labelled = mentions.filter(({ label }) => new RegExp(own).test(label));
-  const best = [labelled, mentions.filter(({ isBare }) => !isBare), mentions].find(({ length }) => length > 0);
+  const best = [labelled, mentions.filter(({ isBare }) => !isBare), mentions].find(
+    ({ length }) => length > 0,
+  );
   const [first, ...later] = best ?? [];
   if (!first) return [];
-  const isIris = (size: Size) => field === 'eyeSize' && middleInMm(size) <= middleInMm(first.sizes[0]!) * IRIS;
+  const isIris = (size: Size) =>
+    field === 'eyeSize' && middleInMm(size) <= middleInMm(first.sizes[0]!) * IRIS;
   return [...first.sizes, ...later.flatMap(({ sizes }) => sizes.filter((size) => !isIris(size)))];
 }
 

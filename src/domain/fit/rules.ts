@@ -33,7 +33,10 @@ function bySize(
   tolerance: Tolerance,
   word: (partSize: string, dollSize: string) => string,
 ): Measure {
-  const [readPart, readDoll] = [(text: string) => readSize(part, text), (text: string) => readSize(doll, text)];
+  const [readPart, readDoll] = [
+    (text: string) => readSize(part, text),
+    (text: string) => readSize(doll, text),
+  ];
   return {
     part,
     doll,
@@ -113,4 +116,6 @@ export const fieldsOf = ({ rule, side }: Role): FitField[] => [
 ];
 
 /** All that decide what fits a category. */
-export const fitFieldsOf = (category: Category): FitField[] => [...new Set(rolesOf(category).flatMap(fieldsOf))];
+export const fitFieldsOf = (category: Category): FitField[] => [
+  ...new Set(rolesOf(category).flatMap(fieldsOf)),
+];

@@ -46,10 +46,7 @@ export const readScales: (text: string) => readonly string[] = onePerName((text)
 
 /** Takes the scales out of folded text, so that their numbers are not read as lengths. */
 export const withoutScaleNames = (folded: string): string =>
-  SCALES.reduce(
-    (rest, [scale, names]) => (scale === 'Uncle' ? rest : rest.replace(names, ' ')),
-    folded,
-  );
+  SCALES.reduce((rest, [scale, names]) => (scale === 'Uncle' ? rest : rest.replace(names, ' ')), folded);
 
 /** If a folded word is the name of a scale, a pattern for all the names of that scale. */
 export const namesOfScale = (word: string): string | undefined =>

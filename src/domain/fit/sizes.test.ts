@@ -39,14 +39,25 @@ test.each<[SizeField, string, string[]]>([
   ['neckGirth', '75 mm', ['75']],
   ['footLength', '5.5 cm', ['5.5', '5.5cm', '5.5センチ']],
   ['footLength', '55 mm', ['55', '55 mm']],
-  ['wigSize', '8–9 in', ['8-9 for 60cm dolls', '三分 8-9寸', '8-9", hair length 30cm', '8-9 1/3', 'No. 12, 8-9']],
+  [
+    'wigSize',
+    '8–9 in',
+    ['8-9 for 60cm dolls', '三分 8-9寸', '8-9", hair length 30cm', '8-9 1/3', 'No. 12, 8-9'],
+  ],
   ['headGirth', '22 cm', ['head 22cm, neck 9cm', '頭囲：約22cm', '22cm (eyes 16mm)']],
   ['eyeSize', '14 mm', ['14/7', '2 pairs 14mm', '14mm x 2', 'small iris 14mm', '虹膜7mm 14mm', 'OB11 14']],
   ['eyeSize', '12–16 mm', ['12/14/16mm', '12,14,16']],
   [
     'footLength',
     '5.5 cm',
-    ['5.5 x 2.5 cm', '2.5×5.5cm', 'outer 6cm inner 5.5cm', '6cm outside 5.5cm inside', '6cm, 5.5cm (inside)', '长5.5cm 宽2.5cm'],
+    [
+      '5.5 x 2.5 cm',
+      '2.5×5.5cm',
+      'outer 6cm inner 5.5cm',
+      '6cm outside 5.5cm inside',
+      '6cm, 5.5cm (inside)',
+      '长5.5cm 宽2.5cm',
+    ],
   ],
 ])('a %s reads as %s', (field, meaning, spellings) => {
   expect(spellings.map((text) => read(field, text))).toEqual(spellings.map(() => meaning));

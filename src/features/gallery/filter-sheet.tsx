@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { isDay } from '@/domain/days';
-import { NO_FILTER, type Filter } from '@/domain/filter';
+import { NO_FILTER, orderDaysOf, type Filter } from '@/domain/filter';
+import { shelvesOf } from '@/domain/shelves';
 import { fold, matcher } from '@/domain/text';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
@@ -12,6 +13,7 @@ import { Labelled } from '@/ui/labelled';
 import { SideBySide } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { filterChoices, type FilterChoice } from './filter-choices';
 
 const MOST_CHIPS = 12;
@@ -29,7 +31,7 @@ function Choice({ choice: { label, options }, values, onChange }: ChoiceProps): 
   const found = new Set(options.filter((option) => matches(fold(option.label))).slice(0, MOST_CHIPS));
   const shown = options.filter((option) => found.has(option) || values.includes(option.value));
   return (
-    <Labelled label={label} hint={options.length === 0 ? t`None yet` : undefined}>
+    <Labelled label={label}>
       {options.length > MOST_CHIPS && (
         <SearchField label={t`Search: ${label}`} value={query} onChange={setQuery} />
       )}
@@ -42,7 +44,13 @@ const dayError = (day: string | null) => (day && !isDay(day) ? t`Enter a whole, 
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement {
   const snapshot = useSnapshot();
-  const [filter, setFilter] = useState(useGallery.getState().filter);
+  const { shelf, filter: inForce } = useGallery();
+  const items = shelvesOf(snapshot.items)[shelf];
+  const choices = useMemo(() => filterChoices(items, inForce, snapshot), [items, inForce, snapshot]);
+  const hasDays =
+    Boolean(inForce.orderedFrom ?? inForce.orderedTo) ||
+    items.some((item) => orderDaysOf(item, snapshot).length > 0);
+  const [filter, setFilter] = useState(inForce);
   const [checked, setChecked] = useState(false);
   const { chosen, orderedFrom, orderedTo } = filter;
   const isBackwards = orderedFrom && orderedTo && orderedTo < orderedFrom;
@@ -64,7 +72,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   );
   return (
     <Sheet title={t`Filter`} onClose={onClose} footer={buttons}>
-      {filterChoices(snapshot).map((choice) => (
+      {choices.map((choice) => (
         <Choice
           key={choice.dimension}
           choice={choice}
@@ -72,20 +80,25 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
           onChange={(values) => setFilter({ ...filter, chosen: { ...chosen, [choice.dimension]: values } })}
         />
       ))}
-      <SideBySide>
-        <DateField
-          label={t`Purchased from`}
-          error={checked ? fromError : undefined}
-          value={orderedFrom}
-          onChange={(day) => setFilter({ ...filter, orderedFrom: day })}
-        />
-        <DateField
-          label={t`Purchased until`}
-          error={checked ? toError : undefined}
-          value={orderedTo}
-          onChange={(day) => setFilter({ ...filter, orderedTo: day })}
-        />
-      </SideBySide>
+      {choices.length === 0 && !hasDays && (
+        <Text tone="muted">{t`There is nothing to filter here yet.`}</Text>
+      )}
+      {hasDays && (
+        <SideBySide>
+          <DateField
+            label={t`Purchased from`}
+            error={checked ? fromError : undefined}
+            value={orderedFrom}
+            onChange={(day) => setFilter({ ...filter, orderedFrom: day })}
+          />
+          <DateField
+            label={t`Purchased until`}
+            error={checked ? toError : undefined}
+            value={orderedTo}
+            onChange={(day) => setFilter({ ...filter, orderedTo: day })}
+          />
+        </SideBySide>
+      )}
     </Sheet>
   );
 }

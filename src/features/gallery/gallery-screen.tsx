@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { WhenWhole } from '@/components/when-whole';
 import { onShortcut } from '@/platform/page';
 import { useShownItems } from '@/state/gallery';
-import { useSnapshot } from '@/state/snapshot';
 import { IconButton } from '@/ui/button';
 import { Page } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
@@ -16,7 +15,6 @@ import { EmptyGallery } from './empty-gallery';
 import { useFirstScreen } from './first-screen';
 import { GalleryHeader } from './gallery-header';
 import { ItemList } from './item-list';
-import { useSearchWarmup } from './search-warmup';
 import { useSelection } from './selection/selection';
 import { SelectionBar } from './selection/selection-bar';
 import { SlidingBar } from './sliding-bar';
@@ -41,7 +39,6 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
     [starters],
   );
   useFirstScreen(items);
-  useSearchWarmup(useSnapshot().items);
   useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
   return (
     <Page title={t`Gallery`}>

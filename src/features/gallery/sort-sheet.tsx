@@ -17,7 +17,8 @@ const KEY_LABELS = {
 };
 
 /** Names are read from A, and what is due soonest matters most. Otherwise the latest or dearest leads. */
-const firstDirection = (key: Arrangement['sortKey']) => (key === 'name' || key === 'nextDue' ? 'asc' : 'desc');
+const firstDirection = (key: Arrangement['sortKey']) =>
+  key === 'name' || key === 'nextDue' ? 'asc' : 'desc';
 
 const DIRECTION_LABELS = { asc: () => t`Ascending`, desc: () => t`Descending` };
 

@@ -1,0 +1,149 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { charactersByName } from './characters';
+import { DETAILS_FIELDS } from './fields';
+import { readSize } from './fit/read-size';
+import { readScales } from './fit/scales';
+import { formatSize, type SizeField } from './fit/sizes';
+import { CATEGORY_GROUP_LABELS, PAYMENT_STATUS_LABELS, STATUS_LABELS, type Label } from './labels';
+import { onePerName } from './memoize';
+import type { Surroundings } from './search-text';
+import { shelfOf } from './shelves';
+import { paymentStatusOf, statusOf } from './status';
+import { byPopularity, fold } from './text';
+import type { Item } from './types';
+
+/** Names group regardless of case, accents and width. */
+export const groupKey: (name: string) => string = onePerName(fold);
+
+export interface FilterOption {
+  value: string;
+  label: string;
+}
+
+type Values = string | readonly string[] | null | undefined;
+type ValuesOf = (item: Item, journal: Surroundings) => Values;
+
+/** One group of choices in the filter. */
+export interface DimensionRule {
+  label: Label;
+  /** Whether the item has one of the values. */
+  has(item: Item, values: readonly string[], journal: Surroundings): boolean;
+  /** What there is to choose among these items, and whatever is chosen already. */
+  options(items: readonly Item[], journal: Surroundings, chosen: readonly string[]): FilterOption[];
+  /** Whether a value that was chosen still stands for anything. */
+  knows(value: string, journal: Surroundings): boolean;
+}
+
+const hasAny = (own: Values, test: (value: string) => boolean) =>
+  typeof own === 'string' ? own !== '' && test(own) : Boolean(own?.some(test));
+
+/** A set of values that is offered whole, once any item has one that is not `false`. */
+const fixed = (label: Label, labels: Readonly<Record<string, Label>>, valuesOf: ValuesOf): DimensionRule => ({
+  label,
+  has: (item, values, journal) => hasAny(valuesOf(item, journal), (own) => values.includes(own)),
+  options: (items, journal, chosen) =>
+    chosen.length > 0 || items.some((item) => hasAny(valuesOf(item, journal), (own) => own !== 'false'))
+      ? Object.entries(labels).map(([value, word]) => ({ value, label: word() }))
+      : [],
+  knows: (value) => value in labels,
+});
+
+const yesOrNo = (label: Label, yes: Label, no: Label, test: (item: Item, journal: Surroundings) => boolean) =>
+  fixed(label, { true: yes, false: no }, (item, journal) => String(test(item, journal)));
+
+/** What the collector typed, the most used first. */
+function typed(label: Label, valuesOf: ValuesOf): DimensionRule {
+  const has: DimensionRule['has'] = (item, values, journal) =>
+    hasAny(valuesOf(item, journal), (own) => values.includes(groupKey(own)));
+  const holderOf = (value: string, journal: Surroundings) =>
+    journal.items.find((item) => !item.deletedAt && has(item, [value], journal));
+  return {
+    label,
+    has,
+    options(items, journal, chosen) {
+      const elsewhere = chosen.flatMap((value) => holderOf(value, journal) ?? []);
+      const used = items.concat(elsewhere).flatMap((item) => valuesOf(item, journal) || []);
+      return byPopularity(used).map((name) => ({ value: groupKey(name), label: name }));
+    },
+    knows: (value, journal) => holderOf(value, journal) !== undefined,
+  };
+}
+
+const sizeNames = onePerName((_language) =>
+  onePerName((field: SizeField) =>
+    onePerName((text) => {
+      const reading = readSize(field, text);
+      return reading ? formatSize(reading) : text;
+    }),
+  ),
+);
+
+/** Goes by how a size is read, so that `7/8"` and `7-8 inch` are one choice. */
+const size = (field: SizeField) =>
+  typed(
+    DETAILS_FIELDS[field].label,
+    ({ details }) => details && sizeNames(i18n.locale)(field)(details[field]),
+  );
+
+const scalesIn = onePerName((text) =>
+  readScales(text).map((scale) => (scale === groupKey(text) ? text : scale)),
+);
+
+const character: DimensionRule = {
+  label: () => t`Character`,
+  has: (item, values) => item.ocIds.some((id) => values.includes(id)),
+  options: (_, { characters }) =>
+    charactersByName(characters).map(({ id, name }) => ({ value: id, label: name })),
+  knows: (id, journal) => journal.character(id) !== undefined,
+};
+
+const DIMENSION_RULES = {
+  category: fixed(
+    () => t`Category`,
+    CATEGORY_GROUP_LABELS,
+    (item) => item.category,
+  ),
+  status: fixed(
+    () => t`Status`,
+    STATUS_LABELS,
+    (item) => (shelfOf(item) === 'collection' ? statusOf(item) : null),
+  ),
+  payment: fixed(
+    () => t`Payment status`,
+    PAYMENT_STATUS_LABELS,
+    ({ purchase }) => purchase && paymentStatusOf(purchase),
+  ),
+  store: typed(
+    () => t`Store`,
+    (item) => item.purchase?.store,
+  ),
+  makeup: yesOrNo(
+    () => t`Makeup`,
+    () => t`Has makeup`,
+    () => t`No makeup`,
+    (item) => item.makeup.length > 0,
+  ),
+  sold: yesOrNo(
+    () => t`Sale`,
+    () => t`Sold`,
+    () => t`Not sold`,
+    (item) => item.sale !== null,
+  ),
+  character,
+  tag: typed(
+    () => t`Tags`,
+    (item) => item.tags,
+  ),
+  place: typed(DETAILS_FIELDS.place.label, (item) => item.details?.place),
+  maker: typed(DETAILS_FIELDS.maker.label, (item) => item.details?.maker),
+  scale: typed(DETAILS_FIELDS.scale.label, ({ details }) => details && scalesIn(details.scale)),
+  wigSize: size('wigSize'),
+  eyeSize: size('eyeSize'),
+  footLength: size('footLength'),
+};
+
+export type Dimension = keyof typeof DIMENSION_RULES;
+
+/** In the order in which the filter offers them. */
+export const DIMENSIONS: Record<Dimension, DimensionRule> = DIMENSION_RULES;

@@ -1,0 +1,123 @@
+// What a search looks through. It goes by the fields' descriptions, so a new text field is searched as it is added.
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import type { Field } from './field-kinds';
+import * as fields from './fields';
+import { readSize } from './fit/read-size';
+import { readScales } from './fit/scales';
+import { formatSize, SIZE_FIELDS } from './fit/sizes';
+import { CATEGORY_GROUP_LABELS, CATEGORY_LABELS, type Label } from './labels';
+import { memoize, onePerName } from './memoize';
+import { fold } from './text';
+import type { Category, Character, Id, Item } from './types';
+
+/** The rest of the journal, as far as searching and filtering an item needs it. */
+export interface Surroundings {
+  items: readonly Item[];
+  characters: readonly Character[];
+  character(id: Id): Character | undefined;
+}
+
+/** The text of one field. */
+export interface Passage {
+  label: Label;
+  text: string;
+  /** Other words that find it, such as `1/3` for a scale of "60cm". */
+  meaning?: string;
+}
+
+const meaningOf = onePerName((key) => {
+  const sizeField = SIZE_FIELDS.find((field) => field === key);
+  if (key === 'scale') return (text: string) => readScales(text).join(' ');
+  if (!sizeField) return undefined;
+  return onePerName((text) => {
+    const size = readSize(sizeField, text);
+    return size ? `${size.from}-${size.to}${size.unit} ${formatSize(size)}` : '';
+  });
+});
+
+/** Reads every text field of a record. */
+function passagesIn(described: object): (record: object | null) => Passage[] {
+  const searched = Object.entries(described as Record<string, Field>)
+    .filter(([key, { kind }]) => (kind === 'line' || kind === 'notes') && key !== 'importKey')
+    .map(([key, { label }]) => ({ key, label, mean: meaningOf(key) }));
+  return (record) => {
+    const passages: Passage[] = [];
+    if (!record) return passages;
+    for (const { key, label, mean } of searched) {
+      const text = (record as Record<string, string>)[key];
+      if (text) passages.push({ label, text, meaning: mean?.(text) });
+    }
+    return passages;
+  };
+}
+
+const inCore = passagesIn(fields.ITEM_FIELDS);
+const inDetails = passagesIn(fields.DETAILS_FIELDS);
+const inPurchase = passagesIn(fields.PURCHASE_FIELDS);
+const inInstalment = passagesIn(fields.INSTALMENT_FIELDS);
+const inMakeup = passagesIn(fields.MAKEUP_FIELDS);
+const inSale = passagesIn(fields.SALE_FIELDS);
+const inCreation = passagesIn(fields.CREATION_FIELDS);
+const inWish = passagesIn(fields.WISH_FIELDS);
+
+const ownPassages = (item: Item): Passage[] =>
+  inCore(item).concat(
+    item.tags.map((text) => ({ label: fields.ITEM_FIELDS.tags.label, text })),
+    inDetails(item.details),
+    inPurchase(item.purchase),
+    ...(item.purchase?.instalments.map(inInstalment) ?? []),
+    ...item.makeup.map(inMakeup),
+    inSale(item.sale),
+    inCreation(item.creation),
+    inWish(item.wish),
+  );
+
+export const foldPassages = (passages: readonly Passage[]): string =>
+  fold(passages.map(({ text, meaning }) => (meaning ? `${text}\n${meaning}` : text)).join('\n'));
+
+function linked<Linked extends object>(
+  recordsOf: (item: Item, journal: Surroundings) => readonly Linked[],
+  passagesOf: (record: Linked) => Passage[],
+) {
+  const textOf = memoize((record: Linked) => foldPassages(passagesOf(record)));
+  return {
+    passages: (item: Item, journal: Surroundings) => recordsOf(item, journal).flatMap(passagesOf),
+    text: (item: Item, journal: Surroundings) => recordsOf(item, journal).map(textOf).join('\n'),
+  };
+}
+
+/** The other records whose text finds an item. */
+const LINKED = [
+  linked(
+    (item, journal) => item.ocIds.flatMap((id) => journal.character(id) ?? []),
+    ({ name }) => [{ label: () => t`Character`, text: name }],
+  ),
+];
+
+const categoryPassage = (category: Category): Passage => ({
+  label: fields.ITEM_FIELDS.category.label,
+  text: CATEGORY_LABELS[category](),
+  meaning: `${CATEGORY_GROUP_LABELS[category]()} ${category === 'eyeball' ? t`Eyes` : ''}`,
+});
+
+const categoryTextIn = onePerName((_language) =>
+  onePerName((category: Category) => `${foldPassages([categoryPassage(category)])}\n`),
+);
+
+const ownTextOf = memoize((item: Item) => foldPassages(ownPassages(item)));
+
+/** All the text of an item itself and the name of its category, folded. */
+export const itemTextOf = (item: Item): string =>
+  categoryTextIn(i18n.locale)(item.category) + ownTextOf(item);
+
+/** With that of the records linked to it. */
+export const wholeTextOf = (item: Item, journal: Surroundings): string =>
+  [itemTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n');
+
+/** The same text field by field, the name first. */
+export const passagesOf = (item: Item, journal: Surroundings): Passage[] => [
+  ...ownPassages(item),
+  ...LINKED.flatMap(({ passages }) => passages(item, journal)),
+  categoryPassage(item.category),
+];
