@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { ValidationError } from 'yup';
 import { Refusal } from '@/domain/refusal';
 import type { Undo } from '@/journal/undo';
-import { showToast } from '@/ui/toast';
+import { failureWithdrawal, showToast } from '@/ui/toast';
 
 export const isStorageFull = (error: unknown): boolean =>
   /disk is full|disk I\/O|quota|ENOSPC|no space|enough space|out of space/i.test(String(error));
@@ -18,8 +18,10 @@ export function describeFailure(error: unknown): string {
 
 /** Waits for work that the collector asked for, and tells them if it fails. Answers whether it succeeded. */
 export async function attempt(work: Promise<unknown>): Promise<boolean> {
+  const withdrawEarlierFailure = failureWithdrawal();
   try {
     await work;
+    withdrawEarlierFailure?.();
     return true;
   } catch (error) {
     showToast({ message: describeFailure(error), failure: true });

@@ -11,6 +11,11 @@ it.each([
   ['1\u202f200,5', 120050],
   ['１，２００', 120000],
   ['１４．９９', 1499],
+  ['١٢٣', 12300],
+  ['۱۲۳', 12300],
+  ['१२३', 12300],
+  ['\u200f١٬٢٠٠٫٥٠', 120050],
+  ['١٫٢٠٠', 'tooManyDecimals'],
   ['$8', 800],
   ['US$ 8', 800],
   ['38 €', 3800],
@@ -49,7 +54,19 @@ it('reads back any amount as a field or a locale writes it', () => {
   fc.assert(
     fc.property(
       anyAmount,
-      fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ja-JP'),
+      fc.constantFrom(
+        'en-US',
+        'de-DE',
+        'fr-FR',
+        'de-CH',
+        'en-IN',
+        'ja-JP',
+        'ar-EG',
+        'fa-IR',
+        'bn-BD',
+        'mr-IN',
+        'my-MM',
+      ),
       (amount, locale) => {
         expect(readAmount(amountAsTyped(amount))).toBe(amount);
         expect(readAmount((amount / 100).toLocaleString(locale, decimals))).toBe(amount);

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { deviceLocale } from '@/platform/region';
+import { withLatinDigits } from './digits';
 import { onePerName } from './memoize';
 import type { Cents } from './types';
 
@@ -8,6 +9,7 @@ export const MAX_AMOUNT: Cents = 999_999_999_99;
 export type AmountProblem = 'unreadable' | 'negative' | 'tooManyDecimals' | 'tooLarge';
 
 const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|[元円원块])$/u;
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([.,' ])(\d{2,3}\2)*\d{3})$/;
 
 const wholeFormat = new Intl.NumberFormat(deviceLocale);
@@ -28,9 +30,11 @@ function decimalMarkAt(digits: string, groupMark: string): number {
 
 /** Reads an amount as people type it. A lone mark before three digits groups only if it is `groupMark`. */
 export function readAmount(text: string, groupMark: string = localeGroupMark): Cents | AmountProblem {
-  const digits = text
-    .normalize('NFKC')
-    .replace(/’/g, "'")
+  const digits = withLatinDigits(text.normalize('NFKC'))
+    .replace(DIRECTION_MARKS, '')
+    .replace(/[’٬]/g, "'")
+    .replace(/،/g, ',')
+    .replace(/٫/g, groupMark === '.' ? ',' : '.')
     .replace(/。/g, '.')
     .trim()
     .replace(CURRENCY_SIGN, '')

@@ -1,16 +1,10 @@
 import { t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { ErrorScrollView } from './error-scroll';
 import { useFocusReturn } from './focus';
 import { AboveKeyboard } from './keyboard';
 import { Layer } from './layer';
@@ -79,9 +73,9 @@ export function Dialog({
               {children}
             </Column>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ErrorScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}
-            </ScrollView>
+            </ErrorScrollView>
           )}
           {footer && (
             <Row wrap style={styles.footer}>

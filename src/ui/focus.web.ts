@@ -28,6 +28,9 @@ export const useScreenFocus: typeof Focus.useScreenFocus = (ref) => {
   );
 };
 
+export const focusWithin: typeof Focus.focusWithin = (view) =>
+  void focus((view as unknown as Element).querySelector('input, textarea, [tabindex="0"]'));
+
 // The modal notes its opener too late when one of its fields takes the focus at once, and the opener may be gone.
 export const useFocusReturn: typeof Focus.useFocusReturn = () => {
   const [places] = useState(() => [document.activeElement, document.activeElement?.closest('main')]);

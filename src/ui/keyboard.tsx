@@ -1,6 +1,10 @@
-import type { ReactElement } from 'react';
-import type { ScrollViewProps, ViewProps } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import type { ReactElement, Ref } from 'react';
+import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -8,9 +12,14 @@ export { KeyboardProvider } from 'react-native-keyboard-controller';
 const ROOM_UNDER_FIELD = 72;
 
 /** Scrolls the focused field clear of the keyboard. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
-    <KeyboardAwareScrollView bottomOffset={ROOM_UNDER_FIELD} keyboardShouldPersistTaps="handled" {...props} />
+    <KeyboardAwareScrollView
+      bottomOffset={ROOM_UNDER_FIELD}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+    />
   );
 }
 

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextStyle, ViewStyle } from 'react-native';
-import { Column } from './layout';
+import { View, type TextStyle, type ViewStyle } from 'react-native';
+import { useErrorMark } from './error-scroll';
 import { Text, textSize } from './text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
+
+const SPACED = { gap: space.xs };
 
 export interface LabelledProps {
   label: string;
@@ -19,8 +21,9 @@ export function Labelled({
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
   const note = error ?? hint;
+  const view = useErrorMark(error);
   return (
-    <Column gap="xs">
+    <View ref={view} collapsable={false} style={SPACED}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -30,7 +33,7 @@ export function Labelled({
           {note}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setPageTitle } from '@/platform/page';
 import { IconButton } from './button';
+import { ErrorScrollView } from './error-scroll';
 import { useScreenFocus } from './focus';
 import { FormScrollView } from './keyboard';
 import { Column, Row } from './layout';
@@ -78,9 +79,12 @@ export function Screen({
         {actions}
       </Row>
       {scroll ? (
-        <FormScrollView contentContainerStyle={[column, styles.content, { paddingBottom }]}>
+        <ErrorScrollView
+          as={FormScrollView}
+          contentContainerStyle={[column, styles.content, { paddingBottom }]}
+        >
           {children}
-        </FormScrollView>
+        </ErrorScrollView>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}

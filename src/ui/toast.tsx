@@ -22,9 +22,19 @@ const useToast = create<Toast | null>(() => null);
 
 export const dismissToast = (): void => useToast.setState(null, true);
 
-export function showToast(toast: Toast): void {
+const withdrawal = (toast: Toast) => () => void (useToast.getState() === toast && dismissToast());
+
+/** Answers with a way to take this message back once it is no longer true. */
+export function showToast(toast: Toast): () => void {
   useToast.setState(toast, true);
   AccessibilityInfo.announceForAccessibility(toast.message);
+  return withdrawal(toast);
+}
+
+/** A way to take back the failure that shows now, if one does. */
+export function failureWithdrawal(): (() => void) | undefined {
+  const toast = useToast.getState();
+  return toast?.failure ? withdrawal(toast) : undefined;
 }
 
 const useFloor = create<number>(() => 0);

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { charactersByName, characterTextOf } from '@/domain/characters';
 import { newCharacter } from '@/domain/records';
@@ -10,43 +10,35 @@ import { saveCharacter } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
 import { Button } from '@/ui/button';
-import { toggled } from '@/ui/chips';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useChoosing, type ChoosingProps } from '../form/use-choosing';
 import { attempt } from '../outcomes';
 import { SearchSheet } from '../search-sheet';
 import { Avatar } from './portrait';
 
-interface Props {
-  value: readonly Id[];
-  onChange: (ids: Id[]) => void;
-  onClose: () => void;
-}
-
 /** Chooses characters, and makes one of a name that is searched for and not found. */
-export function CharacterPicker({ value, onChange, onClose }: Props): ReactElement {
+export function CharacterPicker(props: ChoosingProps<Id>): ReactElement {
+  const { chosen, toggle, done, close } = useChoosing(props);
   const journal = useJournal();
   const characters = charactersByName(useSelected(journal, (snapshot) => snapshot.characters));
-  const [isCreating, setCreating] = useState(false);
   const isNew = (name: string) => name !== '' && !characters.some((known) => fold(known.name) === fold(name));
 
   async function create(name: string) {
     const character = newCharacter({ name });
-    setCreating(true);
-    if (await attempt(saveCharacter(journal, character))) onChange([...value, character.id]);
-    setCreating(false);
+    if (await attempt(saveCharacter(journal, character))) toggle(character.id);
   }
 
   const row = (character: Character) => (
     <Touchable
       role="checkbox"
-      aria-checked={value.includes(character.id)}
+      aria-checked={chosen.includes(character.id)}
       style={styles.row}
-      onPress={() => onChange(toggled(value, character.id))}
+      onPress={() => toggle(character.id)}
     >
-      <Tick checked={value.includes(character.id)} />
+      <Tick checked={chosen.includes(character.id)} />
       <Avatar character={character} size={48} />
       <Text variant="strong" numberOfLines={2} style={styles.name}>
         {character.name}
@@ -63,13 +55,11 @@ export function CharacterPicker({ value, onChange, onClose }: Props): ReactEleme
       empty={t`No characters yet. Type a name to create one.`}
       footer={(name) => (
         <>
-          {isNew(name) && (
-            <Button icon={Plus} label={t`Create “${name}”`} busy={isCreating} onPress={() => create(name)} />
-          )}
-          <Button kind="primary" label={t`Done`} onPress={onClose} />
+          {isNew(name) && <Button icon={Plus} label={t`Create “${name}”`} onPress={() => create(name)} />}
+          <Button kind="primary" label={t`Done`} onPress={done} />
         </>
       )}
-      onClose={onClose}
+      onClose={close}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { t } from '@lingui/core/macro';
-import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   FormProvider,
   useForm,
@@ -9,8 +9,10 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type { AnyObjectSchema, AnySchema } from 'yup';
 import { confirm } from '@/ui/confirm';
+import { useShowFirstError } from '@/ui/error-scroll';
 import { showToast } from '@/ui/toast';
 import { attempt } from '../outcomes';
 
@@ -31,6 +33,8 @@ export interface RecordForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   work: Work;
   saving: boolean;
+  /** How often an error in a field has kept it from being saved. */
+  refusals: number;
   /** Validates, then saves. Answers whether it was saved; if not, the form is as it was and says why. */
   submit(save: (values: Values) => Promise<unknown>): Promise<boolean>;
 }
@@ -42,11 +46,16 @@ export function useRecordForm<Values extends FieldValues>(
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
+    // It brings up a phone's keyboard. In a browser `Form` focuses any kind of control.
+    shouldFocusError: Platform.OS !== 'web',
   });
   const [work] = useState<Work>(() => new Set());
   const [saving, setSaving] = useState(false);
-  // A second tap can come before the button is drawn as busy.
+  const [refusals, setRefusals] = useState(0);
+  // Enter and a second button can also ask for a save.
   const busy = useRef(false);
+  const withdrawRefusal = useRef<() => void>(undefined);
+  useEffect(() => () => withdrawRefusal.current?.(), []);
 
   async function submit(save: (values: Values) => Promise<unknown>) {
     if (busy.current) return false;
@@ -54,17 +63,23 @@ export function useRecordForm<Values extends FieldValues>(
     const slow = setTimeout(setSaving, NOTICEABLE_MS, true);
     await Promise.allSettled(work);
     let saved = false;
-    await form.handleSubmit(
-      async (values) => void (saved = await attempt(save(values))),
-      () => showToast({ message: t`Not saved yet: check the marked fields.` }),
-    )();
+    let isValid = false;
+    await form.handleSubmit(async (values) => {
+      isValid = true;
+      withdrawRefusal.current?.();
+      saved = await attempt(save(values));
+    })();
+    if (!isValid) {
+      withdrawRefusal.current = showToast({ message: t`Not saved yet: check the marked fields.` });
+      setRefusals((count) => count + 1);
+    }
     clearTimeout(slow);
     busy.current = false;
     setSaving(false);
     return saved;
   }
 
-  return { form, work, saving, submit };
+  return { form, work, saving, refusals, submit };
 }
 
 export function Form<Values extends FieldValues>({
@@ -74,6 +89,7 @@ export function Form<Values extends FieldValues>({
   of: RecordForm<Values>;
   children: ReactNode;
 }): ReactElement {
+  useShowFirstError(of.refusals);
   return (
     <FormProvider {...of.form}>
       <WorkContext value={of.work}>{children}</WorkContext>

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useChoosing, type ChoosingProps } from '@/components/form/use-choosing';
 import { ItemRow } from '@/components/item-row';
 import { SearchSheet } from '@/components/search-sheet';
 import { PART_GROUP_LABELS, PART_GROUP_OF, type PartGroup } from '@/domain/characters';
@@ -8,17 +9,14 @@ import { byName } from '@/domain/text';
 import type { Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
-import { ChoiceChips, optionsOf, toggled } from '@/ui/chips';
+import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 
 export type PartFilter = PartGroup | 'all';
 
-interface Props {
-  value: readonly Id[];
-  onChange: (ids: Id[]) => void;
+interface Props extends ChoosingProps<Id> {
   startWith?: PartFilter;
-  onClose: () => void;
 }
 
 function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
@@ -27,9 +25,10 @@ function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
 }
 
 /** Chooses the items of a character. Those that were chosen when it opened stand first. */
-export function PartPicker({ value, onChange, startWith = 'all', onClose }: Props): ReactElement {
+export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement {
   const { snapshot } = useJournal();
-  const chosen = new Set(value);
+  const choosing = useChoosing(props);
+  const chosen = new Set(choosing.chosen);
   const [items] = useState(() => chosenFirst(snapshot.items, chosen));
   const [group, setGroup] = useState(startWith);
   const entries = useMemo(
@@ -42,11 +41,7 @@ export function PartPicker({ value, onChange, startWith = 'all', onClose }: Prop
       entries={entries}
       textOf={searchTextOf}
       row={(item) => (
-        <ItemRow
-          item={item}
-          selected={chosen.has(item.id)}
-          onPress={() => onChange(toggled(value, item.id))}
-        />
+        <ItemRow item={item} selected={chosen.has(item.id)} onPress={() => choosing.toggle(item.id)} />
       )}
       empty={t`Nothing to link here yet. Add items in the Gallery first.`}
       header={
@@ -63,10 +58,10 @@ export function PartPicker({ value, onChange, startWith = 'all', onClose }: Prop
           <Text tone="muted" aria-live="polite">
             {plural(chosen.size, { other: '# linked' })}
           </Text>
-          <Button kind="primary" label={t`Done`} onPress={onClose} />
+          <Button kind="primary" label={t`Done`} onPress={choosing.done} />
         </Row>
       )}
-      onClose={onClose}
+      onClose={choosing.close}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
+import { copyText } from '@/components/copy-text';
 import { attempt } from '@/components/outcomes';
 import { deviceValue } from '@/journal/device-state';
 import { describeDevice, feedbackAddress } from '@/platform/about';
@@ -12,7 +12,6 @@ import { Card } from '@/ui/card';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
-import { showToast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 
 // No mail app tells reliably whether it sent anything, so the text stays until the collector clears it.
@@ -37,7 +36,7 @@ export function FeedbackScreen(): ReactElement {
     setOutcome(opened ? 'opened' : 'noMailApp');
   }
 
-  const copy = () => attempt(setStringAsync(body).then(() => showToast({ message: t`Copied` })));
+  const copy = () => attempt(copyText(body));
 
   return (
     <Screen title={t`Feedback`} leading={<BackButton />}>

@@ -80,7 +80,8 @@ export function TraitsField(): ReactElement {
 
 const styles = StyleSheet.create({
   trait: { alignItems: 'flex-start' },
-  key: { flexGrow: 1, flexBasis: textWidth(80), minWidth: 0 },
+  // Wide enough for the suggested names, of which Japanese has the longest.
+  key: { flexGrow: 1, flexBasis: textWidth(112), minWidth: 0 },
   value: { flexGrow: 2, flexShrink: 1, flexBasis: textWidth(112), minWidth: 0 },
   // Level with the inputs, below their labels.
   more: { marginTop: textWidth(22), marginLeft: -space.s, marginRight: -space.s },

@@ -20,16 +20,12 @@ interface LinkProps {
   onClose: () => void;
 }
 
-/** The picker, outside a form: what was chosen is saved when it closes. */
+/** The picker, outside a form: what was chosen is saved on Done. */
 function LinkSheet({ characterId, startWith, onClose }: LinkProps): ReactElement {
   const journal = useJournal();
   const [before] = useState(() => linkedTo(characterId, journal.snapshot.items).map((item) => item.id));
-  const [after, setAfter] = useState(before);
-  function save() {
-    onClose();
-    if (after !== before) void offerUndo(t`Links saved`, linkParts(journal, characterId, { before, after }));
-  }
-  return <PartPicker value={after} onChange={setAfter} startWith={startWith} onClose={save} />;
+  const save = (after: Id[]) => offerUndo(t`Links saved`, linkParts(journal, characterId, { before, after }));
+  return <PartPicker value={before} onChange={save} startWith={startWith} onClose={onClose} />;
 }
 
 export function PartsCard({ characterId, parts }: { characterId: Id; parts: Parts }): ReactElement {

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
+import { copyText } from '@/components/copy-text';
 import { attempt } from '@/components/outcomes';
 import type { Item } from '@/domain/types';
 import { share } from '@/platform/share';
@@ -9,7 +9,6 @@ import { Button } from '@/ui/button';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Sheet } from '@/ui/sheet';
 import { TextField } from '@/ui/text-field';
-import { showToast } from '@/ui/toast';
 import { shareText, type Occasion } from './share-text';
 
 const OCCASION_LABELS = { show: () => t`Show and tell`, sale: () => t`For sale` };
@@ -20,20 +19,15 @@ export function ShareSheet({ item, onClose }: { item: Item; onClose: () => void 
   const [edited, setEdited] = useState<Partial<Record<Occasion, string>>>({});
   const text = edited[occasion] ?? shareText(item, occasion);
 
-  async function copy(message: string) {
-    await setStringAsync(text);
-    showToast({ message });
-  }
-
   async function send() {
     const [photoId] = item.photoIds;
     const jpeg = photoId ? await photos.read(photoId) : null;
-    await share(text, jpeg, () => copy(t`The text is copied. Paste it into your post.`));
+    await share(text, jpeg, () => copyText(text, t`The text is copied. Paste it into your post.`));
   }
 
   const buttons = (
     <>
-      <Button kind="outline" label={t`Copy text`} onPress={() => attempt(copy(t`Copied`))} />
+      <Button kind="outline" label={t`Copy text`} onPress={() => attempt(copyText(text))} />
       <Button
         kind="primary"
         label={item.photoIds.length > 0 ? t`Share with photo` : t`Share`}
