@@ -163,7 +163,8 @@ test('many items are changed and deleted at once, with Undo', async ({ page }) =
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByRole('searchbox').fill('attic');
   await expectShown(page, ['One', 'Two']);
-  await select();
+  await expect(text(page, '2 selected')).toBeVisible();
+  await button(page, 'Select none').click();
   await button(page, 'Select all').click();
   await button(page, 'Delete selected').click();
   await button(dialog(page), 'Delete').click();

@@ -1,6 +1,8 @@
 import { i18n } from '@lingui/core';
 import { onePerName } from '@/domain/memoize';
+import { fold, matcher } from '@/domain/text';
 import { CURRENCY_CODES } from '@/platform/currencies';
+import { currenciesOf } from '@/spreadsheet/words/currencies';
 
 export interface Currency {
   code: string;
@@ -24,5 +26,11 @@ const namedIn = onePerName((language) =>
   }),
 );
 
-/** Those that collectors pay in most come first. */
-export const listCurrencies = (): Currency[] => namedIn(i18n.locale);
+/** By code, name or sign, such as `RMB` or `€`. Those that collectors pay in most come first. */
+export function findCurrencies(query: string): Currency[] {
+  const matches = matcher(query);
+  const signed = currenciesOf(query.normalize('NFKC').trim().toUpperCase());
+  return namedIn(i18n.locale).filter(
+    ({ code, name }) => signed.includes(code) || matches(fold(`${code} ${name}`)),
+  );
+}

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
 // eslint-disable-next-line no-restricted-imports -- An example, which is nobody's price.
 import { formatAmount } from '@/domain/money';
-import { fold, matcher } from '@/domain/text';
 import { useSnapshot } from '@/state/snapshot';
 import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
@@ -12,13 +11,12 @@ import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
-import { listCurrencies } from './currencies';
+import { findCurrencies } from './currencies';
 
 export function CurrencySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { items, settings } = useSnapshot();
   const change = useChangeSettings();
   const [query, setQuery] = useState('');
-  const matches = matcher(query);
 
   async function choose(currency: string) {
     const before = formatAmount(100_00, settings.currency);
@@ -36,7 +34,7 @@ export function CurrencySheet({ onClose }: { onClose: () => void }): ReactElemen
     <Sheet tall title={t`Currency`} onClose={onClose}>
       <SearchField label={t`Search currencies`} value={query} onChange={setQuery} />
       <FlashList
-        data={listCurrencies().filter(({ code, name }) => matches(fold(`${code} ${name}`)))}
+        data={findCurrencies(query)}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<Text tone="muted">{t`Nothing matches`}</Text>}

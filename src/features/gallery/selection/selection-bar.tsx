@@ -3,61 +3,58 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { confirmAndDelete } from '@/components/delete-items';
-import { FormSheet } from '@/components/form/form-sheet';
-import { announceUndo } from '@/components/outcomes';
-import { blankOf, schemaOf } from '@/domain/field-kinds';
+import { shelvesOf } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
-import { editItems } from '@/journal/edits';
+import { useGallery } from '@/state/gallery';
 import { useJournal } from '@/state/services';
+import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
-import { Row } from '@/ui/layout';
-import { Menu } from '@/ui/menu';
+import { Column, Row } from '@/ui/layout';
+import { lazily } from '@/ui/lazy';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { BULK_EDITS, type BulkEdit } from './bulk-edits';
 import { select, stopSelecting, useSelection } from './selection';
 
-/** Acts only on chosen items that are shown, so that a search never hides what will change. */
+const BulkEditSheets = lazily(async () => (await import('./bulk-edit-sheets')).BulkEditSheets);
+
+/** A tick stays through other searches, and the bar says how many of the ticked items are out of sight. */
 export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElement {
   const styles = useStyles();
   const journal = useJournal();
   const selection = useSelection();
-  const [sheet, setSheet] = useState<'menu' | BulkEdit | null>(null);
-  const chosen = shown.filter((item) => selection?.has(item.id));
+  const shelf = useGallery((gallery) => gallery.shelf);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const isChosen = (item: Item) => selection?.has(item.id);
+  const chosen = shelvesOf(useSnapshot().items)[shelf].filter(isChosen);
   const count = chosen.length;
-  const hasAll = count > 0 && count === shown.length;
-
-  async function save({ edit }: BulkEdit, values: FieldValues) {
-    const undo = await editItems(
-      journal,
-      chosen.map((item) => item.id),
-      (item) => edit(item, values),
-    );
-    announceUndo(plural(count, { one: '# item changed', other: '# items changed' }), undo);
-    stopSelecting();
-  }
+  const hidden = count - shown.filter(isChosen).length;
+  const hasAll = count > 0 && count - hidden === shown.length;
 
   return (
     <Row wrap gap="xs" role="toolbar" aria-label={t`Selected items`} style={styles.bar}>
       <IconButton label={t`Stop selecting`} icon={X} onPress={stopSelecting} />
-      <Text variant="strong" aria-live="polite" style={styles.count}>
-        {plural(count, { other: '# selected' })}
-      </Text>
+      <Column gap="none" aria-live="polite" style={styles.count}>
+        <Text variant="strong">{plural(count, { other: '# selected' })}</Text>
+        {hidden > 0 && (
+          <Text variant="small" tone="muted">
+            {plural(hidden, { other: '# not shown' })}
+          </Text>
+        )}
+      </Column>
       <Button
         kind="plain"
         label={hasAll ? t`None` : t`All`}
         aria-label={hasAll ? t`Select none` : t`Select all`}
-        onPress={() => select(hasAll ? [] : shown.map((item) => item.id))}
+        onPress={() => select(hasAll ? [] : [...chosen, ...shown].map((item) => item.id))}
       />
       <IconButton
         kind="tinted"
         label={t`Change selected`}
         icon={Pencil}
         disabled={count === 0}
-        onPress={() => setSheet('menu')}
+        onPress={() => setMenuOpen(true)}
       />
       <IconButton
         kind="danger"
@@ -66,29 +63,7 @@ export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElemen
         disabled={count === 0}
         onPress={async () => (await confirmAndDelete(journal, chosen)) && stopSelecting()}
       />
-      {sheet === 'menu' && (
-        <Menu
-          title={plural(count, { one: 'Change # item', other: 'Change # items' })}
-          entries={BULK_EDITS.map((bulk) => ({
-            title: bulk.title(),
-            icon: bulk.icon,
-            onPress: () => setSheet(bulk),
-          }))}
-          onClose={() => setSheet(null)}
-        />
-      )}
-      {sheet && sheet !== 'menu' && (
-        <FormSheet
-          title={sheet.title()}
-          action={t`Apply`}
-          schema={schemaOf(sheet.fields)}
-          initial={blankOf<FieldValues>(sheet.fields)}
-          onSave={(values) => save(sheet, values)}
-          onClose={() => setSheet(null)}
-        >
-          {sheet.control}
-        </FormSheet>
-      )}
+      <BulkEditSheets chosen={chosen} isMenuOpen={isMenuOpen} onMenuClose={() => setMenuOpen(false)} />
     </Row>
   );
 }

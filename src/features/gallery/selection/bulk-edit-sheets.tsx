@@ -1,0 +1,63 @@
+import { plural, t } from '@lingui/core/macro';
+import { dequal } from 'dequal';
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { FormSheet } from '@/components/form/form-sheet';
+import { announceUndo, attempt } from '@/components/outcomes';
+import type { Item } from '@/domain/types';
+import { editItems } from '@/journal/edits';
+import { useJournal } from '@/state/services';
+import { useToday } from '@/state/today';
+import { confirm } from '@/ui/confirm';
+import { Menu } from '@/ui/menu';
+import { showToast } from '@/ui/toast';
+import { bulkEditsFor, type BulkEdit } from './bulk-edits';
+
+interface Props {
+  chosen: readonly Item[];
+  isMenuOpen: boolean;
+  onMenuClose: () => void;
+}
+
+/** The menu of changes, and the form of the one that is picked. */
+export function BulkEditSheets({ chosen, isMenuOpen, onMenuClose }: Props): ReactElement | null {
+  const journal = useJournal();
+  const today = useToday();
+  const [picked, pick] = useState<BulkEdit | null>(null);
+
+  async function apply({ edit, warning }: BulkEdit, values: FieldValues) {
+    const title = warning?.(values);
+    if (title && !(await confirm({ title, action: t`Clear`, destructive: true }))) return;
+    const ids = chosen.filter((item) => !dequal(edit(item, values), item)).map((item) => item.id);
+    if (ids.length === 0) return showToast({ message: t`There was nothing to change` });
+    const undo = await editItems(journal, ids, (item) => edit(item, values));
+    announceUndo(plural(ids.length, { one: '# item changed', other: '# items changed' }), undo);
+  }
+
+  if (picked?.form) {
+    return (
+      <FormSheet
+        title={picked.title}
+        action={t`Apply`}
+        schema={picked.form.schema}
+        initial={picked.form.initial}
+        onSave={(values) => apply(picked, values)}
+        onClose={() => pick(null)}
+      >
+        {picked.form.controls}
+      </FormSheet>
+    );
+  }
+  if (!isMenuOpen) return null;
+  return (
+    <Menu
+      title={plural(chosen.length, { one: 'Change # item', other: 'Change # items' })}
+      entries={bulkEditsFor(chosen, today).map((bulk) => ({
+        title: bulk.title,
+        icon: bulk.icon,
+        onPress: () => (bulk.form ? pick(bulk) : attempt(apply(bulk, {}))),
+      }))}
+      onClose={onMenuClose}
+    />
+  );
+}
