@@ -19,7 +19,7 @@ interface Props extends ItemLinkProps {
 }
 
 export function ItemRow({ detail, figure, action, ...link }: Props): ReactElement {
-  const { item, selected } = link;
+  const { item, selected, match } = link;
   return (
     <Row wrap style={styles.row}>
       <ItemLink {...link} style={styles.link}>
@@ -43,6 +43,11 @@ export function ItemRow({ detail, figure, action, ...link }: Props): ReactElemen
                 </Row>
               ))
             )}
+            {match ? (
+              <Text variant="small" tone="muted" numberOfLines={1}>
+                {match}
+              </Text>
+            ) : null}
           </Column>
           {figure ? <Text variant="label">{figure}</Text> : null}
         </Row>

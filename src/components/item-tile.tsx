@@ -20,6 +20,8 @@ export interface ItemLinkProps {
   onLongPress?: (item: Item) => void;
   /** Given while items are being chosen: it is then a checkbox. */
   selected?: boolean;
+  /** Where a search found it, if not in its name. */
+  match?: string;
 }
 
 /** The tappable shell of any way of showing an item. */
@@ -28,6 +30,7 @@ export function ItemLink({
   onPress = openItem,
   onLongPress,
   selected,
+  match: _match,
   ...rest
 }: ItemLinkProps & Pick<TouchableProps, 'style' | 'children'>): ReactElement {
   return (
@@ -45,7 +48,7 @@ export function ItemLink({
 export const DIMMED: ViewStyle = { opacity: 0.45 };
 
 export function ItemTile(props: ItemLinkProps): ReactElement {
-  const { item, selected } = props;
+  const { item, selected, match } = props;
   const [status, alarm] = badgesOf(item, useToday());
   return (
     <ItemLink {...props} style={styles.tile}>
@@ -58,11 +61,11 @@ export function ItemTile(props: ItemLinkProps): ReactElement {
       {/* Most things are simply owned, so that is said softly and what waits stands out. */}
       <Text
         variant="caption"
-        tone={QUIET_TINTS.includes(status!.tint) ? 'muted' : status!.tint}
+        tone={match || QUIET_TINTS.includes(status!.tint) ? 'muted' : status!.tint}
         numberOfLines={1}
         style={styles.status}
       >
-        {status!.label}
+        {match || status!.label}
       </Text>
       {alarm && (
         <View style={styles.alarm}>

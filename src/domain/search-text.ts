@@ -24,6 +24,8 @@ export interface Passage {
   text: string;
   /** Other words that find it, such as `1/3` for a scale of "60cm". */
   meaning?: string;
+  /** Found but never quoted, since prices may be hidden. */
+  isPrice?: boolean;
 }
 
 const meaningOf = onePerName((key) => {
@@ -46,7 +48,7 @@ function passagesIn(described: object): (record: object | null) => Passage[] {
     if (!record) return passages;
     for (const { key, label, mean } of searched) {
       const text = (record as Record<string, string>)[key];
-      if (text) passages.push({ label, text, meaning: mean?.(text) });
+      if (text) passages.push({ label, text, meaning: mean?.(text), isPrice: key === 'foreignPrice' });
     }
     return passages;
   };

@@ -79,7 +79,7 @@ export function describeMatch(item: Item, query: string, journal: Surroundings):
     .filter((passage) => found.has(passage))
     .map((passage) => {
       const [label, excerpt] = [passage.label(), excerptOf(passage.text, found.get(passage)!)];
-      return t`${label}: ${excerpt}`;
+      return passage.isPrice ? label : t`${label}: ${excerpt}`;
     })
     .join(' · ');
 }

@@ -9,12 +9,14 @@ import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
 import { useThumbnailAhead } from '@/components/photos/photo';
 import { WhenWhole } from '@/components/when-whole';
 import { groupItems, type Group } from '@/domain/groups';
+import { describeMatch } from '@/domain/search';
 import type { Settings } from '@/domain/settings';
 import { shelvesOf } from '@/domain/shelves';
 import { priceOf } from '@/domain/status';
 import type { Id, Item } from '@/domain/types';
 import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
+import { useJournal } from '@/state/services';
 import { useMoney, useSnapshot } from '@/state/snapshot';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -47,12 +49,15 @@ interface CellProps {
 const Cell = memo(function Cell({ item, comingPhotoId, viewMode, isSpaced }: CellProps) {
   useThumbnailAhead(comingPhotoId);
   const selected = useSelection((selection) => selection?.has(item.id));
+  const journal = useJournal();
+  const match = useGallery(({ query }) => describeMatch(item, query, journal.snapshot));
   const Shown = VIEWS[viewMode];
   return (
     <View style={[styles.cell, viewMode === 'grid' && styles.tile, isSpaced && styles.spaced]}>
       <Shown
         item={item}
         selected={selected}
+        match={match}
         onPress={selected === undefined ? undefined : toggleSelected}
         onLongPress={toggleSelected}
       />

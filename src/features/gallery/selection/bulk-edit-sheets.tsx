@@ -27,7 +27,8 @@ export function BulkEditSheets({ chosen, isMenuOpen, onMenuClose }: Props): Reac
 
   async function apply({ edit, warning }: BulkEdit, values: FieldValues) {
     const title = warning?.(values);
-    if (title && !(await confirm({ title, action: t`Clear`, destructive: true }))) return;
+    const question = { message: t`You left the field empty.`, action: t`Clear`, destructive: true };
+    if (title && !(await confirm({ ...question, title }))) return;
     const ids = chosen.filter((item) => !dequal(edit(item, values), item)).map((item) => item.id);
     if (ids.length === 0) return showToast({ message: t`There was nothing to change` });
     const undo = await editItems(journal, ids, (item) => edit(item, values));
