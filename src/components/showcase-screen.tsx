@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Character, Item } from '@/domain/types';
+import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { goBack, Page } from '@/ui/screen';
@@ -42,6 +44,7 @@ export function ShowcaseScreen({ title, pictured, onEdit, children }: Props): Re
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  useFocusEffect(useCallback(() => forwardDroppedPictures(onEdit), [onEdit]));
   return (
     <Page title={title}>
       <Row

@@ -8,6 +8,7 @@ export interface Look {
   style: number;
   /** A head without makeup. */
   bare?: boolean;
+  asleep?: boolean;
 }
 
 export const HAIR = {

@@ -3,20 +3,58 @@ import type { ReactElement } from 'react';
 import { View, type TextStyle } from 'react-native';
 import { ItemLink, type ItemLinkProps } from '@/components/item-tile';
 import { StatusBadges } from '@/components/status-badges';
+import { formatDay } from '@/domain/days';
+import { DETAILS_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
+import { memoize } from '@/domain/memoize';
 import { settledOn } from '@/domain/status';
-import { useMoney } from '@/state/snapshot';
+import type { Item } from '@/domain/types';
+import { useMoney, useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles, useColumnCount } from '@/ui/theme';
 import { Tick } from '@/ui/toggles';
 import { space, TARGET } from '@/ui/tokens';
 
+interface ExtraColumn {
+  label: () => string;
+  text: (item: Item) => string | null | undefined;
+}
+
+/** In the order in which they get room. */
+const EXTRA_COLUMNS: ExtraColumn[] = [
+  { label: PURCHASE_FIELDS.store.label, text: ({ purchase }) => purchase?.store },
+  {
+    label: PURCHASE_FIELDS.orderDate.label,
+    text: ({ purchase }) => purchase?.orderDate && formatDay(purchase.orderDate),
+  },
+  { label: DETAILS_FIELDS.maker.label, text: ({ details, creation }) => details?.maker || creation?.maker },
+  { label: DETAILS_FIELDS.place.label, text: ({ details }) => details?.place },
+  { label: DETAILS_FIELDS.scale.label, text: ({ details }) => details?.scale },
+  { label: () => t`Tags`, text: ({ tags }) => tags.join(', ') },
+];
+
+const EXTRA_WIDTH = 112;
+/** The four that every table has take the room of this many others. */
+const USUAL_COLUMNS = 5;
+
+const filledColumns = memoize((items: readonly Item[]) =>
+  EXTRA_COLUMNS.filter(({ text }) => items.some(text)),
+);
+
+/** As many as there is room for, of those that anything in the journal fills. */
+function useExtraColumns(): ExtraColumn[] {
+  const room = useColumnCount(EXTRA_WIDTH, USUAL_COLUMNS) - USUAL_COLUMNS;
+  const { items } = useSnapshot();
+  return room > 0 ? filledColumns(items).slice(0, room) : [];
+}
+
 export function TableHeading(): ReactElement {
   const styles = useStyles();
+  const extras = useExtraColumns();
   const label = (words: string, style: TextStyle) => (
-    <Text variant="caption" tone="muted" style={style}>
+    <Text key={words} variant="caption" tone="muted" style={style}>
       {words}
     </Text>
   );
@@ -26,6 +64,7 @@ export function TableHeading(): ReactElement {
         {label(t`Name`, styles.name)}
         {label(t`Category`, styles.category)}
       </Row>
+      {extras.map((column) => label(column.label(), styles.extra))}
       {label(t`Status`, styles.status)}
       {label(t`Paid / total`, styles.money)}
     </View>
@@ -35,6 +74,7 @@ export function TableHeading(): ReactElement {
 export function TableRow(props: ItemLinkProps): ReactElement {
   const styles = useStyles();
   const money = useMoney();
+  const extras = useExtraColumns();
   const { item, selected } = props;
   const { purchase } = item;
   return (
@@ -42,7 +82,7 @@ export function TableRow(props: ItemLinkProps): ReactElement {
       <Row wrap style={styles.what}>
         <Row style={styles.name}>
           {selected !== undefined && <Tick checked={selected} />}
-          <Text variant="label" numberOfLines={2} style={styles.name}>
+          <Text variant="label" tone={item.sale ? 'muted' : 'text'} numberOfLines={2} style={styles.name}>
             {item.name}
           </Text>
         </Row>
@@ -50,6 +90,11 @@ export function TableRow(props: ItemLinkProps): ReactElement {
           {CATEGORY_LABELS[item.category]()}
         </Text>
       </Row>
+      {extras.map(({ text }, place) => (
+        <Text key={place} variant="small" tone="muted" numberOfLines={1} style={styles.extra}>
+          {text(item)}
+        </Text>
+      ))}
       <Row wrap gap="xs" style={styles.status}>
         <StatusBadges item={item} />
       </Row>
@@ -84,6 +129,7 @@ const useStyles = makeStyles((palette) => ({
   what: { flexGrow: 10, flexShrink: 1, flexBasis: textWidth(104), rowGap: 0 },
   name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(88) },
   category: { flexGrow: 1, flexBasis: textWidth(68) },
+  extra: { width: textWidth(EXTRA_WIDTH - space.s) },
   status: { flexGrow: 3, flexBasis: textWidth(78) },
   money: { flexGrow: 2, flexBasis: textWidth(74), justifyContent: 'flex-end', rowGap: 0, textAlign: 'right' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },

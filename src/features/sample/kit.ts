@@ -1,5 +1,5 @@
 import { CLOTH, EYES, GROUNDS, HAIR, nth, SKIN, type Look } from '@/components/drawings/looks';
-import { drawingSvg, svgAddress } from '@/components/drawings/shapes';
+import { portraitSvg, svgAddress } from '@/components/drawings/shapes';
 import { daysAfter, momentOf } from '@/domain/days';
 import { sumOf } from '@/domain/money';
 import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
@@ -44,7 +44,7 @@ export class SampleKit {
     const id = newId();
     this.pictures.set(
       id,
-      svgAddress(drawingSvg(category, { ...USUAL_LOOK, ...look }, nth(GROUNDS.light, ground))),
+      svgAddress(portraitSvg(category, { ...USUAL_LOOK, ...look }, nth(GROUNDS.light, ground))),
     );
     return id;
   };

@@ -1,7 +1,7 @@
 import { offer } from '../workers.web';
 import { JPEG_QUALITY, sizeWithin, type Jpeg } from './store';
 
-async function convert(source: Blob, side: number): Promise<Jpeg> {
+async function convert(source: Blob | ImageData, side: number): Promise<Jpeg> {
   const picture = await createImageBitmap(source);
   const { width, height } = sizeWithin(side, picture);
   const canvas = new OffscreenCanvas(width, height);

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { workerOnDemand } from '../workers.web';
 import type * as Convert from './convert';
 import type { Converter } from './convert-worker.web';
+import type { HeicDecoder } from './heic-worker.web';
 
 // Two, so that a thumbnail need not wait for the next large photo.
 const idle = Array.from({ length: 2 }, () =>
@@ -9,10 +10,24 @@ const idle = Array.from({ length: 2 }, () =>
 );
 const inTurn = pLimit(idle.length);
 
+const heicDecoder = workerOnDemand<HeicDecoder>(
+  () => new Worker(new URL('./heic-worker.web', window.location.href)),
+);
+
+const isHeic = async (file: Blob) => /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/.test(await file.slice(4, 12).text());
+
 export const toJpeg: typeof Convert.toJpeg = (source, side) =>
-  inTurn(() => {
+  inTurn(async () => {
+    const file = source as Blob;
     const worker = idle.pop()!;
-    return worker()
-      .then((convert) => convert(source as Blob, side))
-      .finally(() => idle.push(worker));
+    try {
+      const convert = await worker();
+      // Only Safari reads an iPhone's photos by itself.
+      return await convert(file, side).catch(async (error: unknown) => {
+        if (!(await isHeic(file))) throw error;
+        return convert(await (await heicDecoder())(file), side);
+      });
+    } finally {
+      idle.push(worker);
+    }
   });

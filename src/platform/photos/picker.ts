@@ -54,3 +54,8 @@ export function acceptDroppedPictures(
 ): () => void {
   return () => {};
 }
+
+/** In a browser, on a screen with no field for photos: what is dropped or pasted opens an editor, whose field takes it. */
+export function forwardDroppedPictures(_openEditor: () => void): () => void {
+  return () => {};
+}

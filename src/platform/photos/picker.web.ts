@@ -13,7 +13,7 @@ export const PICTURE_ORIGINS: typeof Picker.PICTURE_ORIGINS = matchMedia('(point
 export const pickPictures: typeof Picker.pickPictures = async (origin) =>
   picturesOf(
     await chooseFiles({
-      accept: 'image/*',
+      accept: 'image/*,.heic,.heif',
       ...(origin === 'camera' ? { capture: 'environment' } : { multiple: '' }),
     }),
   );
@@ -22,6 +22,14 @@ export const recoverPictures: typeof Picker.recoverPictures = async () => [];
 
 const takers = new Map<Element, (pictures: PickedPicture[]) => void>();
 
+/** On their way to an editor that is opening. */
+let forwarded: PickedPicture[] = [];
+let editorOpener: (() => void) | null = null;
+
+// A HEIC file has no type on a system that does not know it.
+const looksLikePicture = ({ name, source }: PickedPicture) =>
+  (source as Blob).type.startsWith('image/') || /\.hei[cf]$/i.test(name);
+
 /** Files go to the field that they were aimed at, or else to the first on the screen. */
 function hand(event: Event, data: DataTransfer | null) {
   if (!data?.files.length) return;
@@ -29,7 +37,12 @@ function hand(event: Event, data: DataTransfer | null) {
   event.preventDefault();
   const shown = [...takers.keys()].filter((view) => !view.closest('[aria-hidden="true"]'));
   const view = shown.find((candidate) => candidate.contains(event.target as Node)) ?? shown[0];
-  if (view) takers.get(view)!(picturesOf(data.files));
+  const pictures = picturesOf(data.files);
+  if (view) takers.get(view)!(pictures);
+  else if (editorOpener && !document.querySelector('[aria-modal]')) {
+    forwarded = pictures.filter(looksLikePicture);
+    if (forwarded.length > 0) editorOpener();
+  }
 }
 
 addEventListener(
@@ -46,5 +59,13 @@ addEventListener('paste', (event) => {
 
 export const acceptDroppedPictures: typeof Picker.acceptDroppedPictures = (view, take) => {
   takers.set(view as Element, take);
+  if (forwarded.length > 0) take(forwarded.splice(0));
   return () => void takers.delete(view as Element);
+};
+
+export const forwardDroppedPictures: typeof Picker.forwardDroppedPictures = (openEditor) => {
+  editorOpener = openEditor;
+  return () => {
+    if (editorOpener === openEditor) editorOpener = null;
+  };
 };
