@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { addItem, button, dialog, field, goBack, heading, itemLinks, radio, upload } from './support/app';
-import { jpegOf, storedPhotos, withCameraTags } from './support/pictures';
+import { handOver, jpegOf, storedPhotos, withCameraTags } from './support/pictures';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -31,6 +32,23 @@ test('a photo with orientation 6 and GPS tags comes out upright with none, and o
   expect(Object.values(await storedPhotos(page)).map((bytes) => bytes.includes('Exif'))).toEqual([false]);
 });
 
+test('an iPhone’s HEIC is read by a decoder that loads only then', async ({ page, context }) => {
+  const decoderFiles: string[] = [];
+  context.on('request', (request) => /hei[cf]/.test(request.url()) && decoderFiles.push(request.url()));
+  await button(page, 'Add item').click();
+  await upload(page, button(page, 'Add photos'), await jpegOf(page, 'head.jpg'));
+  await expect(button(page, 'Photos: photo 1 of 1')).toBeVisible();
+  expect(decoderFiles).toEqual([]);
+  const buffer = readFileSync('test/fixtures/small.heic');
+  await upload(page, button(page, 'Add photos'), [
+    { name: 'cut.heic', mimeType: 'image/heic', buffer: buffer.subarray(0, 100) },
+    { name: 'IMG_0001.HEIC', mimeType: 'image/heic', buffer },
+  ]);
+  await expect(button(page, 'Photos: photo 2 of 2').locator('img')).toHaveJSProperty('naturalWidth', 64);
+  await expect(page.getByRole('alert')).toHaveText('“cut.heic” is not a picture that can be read here.');
+  expect(decoderFiles).not.toEqual([]);
+});
+
 test('a photo that could not be converted while the server was away can be added afterwards', async ({
   page,
   context,
@@ -46,24 +64,14 @@ test('a photo that could not be converted while the server was away can be added
   await expect(button(page, 'Photos: photo 1 of 1')).toBeVisible();
 });
 
-test('nine photos at most, which can be dropped, pasted, reordered and removed', async ({ page }) => {
+test('nine photos at most, which can be dropped on the Gallery, pasted, reordered and removed', async ({
+  page,
+}) => {
   const [tall, wide] = [await jpegOf(page, 'tall.jpg', { width: 100 }), await jpegOf(page, 'wide.jpg')];
-  const hand = (type: string, photo: typeof tall) =>
-    page.evaluate(
-      ([name, bytes]) => {
-        const data = new DataTransfer();
-        data.items.add(new File([new Uint8Array(bytes)], 'photo.jpg'));
-        const options = { bubbles: true, dataTransfer: data, clipboardData: data };
-        document.body.dispatchEvent(
-          name === 'drop' ? new DragEvent(name, options) : new ClipboardEvent(name, options),
-        );
-      },
-      [type, [...photo.buffer]] as const,
-    );
-  await button(page, 'Add item').click();
-  await hand('drop', wide);
+  await expect(heading(page, 'No items yet')).toBeVisible();
+  await handOver(page, 'drop', wide);
   await expect(button(page, 'Photos: photo 1 of 1')).toBeVisible();
-  await hand('paste', tall);
+  await handOver(page, 'paste', tall);
   await button(page, 'Photos: photo 2 of 2').click();
   await button(page, 'Move earlier').click();
   await expect(button(page, 'Photos: photo 1 of 2').locator('img')).toHaveJSProperty('naturalWidth', 100);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 /** A JPEG whose left half is red and whose right half is `colour`. */
 export async function jpegOf(page: Page, name: string, { width = 300, height = 200, colour = 'blue' } = {}) {
@@ -54,3 +54,59 @@ export async function storedPhotos(page: Page) {
   });
   return Object.fromEntries(photos.map(([id, bytes]) => [id, Buffer.from(bytes)]));
 }
+
+export const FACE = [255, 0, 255];
+export const FEET = [0, 255, 255];
+
+/** A standing doll on grey: its face is in the top fifth, and its feet at the bottom. */
+export async function standingDoll(page: Page, width: number, height: number) {
+  const address = await page.evaluate(
+    ({ size, face, feet }) => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const context = canvas.getContext('2d')!;
+      context.scale(size.width / 100, size.height / 100);
+      for (const [fill, ...box] of [
+        ['grey', 0, 0, 100, 100],
+        [`rgb(${face})`, 40, 3, 20, 9],
+        [`rgb(${feet})`, 40, 92, 20, 8],
+      ] as const) {
+        context.fillStyle = fill;
+        context.fillRect(...(box as [number, number, number, number]));
+      }
+      return canvas.toDataURL('image/jpeg');
+    },
+    { size: { width, height }, face: FACE, feet: FEET },
+  );
+  return { name: 'doll.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(address.split(',')[1]!, 'base64') };
+}
+
+/** Whether a colour is among the pixels that an element puts on the screen. */
+export async function showsColour(element: Locator, colour: number[]) {
+  const png = await element.screenshot();
+  return element.page().evaluate(
+    async ({ base64, wanted }) => {
+      const image = Object.assign(new Image(), { src: `data:image/png;base64,${base64}` });
+      await image.decode();
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
+      context.drawImage(image, 0, 0);
+      const { data } = context.getImageData(0, 0, image.width, image.height);
+      return data.some(
+        (_, at) => at % 4 === 0 && wanted.every((part, index) => Math.abs(data[at + index]! - part) < 60),
+      );
+    },
+    { base64: png.toString('base64'), wanted: colour },
+  );
+}
+
+export const handOver = (page: Page, type: 'drop' | 'paste', { buffer }: { buffer: Buffer }) =>
+  page.evaluate(
+    ([name, bytes]) => {
+      const data = new DataTransfer();
+      data.items.add(new File([new Uint8Array(bytes)], 'photo.jpg', { type: 'image/jpeg' }));
+      const options = { bubbles: true, dataTransfer: data, clipboardData: data };
+      document.body.dispatchEvent(
+        name === 'drop' ? new DragEvent(name, options) : new ClipboardEvent(name, options),
+      );
+    },
+    [type, [...buffer]] as const,
+  );

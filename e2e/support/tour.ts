@@ -86,6 +86,13 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await stop('table');
     await button(page, 'Show as a grid').press('Enter');
     await button(page, 'More').press('Enter');
+    await radio(page, 'Character').press('Space');
+    await button(page, 'Slideshow').press('Enter');
+    await button(page, 'Pause').press('Enter');
+    await stop('slideshow');
+    await button(page, 'Close').press('Enter');
+    await stop('groups');
+    await button(page, 'More').press('Enter');
     await button(page, 'Select items').press('Enter');
     await page.getByRole('checkbox').first().press('Space');
     await stop('selecting');

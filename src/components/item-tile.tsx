@@ -93,6 +93,15 @@ const styles = StyleSheet.create({
     overflow: Platform.OS === 'web' ? 'visible' : 'hidden',
   },
   status: { fontWeight: '400' },
-  alarm: { position: 'absolute', top: space.s, left: space.s },
+  // At the foot of the picture, clear of the face.
+  alarm: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    aspectRatio: PORTRAIT,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    padding: space.s,
+  },
   tick: { position: 'absolute', top: space.s, right: space.s },
 });

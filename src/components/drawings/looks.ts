@@ -34,6 +34,7 @@ export const CLOTH = {
   sage: '#74A088',
   plum: '#8E6BAE',
   ochre: '#D59D4B',
+  red: '#C8423F',
   brown: '#8A614E',
 };
 

@@ -7,7 +7,5 @@ import { previewFile } from './restoring';
 /** For an empty Gallery, on a new device. */
 export function RestoreButton(): ReactElement | null {
   const { journal, isSample } = useServices();
-  return isSample ? null : (
-    <Button kind="plain" label={t`Restore a backup`} onPress={() => previewFile(journal)} />
-  );
+  return isSample ? null : <Button kind="plain" label={t`Restore`} onPress={() => previewFile(journal)} />;
 }

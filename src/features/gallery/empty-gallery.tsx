@@ -61,13 +61,16 @@ export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElemen
       message={t`Add a head, a wig or a whole preorder. It all stays on this device.`}
     >
       <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} />
-      {starters}
-      <Button kind="plain" label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
+      <Row wrap style={styles.starters}>
+        {starters}
+        <Button kind="plain" label={t`Import spreadsheet`} onPress={() => router.push('/import')} />
+      </Row>
     </EmptyState>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { width: 80, height: 80, marginHorizontal: -space.xs, borderRadius: radius.l, overflow: 'hidden' },
+  starters: { justifyContent: 'center', columnGap: 0 },
   middle: { width: 104, height: 104, zIndex: 1 },
 });

@@ -62,7 +62,7 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
     </Row>
   );
   return (
-    <Column gap={isWide ? 'xs' : 'none'} style={isWide ? styles.wide : styles.narrow}>
+    <Column gap={isWide ? 's' : 'none'} style={isWide ? styles.wide : styles.narrow}>
       <Row gap="none" style={styles.inset}>
         <Text variant={isWide ? 'title' : 'heading'} level={1} style={styles.title}>{t`Gallery`}</Text>
         <ShelfTabs />
@@ -82,8 +82,8 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  narrow: { paddingTop: 2 },
-  wide: { paddingTop: space.l },
+  narrow: { rowGap: 2 },
+  wide: { paddingTop: space.l, paddingBottom: space.xs },
   // An icon's own margin makes up the rest on the right.
   inset: { paddingLeft: space.l, paddingRight: space.xs },
   title: { marginRight: space.l },

@@ -5,6 +5,7 @@ import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WhenWhole } from '@/components/when-whole';
 import { onShortcut } from '@/platform/page';
+import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { useShownItems } from '@/state/gallery';
 import { IconButton } from '@/ui/button';
 import { Page } from '@/ui/screen';
@@ -40,6 +41,7 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
   );
   useFirstScreen(items);
   useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
+  useFocusEffect(useCallback(() => forwardDroppedPictures(addItem), []));
   return (
     <Page title={t`Gallery`}>
       <SlidingBar bar={<GalleryHeader shown={items} />}>

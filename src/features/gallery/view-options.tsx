@@ -7,6 +7,7 @@ import { useArrangement } from '@/state/arrangement';
 import { PRICES_HIDDEN } from '@/state/snapshot';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
+import { Column } from '@/ui/layout';
 import { SwitchRow } from '@/ui/toggles';
 
 // Each device has its own, since what suits a phone does not suit a desk.
@@ -26,7 +27,7 @@ export function ViewOptions(): ReactElement {
   const [grouping, setGrouping] = useDeviceValue(GROUPING);
   const isGrid = useArrangement('viewMode') === 'grid';
   return (
-    <>
+    <Column gap="s">
       <SwitchRow label={t`Hide prices`} value={hidesPrices} onChange={setHidesPrices} />
       {isGrid && <SwitchRow label={t`Small tiles`} value={isSmall} onChange={setSmall} />}
       <Labelled label={t`Group by`}>
@@ -37,6 +38,6 @@ export function ViewOptions(): ReactElement {
           onChange={setGrouping}
         />
       </Labelled>
-    </>
+    </Column>
   );
 }

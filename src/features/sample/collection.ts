@@ -86,19 +86,24 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     { hair: HAIR.blue },
     { purchase: bought(THREAD, 28, -150, 12), details: newDetails({ wigSize: '7-8', place: drawer }) },
   );
-  item(t`Winter sleeping head`, 'head', WINTER, {
-    ocIds: elise,
-    purchase: bought(MOON, 260, -250, 110),
-    makeup: [session(WINTER, 120, -37, null)],
-    details: newDetails({
-      ...quarter,
-      resin: t`White`,
-      sculpt: 'Snowdrop',
-      headGirth: '19 cm',
-      eyeSize: '14 mm',
-      neckGirth: '7 cm',
-    }),
-  });
+  item(
+    t`Winter sleeping head`,
+    'head',
+    { ...WINTER, asleep: true },
+    {
+      ocIds: elise,
+      purchase: bought(MOON, 260, -250, 110),
+      makeup: [session({ ...WINTER, asleep: true }, 120, -37, null)],
+      details: newDetails({
+        ...quarter,
+        resin: t`White`,
+        sculpt: 'Snowdrop',
+        headGirth: '19 cm',
+        eyeSize: '14 mm',
+        neckGirth: '7 cm',
+      }),
+    },
+  );
   item(
     t`Rose tea dress`,
     'clothes',
@@ -242,7 +247,7 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
   item(
     t`Sage pinafore`,
     'clothes',
-    { cloth: CLOTH.sage },
+    { cloth: CLOTH.sage, style: 2 },
     {
       ocIds: pip,
       tags: [t`handmade`],
@@ -258,7 +263,7 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
   item(
     t`Red strap shoes`,
     'shoes',
-    { style: 1 },
+    { cloth: CLOTH.red, style: 1 },
     { ocIds: hana, purchase: bought(ARMOIRE, 26, -180, 14), details: newDetails({ footLength: '5.8 cm' }) },
   );
   item(
@@ -280,7 +285,7 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
   item(
     t`Ochre cape`,
     'clothes',
-    { cloth: CLOTH.ochre, style: 1 },
+    { cloth: CLOTH.ochre, style: 3 },
     {
       purchase: order(ARMOIRE, -140, [paid('deposit', 10, -140)], {
         cancelledAt: day(-100),
@@ -299,6 +304,11 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
       details: newDetails({ wigSize: '7-8' }),
     },
   );
-  item(t`Star tower`, 'dollhouse', { cloth: CLOTH.navy }, { wish: newWish({ expectedPrice: price(310) }) });
+  item(
+    t`Star tower`,
+    'dollhouse',
+    { cloth: CLOTH.navy, style: 1 },
+    { wish: newWish({ expectedPrice: price(310) }) },
+  );
   return kit;
 }

@@ -13,6 +13,10 @@ async function enterSample(own: Journal) {
 export function TrySampleButton(): ReactElement | null {
   const { journal, isSample } = useServices();
   return isSample ? null : (
-    <Button label={t`Try a sample collection`} onPress={() => attempt(enterSample(journal))} />
+    <Button
+      style={{ width: '100%' }}
+      label={t`Try a sample collection`}
+      onPress={() => attempt(enterSample(journal))}
+    />
   );
 }
