@@ -70,6 +70,19 @@ const MISSING_GLOBALS = [
   'document',
   'window',
 ];
+const PARSED_BY_ENGINE = [
+  'MemberExpression[object.name="Date"][property.name="parse"]',
+  'NewExpression[callee.name="Date"][arguments.length=1] > .arguments:not(Literal[value>=0], BinaryExpression, [callee.name=/^(timeOf|Number)$/], [callee.object.name="Date"])',
+].map((selector) => ({
+  selector,
+  message:
+    'Hermes reads month 25 as a date. Use timeOf from domain/days for a text, and Number() around a time.',
+}));
+const LIST_THAT_TAKES_A_TAP = {
+  selector:
+    'JSXOpeningElement[name.name=/^(FlashList|FlatList|ScrollView)$/]:not(:has(> JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+  message: 'Add keyboardShouldPersistTaps="handled", or the first tap only closes the keyboard.',
+};
 const TESTS = ['**/*.test.*'];
 
 module.exports = defineConfig(
@@ -100,6 +113,8 @@ module.exports = defineConfig(
       'lingui/no-expression-in-message': 'error',
       'no-restricted-syntax': [
         'error',
+        ...PARSED_BY_ENGINE,
+        LIST_THAT_TAKES_A_TAP,
         ...['JSXText', 'JSXAttribute[name.name=/label|title|message|detail|hint|placeholder/] > Literal'].map(
           (node) => ({
             selector: `${node}[value=/[A-Za-z]/]`,

@@ -20,7 +20,12 @@ interface Props {
 export function Notice({ title, message, cause, children }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView role="main" style={styles.page} contentContainerStyle={styles.centre}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      role="main"
+      style={styles.page}
+      contentContainerStyle={styles.centre}
+    >
       <Column gap="l" style={styles.words}>
         <Text variant="title" level={1}>
           {title}

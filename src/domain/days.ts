@@ -13,11 +13,16 @@ export const DAY_MS: number = 24 * 60 * 60 * 1000;
 
 export const isKnown = (day: PastDay | null): day is Day => day !== null && day !== UNKNOWN_DAY;
 
+/**
+ * Milliseconds since 1970, a day counting from its start in UTC. NaN for what is on no calendar.
+ * `Date.parse` is no judge of that: Hermes takes month 25, and V8 the 30th of February.
+ */
+export const timeOf = (text: Day | Instant): number =>
+  parseISO(text.includes('T') ? text : `${text}T00Z`).getTime();
+
 /** Years are bounded so that a slip such as 0027 is caught. */
-export function isDay(text: string): boolean {
-  const time = /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN;
-  return !Number.isNaN(time) && new Date(time).getUTCDate() === Number(text.slice(8));
-}
+export const isDay = (text: string): boolean =>
+  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(timeOf(text));
 
 /** The day on the local calendar. */
 export const dayOf = (moment: Date): Day => formatISO(moment, { representation: 'date' });
@@ -29,10 +34,10 @@ export const daysAfter = (day: Day, days: number): Day => dayOf(addDays(momentOf
 
 export const monthsAfter = (day: Day, months: number): Day => dayOf(addMonths(momentOf(day), months));
 
-export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const daysBetween = (from: Day, to: Day): number => (timeOf(to) - timeOf(from)) / DAY_MS;
 
 /** A formatter in the app's language and the device's region. */
-export function dateFormat(options: Intl.DateTimeFormatOptions): (moment: Date) => string {
+export function dateFormat(options: Intl.DateTimeFormatOptions): (moment: Date | number) => string {
   const formatOf = onePerName(
     (language) => new Intl.DateTimeFormat(deviceRegion ? `${language}-${deviceRegion}` : language, options),
   );
@@ -47,7 +52,9 @@ const withTime = dateFormat({ ...DAY_AND_MONTH, year: 'numeric', hour: 'numeric'
 /** Given `today`, the year is left out where it is this one. */
 export function formatDay(day: PastDay, today?: Day): string {
   if (day === UNKNOWN_DAY) return t`Date unknown`;
-  return (today?.startsWith(day.slice(0, 4)) ? withoutYear : withYear)(new Date(day));
+  const time = timeOf(day);
+  if (Number.isNaN(time)) return day;
+  return (today?.startsWith(day.slice(0, 4)) ? withoutYear : withYear)(time);
 }
 
-export const formatInstant = (instant: Instant): string => withTime(new Date(instant));
+export const formatInstant = (instant: Instant): string => withTime(timeOf(instant));

@@ -2,8 +2,17 @@ import { getLocales } from 'expo-localization';
 import { currencyOfRegion } from './currencies';
 import { likelyRegion } from './likely-region';
 
-const locales = getLocales();
-const [preferred] = locales;
+// A system may name a locale such as "C" or "en-US@posix", at which every formatter throws.
+function isFormattable({ languageTag }: { languageTag: string }): boolean {
+  try {
+    return Intl.getCanonicalLocales(languageTag).length > 0;
+  } catch {
+    return false;
+  }
+}
+
+const locales = getLocales().filter(isFormattable);
+const preferred = locales[0] ?? { languageTag: 'en', regionCode: null, currencyCode: null };
 
 /** The languages that the device's owner reads, the best first, as BCP 47 tags. */
 export const deviceLanguages: readonly string[] = locales.map(({ languageTag }) => languageTag);

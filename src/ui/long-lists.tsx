@@ -49,6 +49,7 @@ export function ListScreen<Row>({ rows, keyOf, children, ...heading }: ScreenPro
     <Screen {...heading} leading={<BackButton />} scroll={false}>
       <FlashList
         data={rows}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={keyOf}
         renderItem={({ item }) => children(item)}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -57,6 +57,7 @@ export function PhotoCarousel({ of, name, onZoom }: Props): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         ref={pager}
         horizontal
         pagingEnabled

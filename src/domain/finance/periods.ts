@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { dateFormat, isDay, monthsAfter } from '../days';
+import { dateFormat, isDay, monthsAfter, timeOf } from '../days';
 import type { Day } from '../types';
 
 /** A month (`2027-03`), a year (`2027`) or `UNDATED`. */
@@ -35,5 +35,5 @@ const MONTH_FORMATS = {
 
 export function formatPeriod(period: Period, width: keyof typeof MONTH_FORMATS = 'long'): string {
   if (period === UNDATED) return t`Undated`;
-  return isMonth(period) ? MONTH_FORMATS[width](new Date(`${period}-15`)) : period;
+  return isMonth(period) ? MONTH_FORMATS[width](timeOf(`${period}-15`)) : period;
 }

@@ -102,7 +102,13 @@ export function MergeSheet({ journal, preview, onAnswer }: Props): ReactElement 
   const tall = conflicts.length > 0;
   return (
     <Sheet {...page} tall={tall}>
-      {tall ? <ScrollView key={shown?.copies.here.id}>{children}</ScrollView> : children}
+      {tall ? (
+        <ScrollView key={shown?.copies.here.id} keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
     </Sheet>
   );
 }
