@@ -1,17 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import Images from 'lucide-react-native/icons/images';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { attempt } from '@/components/outcomes';
-import { usePhotoIntake } from '@/components/photos/use-photo-intake';
 import { ITEM_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
-import { newItem } from '@/domain/records';
-import type { Category, Item } from '@/domain/types';
-import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
-import { saveItem } from '@/journal/edits';
-import { acceptDroppedPictures, pickPictures, recoverPictures } from '@/platform/photos/picker';
-import type { PickedPicture } from '@/platform/photos/store';
+import { acceptDroppedPictures } from '@/platform/photos/picker';
 import { useJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -22,49 +16,26 @@ import { BackButton, goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { NamingStep } from './naming-step';
+import { useBatch } from './use-batch';
 
-const ADDRESS = '/add-from-photos';
-
-/** Each photo is saved as an item at once, so that stopping halfway loses none. */
 export function AddFromPhotosScreen(): ReactElement {
   const journal = useJournal();
-  const intake = usePhotoIntake();
+  const batch = useBatch();
+  const { itemIds, step, waiting, missed, refusals } = batch;
   const view = useRef<View>(null);
-  const [draft] = useState(
-    () => journal.snapshot.device(DRAFTS)[ADDRESS] as Pick<Item, 'category'> | undefined,
-  );
-  const [category, setCategory] = useState<Category>(draft?.category ?? 'head');
-  const [items, setItems] = useState<Item[]>([]);
-  const [step, setStep] = useState(0);
-  const count = items.length + intake.waiting;
+  const count = itemIds.length + waiting;
   const number = step + 1;
 
-  const take = (pictures: PickedPicture[]) =>
-    intake.take(pictures, async (photoId) => {
-      const item = newItem({ name: t`Not named yet`, category, photoIds: [photoId] });
-      await saveItem(journal, item);
-      setItems((earlier) => [...earlier, item]);
-    });
-  const takeUnasked = useEffectEvent(take);
-  useEffect(() => acceptDroppedPictures(view.current, takeUnasked), []);
-  useEffect(() => {
-    if (draft) void attempt(dropDraft(journal, ADDRESS).then(recoverPictures).then(takeUnasked));
-  }, [journal, draft]);
-
-  async function choose() {
-    // Android may end the app while the picker is open. The draft brings this screen back.
-    await keepDraft(journal, ADDRESS, { category }, []);
-    const pictures = await pickPictures('library', 0).finally(() => dropDraft(journal, ADDRESS));
-    if (pictures !== 'denied') await take(pictures);
-  }
+  const takeDropped = useEffectEvent(batch.take);
+  useEffect(() => acceptDroppedPictures(view.current, takeDropped), []);
 
   function next() {
-    if (number < count) return setStep(number);
+    if (number < count) return batch.change({ step: number });
     showToast({ message: plural(count, { one: '# item added', other: '# items added' }) });
     goBack();
   }
 
-  const item = items[step];
+  const item = journal.snapshot.item(itemIds[step] ?? '');
   const categoryLabel = ITEM_FIELDS.category.label();
   return (
     <Screen
@@ -74,25 +45,34 @@ export function AddFromPhotosScreen(): ReactElement {
     >
       <View ref={view}>
         <Column gap="l">
-          {intake.refusals.length > 0 && <Banner tint="red" title={intake.refusals.join(' ')} />}
+          {refusals.length > 0 && <Banner tint="red" title={refusals.join(' ')} />}
+          {missed > 0 && (
+            <Banner
+              tint="amber"
+              title={plural(missed, {
+                one: 'The app was closed before the last photo was added. Add it again afterwards.',
+                other: 'The app was closed before the last # photos were added. Add them again afterwards.',
+              })}
+            />
+          )}
           {item && <NamingStep key={item.id} item={item} isLast={number === count} onDone={next} />}
-          {!item && intake.waiting > 0 && <Text tone="muted">{t`Adding your photos…`}</Text>}
-          {!item && intake.waiting === 0 && (
+          {!item && waiting > 0 && <Text tone="muted">{t`Adding your photos…`}</Text>}
+          {!item && waiting === 0 && (
             <>
               <Text>{t`Each photo becomes an item. Then you name them, one after the other.`}</Text>
               <Labelled label={categoryLabel} hint={t`You can change it for each one.`}>
                 <ChoiceChips
                   label={categoryLabel}
                   options={optionsOf(CATEGORY_LABELS)}
-                  value={category}
-                  onChange={setCategory}
+                  value={batch.category}
+                  onChange={(category) => batch.change({ category })}
                 />
               </Labelled>
               <Button
                 kind="primary"
                 icon={Images}
                 label={t`Choose photos`}
-                onPress={() => attempt(choose())}
+                onPress={() => attempt(batch.choose())}
               />
             </>
           )}

@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form/form-field';
 import { Form, useRecordForm } from '@/components/form/record-form';
+import { attempt } from '@/components/outcomes';
 import { Photo } from '@/components/photos/photo';
 import { schemaOf } from '@/domain/field-kinds';
 import { ITEM_FIELDS } from '@/domain/fields';
@@ -12,9 +13,12 @@ import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
 import { SideBySide } from '@/ui/layout';
 import { radius } from '@/ui/tokens';
+import { unnamed } from './use-batch';
 
 const { name, category } = ITEM_FIELDS;
 const schema = schemaOf({ name, category });
+
+const PAUSE_MS = 400;
 
 interface Props {
   item: Item;
@@ -22,12 +26,43 @@ interface Props {
   onDone: () => void;
 }
 
+/** The item exists already, so what is entered is saved as it comes: no way out of here loses it. */
 export function NamingStep({ item, isLast, onDone }: Props): ReactElement {
   const journal = useJournal();
-  const record = useRecordForm(schema, { name: '', category: item.category });
-  const save = async () =>
-    (await record.submit((values) => editItem(journal, item.id, (latest) => ({ ...latest, ...values })))) &&
-    onDone();
+  const record = useRecordForm(schema, {
+    name: item.name === unnamed() ? '' : item.name,
+    category: item.category,
+  });
+  const { form } = record;
+
+  async function keep() {
+    const entered = form.getValues();
+    const stored = journal.snapshot.item(item.id);
+    const typed = entered.name.trim() || unnamed();
+    const values = { ...entered, name: name.schema.isValidSync(typed) ? typed : (stored?.name ?? '') };
+    if (stored && (values.name !== stored.name || values.category !== stored.category))
+      await editItem(journal, item.id, (latest) => ({ ...latest, ...values }));
+  }
+
+  const keepLatest = useEffectEvent(() => void attempt(keep()));
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = form.subscribe({
+      formState: { values: true },
+      callback() {
+        clearTimeout(timer);
+        timer = setTimeout(() => keepLatest(), PAUSE_MS);
+      },
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+      if (timer) keepLatest();
+    };
+  }, [form]);
+
+  const save = async () => (await record.submit(keep)) && onDone();
+  const later = async () => (await attempt(keep())) && onDone();
   return (
     <Form of={record}>
       <View style={styles.picture}>
@@ -36,7 +71,7 @@ export function NamingStep({ item, isLast, onDone }: Props): ReactElement {
       <FormField name="name" field={name} autoFocus onSubmitEditing={save} />
       <FormField name="category" field={category} />
       <SideBySide>
-        <Button kind="outline" label={t`Name it later`} onPress={onDone} />
+        <Button kind="outline" label={t`Name it later`} onPress={later} />
         <Button kind="primary" label={isLast ? t`Finish` : t`Next`} busy={record.saving} onPress={save} />
       </SideBySide>
     </Form>
@@ -44,5 +79,5 @@ export function NamingStep({ item, isLast, onDone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { alignSelf: 'center', width: 220, height: 220, borderRadius: radius.l, overflow: 'hidden' },
+  picture: { alignSelf: 'center', width: 180, height: 240, borderRadius: radius.l, overflow: 'hidden' },
 });
