@@ -274,8 +274,8 @@ test('a double tap in the Waiting tab pays one payment, not also the next', asyn
   await page.mouse.down();
   await page.mouse.up();
   await expect.poll(() => third.boundingBox()).toMatchObject({ y: place.y });
-  await page.mouse.down();
-  await page.mouse.up();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
   await page.clock.resume();
   await third.hover();
   await expect(page.getByText('Payment 2 of 3 for “Spring head” paid')).toBeVisible();
