@@ -17,5 +17,7 @@ const NEXT_VIEW = {
 export function ViewToggle(): ReactElement {
   const { viewMode, icon, label } = NEXT_VIEW[useArrangement('viewMode')];
   const journal = useJournal();
-  return <IconButton label={label()} icon={icon} onPress={() => attempt(arrange(journal, { viewMode }))} />;
+  // It steps through the views, so a quick second tap is meant and need not wait for the disk.
+  const step = () => void attempt(arrange(journal, { viewMode }));
+  return <IconButton repeats label={label()} icon={icon} onPress={step} />;
 }
