@@ -88,7 +88,7 @@ export function body({ skin, cloth }: Look): string {
 
 export function doll(look: Look): string {
   const { skin, cloth } = look;
-  const lace = [68, 76, 84, 92, 100].map((x, step) => dot(x, 151 + Math.sqrt(step) * 3, 5, CREAM));
+  const lace = [68, 77, 86, 95].map((x, step) => dot(x, 151 + Math.sqrt(step) * 3, 5, CREAM));
   const dressed = mirrored(
     line('M91 150v31', CREAM, 9),
     path('M85 178q6 4 11 0v10H81c-1-5 1-8 4-10z', LASH),
