@@ -135,6 +135,7 @@ for (const [hand, handOn] of Object.entries(HANDS)) {
       await upload(page, button(page, 'Choose photos'), [photo, photo, photo, photo]);
       await field(page, 'Name').fill('Blue wig');
       await twice(button(page, 'Next'), text(page, 'Item 2 of 4'));
+      await expect(page.getByRole('alert')).toHaveCount(0);
       await twice(button(page, 'Name it later'), text(page, 'Item 3 of 4'));
       await goBack(page);
       await button(page, 'Add item').click();
