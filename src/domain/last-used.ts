@@ -1,9 +1,11 @@
 import { suitsCategory } from './details';
-import { SIZE_FIELDS, type SizeField } from './fit/sizes';
 import type { Category, Id, Item } from './types';
 
+// Not the girths, which are measured on each doll.
+const SHARED_SIZES = ['scale', 'wigSize', 'eyeSize', 'footLength'] as const;
+
 export interface LastUsed {
-  sizes: { key: SizeField | 'scale'; value: string }[];
+  sizes: { key: (typeof SHARED_SIZES)[number]; value: string }[];
   characterIds: Id[];
   recordsPrices: boolean;
 }
@@ -18,7 +20,7 @@ function newest(items: readonly Item[], has: (item: Item) => unknown): Item | un
 export function lastUsed(all: readonly Item[], category: Category): LastUsed {
   const items = all.filter((item) => !item.deletedAt);
   const alike = items.filter((item) => item.category === category);
-  const sizes = (['scale', ...SIZE_FIELDS] as const).flatMap((key) => {
+  const sizes = SHARED_SIZES.flatMap((key) => {
     const value = newest(alike, (item) => item.details?.[key])?.details?.[key];
     return value && suitsCategory(key, category) ? [{ key, value }] : [];
   });
