@@ -5,6 +5,9 @@ import permissionTexts from './plugins/permission-texts.json';
 /** Names the app in both stores, and its iCloud container. Change it to one that you own. */
 const BUNDLE_ID = 'app.dolljournal';
 
+/** A free Apple account cannot sign for iCloud: build with ICLOUD=off. */
+const hasICloud = process.env.ICLOUD !== 'off';
+
 const PAGE = { light: '#FBF7F4', dark: '#1B1619' };
 
 const config: ExpoConfig = {
@@ -24,18 +27,20 @@ const config: ExpoConfig = {
   android: {
     package: BUNDLE_ID,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#F8E6EC' },
-    // Android's own backup would send the journal to a server, and stops at 25 MB.
-    allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', bundler: 'metro' },
-  extra: { feedbackAddress: process.env.FEEDBACK_ADDRESS ?? '' },
+  extra: { feedbackAddress: process.env.FEEDBACK_ADDRESS ?? '', hasICloud },
   plugins: [
     './plugins/without-push.js',
+    './plugins/android-backup.js',
+    './plugins/lasting-activity.js',
+    // Without scenes, an app built with Xcode 27 crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-router',
     'expo-sqlite',
     'expo-mail-composer',
-    'react-native-cloud-storage',
+    ...(hasICloud ? ['react-native-cloud-storage'] : []),
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     ['expo-notifications', { icon: './assets/notification.png', color: '#A63D62' }],

@@ -8,6 +8,8 @@ const container = temporaryFolder();
 const placeholderOf = (path: string) => join(dirname(path), `.${basename(path)}.icloud`);
 
 export const icloud = {
+  /** From 3.1.1 the library counts a file that is not downloaded as there, and reading it waits for it. */
+  version: '3.1.0' as '3.1.0' | '3.1.1',
   isSignedIn: true,
   isOnline: true,
   /** An upload is a copy that is not atomic. */
@@ -21,7 +23,7 @@ export const icloud = {
   },
   wipe() {
     fs.rmSync(join(container, 'documents'), { recursive: true, force: true });
-    Object.assign(icloud, { isSignedIn: true, isOnline: true, breaksUploads: false });
+    Object.assign(icloud, { version: '3.1.0', isSignedIn: true, isOnline: true, breaksUploads: false });
   },
 };
 
@@ -32,13 +34,30 @@ function locate(path: string, scope = CloudStorageScope.AppData) {
   return join(container, scope, path);
 }
 
+const isInCloudOnly = (file: string) => icloud.version === '3.1.1' && fs.existsSync(placeholderOf(file));
+
+async function coordinated(file: string) {
+  if (!isInCloudOnly(file)) return file;
+  if (!icloud.isOnline) await new Promise(() => {});
+  fs.renameSync(placeholderOf(file), file);
+  return file;
+}
+
 export const CloudStorage = {
   isCloudAvailable: async () => icloud.isSignedIn,
-  exists: async (path: string, scope?: string) => fs.existsSync(locate(path, scope)),
-  stat: async (path: string, scope?: string) => fs.statSync(locate(path, scope)),
+  exists: async (path: string, scope?: string) =>
+    fs.existsSync(locate(path, scope)) || isInCloudOnly(locate(path, scope)),
+  stat: async (path: string, scope?: string) => fs.statSync(await coordinated(locate(path, scope))),
   mkdir: async (path: string, scope?: string) => void fs.mkdirSync(locate(path, scope), { recursive: true }),
-  readdir: async (path: string, scope?: string) => fs.readdirSync(locate(path, scope)),
-  unlink: async (path: string, scope?: string) => fs.unlinkSync(locate(path, scope)),
+  readdir: async (path: string, scope?: string) =>
+    fs
+      .readdirSync(locate(path, scope))
+      .map((name) => (icloud.version === '3.1.1' ? name.replace(/^\.(.+)\.icloud$/, '$1') : name)),
+
+  async unlink(path: string, scope?: string) {
+    const file = locate(path, scope);
+    fs.unlinkSync(isInCloudOnly(file) ? placeholderOf(file) : file);
+  },
 
   async writeFile(path: string, text: string, scope?: string) {
     fs.rmSync(placeholderOf(locate(path, scope)), { force: true });
@@ -60,6 +79,6 @@ export const CloudStorage = {
   },
 
   async downloadFile(path: string, local: string, scope?: string) {
-    if (scope) fs.copyFileSync(locate(path, scope), local, fs.constants.COPYFILE_EXCL);
+    if (scope) fs.copyFileSync(await coordinated(locate(path, scope)), local, fs.constants.COPYFILE_EXCL);
   },
 };

@@ -1,15 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { folderAt } from '../files/folder';
-import { onCode } from '../on-code';
+import { pickDirectory } from '../files/pick-directory';
 import { BACKUPS_FOLDER, type BackupPlace } from './types';
 
 const choice = () => new File(Paths.document, 'backup-folder.txt');
 
 function backupsIn(picked: Directory): Directory {
-  const existing = [picked, ...picked.list()].find(
-    (entry): entry is Directory => entry instanceof Directory && entry.name === BACKUPS_FOLDER,
-  );
-  const backups = existing ?? picked.createDirectory(BACKUPS_FOLDER);
+  if (picked.name === BACKUPS_FOLDER && picked.exists) return picked;
+  const folders = picked.list().filter((entry) => entry instanceof Directory);
+  // The phone's own storage ignores case: beside "Backups" it would name a new folder "backups (1)".
+  const existing =
+    folders.find(({ name }) => name === BACKUPS_FOLDER) ??
+    folders.find(({ name }) => name.toLowerCase() === BACKUPS_FOLDER);
+  if (existing) return existing;
+  const backups = picked.createDirectory(BACKUPS_FOLDER);
   if (backups.name === BACKUPS_FOLDER) return backups;
   // Names come from addresses, and some providers' addresses are only numbers.
   backups.delete();
@@ -23,7 +27,7 @@ export const backupPlace: BackupPlace = {
   connect: async () => (choice().exists ? folderAt(backupsIn(new Directory(await choice().text()))) : null),
 
   async choose() {
-    const picked = await Directory.pickDirectoryAsync().catch(onCode('ERR_PICKER_CANCELLED', null));
+    const picked = await pickDirectory();
     if (!picked) return false;
     backupsIn(picked);
     choice().write(picked.uri);

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import Constants from 'expo-constants';
 import { CloudStorage, CloudStorageScope } from 'react-native-cloud-storage';
+import { cachedCopies } from '../files/copies';
 import { storedFile } from '../files/folder';
 import type { Folder } from '../files/types';
 import { BACKUPS_FOLDER, type BackupPlace } from './types';
@@ -7,33 +8,49 @@ import { BACKUPS_FOLDER, type BackupPlace } from './types';
 // Every call names the scope: without it, downloadFile resolves and copies nothing.
 const SCOPE = CloudStorageScope.Documents;
 const POLL_MS = 500;
-const WAIT_MS = { json: 10_000, zip: 30 * 60_000 };
+const ARCHIVES = { waitMs: 30 * 60_000, newCopy: cachedCopies('icloud-archives', 3) };
+const SMALL_FILES = { waitMs: 10_000, newCopy: cachedCopies('icloud-files', 500) };
 
 const pathOf = (name: string) => `/${BACKUPS_FOLDER}/${name}`;
 const plainPath = (uri: string) => decodeURIComponent(uri.replace(/^file:\/\//, ''));
-const kindOf = (name: string) => (name.endsWith('.zip') ? 'zip' : 'json');
 
-async function awaitDownload(name: string, signal?: AbortSignal) {
-  if (await CloudStorage.exists(pathOf(name), SCOPE)) return;
-  await CloudStorage.triggerSync(pathOf(name), SCOPE);
-  for (let waited = 0; !(await CloudStorage.exists(pathOf(name), SCOPE)); waited += POLL_MS) {
-    if (signal?.aborted || waited >= WAIT_MS[kindOf(name)])
-      throw new Error(`${name} has not arrived from iCloud`);
-    await new Promise((resume) => setTimeout(resume, POLL_MS));
+/** Where a file is not downloaded yet, the library's 3.1.0 denies that it exists, and 3.1.1 waits for it without end. */
+async function download(name: string, to: string, isWanted: () => boolean) {
+  if (!(await CloudStorage.exists(pathOf(name), SCOPE))) {
+    await CloudStorage.triggerSync(pathOf(name), SCOPE);
+    while (!(await CloudStorage.exists(pathOf(name), SCOPE))) {
+      if (!isWanted()) return;
+      await new Promise((resume) => setTimeout(resume, POLL_MS));
+    }
   }
+  await CloudStorage.downloadFile(pathOf(name), plainPath(to), SCOPE);
 }
 
 const folder: Folder = {
-  // A file that is not downloaded yet is listed as ".name.icloud".
+  // A file that is not downloaded yet may be listed as ".name.icloud".
   list: async () =>
     (await CloudStorage.readdir(pathOf(''), SCOPE)).map((name) => name.replace(/^\.(.+)\.icloud$/, '$1')),
 
   async open(name, signal) {
-    await awaitDownload(name, signal);
-    // All archives share one name here, so that old ones do not pile up.
-    const copy = new File(Paths.cache, kindOf(name) === 'zip' ? 'icloud.zip' : `icloud-${name}`);
-    if (copy.exists) copy.delete();
-    await CloudStorage.downloadFile(pathOf(name), plainPath(copy.uri), SCOPE);
+    const { waitMs, newCopy } = name.endsWith('.zip') ? ARCHIVES : SMALL_FILES;
+    const copy = newCopy();
+    let isWanted = true;
+    await new Promise((resolve, reject) => {
+      const giveUp = () => {
+        isWanted = false;
+        clearTimeout(timer);
+        reject(new Error(`${name} has not arrived from iCloud`));
+      };
+      const timer = setTimeout(giveUp, waitMs);
+      if (signal?.aborted) return giveUp();
+      signal?.addEventListener('abort', giveUp);
+      download(name, copy.uri, () => isWanted)
+        .then(resolve, reject)
+        .finally(() => {
+          clearTimeout(timer);
+          signal?.removeEventListener('abort', giveUp);
+        });
+    });
     return storedFile(copy, name);
   },
 
@@ -56,7 +73,7 @@ const folder: Folder = {
   },
 };
 
-export const backupPlace: BackupPlace = {
+const iCloud: BackupPlace = {
   kind: 'icloud',
   async connect() {
     if (!(await CloudStorage.isCloudAvailable())) throw new Error('Not signed in to iCloud');
@@ -65,3 +82,8 @@ export const backupPlace: BackupPlace = {
     return folder;
   },
 };
+
+/** As in a browser that cannot pick a folder: backups leave the device when they are saved as files. */
+const nowhere: BackupPlace = { kind: 'folder', connect: async () => null };
+
+export const backupPlace: BackupPlace = Constants.expoConfig?.extra?.hasICloud === false ? nowhere : iCloud;

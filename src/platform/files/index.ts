@@ -1,13 +1,24 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { onCode } from '../on-code';
+import { cachedCopies } from './copies';
 import { storedFile } from './folder';
 import type { NewFile, StoredFile } from './types';
 
 // The second tap of two is refused, while the first goes on.
 const DOUBLE_TAP = { picking: 'ERR_PICKING_IN_PROGRESS', sharing: 'ERR_SHARING_IN_PROGRESS' };
+
+const newCopy = cachedCopies('picked', 2);
+
+async function copyFromProvider({ uri, size }: DocumentPickerAsset, copy: File) {
+  await new File(uri).copy(copy);
+  // That copies nothing from a provider that streams, such as a cloud drive. The older call reads to the end.
+  if (copy.size < (size || 1)) await copyAsync({ from: uri, to: copy.uri });
+  if (size && copy.size < size) throw new Error(`Only ${copy.size} of ${size} bytes could be read`);
+}
 
 /** Null if the collector cancels. Any file can be picked: what it is shows when it is read. */
 export async function pickFile(): Promise<StoredFile | null> {
@@ -18,9 +29,8 @@ export async function pickFile(): Promise<StoredFile | null> {
   );
   const [picked] = result?.assets ?? [];
   if (!picked) return null;
-  // All picked files share one name here, so that old ones do not pile up.
-  const copy = new File(Paths.cache, 'picked-file');
-  await new File(picked.uri)[isCopied ? 'move' : 'copy'](copy, { overwrite: true });
+  const copy = newCopy();
+  await (isCopied ? new File(picked.uri).move(copy) : copyFromProvider(picked, copy));
   return storedFile(copy, picked.name);
 }
 

@@ -1,6 +1,6 @@
-import { Directory, type File } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { onCode } from '../on-code';
+import { pickDirectory } from './pick-directory';
 import type { Append } from './types';
 
 type Fill = (append: Append) => Promise<void>;
@@ -17,9 +17,7 @@ async function writeInto(file: File, fill: Fill): Promise<void> {
 
 /** Saves a file without using the app's own storage: on a phone, into a picked folder. False if cancelled. */
 export async function saveElsewhere(name: string, type: string, fill: Fill): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch(
-    onCode(Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED', null),
-  );
+  const folder = await pickDirectory();
   if (!folder) return false;
   const file = folder.createFile(name, type);
   try {
