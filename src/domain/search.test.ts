@@ -61,6 +61,16 @@ describe('search', () => {
   ])('%j finds %j', (query, names) => {
     expect(namesOf(findItems(items, query))).toEqual(names);
   });
+
+  it('takes any text as a query, and finds it where it stands', () => {
+    fc.assert(
+      fc.property(
+        fc.string({ unit: 'grapheme' }),
+        (notes) => findItems([newItem({ notes })], notes).length === 1,
+      ),
+      { seed: 1, examples: [['あ'.repeat(100_000)], ['a-b\\[(*?14mm']] },
+    );
+  });
 });
 
 describe('what a search looks through', () => {

@@ -40,7 +40,11 @@ function bothKana(kana: string): string {
   return `[${kana}${String.fromCharCode(other)}]`;
 }
 
-export const wordsOf = (query: string): string[] => fold(query).split(/\s+/).filter(Boolean);
+// A pattern made from a whole pasted page would be too large to compile.
+const LONGEST_QUERY = 500;
+
+export const wordsOf = (query: string): string[] =>
+  fold(query.slice(0, LONGEST_QUERY)).split(/\s+/).filter(Boolean);
 
 /** A pattern for a folded word however it is written: in either kana, with any dash, "14mm" also as "14 mm". */
 export const spellingsOf = (word: string): string =>

@@ -1,5 +1,6 @@
 // Shops write a size among other things: a scale, a second unit, the iris, the outside of a shoe.
 // So a text is scanned for every length that it mentions, and those that are not the size are ruled out.
+import { MAX_LINE } from '../field-kinds';
 import { onePerName } from '../memoize';
 import { DASHES, fold } from '../text';
 import { withoutScaleNames } from './scales';
@@ -14,8 +15,9 @@ const UNITS = Object.keys(UNIT_SPELLINGS) as Unit[];
 
 const RANGE = `[${DASHES}ー到至]|to`;
 const LENGTH = `(\\d+(?:\\.\\d+)?)(?: ?(${Object.values(UNIT_SPELLINGS).join('|')}))?`;
-const STEP = new RegExp(`(${RANGE}|/|[x×*]|or|[或&、])? ?${LENGTH}`, 'g');
-const MENTION = new RegExp(`${LENGTH}(?: ?(?:${RANGE}|/|[x×*]|or|[或&、]) ?${LENGTH})*`, 'g');
+const JOINT = `${RANGE}|/|[x×*]|or|and|[或和&、]`;
+const STEP = new RegExp(`(${JOINT})? ?${LENGTH}`, 'g');
+const MENTION = new RegExp(`${LENGTH}(?: ?(?:${JOINT}) ?${LENGTH})*`, 'g');
 
 interface Habits {
   /** What a number without a unit may mean, judged by how large dolls are. */
@@ -79,7 +81,14 @@ function plainSpellings(field: SizeField, text: string): string[] {
   const spell = (otherwise: boolean) =>
     (otherwise ? plain.replace(mayBeScale, '$1') : plain)
       .replace(/(^|[^a-z\d./])(\d+) (\d+)\/(2|4|8|16)(?!\d)/g, (all, before, whole, part, parts) =>
-        part % 2 === 1 && +part < +parts ? before + (+whole + part / parts) : all,
+        part % 2 === 1 && +part < +parts && (field !== 'eyeSize' || parts === '2')
+          ? before + (+whole + part / parts)
+          : all,
+      )
+      .replace(/(\d+)( ?mm)?, (?=(\d+))/g, (all, first, _unit, second) =>
+        (field === 'eyeSize' || field === 'wigSize') && areNeighbours(+first, +second)
+          ? all.replace(',', ' or')
+          : all,
       )
       .replace(/\d+(?:,\d+)+/g, (digits) => {
         const [first = 0, second = 0, third] = digits.split(',').map(Number);
@@ -150,6 +159,9 @@ function sizesIn(field: SizeField, spelling: string): Size[] {
     // "Small iris" describes the eye, and a remark in brackets belongs to the length before it.
     .replace(/(small|large|big|normal|[大小]) ?(iris|虹[膜彩])/g, ' ')
     .replace(/ ?\(([^\d()]*)\)/g, ' $1 ')
+    // In "L6.8 x W2.8" the longer side is known without its letter.
+    .replace(/([x×*]) ?[lwh长長宽幅高] ?(?=\d)/g, '$1')
+    .replace(/(?:\b[wh]|[宽幅高])(?= ?[\d.]+ ?[a-z]{0,2} ?[x×*])/g, '')
     .trim();
   const isSizeAlone = text.replace(MENTION, '') === '' && text.match(MENTION)?.length === 1;
   const isPlausible = (size: Size) => middleInMm(size) >= plausible[0] && middleInMm(size) <= plausible[1];
@@ -185,7 +197,8 @@ const readerOf = onePerName((field: SizeField) =>
 );
 
 /** Every size that a text may mean: none, one, or several between which only its writer can choose. */
-export const readingsOf = (field: SizeField, text: string): readonly Size[] => readerOf(field)(text);
+export const readingsOf = (field: SizeField, text: string): readonly Size[] =>
+  text.length > MAX_LINE ? [] : readerOf(field)(text);
 
 /** Null unless the text surely means one size. */
 export function readSize(field: SizeField, text: string): Size | null {

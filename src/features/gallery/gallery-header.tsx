@@ -19,11 +19,11 @@ import { useIsWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { addItem } from './add-item';
 import { CategoryChips } from './category-chips';
-import { FilterSheet } from './filter-sheet';
 import { ShelfTabs } from './shelf-tabs';
 import { SortSheet } from './sort-sheet';
 import { ViewToggle } from './view-toggle';
 
+const FilterSheet = lazily(async () => (await import('./filter-sheet')).FilterSheet);
 const MoreSheet = lazily(async () => (await import('./more-sheet')).MoreSheet);
 
 function Search(): ReactElement {

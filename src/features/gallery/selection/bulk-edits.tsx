@@ -67,7 +67,9 @@ type SizeKey = (typeof SIZE_KEYS)[number];
 
 function setSizes(chosen: readonly Item[]): BulkEdit {
   const fields = SIZE_KEYS.flatMap((key) => {
-    const sized = chosen.find(({ category }) => suitsCategory(key, category));
+    const suited = chosen.filter(({ category }) => suitsCategory(key, category));
+    // "Shoe length" is the label only where all are shoes.
+    const sized = suited.find(({ category }) => category !== 'shoes') ?? suited[0];
     return sized ? <DetailField key={key} name={key} category={sized.category} /> : [];
   });
   return {
