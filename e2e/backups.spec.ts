@@ -95,7 +95,7 @@ test("a newer app's backup is refused", async ({ page }) => {
   await upload(page, button(page, /^Restore from file/), {
     name: 'new.json',
     mimeType: 'application/json',
-    buffer: Buffer.from('{"schemaVersion":2}'),
+    buffer: Buffer.from('{"schemaVersion":3}'),
   });
   await expect(page.getByText('Update the app to restore this backup')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { Backups } from '@/backup/backups';
 import { copyPhotos } from '@/backup/copy-photos';
 import type { Backup } from '@/backup/format/open-backup';
 import { checkBackup, restore } from '@/backup/restore';
+import { photoIdsIn } from '@/domain/collection';
 import type { Journal } from '@/journal/journal';
 import type { OwnFolder, StoredFile } from '@/platform/files/types';
 import { openDevice } from './device';
@@ -66,7 +67,7 @@ export async function openBackedUpDevice(
 /** The steps that the restore screen takes. */
 export async function restoreFrom(journal: Journal, backup: Backup) {
   const restorable = await checkBackup(backup);
-  const photos = await copyPhotos(journal, backup, [...restorable.items, ...restorable.characters]);
+  const photos = await copyPhotos(journal, backup, photoIdsIn(restorable.records));
   try {
     return { missing: photos.missing, undo: await restore(journal, restorable, photos.rows) };
   } finally {

@@ -22,8 +22,11 @@ function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
 }
 
 /** A journal on real SQLite and real files, with a clock that the test sets. */
-export async function openDevice({ now = '2027-03-10T12:00:00', currency = 'USD' } = {}) {
-  const name = `${randomUUID()}.db`;
+export async function openDevice({
+  now = '2027-03-10T12:00:00',
+  currency = 'USD',
+  name = `${randomUUID()}.db`,
+} = {}) {
   const photos = folderPhotoStore();
   const clock = { now: new Date(now) };
   const open = async () => {

@@ -1,5 +1,5 @@
 import type { Backup } from '@/backup/format/open-backup';
-import type { Choice, Difference } from '@/backup/merge/difference';
+import type { Choice, Difference } from '@/domain/merge/difference';
 import { merge } from '@/backup/merge/merge';
 import { newsOf, storeHoldsAll } from '@/backup/merge/news';
 import { previewMerge } from '@/backup/merge/preview';

@@ -226,7 +226,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await button(page, 'Back up now').press('Enter');
     await expect(text(page, /^Last backup: .*no changes since$/)).toBeVisible();
     await peek('backup menu', button(page, /2 items Manual/));
-    await upload(page, button(page, /^Restore from file/), jsonFile(Buffer.from('{"schemaVersion":2}')));
+    await upload(page, button(page, /^Restore from file/), jsonFile(Buffer.from('{"schemaVersion":3}')));
     await expect(page.getByText('Update the app to restore this backup')).toBeVisible();
     await stop('failure');
     await upload(

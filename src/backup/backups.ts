@@ -37,7 +37,7 @@ export interface BackupParts {
 /** A device's backups. Each is built in the app's own storage, and goes on to iCloud or the chosen folder. */
 export class Backups {
   private readonly local: BackupStore;
-  private readonly inTurn = pLimit(1);
+  private readonly queue = pLimit(1);
 
   constructor(private readonly parts: BackupParts) {
     this.local = new BackupStore(parts.ownFolder);
@@ -45,16 +45,16 @@ export class Backups {
 
   /** Clears what an interruption left, uploads what is only here, prunes, and lists. */
   refresh(): Promise<Listing> {
-    return this.inTurn(() => this.tidy());
+    return this.queue(() => this.tidy());
   }
 
   backUp(automatic: boolean, watch: Watch = {}): Promise<Listing> {
-    return this.inTurn(() => this.make(automatic, watch).then(() => this.tidy()));
+    return this.queue(() => this.make(automatic, watch).then(() => this.tidy()));
   }
 
   /** An automatic backup, unless the last one holds everything. */
   backUpChanges(watch: Watch = {}): Promise<Listing> {
-    return this.inTurn(async () => {
+    return this.queue(async () => {
       const { snapshot } = this.parts.journal;
       if (changesSinceBackup(snapshot) > 0 || snapshot.device(BACKUP_FAILED)) await this.make(true, watch);
       return this.tidy();
@@ -63,7 +63,7 @@ export class Backups {
 
   /** A backup to hand to the collector. It is not listed, and goes when the next one is made. */
   asFile(name: string, outbox: OwnFolder, watch: Watch): Promise<StoredFile> {
-    return this.inTurn(async () => {
+    return this.queue(async () => {
       for (const earlier of await outbox.list()) await outbox.remove(earlier);
       await this.build(outbox, () => name, false, watch);
       return outbox.open(name);
@@ -90,7 +90,7 @@ export class Backups {
   }
 
   remove({ id, isInPlace }: ListedBackup): Promise<Listing> {
-    return this.inTurn(async () => {
+    return this.queue(async () => {
       if (isInPlace) await (await this.connect())?.remove(id);
       await this.local.remove(id);
       return this.tidy();

@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
-import { photoIdsOf } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
-import type { Character, Id, Item, Photo } from '@/domain/types';
+import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
@@ -21,16 +20,16 @@ export interface CopiedPhotos {
   release(): void;
 }
 
-/** Copies those photos of some records that this device lacks. No file that is here is touched. */
+/** Copies those of the photos that this device lacks. No file that is here is touched. */
 export async function copyPhotos(
   journal: Journal,
   backup: Backup,
-  records: readonly (Item | Character)[],
+  photoIds: readonly Id[],
   { freeBytes = Infinity, ...watch }: Watch & { freeBytes?: number } = {},
 ): Promise<CopiedPhotos> {
-  const named = [...new Set(records.flatMap(photoIdsOf))];
-  // In a turn of its own, so that a purge that is under way has ended.
-  const release = await journal.inTurn(() => journal.photoKeeper.hold(named));
+  const named = [...new Set(photoIds)];
+  // Under the lock, so that a purge that is under way has ended.
+  const release = await journal.withLock(() => journal.photoKeeper.hold(named));
   try {
     const here = new Set(named.length > 0 ? await journal.photos.list() : []);
     const offsetOf = (id: Id) => backup.photoFile(id)?.offset ?? 0;
@@ -55,10 +54,10 @@ export async function copyPhotos(
       for (const id of jpegs.keys()) copied.add(id);
       done += ids.length;
     }
-    const inTurn = pLimit(BATCHES_AT_ONCE);
+    const queue = pLimit(BATCHES_AT_ONCE);
     await Promise.all(
       batchesOf(wanted, PHOTOS_PER_BATCH).map((ids) =>
-        inTurn(() => copyBatch(ids).catch((error: unknown) => void (failure ??= { error }))),
+        queue(() => copyBatch(ids).catch((error: unknown) => void (failure ??= { error }))),
       ),
     );
     if (failure) throw failure.error;

@@ -1,60 +1,59 @@
 import { dequal } from 'dequal';
+import { isAlive, KIND_NAMES, recordsIn, type KindedRecord } from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
-import type { Character, Id, Item, Lineage, Photo } from '@/domain/types';
-import { newRevision } from '@/journal/change';
-import { PURGE_PAUSED_UNTIL } from '@/journal/device-state';
+import { compareLineages, contentOf, unite } from '@/domain/lineage';
+import type { Id, Lineage, Photo } from '@/domain/types';
+import { newRevision, writesOf, type Change } from '@/journal/change';
+import { PURGE_PAUSED_UNTIL, TAKEN_IN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import type { Snapshot } from '@/journal/snapshot';
+import type { Edit, Snapshot } from '@/journal/snapshot';
+import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import { breathe } from '@/platform/breathe';
 import { readLineages } from '@/storage/lineages';
 import type { Backup } from './format/open-backup';
-import { writeUndoably } from './lasting-undo';
-import { contentOf, descentOf, unite } from './lineage';
-import { countOf, TAKEN_IN } from './merge/news';
+import { countOf } from './merge/news';
 import { batchesOf, report, type Watch } from './progress';
 
 const DAYS_PURGE_PAUSES = 7;
-const ITEMS_PER_BREATH = 500;
-
-type Entry = Item | Character;
+const RECORDS_PER_PAUSE = 500;
 
 /** A backup with every record checked. */
 export interface Restorable {
   backup: Backup;
-  items: Item[];
-  characters: Character[];
+  records: KindedRecord[];
 }
 
 export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Restorable> {
-  const items: Item[] = [];
-  for (const ids of batchesOf(backup.itemIds, ITEMS_PER_BREATH)) {
-    report(watch, items.length / backup.itemIds.length);
-    items.push(...ids.map((id) => backup.item(id)!));
+  const all = KIND_NAMES.flatMap((kind) => backup.ids[kind].map((id) => ({ kind, id })));
+  const records: KindedRecord[] = [];
+  for (const batch of batchesOf(all, RECORDS_PER_PAUSE)) {
+    report(watch, records.length / all.length);
+    records.push(...batch.map(({ kind, id }) => ({ kind, record: backup.read(id)! })));
     await breathe();
   }
-  return { backup, items, characters: backup.characterIds.map((id) => backup.character(id)!) };
+  return { backup, records };
 }
 
 export interface Losses {
   /** Here, and not in the backup. */
-  removed: Entry[];
+  removed: KindedRecord[];
   /** With changes that the backup does not have. */
-  reverted: Entry[];
+  reverted: KindedRecord[];
 }
 
-export function lossesOf(journal: Journal, { backup, items, characters }: Restorable): Promise<Losses> {
-  const theirs = new Map([...items, ...characters].map((record) => [record.id, record]));
-  return journal.inTurn(async (snapshot) => {
+export function lossesOf(journal: Journal, { backup, records }: Restorable): Promise<Losses> {
+  const theirs = new Map(records.map(({ record }) => [record.id, record]));
+  return journal.withLock(async (snapshot) => {
     const lineages = await readLineages(journal.database);
-    const live = [...snapshot.items.filter((item) => !item.deletedAt), ...snapshot.characters];
-    const goesBack = (record: Entry) =>
-      ['older', 'diverged'].includes(descentOf(backup.lineages.get(record.id)!, lineages.get(record.id)!)) &&
+    const live = recordsIn(snapshot).filter(({ record }) => isAlive(record));
+    const goesBack = ({ record }: KindedRecord) =>
+      theirs.has(record.id) &&
+      ['older', 'diverged'].includes(
+        compareLineages(backup.lineages.get(record.id)!, lineages.get(record.id)!),
+      ) &&
       contentOf(record) !== contentOf(theirs.get(record.id)!);
-    return {
-      removed: live.filter((record) => !theirs.has(record.id)),
-      reverted: live.filter((record) => theirs.has(record.id) && goesBack(record)),
-    };
+    return { removed: live.filter(({ record }) => !theirs.has(record.id)), reverted: live.filter(goesBack) };
   });
 }
 
@@ -65,50 +64,40 @@ function restoredLineage(
   isSameContent: () => boolean,
   revision: string,
 ): Lineage {
-  const descent = descentOf(theirs, ours);
-  if (descent === 'newer' || descent === 'same') return theirs;
+  const order = compareLineages(theirs, ours);
+  if (order === 'newer' || order === 'same') return theirs;
   return unite(ours, isSameContent() ? theirs : [...theirs, revision]);
 }
 
 function planRestore(
   snapshot: Snapshot,
   ours: ReadonlyMap<Id, Lineage>,
-  { backup, items, characters }: Restorable,
-) {
+  { backup, records }: Restorable,
+): Change {
   const revision = newRevision();
   const lineages = new Map<Id, Lineage | null>();
-
-  function replace<Value extends Entry>(
-    present: readonly Value[],
-    find: (id: Id) => Value | undefined,
-    restored: Value[],
-  ) {
-    const writes = new Map<Id, Value | null>(present.map(({ id }) => [id, null]));
+  const edits: Omit<Edit, 'before'>[] = [];
+  for (const [id, removal] of backup.lineages)
+    if (!backup.kindOf(id)) lineages.set(id, unite(ours.get(id) ?? [], removal));
+  for (const {
+    kind,
+    record: { id },
+  } of recordsIn(snapshot)) {
+    if (backup.kindOf(id) === kind) continue;
+    edits.push({ kind, id, after: null });
     // What the backup lacks goes with no new revision, so other devices keep theirs.
-    for (const { id } of present) lineages.set(id, backup.lineages.get(id) ?? null);
-    for (const record of restored) {
-      const { id } = record;
-      const own = find(id);
-      const isSameContent = () => own !== undefined && contentOf(own) === contentOf(record);
-      const lineage = restoredLineage(backup.lineages.get(id)!, ours.get(id) ?? [], isSameContent, revision);
-      if (dequal(own, record)) writes.delete(id);
-      else writes.set(id, record);
-      if (writes.has(id) || !dequal(lineage, ours.get(id))) lineages.set(id, lineage);
-      else lineages.delete(id);
-    }
-    return writes;
+    lineages.set(id, backup.lineages.get(id) ?? null);
   }
-
-  const change = {
-    items: replace(snapshot.items, snapshot.item, items),
-    characters: replace(snapshot.characters, snapshot.character, characters),
-    lineages,
-  };
-  for (const [id, removal] of backup.lineages) {
-    const isGoneOnBothSides = !lineages.has(id) && !snapshot.item(id) && !snapshot.character(id);
-    if (isGoneOnBothSides) lineages.set(id, unite(ours.get(id) ?? [], removal));
+  for (const { kind, record } of records) {
+    const { id } = record;
+    const own = snapshot.find(kind, id);
+    const isSameContent = () => own !== undefined && contentOf(own) === contentOf(record);
+    const lineage = restoredLineage(backup.lineages.get(id)!, ours.get(id) ?? [], isSameContent, revision);
+    const isChanged = !dequal(own, record);
+    if (isChanged) edits.push({ kind, id, after: record });
+    if (isChanged || !dequal(lineage, ours.get(id))) lineages.set(id, lineage);
   }
-  return change;
+  return { ...writesOf(edits), lineages };
 }
 
 /** Replaces the journal in one transaction. `photos` are the rows that `copyPhotos` gave. */

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { array, boolean, number, object, string, type AnySchema } from 'yup';
 import { isDay, UNKNOWN_DAY } from './days';
+import type { KindName } from './kinds';
 import type { Label } from './labels';
 import { describeAmountProblem, MAX_AMOUNT } from './money';
 import { countCharacters } from './text';
@@ -20,6 +21,12 @@ export interface Field<Value = unknown> {
   schema: AnySchema;
   blank: Value;
   options?: Readonly<Record<string, Label>>;
+  /** For a list of objects: the key that tells one from another, so that each is merged by itself. */
+  identity?: string;
+  /** For a list of ids: their kind. An id leaves the list when its record is gone, and the order means nothing. */
+  linksTo?: KindName;
+  /** For bookkeeping, which a merge never asks about: the value that stands where both copies changed it. */
+  reconcile?(here: Value, there: Value): Value;
 }
 
 export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
@@ -59,6 +66,7 @@ export const instant = (label: Label): Field<Instant> => ({
   label,
   schema: instantSchema,
   blank: '',
+  reconcile: (here, there) => (here > there ? here : there),
 });
 
 export const optionalInstant = (label: Label): Field<Instant | null> => ({
@@ -133,11 +141,17 @@ export function choice<Value extends string | null>(
   return { kind: 'choice', label, schema: blank === null ? schema.nullable() : schema, blank, options };
 }
 
-export const list = <Entry>(label: Label, entry: AnySchema): Field<Entry[]> => ({
+export const list = <Entry>(label: Label, entry: AnySchema, identity?: string): Field<Entry[]> => ({
   kind: 'list',
   label,
   schema: array(entry).defined(),
   blank: [],
+  identity,
+});
+
+export const links = (label: Label, linksTo: KindName): Field<Id[]> => ({
+  ...list(label, idSchema),
+  linksTo,
 });
 
 export const photos = (label: Label): Field<Id[]> => ({

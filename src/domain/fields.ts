@@ -36,9 +36,13 @@ export const ITEM_FIELDS: Fields<ItemCore> = {
   photoIds: kind.photos(() => t`Photos`),
   tags: kind.list(() => t`Tags`, kind.lineSchema()),
   notes: kind.notes(() => t`Notes`),
-  ocIds: kind.list(() => t`Characters`, kind.idSchema),
-  fitMarks: kind.list(() => t`Tried on`, object({ itemId: kind.idSchema, fits: boolean().defined() })),
-  importKey: kind.line(() => t`Spreadsheet row`),
+  ocIds: kind.links(() => t`Characters`, 'characters'),
+  fitMarks: kind.list(
+    () => t`Tried on`,
+    object({ itemId: kind.idSchema, fits: boolean().defined() }),
+    'itemId',
+  ),
+  importKey: { ...kind.line(() => t`Spreadsheet row`), reconcile: (here, there) => here || there },
   ...TIMESTAMPS,
   deletedAt: kind.optionalInstant(() => t`Deleted`),
 };
@@ -126,6 +130,6 @@ export const CHARACTER_FIELDS: Fields<Character> = {
   name: kind.name(MAX_CHARACTER_NAME),
   photoIds: kind.photos(() => t`Portraits`),
   profile: kind.notes(() => t`Profile`),
-  traits: kind.list(() => t`Traits`, object({ key: kind.lineSchema(), value: kind.lineSchema() })),
+  traits: kind.list(() => t`Traits`, object({ key: kind.lineSchema(), value: kind.lineSchema() }), 'key'),
   ...TIMESTAMPS,
 };

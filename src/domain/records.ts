@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import { newId } from '@/platform/new-id';
 import { blankOf } from './field-kinds';
 import * as fields from './fields';
@@ -8,7 +7,6 @@ import type {
   Character,
   Creation,
   Details,
-  Id,
   Instalment,
   InstalmentKind,
   Item,
@@ -88,17 +86,12 @@ export function duplicateOf(item: Item): Item {
   });
 }
 
-export const sessionPhotoIds = (session: MakeupSession): Id[] => [
-  ...session.beforePhotoIds,
-  ...session.afterPhotoIds,
-];
-
-export const photoIdsOf = (record: Item | Character): Id[] =>
-  'makeup' in record ? [...record.photoIds, ...record.makeup.flatMap(sessionPhotoIds)] : record.photoIds;
+export const photoIdsOf = (item: Item): string[] => item.photoIds;
 
 /** The fields of `edited` that differ from those of `initial`. */
-export function changedFields<Shape extends object>(edited: Shape, initial: Partial<Shape>): Partial<Shape> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(([key, value]) => !dequal(value, initial[key as keyof Shape])),
+export const changedFields = <Shape extends object>(edited: Shape, initial: Shape): Partial<Shape> =>
+  Object.fromEntries(
+    Object.entries(edited).filter(
+      ([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key as keyof Shape]),
+    ),
   ) as Partial<Shape>;
-}

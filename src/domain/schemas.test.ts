@@ -1,6 +1,7 @@
 import type { ValidationError } from 'yup';
+import { KINDS } from './kinds';
 import { newCreation, newItem, newMakeupSession, newPurchase, newSale } from './records';
-import { dayOrderProblem, itemSchema } from './schemas';
+import { itemSchema, ruleProblem } from './schemas';
 import type { Item } from './types';
 
 function problemsOf(values: Partial<Item>) {
@@ -37,7 +38,7 @@ it.each<[Partial<Item>, string]>([
   ],
   [{ creation: newCreation({ startedAt: '2027-01-02', finishedAt: '2027-01-01' }) }, 'creation.finishedAt'],
 ])('refuses days out of order, on the later field: %#', (values, path) => {
-  expect(problemsOf(values)).toEqual([`${path}: ${dayOrderProblem(newItem(values))}`]);
+  expect(problemsOf(values)).toEqual([`${path}: ${ruleProblem(KINDS.items, newItem(values))}`]);
 });
 
 it('accepts 80 emoji, a return on the day of sending, and an unknown day', () => {

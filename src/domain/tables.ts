@@ -1,90 +1,78 @@
-import type { Field } from './field-kinds';
-import * as fields from './fields';
-import { NO_MODULES } from './records';
-import type {
-  Creation,
-  Details,
-  Id,
-  Instalment,
-  Item,
-  ItemCore,
-  MakeupSession,
-  Purchase,
-  Sale,
-  Wish,
-} from './types';
+// Records taken apart into flat tables, as the database and `data.json` hold them.
+import { id, type Field } from './field-kinds';
+import type { RecordKind, StoredRecord } from './kinds';
+import { memoize } from './memoize';
+import { rowsIn, type Row, type Shape } from './shape';
 
-type RowsOf<Module> = (Module & { itemId: Id })[];
-
-/** Items taken apart into flat tables, as the database and `data.json` hold them. */
-export interface ItemTables {
-  items: ItemCore[];
-  purchases: RowsOf<Omit<Purchase, 'instalments'>>;
-  instalments: RowsOf<Instalment>;
-  makeupSessions: RowsOf<MakeupSession>;
-  sales: RowsOf<Sale>;
-  creations: RowsOf<Creation>;
-  details: RowsOf<Details>;
-  wishes: RowsOf<Wish>;
+export interface Table {
+  name: string;
+  shape: Shape;
+  columns: Record<string, Field>;
+  /** The column that holds the record's id. Kinds may share a table: a row is that kind's whose key it has. */
+  recordKey: string;
+  /** Where its rows go in the rows of another table. Absent for the record's own. */
+  parent?: { table: Table; key: string; isList: boolean };
 }
 
-const ofItem = <Module>(module: Module) => ({ itemId: fields.ITEM_FIELDS.id, ...module });
-
-/** Each table's columns. A table comes after those that it refers to. */
-export const ITEM_TABLES: Record<keyof ItemTables, Record<string, Field>> = {
-  items: fields.ITEM_FIELDS,
-  purchases: ofItem(fields.PURCHASE_FIELDS),
-  instalments: ofItem(fields.INSTALMENT_FIELDS),
-  makeupSessions: ofItem(fields.MAKEUP_FIELDS),
-  sales: ofItem(fields.SALE_FIELDS),
-  creations: ofItem(fields.CREATION_FIELDS),
-  details: ofItem(fields.DETAILS_FIELDS),
-  wishes: ofItem(fields.WISH_FIELDS),
-};
-
-export const ITEM_TABLE_NAMES = Object.keys(ITEM_TABLES) as (keyof ItemTables)[];
-
-export function toTables(items: readonly Item[]): ItemTables {
-  const tables: ItemTables = {
-    items: [],
-    purchases: [],
-    instalments: [],
-    makeupSessions: [],
-    sales: [],
-    creations: [],
-    details: [],
-    wishes: [],
-  };
-  for (const { purchase, makeup, sale, creation, details, wish, ...core } of items) {
-    const itemId = core.id;
-    tables.items.push(core);
-    if (purchase) {
-      const { instalments, ...order } = purchase;
-      tables.purchases.push({ itemId, ...order });
-      for (const instalment of instalments) tables.instalments.push({ itemId, ...instalment });
-    }
-    for (const session of makeup) tables.makeupSessions.push({ itemId, ...session });
-    if (sale) tables.sales.push({ itemId, ...sale });
-    if (creation) tables.creations.push({ itemId, ...creation });
-    if (details) tables.details.push({ itemId, ...details });
-    if (wish) tables.wishes.push({ itemId, ...wish });
+/** A table comes after the one that it refers to. */
+export const tablesOf: (kind: RecordKind) => Table[] = memoize((kind) => {
+  function from(shape: Shape, parent?: Table['parent']): Table[] {
+    const recordKey = parent ? kind.ownerKey : 'id';
+    const table = {
+      name: shape.table,
+      shape,
+      columns: { [recordKey]: id, ...shape.fields },
+      recordKey,
+      parent,
+    };
+    const below = Object.entries(shape.parts).flatMap(([key, { shape, isList }]) =>
+      from(shape, { table, key, isList }),
+    );
+    return [table, ...below];
   }
-  return tables;
+  return from(kind);
+});
+
+/** A row may hold more than its table's columns. */
+export function toTables(kind: RecordKind, records: readonly object[]): Map<Table, readonly Row[]> {
+  const rows = new Map<Table, readonly Row[]>();
+  for (const table of tablesOf(kind)) {
+    const { parent, recordKey } = table;
+    const rowsOf = ({ table: above, key }: NonNullable<Table['parent']>) =>
+      rows
+        .get(above)!
+        .flatMap((owner) =>
+          rowsIn(owner, key).map((row) => ({ ...row, [recordKey]: owner[above.recordKey] })),
+        );
+    rows.set(table, parent ? rowsOf(parent) : (records as Row[]));
+  }
+  return rows;
 }
 
-/** Every row must belong to an item in `tables`, and every instalment to a purchase. */
-export function fromTables(tables: ItemTables): Item[] {
-  const items = new Map<Id, Item>();
-  const itemOf = (id: Id) => items.get(id)!;
-  for (const core of tables.items) items.set(core.id, { ...core, ...NO_MODULES, makeup: [] });
-  for (const { itemId, ...order } of tables.purchases)
-    itemOf(itemId).purchase = { ...order, instalments: [] };
-  for (const { itemId, ...instalment } of tables.instalments)
-    itemOf(itemId).purchase!.instalments.push(instalment);
-  for (const { itemId, ...session } of tables.makeupSessions) itemOf(itemId).makeup.push(session);
-  for (const { itemId, ...sale } of tables.sales) itemOf(itemId).sale = sale;
-  for (const { itemId, ...creation } of tables.creations) itemOf(itemId).creation = creation;
-  for (const { itemId, ...details } of tables.details) itemOf(itemId).details = details;
-  for (const { itemId, ...wish } of tables.wishes) itemOf(itemId).wish = wish;
-  return [...items.values()];
+/** Takes the rows over. Each must belong to a row of the table above it. */
+export function fromTables<Value extends StoredRecord>(
+  kind: RecordKind<Value>,
+  rowsOf: (table: Table) => Row[],
+): Value[] {
+  const tables = tablesOf(kind);
+  const owners = new Map<Table, Map<unknown, Row>>();
+  for (const table of tables) {
+    const { parent, recordKey, shape } = table;
+    const parts = Object.entries(shape.parts);
+    const byRecord = new Map<unknown, Row>();
+    owners.set(table, byRecord);
+    for (const row of rowsOf(table)) {
+      const recordId = row[recordKey];
+      let value = row;
+      if (parent) {
+        const { [recordKey]: _, ...own } = row;
+        const owner = owners.get(parent.table)!.get(recordId)!;
+        if (parent.isList) (owner[parent.key] as Row[]).push((value = own));
+        else owner[parent.key] = value = own;
+      }
+      for (const [key, { isList }] of parts) value[key] = isList ? [] : null;
+      if (!parent || parts.length > 0) byRecord.set(recordId, value);
+    }
+  }
+  return [...owners.get(tables[0]!)!.values()] as unknown[] as Value[];
 }

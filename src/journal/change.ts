@@ -1,26 +1,23 @@
+import { KIND_NAMES, linkedIds, linksOf } from '@/domain/collection';
+import type { KindName, Records, StoredRecord } from '@/domain/kinds';
 import type { Settings } from '@/domain/settings';
-import type { Character, Id, Item, Lineage, Photo } from '@/domain/types';
+import type { Id, Lineage, Photo } from '@/domain/types';
 import { newId } from '@/platform/new-id';
-import type { Keepsake } from '@/storage/keepsakes';
 import type { Writes } from '@/storage/records';
+import type { Stashed } from '@/storage/stash';
 import { CHANGE_COUNT } from './device-state';
-import type { Delta, Snapshot } from './snapshot';
+import type { Delta, Edit, Snapshot } from './snapshot';
+
+export type RecordWrites = { [Name in KindName]?: Writes<Records[Name]> };
 
 /** What one write does, all of it or none. Records are stored exactly as given. */
-export interface Change {
-  items?: Writes<Item>;
-  characters?: Writes<Character>;
+export interface Change extends RecordWrites {
   /** A record named here gets this lineage. Any other that is written gets a new revision. */
   lineages?: Writes<Lineage>;
   photos?: readonly Photo[];
   settings?: Partial<Settings>;
   device?: Record<string, unknown>;
-  keepsakes?: Record<string, Keepsake | null>;
-}
-
-/** A change with its consequences worked out. */
-export interface Settled extends Delta {
-  revisedIds: Id[];
+  stash?: Record<string, Stashed | null>;
 }
 
 /** 64 random bits: the parts of a UUID that hold its version and variant are left out. */
@@ -34,39 +31,42 @@ export const byId = <Value extends { id: Id }>(records: readonly Value[]): Map<I
 
 export const removing = (ids: readonly Id[]): Map<Id, null> => new Map(ids.map((id) => [id, null]));
 
-/** No item links to a character that is gone. */
-function withoutDeadLinks(
-  snapshot: Snapshot,
-  items: Writes<Item>,
-  characters: Writes<Character>,
-): Writes<Item> {
-  const lives = (id: Id) => Boolean(characters.has(id) ? characters.get(id) : snapshot.character(id));
-  const losesCharacter = [...characters.values()].includes(null);
-  const bystanders = losesCharacter ? snapshot.items.filter((item) => !items.has(item.id)) : [];
-  const linked = new Map(items);
-  for (const item of [...items.values(), ...bystanders]) {
-    if (item && !item.ocIds.every(lives)) linked.set(item.id, { ...item, ocIds: item.ocIds.filter(lives) });
-  }
-  return linked;
+export function writesOf(edits: readonly Omit<Edit, 'before'>[]): RecordWrites {
+  const writes: Partial<Record<KindName, Map<Id, StoredRecord | null>>> = {};
+  for (const { kind, id, after } of edits) (writes[kind] ??= new Map()).set(id, after);
+  return writes as RecordWrites;
 }
 
-export function settle(snapshot: Snapshot, change: Change): Settled {
-  const {
-    items = new Map<Id, Item>(),
-    characters = new Map<Id, Character>(),
-    lineages,
-    settings = {},
-  } = change;
-  // A purge makes no revision: the deletion before it already did.
-  const isPurge = (id: Id) => items.get(id) === null && Boolean(snapshot.item(id)?.deletedAt);
-  const written = [...items.keys(), ...characters.keys()].filter((id) => !isPurge(id));
+/** The edits of one kind, with those that it takes to leave no link to a record that is gone. */
+function editsOf(snapshot: Snapshot, change: RecordWrites, kind: KindName): Edit[] {
+  const writes = new Map<Id, StoredRecord | null>(change[kind] ?? []);
+  for (const link of linksOf(kind)) {
+    const targets: Writes<StoredRecord> = change[link.target] ?? new Map();
+    const exists = (id: Id) => Boolean(targets.has(id) ? targets.get(id) : snapshot.find(link.target, id));
+    const losesTarget = [...targets.values()].includes(null);
+    const bystanders = losesTarget ? snapshot[kind].filter(({ id }) => !writes.has(id)) : [];
+    for (const record of [...writes.values(), ...bystanders]) {
+      if (record && !linkedIds(record, link).every(exists))
+        writes.set(record.id, { ...record, [link.key]: linkedIds(record, link).filter(exists) });
+    }
+  }
+  return Array.from(writes, ([id, after]) => ({ kind, id, before: snapshot.find(kind, id) ?? null, after }));
+}
+
+/** A change with its consequences worked out, and the records that get a new revision by it. */
+export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisedIds: Id[] } {
+  const { lineages, settings = {} } = change;
+  const edits = KIND_NAMES.flatMap((kind) => editsOf(snapshot, change, kind));
+  // Neither a lost link nor a purge makes a revision: the deletion behind it already did.
+  const revised = edits.filter(
+    ({ kind, id, before, after }) => change[kind]?.has(id) && (after || !before?.deletedAt),
+  );
   const relabels = (settings.currency ?? snapshot.settings.currency) !== snapshot.settings.currency;
-  const counts = written.length > 0 || (relabels && snapshot.items.length > 0);
+  const counts = revised.length > 0 || (relabels && snapshot.items.length > 0);
   return {
-    items: withoutDeadLinks(snapshot, items, characters),
-    characters,
+    edits,
     settings,
     device: { ...(counts && CHANGE_COUNT.set(snapshot.device(CHANGE_COUNT) + 1)), ...change.device },
-    revisedIds: written.filter((id) => !lineages?.has(id)),
+    revisedIds: revised.map(({ id }) => id).filter((id) => !lineages?.has(id)),
   };
 }

@@ -1,7 +1,6 @@
-import { characterSchema } from '@/domain/schemas';
 import type { Character, Id, Item } from '@/domain/types';
-import { byId, removing } from './change';
-import { stamped } from './edits';
+import { byId } from './change';
+import { deleteRecords, stamped, toSave } from './edits';
 import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
 import type { Undo } from './undo';
@@ -33,10 +32,11 @@ export function saveCharacter(
   journal: Journal,
   character: Character,
   links: Links = { before: [], after: [] },
+  base?: Character,
 ): Promise<Undo> {
   return journal.write((snapshot) => {
     const now = journal.now();
-    const valid = characterSchema.validateSync(stamped(character, snapshot.character(character.id), now));
+    const valid = toSave(snapshot, now, 'characters', character, base);
     return {
       characters: byId([{ ...valid, traits: valid.traits.filter(({ key, value }) => key || value) }]),
       items: byId(relinked(snapshot, character.id, links, now)),
@@ -45,4 +45,4 @@ export function saveCharacter(
 }
 
 export const deleteCharacter = (journal: Journal, id: Id): Promise<Undo> =>
-  journal.write({ characters: removing([id]) });
+  deleteRecords(journal, 'characters', [id]);

@@ -21,3 +21,6 @@ export const PURGE_PAUSED_UNTIL: DeviceValue<Instant> = deviceValue('purgePaused
 
 /** What the Gallery of a large journal shows first, and so what is read first. */
 export const FIRST_SCREEN: DeviceValue<Id[]> = deviceValue('firstScreen', []);
+
+/** For each other device, the count of changes up to which its backups have been merged here. */
+export const TAKEN_IN: DeviceValue<Record<Id, number>> = deviceValue('takenIn', {});

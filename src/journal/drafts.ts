@@ -1,9 +1,19 @@
+import { applyChanges } from '@/domain/merge/three-way';
+import type { Row, Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
+import { upgraded, VERSION } from '@/domain/upgrades';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
 
-/** For each editor that was left open, by its address: the fields that were changed in it. */
-export const DRAFTS: DeviceValue<Record<string, object>> = deviceValue('drafts', {});
+export interface Draft {
+  version: number;
+  /** What the form began with. Version 1 kept none, and only the changed keys of `values`. */
+  base?: object;
+  values: object;
+}
+
+/** For each editor that was left open, by its address. */
+export const DRAFTS: DeviceValue<Record<string, Draft>> = deviceValue('drafts', {});
 
 const NEVER = '9999-12-31T00:00:00.000Z';
 
@@ -11,19 +21,35 @@ const NEVER = '9999-12-31T00:00:00.000Z';
 export async function keepDraft(
   journal: Journal,
   address: string,
-  changed: object,
+  draft: Omit<Draft, 'version'>,
   photoIds: Id[],
 ): Promise<void> {
   await journal.write((snapshot) => ({
-    device: DRAFTS.set({ ...snapshot.device(DRAFTS), [address]: changed }),
-    keepsakes: { [`draft ${address}`]: { value: null, photoIds, expiresAt: NEVER } },
+    device: DRAFTS.set({ ...snapshot.device(DRAFTS), [address]: { ...draft, version: VERSION } }),
+    stash: { [`draft ${address}`]: { value: null, photoIds, expiresAt: NEVER } },
   }));
 }
 
 export async function dropDraft(journal: Journal, address: string): Promise<void> {
-  if (!(await journal.inTurn(({ device }) => device(DRAFTS)[address]))) return;
+  if (!(await journal.withLock(({ device }) => device(DRAFTS)[address]))) return;
   await journal.write((snapshot) => {
     const others = Object.entries(snapshot.device(DRAFTS)).filter(([other]) => other !== address);
-    return { device: DRAFTS.set(Object.fromEntries(others)), keepsakes: { [`draft ${address}`]: null } };
+    return { device: DRAFTS.set(Object.fromEntries(others)), stash: { [`draft ${address}`]: null } };
   });
+}
+
+/** What was typed into a draft, written onto the value as it is now. */
+export function resumeDraft<Value extends { id: Id }>(
+  shape: Shape<Value>,
+  draft: Draft,
+  latest: Value,
+): Value {
+  const base = draft.base ? upgraded(shape, draft.base, draft.version) : latest;
+  const typed = upgraded(shape, draft.values, draft.version) as Row;
+  const edited = {
+    ...base,
+    ...Object.fromEntries(Object.keys(draft.values).map((key) => [key, typed[key]])),
+  };
+  // A record that was never saved has a new id each time, and nothing can have happened to it meanwhile.
+  return base.id === latest.id ? applyChanges(shape, base, edited, latest) : { ...edited, id: latest.id };
 }

@@ -10,7 +10,7 @@ import { byId, removing } from './change';
 import { CHANGE_COUNT, FIRST_SCREEN, PURGE_PAUSED_UNTIL } from './device-state';
 import { deleteItems, editItem, saveItem } from './edits';
 import { Journal } from './journal';
-import { purgeExpired, purgeItems } from './purge';
+import { purgeExpired, purgeRecords } from './purge';
 
 const revisions = async (journal: Journal, id: string) =>
   (await readLineages(journal.database)).get(id)?.length;
@@ -42,6 +42,7 @@ describe('the write path', () => {
     const device = await openDevice();
     const item = newItem({ name: 'Head' });
     await saveItem(device.journal, item);
+    await sql`vacuum`.execute(device.journal.database);
     await sql`pragma max_page_count = 1`.execute(device.journal.database);
     const longer = { ...item, name: 'Renamed', notes: '娃'.repeat(20_000) };
     await expect(saveItem(device.journal, longer)).rejects.toThrow(/full/);
@@ -66,7 +67,10 @@ describe('the write path', () => {
     const { journal, sqlite, photos } = await openDevice();
     const items = ['a', 'b', 'c'].map((id) => newItem({ id, name: id, purchase: newPurchase() }));
     await journal.write({ items: byId(items), device: FIRST_SCREEN.set(['b', 'gone']) });
-    const onFirstScreen = jest.fn((early: Journal) => [early.snapshot, early.inTurn((snapshot) => snapshot)]);
+    const onFirstScreen = jest.fn((early: Journal) => [
+      early.snapshot,
+      early.withLock((snapshot) => snapshot),
+    ]);
     await Journal.open({ sqlite, photos, now: journal.now, currency: 'USD' }, onFirstScreen);
     expect(await Promise.all(onFirstScreen.mock.results[0]!.value)).toMatchObject([
       { isWhole: false, items: [items[1]] },
@@ -97,7 +101,7 @@ describe('undo and lineage', () => {
     )();
     expect(journal.snapshot.item(item.id)?.deletedAt).toBeNull();
     await deleteItems(journal, [item.id]);
-    await purgeItems(journal, [item.id]);
+    await purgeRecords(journal, [item.id]);
     expect(journal.snapshot.items).toEqual([]);
     expect(await revisions(journal, item.id)).toBe(4);
   });
@@ -158,7 +162,7 @@ describe('the purge', () => {
     const duplicate = duplicateOf(item);
     await saveItem(journal, duplicate);
     await deleteItems(journal, [duplicate.id]);
-    await purgeItems(journal, [duplicate.id]);
+    await purgeRecords(journal, [duplicate.id]);
     expect(await photos.list()).toEqual(['front']);
   });
 
@@ -169,7 +173,7 @@ describe('the purge', () => {
     journal.photoKeeper.keepUntilSaved('form');
     journal.photoKeeper.hold(['backup']);
     const draft = { value: {}, photoIds: ['draft'], expiresAt: '2027-04-01T00:00:00.000Z' };
-    await journal.write({ keepsakes: { draft } });
+    await journal.write({ stash: { draft } });
     await purgeExpired(journal);
     expect((await photos.list()).sort()).toEqual(['backup', 'draft', 'form', 'front']);
     await device.restart();

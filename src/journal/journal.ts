@@ -1,17 +1,19 @@
 import pLimit from 'p-limit';
+import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { KINDS } from '@/domain/kinds';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { newId } from '@/platform/new-id';
 import type { PhotoStore } from '@/platform/photos/store';
 import { connect, type Database, type Sqlite } from '@/storage/connection';
-import { writeKeepsakes } from '@/storage/keepsakes';
 import { appendRevision, writeLineages } from '@/storage/lineages';
 import { migrate } from '@/storage/migrations';
-import { readCharacters, readItems, writeCharacters, writeItems, writePhotos } from '@/storage/records';
+import { readRecords, writePhotos, writeRecords } from '@/storage/records';
+import { writeStash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
-import { newRevision, settle, type Change } from './change';
+import { deltaOf, newRevision, writesOf, type Change } from './change';
 import { DEVICE_ID, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
-import { Memory, type Snapshot } from './snapshot';
+import { indexed, snapshotOf, withDelta, type Memory, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
 
 export interface JournalParts {
@@ -31,14 +33,17 @@ export class Journal {
   private readonly listeners = new Set<() => void>();
   private readonly queue = pLimit(1);
   private reading = Promise.resolve();
+  private latest: Snapshot;
 
   private constructor(
     /** For reading what is not in memory, such as lineages. */
     readonly database: Database,
     readonly photos: PhotoStore,
     readonly now: () => Date,
-    private readonly memory: Memory,
-  ) {}
+    private memory: Memory,
+  ) {
+    this.latest = snapshotOf(memory);
+  }
 
   /** `onFirstScreen` gets the journal before it is whole, if it is a large one. Its writes wait for the rest. */
   static async open(
@@ -47,17 +52,12 @@ export class Journal {
   ): Promise<Journal> {
     const database = connect(sqlite);
     await migrate(database);
-    const settings = {
-      ...DEFAULT_SETTINGS,
-      currency,
-      ...(await readValues(database, 'settings')),
-    } as Settings;
-    const journal = new Journal(
-      database,
-      photos,
-      now,
-      new Memory(settings, await readValues(database, 'deviceState')),
-    );
+    const journal = new Journal(database, photos, now, {
+      isWhole: false,
+      records: mapKinds(() => indexed([])),
+      settings: { ...DEFAULT_SETTINGS, currency, ...(await readValues(database, 'settings')) } as Settings,
+      device: await readValues(database, 'deviceState'),
+    });
     await (journal.reading = journal.read(onFirstScreen));
     // The currency is stored at once, so that moving to another region relabels nothing.
     if (!journal.snapshot.device(DEVICE_ID))
@@ -66,21 +66,25 @@ export class Journal {
   }
 
   private async read(onFirstScreen?: (journal: Journal) => void): Promise<void> {
-    const firstIds = this.snapshot.device(FIRST_SCREEN);
-    if (onFirstScreen && firstIds.length > 0) {
-      this.memory.fill(await readItems(this.database, firstIds), [], false);
+    const ids = this.snapshot.device(FIRST_SCREEN);
+    if (onFirstScreen && ids.length > 0) {
+      const items = indexed(await readRecords(this.database, KINDS.items, { ids }));
+      this.publish({ ...this.memory, records: { ...this.memory.records, items } });
       onFirstScreen(this);
     }
-    this.memory.fill(await readItems(this.database), await readCharacters(this.database), true);
-    this.announce();
+    const records = { ...this.memory.records };
+    for (const name of KIND_NAMES) records[name] = indexed(await readRecords(this.database, kindNamed(name)));
+    this.publish({ ...this.memory, records, isWhole: true });
   }
 
-  private announce(): void {
+  private publish(memory: Memory): void {
+    this.memory = memory;
+    this.latest = snapshotOf(memory);
     for (const listener of this.listeners) listener();
   }
 
   get snapshot(): Snapshot {
-    return this.memory.snapshot;
+    return this.latest;
   }
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -89,35 +93,39 @@ export class Journal {
   };
 
   /** Runs a task between writes, so that memory and disk agree for as long as it takes. It must not write. */
-  inTurn<Result>(task: (snapshot: Snapshot) => Result | Promise<Result>): Promise<Result> {
+  withLock<Result>(task: (snapshot: Snapshot) => Result | Promise<Result>): Promise<Result> {
     return this.queue(() => this.reading.then(() => task(this.snapshot)));
   }
 
   /** The one write path: one transaction, then memory, then listeners. A failure changes nothing. */
   write(plan: Change | Plan, onProgress?: (fraction: number) => void): Promise<Undo> {
-    return this.inTurn(async (snapshot) => {
+    return this.withLock(async (snapshot) => {
       const change = typeof plan === 'function' ? await plan(snapshot) : plan;
-      const settled = settle(snapshot, change);
+      const delta = deltaOf(snapshot, change);
+      const writes = writesOf(delta.edits);
       await this.database.transaction().execute(async (transaction) => {
-        await writeItems(transaction, settled.items, onProgress);
-        await writeCharacters(transaction, settled.characters);
+        for (const name of KIND_NAMES)
+          await writeRecords(
+            transaction,
+            kindNamed(name),
+            writes[name] ?? new Map(),
+            name === 'items' ? onProgress : undefined,
+          );
         await writeLineages(transaction, change.lineages ?? new Map());
-        await appendRevision(transaction, settled.revisedIds, newRevision());
+        await appendRevision(transaction, delta.revisedIds, newRevision());
         await writePhotos(transaction, change.photos ?? []);
-        await writeValues(transaction, 'settings', settled.settings);
-        await writeValues(transaction, 'deviceState', settled.device);
-        await writeKeepsakes(transaction, change.keepsakes ?? {});
+        await writeValues(transaction, 'settings', delta.settings);
+        await writeValues(transaction, 'deviceState', delta.device);
+        await writeStash(transaction, change.stash ?? {});
       });
-      const undoPlan = planUndo(snapshot, settled);
-      this.photoKeeper.track(snapshot, settled);
-      this.memory.apply(settled);
-      this.announce();
-      return async () => void (await this.write(undoPlan));
+      this.photoKeeper.track(delta.edits);
+      this.publish(withDelta(this.memory, delta));
+      return async () => void (await this.write((latest) => planUndo(latest, delta.edits)));
     });
   }
 
   /** Waits for the writes that were asked for. */
   close(): Promise<void> {
-    return this.inTurn(() => this.database.destroy());
+    return this.withLock(() => this.database.destroy());
   }
 }

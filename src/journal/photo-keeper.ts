@@ -1,9 +1,9 @@
-import { photoIdsOf } from '@/domain/records';
-import type { Character, Id, Item } from '@/domain/types';
-import type { Delta, Snapshot } from './snapshot';
+import { photoIdsIn, recordsIn } from '@/domain/collection';
+import type { Id } from '@/domain/types';
+import type { Edit, Snapshot } from './snapshot';
 
-const photosOf = (records: Iterable<Item | Character | null | undefined>): Id[] =>
-  [...records].flatMap((record) => (record ? photoIdsOf(record) : []));
+const photosOn = (edits: readonly Edit[], side: 'before' | 'after'): Id[] =>
+  photoIdsIn(edits.flatMap(({ kind, [side]: record }) => (record ? { kind, record } : [])));
 
 /** Knows the users of a photo that are not on disk: open forms, pending undos and running backups. */
 export class PhotoKeeper {
@@ -23,19 +23,14 @@ export class PhotoKeeper {
     return () => void this.holds.delete(hold);
   }
 
-  /** Called before a write is applied. */
-  track(snapshot: Snapshot, { items, characters }: Delta): void {
-    const undoable = [...items].filter(([id, item]) => item || !snapshot.item(id)?.deletedAt);
-    const earlier = [
-      ...undoable.map(([id]) => snapshot.item(id)),
-      ...[...characters.keys()].map(snapshot.character),
-    ];
-    for (const id of photosOf(earlier)) this.loose.add(id);
-    for (const id of photosOf([...items.values(), ...characters.values()])) this.loose.delete(id);
+  track(edits: readonly Edit[]): void {
+    const undoable = edits.filter(({ before, after }) => after || !before?.deletedAt);
+    for (const id of photosOn(undoable, 'before')) this.loose.add(id);
+    for (const id of photosOn(edits, 'after')) this.loose.delete(id);
   }
 
   inUse(snapshot: Snapshot): Set<Id> {
     const held = [...this.holds].flatMap((hold) => hold.ids);
-    return new Set([...photosOf(snapshot.items), ...photosOf(snapshot.characters), ...this.loose, ...held]);
+    return new Set([...photoIdsIn(recordsIn(snapshot)), ...this.loose, ...held]);
   }
 }

@@ -1,7 +1,8 @@
+import { mapKinds, recordsIn } from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
-import { shelvesOf } from '@/domain/shelves';
-import type { Id, Item } from '@/domain/types';
-import { dropExpiredKeepsakes, readKeepsakePhotoIds } from '@/storage/keepsakes';
+import type { StoredRecord } from '@/domain/kinds';
+import type { Id } from '@/domain/types';
+import { dropExpiredStash, readStashedPhotoIds } from '@/storage/stash';
 import { readPhotos, removeRows } from '@/storage/records';
 import { removing } from './change';
 import { PURGE_PAUSED_UNTIL } from './device-state';
@@ -9,20 +10,22 @@ import type { Journal } from './journal';
 
 export const DAYS_UNTIL_PURGE = 30;
 
-/** For a deleted item. 0 once its time is up. */
-export function daysUntilPurge(item: Item, now: Date): number {
-  const daysDeleted = (now.getTime() - Date.parse(item.deletedAt!)) / DAY_MS;
+/** For a deleted record. 0 once its time is up. */
+export function daysUntilPurge(record: StoredRecord, now: Date): number {
+  const daysDeleted = (now.getTime() - Date.parse(record.deletedAt!)) / DAY_MS;
   return Math.max(0, Math.ceil(DAYS_UNTIL_PURGE - daysDeleted));
 }
 
+const isDeleted = (record?: StoredRecord) => Boolean(record?.deletedAt);
+
 function removeUnusedPhotos(journal: Journal): Promise<void> {
-  return journal.inTurn(async (snapshot) => {
+  return journal.withLock(async (snapshot) => {
     const { database, photos } = journal;
     const known = new Set([
       ...(await photos.list()),
       ...(await readPhotos(database)).map((photo) => photo.id),
     ]);
-    for (const id of await readKeepsakePhotoIds(database)) known.delete(id);
+    for (const id of await readStashedPhotoIds(database)) known.delete(id);
     // Asked last, so that a photo taken into use while the lists were read is safe.
     const inUse = journal.photoKeeper.inUse(snapshot);
     const unused = [...known].filter((id) => !inUse.has(id));
@@ -31,12 +34,12 @@ function removeUnusedPhotos(journal: Journal): Promise<void> {
   });
 }
 
-/** Removes deleted items for good, with the photos that nothing else uses. Their lineages stay. */
-export async function purgeItems(journal: Journal, ids: readonly Id[]): Promise<void> {
+/** Removes deleted records for good, with the photos that nothing else uses. Their lineages stay. */
+export async function purgeRecords(journal: Journal, ids: readonly Id[]): Promise<void> {
   if (ids.length > 0) {
-    await journal.write((snapshot) => ({
-      items: removing(ids.filter((id) => snapshot.item(id)?.deletedAt)),
-    }));
+    await journal.write((snapshot) =>
+      mapKinds((kind) => removing(ids.filter((id) => isDeleted(snapshot.find(kind, id))))),
+    );
   }
   await removeUnusedPhotos(journal);
 }
@@ -44,10 +47,12 @@ export async function purgeItems(journal: Journal, ids: readonly Id[]): Promise<
 export async function purgeExpired(journal: Journal): Promise<void> {
   const now = journal.now();
   if (now.toISOString() < journal.snapshot.device(PURGE_PAUSED_UNTIL)) return;
-  await dropExpiredKeepsakes(journal.database, now.toISOString());
-  const expired = shelvesOf(journal.snapshot.items).deleted.filter((item) => daysUntilPurge(item, now) === 0);
-  await purgeItems(
+  await dropExpiredStash(journal.database, now.toISOString());
+  const expired = recordsIn(journal.snapshot).filter(
+    ({ record }) => isDeleted(record) && daysUntilPurge(record, now) === 0,
+  );
+  await purgeRecords(
     journal,
-    expired.map((item) => item.id),
+    expired.map(({ record }) => record.id),
   );
 }

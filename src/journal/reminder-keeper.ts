@@ -29,7 +29,7 @@ function planOf(journal: Journal): { notices: Notice[]; passed: Reminder[] } {
 
 /** Gives a function that makes what the device has scheduled match the journal. Calls take turns. */
 export function reminderKeeper(journal: Journal, notifier: Notifier): () => Promise<void> {
-  const inTurn = pLimit(1);
+  const queue = pLimit(1);
   let scheduled: string | undefined;
 
   async function update() {
@@ -50,5 +50,5 @@ export function reminderKeeper(journal: Journal, notifier: Notifier): () => Prom
     scheduled = wanted;
   }
 
-  return () => inTurn(update);
+  return () => queue(update);
 }

@@ -1,89 +1,96 @@
+import { collectionOf, mapKinds, type Collection } from '@/domain/collection';
+import type { KindName, Records, StoredRecord } from '@/domain/kinds';
 import type { Settings } from '@/domain/settings';
 import type { Character, Id, Item } from '@/domain/types';
-import type { Writes } from '@/storage/records';
 import type { DeviceValue } from './device-state';
 
-/** The journal as it is on disk. A part keeps its identity until it changes, so it can key a memo. */
-export interface Snapshot {
+/**
+ * The journal as it was on disk at one moment. It never changes. Its lists hold deleted records too, in no
+ * particular order, and each keeps its identity until it changes, so it can key a memo.
+ */
+export interface Snapshot extends Collection {
   /** False for the moment after a launch in which only the Gallery's first items have been read. */
   isWhole: boolean;
-  /** Those of every shelf, in no particular order. */
-  items: readonly Item[];
-  characters: readonly Character[];
   settings: Settings;
-  /** These three always answer with the latest value. */
+  find<Name extends KindName>(kind: Name, id: Id): Records[Name] | undefined;
   item(id: Id): Item | undefined;
   character(id: Id): Character | undefined;
   device<Value>(value: DeviceValue<Value>): Value;
 }
 
+/** What a write does to one record. Null where there is none. */
+export interface Edit {
+  kind: KindName;
+  id: Id;
+  before: StoredRecord | null;
+  after: StoredRecord | null;
+}
+
 export interface Delta {
-  items: Writes<Item>;
-  characters: Writes<Character>;
+  edits: Edit[];
   settings: Partial<Settings>;
   device: Record<string, unknown>;
 }
 
-/** Records as a list, with each one's place in it. A change copies the list, which is quick, and not the places. */
-class Records<Value extends { id: Id }> {
-  list: readonly Value[] = [];
-  private readonly places = new Map<Id, number>();
-
-  get(id: Id): Value | undefined {
-    return this.list[this.places.get(id) ?? -1];
-  }
-
-  fill(records: readonly Value[]): void {
-    this.list = records;
-    this.places.clear();
-    records.forEach(({ id }, place) => this.places.set(id, place));
-  }
-
-  apply(writes: Writes<Value>): void {
-    if (writes.size === 0) return;
-    const list = this.list.slice();
-    for (const [id, record] of writes) {
-      if (!record) continue;
-      if (!this.places.has(id)) this.places.set(id, list.length);
-      list[this.places.get(id)!] = record;
-    }
-    this.list = list;
-    if ([...writes.values()].includes(null)) this.fill(list.filter(({ id }) => writes.get(id) !== null));
-  }
+/** A list with each record's place in it. Successive lists share `places`, which only ever gains entries. */
+interface IndexedList {
+  list: readonly StoredRecord[];
+  places: Map<Id, number>;
 }
 
-export class Memory {
-  snapshot: Snapshot;
-  private readonly items = new Records<Item>();
-  private readonly characters = new Records<Character>();
+export function indexed(list: readonly StoredRecord[]): IndexedList {
+  const places = new Map<Id, number>();
+  list.forEach(({ id }, place) => places.set(id, place));
+  return { list, places };
+}
 
-  constructor(
-    settings: Settings,
-    private readonly device: Record<string, unknown>,
-  ) {
-    this.snapshot = {
-      isWhole: false,
-      items: [],
-      characters: [],
-      settings,
-      item: (id) => this.items.get(id),
-      character: (id) => this.characters.get(id),
-      device: <Value>({ key, initial }: DeviceValue<Value>) =>
-        key in device ? (device[key] as Value) : initial,
-    };
+function withEdits(earlier: IndexedList, edits: Edit[]): IndexedList {
+  if (edits.length === 0) return earlier;
+  const { places } = earlier;
+  const list: (StoredRecord | null)[] = earlier.list.slice();
+  for (const { id, after } of edits) {
+    if (!places.has(id) && after) places.set(id, list.length);
+    if (places.has(id)) list[places.get(id)!] = after;
   }
+  const removes = edits.some(({ after }) => !after);
+  return removes
+    ? indexed(list.filter((record) => record !== null))
+    : { list: list as StoredRecord[], places };
+}
 
-  fill(items: Item[], characters: Character[], isWhole: boolean): void {
-    this.items.fill(items);
-    this.characters.fill(characters);
-    this.snapshot = { ...this.snapshot, items, characters, isWhole };
-  }
+/** All that the journal holds in memory. */
+export interface Memory {
+  isWhole: boolean;
+  records: Record<KindName, IndexedList>;
+  settings: Settings;
+  device: Record<string, unknown>;
+}
 
-  apply({ items, characters, settings, device }: Delta): void {
-    this.items.apply(items);
-    this.characters.apply(characters);
-    Object.assign(this.device, device);
-    this.snapshot = { ...this.snapshot, items: this.items.list, characters: this.characters.list };
-    if (Object.keys(settings).length > 0) this.snapshot.settings = { ...this.snapshot.settings, ...settings };
+export const withDelta = (memory: Memory, { edits, settings, device }: Delta): Memory => ({
+  ...memory,
+  records: mapKinds((name) =>
+    withEdits(
+      memory.records[name],
+      edits.filter(({ kind }) => kind === name),
+    ),
+  ),
+  settings: Object.keys(settings).length > 0 ? { ...memory.settings, ...settings } : memory.settings,
+  device: { ...memory.device, ...device },
+});
+
+export function snapshotOf({ isWhole, records, settings, device }: Memory): Snapshot {
+  function find<Name extends KindName>(kind: Name, id: Id) {
+    const { list, places } = records[kind];
+    return list[places.get(id) ?? -1] as Records[Name] | undefined;
   }
+  return {
+    ...collectionOf((name) => records[name].list),
+    isWhole,
+    settings,
+    find,
+    item: (id) => find('items', id),
+    character: (id) => find('characters', id),
+    device: <Value>({ key, initial }: DeviceValue<Value>) =>
+      key in device ? (device[key] as Value) : initial,
+  };
 }

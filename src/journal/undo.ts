@@ -1,26 +1,37 @@
 import { t } from '@lingui/core/macro';
+import { dequal } from 'dequal';
+import { kindNamed } from '@/domain/collection';
+import type { StoredRecord } from '@/domain/kinds';
+import { mergeFromBase } from '@/domain/merge/three-way';
 import { Refusal } from '@/domain/refusal';
-import type { Id } from '@/domain/types';
-import type { Writes } from '@/storage/records';
-import type { Change } from './change';
-import type { Delta, Snapshot } from './snapshot';
+import { schemaFor } from '@/domain/schemas';
+import { writesOf, type Change } from './change';
+import type { Edit, Snapshot } from './snapshot';
 
 export type Undo = () => Promise<void>;
 
-function reversal<Value>(writes: Writes<Value>, current: (id: Id) => Value | undefined): () => Writes<Value> {
-  const earlier = new Map([...writes.keys()].map((id) => [id, current(id) ?? null]));
-  return () => {
-    // Writing the earlier value over a later edit would lose that edit.
-    if ([...writes].some(([id, written]) => (current(id) ?? null) !== written)) {
-      throw new Refusal(t`This was changed again since, so it can no longer be undone.`);
-    }
-    return earlier;
-  };
+/** The record as it is now, less one earlier edit. Where a later edit is in the way, that one stays. */
+export function withoutEdit(
+  snapshot: Snapshot,
+  { kind, id, before, after }: Edit,
+): { record: StoredRecord | null; isComplete: boolean } {
+  const latest = snapshot.find(kind, id) ?? null;
+  if (dequal(latest, after)) return { record: before, isComplete: true };
+  let isComplete = true;
+  const record = mergeFromBase(kindNamed(kind), after, { here: latest, there: before }, () => {
+    isComplete = false;
+    return 'here';
+  });
+  const isValid = !record || schemaFor(kindNamed(kind)).isValidSync(record);
+  return isValid ? { record, isComplete } : { record: latest, isComplete: false };
 }
 
-/** Called before a write is applied. Gives the plan that writes the earlier values back. */
-export function planUndo(snapshot: Snapshot, delta: Delta): () => Change {
-  const items = reversal(delta.items, snapshot.item);
-  const characters = reversal(delta.characters, snapshot.character);
-  return () => ({ items: items(), characters: characters() });
+export function planUndo(snapshot: Snapshot, edits: readonly Edit[]): Change {
+  return writesOf(
+    edits.map((edit) => {
+      const { record, isComplete } = withoutEdit(snapshot, edit);
+      if (!isComplete) throw new Refusal(t`This was changed again since, so it can no longer be undone.`);
+      return { ...edit, after: record };
+    }),
+  );
 }

@@ -9,7 +9,6 @@ import {
   type Driver,
 } from 'kysely';
 import pLimit from 'p-limit';
-import type { Photo } from '@/domain/types';
 
 interface Value {
   key: string;
@@ -19,13 +18,9 @@ interface Value {
 
 /** The tables that are queried by column name. The records' own go through `rows.ts`. */
 interface Tables {
-  items: { id: string };
-  ocs: { id: string };
-  photos: Photo;
-  lineages: { id: string; revisions: string };
   settings: Value;
   deviceState: Value;
-  keepsakes: Value & { photoIds: string; expiresAt: string };
+  stash: Value & { photoIds: string; expiresAt: string; version: number };
 }
 
 export type Database = Kysely<Tables>;
@@ -62,13 +57,13 @@ function queuedDriver(sqlite: Sqlite): Driver {
       throw new Error('The journal does not stream queries');
     },
   };
-  const inTurn = pLimit(1);
+  const queue = pLimit(1);
   let endTurn = () => {};
   return {
     init: () => sqlite.execAsync(PRAGMAS.map((pragma) => `pragma ${pragma};`).join('')),
     acquireConnection: () =>
       new Promise((acquired) => {
-        void inTurn(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));
+        void queue(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));
       }),
     releaseConnection: async () => endTurn(),
     beginTransaction: () => sqlite.execAsync('begin immediate'),

@@ -1,36 +1,65 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { sql } from 'kysely';
-import { byId } from '@/journal/change';
-import { newItem } from '@/domain/records';
-import { connect } from './connection';
-import { migrate } from './migrations';
-import { readItems, writeItems } from './records';
-import { SCHEMA_1 } from './schema-1';
+import { versionOneSqlite } from '@test/version-1';
+import { connect, type Database } from './connection';
+import { migrate, MIGRATIONS } from './migrations';
 
-const head = newItem({ name: 'Head' });
-const ADD_COLUMN = 'alter table items add column flaws text';
+const ADD_COLUMN = 'alter table items add column nickname text';
 
-async function versionOne() {
-  const database = connect(await openDatabaseAsync(':memory:', { useNewConnection: true }));
-  await migrate(database, [SCHEMA_1]);
-  await writeItems(database, byId([head]));
-  return database;
+async function everyRow(database: Database) {
+  const query = async (text: string) => (await sql.raw<Record<string, string>>(text).execute(database)).rows;
+  const tables = await query("select name from sqlite_schema where type = 'table' order by name");
+  const rows = await Promise.all(
+    tables.map(async ({ name }) => [name, await query(`select * from ${name}`)]),
+  );
+  return { ...Object.fromEntries(rows), ...(await query('pragma user_version'))[0] };
 }
+
+const versionOne = async () => connect(await versionOneSqlite());
 
 it('runs only the steps that are new, once, and keeps the records', async () => {
   const database = await versionOne();
-  await migrate(database, [SCHEMA_1, [ADD_COLUMN]]);
-  await migrate(database, [SCHEMA_1, [ADD_COLUMN]]);
-  expect((await sql`select name, flaws from items`.execute(database)).rows).toEqual([
-    { name: 'Head', flaws: null },
-  ]);
+  await migrate(database, [...MIGRATIONS, [ADD_COLUMN]]);
+  await migrate(database, [...MIGRATIONS, [ADD_COLUMN]]);
+  expect((await everyRow(database)).items[0]).toMatchObject({ name: 'Spring head', nickname: null });
 });
 
-it('leaves the database as it was when a step fails', async () => {
+it('keeps every row when a step rebuilds the items, and has foreign keys on again after it', async () => {
   const database = await versionOne();
-  await expect(migrate(database, [SCHEMA_1, ['delete from items', 'not sql']])).rejects.toThrow(
-    'syntax error',
+  await migrate(database);
+  const before = await everyRow(database);
+  const { rows } = await sql<{ sql: string }>`select sql from sqlite_schema where name = 'items'`.execute(
+    database,
   );
-  expect(await readItems(database)).toEqual([head]);
-  expect((await sql`pragma user_version`.execute(database)).rows).toEqual([{ user_version: 1 }]);
+  const rebuild = [
+    rows[0]!.sql.replace(/"?items"?/, 'copy'),
+    'insert into copy select * from items',
+    'drop table items',
+    'alter table copy rename to items',
+  ];
+  await migrate(database, [...MIGRATIONS, rebuild]);
+  expect(before.instalments.length).toBeGreaterThan(5);
+  expect(await everyRow(database)).toEqual({ ...before, user_version: MIGRATIONS.length + 1 });
+  await sql`delete from items`.execute(database);
+  expect((await everyRow(database)).instalments).toEqual([]);
+});
+
+it('leaves version 1 as it was, whichever statement fails', async () => {
+  const database = await versionOne();
+  const before = await everyRow(database);
+  const [first, ...later] = MIGRATIONS;
+  const statements = later.flat();
+  for (let done = 0; done <= statements.length; done++) {
+    await expect(migrate(database, [first!, [...statements.slice(0, done), 'not sql']])).rejects.toThrow(
+      'syntax error',
+    );
+    expect(await everyRow(database)).toEqual(before);
+  }
+});
+
+it('commits no step that leaves rows without their item', async () => {
+  const database = await versionOne();
+  await migrate(database);
+  const before = await everyRow(database);
+  await expect(migrate(database, [...MIGRATIONS, ['delete from items']])).rejects.toThrow('without an owner');
+  expect(await everyRow(database)).toEqual(before);
 });

@@ -1,63 +1,71 @@
 import { sql } from 'kysely';
-import { CHARACTER_FIELDS } from '@/domain/fields';
-import { fromTables, ITEM_TABLE_NAMES, ITEM_TABLES, toTables, type ItemTables } from '@/domain/tables';
-import type { Character, Id, Item, Photo } from '@/domain/types';
+import type { RecordKind, StoredRecord } from '@/domain/kinds';
+import type { Row } from '@/domain/shape';
+import { fromTables, tablesOf, toTables, type Table } from '@/domain/tables';
+import type { Id, Photo } from '@/domain/types';
 import type { Database } from './connection';
 import { eachOf, insertRows, readRows, type Columns } from './rows';
 
 /** New values by id. Null removes. */
-export type Writes<Value> = ReadonlyMap<string, Value | null>;
+export type Writes<Value> = ReadonlyMap<Id, Value | null>;
 
-const ITEMS_PER_WRITE = 2000;
+const RECORDS_PER_STATEMENT = 2000;
 const PHOTO_COLUMNS: Columns = { id: null, width: null, height: null, crc32: null };
 
-const kept = <Value>(values: Iterable<Value | null>): Value[] =>
-  [...values].filter((value) => value !== null);
-
-export async function removeRows(
-  database: Database,
-  table: 'items' | 'ocs' | 'photos' | 'lineages',
-  ids: Id[],
-): Promise<void> {
-  if (ids.length > 0) await database.deleteFrom(table).where('id', 'in', eachOf(ids)).execute();
+export async function removeRows(database: Database, table: string, ids: readonly Id[]): Promise<void> {
+  if (ids.length > 0) await sql`delete from ${sql.id(table)} where id in ${eachOf(ids)}`.execute(database);
 }
 
-/** All of them, unless `ids` are given. */
-export async function readItems(database: Database, ids?: readonly Id[]): Promise<Item[]> {
-  const where = (table: string) =>
-    ids && sql`${sql.id(table === 'items' ? 'id' : 'itemId')} in ${eachOf(ids)}`;
-  const tables = await Promise.all(
-    ITEM_TABLE_NAMES.map(async (table) => [
-      table,
-      await readRows(database, table, ITEM_TABLES[table], where(table)),
-    ]),
-  );
-  return fromTables(Object.fromEntries(tables) as ItemTables);
+interface Narrowing {
+  ids?: readonly Id[];
+  /** For the database of an earlier version, which lacks some tables and columns. */
+  hasColumn?: (table: string, column: string) => boolean;
 }
 
-export async function writeItems(
+export async function readRecords<Value extends StoredRecord>(
   database: Database,
-  writes: Writes<Item>,
+  kind: RecordKind<Value>,
+  { ids, hasColumn = () => true }: Narrowing = {},
+): Promise<Value[]> {
+  const rows = new Map<Table, Row[]>();
+  for (const table of tablesOf(kind)) {
+    const { name, recordKey } = table;
+    if (!hasColumn(name, recordKey)) continue;
+    const columns = Object.entries(table.columns).filter(([column]) => hasColumn(name, column));
+    const where = sql`${sql.id(recordKey)} ${ids ? sql`in ${eachOf(ids)}` : sql`is not null`}`;
+    rows.set(table, await readRows(database, name, Object.fromEntries(columns), where));
+  }
+  return fromTables(kind, (table) => rows.get(table) ?? []);
+}
+
+export async function insertRecords(
+  database: Database,
+  kind: RecordKind,
+  records: readonly StoredRecord[],
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const entries = [...writes];
-  for (let start = 0; start < entries.length; start += ITEMS_PER_WRITE) {
-    const batch = new Map(entries.slice(start, start + ITEMS_PER_WRITE));
-    // The modules' rows go with their item.
-    await removeRows(database, 'items', [...batch.keys()]);
-    const tables = toTables(kept(batch.values()));
-    for (const table of ITEM_TABLE_NAMES)
-      await insertRows(database, table, ITEM_TABLES[table], tables[table]);
-    onProgress?.((start + batch.size) / entries.length);
+  for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
+    const batch = records.slice(start, start + RECORDS_PER_STATEMENT);
+    for (const [{ name, columns }, rows] of toTables(kind, batch))
+      await insertRows(database, name, columns, rows);
+    onProgress?.((start + batch.length) / records.length);
   }
 }
 
-export const readCharacters = (database: Database): Promise<Character[]> =>
-  readRows(database, 'ocs', CHARACTER_FIELDS);
-
-export async function writeCharacters(database: Database, writes: Writes<Character>): Promise<void> {
-  await removeRows(database, 'ocs', [...writes.keys()]);
-  await insertRows(database, 'ocs', CHARACTER_FIELDS, kept(writes.values()));
+export async function writeRecords(
+  database: Database,
+  kind: RecordKind,
+  writes: Writes<StoredRecord>,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  // The rows of a record's parts go with it.
+  await removeRows(database, kind.table, [...writes.keys()]);
+  await insertRecords(
+    database,
+    kind,
+    [...writes.values()].filter((record) => record !== null),
+    onProgress,
+  );
 }
 
 export const readPhotos = (database: Database): Promise<Photo[]> =>

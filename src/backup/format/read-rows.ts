@@ -1,9 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { Field } from '@/domain/field-kinds';
 import { Refusal } from '@/domain/refusal';
-import { fieldChecker } from '@/domain/schemas';
-
-export type Row = Record<string, unknown>;
+import type { fieldChecker } from '@/domain/schemas';
+import type { Row } from '@/domain/shape';
 
 export function invalidRow(table: string, index: number, cause: string): Refusal {
   const row = index + 1;
@@ -22,12 +21,12 @@ function valueOf({ kind, blank }: Field, stored: unknown): unknown {
 }
 
 /** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */
-export function rowReader<Shape>(
+export function rowReader(
   table: string,
-  columns: object,
-  checkerOf: typeof fieldChecker = fieldChecker,
-): (row: Row, index: number) => Shape {
-  const described = Object.entries(columns).map(([name, field]: [string, Field]) => ({
+  columns: Record<string, Field>,
+  checkerOf: typeof fieldChecker,
+): (row: Row, index: number) => Row {
+  const described = Object.entries(columns).map(([name, field]) => ({
     name,
     field,
     check: checkerOf(field),
@@ -38,6 +37,6 @@ export function rowReader<Shape>(
       const problem = check((read[name] = valueOf(field, row[name])));
       if (problem) throw invalidRow(table, index, `(${name}: ${problem.slice(0, 200)})`);
     }
-    return read as Shape;
+    return read;
   };
 }

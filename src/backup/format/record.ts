@@ -2,8 +2,6 @@ import { boolean, number, object, string, type AnySchema, type StringSchema } fr
 import { idSchema } from '@/domain/field-kinds';
 import type { Id, Instant } from '@/domain/types';
 
-export const SCHEMA_VERSION = 1;
-
 export interface BackupRecord {
   id: Id;
   createdAt: Instant;

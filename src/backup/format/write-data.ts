@@ -1,69 +1,66 @@
-import type { Field } from '@/domain/field-kinds';
+import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
+import type { Row } from '@/domain/shape';
 import { paymentStatusOf } from '@/domain/status';
-import { ITEM_TABLE_NAMES, ITEM_TABLES, toTables } from '@/domain/tables';
-import type { Character, Id, Item, Lineage, Photo } from '@/domain/types';
+import { tablesOf, toTables, type Table } from '@/domain/tables';
+import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
+import { VERSION } from '@/domain/upgrades';
 import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import { batchesOf } from '../progress';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
-import { SCHEMA_VERSION, type BackupRecord } from './record';
+import type { BackupRecord } from './record';
 
 /** A whole journal at one moment. */
 export interface Contents {
   record: BackupRecord;
   settings: Settings;
-  items: readonly Item[];
-  characters: readonly Character[];
+  collection: Collection;
   photos: readonly Photo[];
   lineages: ReadonlyMap<Id, Lineage>;
 }
 
-type Row = Record<string, unknown>;
+const RECORDS_PER_PAUSE = 1000;
 
-const ITEMS_PER_BREATH = 1000;
-
-const amountsIn = (columns: Record<string, Field>) =>
-  Object.keys(columns).filter((name) => columns[name]!.kind === 'amount');
-
-/** The rows of some items, with amounts as decimal strings and the fields that the app derives. */
-function rowsOf(items: readonly Item[], currency: string): Record<string, Row[]> {
-  const tables = toTables(items) as unknown as Record<string, Row[]>;
-  for (const table of ITEM_TABLE_NAMES) {
-    for (const name of amountsIn(ITEM_TABLES[table])) {
-      for (const row of tables[table]!) if (row[name] !== null) row[name] = toDecimal(row[name] as number);
-    }
+/** With amounts as decimal strings, and the fields of a purchase that the app derives. */
+function exported({ columns }: Table, row: Row, currency: string): Row {
+  const written: Row = {};
+  for (const name in columns) {
+    const value = row[name];
+    written[name] = value !== null && columns[name]!.kind === 'amount' ? toDecimal(value as number) : value;
   }
-  const purchases = items.flatMap((item) => item.purchase ?? []);
-  purchases.forEach((purchase, index) =>
-    Object.assign(tables.purchases![index]!, { currency, paymentStatus: paymentStatusOf(purchase) }),
-  );
-  return tables;
+  if (!columns.manualStatus) return written;
+  return Object.assign(written, { currency, paymentStatus: paymentStatusOf(row as object as Purchase) });
 }
 
 /** The text of `data.json`, made a part at a time so that the screen keeps moving. */
 export async function writeData({
   record,
   settings,
-  items,
-  characters,
+  collection,
   photos,
   lineages,
 }: Contents): Promise<Bytes> {
-  const parts = new Map<string, string[]>(ITEM_TABLE_NAMES.map((table) => [table, []]));
-  for (const batch of batchesOf(items, ITEMS_PER_BREATH)) {
-    for (const [table, rows] of Object.entries(rowsOf(batch, settings.currency))) {
-      if (rows.length > 0) parts.get(table)!.push(JSON.stringify(rows).slice(1, -1));
+  const parts = new Map(
+    KIND_NAMES.map(kindNamed)
+      .flatMap(tablesOf)
+      .map(({ name }) => [name, [] as string[]]),
+  );
+  for (const name of KIND_NAMES) {
+    for (const batch of batchesOf<object>(collection[name], RECORDS_PER_PAUSE)) {
+      for (const [table, rows] of toTables(kindNamed(name), batch)) {
+        const written = rows.map((row) => exported(table, row, settings.currency));
+        if (written.length > 0) parts.get(table.name)!.push(JSON.stringify(written).slice(1, -1));
+      }
+      await breathe();
     }
-    await breathe();
   }
   const rest = JSON.stringify({
-    schemaVersion: SCHEMA_VERSION,
+    schemaVersion: VERSION,
     record,
     settings: { ...settings, lastBackupAt: record.createdAt },
-    ocs: characters,
     photos: photos.map((photo) => ({ ...photo, localPath: photoPath(photo.id) })),
     lineages: Array.from(lineages, ([id, revisions]) => ({ id, revisions })),
   });

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { MAX_NOTES } from '@/domain/field-kinds';
+import { KINDS, type StoredRecord } from '@/domain/kinds';
+import { mergeCopies } from '@/domain/merge/three-way';
 import { byKind } from '@/domain/payments/instalments';
 import {
   newCharacter,
@@ -11,18 +13,19 @@ import {
 } from '@/domain/records';
 import type { Item } from '@/domain/types';
 import { anyItem } from '@test/arbitraries';
-import { differencesOf, resolve, type AnyRecord } from './conflict';
-import type { Choice, Difference } from './difference';
-import { mixItems } from './mix';
+import { differencesOf, resolve } from './conflict';
+import type { Choice, Difference } from '@/domain/merge/difference';
 
 const labelOf = ({ part, field }: Difference) => [part, field?.label()].filter(Boolean).join(': ');
-const labels = (here: AnyRecord, there: AnyRecord) => differencesOf({ here, there }).map(labelOf);
+const copiesOf = (here: StoredRecord, there: StoredRecord) =>
+  ({ kind: 'category' in here ? 'items' : 'characters', copies: { here, there } }) as const;
+const labels = (here: StoredRecord, there: StoredRecord) => differencesOf(copiesOf(here, there)).map(labelOf);
 
 /** Decides the differences in the order in which they are shown. The last choice goes for all that are left. */
-function decide(here: AnyRecord, there: AnyRecord, ...choices: Choice[]) {
-  const differences = differencesOf({ here, there });
+function decide(here: StoredRecord, there: StoredRecord, ...choices: Choice[]) {
+  const differences = differencesOf(copiesOf(here, there));
   const chosen = differences.map(({ key }, index) => [key, choices[index] ?? choices.at(-1)!] as const);
-  return resolve({ copies: { here, there }, differences }, new Map(chosen)) as {
+  return resolve({ ...copiesOf(here, there), differences }, new Map(chosen)) as {
     record?: Item;
     problem?: string;
   };
@@ -54,9 +57,9 @@ test('only the fields that differ are asked about, never the timestamps', () => 
 });
 
 test('nothing is resolved while a difference is open', () => {
-  const copies = { here: head, there: { ...head, name: 'Winter', notes: 'Sleeping' } };
+  const copies = copiesOf(head, { ...head, name: 'Winter', notes: 'Sleeping' });
   const differences = differencesOf(copies);
-  expect(resolve({ copies, differences }, new Map([[differences[0]!.key, 'here']]))).toEqual({});
+  expect(resolve({ ...copies, differences }, new Map([[differences[0]!.key, 'here']]))).toEqual({});
 });
 
 test.each([
@@ -93,7 +96,7 @@ test.each<[string, Partial<Item>, Partial<Item>]>([
   ['there would be ten photos', { photoIds: [...'abcde'] }, { photoIds: [...'fghij'] }],
   ['it is no text', { category: 'wig' }, { category: 'body' }],
 ])('keeping both is not offered where %s', (_, here, there) => {
-  const [difference] = differencesOf({ here: { ...head, ...here }, there: { ...head, ...there } });
+  const [difference] = differencesOf(copiesOf({ ...head, ...here }, { ...head, ...there }));
   expect(Object.keys(difference!.options)).toEqual(['here', 'there']);
 });
 
@@ -112,14 +115,9 @@ test('a fee that was added to the total takes the total with it', () => {
   expect(decide(cheaper, quoted, 'here', 'there').record!.purchase!.totalPrice).toBe(325_00);
 });
 
-test('a cancelled order is kept or left as a whole', () => {
-  const cancelled = buying({
-    cancelledAt: '2027-02-01',
-    refund: 0,
-    totalPrice: 100_00,
-    instalments: [deposit],
-  });
-  expect(labels(head, cancelled)).toEqual(['Purchase']);
+test('a cancellation is kept or left with its refund', () => {
+  const cancelled = buying({ cancelledAt: '2027-02-01', refund: 0 });
+  expect(labels(head, cancelled)).toEqual(['Purchase: Cancelled on', 'Purchase: Refund']);
   expect(decide(head, cancelled, 'there').record).toEqual(cancelled);
 });
 
@@ -131,13 +129,18 @@ test('a mix that is no valid item names its problem', () => {
 });
 
 test('choosing one side throughout gives that side, on whichever device it is chosen', () => {
+  const hasChanged = { here: () => true, there: () => true };
   fc.assert(
     fc.property(anyItem, anyItem, (a, other) => {
       a.purchase?.instalments.sort(byKind);
       const { id, importKey, createdAt, updatedAt, deletedAt } = a;
       const b = { ...other, id, importKey, createdAt, updatedAt, deletedAt };
-      expect(mixItems({ here: a, there: b }, () => 'here')).toEqual(a);
-      expect(mixItems({ here: b, there: a }, () => 'there')).toEqual(a);
+      expect(mergeCopies(KINDS.items, { here: a, there: b }, { hasChanged, choose: () => 'here' })).toEqual(
+        a,
+      );
+      expect(mergeCopies(KINDS.items, { here: b, there: a }, { hasChanged, choose: () => 'there' })).toEqual(
+        a,
+      );
     }),
     { seed: 6, numRuns: 100 },
   );

@@ -1,17 +1,18 @@
 import { t } from '@lingui/core/macro';
 import { ValidationError } from 'yup';
-import { characterSchema, itemSchema } from '@/domain/schemas';
-import type { Character, Item } from '@/domain/types';
-import type { Choice, Choose, Difference, Pair } from './difference';
-import { mixCharacters, mixItems } from './mix';
+import { kindNamed } from '@/domain/collection';
+import type { KindName, StoredRecord } from '@/domain/kinds';
+import type { Choice, Choose, Difference, Pair } from '@/domain/merge/difference';
+import { mergeCopies } from '@/domain/merge/three-way';
+import { schemaFor } from '@/domain/schemas';
 
-export type AnyRecord = Item | Character;
-
-export const isItem = (record: AnyRecord): record is Item => 'category' in record;
+export interface Copies {
+  kind: KindName;
+  copies: Pair<StoredRecord>;
+}
 
 /** A record that was changed on both sides, and now reads differently. */
-export interface Conflict {
-  copies: Pair<AnyRecord>;
+export interface Conflict extends Copies {
   differences: Difference[];
 }
 
@@ -20,17 +21,20 @@ export type Choices = ReadonlyMap<string, Choice>;
 
 /** Neither a record nor a problem while a difference is still open. */
 export interface Resolution {
-  record?: AnyRecord;
+  record?: StoredRecord;
   /** Why the chosen fields cannot stand together. */
   problem?: string;
 }
 
-const mix = (copies: Pair<AnyRecord>, choose: Choose): AnyRecord =>
-  isItem(copies.here)
-    ? mixItems(copies as Pair<Item>, choose)
-    : mixCharacters(copies as Pair<Character>, choose);
+// A backup holds no earlier values, so whatever differs counts as changed on both sides.
+const hasChanged = { here: () => true, there: () => true };
 
-export function differencesOf(copies: Pair<AnyRecord>): Difference[] {
+const mix = ({ kind, copies }: Copies, choose: Choose) =>
+  mergeCopies(kindNamed(kind), copies, { hasChanged, choose });
+
+export const nameOf = ({ kind, copies }: Copies): string => kindNamed(kind).titleOf(copies.here);
+
+export function differencesOf(copies: Copies): Difference[] {
   const differences: Difference[] = [];
   mix(copies, (difference) => {
     differences.push(difference);
@@ -39,15 +43,15 @@ export function differencesOf(copies: Pair<AnyRecord>): Difference[] {
   return differences;
 }
 
-export function resolve({ copies, differences }: Conflict, choices: Choices): Resolution {
+export function resolve(conflict: Conflict, choices: Choices): Resolution {
+  const { kind, copies, differences } = conflict;
   const chosen = new Set(differences.map(({ key }) => choices.get(key)));
   if (chosen.has(undefined)) return {};
   // A whole side is valid as it is, which keeps deciding thousands at once quick.
   if (chosen.size === 1 && !chosen.has('both'))
     return { record: chosen.has('here') ? copies.here : copies.there };
-  const mixed = mix(copies, ({ key }) => choices.get(key)!);
   try {
-    return { record: (isItem(mixed) ? itemSchema : characterSchema).validateSync(mixed) };
+    return { record: schemaFor(kindNamed(kind)).validateSync(mix(conflict, ({ key }) => choices.get(key)!)) };
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
     const reason = error.message;

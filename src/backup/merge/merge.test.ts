@@ -4,7 +4,7 @@ import { planReminders } from '@/domain/reminders';
 import type { Item } from '@/domain/types';
 import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
 import { deleteItems, editItem, saveItem } from '@/journal/edits';
-import { daysUntilPurge, purgeExpired, purgeItems } from '@/journal/purge';
+import { daysUntilPurge, purgeExpired, purgeRecords } from '@/journal/purge';
 import { readLineages } from '@/storage/lineages';
 import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
 import { backupOf, mergeFrom, sync, type Device } from '@test/merging';
@@ -71,7 +71,7 @@ describe('records', () => {
     await edit(tablet, head, { photoIds: ['old', 'new', 'lost'] });
     const backup = await backupOf(tablet);
     const write = jest.spyOn(phone.photos, 'write');
-    const item = jest.spyOn(backup, 'item');
+    const item = jest.spyOn(backup, 'read');
     expect((await mergeFrom(phone.journal, backup)).photos.missing).toBe(1);
     expect(await phone.photos.read('new')).toEqual(await tablet.photos.read('new'));
     expect(write.mock.calls.flatMap(([jpegs]) => [...jpegs.keys()])).toEqual(['new']);
@@ -164,7 +164,7 @@ describe('deletions', () => {
   test.each(['deleted', 'purged'])('an item %s there starts its 30 days on arrival', async (how) => {
     const { phone, tablet } = await twoDevices();
     await deleteItems(tablet.journal, [head.id]);
-    if (how === 'purged') await purgeItems(tablet.journal, [head.id]);
+    if (how === 'purged') await purgeRecords(tablet.journal, [head.id]);
     expect(summary(await pull(phone, tablet))).toEqual(['deleted Spring head']);
     expect(daysUntilPurge(itemOn(phone, head)!, phone.clock.now)).toBe(30);
     phone.clock.now = new Date(phone.clock.now.getTime() + 30 * DAY_MS);
@@ -176,7 +176,7 @@ describe('deletions', () => {
   test('an edit that the deleting device never saw brings the item back', async () => {
     const { phone, tablet } = await twoDevices();
     await deleteItems(tablet.journal, [head.id]);
-    await purgeItems(tablet.journal, [head.id]);
+    await purgeRecords(tablet.journal, [head.id]);
     await edit(phone, head, { notes: 'Chipped ear' });
     const fromPhone = await backupOf(phone);
     expect(summary(await pull(phone, tablet))).toEqual(['spared Spring head']);
@@ -237,9 +237,7 @@ describe('currency', () => {
     await tablet.journal.write({ settings: { currency: 'EUR' } });
     await saveItem(tablet.journal, { ...wig, purchase: newPurchase({ totalPrice: 35_00 }) });
     await edit(tablet, body, { name: 'Tan body' });
-    expect((await pull(phone, tablet)).relabelled).toMatchObject([
-      { item: { name: 'Blue wig' }, amount: 35_00 },
-    ]);
+    expect((await pull(phone, tablet)).relabelled).toMatchObject([{ name: 'Blue wig', amount: 35_00 }]);
     expect(phone.journal.snapshot.settings.currency).toBe('USD');
   });
 

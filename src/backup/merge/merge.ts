@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
+import type { StoredRecord } from '@/domain/kinds';
+import { compareLineages, contentOf, derivedRevision } from '@/domain/lineage';
 import { Refusal } from '@/domain/refusal';
-import type { Character, Id, Instant, Item, Lineage } from '@/domain/types';
+import type { Instant, Lineage } from '@/domain/types';
+import { writesOf, type Change } from '@/journal/change';
 import type { Journal } from '@/journal/journal';
+import { writeUndoably, type LineagePlan } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import { readLineages } from '@/storage/lineages';
-import { writeUndoably, type LineagePlan } from '../lasting-undo';
-import { contentOf, derivedRevision, descentOf } from '../lineage';
-import { isItem, resolve, type AnyRecord, type Choices } from './conflict';
+import { nameOf, resolve, type Choices } from './conflict';
 import { notesOfMerge } from './news';
 import { planMerge, type Step } from './plan';
 import { hasAnythingToShow, type MergePreview } from './preview';
@@ -15,33 +17,33 @@ import { hasAnythingToShow, type MergePreview } from './preview';
 export class Outdated extends Refusal {}
 
 const isSameStep = (a: Step, b: Step) =>
-  a.id === b.id && a.before === b.before && descentOf(a.lineage, b.lineage) === 'same';
+  a.id === b.id && a.before === b.before && compareLineages(a.lineage, b.lineage) === 'same';
 
-function outcomeOf({ after, conflict }: Step, choices: Choices, now: Instant): AnyRecord | null {
+function outcomeOf({ after, conflict }: Step, choices: Choices, now: Instant): StoredRecord | null {
   if (!conflict) return after;
   const { record, problem } = resolve(conflict, choices);
-  const { name } = conflict.copies.here;
+  const name = nameOf(conflict);
   if (!record) throw new Refusal(problem ?? t`Choose what to keep of “${name}” first.`);
   return { ...record, updatedAt: now };
 }
 
 /** The same on every device that settles the same copies the same way, so that they do not disagree again. */
-const revisionAfter = (lineage: Lineage, outcome: AnyRecord): string =>
+const revisionAfter = (lineage: Lineage, outcome: StoredRecord): string =>
   derivedRevision([...lineage].sort().join() + contentOf(outcome));
 
-function writesOf(steps: readonly Step[], choices: Choices, now: Instant) {
-  const items = new Map<Id, Item>();
-  const characters = new Map<Id, Character | null>();
-  const lineages = new Map<Id, Lineage>();
-  for (const step of steps) {
-    const { id, before, lineage, isRevision } = step;
-    const outcome = outcomeOf(step, choices, now);
-    lineages.set(id, isRevision ? [...lineage, revisionAfter(lineage, outcome!)] : lineage);
-    if (outcome === before) continue;
-    if (outcome && isItem(outcome)) items.set(id, outcome);
-    else characters.set(id, outcome);
-  }
-  return { items, characters, lineages };
+function changeOf(steps: readonly Step[], choices: Choices, now: Instant): Change {
+  const decided = steps.map((step) => ({ ...step, after: outcomeOf(step, choices, now) }));
+  return {
+    ...writesOf(
+      decided.flatMap(({ kind, id, before, after }) => (after === before ? [] : { kind: kind!, id, after })),
+    ),
+    lineages: new Map(
+      decided.map(({ id, lineage, isRevision, after }) => [
+        id,
+        isRevision ? [...lineage, revisionAfter(lineage, after!)] : lineage,
+      ]),
+    ),
+  };
 }
 
 /** Does what the preview showed, in one transaction. There is no undo where it had nothing to show. */
@@ -58,7 +60,7 @@ export async function merge(journal: Journal, preview: MergePreview, choices: Ch
       steps.every((step, index) => isSameStep(step, preview.steps[index]!));
     if (!isAsShown) throw new Outdated(t`The journal changed meanwhile. Look over the merge once more.`);
     return {
-      ...writesOf(steps, choices, now),
+      ...changeOf(steps, choices, now),
       photos: photos.rows,
       settings: relabels ? { currency: currency.after } : {},
       device: notesOfMerge(snapshot, backup.record, {

@@ -1,6 +1,6 @@
 // Backups are told apart by their device's count of changes, never by a date.
 import type { Id } from '@/domain/types';
-import { CHANGE_COUNT, DEVICE_ID, deviceValue, type DeviceValue } from '@/journal/device-state';
+import { CHANGE_COUNT, DEVICE_ID, deviceValue, TAKEN_IN, type DeviceValue } from '@/journal/device-state';
 import type { Snapshot } from '@/journal/snapshot';
 import { changesSinceBackup } from '../backup-state';
 import type { BackupRecord } from '../format/record';
@@ -9,9 +9,6 @@ import type { BackupRecord } from '../format/record';
 type Counts = Record<Id, number>;
 
 export const countOf = ({ deviceId, changeCount }: BackupRecord): Counts => ({ [deviceId]: changeCount });
-
-/** How far each device's changes have been taken in. */
-export const TAKEN_IN: DeviceValue<Counts> = deviceValue('takenIn', {});
 
 /** At `changeCount`, this device held nothing beyond its own last backup and those of `others`. */
 const HELD_BY: DeviceValue<{ changeCount: number; others: Counts } | null> = deviceValue('heldBy', null);

@@ -1,19 +1,24 @@
 import { t } from '@lingui/core/macro';
+import { isAlive, KIND_NAMES, linkedIds, linksOf, type Link } from '@/domain/collection';
+import type { KindName, StoredRecord } from '@/domain/kinds';
+import { compareLineages, unite } from '@/domain/lineage';
+import { onePerName } from '@/domain/memoize';
+import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
-import type { Id, Instant, Item, Lineage } from '@/domain/types';
+import type { Id, Instant, Lineage } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import type { BackupData } from '../format/read-data';
-import { descentOf, unite, type Descent } from '../lineage';
-import { differencesOf, isItem, type AnyRecord, type Conflict } from './conflict';
-import { mapPair, onBothSides, type Pair } from './difference';
+import { differencesOf, type Conflict } from './conflict';
 import { standingSide, withLinksMended } from './rule';
 
 /** What becomes of one record. */
 export interface Step {
   id: Id;
+  /** Null where both sides have only its lineage. */
+  kind: KindName | null;
   /** Null where there is none. */
-  before: AnyRecord | null;
-  after: AnyRecord | null;
+  before: StoredRecord | null;
+  after: StoredRecord | null;
   /** Holds the revisions of both sides. */
   lineage: Lineage;
   /** The sides disagreed, so the outcome is a revision of its own. */
@@ -28,13 +33,10 @@ export interface MergePlan {
   backupHoldsAll: boolean;
 }
 
-export const isAlive = (record: AnyRecord | null): record is AnyRecord =>
-  record !== null && !(isItem(record) && record.deletedAt);
-
 /** A deletion starts its 30 days on arrival, even if it was purged there. What was purged here stays so. */
-function deleted({ here, there }: Pair<AnyRecord | null>, isKnownHere: boolean, now: Instant): Item | null {
+function deleted({ here, there }: Pair<StoredRecord | null>, isKnownHere: boolean, now: Instant) {
   const last = here || !isKnownHere ? (there ?? here) : null;
-  return last && isItem(last) ? { ...last, deletedAt: (here as Item | null)?.deletedAt ?? now } : null;
+  return last && 'deletedAt' in last ? { ...last, deletedAt: here?.deletedAt ?? now } : null;
 }
 
 /** Works out a merge and writes nothing. A record that the backup does not name is left alone. */
@@ -44,53 +46,61 @@ export function planMerge(
   backup: BackupData,
   now: Instant,
 ): MergePlan {
-  const sides: Pair<Pick<Snapshot, 'item' | 'character'>> = { here: snapshot, there: backup };
-  const theirCharacters = new Set(backup.characterIds);
-  const hasCharacter = {
-    here: (id: Id) => Boolean(snapshot.character(id)),
-    there: (id: Id) => theirCharacters.has(id),
-  };
-  const descentAt = (id: Id) => descentOf(backup.lineages.get(id) ?? [], lineages.get(id) ?? []);
+  const orderAt = (id: Id) => compareLineages(backup.lineages.get(id) ?? [], lineages.get(id) ?? []);
+  const kindHere = (id: Id) => KIND_NAMES.find((kind) => snapshot.find(kind, id));
+  const has = { here: (id: Id) => Boolean(kindHere(id)), there: (id: Id) => Boolean(backup.kindOf(id)) };
+  const survives = (id: Id) =>
+    ['same', 'older'].includes(orderAt(id)) ? has.here(id) : stepFor(id).after !== null;
 
-  function survives(id: Id): boolean {
-    const alive = mapPair(hasCharacter, (has) => has(id));
-    return standingSide(descentAt(id), alive) === 'there' ? alive.there : alive.here;
-  }
-
-  function stepFor(id: Id, descent: Descent): Step {
-    let copies = mapPair(sides, (side): AnyRecord | null => side.item(id) ?? side.character(id) ?? null);
+  const stepFor: (id: Id) => Step = onePerName((id) => {
+    const order = orderAt(id);
+    const kind = kindHere(id) ?? backup.kindOf(id) ?? null;
+    if (has.there(id) && backup.kindOf(id) !== kind)
+      throw new Refusal(t`This backup cannot be merged: one id names two different things.`);
+    let copies: Pair<StoredRecord | null> = {
+      here: (kind && snapshot.find(kind, id)) ?? null,
+      there: backup.read(id) ?? null,
+    };
     const before = copies.here;
-    if (onBothSides(copies)) {
-      if (isItem(copies.here) !== isItem(copies.there))
-        throw new Refusal(t`This backup cannot be merged: one id names both an item and a character.`);
-      if (isItem(copies.here))
-        copies = withLinksMended(copies as Pair<Item>, descent, hasCharacter, survives);
-    }
+    if (onBothSides(copies)) copies = withLinksMended(linksOf(kind!), copies, order, has, survives);
     const alive = mapPair(copies, isAlive);
     const lineage = unite(backup.lineages.get(id)!, lineages.get(id) ?? []);
-    const step = { id, before, lineage, isRevision: descent === 'diverged' && alive.here !== alive.there };
-    const side = standingSide(descent, alive);
+    const step = {
+      id,
+      kind,
+      before,
+      lineage,
+      isRevision: order === 'diverged' && alive.here !== alive.there,
+    };
+    const side = standingSide(order, alive);
     if (side === 'there')
       return { ...step, after: alive.there ? copies.there : deleted(copies, lineages.has(id), now) };
-    const conflict = side === 'both' && onBothSides(copies) && { copies, differences: differencesOf(copies) };
-    return conflict && conflict.differences.length > 0
-      ? { ...step, after: copies.here, isRevision: true, conflict }
+    const both = side === 'both' && onBothSides(copies) && { kind: kind!, copies };
+    const differences = both ? differencesOf(both) : [];
+    return both && differences.length > 0
+      ? { ...step, after: copies.here, isRevision: true, conflict: { ...both, differences } }
       : { ...step, after: copies.here };
+  });
+
+  function linksAt(id: Id): Pair<Id[]> {
+    const kind = kindHere(id) ?? backup.kindOf(id);
+    const idsIn = (row: object | undefined) => (link: Link) => (row ? (linkedIds(row, link) ?? []) : []);
+    const rows: Pair<object | undefined> = { here: kind && snapshot.find(kind, id), there: backup.peek(id) };
+    return mapPair(rows, (row) => (kind ? linksOf(kind).flatMap(idsIn(row)) : []));
   }
 
   const steps: Step[] = [];
   let backupHoldsAll = [...lineages.keys()].every((id) => backup.lineages.has(id));
   for (const id of backup.lineages.keys()) {
-    const descent = descentAt(id);
-    const ourLinks = snapshot.item(id)?.ocIds ?? [];
-    const theirLinks = backup.linksOf(id);
+    const order = orderAt(id);
+    const links = linksAt(id);
     const hasMoreLinks =
-      descent === 'same' && ourLinks.some((link) => !theirLinks.includes(link) && survives(link));
-    if (descent === 'older' || descent === 'diverged' || hasMoreLinks) backupHoldsAll = false;
+      order === 'same' && links.here.some((link) => !links.there.includes(link) && survives(link));
+    if (order === 'older' || order === 'diverged' || hasMoreLinks) backupHoldsAll = false;
     // Most of a backup is known here, and is never read.
-    const isKnown = descent === 'same' || descent === 'older';
-    if (isKnown && theirLinks.every((link) => ourLinks.includes(link))) continue;
-    const step = stepFor(id, descent);
+    const isKnown = order === 'same' || order === 'older';
+    if (isKnown && links.there.every((link) => links.here.includes(link))) continue;
+    const step = stepFor(id);
     if (!isKnown || step.after !== step.before) steps.push(step);
   }
   return { steps, backupHoldsAll };

@@ -1,14 +1,15 @@
-import { photoIdsOf } from '@/domain/records';
-import { ITEM_TABLE_NAMES, ITEM_TABLES, toTables } from '@/domain/tables';
+import { isAlive, kindNamed, photoIdsIn, recordsIn, titleOf, type KindedRecord } from '@/domain/collection';
+import type { StoredRecord } from '@/domain/kinds';
+import { valuesOf } from '@/domain/shape';
 import { compareText } from '@/domain/text';
-import type { Cents, Item } from '@/domain/types';
+import type { Cents, Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { readLineages } from '@/storage/lineages';
 import { copyPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
 import type { Watch } from '../progress';
-import { differencesOf, isItem, type AnyRecord, type Conflict } from './conflict';
-import { isAlive, planMerge, type Step } from './plan';
+import { differencesOf, type Conflict } from './conflict';
+import { planMerge, type Step } from './plan';
 
 /** `returned` was deleted here and `spared` there, while the other side edited it. */
 type Effect = 'added' | 'changed' | 'deleted' | 'returned' | 'spared';
@@ -21,35 +22,30 @@ export interface MergePreview {
   conflicts: Conflict[];
   /** The journal's currency before the merge, and after it: one without items takes the backup's. */
   currency: { before: string; after: string };
-  /** Items that arrive with amounts in another currency, each with one of them. */
-  relabelled: { item: Item; amount: Cents }[];
+  /** Records that arrive with amounts in another currency, each with one of them. */
+  relabelled: { id: Id; name: string; amount: Cents }[];
   /** Copied already, so that a conflict can show them. They must be released. */
   photos: CopiedPhotos;
 }
 
-function effectOf({ before, after, isRevision, conflict }: Step): Effect | null {
+function effectOf({ kind, before, after, isRevision, conflict }: Step): Effect | null {
   if (conflict) return null;
   if (!isAlive(after)) return isAlive(before) ? 'deleted' : null;
   if (!isAlive(before)) return before || isRevision ? 'returned' : 'added';
   if (isRevision) return 'spared';
-  return differencesOf({ here: before, there: after }).length > 0 ? 'changed' : null;
+  return differencesOf({ kind: kind!, copies: { here: before, there: after } }).length > 0 ? 'changed' : null;
 }
 
-function firstAmountOf(item: Item): Cents | undefined {
-  const tables = toTables([item]);
-  return ITEM_TABLE_NAMES.flatMap((table) =>
-    tables[table].flatMap((row) =>
-      Object.entries(row).filter(([name, value]) => ITEM_TABLES[table][name]!.kind === 'amount' && value),
-    ),
-  )[0]?.[1];
+/** The copy that a step may write. */
+function incoming({ kind, before, after, conflict }: Step): KindedRecord[] {
+  const record: StoredRecord | null = conflict?.copies.there ?? (after === before ? null : after);
+  return record ? [{ kind: kind!, record }] : [];
 }
 
-function arrivalOf({ before, after, conflict }: Step): AnyRecord[] {
-  if (conflict) return [conflict.copies.there];
-  return after && after !== before && (isAlive(after) || !before) ? [after] : [];
+export function nameIn({ kind, before, after }: Step): string {
+  const record = after ?? before;
+  return record ? titleOf({ kind: kind!, record }) : '';
 }
-
-const nameIn = ({ before, after }: Step) => (after ?? before)?.name ?? '';
 
 /** Works out what merging a backup would do, and changes no record. */
 export async function previewMerge(
@@ -57,7 +53,7 @@ export async function previewMerge(
   backup: Backup,
   watch: Watch & { freeBytes?: number } = {},
 ): Promise<MergePreview> {
-  const { snapshot, steps } = await journal.inTurn(async (snapshot) => ({
+  const { snapshot, steps } = await journal.withLock(async (snapshot) => ({
     snapshot,
     ...planMerge(snapshot, await readLineages(journal.database), backup, journal.now().toISOString()),
   }));
@@ -67,21 +63,19 @@ export async function previewMerge(
     const effect = effectOf(step);
     if (effect) effects[effect].push(step);
   }
-  const arrivals = byName.flatMap(arrivalOf);
+
+  const arrivals = byName.filter(({ before, after }) => isAlive(after) || !before).flatMap(incoming);
   const before = snapshot.settings.currency;
   const theirs = backup.settings.currency!;
-  const after = snapshot.items.length === 0 && arrivals.some(isItem) ? theirs : before;
-  const relabelled = (after === theirs ? [] : arrivals.filter(isItem)).flatMap((item) => {
-    const amount = firstAmountOf(item);
-    return amount ? [{ item, amount }] : [];
+  const after =
+    snapshot.items.length === 0 && arrivals.some(({ kind }) => kind === 'items') ? theirs : before;
+  const relabelled = (after === theirs ? [] : arrivals).flatMap(({ kind, record }) => {
+    const amount = valuesOf(kindNamed(kind), record, 'amount').find(Boolean) as Cents | undefined;
+    return amount ? { id: record.id, name: titleOf({ kind, record }), amount } : [];
   });
-  const written = steps.flatMap(
-    ({ before, after, conflict }) => conflict?.copies.there ?? (after && after !== before ? after : []),
-  );
+
   // A photo that an earlier backup lacked is made good too.
-  const illustrated = [...snapshot.items, ...snapshot.characters].filter((record) =>
-    photoIdsOf(record).some((id) => backup.photoFile(id)),
-  );
+  const lacking = photoIdsIn(recordsIn(snapshot)).filter((id) => backup.photoFile(id));
   return {
     backup,
     steps,
@@ -89,7 +83,7 @@ export async function previewMerge(
     conflicts: byName.flatMap((step) => step.conflict ?? []),
     currency: { before, after },
     relabelled,
-    photos: await copyPhotos(journal, backup, [...written, ...illustrated], watch),
+    photos: await copyPhotos(journal, backup, [...photoIdsIn(steps.flatMap(incoming)), ...lacking], watch),
   };
 }
 

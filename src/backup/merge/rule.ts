@@ -1,33 +1,38 @@
-import type { Id, Item } from '@/domain/types';
-import type { Descent } from '../lineage';
-import { mapPair, type Pair, type Side } from './difference';
+import { linkedIds, type Link } from '@/domain/collection';
+import type { StoredRecord } from '@/domain/kinds';
+import type { LineageOrder } from '@/domain/lineage';
+import { mapPair, type Pair, type Side } from '@/domain/merge/difference';
+import type { Id } from '@/domain/types';
 
 /**
- * Whose copy of a record stands. `descent` is that of the backup's lineage against the one here, and a
+ * Whose copy of a record stands. `order` is that of the backup's lineage against the one here, and a
  * copy is alive unless it is deleted, purged or unknown.
  */
-export function standingSide(descent: Descent, alive: Pair<boolean>): Side | 'both' {
-  if (descent !== 'diverged') return descent === 'newer' ? 'there' : 'here';
+export function standingSide(order: LineageOrder, alive: Pair<boolean>): Side | 'both' {
+  if (order !== 'diverged') return order === 'newer' ? 'there' : 'here';
   // Whoever deleted it never saw the other side's edit, so the edit stands.
   if (!alive.there) return 'here';
   return alive.here ? 'both' : 'there';
 }
 
 /**
- * Unlinking a deleted character makes no revision, so a missing link is an edit only where the lineages
- * differ and that side has the character. Any other missing link is taken from the other copy.
+ * Unlinking a deleted record makes no revision, so a missing link is an edit only where the lineages
+ * differ and that side has the record. Any other missing link is taken from the other copy.
  */
 export function withLinksMended(
-  copies: Pair<Item>,
-  descent: Descent,
-  hasCharacter: Pair<(id: Id) => boolean>,
+  links: Link[],
+  copies: Pair<StoredRecord>,
+  order: LineageOrder,
+  has: Pair<(id: Id) => boolean>,
   survives: (id: Id) => boolean,
-): Pair<Item> {
-  return mapPair({ here: 'here', there: 'there' } as const, (side) => {
-    const item = copies[side];
-    const other = copies[side === 'here' ? 'there' : 'here'];
-    const isLost = (id: Id) => !item.ocIds.includes(id) && (descent === 'same' || !hasCharacter[side](id));
-    const ocIds = [...item.ocIds, ...other.ocIds.filter(isLost)].filter(survives);
-    return ocIds.join() === item.ocIds.join() ? item : { ...item, ocIds };
-  });
+): Pair<StoredRecord> {
+  return mapPair(copies, (copy, side) =>
+    links.reduce((record, link) => {
+      const own = linkedIds(record, link);
+      const others = linkedIds(copies[side === 'here' ? 'there' : 'here'], link);
+      const isLost = (id: Id) => !own.includes(id) && (order === 'same' || !has[side](id));
+      const ids = [...own, ...others.filter(isLost)].filter(survives);
+      return ids.join() === own.join() ? record : { ...record, [link.key]: ids };
+    }, copy),
+  );
 }

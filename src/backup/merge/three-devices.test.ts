@@ -7,14 +7,14 @@ import { Refusal } from '@/domain/refusal';
 import type { Item } from '@/domain/types';
 import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
 import { deleteItems, editItem, saveItem, undeleteItems } from '@/journal/edits';
-import { purgeExpired, purgeItems } from '@/journal/purge';
+import { purgeExpired, purgeRecords } from '@/journal/purge';
 import type { Undo } from '@/journal/undo';
 import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
 import { backupOf, mergeFrom, sync, type Device } from '@test/merging';
 import type { Backup } from '../format/open-backup';
-import { undoablesOf, undoLasting } from '../lasting-undo';
-import { contentOf } from '../lineage';
-import type { Choice, Difference } from './difference';
+import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import { contentOf } from '@/domain/lineage';
+import type { Choice, Difference } from '@/domain/merge/difference';
 
 const WEIGHTS = {
   add: 1,
@@ -145,7 +145,7 @@ class Story {
         ),
       delete: () => edit(() => item && deleteItems(journal, [item.id])),
       undelete: () => edit(() => deleted && undeleteItems(journal, [deleted.id])),
-      purge: () => (deleted && how % 2 ? purgeItems(journal, [deleted.id]) : purgeExpired(journal)),
+      purge: () => (deleted && how % 2 ? purgeRecords(journal, [deleted.id]) : purgeExpired(journal)),
       addCharacter: () =>
         edit((name) => saveCharacter(journal, newCharacter({ id: `oc-${this.marks}`, name }))),
       editCharacter: () => edit((profile) => character && saveCharacter(journal, { ...character, profile })),
@@ -163,7 +163,7 @@ class Story {
       restore: () => this.knowingly(device, () => backup && restoreFrom(journal, backup)),
       undoMergeOrRestore() {
         const undoable = pick(undoablesOf(journal.snapshot, journal.now()).slice(0, 2), which);
-        return undoable && undoLasting(journal, undoable.key);
+        return undoable && undoStored(journal, undoable.key);
       },
     };
     await actions[action]();

@@ -4,7 +4,7 @@ import { fitFieldsOf } from '@/domain/fit/rules';
 import { newDetails } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
-import { editItem } from '@/journal/edits';
+import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { FormSheet } from '../form/form-sheet';
 import { DetailField } from './detail-field';
@@ -12,13 +12,13 @@ import { DetailField } from './detail-field';
 /** Asks for just those details of an item that decide what fits it. */
 export function SizesSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const journal = useJournal();
-  const { id, name, category } = item;
+  const { name, category } = item;
   return (
     <FormSheet<Item>
       title={t`Sizes of “${name}”`}
       schema={itemSchema}
       initial={{ ...item, details: item.details ?? newDetails() }}
-      onSave={({ details }) => editItem(journal, id, (latest) => ({ ...latest, details }))}
+      onSave={(edited, base) => saveItem(journal, edited, base)}
       onClose={onClose}
     >
       {fitFieldsOf(category).map((field) => (

@@ -2,9 +2,10 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import type { AnySchema } from 'yup';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KINDS } from '@/domain/kinds';
+import { schemaFor } from '@/domain/schemas';
+import type { Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
 import { holdPage } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
@@ -12,14 +13,16 @@ import { goBack, Screen } from '@/ui/screen';
 import { confirmDiscard, Form, useRecordForm } from './record-form';
 import { KeepDraftContext, useDraft } from './use-draft';
 
-interface Props<Values> {
+interface Props<Values extends object> {
   title: string;
   /** The address that opens this editor again, with its draft, if the app is ended meanwhile. */
   address: string;
-  schema: AnySchema;
+  shape?: Shape<Values>;
+  schema?: unknown;
+  photosOf?: unknown;
   initial: Values;
-  photosOf: (values: Values) => Id[];
-  onSave: (values: Values) => Promise<unknown>;
+  /** `base` is what the form began with. Only what differs from it is to be written. */
+  onSave: (values: Values, base: Values) => Promise<unknown>;
   /** Leaves the editor after a save. */
   onSaved: () => void;
   /** Offers "Save and add another", and is called in place of `onSaved`. It must mount a new editor. */
@@ -29,29 +32,29 @@ interface Props<Values> {
 }
 
 /** A form that fills a screen. It keeps a draft, and asks before it is left with unsaved changes. */
-export function EditorScreen<Values extends FieldValues>({
+export function EditorScreen<Values extends { id: Id }>({
   title,
   address,
-  schema,
+  shape = KINDS.items as Shape as Shape<Values>,
   initial,
-  photosOf,
   onSave,
   onSaved,
   onAnother,
   children,
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
-  const record = useRecordForm(schema, initial);
+  const [base] = useState(initial);
+  const record = useRecordForm(schemaFor(shape), base);
   const { isDirty } = record.form.formState;
   const saved = useRef(false);
-  const draft = useDraft(record.form, address, photosOf);
+  const draft = useDraft(record.form, address, shape, base);
   useEffect(() => (isDirty ? holdPage(goBack) : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
     if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   async function save(next: (values: Values) => void) {
-    if (saved.current || !(await record.submit(onSave))) return;
+    if (saved.current || !(await record.submit((values) => onSave(values, base)))) return;
     saved.current = true;
     // Before leaving: a draft that outlived its save would be offered, and saved, a second time.
     await draft.drop();

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { AnySchema } from 'yup';
 import { Button } from '@/ui/button';
@@ -12,8 +12,8 @@ interface Props<Values> {
   action?: string;
   schema: AnySchema;
   initial: Values;
-  /** A rejection is shown, and keeps the sheet open. */
-  onSave: (values: Values) => Promise<unknown>;
+  /** `base` is what the form began with. A rejection is shown, and keeps the sheet open. */
+  onSave: (values: Values, base: Values) => Promise<unknown>;
   onClose: () => void;
   /** `FormField`s. */
   children: ReactNode;
@@ -29,10 +29,11 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: Props<Values>): ReactElement {
-  const record = useRecordForm(schema, initial);
+  const [base] = useState(initial);
+  const record = useRecordForm(schema, base);
   const { isDirty } = record.form.formState;
   const close = async () => (!isDirty || (await confirmDiscard())) && onClose();
-  const save = async () => (await record.submit(onSave)) && onClose();
+  const save = async () => (await record.submit((values) => onSave(values, base))) && onClose();
   return (
     <Sheet
       title={title}

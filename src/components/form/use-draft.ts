@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import { dequal } from 'dequal';
 import { createContext, use, useEffect, useEffectEvent, useRef, type Context } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { changedFields } from '@/domain/records';
+import type { UseFormReturn } from 'react-hook-form';
+import { photoIdsOf, type Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
-import { DRAFTS, dropDraft, keepDraft } from '@/journal/drafts';
+import { DRAFTS, dropDraft, keepDraft, resumeDraft } from '@/journal/drafts';
+import { logged } from '@/platform/log';
 import { useJournal } from '@/state/services';
 import { showToast } from '@/ui/toast';
 
@@ -17,21 +19,21 @@ export const KeepDraftContext: Context<KeepDraft> = createContext(async () => {}
 export const useKeepDraft = (): KeepDraft => use(KeepDraftContext);
 
 // A draft is a safety net: if it cannot be written, the form is still there and Save will say why.
-const quietly = (write: Promise<void>) => write.catch(() => {});
+const quietly = (write: Promise<void>) => write.catch(logged('draft'));
 
 /** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form goes. */
-export function useDraft<Values extends FieldValues>(
+export function useDraft<Values extends { id: Id }>(
   form: UseFormReturn<Values>,
   address: string,
-  photosOf: (values: Values) => Id[],
+  shape: Shape<Values>,
+  base: Values,
 ): Record<'keep' | 'drop', () => Promise<void>> {
   const journal = useJournal();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   function keep() {
     const values = form.getValues();
-    const changed = changedFields<FieldValues>(values, form.formState.defaultValues!);
-    return quietly(keepDraft(journal, address, changed, photosOf(values)));
+    return quietly(keepDraft(journal, address, { base, values }, photoIdsOf(shape, values)));
   }
 
   function drop() {
@@ -42,9 +44,10 @@ export function useDraft<Values extends FieldValues>(
   const dropLatest = useEffectEvent(drop);
   const keepLatest = useEffectEvent(keep);
   useEffect(() => {
-    const draft = journal.snapshot.device(DRAFTS)[address] ?? {};
-    if (Object.keys(draft).length > 0) {
-      form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true });
+    const draft = journal.snapshot.device(DRAFTS)[address];
+    const resumed = draft ? resumeDraft(shape, draft, base) : base;
+    if (!dequal(resumed, base)) {
+      form.reset(resumed, { keepDefaultValues: true });
       showToast({ message: t`Your unsaved changes were kept.` });
     }
     const stop = form.subscribe({
@@ -58,7 +61,7 @@ export function useDraft<Values extends FieldValues>(
       stop();
       void dropLatest();
     };
-  }, [form, journal, address]);
+  }, [form, journal, address, shape, base]);
 
   return { keep, drop };
 }

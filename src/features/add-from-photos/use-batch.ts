@@ -39,7 +39,9 @@ interface Batch extends Progress {
 export function useBatch(): Batch {
   const journal = useJournal();
   const { take: store, waiting, refusals } = usePhotoIntake();
-  const [draft] = useState(() => journal.snapshot.device(DRAFTS)[ADDRESS] as Partial<Progress> | undefined);
+  const [draft] = useState(
+    () => journal.snapshot.device(DRAFTS)[ADDRESS]?.values as Partial<Progress> | undefined,
+  );
   const [progress, setProgress] = useState<Omit<Progress, 'waiting'>>(() => ({
     category: 'head',
     itemIds: [],
@@ -63,7 +65,7 @@ export function useBatch(): Batch {
 
   async function choose() {
     // Android may end the app while the picker is open.
-    await keepDraft(journal, ADDRESS, { category, isWish }, []);
+    await keepDraft(journal, ADDRESS, { values: { category, isWish } }, []);
     const pictures = await pickPictures('library', 0).finally(() => dropDraft(journal, ADDRESS));
     if (pictures !== 'denied') void take(pictures);
   }
@@ -76,7 +78,8 @@ export function useBatch(): Batch {
 
   const hasBegun = progress.itemIds.length > 0;
   useEffect(() => {
-    if (hasBegun) keepDraft(journal, ADDRESS, { ...progress, waiting }, []).catch(logged('keep draft'));
+    if (hasBegun)
+      keepDraft(journal, ADDRESS, { values: { ...progress, waiting } }, []).catch(logged('keep draft'));
   }, [journal, hasBegun, progress, waiting]);
   useEffect(() => {
     if (hasBegun) return () => void dropDraft(journal, ADDRESS).catch(logged('drop draft'));

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { DAYS_TO_UNDO as days } from '@/backup/lasting-undo';
+import { DAYS_TO_UNDO as days } from '@/journal/stored-undo';
+import { titleOf, type KindedRecord } from '@/domain/collection';
 import { useOwnJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -12,15 +13,9 @@ import { closePreview, restorePreviewed, useRestorePreview } from './restoring';
 
 const MOST_NAMES = 5;
 
-function Loss({
-  title,
-  records,
-}: {
-  title: string;
-  records: readonly { name: string }[];
-}): ReactElement | null {
+function Loss({ title, records }: { title: string; records: readonly KindedRecord[] }): ReactElement | null {
   if (records.length === 0) return null;
-  const names = listOf(records.slice(0, MOST_NAMES).map((record) => record.name));
+  const names = listOf(records.slice(0, MOST_NAMES).map(titleOf));
   return <Banner tint="amber" title={title} detail={names + (records.length > MOST_NAMES ? '…' : '')} />;
 }
 

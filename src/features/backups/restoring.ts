@@ -4,6 +4,7 @@ import type { Backup } from '@/backup/format/open-backup';
 import type { Watch } from '@/backup/progress';
 import type { Losses, Restorable } from '@/backup/restore';
 import { announceUndo, attempt } from '@/components/outcomes';
+import { photoIdsIn } from '@/domain/collection';
 import type { Id } from '@/domain/types';
 import { CHANGE_COUNT } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
@@ -60,9 +61,9 @@ export function restorePreviewed(
   closePreview();
   return runTask(t`Restoring…`, async (watch) => {
     const { copyPhotos, restore } = await loadEngine();
-    const { backup, items, characters } = restorable;
+    const { backup, records } = restorable;
     const { free } = await measureStorage();
-    const photos = await copyPhotos(journal, backup, [...items, ...characters], {
+    const photos = await copyPhotos(journal, backup, photoIdsIn(records), {
       ...watch,
       freeBytes: free,
     });

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { undoablesOf, undoLasting } from '@/backup/lasting-undo';
+import { undoablesOf, undoStored } from '@/journal/stored-undo';
 import { attempt } from '@/components/outcomes';
 import { formatInstant } from '@/domain/days';
 import { useOwnJournal } from '@/state/services';
@@ -22,7 +22,7 @@ export function UndoBanner(): ReactElement | null {
   async function undo() {
     const message = t`The journal goes back to how it was before. Whatever you have edited since stays as it is now.`;
     if (!(await confirm({ title: action, message, action: t`Undo` }))) return;
-    const kept = await undoLasting(journal, key);
+    const kept = await undoStored(journal, key);
     showToast({
       message: plural(kept, {
         0: 'Undone',

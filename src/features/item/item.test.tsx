@@ -55,11 +55,13 @@ it('reopens the form, with the picked photo, after the system ended the app', as
   await type('Name', 'Half typed');
   await press('Add photos');
   await waitFor(() =>
-    expect(journal.snapshot.device(DRAFTS)).toEqual({ '/item/new?': { name: 'Half typed' } }),
+    expect(journal.snapshot.device(DRAFTS)).toMatchObject({
+      '/item/new?': { values: { name: 'Half typed' } },
+    }),
   );
   // An app that is ended cleans nothing up.
   cleanup();
-  await keepDraft(journal, '/item/new?', { name: 'Half typed' }, []);
+  await keepDraft(journal, '/item/new?', { values: { name: 'Half typed' } }, []);
   await quitApp();
 
   picker.pending = [picked('head.jpg', '600x800')];

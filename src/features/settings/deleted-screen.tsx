@@ -10,7 +10,7 @@ import { sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
 import { undeleteItems } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';
-import { DAYS_UNTIL_PURGE as days, daysUntilPurge, purgeItems } from '@/journal/purge';
+import { DAYS_UNTIL_PURGE as days, daysUntilPurge, purgeRecords } from '@/journal/purge';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
@@ -31,7 +31,7 @@ async function confirmAndPurge(journal: Journal, items: readonly Item[]) {
   });
   if (agreed)
     await attempt(
-      purgeItems(
+      purgeRecords(
         journal,
         items.map((item) => item.id),
       ),

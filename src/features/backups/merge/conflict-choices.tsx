@@ -1,18 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
 import type { ReactElement } from 'react';
-import {
-  isItem,
-  type AnyRecord,
-  type Choices,
-  type Conflict,
-  type Resolution,
-} from '@/backup/merge/conflict';
-import type { Choice, Difference, Fact } from '@/backup/merge/difference';
+import type { Choices, Conflict, Resolution } from '@/backup/merge/conflict';
+import type { Choice, Difference, Fact } from '@/domain/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
+import { KIND_NAMES, titleOf } from '@/domain/collection';
+import type { StoredRecord } from '@/domain/kinds';
 import { unplannedOf } from '@/domain/payments/instalments';
 import { settledOn } from '@/domain/status';
-import type { Id } from '@/domain/types';
+import type { Id, Item } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -31,13 +27,21 @@ interface Props {
   onChoose: (differences: Difference[], choice: Choice) => void;
 }
 
+const purchaseOf = (record: StoredRecord) => (record as Partial<Item>).purchase;
+
 const touchesPayments = ({ copies: { here, there } }: Conflict) =>
-  isItem(here) && isItem(there) && !dequal(here.purchase, there.purchase);
+  !dequal(purchaseOf(here), purchaseOf(there));
 
 /** What the chosen payments come to, since rows from two plans can count one payment twice. */
-function PaymentResult({ record, currency }: { record: AnyRecord; currency: string }): ReactElement | null {
+function PaymentResult({
+  record,
+  currency,
+}: {
+  record: StoredRecord;
+  currency: string;
+}): ReactElement | null {
   const money = useMoney();
-  const purchase = isItem(record) ? record.purchase : null;
+  const purchase = purchaseOf(record);
   if (!purchase || purchase.totalPrice === null) return null;
   const excess = -unplannedOf(purchase)!;
   const total = money(purchase.totalPrice, currency);
@@ -68,9 +72,12 @@ export function ConflictChoices({
   const { differences } = conflict;
   const place = conflicts.indexOf(conflict) + 1;
   const count = conflicts.length;
-  const nameOf = (id: Id) =>
-    [journal.snapshot, backup].map((side) => side.item(id) ?? side.character(id)).find(Boolean)?.name ??
-    t`a removed item`;
+  function nameOf(id: Id) {
+    const kind = KIND_NAMES.find((name) => journal.snapshot.find(name, id)) ?? backup.kindOf(id);
+    return kind
+      ? titleOf({ kind, record: journal.snapshot.find(kind, id) ?? backup.read(id)! })
+      : t`a removed item`;
+  }
   const wordsOf = (fact: Fact) => factWords(fact, (amount) => money(amount, currency), nameOf);
   return (
     <Column gap="l">

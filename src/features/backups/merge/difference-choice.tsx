@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice, Difference, Fact, Pair } from '@/backup/merge/difference';
+import type { Choice, Difference, Fact, Pair } from '@/domain/merge/difference';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { excerpter } from './excerpt';

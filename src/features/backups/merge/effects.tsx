@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { differencesOf, isItem } from '@/backup/merge/conflict';
+import { differencesOf } from '@/backup/merge/conflict';
 import type { Step } from '@/backup/merge/plan';
-import type { MergePreview } from '@/backup/merge/preview';
-import { CATEGORY_LABELS } from '@/domain/labels';
+import { nameIn, type MergePreview } from '@/backup/merge/preview';
+import { kindNamed } from '@/domain/collection';
 import { DAYS_UNTIL_PURGE as days } from '@/journal/purge';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -24,15 +24,14 @@ function Line({ name, detail }: { name: string; detail: string }): ReactElement 
   );
 }
 
-function recordRow({ id, before, after }: Step): ReactElement {
-  const record = (after ?? before)!;
-  const kind = isItem(record) ? CATEGORY_LABELS[record.category]() : t`Character`;
-  return <Line key={id} name={record.name} detail={kind} />;
+function recordRow(step: Step): ReactElement {
+  const { id, kind, before, after } = step;
+  return <Line key={id} name={nameIn(step)} detail={kindNamed(kind!).labelOf((after ?? before)!)} />;
 }
 
-function changeRow({ id, before, after }: Step): ReactElement {
-  const changed = differencesOf({ here: before!, there: after! }).map(titleOf);
-  return <Line key={id} name={after!.name} detail={listOf(changed)} />;
+function changeRow(step: Step): ReactElement {
+  const changed = differencesOf({ kind: step.kind!, copies: { here: step.before!, there: step.after! } });
+  return <Line key={step.id} name={nameIn(step)} detail={listOf(changed.map(titleOf))} />;
 }
 
 export function Cautions({ preview }: { preview: MergePreview }): ReactElement {
@@ -40,12 +39,8 @@ export function Cautions({ preview }: { preview: MergePreview }): ReactElement {
   const { before, after: currency } = preview.currency;
   const backupCurrency = preview.backup.settings.currency!;
   const { missing } = preview.photos;
-  const relabelRow = ({ item, amount }: MergePreview['relabelled'][number]) => (
-    <Line
-      key={item.id}
-      name={item.name}
-      detail={`${money(amount, backupCurrency)} → ${money(amount, currency)}`}
-    />
+  const relabelRow = ({ id, name, amount }: MergePreview['relabelled'][number]) => (
+    <Line key={id} name={name} detail={`${money(amount, backupCurrency)} → ${money(amount, currency)}`} />
   );
   return (
     <>

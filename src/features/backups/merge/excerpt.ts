@@ -1,4 +1,4 @@
-import { sharedEnds } from '@/backup/merge/keep-both';
+import { sharedEnds } from '@/domain/merge/keep-both';
 
 const CONTEXT = 60;
 

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import type { Fact } from '@/backup/merge/difference';
+import type { Fact } from '@/domain/merge/difference';
 import { fieldText } from '@/domain/field-text';
 import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS } from '@/domain/fields';
 import type { Cents, FitMark, Id, Trait } from '@/domain/types';
@@ -11,7 +11,7 @@ export function factWords(
   money: (amount: Cents) => string,
   nameOf: (id: Id) => string,
 ): string {
-  if (field === ITEM_FIELDS.ocIds) return listOf((value as Id[]).map(nameOf));
+  if (field.linksTo) return listOf((value as Id[]).map(nameOf));
   if (field === ITEM_FIELDS.fitMarks)
     return (value as FitMark[]).map((mark) => fitWords(mark, nameOf)).join('\n');
   if (field === CHARACTER_FIELDS.traits)

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { resolve, type Choices, type Conflict } from '@/backup/merge/conflict';
-import type { Choice, Difference } from '@/backup/merge/difference';
+import { nameOf, resolve, type Choices, type Conflict } from '@/backup/merge/conflict';
+import type { Choice, Difference } from '@/domain/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
 import type { Journal } from '@/journal/journal';
 import { Button } from '@/ui/button';
@@ -44,7 +44,7 @@ export function MergeSheet({ journal, preview, onAnswer }: Props): ReactElement 
     const back = () => setShown(undefined);
     const next = () => setShown(conflicts.slice(conflicts.indexOf(conflict) + 1).find(isOpen));
     return {
-      title: conflict.copies.here.name,
+      title: nameOf(conflict),
       onClose: back,
       children: (
         <ConflictChoices {...{ journal, preview, conflict, choices, resolution }} onChoose={choose} />

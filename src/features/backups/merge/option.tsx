@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Fact } from '@/backup/merge/difference';
+import type { Fact } from '@/domain/merge/difference';
 import { Photo } from '@/components/photos/photo';
 import type { Id } from '@/domain/types';
 import { Column, Row } from '@/ui/layout';

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import type { Conflict } from '@/backup/merge/conflict';
-import type { Side } from '@/backup/merge/difference';
+import { nameOf, type Conflict } from '@/backup/merge/conflict';
+import type { Side } from '@/domain/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
 import { formatInstant } from '@/domain/days';
 import { Icon } from '@/ui/icon';
@@ -30,7 +30,7 @@ export function Overview({ preview, open, onShow, onChooseRest }: Props): ReactE
   const conflictRow = (conflict: Conflict) => (
     <ListRow
       key={conflict.copies.here.id}
-      title={conflict.copies.here.name}
+      title={nameOf(conflict)}
       detail={open.includes(conflict) ? listOf(conflict.differences.map(titleOf)) : t`Decided`}
       trailing={open.includes(conflict) ? undefined : <Icon glyph={Check} tone="green" />}
       onPress={() => onShow(conflict)}

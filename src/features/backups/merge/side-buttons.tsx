@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import type { Side } from '@/backup/merge/difference';
+import type { Side } from '@/domain/merge/difference';
 import { Button } from '@/ui/button';
 import { SideBySide } from '@/ui/layout';
 

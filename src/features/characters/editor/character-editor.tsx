@@ -4,9 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { EditorScreen } from '@/components/form/editor-screen';
 import { FormField } from '@/components/form/form-field';
 import { linkedTo } from '@/domain/characters';
-import { idSchema, list, schemaOf } from '@/domain/field-kinds';
+import { links } from '@/domain/field-kinds';
 import { CHARACTER_FIELDS } from '@/domain/fields';
+import { KINDS } from '@/domain/kinds';
 import { newCharacter } from '@/domain/records';
+import { describe } from '@/domain/shape';
 import type { Character, Id } from '@/domain/types';
 import { saveCharacter } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
@@ -14,7 +16,13 @@ import { RouteCharacter } from '../route-character';
 import { PartsField } from './parts-field';
 import { TraitsField } from './traits-field';
 
-const schema = schemaOf({ ...CHARACTER_FIELDS, itemIds: list(() => t`Linked items`, idSchema) });
+type Values = Character & { itemIds: Id[] };
+
+const WITH_ITEMS = describe<Values>({
+  table: KINDS.characters.table,
+  titleOf: KINDS.characters.titleOf,
+  fields: { ...CHARACTER_FIELDS, itemIds: links(() => t`Linked items`, 'items') },
+});
 
 interface Props {
   title: string;
@@ -27,12 +35,13 @@ function CharacterEditor({ character, ...props }: Props): ReactElement {
   const journal = useJournal();
   const [before] = useState(() => linkedTo(character.id, journal.snapshot.items).map((item) => item.id));
   return (
-    <EditorScreen<Character & { itemIds: Id[] }>
+    <EditorScreen
       {...props}
-      schema={schema}
+      shape={WITH_ITEMS}
       initial={{ ...character, itemIds: before }}
-      photosOf={({ photoIds }) => photoIds}
-      onSave={({ itemIds, ...saved }) => saveCharacter(journal, saved, { before, after: itemIds })}
+      onSave={({ itemIds, ...edited }, base) =>
+        saveCharacter(journal, edited, { before, after: itemIds }, base)
+      }
     >
       <FormField name="photoIds" field={CHARACTER_FIELDS.photoIds} />
       <FormField name="name" field={CHARACTER_FIELDS.name} autoFocus={character.name === ''} />

@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { EditorScreen } from '@/components/form/editor-screen';
 import { offerUndo } from '@/components/outcomes';
-import { newMakeupSession, sessionPhotoIds } from '@/domain/records';
-import { makeupSchema } from '@/domain/schemas';
+import { applyChanges } from '@/domain/merge/three-way';
+import { MAKEUP_SESSION } from '@/domain/modules';
+import { newMakeupSession } from '@/domain/records';
 import type { Item, MakeupSession } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
@@ -24,9 +25,13 @@ function SessionEditor({ item }: { item: Item }): ReactElement {
   const isNew = initial.id !== id;
   const editSessions = (edit: (sessions: MakeupSession[]) => MakeupSession[]) =>
     editItem(journal, item.id, (latest) => ({ ...latest, makeup: edit(latest.makeup) }));
-  const save = (saved: MakeupSession) =>
+  const save = (edited: MakeupSession, base: MakeupSession) =>
     editSessions((sessions) =>
-      isNew ? [...sessions, saved] : sessions.map((session) => (session.id === id ? saved : session)),
+      sessions.some((session) => session.id === id)
+        ? sessions.map((session) =>
+            session.id === id ? applyChanges(MAKEUP_SESSION, base, edited, session) : session,
+          )
+        : [...sessions, edited],
     );
 
   async function remove() {
@@ -39,9 +44,8 @@ function SessionEditor({ item }: { item: Item }): ReactElement {
     <EditorScreen
       title={t`Makeup session`}
       address={`/item/${item.id}/makeup?session=${id}`}
-      schema={makeupSchema}
+      shape={MAKEUP_SESSION}
       initial={initial}
-      photosOf={sessionPhotoIds}
       onSave={save}
       onSaved={() => backToItem(item)}
     >

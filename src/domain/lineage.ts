@@ -1,11 +1,12 @@
 import { str } from 'crc-32';
 import stringify from 'fast-json-stable-stringify';
-import type { Character, Item, Lineage } from '@/domain/types';
+import type { StoredRecord } from './kinds';
+import type { Lineage } from './types';
 
 /** How `theirs` stands to `ours`. */
-export type Descent = 'same' | 'newer' | 'older' | 'diverged';
+export type LineageOrder = 'same' | 'newer' | 'older' | 'diverged';
 
-export function descentOf(theirs: Lineage, ours: Lineage): Descent {
+export function compareLineages(theirs: Lineage, ours: Lineage): LineageOrder {
   const known = new Set(ours);
   const shared = theirs.filter((revision) => known.has(revision)).length;
   if (shared === theirs.length) return shared === ours.length ? 'same' : 'older';
@@ -19,11 +20,11 @@ export const derivedRevision = (text: string): string =>
   [text, `${text.length}${text}`].map((input) => (str(input) >>> 0).toString(16).padStart(8, '0')).join('');
 
 /** A record without its timestamps, as text that is equal for equal content. */
-export function contentOf(record: Item | Character): string {
+export function contentOf(record: StoredRecord): string {
   return stringify({
     ...record,
     createdAt: null,
     updatedAt: null,
-    deletedAt: 'deletedAt' in record && record.deletedAt !== null,
+    deletedAt: Boolean(record.deletedAt),
   });
 }

@@ -1,14 +1,34 @@
-import { dequal } from 'dequal';
 import stringify from 'fast-json-stable-stringify';
-import type { Field } from '@/domain/field-kinds';
+import type { Field } from '../field-kinds';
+import { elementsOf, isList } from './changes';
+import type { Pair, Side } from './difference';
 
 /** An order that does not depend on which device asks, so that two which choose alike get the same record. */
 const inOrder = <Value>(a: Value, b: Value): [Value, Value] =>
   stringify(a) <= stringify(b) ? [a, b] : [b, a];
 
-export function uniteLists<Entry>(a: readonly Entry[], b: readonly Entry[]): Entry[] {
-  const [first, second] = inOrder(a, b);
-  return [...first, ...second.filter((entry) => !first.some((other) => dequal(entry, other)))];
+/** All the steps of two lists. Those that only the second has stand before the step that follows them there. */
+export function uniteInOrder({ here, there }: Pair<string[]>, lead?: Side | null): string[] {
+  const [first, second] = lead ? (lead === 'here' ? [here, there] : [there, here]) : inOrder(here, there);
+  const known = new Set(first);
+  const ahead = new Map<string, string[]>();
+  const waiting: string[] = [];
+  for (const step of second) {
+    if (!known.has(step)) waiting.push(step);
+    else ahead.set(step, waiting.splice(0));
+  }
+  return [...first.flatMap((step) => [...(ahead.get(step) ?? []), step]), ...waiting];
+}
+
+/** Two links or marks for one record would contradict each other, so there the first stands. */
+function uniteLists({ identity }: Field, a: unknown[], b: unknown[]): unknown[] {
+  const [first, second] = inOrder(a, b).map((list) =>
+    elementsOf(list, identity?.endsWith('Id') ? identity : undefined),
+  );
+  return [
+    ...first!.values(),
+    ...[...second!].filter(([step]) => !first!.has(step)).map(([, element]) => element),
+  ];
 }
 
 function sharedStart(a: readonly string[], b: readonly string[]): number {
@@ -30,10 +50,10 @@ function joinTexts(a: string, b: string, separator: string): string {
   return [...first.slice(0, first.length - end), ...second.slice(start)].join(separator);
 }
 
-function join({ kind }: Field, a: unknown, b: unknown): unknown {
-  if (kind === 'line' || kind === 'notes')
-    return joinTexts(a as string, b as string, kind === 'line' ? ' / ' : '\n');
-  return kind === 'list' || kind === 'photos' ? uniteLists(a as unknown[], b as unknown[]) : undefined;
+function join(field: Field, a: unknown, b: unknown): unknown {
+  if (field.kind === 'line' || field.kind === 'notes')
+    return joinTexts(a as string, b as string, field.kind === 'line' ? ' / ' : '\n');
+  return isList(field) ? uniteLists(field, a as unknown[], b as unknown[]) : undefined;
 }
 
 /** A value that holds both, unless there is none, it is past the field's limit, or one of the two is it already. */

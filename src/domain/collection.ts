@@ -1,0 +1,50 @@
+// Records of any kind, for the code that treats all kinds alike.
+import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
+import { onePerName } from './memoize';
+import { photoIdsOf } from './shape';
+import type { Id } from './types';
+
+export const KIND_NAMES = Object.keys(KINDS) as KindName[];
+
+export const kindNamed = (name: KindName): RecordKind => KINDS[name];
+
+/** Every record of a journal or a backup, by kind. */
+export type Collection = { readonly [Name in KindName]: readonly Records[Name][] };
+
+export interface KindedRecord {
+  kind: KindName;
+  record: StoredRecord;
+}
+
+export const mapKinds = <Value>(map: (name: KindName) => Value): Record<KindName, Value> =>
+  Object.fromEntries(KIND_NAMES.map((name) => [name, map(name)])) as Record<KindName, Value>;
+
+export const collectionOf = (list: (name: KindName) => readonly StoredRecord[]): Collection =>
+  mapKinds(list) as Collection;
+
+export const recordsIn = (collection: Collection): KindedRecord[] =>
+  KIND_NAMES.flatMap((kind) => collection[kind].map((record) => ({ kind, record })));
+
+export const titleOf = ({ kind, record }: KindedRecord): string => kindNamed(kind).titleOf(record);
+
+/** Each once. */
+export const photoIdsIn = (records: readonly KindedRecord[]): Id[] => [
+  ...new Set(records.flatMap(({ kind, record }) => photoIdsOf(KINDS[kind], record))),
+];
+
+export const isAlive = (record: StoredRecord | null): record is StoredRecord =>
+  record !== null && !record.deletedAt;
+
+/** A field that holds the ids of other records. */
+export interface Link {
+  key: string;
+  target: KindName;
+}
+
+export const linksOf: (name: KindName) => Link[] = onePerName((name: KindName) =>
+  Object.entries(KINDS[name].fields).flatMap(([key, { linksTo }]) =>
+    linksTo ? { key, target: linksTo } : [],
+  ),
+);
+
+export const linkedIds = (record: object, { key }: Link): Id[] => record[key as keyof typeof record];

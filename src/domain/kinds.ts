@@ -1,0 +1,64 @@
+// The one list of record kinds. Storage, the write path, undo, backup, merge and photo upkeep loop over it.
+import { t } from '@lingui/core/macro';
+import * as fields from './fields';
+import { CATEGORY_LABELS } from './labels';
+import * as modules from './modules';
+import { dayOrder } from './rules';
+import { describe, listOf, optional, type Shape } from './shape';
+import type { Character, Id, Instant, Item, ItemCore } from './types';
+
+export interface StoredRecord {
+  id: Id;
+  createdAt: Instant;
+  updatedAt: Instant;
+  /** A kind that has this field waits in "Recently deleted" before it is purged. */
+  deletedAt?: Instant | null;
+}
+
+export interface RecordKind<Value extends StoredRecord = StoredRecord> extends Shape<Value> {
+  /** The column by which the rows of its parts name it. */
+  ownerKey: string;
+  /** What sort of thing it is, in a word. */
+  labelOf(record: Value): string;
+}
+
+export interface Records {
+  items: Item;
+  characters: Character;
+}
+
+export type KindName = keyof Records;
+
+export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
+  items: {
+    ...describe<Item, Exclude<keyof Item, keyof ItemCore>>(
+      {
+        table: 'items',
+        fields: fields.ITEM_FIELDS,
+        titleOf: ({ name }) => name,
+        rules: [
+          dayOrder(
+            'sale.soldAt',
+            () => t`It cannot be sold before it was ordered`,
+            ({ purchase, sale }) => [purchase?.orderDate, sale?.soldAt],
+          ),
+        ],
+      },
+      {
+        purchase: optional(modules.PURCHASE),
+        makeup: listOf(modules.MAKEUP_SESSION),
+        sale: optional(modules.SALE),
+        creation: optional(modules.CREATION),
+        details: optional(modules.DETAILS),
+        wish: optional(modules.WISH),
+      },
+    ),
+    ownerKey: 'itemId',
+    labelOf: ({ category }) => CATEGORY_LABELS[category](),
+  },
+  characters: {
+    ...describe<Character>({ table: 'ocs', fields: fields.CHARACTER_FIELDS, titleOf: ({ name }) => name }),
+    ownerKey: 'ocId',
+    labelOf: () => t`Character`,
+  },
+};

@@ -1,0 +1,87 @@
+// The shapes of the modules and rows that a record can hold.
+import { t } from '@lingui/core/macro';
+import { formatDay } from './days';
+import * as fields from './fields';
+import { MODULE_LABELS } from './labels';
+import { addedBy, byKind, instalmentTitle } from './payments/instalments';
+import { dayOrder } from './rules';
+import { describe, listOf, type Shape } from './shape';
+import type { Creation, Details, Instalment, MakeupSession, Purchase, Sale, Wish } from './types';
+
+export const INSTALMENT: Shape<Instalment> = describe<Instalment>({
+  table: 'instalments',
+  fields: fields.INSTALMENT_FIELDS,
+  titleOf: (instalment, purchase: Purchase) => instalmentTitle(purchase, instalment),
+});
+
+const withFees = (purchase: Purchase, sign: 1 | -1): Purchase => ({
+  ...purchase,
+  totalPrice:
+    purchase.totalPrice === null ? null : purchase.totalPrice + sign * addedBy(purchase.instalments),
+});
+
+export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
+  {
+    table: 'purchases',
+    fields: fields.PURCHASE_FIELDS,
+    titleOf: MODULE_LABELS.purchase,
+    // A fee that raised the total takes the total with it, so what is merged is the price without such fees.
+    merging: {
+      split: (purchase) => withFees(purchase, -1),
+      join: (purchase) => withFees({ ...purchase, instalments: [...purchase.instalments].sort(byKind) }, 1),
+      fieldsFor(copies) {
+        const { totalPrice } = fields.PURCHASE_FIELDS;
+        const hasFees = copies.some(({ instalments }) => addedBy(instalments) > 0);
+        return {
+          totalPrice: hasFees ? { ...totalPrice, label: () => t`Price before added fees` } : totalPrice,
+        };
+      },
+    },
+  },
+  { instalments: listOf(INSTALMENT) },
+);
+
+export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
+  table: 'makeupSessions',
+  fields: fields.MAKEUP_FIELDS,
+  titleOf: ({ artist, sentAt }) =>
+    [MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)].filter(Boolean).join(' · '),
+  rules: [
+    dayOrder(
+      'returnedAt',
+      () => t`It cannot return before it was sent`,
+      ({ sentAt, returnedAt }) => [sentAt, returnedAt],
+    ),
+  ],
+});
+
+export const SALE: Shape<Sale> = describe<Sale>({
+  table: 'sales',
+  fields: fields.SALE_FIELDS,
+  titleOf: MODULE_LABELS.sale,
+});
+
+export const CREATION: Shape<Creation> = describe<Creation>({
+  table: 'creations',
+  fields: fields.CREATION_FIELDS,
+  titleOf: MODULE_LABELS.creation,
+  rules: [
+    dayOrder(
+      'finishedAt',
+      () => t`It cannot be finished before it was started`,
+      ({ startedAt, finishedAt }) => [startedAt, finishedAt],
+    ),
+  ],
+});
+
+export const DETAILS: Shape<Details> = describe<Details>({
+  table: 'details',
+  fields: fields.DETAILS_FIELDS,
+  titleOf: MODULE_LABELS.details,
+});
+
+export const WISH: Shape<Wish> = describe<Wish>({
+  table: 'wishes',
+  fields: fields.WISH_FIELDS,
+  titleOf: MODULE_LABELS.wish,
+});

@@ -1,0 +1,34 @@
+// Like every migration, this one spells out its own values and imports none.
+
+/** SQLite's way to change a constraint: a new table takes the rows, and then the name. */
+const rebuild = (table: string, definition: string, keptColumns: string) => [
+  `create table ${table}New (${definition}) strict`,
+  `insert into ${table}New (${keptColumns}) select ${keptColumns} from ${table} order by rowid`,
+  `drop table ${table}`,
+  `alter table ${table}New rename to ${table}`,
+];
+
+const json = (name: string) => `${name} text not null default '[]' check (json_valid(${name}))`;
+const text = (name: string) => `${name} text not null default ''`;
+
+export const SCHEMA_2: string[] = [
+  ...rebuild(
+    'items',
+    `id text primary key,
+    name text not null check (length(name) between 1 and 80),
+    category text not null check (category in
+      ('head', 'body', 'eyeball', 'wig', 'clothes', 'shoes', 'dollhouse', 'diy_kit', 'doll', 'accessory')),
+    ${['photoIds', 'tags', 'ocIds', 'fitMarks'].map(json)},
+    ${['notes', 'importKey', 'createdAt', 'updatedAt'].map(text)},
+    deletedAt text`,
+    'id, name, category, photoIds, tags, ocIds, fitMarks, notes, importKey, createdAt, updatedAt, deletedAt',
+  ),
+
+  // Stored undos and drafts say which version wrote them, and are upgraded when they are read.
+  'alter table keepsakes rename to stash',
+  'alter table stash add column version integer not null default 1',
+  `update deviceState set value = (
+    select json_group_object(draft.key, json_object('version', 1, 'values', json(draft.value)))
+    from json_each(deviceState.value) as draft
+  ) where key = 'drafts'`,
+];

@@ -1,0 +1,109 @@
+import { openBackup } from '@/backup/format/open-backup';
+import { figuresOf, totalsOf } from '@/domain/finance/figures';
+import { KINDS } from '@/domain/kinds';
+import { planReminders } from '@/domain/reminders';
+import { shelfOf } from '@/domain/shelves';
+import { paymentStatusOf, statusOf } from '@/domain/status';
+import type { Item } from '@/domain/types';
+import { DRAFTS, resumeDraft } from '@/journal/drafts';
+import type { Journal } from '@/journal/journal';
+import { purgeExpired } from '@/journal/purge';
+import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import { readLineages } from '@/storage/lineages';
+import { fileAt, restoreFrom } from './backups';
+import { openDevice } from './device';
+import { mergeFrom } from './merging';
+import { expected, fixturePath, fixturePhotos, openVersionOneDevice } from './version-1';
+
+const byId = <Value extends { id: string }>(records: readonly Value[]) =>
+  [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+
+/** An item of version 1, with what later versions store differently spelled out. */
+function asStoredToday(item): Item {
+  return item;
+}
+
+function expectItems({ snapshot }: Journal, { items, totals }) {
+  expect(byId(snapshot.items)).toMatchObject(items.map(asStoredToday));
+  expect(totalsOf(snapshot.items)).toMatchObject(totals);
+}
+
+async function expectWhole(journal: Journal) {
+  const { items, characters, settings } = journal.snapshot;
+  expectItems(journal, expected);
+  expect({ characters, settings }).toMatchObject({
+    characters: expected.characters,
+    settings: expected.settings,
+  });
+  for (const item of items) {
+    const isListed = shelfOf(item) === 'collection';
+    expect({
+      shelf: shelfOf(item),
+      status: isListed ? statusOf(item) : null,
+      paymentStatus: isListed && item.purchase ? paymentStatusOf(item.purchase) : null,
+      figures: figuresOf(item),
+    }).toMatchObject(expected.byItem[item.id]);
+  }
+  expect(JSON.parse(JSON.stringify(planReminders(items, settings, new Date(expected.now))))).toMatchObject(
+    expected.reminders,
+  );
+  expect(Object.fromEntries(await readLineages(journal.database))).toEqual(expected.lineages);
+}
+
+async function expectPhotos({ photos }: Journal, ids: string[]) {
+  expect((await photos.list()).sort()).toEqual(ids);
+  for (const id of ids) expect(await photos.read(id)).toEqual(fixturePhotos.get(id));
+}
+
+const ALL_PHOTOS = [...fixturePhotos.keys()];
+
+describe('the database of version 1', () => {
+  it('opens whole, and again after its upgrade, and no photo is taken for unused', async () => {
+    const device = await openVersionOneDevice();
+    await expectWhole(device.journal);
+    await device.restart();
+    await purgeExpired(device.journal);
+    await expectWhole(device.journal);
+    await expectPhotos(device.journal, ALL_PHOTOS);
+  });
+
+  it('can still undo its restore', async () => {
+    const device = await openVersionOneDevice();
+    const [undoable] = undoablesOf(device.journal.snapshot, device.clock.now);
+    expect(await undoStored(device.journal, undoable!.key)).toBe(0);
+    await device.restart();
+    expectItems(device.journal, expected.afterUndoRestore);
+  });
+
+  it('resumes its draft', async () => {
+    const { snapshot } = (await openVersionOneDevice()).journal;
+    const eyes = snapshot.item('cancelled-eyes')!;
+    expect(resumeDraft(KINDS.items, snapshot.device(DRAFTS)['/item/cancelled-eyes/edit']!, eyes)).toEqual({
+      ...eyes,
+      notes: 'Ask about the rest',
+      purchase: { ...eyes.purchase, orderNumber: 'SS-7' },
+    });
+  });
+});
+
+describe.each([
+  ['backup.zip', ALL_PHOTOS.slice(0, -1)],
+  ['export.json', []],
+])('the %s of version 1', (name, photoIds) => {
+  const open = async () => openBackup(await fileAt(fixturePath(name)));
+
+  it('restores whole, to the very records that its database gives', async () => {
+    const { journal } = await openDevice({ now: expected.now });
+    await restoreFrom(journal, await open());
+    await expectWhole(journal);
+    await expectPhotos(journal, photoIds);
+    expect(byId(journal.snapshot.items)).toEqual(byId((await openVersionOneDevice()).journal.snapshot.items));
+  });
+
+  it('merges into a new journal, and brings nothing new to its own', async () => {
+    const { journal } = await openDevice({ now: expected.now });
+    await mergeFrom(journal, await open());
+    expect(totalsOf(journal.snapshot.items)).toMatchObject(expected.totals);
+    expect((await mergeFrom((await openVersionOneDevice()).journal, await open())).steps).toEqual([]);
+  });
+});
