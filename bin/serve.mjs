@@ -15,9 +15,14 @@ function setHeaders(response, path) {
 /** Listens on both loopback addresses, since "localhost" may mean either. */
 export async function serve(port) {
   const files = sirv(DIST, { single: true, etag: true, setHeaders });
+  function answer(request, response) {
+    // sirv throws at a range that ends before it starts, and the app asks only for whole files.
+    delete request.headers.range;
+    files(request, response);
+  }
   for (const host of ['127.0.0.1', '::1']) {
     try {
-      await once(createServer(files).listen(port, host), 'listening');
+      await once(createServer(answer).listen(port, host), 'listening');
     } catch (error) {
       if (error.code === 'EADDRINUSE') {
         throw new Error(

@@ -3,6 +3,7 @@ import type { ScrollView, ScrollViewProps, ViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
@@ -27,3 +28,7 @@ export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<
 export function AboveKeyboard(props: ViewProps): ReactElement {
   return <KeyboardAvoidingView behavior="padding" {...props} />;
 }
+
+/** How much of the window's foot the keyboard covers. */
+export const useKeyboardHeight = (): number =>
+  useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));

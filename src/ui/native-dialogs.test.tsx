@@ -2,12 +2,17 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { confirm, PendingQuestion } from './confirm';
 import { DateField } from './date-field';
 import { Dialog } from './dialog';
 import { Menu } from './menu';
+import { Overlays, Sheet } from './sheet';
 import { ThemeProvider } from './theme';
+import { showToast } from './toast';
+
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('@test/native-modal'));
 
 const NAVIGATION_BAR = 48;
 
@@ -21,7 +26,8 @@ const only = (os: string) => (Platform.OS === os ? it : () => {});
 
 async function expectNoneOpenAfter(name: string) {
   countOpen.mockClear();
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
   await waitFor(() => expect(countOpen).toHaveReturnedWith(0));
 }
 
@@ -59,12 +65,40 @@ only('android')('a date picker that could not open is taken down, so that it can
   expect(pickers()).toEqual([]);
 });
 
-it('a dialog in a wide window turns with the device, and stays above the navigation bar', () => {
+it('a dialog in a wide window turns with the device, and stays above the navigation bar', async () => {
   render(<Dialog title="Filter" onClose={() => {}} />, { wrapper });
+  await screen.findByText('Filter');
   expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('portrait-upside-down');
   const panel = screen
     .UNSAFE_getAllByType(View)
     .map((view) => StyleSheet.flatten(view.props.style))
     .find((style) => style?.maxHeight);
   expect(panel.marginBottom).toBeGreaterThan(NAVIGATION_BAR);
+});
+
+it('a sheet that arrives over another dialog shows, and swallows no question', async () => {
+  const app = (...titles: string[]) => (
+    <>
+      {titles.map((title) => (
+        <Sheet key={title} title={title} onClose={() => {}} />
+      ))}
+      <Overlays />
+    </>
+  );
+  render(app('Filter'), { wrapper });
+  await screen.findByText('Filter');
+  screen.rerender(app('Filter', 'Restore'));
+  act(() => void confirm({ title: 'Sure?', message: '', action: 'Yes' }).then(countOpen));
+  fireEvent.press(await screen.findByRole('button', { name: 'Yes' }));
+  screen.rerender(app('Restore'));
+  expect(await screen.findByText('Restore')).toBeOnTheScreen();
+});
+
+it('a message stands above the keyboard', () => {
+  const keyboard = { isVisible: true, height: 336 };
+  jest.mocked(useKeyboardState).mockImplementation((select) => select!(keyboard as never));
+  render(<Overlays />, { wrapper });
+  act(() => showToast({ message: 'Nothing was saved', failure: true }));
+  const area = screen.UNSAFE_getByProps({ role: 'status' });
+  expect(StyleSheet.flatten(area.props.style).bottom).toBeGreaterThan(keyboard.height);
 });

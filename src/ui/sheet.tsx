@@ -18,8 +18,8 @@ export function Overlays({ sheetId }: { sheetId?: string }): ReactElement | null
   );
 }
 
-/** Open for as long as it is rendered. Escape, Back and a tap outside call `onClose`. */
-export function Sheet(props: DialogProps): ReactElement {
+/** Drawn inside the sheet, so that one which still waits for its turn does not count as the topmost. */
+function OwnOverlays(): ReactElement {
   const id = useId();
   useEffect(() => {
     // An earlier message would cover the sheet.
@@ -27,5 +27,10 @@ export function Sheet(props: DialogProps): ReactElement {
     useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  return <Dialog {...props} overlay={<Overlays sheetId={id} />} />;
+  return <Overlays sheetId={id} />;
+}
+
+/** Open for as long as it is rendered. Escape, Back and a tap outside call `onClose`. */
+export function Sheet(props: DialogProps): ReactElement {
+  return <Dialog {...props} overlay={<OwnOverlays />} />;
 }

@@ -5,6 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Icon } from './icon';
+import { useKeyboardHeight } from './keyboard';
 import { Row } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
@@ -53,7 +54,8 @@ export function Toasts({ atTop }: { atTop: boolean }): ReactElement {
   const toast = useToast();
   const { top, bottom } = useSafeAreaInsets();
   const floor = useFloor();
-  const place = atTop ? { top: top + space.s } : { bottom: bottom + floor + space.m };
+  const keyboard = useKeyboardHeight();
+  const place = atTop ? { top: top + space.s } : { bottom: Math.max(bottom + floor, keyboard) + space.m };
   useEffect(() => {
     if (!toast || toast.failure) return;
     const timer = setTimeout(dismissToast, toast.action ? 10_000 : 4000);

@@ -8,6 +8,8 @@ export const picker = {
   next: [] as Partial<ImagePickerAsset>[],
   /** The next time that the library opens, it never answers. */
   endsApp: false,
+  /** Android has made the activity anew. */
+  isUnregistered: false,
   /** Picked while Android had ended the app. It is given out once. */
   pending: [] as Partial<ImagePickerAsset>[],
 };
@@ -19,12 +21,18 @@ export const requestCameraPermissionsAsync = async () => ({ granted: picker.allo
 export const getPendingResultAsync = async () =>
   picker.pending.length > 0 ? resultOf(picker.pending.splice(0)) : null;
 
+function checkLauncher() {
+  if (picker.isUnregistered) throw new Error('Attempting to launch an unregistered ActivityResultLauncher');
+}
+
 export async function launchImageLibraryAsync() {
+  checkLauncher();
   if (picker.endsApp) await new Promise(() => (picker.endsApp = false));
   return resultOf(picker.next.splice(0));
 }
 
 export async function launchCameraAsync() {
+  checkLauncher();
   if (!picker.allowsCamera || !picker.allowsStorage)
     throw Object.assign(new Error('User rejected permissions'), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
   return resultOf(picker.next.splice(0));

@@ -6,6 +6,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { onCode } from '../on-code';
+import { restartIfUnregistered, restartPickers } from '../restart-pickers';
 import type { PickedPicture } from './store';
 
 export type PictureOrigin = 'library' | 'camera';
@@ -20,6 +21,24 @@ function picturesOf({ assets }: Partial<Pick<ImagePickerResult, 'assets'>>): Pic
   }));
 }
 
+let unanswered = 0;
+// A picker whose activity went never answers, and Expo then cancels every later one.
+let isStuck = false;
+
+async function launch(open: () => Promise<ImagePickerResult>): Promise<PickedPicture[]> {
+  if (isStuck) {
+    await restartPickers();
+    return [];
+  }
+  unanswered++;
+  try {
+    return picturesOf((await open().catch(restartIfUnregistered)) ?? {});
+  } finally {
+    unanswered--;
+    isStuck = false;
+  }
+}
+
 /** Empty if the collector cancels. A `limit` of 0 is none. It is a wish: not every picker keeps to it. */
 export async function pickPictures(
   origin: PictureOrigin,
@@ -27,8 +46,8 @@ export async function pickPictures(
 ): Promise<PickedPicture[] | 'denied'> {
   if (origin === 'library') {
     // The system's picker needs no permission.
-    return picturesOf(
-      await launchImageLibraryAsync({
+    return launch(() =>
+      launchImageLibraryAsync({
         allowsMultipleSelection: true,
         orderedSelection: true,
         selectionLimit: limit,
@@ -38,11 +57,12 @@ export async function pickPictures(
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) return 'denied';
   // Up to Android 9 the camera goes on to ask for storage.
-  return launchCameraAsync().then(picturesOf, onCode('ERR_USER_REJECTED_PERMISSIONS', 'denied'));
+  return launch(launchCameraAsync).catch(onCode('ERR_USER_REJECTED_PERMISSIONS', 'denied'));
 }
 
-/** What was picked while Android had ended the app. */
+/** For a screen that has just been drawn: what was picked while Android had ended the app or its activity. */
 export async function recoverPictures(): Promise<PickedPicture[]> {
+  isStuck = unanswered > 0;
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? picturesOf(result) : [];
 }
