@@ -130,6 +130,7 @@ test('items link from their own side, singly or many at once, and the Gallery fi
   await button(page, 'Apply').click();
   await expect(text(page, '1 item changed')).toBeVisible();
 
+  await button(page, 'Stop selecting').click();
   await button(page, 'Filter').click();
   await tick(page, 'Aria');
   await button(dialog(page), /^Apply/).click();
