@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/days';
+import { DAY_MS, timeOf } from '@/domain/days';
 import type { Instant } from '@/domain/types';
 import { CHANGE_COUNT, deviceValue, type DeviceValue } from '@/journal/device-state';
 import type { Snapshot } from '@/journal/snapshot';
@@ -22,5 +22,5 @@ export function isBackupDue(snapshot: Snapshot, now: Date): boolean {
   if (!snapshot.settings.autoBackup || changesSinceBackup(snapshot) <= 0) return false;
   const last = snapshot.device(LAST_BACKUP);
   // A last backup in the future means that the clock was wrong.
-  return !last || Math.abs(now.getTime() - Date.parse(last.at)) > DAY_MS;
+  return !last || Math.abs(now.getTime() - timeOf(last.at)) > DAY_MS;
 }

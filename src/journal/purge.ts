@@ -1,5 +1,5 @@
 import { mapKinds, recordsIn } from '@/domain/collection';
-import { DAY_MS } from '@/domain/days';
+import { DAY_MS, timeOf } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
 import type { Id } from '@/domain/types';
 import { dropExpiredStash, readStashedPhotoIds } from '@/storage/stash';
@@ -12,7 +12,7 @@ export const DAYS_UNTIL_PURGE = 30;
 
 /** For a deleted record. 0 once its time is up. */
 export function daysUntilPurge(record: StoredRecord, now: Date): number {
-  const daysDeleted = (now.getTime() - Date.parse(record.deletedAt!)) / DAY_MS;
+  const daysDeleted = (now.getTime() - timeOf(record.deletedAt!)) / DAY_MS;
   return Math.max(0, Math.ceil(DAYS_UNTIL_PURGE - daysDeleted));
 }
 

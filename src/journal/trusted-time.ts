@@ -27,5 +27,5 @@ export async function trustedTime(journal: Journal): Promise<Date> {
   // A full disk must not stop the removals that would make room.
   if (readings !== earlier)
     await journal.write({ device: CLOCK_READINGS.set(readings) }).catch(logged('noting the time'));
-  return new Date(readings.confirmed);
+  return new Date(Number(readings.confirmed));
 }

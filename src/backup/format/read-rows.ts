@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { timeOf } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { Refusal } from '@/domain/refusal';
 import type { fieldChecker } from '@/domain/schemas';
@@ -17,7 +18,7 @@ function valueOf({ kind, blank }: Field, stored: unknown): unknown {
     return whole ? Number(whole + fraction.padEnd(2, '0')) : NaN;
   }
   const isInstant = kind === 'instant' && /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(String(stored));
-  return isInstant ? (new Date(stored as string).toJSON() ?? '') : stored;
+  return isInstant ? (new Date(timeOf(stored as string)).toJSON() ?? '') : stored;
 }
 
 /** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */

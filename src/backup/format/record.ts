@@ -1,4 +1,5 @@
 import { boolean, number, object, string, type AnySchema, type StringSchema } from 'yup';
+import { timeOf } from '@/domain/days';
 import { idSchema } from '@/domain/field-kinds';
 import type { Id, Instant } from '@/domain/types';
 
@@ -23,7 +24,7 @@ export const backupRecordSchema: AnySchema<BackupRecord> = object({
   createdAt: string()
     .required()
     .datetime({ allowOffset: true })
-    .test((text) => !Number.isNaN(Date.parse(text))),
+    .test((text) => !Number.isNaN(timeOf(text))),
   deviceName: string().defined().max(200),
   itemCount: count.required(),
   sizeBytes: count.default(0),
@@ -34,5 +35,4 @@ export const backupRecordSchema: AnySchema<BackupRecord> = object({
 }).required();
 
 export const newestFirst = (a: BackupRecord, b: BackupRecord): number =>
-  (a.deviceId === b.deviceId && b.changeCount - a.changeCount) ||
-  Date.parse(b.createdAt) - Date.parse(a.createdAt);
+  (a.deviceId === b.deviceId && b.changeCount - a.changeCount) || timeOf(b.createdAt) - timeOf(a.createdAt);

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/days';
+import { DAY_MS, timeOf } from '@/domain/days';
 import type { Id } from '@/domain/types';
 import { newestFirst, type BackupRecord } from '../format/record';
 
@@ -11,7 +11,7 @@ export function expendable(records: readonly BackupRecord[], deviceId: Id, now: 
   const kept = new Set(own.slice(0, 2));
   let younger = own;
   for (const days of [30, 7]) {
-    const isOld = (record: BackupRecord) => now.getTime() - Date.parse(record.createdAt) >= days * DAY_MS;
+    const isOld = (record: BackupRecord) => now.getTime() - timeOf(record.createdAt) >= days * DAY_MS;
     const old = younger.find(isOld);
     younger = younger.filter((record) => !isOld(record));
     // The oldest that is still too young stays as well: it is the next to come of age.

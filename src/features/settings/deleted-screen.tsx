@@ -82,6 +82,7 @@ export function DeletedScreen(): ReactElement {
     >
       <FlashList
         data={deleted}
+        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => <DeletedRow item={item} />}
         contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.xxl }}
         ListEmptyComponent={
