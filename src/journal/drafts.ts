@@ -10,12 +10,21 @@ export interface Draft {
   /** What the form began with. Version 1 kept none, and only the changed keys of `values`. */
   base?: object;
   values: object;
+  /** What was typed as an amount and could not be read, by its field's label. */
+  unreadable?: Record<string, string>;
 }
 
 /** For each editor that was left open, by its address. */
 export const DRAFTS: DeviceValue<Record<string, Draft>> = deviceValue('drafts', {});
 
 const NEVER = '9999-12-31T00:00:00.000Z';
+
+// An amount that cannot be read is NaN. JSON would make that null, and a save would then erase the amount.
+const NOT_A_NUMBER = { isNaN: true };
+const encoded = (values: object): object =>
+  JSON.parse(JSON.stringify(values, (_, value) => (Number.isNaN(value) ? NOT_A_NUMBER : value)));
+const decoded = (values: object): object =>
+  JSON.parse(JSON.stringify(values), (_, value) => (value?.isNaN ? NaN : value));
 
 /** Keeps a form through a crash or a reload. Android may also end the app while its camera is open. */
 export async function keepDraft(
@@ -25,7 +34,10 @@ export async function keepDraft(
   photoIds: Id[],
 ): Promise<void> {
   await journal.write((snapshot) => ({
-    device: DRAFTS.set({ ...snapshot.device(DRAFTS), [address]: { ...draft, version: VERSION } }),
+    device: DRAFTS.set({
+      ...snapshot.device(DRAFTS),
+      [address]: { ...draft, values: encoded(draft.values), version: VERSION },
+    }),
     stash: { [`draft ${address}`]: { value: null, photoIds, expiresAt: NEVER } },
   }));
 }
@@ -45,7 +57,7 @@ export function resumeDraft<Value extends { id: Id }>(
   latest: Value,
 ): Value {
   const base = draft.base ? upgraded(shape, draft.base, draft.version) : latest;
-  const typed = upgraded(shape, draft.values, draft.version) as Row;
+  const typed = upgraded(shape, decoded(draft.values), draft.version) as Row;
   const edited = {
     ...base,
     ...Object.fromEntries(Object.keys(draft.values).map((key) => [key, typed[key]])),

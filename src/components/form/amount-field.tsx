@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement } from 'react';
 import { amountAsTyped, describeAmountProblem, readAmount } from '@/domain/money';
 import type { Cents } from '@/domain/types';
 import { PRICE_MASK, useCurrency, usePricesHidden } from '@/state/snapshot';
 import { TextField, type TextFieldProps } from '@/ui/text-field';
+import { DraftContext } from './use-draft';
 
 interface Props extends Omit<TextFieldProps, 'value' | 'onChange'> {
   /** Null while the field is empty, and NaN while its text cannot be read, which no schema accepts. */
@@ -18,10 +19,12 @@ function amountOf(text: string): Cents | null {
 
 export function AmountField({ value, onChange, error, ...rest }: Props): ReactElement {
   const currency = useCurrency();
+  const unreadable = use(DraftContext)?.unreadable;
   const [typed, setTyped] = useState('');
   // What was typed stays as it is for as long as it still means the value.
   const isTyped = Object.is(amountOf(typed), value);
-  const text = isTyped ? typed : value === null || Number.isNaN(value) ? '' : amountAsTyped(value);
+  const kept = Number.isNaN(value) ? unreadable?.get(rest.label) : value !== null && amountAsTyped(value);
+  const text = isTyped ? typed : kept || '';
   const reading = readAmount(text);
   return (
     <TextField
@@ -33,6 +36,7 @@ export function AmountField({ value, onChange, error, ...rest }: Props): ReactEl
       value={text}
       onChange={(next) => {
         setTyped(next);
+        if (Number.isNaN(amountOf(next))) unreadable?.set(rest.label, next);
         onChange(amountOf(next));
       }}
     />

@@ -11,7 +11,7 @@ import { holdPage } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
 import { goBack, Screen } from '@/ui/screen';
 import { confirmDiscard, Form, useRecordForm } from './record-form';
-import { KeepDraftContext, useDraft } from './use-draft';
+import { DraftContext, useDraft } from './use-draft';
 
 interface Props<Values extends object> {
   title: string;
@@ -27,6 +27,8 @@ interface Props<Values extends object> {
   onSaved: () => void;
   /** Offers "Save and add another", and is called in place of `onSaved`. It must mount a new editor. */
   onAnother?: (saved: Values) => void;
+  /** Offers to remove the record. `run` answers whether it did; the editor is then left as after a save. */
+  removal?: { label: string; run: () => Promise<boolean> };
   /** `FormField`s. */
   children: ReactNode;
 }
@@ -40,26 +42,30 @@ export function EditorScreen<Values extends { id: Id }>({
   onSave,
   onSaved,
   onAnother,
+  removal,
   children,
 }: Props<Values>): ReactElement {
   const navigation = useNavigation();
   const [base] = useState(initial);
   const record = useRecordForm(schemaFor(shape), base);
   const { isDirty } = record.form.formState;
-  const saved = useRef(false);
+  const isFinished = useRef(false);
   const draft = useDraft(record.form, address, shape, base);
   useEffect(() => (isDirty ? holdPage(goBack) : undefined), [isDirty]);
   usePreventRemove(isDirty, async ({ data }) => {
-    if (saved.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (isFinished.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
-  async function save(next: (values: Values) => void) {
-    if (saved.current || !(await record.submit((values) => onSave(values, base)))) return;
-    saved.current = true;
+  async function finish(write: () => Promise<boolean>, next: (values: Values) => void) {
+    if (isFinished.current || !(await write())) return;
+    isFinished.current = true;
     // Before leaving: a draft that outlived its save would be offered, and saved, a second time.
     await draft.drop();
     next(record.form.getValues());
   }
+
+  const save = (next: (values: Values) => void) =>
+    finish(() => record.submit((values) => onSave(values, base)), next);
 
   return (
     <Screen
@@ -67,10 +73,11 @@ export function EditorScreen<Values extends { id: Id }>({
       leading={<IconButton label={t`Cancel`} icon={X} onPress={goBack} />}
       actions={<Button kind="primary" label={t`Save`} busy={record.saving} onPress={() => save(onSaved)} />}
     >
-      <KeepDraftContext value={draft.keep}>
+      <DraftContext value={draft}>
         <Form of={record}>{children}</Form>
-      </KeepDraftContext>
+      </DraftContext>
       {onAnother && <Button kind="plain" label={t`Save and add another`} onPress={() => save(onAnother)} />}
+      {removal && <Button kind="danger" label={removal.label} onPress={() => finish(removal.run, onSaved)} />}
     </Screen>
   );
 }

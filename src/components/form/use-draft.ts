@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
-import { createContext, use, useEffect, useEffectEvent, useRef, type Context } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState, type Context } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { photoIdsOf, type Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
@@ -11,12 +11,20 @@ import { showToast } from '@/ui/toast';
 
 const PAUSE_MS = 400;
 
-type KeepDraft = () => Promise<void>;
+interface EditorDraft {
+  keep(): Promise<void>;
+  drop(): Promise<void>;
+  /** See `Draft`. The amount fields write it. */
+  unreadable: Map<string, string>;
+}
 
-export const KeepDraftContext: Context<KeepDraft> = createContext(async () => {});
+export const DraftContext: Context<EditorDraft | null> = createContext<EditorDraft | null>(null);
 
 /** Writes the surrounding editor's draft now, for when the app is about to be left. */
-export const useKeepDraft = (): KeepDraft => use(KeepDraftContext);
+export function useKeepDraft(): () => Promise<void> {
+  const draft = use(DraftContext);
+  return async () => draft?.keep();
+}
 
 // A draft is a safety net: if it cannot be written, the form is still there and Save will say why.
 const quietly = (write: Promise<void>) => write.catch(logged('draft'));
@@ -27,13 +35,17 @@ export function useDraft<Values extends { id: Id }>(
   address: string,
   shape: Shape<Values>,
   base: Values,
-): Record<'keep' | 'drop', () => Promise<void>> {
+): EditorDraft {
   const journal = useJournal();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [unreadable] = useState(
+    () => new Map(Object.entries(journal.snapshot.device(DRAFTS)[address]?.unreadable ?? {})),
+  );
 
   function keep() {
     const values = form.getValues();
-    return quietly(keepDraft(journal, address, { base, values }, photoIdsOf(shape, values)));
+    const draft = { base, values, unreadable: Object.fromEntries(unreadable) };
+    return quietly(keepDraft(journal, address, draft, photoIdsOf(shape, values)));
   }
 
   function drop() {
@@ -46,9 +58,10 @@ export function useDraft<Values extends { id: Id }>(
   useEffect(() => {
     const draft = journal.snapshot.device(DRAFTS)[address];
     const resumed = draft ? resumeDraft(shape, draft, base) : base;
+    let withdrawMessage: (() => void) | undefined;
     if (!dequal(resumed, base)) {
       form.reset(resumed, { keepDefaultValues: true });
-      showToast({ message: t`Your unsaved changes were kept.` });
+      withdrawMessage = showToast({ message: t`Your unsaved changes were kept.` });
     }
     const stop = form.subscribe({
       formState: { values: true },
@@ -59,9 +72,10 @@ export function useDraft<Values extends { id: Id }>(
     });
     return () => {
       stop();
+      withdrawMessage?.();
       void dropLatest();
     };
   }, [form, journal, address, shape, base]);
 
-  return { keep, drop };
+  return { keep, drop, unreadable };
 }

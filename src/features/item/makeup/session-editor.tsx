@@ -10,7 +10,6 @@ import type { Item, MakeupSession } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { Button } from '@/ui/button';
 import { backToItem, RouteItem } from '../route-item';
 import { confirmRemoveSession } from './makeup-fields';
 import { SessionFields } from './session-fields';
@@ -35,9 +34,9 @@ function SessionEditor({ item }: { item: Item }): ReactElement {
     );
 
   async function remove() {
-    if (!(await confirmRemoveSession())) return;
+    if (!(await confirmRemoveSession())) return false;
     const removal = editSessions((sessions) => sessions.filter((session) => session.id !== id));
-    if (await offerUndo(t`Session removed`, removal)) backToItem(item);
+    return offerUndo(t`Session removed`, removal);
   }
 
   return (
@@ -47,10 +46,10 @@ function SessionEditor({ item }: { item: Item }): ReactElement {
       shape={MAKEUP_SESSION}
       initial={initial}
       onSave={save}
+      removal={isNew ? undefined : { label: t`Remove session`, run: remove }}
       onSaved={() => backToItem(item)}
     >
       <SessionFields />
-      {!isNew && <Button kind="danger" label={t`Remove session`} onPress={remove} />}
     </EditorScreen>
   );
 }
