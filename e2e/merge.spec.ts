@@ -117,7 +117,7 @@ test('hundreds of conflicts can be decided at once, and the merge undone', async
   tablet,
 }) => {
   const heads = (name: string) => Array.from({ length: 300 }, (_, index) => ({ name: `${name} ${index}` }));
-  await seed(phone, heads('Head'));
+  await seed(phone, heads('Mould'));
   await seed(tablet, heads('Sculpt'));
   await carry(tablet, phone);
   await button(phone, 'Decide 300').click();
@@ -128,11 +128,11 @@ test('hundreds of conflicts can be decided at once, and the merge undone', async
   await button(phone, /^All from (?!here)/).click();
   await confirmMerge(phone);
   await openTab(phone, 'Gallery');
-  await phone.getByRole('searchbox').fill('Head');
-  await expect(itemLinks(phone)).toHaveText([/Head 0/]);
+  await phone.getByRole('searchbox').fill('Mould');
+  await expect(itemLinks(phone)).toHaveText([/Mould 0/]);
   await button(phone, 'Undo').click();
-  await phone.getByRole('searchbox').fill('Head 299');
-  await expect(itemLinks(phone)).toHaveText([/Head 299/]);
+  await phone.getByRole('searchbox').fill('Mould 299');
+  await expect(itemLinks(phone)).toHaveText([/Mould 299/]);
 });
 
 type Files = Record<string, number[]>;

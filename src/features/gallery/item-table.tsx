@@ -75,7 +75,7 @@ export function TableRow(props: ItemLinkProps): ReactElement {
   const styles = useStyles();
   const money = useMoney();
   const extras = useExtraColumns();
-  const { item, selected } = props;
+  const { item, selected, match } = props;
   const { purchase } = item;
   return (
     <ItemLink {...props} style={styles.row}>
@@ -108,6 +108,11 @@ export function TableRow(props: ItemLinkProps): ReactElement {
           </Text>
         )}
       </Row>
+      {match ? (
+        <Text variant="small" tone="muted" numberOfLines={1} style={styles.match}>
+          {match}
+        </Text>
+      ) : null}
     </ItemLink>
   );
 }
@@ -129,6 +134,7 @@ const useStyles = makeStyles((palette) => ({
   what: { flexGrow: 10, flexShrink: 1, flexBasis: textWidth(104), rowGap: 0 },
   name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(88) },
   category: { flexGrow: 1, flexBasis: textWidth(68) },
+  match: { width: '100%' },
   extra: { width: textWidth(EXTRA_WIDTH - space.s) },
   status: { flexGrow: 3, flexBasis: textWidth(78) },
   money: { flexGrow: 2, flexBasis: textWidth(74), justifyContent: 'flex-end', rowGap: 0, textAlign: 'right' },
