@@ -86,7 +86,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await stop('table');
     await button(page, 'Show as a grid').press('Enter');
     await button(page, 'More').press('Enter');
-    await radio(page, 'Character').press('Space');
+    await page.getByRole('radio', { name: 'Character', exact: true }).press('Space');
     await button(page, 'Slideshow').press('Enter');
     await button(page, 'Pause').press('Enter');
     await stop('slideshow');

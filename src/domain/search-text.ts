@@ -1,13 +1,14 @@
 // What a search looks through. It goes by the fields' descriptions, so a new text field is searched as it is added.
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import type { Field } from './field-kinds';
-import * as fields from './fields';
+import { ITEM_FIELDS } from './fields';
 import { readSize } from './fit/read-size';
 import { readScales } from './fit/scales';
 import { formatSize, SIZE_FIELDS } from './fit/sizes';
+import { KINDS } from './kinds';
 import { CATEGORY_GROUP_LABELS, CATEGORY_LABELS, type Label } from './labels';
 import { memoize, onePerName } from './memoize';
+import { walk, type Shape } from './shape';
 import { fold } from './text';
 import type { Category, Character, Id, Item } from './types';
 
@@ -38,42 +39,28 @@ const meaningOf = onePerName((key) => {
   });
 });
 
-/** Reads every text field of a record. */
-function passagesIn(described: object): (record: object | null) => Passage[] {
-  const searched = Object.entries(described as Record<string, Field>)
+const textFieldsOf = memoize(({ fields }: Shape) =>
+  Object.entries(fields)
     .filter(([key, { kind }]) => (kind === 'line' || kind === 'notes') && key !== 'importKey')
-    .map(([key, { label }]) => ({ key, label, mean: meaningOf(key) }));
-  return (record) => {
-    const passages: Passage[] = [];
-    if (!record) return passages;
-    for (const { key, label, mean } of searched) {
-      const text = (record as Record<string, string>)[key];
+    .map(([key, { label }]) => ({ key, label, mean: meaningOf(key) })),
+);
+
+/** Every text field that is filled in, in a record and in its modules and rows. */
+function passagesIn(shape: Shape, record: object): Passage[] {
+  const passages: Passage[] = [];
+  walk(shape, record, (partShape, row) => {
+    for (const { key, label, mean } of textFieldsOf(partShape)) {
+      const text = row[key] as string;
       if (text) passages.push({ label, text, meaning: mean?.(text), isPrice: key === 'foreignPrice' });
     }
-    return passages;
-  };
+  });
+  return passages;
 }
 
-const inCore = passagesIn(fields.ITEM_FIELDS);
-const inDetails = passagesIn(fields.DETAILS_FIELDS);
-const inPurchase = passagesIn(fields.PURCHASE_FIELDS);
-const inInstalment = passagesIn(fields.INSTALMENT_FIELDS);
-const inMakeup = passagesIn(fields.MAKEUP_FIELDS);
-const inSale = passagesIn(fields.SALE_FIELDS);
-const inCreation = passagesIn(fields.CREATION_FIELDS);
-const inWish = passagesIn(fields.WISH_FIELDS);
-
 const ownPassages = (item: Item): Passage[] =>
-  inCore(item).concat(
-    item.tags.map((text) => ({ label: fields.ITEM_FIELDS.tags.label, text })),
-    inDetails(item.details),
-    inPurchase(item.purchase),
-    ...(item.purchase?.instalments.map(inInstalment) ?? []),
-    ...item.makeup.map(inMakeup),
-    inSale(item.sale),
-    inCreation(item.creation),
-    inWish(item.wish),
-  );
+  item.tags
+    .map((text): Passage => ({ label: ITEM_FIELDS.tags.label, text }))
+    .concat(passagesIn(KINDS.items, item));
 
 export const foldPassages = (passages: readonly Passage[]): string =>
   fold(passages.map(({ text, meaning }) => (meaning ? `${text}\n${meaning}` : text)).join('\n'));
@@ -98,7 +85,7 @@ const LINKED = [
 ];
 
 const categoryPassage = (category: Category): Passage => ({
-  label: fields.ITEM_FIELDS.category.label,
+  label: ITEM_FIELDS.category.label,
   text: CATEGORY_LABELS[category](),
   meaning: `${CATEGORY_GROUP_LABELS[category]()} ${category === 'eyeball' ? t`Eyes` : ''}`,
 });
@@ -117,7 +104,7 @@ export const itemTextOf = (item: Item): string =>
 export const wholeTextOf = (item: Item, journal: Surroundings): string =>
   [itemTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n');
 
-/** The same text field by field, the name first. */
+/** The same text field by field. */
 export const passagesOf = (item: Item, journal: Surroundings): Passage[] => [
   ...ownPassages(item),
   ...LINKED.flatMap(({ passages }) => passages(item, journal)),
