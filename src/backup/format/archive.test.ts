@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate';
 import { plainFolder } from '@test/backups';
 import { openDevice } from '@test/device';
 import { withContents } from '../contents';
@@ -25,4 +26,25 @@ test.each([
   const backup = await openBackup(await folder.open('backup.zip'));
   for (const id of ['0', `${count - 1}`])
     expect([...(await backup.photoFile(id)!.read())!]).toEqual([...jpegOf(id)]);
+});
+
+test.each([
+  ['250,000 files', 250_000],
+  ['a list of files that would fill the memory', 50_000_000],
+])('a ZIP with %s is refused before any entry is looked at', async (_, count) => {
+  const zip = Buffer.from(zipSync({ 'data.json': new Uint8Array() }));
+  const start = zip.indexOf('PK\x01\x02');
+  // Its sizes point to a field that it lacks, so looking at it would end in another message.
+  const entry = zip.subarray(start, -22).fill(0xff, 20, 28);
+  const end = zip.subarray(-22);
+  end.writeUInt32LE(count * entry.length, 12);
+  const endOffset = start + count * entry.length;
+  async function read(offset: number, length: number) {
+    expect(length).toBeLessThan(100_000_000);
+    const bytes = Buffer.alloc(length, offset < start ? zip : entry);
+    if (offset + length > endOffset) end.copy(bytes, Math.max(0, endOffset - offset));
+    return new Uint8Array(bytes);
+  }
+  const file = { name: 'absurd.zip', size: endOffset + end.length, source: '', read };
+  await expect(openBackup(file)).rejects.toThrow('at most 200,000 files');
 });

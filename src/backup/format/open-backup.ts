@@ -4,7 +4,7 @@ import type { Id } from '@/domain/types';
 import { checksumOf, MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import type { Bytes } from '@/platform/bytes';
 import { readText, type StoredFile } from '@/platform/files/types';
-import { checkDataSize, checkEntryCount } from './limits';
+import { checkDataSize, checkEntryCount, checkListSize } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
 import { readData, type BackupData } from './read-data';
@@ -25,13 +25,30 @@ export interface Backup extends BackupData {
   photoFile(id: Id): PhotoFile | undefined;
 }
 
+const LISTED = { signature: 0x02014b50, bytes: 46, lengthsAt: [28, 30, 32] };
+
+/** How many entries of a ZIP's list of files the bytes begin with. The count that a ZIP states may have wrapped. */
+function countListed({ buffer, byteOffset, length }: Bytes): number {
+  const view = new DataView(buffer, byteOffset, length);
+  let count = 0;
+  for (let at = 0; at + LISTED.bytes <= length && view.getUint32(at, true) === LISTED.signature; count++)
+    at += LISTED.lengthsAt.reduce((sum, field) => sum + view.getUint16(at + field, true), LISTED.bytes);
+  return count;
+}
+
 class FileReader extends Reader<StoredFile> {
   constructor(private readonly file: StoredFile) {
     super(file);
     this.size = file.size;
   }
 
-  override readUint8Array = (offset: number, length: number) => this.file.read(offset, length);
+  /** The list of files is read in one piece. It is counted here, since each entry costs kilobytes once it is parsed. */
+  override async readUint8Array(offset: number, length: number) {
+    checkListSize(length);
+    const bytes = await this.file.read(offset, length);
+    checkEntryCount(countListed(bytes));
+    return bytes;
+  }
 }
 
 /** What archivers and file managers add by themselves. */
