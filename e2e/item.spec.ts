@@ -6,6 +6,7 @@ import {
   field,
   goBack,
   heading,
+  inDays,
   itemLinks,
   openTab,
   radio,
@@ -139,7 +140,7 @@ test('a deleted item can be undone, restored, and removed for good', async ({ pa
   await expect(heading(page, 'Gallery')).toBeVisible();
 });
 
-test('a duplicate keeps the store and price, but no payments or dates', async ({ page }) => {
+test('a duplicate keeps the store and price, but not its payments or dates', async ({ page }) => {
   const purchase = { store: 'Moon Atelier', totalPrice: '300.00', orderDate: '2026-01-05' };
   await seed(page, [
     { name: 'Head', purchase, instalments: [{ kind: 'deposit', amount: '100.00' }], sale: { price: '5' } },
@@ -148,7 +149,7 @@ test('a duplicate keeps the store and price, but no payments or dates', async ({
   await button(page, 'Duplicate').click();
   await expect(field(page, 'Store')).toHaveValue('Moon Atelier');
   await expect(field(page, 'Total price')).toHaveValue('300');
-  await expect(field(page, 'Order date')).toHaveValue('');
+  await expect(field(page, 'Order date')).toHaveValue(inDays(0));
   await save(page, 'Head');
   await expect(text(page, 'Awaiting delivery')).toBeVisible();
 });

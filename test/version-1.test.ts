@@ -20,7 +20,12 @@ const byId = <Value extends { id: string }>(records: readonly Value[]) =>
 
 /** An item of version 1, with what later versions store differently spelled out. */
 function asStoredToday(item): Item {
-  return item;
+  if (!item.purchase) return item;
+  const { totalBeforeCancelling, paidBeforeCancelling, ...purchase } = item.purchase;
+  if (!purchase.cancelledAt) return { ...item, purchase };
+  // A cancelled order has its first total again, and one row for what was paid.
+  const instalments = [{ ...purchase.instalments[0], amount: paidBeforeCancelling }];
+  return { ...item, purchase: { ...purchase, totalPrice: totalBeforeCancelling, instalments } };
 }
 
 function expectItems({ snapshot }: Journal, { items, totals }) {
@@ -44,7 +49,8 @@ async function expectWhole(journal: Journal) {
       figures: figuresOf(item),
     }).toMatchObject(expected.byItem[item.id]);
   }
-  expect(JSON.parse(JSON.stringify(planReminders(items, settings, new Date(expected.now))))).toMatchObject(
+  const reminders = planReminders(items, settings, new Date(expected.now));
+  expect(reminders.map(({ bill, kind, at }) => ({ itemId: bill.id, kind, at: at.toISOString() }))).toEqual(
     expected.reminders,
   );
   expect(Object.fromEntries(await readLineages(journal.database))).toEqual(expected.lineages);

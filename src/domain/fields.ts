@@ -57,10 +57,9 @@ export const PURCHASE_FIELDS: Fields<Omit<Purchase, 'instalments'>> = {
   orderNumber: kind.line(() => t`Order number`),
   trackingNumber: kind.line(() => t`Tracking number`),
   manualStatus: kind.choice<PaymentStatus | null>(() => t`Payment status`, PAYMENT_STATUS_LABELS, null),
-  cancelledAt: kind.day(() => t`Cancelled on`),
+  cancelledAt: kind.pastDay(() => t`Cancelled on`),
   refund: kind.amount(() => t`Refund`),
-  totalBeforeCancelling: kind.amount(() => t`Total before cancelling`),
-  paidBeforeCancelling: kind.amount(() => t`Paid before cancelling`),
+  earlierRefund: kind.amount(() => t`Refund before cancelling`),
 };
 
 export const INSTALMENT_FIELDS: Fields<Instalment> = {
@@ -71,6 +70,7 @@ export const INSTALMENT_FIELDS: Fields<Instalment> = {
   paidAt: kind.pastDay(() => t`Paid on`),
   remind: kind.flag(() => t`Remind me`),
   addedToTotal: kind.flag(() => t`Added to the total`),
+  followsPrice: kind.flag(() => t`Follows the price`),
 };
 
 export const MAKEUP_FIELDS: Fields<MakeupSession> = {
@@ -92,6 +92,7 @@ export const SALE_FIELDS: Fields<Sale> = {
   soldAt: kind.day(() => t`Sold on`),
   channel: kind.line(() => t`Sold through`),
   buyerNote: kind.notes(() => t`Buyer note`),
+  buyerTakesOver: kind.flag(() => t`Buyer takes over`),
 };
 
 export const CREATION_FIELDS: Fields<Creation> = {

@@ -1,5 +1,6 @@
 // The one list of record kinds. Storage, the write path, undo, backup, merge and photo upkeep loop over it.
 import { t } from '@lingui/core/macro';
+import { itemHappenings } from './chronology';
 import * as fields from './fields';
 import { CATEGORY_LABELS } from './labels';
 import * as modules from './modules';
@@ -36,6 +37,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
         table: 'items',
         fields: fields.ITEM_FIELDS,
         titleOf: ({ name }) => name,
+        happenings: itemHappenings,
         rules: [
           dayOrder(
             'sale.soldAt',

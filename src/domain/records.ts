@@ -1,9 +1,7 @@
 import { newId } from '@/platform/new-id';
 import { blankOf } from './field-kinds';
 import * as fields from './fields';
-import { addedBy } from './payments/instalments';
 import type {
-  Cents,
   Character,
   Creation,
   Details,
@@ -59,39 +57,3 @@ export const canRemind = (kind: InstalmentKind): kind is 'final' | 'shipping' =>
 export function newInstalment(kind: InstalmentKind, values?: Partial<Instalment>): Instalment {
   return { ...BLANK_INSTALMENT, id: newId(), kind, remind: canRemind(kind), ...values };
 }
-
-/** Without the fees that were added to it, since their rows are not copied and would be added again. */
-function priceToCopy({
-  cancelledAt,
-  totalBeforeCancelling,
-  totalPrice,
-  instalments,
-}: Purchase): Cents | null {
-  if (cancelledAt) return totalBeforeCancelling;
-  return totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
-}
-
-/** Another of the same thing: what it is and where it is sold, without this one's history. */
-export function duplicateOf(item: Item): Item {
-  const { name, category, photoIds, tags, notes, details, wish, purchase } = item;
-  return newItem({
-    name,
-    category,
-    photoIds,
-    tags,
-    notes,
-    details,
-    wish: wish && { ...wish, closesAt: null },
-    purchase: purchase && newPurchase({ store: purchase.store, totalPrice: priceToCopy(purchase) }),
-  });
-}
-
-export const photoIdsOf = (item: Item): string[] => item.photoIds;
-
-/** The fields of `edited` that differ from those of `initial`. */
-export const changedFields = <Shape extends object>(edited: Shape, initial: Shape): Partial<Shape> =>
-  Object.fromEntries(
-    Object.entries(edited).filter(
-      ([key, value]) => JSON.stringify(value) !== JSON.stringify(initial[key as keyof Shape]),
-    ),
-  ) as Partial<Shape>;

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { dateFormat, isDay } from './days';
 import { INSTALMENT_KIND_LABELS, type Label } from './labels';
 import { formatBareAmount } from './money';
+import { instalmentTitle } from './payments/instalments';
 import { canRemind } from './records';
 import { reminderTime, type Reminder, type ReminderKind } from './reminders';
 import type { Settings } from './settings';
@@ -13,16 +14,22 @@ export const REMINDER_KIND_LABELS: Record<ReminderKind, Label> = {
   delivery: () => t`Delivery date`,
 };
 
-export const formatReminderTime: (at: Date) => string = dateFormat({
-  day: 'numeric',
-  month: 'short',
-  hour: '2-digit',
-  minute: '2-digit',
-});
+const DAY_AND_TIME = { day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' } as const;
+const withoutYear = dateFormat(DAY_AND_TIME);
+const withYear = dateFormat({ ...DAY_AND_TIME, year: 'numeric' });
 
-export function reminderSubject({ kind, name }: Reminder): string {
-  if (kind === 'final') return t`Final payment for ${name}`;
-  return kind === 'shipping' ? t`Shipping fee for ${name}` : t`Delivery of ${name}`;
+/** Given `now`, the year is left out where it is this one. */
+export const formatReminderTime = (at: Date, now?: Date): string =>
+  (at.getFullYear() === now?.getFullYear() ? withoutYear : withYear)(at);
+
+/** "Final payment", "Payment 2 of 6", "Shipping fee" or "Delivery date". */
+export const reminderTitle = ({ bill, instalment }: Reminder): string =>
+  instalment ? instalmentTitle(bill.purchase, instalment) : REMINDER_KIND_LABELS.delivery();
+
+export function reminderSubject(reminder: Reminder): string {
+  const { name } = reminder.bill;
+  const payment = reminderTitle(reminder);
+  return reminder.instalment ? t`${payment} for ${name}` : t`Delivery of ${name}`;
 }
 
 /** Worded for the day on which it fires. A `mask` stands in for the amount. */
@@ -45,12 +52,14 @@ export function reminderNote(
   { kind, paidAt, remind, dueDate }: Instalment,
   settings: Settings,
   now: Date,
+  canNotify: boolean,
 ): string | null {
   if (paidAt !== null || !canRemind(kind)) return null;
   if (!dueDate || !isDay(dueDate)) return t`No date, so no reminder`;
   if (!remind) return t`Reminder off`;
   if (!settings.reminderFlags[kind]) return t`No reminder: these are off in Settings`;
+  if (!canNotify) return t`No reminder: notifications are off`;
   const at = reminderTime(dueDate, settings);
-  const time = formatReminderTime(at);
+  const time = formatReminderTime(at, now);
   return at > now ? t`Reminder ${time}` : t`No reminder: its time has passed`;
 }

@@ -44,6 +44,11 @@ it('is silent for a cancelled order, a wish, and a row that was turned off', () 
 it.each<[Partial<Purchase>, Partial<Settings>, string]>([
   [{ instalments: [final()] }, { leadDays: 1 }, 'Final payment for Spring head: 120.00 due tomorrow'],
   [
+    { instalments: [final({ dueDate: '2027-04-15' }), final({ dueDate: '2027-02-15' })] },
+    {},
+    'Payment 2 of 2 for Spring head: 120.00 due in 3 days',
+  ],
+  [
     { instalments: [final({ amount: 12000_00 })] },
     { leadDays: 0, currency: 'JPY' },
     'Final payment for Spring head: 12,000 due today',
@@ -67,8 +72,13 @@ it.each<[Partial<Instalment>, RegExp | null]>([
   [{}, /^Reminder Mar 12, 09:00/],
   [{ dueDate: null }, /^No date, so no reminder$/],
   [{ dueDate: '2027-03-02' }, /^No reminder: its time has passed$/],
+  [{ dueDate: '2028-03-15' }, /^Reminder Mar 12, 2028/],
   [{ paidAt: '2027-03-01' }, null],
   [{ kind: 'other' }, null],
 ])('tells a row what will happen: %j', (values, note) => {
-  expect(reminderNote(final(values), settings, now)).toEqual(note && expect.stringMatching(note));
+  expect(reminderNote(final(values), settings, now, true)).toEqual(note && expect.stringMatching(note));
+});
+
+it('promises nothing while notifications are denied', () => {
+  expect(reminderNote(final(), settings, now, false)).toBe('No reminder: notifications are off');
 });

@@ -1,17 +1,19 @@
 import { dayOf, daysAfter, momentOf } from './days';
+import { billsOf } from './finance/figures';
 import { onePerName } from './memoize';
+import { isStopped, openPaymentsOf, type Bill } from './payments/bill';
 import { canRemind } from './records';
 import type { Settings } from './settings';
-import { shelfOf } from './shelves';
-import type { Cents, Day, Id, Item } from './types';
+import type { Cents, Day, Instalment, Item } from './types';
 
 export type ReminderKind = keyof Settings['reminderFlags'];
 
 export interface Reminder {
   /** The same for as long as the payment or order exists, so scheduling it again replaces it. */
   id: string;
-  itemId: Id;
-  name: string;
+  bill: Bill;
+  /** Null for a delivery. */
+  instalment: Instalment | null;
   kind: ReminderKind;
   amount: Cents | null;
   dueDate: Day;
@@ -26,25 +28,24 @@ export const MOST_SCHEDULED = 50;
 export const reminderTime = (dueDate: Day, { leadDays, remindTime }: Timing): Date =>
   momentOf(daysAfter(dueDate, -leadDays), remindTime);
 
-/** Every reminder that is still to come, the soonest first. */
-export function planReminders(items: readonly Item[], timing: Timing, now: Date): Reminder[] {
-  const today = dayOf(now);
+/** Every day that is still to come and has a reminder, the soonest first, even where its time has passed. */
+export function remindedDates(items: readonly Item[], timing: Timing, today: Day): Reminder[] {
   const timeFor = onePerName((dueDate) => reminderTime(dueDate, timing));
-  const plan: Reminder[] = [];
-  function add(item: Item, part: string, kind: ReminderKind, amount: Cents | null, dueDate: Day | null) {
-    if (!dueDate || dueDate < today || !timing.reminderFlags[kind]) return;
-    const at = timeFor(dueDate);
-    if (at > now)
-      plan.push({ id: `${item.id}.${part}`, itemId: item.id, name: item.name, kind, amount, dueDate, at });
+  const dates: Reminder[] = [];
+  function add(bill: Bill, kind: ReminderKind, instalment: Instalment | null) {
+    const { expectedDelivery, totalPrice } = bill.purchase;
+    const { id, amount, dueDate } = instalment ?? { id: kind, amount: totalPrice, dueDate: expectedDelivery };
+    if (dueDate && dueDate >= today && timing.reminderFlags[kind])
+      dates.push({ id: `${bill.id}.${id}`, bill, instalment, kind, amount, dueDate, at: timeFor(dueDate) });
   }
-  for (const item of items) {
-    const { purchase } = item;
-    if (!purchase || shelfOf(item) !== 'collection') continue;
-    for (const { id, kind, amount, dueDate, paidAt, remind } of purchase.instalments) {
-      if (paidAt === null && remind && canRemind(kind)) add(item, id, kind, amount, dueDate);
-    }
-    if (purchase.deliveredAt === null)
-      add(item, 'delivery', 'delivery', purchase.totalPrice, purchase.expectedDelivery);
+  for (const bill of billsOf(items)) {
+    for (const row of openPaymentsOf(bill)) if (row.remind && canRemind(row.kind)) add(bill, row.kind, row);
+    if (bill.purchase.deliveredAt === null && !isStopped(bill) && !bill.item.sale)
+      add(bill, 'delivery', null);
   }
-  return plan.sort((a, b) => a.at.getTime() - b.at.getTime());
+  return dates.sort((a, b) => a.at.getTime() - b.at.getTime());
 }
+
+/** Every reminder that is still to come, the soonest first. */
+export const planReminders = (items: readonly Item[], timing: Timing, now: Date): Reminder[] =>
+  remindedDates(items, timing, dayOf(now)).filter(({ at }) => at > now);

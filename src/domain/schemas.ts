@@ -1,15 +1,17 @@
 import { array, type AnySchema, type ValidationError } from 'yup';
+import { inThePast } from './chronology';
 import { schemaOf, type Field } from './field-kinds';
 import { KINDS } from './kinds';
 import { memoize } from './memoize';
 import { walk, type Shape } from './shape';
 import type { Item } from './types';
 
-const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [] }: Shape) => {
+const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [], happenings }: Shape) => {
   const partSchemas = Object.entries(parts).map(([key, { shape, isList }]) => [
     key,
     isList ? array(built(shape)).defined() : built(shape).nullable().default(null),
   ]);
+  const described = schemaOf(fields, Object.fromEntries(partSchemas));
   return rules.reduce(
     (schema, rule) =>
       schema.test(
@@ -18,7 +20,7 @@ const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [] 
           !rule.isBrokenBy(value) ||
           createError({ path: path ? `${path}.${rule.path}` : rule.path, message: rule.message }),
       ),
-    schemaOf(fields, Object.fromEntries(partSchemas)),
+    happenings ? described.test(inThePast(happenings)) : described,
   );
 });
 

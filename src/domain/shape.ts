@@ -1,3 +1,4 @@
+import type { Happening } from './chronology';
 import { blankOf, type Field, type Fields } from './field-kinds';
 import type { Label } from './labels';
 import type { Id } from './types';
@@ -18,6 +19,8 @@ export interface Shape<Value extends object = object> {
   fields: Readonly<Record<string, Field>>;
   parts: Readonly<Record<string, Part>>;
   rules?: Rule<Value>[];
+  /** Days that a form keeps out of the future. Unlike `rules`, they never refuse what is stored already. */
+  happenings?(value: Value): Happening[];
   /** What the collector calls it. `owner` is the value that holds it. */
   titleOf(value: Value, owner?: object): string;
   /** For fields that only make sense together: they are merged as `split` gives them, then joined again. */

@@ -1,5 +1,5 @@
 import { daysBetween, isKnown, UNKNOWN_DAY } from './days';
-import { sumOf } from './money';
+import { billOf, hasUnknownPayment, isUnpaid, openPaymentsOf, paidOn, spentOn } from './payments/bill';
 import type {
   Cents,
   Day,
@@ -12,17 +12,19 @@ import type {
   Status,
 } from './types';
 
-const isUnpaid = (instalment: Instalment): boolean => instalment.paidAt === null;
+export { paidOn, settledOn } from './payments/bill';
 
-export const unpaidOf = (item: Item): Instalment[] => item.purchase?.instalments.filter(isUnpaid) ?? [];
+/** The payments that are still the collector's to make. */
+export function unpaidOf(item: Item): Instalment[] {
+  const bill = billOf(item);
+  return bill ? openPaymentsOf(bill) : [];
+}
 
-export const paidOn = (purchase: Purchase): Cents =>
-  sumOf(purchase.instalments, (instalment) => (isUnpaid(instalment) ? 0 : instalment.amount));
-
-export function statusOf({ sale, makeup, purchase }: Item): Status {
+export function statusOf(item: Item): Status {
+  const { sale, makeup, purchase } = item;
   if (sale) return 'sold';
   if (makeup.some((session) => session.returnedAt === null)) return 'at_makeup';
-  if (purchase?.instalments.some(isUnpaid)) return 'awaiting_payment';
+  if (unpaidOf(item).length > 0) return 'awaiting_payment';
   if (purchase?.deliveredAt === null) return 'awaiting_delivery';
   return 'owned';
 }
@@ -31,21 +33,14 @@ export function paymentStatusOf(purchase: Purchase): PaymentStatus {
   const { totalPrice, instalments, manualStatus } = purchase;
   if (totalPrice === 0) return 'paid';
   if (instalments.length === 0) return manualStatus ?? 'unpaid';
-  if (totalPrice === null) {
-    // With no total to compare with, the ticks decide.
-    if (instalments.every(isUnpaid)) return 'unpaid';
-    return instalments.some(isUnpaid) ? 'deposit_paid' : 'paid';
-  }
   const paid = paidOn(purchase);
-  if (paid >= totalPrice) return 'paid';
-  return paid > 0 ? 'deposit_paid' : 'unpaid';
+  if (totalPrice !== null && paid >= totalPrice) return 'paid';
+  if (totalPrice !== null && !hasUnknownPayment(purchase)) return paid > 0 ? 'deposit_paid' : 'unpaid';
+  // With no amounts to compare, the ticks decide.
+  if (instalments.every(isUnpaid)) return 'unpaid';
+  const isPlanned = totalPrice === null || instalments.some(({ kind }) => kind === 'final');
+  return isPlanned && !instalments.some(isUnpaid) ? 'paid' : 'deposit_paid';
 }
-
-/** The part of the total that the collector has settled, by instalments or by saying so. */
-export const settledOn = (purchase: Purchase): Cents =>
-  purchase.instalments.length === 0 && purchase.manualStatus === 'paid'
-    ? (purchase.totalPrice ?? 0)
-    : paidOn(purchase);
 
 export function nextDueDate(item: Item): Day | null {
   let next: Day | null = null;
@@ -67,5 +62,7 @@ export const makeupWait = (session: MakeupSession, today: Day): number | null =>
   daysWaited(session.sentAt, session.returnedAt, today);
 
 /** The price that lists show and sort by: what it costs, is expected to cost, or cost to make. */
-export const priceOf = ({ purchase, wish, creation }: Item): Cents | null =>
-  purchase?.totalPrice ?? wish?.expectedPrice ?? creation?.materialsCost ?? null;
+export function priceOf(item: Item): Cents | null {
+  const bill = billOf(item);
+  return (bill && spentOn(bill)) ?? item.wish?.expectedPrice ?? item.creation?.materialsCost ?? null;
+}

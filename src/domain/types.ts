@@ -43,6 +43,8 @@ export interface Instalment {
   remind: boolean;
   /** This fee raised the total price, so changing or removing it moves the total back. */
   addedToTotal: boolean;
+  /** The single payment of "Already have it" or "Paid in full", which follows a correction of the price. */
+  followsPrice: boolean;
 }
 
 export interface Purchase {
@@ -57,10 +59,11 @@ export interface Purchase {
   trackingNumber: string;
   /** Counts only while there are no instalments. */
   manualStatus: PaymentStatus | null;
-  cancelledAt: Day | null;
+  cancelledAt: PastDay | null;
+  /** All that came back, with or without a cancellation. */
   refund: Cents | null;
-  totalBeforeCancelling: Cents | null;
-  paidBeforeCancelling: Cents | null;
+  /** The refund as it stood before the cancellation, which reopening goes back to. */
+  earlierRefund: Cents | null;
   instalments: Instalment[];
 }
 
@@ -84,6 +87,8 @@ export interface Sale {
   fees: Cents | null;
   channel: string;
   buyerNote: string;
+  /** The purchase's unpaid rows are the buyer's. */
+  buyerTakesOver: boolean;
 }
 
 export interface Creation {

@@ -1,5 +1,7 @@
 // What an earlier version stored becomes today's record here, be it in the database, a backup, an undo or a draft.
-import type { Field } from './field-kinds';
+import { t } from '@lingui/core/macro';
+import { amount, type Field } from './field-kinds';
+import { purchaseFromVersion1 } from './payments/version-1';
 import { blankValue, rowsIn, type Part, type Row, type Shape } from './shape';
 
 /** What one version does to the rows of one table. A field that is only new needs none: it starts blank. */
@@ -11,7 +13,17 @@ interface Upgrade {
 }
 
 /** For each version from 2 on, by table. */
-const UPGRADES: Record<string, Upgrade>[] = [{}];
+const UPGRADES: Record<string, Upgrade>[] = [
+  {
+    purchases: {
+      retired: {
+        totalBeforeCancelling: amount(() => t`Total before cancelling`),
+        paidBeforeCancelling: amount(() => t`Paid before cancelling`),
+      },
+      upgrade: purchaseFromVersion1,
+    },
+  },
+];
 
 /** Of the database's schema and of the backup format alike. */
 export const VERSION: number = UPGRADES.length + 1;

@@ -12,7 +12,9 @@ const owing = (kind: InstalmentKind, ...dueDates: (string | null)[]) => ({
 
 function namesIn(items: Item[]) {
   const parts = Object.entries(waitingOf(items, TODAY));
-  return Object.fromEntries(parts.map(([part, rows]) => [part, rows.map(({ item }) => item.name)]));
+  return Object.fromEntries(
+    parts.map(([part, rows]) => [part, rows.map((row) => ('bill' in row ? row.bill : row).item.name)]),
+  );
 }
 
 test('each thing that is awaited stands in its part', () => {
@@ -31,6 +33,22 @@ test('each thing that is awaited stands in its part', () => {
     onItsWay: ['Customs to come'],
     atArtist: ['Sent straight to the artist'],
   });
+});
+
+test('an order whose price is not paid is to pay, and not on its way', () => {
+  const deposit = newInstalment('deposit', { amount: 100_00, paidAt: 'unknown' });
+  const items = [
+    order('Nothing paid', { totalPrice: 300_00 }),
+    order('Only a deposit', { totalPrice: 300_00, instalments: [deposit] }),
+    order('Part by hand', { totalPrice: 300_00, manualStatus: 'deposit_paid' }),
+    order('Paid by hand', { totalPrice: 300_00, manualStatus: 'paid' }),
+  ];
+  expect(namesIn(items).onItsWay).toEqual(['Paid by hand']);
+  expect(waitingOf(items, TODAY).toPay.map(({ instalment }) => instalment.amount)).toEqual([
+    300_00,
+    200_00,
+    null,
+  ]);
 });
 
 test('cancelled orders, wishes and deleted items wait for nothing', () => {

@@ -1,16 +1,14 @@
 import { daysAfter } from './days';
 import { duesOf, type Due } from './finance/due';
+import { billsOf } from './finance/figures';
 import { compareDays } from './finance/periods';
-import { isFee } from './payments/instalments';
-import { shelfOf, shelvesOf } from './shelves';
-import { statusOf, unpaidOf } from './status';
+import { hasUnknownPayment, isStopped, openPaymentsOf, type Bill } from './payments/bill';
+import { isFee, unplannedOf } from './payments/instalments';
+import { newInstalment } from './records';
+import { shelvesOf } from './shelves';
+import { paymentStatusOf, statusOf } from './status';
 import { compareText } from './text';
-import type { Day, Item, MakeupSession, Purchase } from './types';
-
-export interface Order {
-  item: Item;
-  purchase: Purchase;
-}
+import type { Day, Item, MakeupSession } from './types';
 
 export interface Visit {
   item: Item;
@@ -20,34 +18,47 @@ export interface Visit {
 export interface Waiting {
   overdue: Due[];
   toPay: Due[];
-  onItsWay: Order[];
+  onItsWay: Bill[];
   atArtist: Visit[];
 }
 
-/** A shop sends once the price is paid. An open fee is no sign against it: customs often come last. */
-function isOnItsWay(item: Item): boolean {
-  if (item.purchase?.deliveredAt !== null) return false;
-  const status = statusOf(item);
-  return status !== 'sold' && status !== 'at_makeup' && unpaidOf(item).every(({ kind }) => isFee(kind));
+/** Only an open fee is no sign that the shop still waits for its money: customs often come last. */
+const hasOpenPrice = (bill: Bill): boolean => openPaymentsOf(bill).some(({ kind }) => !isFee(kind));
+
+/** An order that has not come and has no payment open may still lack some of its price. Paying it adds the row. */
+function unplannedDueOf(bill: Bill): Due | null {
+  const { purchase } = bill;
+  if (hasOpenPrice(bill) || paymentStatusOf(purchase) === 'paid') return null;
+  const rest = unplannedOf(purchase);
+  if (rest === null ? purchase.instalments.length > 0 || purchase.manualStatus === null : rest <= 0)
+    return null;
+  const amount = hasUnknownPayment(purchase) ? null : rest;
+  return { bill, instalment: newInstalment('final', { amount }) };
+}
+
+function isAwaited(bill: Bill): boolean {
+  if (bill.purchase.deliveredAt !== null || isStopped(bill)) return false;
+  const status = statusOf(bill.item);
+  return status !== 'sold' && status !== 'at_makeup';
 }
 
 /** In each part what is expected soonest comes first, then what has been awaited longest. */
 export function waitingOf(items: readonly Item[], today: Day): Waiting {
   const { collection } = shelvesOf(items);
-  const dues = duesOf(items).filter(({ item }) => shelfOf(item) === 'collection');
+  const dues = duesOf(items);
   const isLate = ({ instalment }: Due) => (instalment.dueDate ?? today) < today;
+  const awaited = billsOf(items)
+    .filter(isAwaited)
+    .sort(
+      (a, b) =>
+        compareDays(a.purchase.expectedDelivery, b.purchase.expectedDelivery) ||
+        compareDays(a.purchase.orderDate, b.purchase.orderDate) ||
+        compareText(a.name, b.name),
+    );
   return {
     overdue: dues.filter(isLate),
-    toPay: dues.filter((due) => !isLate(due)),
-    onItsWay: collection
-      .filter(isOnItsWay)
-      .map((item) => ({ item, purchase: item.purchase! }))
-      .sort(
-        (a, b) =>
-          compareDays(a.purchase.expectedDelivery, b.purchase.expectedDelivery) ||
-          compareDays(a.purchase.orderDate, b.purchase.orderDate) ||
-          compareText(a.item.name, b.item.name),
-      ),
+    toPay: [...dues.filter((due) => !isLate(due)), ...awaited.flatMap((bill) => unplannedDueOf(bill) ?? [])],
+    onItsWay: awaited.filter((bill) => !hasOpenPrice(bill) && !unplannedDueOf(bill)),
     atArtist: collection
       .filter((item) => statusOf(item) === 'at_makeup')
       .flatMap((item) =>
@@ -74,8 +85,8 @@ export function urgencyOf(today: Day): (dueDate: Day | null) => Urgency {
 export function countByUrgency(items: readonly Item[], today: Day): Record<Urgency, number> {
   const urgency = urgencyOf(today);
   const counts = { overdue: 0, thisWeek: 0, none: 0 };
-  for (const item of shelvesOf(items).collection) {
-    for (const { dueDate } of unpaidOf(item)) counts[urgency(dueDate)] += 1;
+  for (const bill of billsOf(items)) {
+    for (const { dueDate } of openPaymentsOf(bill)) counts[urgency(dueDate)] += 1;
   }
   return counts;
 }

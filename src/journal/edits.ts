@@ -9,6 +9,9 @@ import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
 import type { Undo } from './undo';
 
+// A form may hold more than the record, such as a purchase's preset.
+const ONLY_FIELDS = { stripUnknown: true };
+
 /** A record as it is saved now. `earlier` is its stored value, if it has one. */
 export function stamped<Value extends StoredRecord>(
   record: Value,
@@ -30,7 +33,7 @@ export function toSave<Name extends KindName>(
   const kind: RecordKind<Records[Name]> = KINDS[name];
   const latest = snapshot.find(name, edited.id);
   const merged = base && latest ? applyChanges(kind, base, edited, latest) : edited;
-  return schemaFor(kind).validateSync(stamped(merged, latest, now));
+  return schemaFor(kind).validateSync(stamped(merged, latest, now), ONLY_FIELDS);
 }
 
 export function saveRecord<Name extends KindName>(
@@ -79,7 +82,7 @@ export const editItems = (journal: Journal, ids: readonly Id[], edit: (item: Ite
   editRecords(journal, 'items', ids, edit);
 
 export const editItem = (journal: Journal, id: Id, edit: (item: Item) => Item): Promise<Undo> =>
-  editItems(journal, [id], (item) => itemSchema.validateSync(edit(item)));
+  editItems(journal, [id], (item) => itemSchema.validateSync(edit(item), ONLY_FIELDS));
 
 export const deleteItems = (journal: Journal, ids: readonly Id[]): Promise<Undo> =>
   deleteRecords(journal, 'items', ids);

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { DAY_MS } from '@/domain/days';
-import { REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
+import { reminderText, reminderTitle } from '@/domain/reminder-text';
 import { MOST_SCHEDULED, planReminders, type Reminder } from '@/domain/reminders';
 import type { Notice, Notifier } from '@/platform/notifier-types';
 import { deviceValue, type DeviceValue } from './device-state';
@@ -10,7 +10,7 @@ import type { Journal } from './journal';
 export const ASKED_TO_NOTIFY: DeviceValue<boolean> = deviceValue('askedToNotify', false);
 
 /** `passed` are those of the last 24 hours that still hold, since Android may not have shown them yet. */
-function planOf(journal: Journal): { notices: Notice[]; passed: Reminder[] } {
+function planOf(journal: Journal): { notices: Notice[]; passed: Pick<Reminder, 'id' | 'at'>[] } {
   const { items, settings } = journal.snapshot;
   const now = journal.now();
   const plan = planReminders(items, settings, new Date(now.getTime() - DAY_MS));
@@ -19,12 +19,12 @@ function planOf(journal: Journal): { notices: Notice[]; passed: Reminder[] } {
     .slice(0, MOST_SCHEDULED)
     .map((reminder) => ({
       id: reminder.id,
-      itemId: reminder.itemId,
+      itemId: reminder.bill.id,
       at: reminder.at,
-      title: REMINDER_KIND_LABELS[reminder.kind](),
+      title: reminderTitle(reminder),
       body: reminderText(reminder, settings),
     }));
-  return { notices, passed: plan.filter(({ at }) => at <= now) };
+  return { notices, passed: plan.filter(({ at }) => at <= now).map(({ id, at }) => ({ id, at })) };
 }
 
 /** Gives a function that makes what the device has scheduled match the journal. Calls take turns. */

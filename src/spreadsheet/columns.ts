@@ -2,6 +2,8 @@ import { t } from '@lingui/core/macro';
 import type { Field } from '@/domain/field-kinds';
 import * as fields from '@/domain/fields';
 import { INSTALMENT_KIND_LABELS, MODULE_LABELS } from '@/domain/labels';
+import { PURCHASE } from '@/domain/modules';
+import { shapeAt } from '@/domain/upgrades';
 import { HEADERS, type ColumnKey } from './words/headers';
 import { CATEGORY_WORDS, CREATION_WORDS, PAYMENT_WORDS, STANDING_WORDS } from './words/values';
 import type { Vocabulary } from './words/vocabulary';
@@ -10,7 +12,8 @@ import type { Vocabulary } from './words/vocabulary';
 export type Column = Pick<Field, 'kind' | 'label'> & { words?: Vocabulary<string> };
 
 const MODULE_FIELDS: Record<string, Record<string, Field>> = {
-  purchase: fields.PURCHASE_FIELDS,
+  // With the fields that version 1 exported.
+  purchase: shapeAt(PURCHASE, 1).fields,
   details: fields.DETAILS_FIELDS,
   makeup: fields.MAKEUP_FIELDS,
   sale: fields.SALE_FIELDS,

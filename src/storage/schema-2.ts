@@ -10,6 +10,17 @@ const rebuild = (table: string, definition: string, keptColumns: string) => [
 
 const json = (name: string) => `${name} text not null default '[]' check (json_valid(${name}))`;
 const text = (name: string) => `${name} text not null default ''`;
+const amount = (name: string) => `${name} integer check (${name} between 0 and 99999999999)`;
+const day = (name: string) => `${name} text check (${name} is date(${name}))`;
+const pastDay = (name: string) => `${name} text check (${name} = 'unknown' or ${name} is date(${name}))`;
+const flag = (name: string) => `${name} integer not null default 0 check (${name} in (0, 1))`;
+
+const PURCHASE_COLUMNS = `
+  ${['store', 'foreignPrice', 'orderNumber', 'trackingNumber'].map(text)},
+  ${['totalPrice', 'refund', 'earlierRefund'].map(amount)},
+  ${['orderDate', 'expectedDelivery'].map(day)},
+  ${['deliveredAt', 'cancelledAt'].map(pastDay)},
+  manualStatus text check (manualStatus in ('unpaid', 'deposit_paid', 'paid'))`;
 
 export const SCHEMA_2: string[] = [
   ...rebuild(
@@ -23,6 +34,14 @@ export const SCHEMA_2: string[] = [
     deletedAt text`,
     'id, name, category, photoIds, tags, ocIds, fitMarks, notes, importKey, createdAt, updatedAt, deletedAt',
   ),
+
+  ...rebuild(
+    'purchases',
+    `itemId text primary key references items on delete cascade, ${PURCHASE_COLUMNS}`,
+    'itemId',
+  ),
+  `alter table instalments add column ${flag('followsPrice')}`,
+  `alter table sales add column ${flag('buyerTakesOver')}`,
 
   // Stored undos and drafts say which version wrote them, and are upgraded when they are read.
   'alter table keepsakes rename to stash',

@@ -3,7 +3,6 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { KINDS } from '@/domain/kinds';
 import { schemaFor } from '@/domain/schemas';
 import type { Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
@@ -17,9 +16,7 @@ interface Props<Values extends object> {
   title: string;
   /** The address that opens this editor again, with its draft, if the app is ended meanwhile. */
   address: string;
-  shape?: Shape<Values>;
-  schema?: unknown;
-  photosOf?: unknown;
+  shape: Shape<Values>;
   initial: Values;
   /** `base` is what the form began with. Only what differs from it is to be written. */
   onSave: (values: Values, base: Values) => Promise<unknown>;
@@ -37,7 +34,7 @@ interface Props<Values extends object> {
 export function EditorScreen<Values extends { id: Id }>({
   title,
   address,
-  shape = KINDS.items as Shape as Shape<Values>,
+  shape,
   initial,
   onSave,
   onSaved,

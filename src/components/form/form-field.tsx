@@ -28,6 +28,8 @@ interface Props {
   usual?: readonly string[];
   /** For a past day: says that it did happen, since "unknown" alone also reads as "not yet". */
   undated?: string;
+  /** In place of setting the value, where other values follow it. */
+  onChange?: (value: never) => void;
 }
 
 /** The right control for any described field, bound to the surrounding form. */
@@ -39,12 +41,14 @@ export function FormField({
   earlier,
   usual = [],
   undated = t`Date unknown`,
+  onChange: change,
   ...typing
 }: Props): ReactElement {
   const {
-    field: { value, onChange, ref },
+    field: { value, onChange: set, ref },
     fieldState,
   } = useController({ name });
+  const onChange = (change ?? set) as typeof set;
   const earlierValues = useEarlier(earlier);
   const labelled = { label, hint, error: fieldState.error?.message };
   const control = { ...labelled, value, onChange, ref };

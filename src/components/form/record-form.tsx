@@ -11,6 +11,8 @@ import {
 } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { AnyObjectSchema, AnySchema } from 'yup';
+import type { FormContext } from '@/domain/chronology';
+import { useToday } from '@/state/today';
 import { confirm } from '@/ui/confirm';
 import { useShowFirstError } from '@/ui/error-scroll';
 import { showToast } from '@/ui/toast';
@@ -45,6 +47,7 @@ export function useRecordForm<Values extends FieldValues>(
 ): RecordForm<Values> {
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
+    context: { today: useToday(), initial } satisfies FormContext<Values>,
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
     // It brings up a phone's keyboard. In a browser `Form` focuses any kind of control.
     shouldFocusError: Platform.OS !== 'web',

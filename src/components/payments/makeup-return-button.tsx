@@ -37,7 +37,7 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
     const title = t`“${name}” is back`;
     const message = t`${balance} of the artist’s fee is not marked as paid yet.`;
     const isPaid =
-      isOwing && (await confirm({ title, message, action: t`Balance paid`, refusal: t`Not yet` }));
+      isOwing && (await confirm({ title, message, action: t`Mark it paid`, refusal: t`Not yet` }));
     const undoPayment = isPaid ? await payBalance() : undefined;
     announceUndo(title, async () => {
       await undoPayment?.();
@@ -50,7 +50,7 @@ export function MakeupReturnButton({ item, session, compact }: Props): ReactElem
     return (
       <Button
         snug
-        label={t`Balance paid (${balance})`}
+        label={t`Mark the remaining ${balance} paid`}
         onPress={() => offerUndo(t`Makeup for “${name}” paid`, payBalance())}
       />
     );

@@ -1,21 +1,21 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import type { Due } from '@/domain/finance/due';
 import { instalmentTitle } from '@/domain/payments/instalments';
-import type { Instalment, Item } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { usePay } from './use-pay';
 
-export function PayButton({ item, instalment }: { item: Item; instalment: Instalment }): ReactElement {
+export function PayButton({ bill, instalment }: Due): ReactElement {
   const { pay, sheet } = usePay();
-  const { name } = item;
-  const payment = instalmentTitle(item.purchase!, instalment);
+  const { name } = bill;
+  const payment = instalmentTitle(bill.purchase, instalment);
   return (
     <>
       <Button
         snug
         label={t({ message: 'Paid', context: 'a button, not a status' })}
         aria-label={t`Paid: ${payment} for ${name}`}
-        onPress={() => pay(item, instalment)}
+        onPress={() => pay({ bill, instalment })}
       />
       {sheet}
     </>

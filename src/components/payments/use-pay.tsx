@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { changeInstalment, instalmentTitle } from '@/domain/payments/instalments';
-import type { Instalment, Item } from '@/domain/types';
+import type { Due } from '@/domain/finance/due';
+import { instalmentTitle } from '@/domain/payments/instalments';
+import { withPaid } from '@/domain/payments/row-edits';
+import type { Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { attempt } from '../outcomes';
 import { AmountSheet } from './amount-sheet';
@@ -9,7 +11,7 @@ import { usePurchaseEdit } from './use-purchase-edit';
 
 interface Paying {
   /** Marks it paid today, with Undo. An amount that is not known is asked for first. */
-  pay: (item: Item, instalment: Instalment) => void;
+  pay: (due: Due) => Promise<unknown>;
   /** To be rendered by the caller. */
   sheet: ReactElement | null;
 }
@@ -18,25 +20,23 @@ export function usePay(): Paying {
   const edit = usePurchaseEdit();
   const today = useToday();
   // Held here, since a list may hand its row to another item while the sheet is open.
-  const [asked, setAsked] = useState<{ item: Item; instalment: Instalment } | null>(null);
+  const [asked, setAsked] = useState<Due | null>(null);
 
-  function save(item: Item, instalment: Instalment) {
-    const { name } = item;
-    const { id, amount, addedToTotal } = instalment;
-    const payment = instalmentTitle(item.purchase!, instalment);
-    return edit(item, t`${payment} for “${name}” paid`, (purchase) =>
-      changeInstalment(purchase, id, { amount, addedToTotal, paidAt: today }),
+  function save({ bill, instalment }: Due, answered: Instalment = instalment) {
+    const { name } = bill;
+    const payment = instalmentTitle(bill.purchase, instalment);
+    return edit(bill, t`${payment} for “${name}” paid`, (purchase) =>
+      withPaid(purchase, instalment, answered, today),
     );
   }
 
   return {
-    pay: (item, instalment) =>
-      instalment.amount === null ? setAsked({ item, instalment }) : void attempt(save(item, instalment)),
+    pay: async (due) => (due.instalment.amount === null ? setAsked(due) : attempt(save(due))),
     sheet: asked && (
       <AmountSheet
-        purchase={asked.item.purchase!}
+        purchase={asked.bill.purchase}
         instalment={asked.instalment}
-        onSave={(instalment) => save(asked.item, instalment)}
+        onSave={(answered) => save(asked, answered)}
         onClose={() => setAsked(null)}
       />
     ),

@@ -1,22 +1,17 @@
-import type { Item, Purchase } from '@/domain/types';
-import { editItem } from '@/journal/edits';
+import type { Bill } from '@/domain/payments/bill';
+import type { Purchase } from '@/domain/types';
+import { editPurchase } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { announceUndo } from '../outcomes';
 
-/** Saves a change to an item's purchase, then says so and offers Undo. It rejects if nothing was saved. */
+/** Saves a change to a purchase as it is now, then says so and offers Undo. It rejects if nothing was saved. */
 export type PurchaseEdit = (
-  item: Item,
+  bill: Bill,
   done: string,
   edit: (purchase: Purchase) => Purchase,
 ) => Promise<void>;
 
 export function usePurchaseEdit(): PurchaseEdit {
   const journal = useJournal();
-  return async ({ id }, done, edit) => {
-    const write = editItem(journal, id, (item) => ({
-      ...item,
-      purchase: item.purchase && edit(item.purchase),
-    }));
-    announceUndo(done, await write);
-  };
+  return async (bill, done, edit) => announceUndo(done, await editPurchase(journal, bill, edit));
 }

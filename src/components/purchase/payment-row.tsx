@@ -1,12 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useReminderNote } from '../reminder-note';
+import { StyleSheet, View } from 'react-native';
 import { daysBetween, formatDay, isDay } from '@/domain/days';
 import { instalmentTitle, isAmount } from '@/domain/payments/instalments';
 import type { Day, Instalment, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
+import { useErrorMark } from '@/ui/error-scroll';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
@@ -32,20 +32,38 @@ interface Props {
   purchase: Purchase;
   instalment: Instalment;
   error?: string;
-  onTick: () => void;
+  /** Why it no longer counts, if it does not. */
+  stopped?: string;
+  reminder: string | null;
+  onTick: () => unknown;
   onOpen: () => void;
 }
 
-export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Props): ReactElement {
+export function PaymentRow({
+  purchase,
+  instalment,
+  error,
+  stopped,
+  reminder,
+  onTick,
+  onOpen,
+}: Props): ReactElement {
   const money = useMoney();
-  const reminder = useReminderNote()(instalment);
-  const date = describeDate(instalment, useToday());
+  const today = useToday();
+  const date = stopped ? { text: stopped } : describeDate(instalment, today);
+  const tone = stopped ? 'muted' : 'text';
   const payment = instalmentTitle(purchase, instalment);
   const { amount } = instalment;
   const isPaid = instalment.paidAt !== null;
   const when = error ?? (date.text || (reminder ? '' : t`No date yet`));
   return (
-    <Row gap="none" role="listitem" aria-label={payment}>
+    <View
+      ref={useErrorMark(error)}
+      collapsable={false}
+      role="listitem"
+      aria-label={payment}
+      style={styles.row}
+    >
       <Touchable
         role="checkbox"
         aria-checked={isPaid}
@@ -58,9 +76,13 @@ export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Prop
       <Touchable accessibilityHint={t`Opens this payment to edit it`} onPress={onOpen} style={styles.body}>
         <Column gap="none">
           <Row spread wrap style={styles.line}>
-            <Text variant="strong">{payment}</Text>
+            <Text variant="strong" tone={tone}>
+              {payment}
+            </Text>
             {isAmount(amount) ? (
-              <Text variant="strong">{money(amount)}</Text>
+              <Text variant="strong" tone={tone}>
+                {money(amount)}
+              </Text>
             ) : (
               <Text variant="small" tone="muted">{t`Not known yet`}</Text>
             )}
@@ -74,11 +96,12 @@ export function PaymentRow({ purchase, instalment, error, onTick, onOpen }: Prop
           </Text>
         </Column>
       </Touchable>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   // The circle lines up with the card's text, and its target reaches into the margin.
   tick: {
     width: TARGET,

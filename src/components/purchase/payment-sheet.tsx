@@ -6,6 +6,7 @@ import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { AmountHelp } from '../payments/amount-help';
 import { useReminderNote } from '../reminder-note';
+import { inThePast, paymentHappenings } from '@/domain/chronology';
 import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { instalmentTitle, isFee } from '@/domain/payments/instalments';
@@ -15,8 +16,6 @@ import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { SideBySide } from '@/ui/layout';
 import { SwitchRow } from '@/ui/toggles';
-
-const schema = schemaOf(INSTALMENT_FIELDS);
 
 const field = (name: keyof Instalment) => ({ name, field: INSTALMENT_FIELDS[name] });
 
@@ -48,15 +47,14 @@ function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean
 interface Props {
   purchase: Purchase;
   instalment: Instalment;
-  /** The verb on the button. */
-  action?: string;
-  onSave: (instalment: Instalment) => Promise<unknown>;
+  isSaved?: boolean;
+  onSave: (instalment: Instalment, before: Instalment) => Promise<unknown>;
   onRemove: () => void;
   onClose: () => void;
 }
 
 /** Adds or edits one payment. */
-export function PaymentSheet({ purchase, instalment, onRemove, ...sheet }: Props): ReactElement {
+export function PaymentSheet({ purchase, instalment, isSaved, onRemove, ...sheet }: Props): ReactElement {
   const isNew = !purchase.instalments.some(({ id }) => id === instalment.id);
   const { kind, remind, addedToTotal } = instalment;
   // A row that becomes another kind starts with that kind's switches on.
@@ -65,13 +63,19 @@ export function PaymentSheet({ purchase, instalment, onRemove, ...sheet }: Props
     remind: remind || !canRemind(kind),
     addedToTotal: addedToTotal || isNew || !isFee(kind),
   };
+  // In an editor the order date can still be corrected, so Save checks against it.
+  const ordered = isSaved ? purchase.orderDate : null;
+  const schema = schemaOf(INSTALMENT_FIELDS).test(
+    inThePast((row: Instalment) => paymentHappenings(row, ordered)),
+  );
   return (
     <FormSheet
       {...sheet}
+      action={isSaved ? undefined : t`Done`}
       title={isNew ? t`New payment` : instalmentTitle(purchase, instalment)}
       schema={schema}
       initial={initial}
-      onSave={(row) => sheet.onSave({ ...row, remind: row.remind && canRemind(row.kind) })}
+      onSave={(row) => sheet.onSave({ ...row, remind: row.remind && canRemind(row.kind) }, instalment)}
     >
       <PaymentFields purchase={purchase} isNew={isNew} />
       {!isNew && <Button kind="danger" icon={Trash} label={t`Remove payment`} onPress={onRemove} />}

@@ -5,15 +5,15 @@ import { FormField } from '../form/form-field';
 import { AmountSheet } from '../payments/amount-sheet';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { putRow, removeRow } from '@/domain/payments/plan';
-import type { Instalment, Item } from '@/domain/types';
+import type { Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { PaymentList } from './payment-list';
-import type { Planning } from './use-plan';
+import type { Planning, WithPurchase } from './use-plan';
 
 /** The payment rows in the editor. Nothing here is saved before the item is. */
 export function PlanFields({ plan, setPlan }: Planning): ReactElement {
   const today = useToday();
-  const errors = useFormState<Item>().errors.purchase?.instalments;
+  const errors = useFormState<WithPurchase>().errors.purchase?.instalments;
   const [asked, ask] = useState<Instalment | null>(null);
   const put = async (row: Instalment) => setPlan(putRow(plan, row));
 
@@ -27,8 +27,9 @@ export function PlanFields({ plan, setPlan }: Planning): ReactElement {
     <>
       <PaymentList
         purchase={plan.purchase}
-        action={t`Done`}
-        errorAt={(index) => (errors?.[index]?.amount ?? errors?.[index]?.dueDate)?.message}
+        errorAt={(index) =>
+          (errors?.[index]?.amount ?? errors?.[index]?.dueDate ?? errors?.[index]?.paidAt)?.message
+        }
         onTick={tick}
         onPut={put}
         onRemove={async ({ id }) => setPlan(removeRow(plan, id))}

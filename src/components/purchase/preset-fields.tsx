@@ -12,9 +12,9 @@ import {
   ownPriceRows,
   putRow,
   removeRow,
+  setFirstPayment,
 } from '@/domain/payments/plan';
-import { datedFrom, LAYAWAY_PAYMENTS, PRESET_LABELS, type Preset } from '@/domain/payments/presets';
-import type { Item } from '@/domain/types';
+import { LAYAWAY_PAYMENTS, PRESET_LABELS, type Preset } from '@/domain/payments/presets';
 import { useToday } from '@/state/today';
 import { IconButton } from '@/ui/button';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
@@ -23,7 +23,7 @@ import { DateField } from '@/ui/date-field';
 import { Labelled } from '@/ui/labelled';
 import { Row, SideBySide } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import type { Planning } from './use-plan';
+import type { Planning, WithPurchase } from './use-plan';
 
 const confirmDropping = (count: number) =>
   confirm({
@@ -36,7 +36,7 @@ const confirmDropping = (count: number) =>
     destructive: true,
   });
 
-const useRowErrors = () => useFormState<Item>().errors.purchase?.instalments;
+const useRowErrors = () => useFormState<WithPurchase>().errors.purchase?.instalments;
 
 function PreorderFields({ plan, setPlan }: Planning): ReactElement {
   const errors = useRowErrors();
@@ -104,7 +104,7 @@ function LayawayFields({ plan, setPlan }: Planning): ReactElement {
         label={t`First payment`}
         error={errors?.[0]?.dueDate?.message}
         value={rows[0]?.dueDate ?? null}
-        onChange={(first) => setPlan({ ...plan, purchase: datedFrom(plan.purchase, first, today) })}
+        onChange={(first) => setPlan(setFirstPayment(plan, first, today))}
       />
     </SideBySide>
   );

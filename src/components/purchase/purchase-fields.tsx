@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
-import { AmountField } from '../form/amount-field';
 import { FormField } from '../form/form-field';
 import { earlierStore } from '../form/suggestions';
 import { PURCHASE_FIELDS } from '@/domain/fields';
-import { setOrderDate } from '@/domain/payments/plan';
-import type { Purchase } from '@/domain/types';
+import { addedBy } from '@/domain/payments/instalments';
+import { setDelivery, setOrderDate } from '@/domain/payments/plan';
+import type { Day, PastDay, Purchase } from '@/domain/types';
+import { useMoney } from '@/state/snapshot';
+import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { DateField } from '@/ui/date-field';
 import { Row, SideBySide } from '@/ui/layout';
 import { PlanFields } from './plan-fields';
 import { PresetFields } from './preset-fields';
@@ -53,33 +53,30 @@ function OrderNotes({ purchase }: { purchase: Purchase }): ReactElement {
 
 export function PurchaseFields(): ReactElement | null {
   const planning = usePlan();
+  const today = useToday();
+  const money = useMoney();
   if (!planning) return null;
-  const { plan, setPlan } = planning;
+  const { plan, setPlan, setPrice } = planning;
   const { purchase } = plan;
   const isCancelled = purchase.cancelledAt !== null;
+  const added = addedBy(purchase.instalments);
+  const fees = money(added);
   return (
     <>
       <SideBySide>
         <FormField {...field('store')} earlier={earlierStore} />
         {!isCancelled && (
-          <Controller
-            name="purchase.totalPrice"
-            render={({ field: { ref }, fieldState }) => (
-              <AmountField
-                ref={ref}
-                label={PURCHASE_FIELDS.totalPrice.label()}
-                error={fieldState.error?.message}
-                value={purchase.totalPrice}
-                onChange={(totalPrice) => setPlan({ ...plan, purchase: { ...purchase, totalPrice } })}
-              />
-            )}
+          <FormField
+            {...field('totalPrice')}
+            hint={added > 0 ? t`Includes ${fees} of fees` : undefined}
+            onChange={setPrice}
           />
         )}
       </SideBySide>
       {isCancelled ? (
         <Banner
           title={t`This order is cancelled.`}
-          detail={t`Change its refund, or reopen it, on the item’s page.`}
+          detail={t`Change its refund, or reopen it, on its page.`}
         />
       ) : (
         <>
@@ -88,21 +85,19 @@ export function PurchaseFields(): ReactElement | null {
         </>
       )}
       <SideBySide>
-        <Controller
-          name="purchase.orderDate"
-          render={({ field: { ref }, fieldState }) => (
-            <DateField
-              ref={ref}
-              label={PURCHASE_FIELDS.orderDate.label()}
-              error={fieldState.error?.message}
-              value={purchase.orderDate}
-              onChange={(orderDate) => setPlan(setOrderDate(plan, orderDate))}
-            />
-          )}
+        <FormField
+          {...field('orderDate')}
+          onChange={(day: Day | null) => setPlan(setOrderDate(plan, day, today))}
         />
         {!isCancelled && <FormField {...field('expectedDelivery')} />}
       </SideBySide>
-      {!isCancelled && <FormField {...field('deliveredAt')} undated={t`Delivered, date unknown`} />}
+      {!isCancelled && (
+        <FormField
+          {...field('deliveredAt')}
+          undated={t`Delivered, date unknown`}
+          onChange={(day: PastDay | null) => setPlan(setDelivery(plan, day))}
+        />
+      )}
       <OrderNotes purchase={purchase} />
     </>
   );

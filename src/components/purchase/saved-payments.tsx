@@ -1,26 +1,24 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { isStopped, type Bill } from '@/domain/payments/bill';
+import { changeInstalment, instalmentTitle, withoutInstalment } from '@/domain/payments/instalments';
+import { withEdited } from '@/domain/payments/row-edits';
+import type { Instalment } from '@/domain/types';
 import { attempt } from '../outcomes';
 import { usePay } from '../payments/use-pay';
 import { usePurchaseEdit } from '../payments/use-purchase-edit';
-import {
-  changeInstalment,
-  instalmentTitle,
-  withInstalment,
-  withoutInstalment,
-} from '@/domain/payments/instalments';
-import type { Instalment, Item, Purchase } from '@/domain/types';
 import { PaymentList } from './payment-list';
 
-/** The payment rows on Item Detail. Each change is saved at once, with Undo. */
-export function SavedPayments({ item, purchase }: { item: Item; purchase: Purchase }): ReactElement {
+/** The payment rows of a saved purchase. Each change is saved at once, with Undo. */
+export function SavedPayments({ bill, more }: { bill: Bill; more?: ReactNode }): ReactElement {
   const edit = usePurchaseEdit();
   const { pay, sheet } = usePay();
+  const { purchase } = bill;
 
   function untick(row: Instalment) {
     const payment = instalmentTitle(purchase, row);
-    void attempt(
-      edit(item, t`${payment} marked as not paid`, (latest) =>
+    return attempt(
+      edit(bill, t`${payment} marked as not paid`, (latest) =>
         changeInstalment(latest, row.id, { paidAt: null }),
       ),
     );
@@ -30,9 +28,14 @@ export function SavedPayments({ item, purchase }: { item: Item; purchase: Purcha
     <>
       <PaymentList
         purchase={purchase}
-        onTick={(row) => (row.paidAt === null ? pay(item, row) : untick(row))}
-        onPut={(row) => edit(item, t`Payment saved`, (latest) => withInstalment(latest, row))}
-        onRemove={({ id }) => edit(item, t`Payment removed`, (latest) => withoutInstalment(latest, id))}
+        isSaved
+        stopped={
+          !isStopped(bill) ? undefined : purchase.cancelledAt ? t`No longer due` : t`The buyer pays it`
+        }
+        more={more}
+        onTick={(instalment) => (instalment.paidAt === null ? pay({ bill, instalment }) : untick(instalment))}
+        onPut={(row, before) => edit(bill, t`Payment saved`, (latest) => withEdited(latest, before, row))}
+        onRemove={({ id }) => edit(bill, t`Payment removed`, (latest) => withoutInstalment(latest, id))}
       />
       {sheet}
     </>

@@ -1,33 +1,54 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { smallestUnit } from '@/domain/money';
-import { balanced, guideFor, type Plan } from '@/domain/payments/plan';
-import type { Item, Purchase } from '@/domain/types';
+import { withPrice } from '@/domain/payments/instalments';
+import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
+import type { Cents, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+
+/** The values of any form that holds a purchase. */
+export interface WithPurchase {
+  /** The guide stands among the values, so that a draft keeps it. A save leaves it out. */
+  purchase: (Purchase & { guide?: Guide }) | null;
+}
 
 export interface Planning {
   plan: Plan;
   setPlan: (plan: Plan) => void;
+  setPrice: (totalPrice: Cents | null) => void;
 }
 
 /** The editor's purchase with its preset. Null for the moment between the module's removal and its card's. */
 export function usePlan(): Planning | null {
-  const { getValues, setValue, trigger, formState } = useFormContext<Item>();
+  const { setValue, trigger, formState } = useFormContext<WithPurchase>();
   const { isSubmitted } = formState;
-  const purchase = useWatch<Item, 'purchase'>({ name: 'purchase' });
+  const values = useWatch<WithPurchase, 'purchase'>({ name: 'purchase' });
   const unit = smallestUnit(useCurrency());
-  const [guide, setGuide] = useState(() => guideFor(getValues('purchase')!));
-  if (!purchase) return null;
+  const today = useToday();
+  // A price is typed digit by digit, and only the last is the correction.
+  const typedOver = useRef<Pick<Purchase, 'totalPrice' | 'instalments'>>(null);
+  if (!values) return null;
+  const { guide = guideFor(values, today), ...purchase } = values;
 
-  function setPlan(plan: Plan) {
+  function show(plan: Plan) {
     const { purchase: next, ...nextGuide } = balanced(plan, unit);
-    setGuide(nextGuide);
+    setValue('purchase.guide', nextGuide);
     for (const key of Object.keys(next) as (keyof Purchase)[]) {
-      if (!Object.is(next[key], purchase![key]))
-        setValue(`purchase.${key}`, next[key], { shouldDirty: true });
+      if (!Object.is(next[key], purchase[key])) setValue(`purchase.${key}`, next[key], { shouldDirty: true });
     }
-    if (isSubmitted) void trigger('purchase');
+    if (isSubmitted) void trigger();
   }
 
-  return { plan: { ...guide, purchase }, setPlan };
+  return {
+    plan: { ...guide, purchase },
+    setPlan(plan) {
+      typedOver.current = null;
+      show(plan);
+    },
+    setPrice(totalPrice) {
+      typedOver.current ??= { totalPrice: purchase.totalPrice, instalments: purchase.instalments };
+      show({ ...guide, purchase: withPrice({ ...purchase, ...typedOver.current }, totalPrice) });
+    },
+  };
 }

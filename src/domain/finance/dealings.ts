@@ -1,5 +1,6 @@
 import { groupKey } from '../filter';
 import { sumOf } from '../money';
+import { billOf, spentOn } from '../payments/bill';
 import { makeupWait, purchaseWait } from '../status';
 import { byPopularity } from '../text';
 import type { Cents, Day, Item } from '../types';
@@ -19,11 +20,12 @@ export type Trade = 'store' | 'artist';
 
 const DEALINGS: Record<Trade, (item: Item, today: Day) => Dealing[]> = {
   store(item, today) {
-    const { purchase } = item;
-    if (!purchase) return [];
-    const { totalPrice } = purchase;
+    const bill = billOf(item);
+    if (!bill) return [];
+    const { purchase } = bill;
+    const spent = spentOn(bill);
     const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
-    return [{ item, name: purchase.store, amount: totalPrice ?? 0, isPriced: totalPrice !== null, wait }];
+    return [{ item, name: purchase.store, amount: spent ?? 0, isPriced: spent !== null, wait }];
   },
   artist: (item, today) =>
     item.makeup.map((session) => ({

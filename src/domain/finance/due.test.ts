@@ -25,7 +25,7 @@ test('the four groups sum to Outstanding', () => {
 
 test('payments stand by date, then by name, and those with no date last', () => {
   const dues = duesOf([owing('Wig', null, '2027-04-01', '2027-03-12'), owing('Body', '2027-04-01')]);
-  expect(dues.map(({ item, instalment }) => `${item.name} ${instalment.dueDate}`)).toEqual([
+  expect(dues.map(({ bill, instalment }) => `${bill.name} ${instalment.dueDate}`)).toEqual([
     'Wig 2027-03-12',
     'Body 2027-04-01',
     'Wig 2027-04-01',

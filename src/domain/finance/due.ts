@@ -1,15 +1,15 @@
 import { daysAfter } from '../days';
 import { memoize } from '../memoize';
 import { sumOf } from '../money';
-import { unpaidOf } from '../status';
+import { openPaymentsOf, type Bill } from '../payments/bill';
 import { compareText } from '../text';
 import type { Cents, Day, Instalment, Item } from '../types';
-import { isCounted } from './figures';
+import { billsOf } from './figures';
 import { compareDays, isIn, type Period } from './periods';
 
 /** A payment that is still to be made. */
 export interface Due {
-  item: Item;
+  bill: Bill;
   instalment: Instalment;
 }
 
@@ -20,12 +20,11 @@ const UPCOMING_DAYS = 60;
 
 /** The soonest first, and those with no date last. */
 export const duesOf: (items: readonly Item[]) => readonly Due[] = memoize((items) =>
-  items
-    .filter(isCounted)
-    .flatMap((item) => unpaidOf(item).map((instalment) => ({ item, instalment })))
+  billsOf(items)
+    .flatMap((bill) => openPaymentsOf(bill).map((instalment) => ({ bill, instalment })))
     .sort(
       (a, b) =>
-        compareDays(a.instalment.dueDate, b.instalment.dueDate) || compareText(a.item.name, b.item.name),
+        compareDays(a.instalment.dueDate, b.instalment.dueDate) || compareText(a.bill.name, b.bill.name),
     ),
 );
 

@@ -1,6 +1,16 @@
+import { memoize } from '../memoize';
+import { sumOf } from '../money';
+import {
+  billOf,
+  isCostKnown,
+  isStopped,
+  netPaidOn,
+  openPaymentsOf,
+  spentOn,
+  type Bill,
+} from '../payments/bill';
 import { shelfOf } from '../shelves';
-import { paidOn, settledOn } from '../status';
-import type { Cents, Item, MakeupSession, Purchase } from '../types';
+import type { Cents, Item, MakeupSession } from '../types';
 
 /**
  * The five figures, and the lines that make them reconcile:
@@ -35,24 +45,31 @@ export function isCounted(item: Item): boolean {
   return shelf === 'collection' || shelf === 'cancelled';
 }
 
+export const billsOf: (items: readonly Item[]) => readonly Bill[] = memoize((items) =>
+  items.filter(isCounted).flatMap((item) => billOf(item) ?? []),
+);
+
 function addCost(figures: Figures, cost: Cents | null): void {
   if (cost === null) figures.unknownCosts += 1;
   else figures.spent += cost;
 }
 
-function addPurchase(figures: Figures, purchase: Purchase): void {
-  addCost(figures, purchase.totalPrice);
-  let outstanding = 0;
-  for (const { amount, paidAt } of purchase.instalments) {
-    // A payment that is unknown because the price is, is the same gap and not a second one.
-    if (amount === null && purchase.totalPrice !== null) figures.unknownCosts += 1;
-    if (paidAt === null) outstanding += amount ?? 0;
-  }
-  const paid = paidOn(purchase);
-  const settled = settledOn(purchase);
-  const uncovered = (purchase.totalPrice ?? 0) - settled - outstanding;
-  figures.paid += paid;
-  figures.markedPaid += settled - paid;
+function unknownAmountsOf(bill: Bill): number {
+  const { totalPrice, instalments } = bill.purchase;
+  // A payment that is unknown because the price is, is the same gap and not a second one.
+  if (isStopped(bill) || totalPrice === null) return isCostKnown(bill) ? 0 : 1;
+  return instalments.filter(({ amount }) => amount === null).length;
+}
+
+function addBill(figures: Figures, bill: Bill): void {
+  const spent = spentOn(bill) ?? 0;
+  const paid = netPaidOn(bill.purchase);
+  const outstanding = sumOf(openPaymentsOf(bill), ({ amount }) => amount);
+  const uncovered = spent - paid - outstanding;
+  const isByHand = bill.purchase.instalments.length === 0 && !isStopped(bill);
+  figures.spent += spent;
+  figures.unknownCosts += unknownAmountsOf(bill);
+  figures[isByHand ? 'markedPaid' : 'paid'] += paid;
   figures.outstanding += outstanding;
   figures[uncovered > 0 ? 'notScheduled' : 'aboveTotal'] += Math.abs(uncovered);
 }
@@ -81,8 +98,9 @@ export function totalsOf(items: readonly Item[]): Figures {
   };
   for (const item of items) {
     if (!isCounted(item)) continue;
-    const { purchase, makeup, creation, sale } = item;
-    if (purchase) addPurchase(figures, purchase);
+    const { makeup, creation, sale } = item;
+    const bill = billOf(item);
+    if (bill) addBill(figures, bill);
     for (const session of makeup) addMakeup(figures, session);
     if (creation) {
       addCost(figures, creation.materialsCost);

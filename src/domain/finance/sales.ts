@@ -1,3 +1,4 @@
+import { billOf, isCostKnown } from '../payments/bill';
 import { compareText } from '../text';
 import type { Cents, Item } from '../types';
 import { figuresOf, isCounted } from './figures';
@@ -11,6 +12,19 @@ export interface SoldItem {
   profit: Cents | null;
 }
 
+/** With neither a purchase nor a creation, nothing says what the item itself cost. */
+function areCostsKnown(item: Item): boolean {
+  const { creation, makeup } = item;
+  const bill = billOf(item);
+  const others = [...makeup.map(({ fee }) => fee), creation?.materialsCost];
+  return (bill ? isCostKnown(bill) : creation !== null) && !others.includes(null);
+}
+
+export function soldItemOf(item: Item): SoldItem {
+  const { income, spent, net } = figuresOf(item);
+  return { item, income, spent, profit: item.sale!.price !== null && areCostsKnown(item) ? net : null };
+}
+
 const soldOn = (item: Item) => item.sale?.soldAt ?? '';
 
 /** The latest sale first. */
@@ -18,7 +32,4 @@ export const soldItemsOf = (items: readonly Item[]): SoldItem[] =>
   items
     .filter((item) => item.sale && isCounted(item))
     .sort((a, b) => compareDays(soldOn(b), soldOn(a)) || compareText(a.name, b.name))
-    .map((item) => {
-      const { income, spent, net, unknownCosts } = figuresOf(item);
-      return { item, income, spent, profit: item.sale!.price === null || unknownCosts > 0 ? null : net };
-    });
+    .map(soldItemOf);

@@ -1,5 +1,6 @@
 import { monthsAfter } from '../days';
 import { memoize } from '../memoize';
+import { billOf, spentOn } from '../payments/bill';
 import type { Category, Cents, Day, Item } from '../types';
 import { isCounted } from './figures';
 import { monthOf, monthsFrom, UNDATED, yearOf, type Period } from './periods';
@@ -21,8 +22,9 @@ export const costsOf: (items: readonly Item[]) => readonly Cost[] = memoize((ite
     if (amount) costs.push({ item, amount, day });
   };
   for (const item of items.filter(isCounted)) {
-    const { purchase, makeup, creation } = item;
-    if (purchase) add(item, purchase.totalPrice, purchase.orderDate);
+    const { makeup, creation } = item;
+    const bill = billOf(item);
+    if (bill) add(item, spentOn(bill), bill.purchase.orderDate);
     for (const { fee, sentAt } of makeup) add(item, fee, sentAt);
     if (creation) add(item, creation.materialsCost, creation.startedAt);
   }

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { isDay, UNKNOWN_DAY } from '../days';
 import { INSTALMENT_KIND_LABELS } from '../labels';
 import { sumOf } from '../money';
+import { newInstalment } from '../records';
 import {
   INSTALMENT_KINDS,
   type Cents,
@@ -13,8 +15,24 @@ import {
 /** Fees come on top of the price. Deposits and finals are parts of it. */
 export const isFee = (kind: InstalmentKind): boolean => kind === 'shipping' || kind === 'other';
 
-export const priceRowsOf = ({ instalments }: Purchase): Instalment[] =>
-  instalments.filter(({ kind }) => !isFee(kind));
+export const byKind = (a: Instalment, b: Instalment): number =>
+  INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind);
+
+/** What was paid on an unknown day comes first, and what has no day yet last. */
+function placeInTime({ dueDate, paidAt }: Instalment): string {
+  const day = dueDate ?? paidAt;
+  return day === UNKNOWN_DAY ? '0' : day !== null && isDay(day) ? day : '9';
+}
+
+/** The rows as they are shown and numbered: by kind, then by date. */
+export const paymentsOf = ({ instalments }: Purchase): Instalment[] =>
+  [...instalments].sort((a, b) => byKind(a, b) || placeInTime(a).localeCompare(placeInTime(b)));
+
+export const priceRowsOf = (purchase: Purchase): Instalment[] =>
+  paymentsOf(purchase).filter(({ kind }) => !isFee(kind));
+
+export const isShippingToBeQuoted = ({ kind, amount, paidAt }: Instalment): boolean =>
+  kind === 'shipping' && amount === null && paidAt === null;
 
 /** In a form, an amount that cannot be read yet is NaN. */
 export const isAmount = (amount: Cents | null): amount is Cents => Number.isFinite(amount);
@@ -26,9 +44,9 @@ export const isFullPayment = (purchase: Purchase, { kind, paidAt, dueDate }: Ins
 export function instalmentTitle(purchase: Purchase, instalment: Instalment): string {
   if (isFullPayment(purchase, instalment)) return t`Full payment`;
   const rows = priceRowsOf(purchase);
-  const isOneOfMany = instalment.kind === 'final' && rows.filter(({ kind }) => kind === 'final').length > 1;
-  if (!isOneOfMany) return INSTALMENT_KIND_LABELS[instalment.kind]();
   const number = rows.findIndex(({ id }) => id === instalment.id) + 1;
+  const isOneOfMany = instalment.kind === 'final' && rows.filter(({ kind }) => kind === 'final').length > 1;
+  if (!isOneOfMany || number === 0) return INSTALMENT_KIND_LABELS[instalment.kind]();
   const count = rows.length;
   return t`Payment ${number} of ${count}`;
 }
@@ -47,16 +65,39 @@ function withRows(purchase: Purchase, instalments: Instalment[]): Purchase {
   };
 }
 
-export const byKind = (a: Instalment, b: Instalment): number =>
-  INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind);
+/** What was marked paid by hand, as the row that stands for it beside `first`, unless `first` is that payment. */
+function paidByHand({ manualStatus, totalPrice }: Purchase, first: Instalment): Instalment[] {
+  const isPart = first.paidAt !== null && !isFee(first.kind);
+  const paidAt = UNKNOWN_DAY;
+  if (manualStatus === 'deposit_paid')
+    return first.kind === 'deposit' && isPart ? [] : [newInstalment('deposit', { paidAt })];
+  if (manualStatus !== 'paid') return [];
+  if (!isAmount(totalPrice)) return isPart ? [] : [newInstalment('final', { paidAt, followsPrice: true })];
+  const amount = totalPrice - (isPart ? (first.amount ?? totalPrice) : 0);
+  return amount > 0 ? [newInstalment('final', { amount, paidAt })] : [];
+}
+
+/** A new shipping fee fills the row that was waiting for it. */
+function inItsRow({ instalments }: Purchase, instalment: Instalment): Instalment {
+  const isNew = instalment.kind === 'shipping' && !instalments.some(({ id }) => id === instalment.id);
+  const blank = isNew && instalments.find(isShippingToBeQuoted);
+  return blank ? { ...instalment, id: blank.id, dueDate: instalment.dueDate ?? blank.dueDate } : instalment;
+}
 
 /** Adds the instalment, or replaces the one with its id. */
 export function withInstalment(purchase: Purchase, instalment: Instalment): Purchase {
+  const { instalments, totalPrice } = purchase;
+  const row = { ...inItsRow(purchase, instalment) };
+  const earlier = instalments.find(({ id }) => id === row.id);
   // A total that is entered later is all-in, so a fee that is known before it never raised it.
-  const canRaise = isFee(instalment.kind) && (isAmount(purchase.totalPrice) || instalment.amount === null);
-  const row = { ...instalment, addedToTotal: instalment.addedToTotal && canRaise };
-  const rows = purchase.instalments.map((other) => (other.id === row.id ? row : other));
-  return withRows(purchase, (rows.includes(row) ? rows : [...rows, row]).sort(byKind));
+  row.addedToTotal &&= isFee(row.kind) && (isAmount(totalPrice) || row.amount === null);
+  row.followsPrice &&= row.kind === 'final' && row.amount === earlier?.amount;
+  if (instalments.length === 0)
+    return withRows({ ...purchase, manualStatus: null }, [...paidByHand(purchase, row), row].sort(byKind));
+  const rows = earlier
+    ? instalments.map((other) => (other === earlier ? row : other))
+    : [...instalments, row];
+  return withRows(purchase, rows.sort(byKind));
 }
 
 export const withoutInstalment = (purchase: Purchase, id: Id): Purchase =>
@@ -81,10 +122,33 @@ export function remainderOf(purchase: Purchase): Cents | null {
   return isSure ? Math.max(0, unplanned) : null;
 }
 
+/** The total as the collector corrects it. Of the payments, only a preset's single one follows. */
+export function withPrice(purchase: Purchase, totalPrice: Cents | null): Purchase {
+  const before = purchase.totalPrice;
+  if (totalPrice === before) return purchase;
+  const fees = addedBy(purchase.instalments);
+  // Typed back to the bare price, or below the fees, the total no longer has them on top to give back.
+  const keepsFees =
+    isAmount(totalPrice) && isAmount(before) && totalPrice !== before - fees && totalPrice >= fees;
+  const instalments = purchase.instalments.map((row) =>
+    row.addedToTotal && row.amount && !keepsFees ? { ...row, addedToTotal: false } : row,
+  );
+  const priced = { ...purchase, totalPrice, instalments };
+  const [only, ...more] = priceRowsOf(priced);
+  if (!only?.followsPrice || more.length > 0) return priced;
+  const amount =
+    isAmount(totalPrice) && isAmount(before) && isAmount(only.amount)
+      ? Math.max(0, only.amount + (totalPrice - addedBy(instalments)) - (before - fees))
+      : remainderOf({ ...priced, instalments: instalments.filter((row) => row !== only) });
+  return { ...priced, instalments: instalments.map((row) => (row === only ? { ...row, amount } : row)) };
+}
+
 /** The kind of payment that is most likely to be added next. */
 export function nextKindOf(purchase: Purchase): InstalmentKind {
   const has = (kind: InstalmentKind) => purchase.instalments.some((row) => row.kind === kind);
-  if (priceRowsOf(purchase).length === 0) return 'deposit';
+  const byHand = purchase.instalments.length === 0 && purchase.manualStatus;
+  if (byHand === 'paid') return 'shipping';
+  if (priceRowsOf(purchase).length === 0) return byHand === 'deposit_paid' ? 'final' : 'deposit';
   if (remainderOf(purchase) ?? !has('final')) return 'final';
-  return has('shipping') ? 'other' : 'shipping';
+  return has('shipping') && !purchase.instalments.some(isShippingToBeQuoted) ? 'other' : 'shipping';
 }

@@ -4,9 +4,10 @@ import { UNKNOWN_DAY } from '../days';
 import { smallestUnit, sumOf } from '../money';
 import { newInstalment, newItem, newPurchase } from '../records';
 import { itemSchema } from '../schemas';
-import { paidOn, paymentStatusOf, statusOf } from '../status';
+import { paymentStatusOf, statusOf } from '../status';
 import { INSTALMENT_KINDS, type Purchase } from '../types';
-import { instalmentTitle, isFee } from './instalments';
+import { paidOn } from './bill';
+import { instalmentTitle, isFee, withPrice } from './instalments';
 import {
   balanced,
   choosePreset,
@@ -16,6 +17,8 @@ import {
   ownPriceRows,
   putRow,
   removeRow,
+  setDelivery,
+  setFirstPayment,
   setOrderDate,
   type Plan,
 } from './plan';
@@ -27,7 +30,10 @@ const PRESETS = Object.keys(PRESET_LABELS) as Preset[];
 type Step = (plan: Plan) => Plan;
 
 function edit(steps: Step[], { unit = 1, purchase = newPurchase({ orderDate: TODAY }) } = {}) {
-  return steps.reduce<Plan>((plan, step) => balanced(step(plan), unit), { ...guideFor(purchase), purchase });
+  return steps.reduce<Plan>((plan, step) => balanced(step(plan), unit), {
+    ...guideFor(purchase, TODAY),
+    purchase,
+  });
 }
 
 const preset =
@@ -36,7 +42,7 @@ const preset =
     choosePreset(plan, name, TODAY);
 const price =
   (totalPrice: number | null): Step =>
-  (plan) => ({ ...plan, purchase: { ...plan.purchase, totalPrice } });
+  (plan) => ({ ...plan, purchase: withPrice(plan.purchase, totalPrice) });
 const amountAt =
   (index: number, amount: number): Step =>
   (plan) =>
@@ -55,13 +61,17 @@ test('"Already have it" is paid and delivered, on no invented day', () => {
     instalments: [{ amount: 80_00, paidAt: UNKNOWN_DAY }],
   });
   expect(statusOf(newItem({ purchase }))).toBe('owned');
-  expect(edit([(plan) => setOrderDate(plan, '2021-05-01'), preset('owned')]).purchase.orderDate).toBe(
+  expect(edit([(plan) => setOrderDate(plan, '2021-05-01', TODAY), preset('owned')]).purchase.orderDate).toBe(
     '2021-05-01',
   );
 });
 
 test('"Paid in full" is a real payment, which moves with the order date', () => {
-  const { purchase } = edit([preset('paidInFull'), price(80_00), (plan) => setOrderDate(plan, '2026-12-24')]);
+  const { purchase } = edit([
+    preset('paidInFull'),
+    price(80_00),
+    (plan) => setOrderDate(plan, '2026-12-24', TODAY),
+  ]);
   expect(paidOn(purchase)).toBe(80_00);
   expect(purchase).toMatchObject({ deliveredAt: null, instalments: [{ paidAt: '2026-12-24' }] });
 });
@@ -95,6 +105,48 @@ test('a layaway counts months from its first date, and the first payment takes t
     ['Payment 3 of 3', 166_66, '2027-03-31', null, true],
   ]);
   expect(paidOn(datedFrom(purchase, '2027-02-01', TODAY))).toBe(0);
+});
+
+const dueDates = ({ purchase }: Plan) => purchase.instalments.map(({ dueDate }) => dueDate);
+
+test('a layaway and its order date move together, and a first payment to come reminds', () => {
+  const backDated = edit([preset('layaway'), (plan) => setOrderDate(plan, '2026-12-05', TODAY)]);
+  expect(dueDates(backDated)).toEqual(['2026-12-05', '2027-01-05', '2027-02-05']);
+  const from =
+    (first: string): Step =>
+    (plan) =>
+      setFirstPayment(plan, first, TODAY);
+  expect(edit([preset('layaway'), from('2027-01-02')]).purchase.orderDate).toBe('2027-01-02');
+  const { purchase } = edit([preset('layaway'), from('2027-01-02'), from('2027-02-10')]);
+  expect(purchase).toMatchObject({
+    orderDate: TODAY,
+    instalments: [{ kind: 'final', remind: true, paidAt: null }, {}, {}],
+  });
+  expect(instalmentTitle(purchase, purchase.instalments[0]!)).toBe('Payment 1 of 3');
+});
+
+test('one more layaway payment comes after the last, also where one was removed', () => {
+  const dropSecond: Step = (plan) => removeRow(plan, plan.purchase.instalments[1]!.id);
+  expect(dueDates(edit([preset('layaway'), dropSecond, lengthenLayaway]))).toEqual([
+    TODAY,
+    '2027-03-31',
+    '2027-04-30',
+  ]);
+});
+
+test('once a payment is ticked, a new total moves only the open ones', () => {
+  const tick: Step = (plan) => putRow(plan, { ...plan.purchase.instalments[1]!, paidAt: TODAY });
+  expect(amounts(edit([price(300_00), preset('layaway'), tick, price(360_00)]))).toEqual([
+    100_00, 100_00, 160_00,
+  ]);
+});
+
+test('a preorder with a blank deposit has its deposit paid, and its blank shipping row goes with a delivery', () => {
+  const plan = edit([price(300_00), preset('preorder')]);
+  expect(paymentStatusOf(plan.purchase)).toBe('deposit_paid');
+  const delivered = setDelivery(plan, TODAY);
+  expect(delivered.purchase.instalments.map(({ kind }) => kind)).toEqual(['deposit', 'final']);
+  expect(setDelivery(delivered, null).purchase).toEqual(plan.purchase);
 });
 
 test('an amount that was typed stays, and the other payments share the rest', () => {
@@ -140,7 +192,7 @@ test('any edits give a valid item, and a preset drops only rows that it can name
     fc.option(anyDay).map(
       (day): Step =>
         (plan) =>
-          setOrderDate(plan, day),
+          setOrderDate(plan, day, TODAY),
     ),
     fc.constant(lengthenLayaway),
     fc.constant<Step>((plan) => removeRow(plan, plan.purchase.instalments[0]?.id ?? '')),

@@ -44,13 +44,18 @@ export function sharePrice(purchase: Purchase, ids: readonly Id[], unit: Cents):
 export const layawayDate = (first: Day | null, index: number): Day | null =>
   first !== null && isDay(first) ? monthsAfter(first, index) : null;
 
-/** Dates the deposit and finals month by month. The deposit is paid unless its day is still to come. */
+/**
+ * Dates the price's rows month by month. The first is a paid deposit, unless its day is still to come:
+ * then it is a payment like the others, since a deposit never reminds.
+ */
 export function datedFrom(purchase: Purchase, first: Day | null, today: Day): Purchase {
   const rows = priceRowsOf(purchase);
   const start = layawayDate(first, 0);
   function dated(row: Instalment, index: number): Instalment {
     if (index > 0) return { ...row, dueDate: layawayDate(first, index) };
-    return { ...row, dueDate: first, paidAt: start !== null && start <= today ? start : null };
+    const isToCome = start !== null && start > today;
+    const kind = isToCome ? 'final' : 'deposit';
+    return { ...row, kind, remind: isToCome, dueDate: first, paidAt: isToCome ? null : start };
   }
   return {
     ...purchase,
@@ -58,7 +63,7 @@ export function datedFrom(purchase: Purchase, first: Day | null, today: Day): Pu
   };
 }
 
-/** The purchase with a preset's deposit and finals, their amounts still open, in place of its own. Fees stay. */
+/** The purchase with a preset's deposit and finals in place of its own. Fees stay. */
 export function withPreset(purchase: Purchase, preset: Preset, today: Day): Purchase {
   const { orderDate, deliveredAt } = purchase;
   const fees = purchase.instalments.filter(({ kind }) => isFee(kind));
@@ -68,19 +73,23 @@ export function withPreset(purchase: Purchase, preset: Preset, today: Day): Purc
     manualStatus: null,
     instalments: [...rows, ...fees],
   });
+  const inFull = (day: PastDay) => {
+    const amount = remainderOf({ ...purchase, instalments: fees });
+    return paying(newInstalment('final', { amount, paidAt: day, followsPrice: true }));
+  };
   switch (preset) {
     case 'owned':
       return {
-        ...paying(newInstalment('final', { paidAt: UNKNOWN_DAY })),
+        ...inFull(UNKNOWN_DAY),
         // Today is only the editor's guess, and an old item was not bought this month.
         orderDate: orderDate === today ? null : orderDate,
         deliveredAt: deliveredAt ?? UNKNOWN_DAY,
       };
     case 'paidInFull':
-      return paying(newInstalment('final', { paidAt }));
+      return inFull(paidAt);
     case 'preorder': {
-      const hasShipping = fees.some(({ kind }) => kind === 'shipping');
-      const shipping = hasShipping ? [] : [newInstalment('shipping', { addedToTotal: true })];
+      const isShipped = deliveredAt !== null || fees.some(({ kind }) => kind === 'shipping');
+      const shipping = isShipped ? [] : [newInstalment('shipping', { addedToTotal: true })];
       return paying(newInstalment('deposit', { paidAt }), newInstalment('final'), ...shipping);
     }
     case 'layaway': {

@@ -8,7 +8,7 @@ import type { Cents } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 
-export const keyOfDue = ({ item, instalment }: Due): string => `${item.id}.${instalment.id}`;
+export const keyOfDue = ({ bill, instalment }: Due): string => `${bill.id}.${instalment.id}`;
 
 export const countPayments = (count: number): string =>
   plural(count, { one: '# payment', other: '# payments' });
@@ -20,16 +20,16 @@ export function formatDues(dues: readonly Due[], money: (amount: Cents) => strin
   return isUnknown ? t`Not known yet` : money(amount);
 }
 
-export function DueRow({ item, instalment }: Due): ReactElement {
+export function DueRow({ bill, instalment }: Due): ReactElement {
   const money = useMoney();
   const today = useToday();
   const { dueDate } = instalment;
-  const title = instalmentTitle(item.purchase!, instalment);
+  const title = instalmentTitle(bill.purchase, instalment);
   return (
     <ItemRow
-      item={item}
+      item={bill.item}
       detail={dueDate ? `${title} · ${formatDay(dueDate, today)}` : title}
-      figure={formatDues([{ item, instalment }], money)}
+      figure={formatDues([{ bill, instalment }], money)}
     />
   );
 }

@@ -39,10 +39,38 @@ function Figure({ name, figures }: { name: keyof Figures; figures: Figures }): R
   );
 }
 
+/** From Total paid to Total spent, a line at a time. */
+function Sum({ figures, lines }: { figures: Figures; lines: (typeof LINES)[number][] }): ReactElement {
+  const styles = useStyles();
+  const money = useMoney();
+  const known = (sign: string, name: keyof Figures) => (
+    <Row spread wrap style={styles.known}>
+      <Text variant="small" tone="muted">
+        {FIGURE_LABELS[name]()}
+      </Text>
+      <Text variant="small" tone="muted">{`${sign}${money(figures[name])}`}</Text>
+    </Row>
+  );
+  return (
+    <Column gap="none" role="group" aria-label={t`How it adds up`} style={styles.sum}>
+      {known('', 'paid')}
+      {figures.outstanding > 0 && known('+ ', 'outstanding')}
+      {lines.map((line) => (
+        <AmountRow
+          key={line}
+          title={FIGURE_LABELS[line]()}
+          figure={`${line === 'aboveTotal' ? '−' : '+'} ${money(figures[line])}`}
+          onPress={() => openList('figure', line)}
+        />
+      ))}
+      {known('= ', 'spent')}
+    </Column>
+  );
+}
+
 /** The five figures, and whatever else it takes to get from Total paid and Outstanding to Total spent. */
 export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
   const styles = useStyles();
-  const money = useMoney();
   const lines = LINES.filter((line) => figures[line] > 0);
   const counts = COUNTS.filter((count) => figures[count] > 0);
   return (
@@ -58,19 +86,7 @@ export function SummaryCard({ figures }: { figures: Figures }): ReactElement {
       </Row>
       {lines.length + counts.length > 0 && (
         <Column gap="none" style={styles.lines}>
-          {lines.length > 0 && (
-            <Text variant="small" tone="muted" style={styles.rule}>
-              {t`Total spent is Total paid and Outstanding, with:`}
-            </Text>
-          )}
-          {lines.map((line) => (
-            <AmountRow
-              key={line}
-              title={FIGURE_LABELS[line]()}
-              figure={`${line === 'aboveTotal' ? '−' : '+'} ${money(figures[line])}`}
-              onPress={() => openList('figure', line)}
-            />
-          ))}
+          {lines.length > 0 && <Sum figures={figures} lines={lines} />}
           {counts.map((count) => (
             <AmountRow
               key={count}
@@ -90,5 +106,7 @@ const useStyles = makeStyles((palette) => ({
   // A long amount takes a line of its own rather than breaking in two.
   half: { minWidth: '47%' },
   lines: { marginBottom: -space.s, borderTopWidth: 1, borderColor: palette.line },
-  rule: { paddingTop: space.m },
+  sum: { paddingVertical: space.s },
+  // Its amount ends where those before a chevron do.
+  known: { paddingVertical: space.xs, paddingRight: 16 + space.xs },
 }));

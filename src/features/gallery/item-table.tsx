@@ -7,7 +7,7 @@ import { formatDay } from '@/domain/days';
 import { DETAILS_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { memoize } from '@/domain/memoize';
-import { settledOn } from '@/domain/status';
+import { billOf, netPaidOn, spentOn } from '@/domain/payments/bill';
 import type { Item } from '@/domain/types';
 import { useMoney, useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
@@ -76,7 +76,8 @@ export function TableRow(props: ItemLinkProps): ReactElement {
   const money = useMoney();
   const extras = useExtraColumns();
   const { item, selected, match } = props;
-  const { purchase } = item;
+  const bill = billOf(item);
+  const spent = bill && spentOn(bill);
   return (
     <ItemLink {...props} style={styles.row}>
       <Row wrap style={styles.what}>
@@ -100,11 +101,11 @@ export function TableRow(props: ItemLinkProps): ReactElement {
       </Row>
       <Row wrap gap="xs" style={styles.money}>
         <Text variant="small" style={styles.figure}>
-          {purchase ? money(settledOn(purchase)) : '–'}
+          {bill ? money(netPaidOn(bill.purchase)) : '–'}
         </Text>
-        {purchase && (
+        {bill && (
           <Text variant="small" tone="muted" style={styles.figure}>
-            / {purchase.totalPrice === null ? '?' : money(purchase.totalPrice)}
+            / {spent === null ? '?' : money(spent)}
           </Text>
         )}
       </Row>

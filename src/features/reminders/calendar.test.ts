@@ -1,5 +1,6 @@
+import { dayOf } from '@/domain/days';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
-import { planReminders } from '@/domain/reminders';
+import { remindedDates } from '@/domain/reminders';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { calendarOf } from './calendar';
 
@@ -8,7 +9,7 @@ const final = newInstalment('final', { id: 'final', amount: 120_00, dueDate: '20
 
 function linesOf(name: string, now: Date) {
   const item = newItem({ id: 'head', name, purchase: newPurchase({ instalments: [final] }) });
-  return calendarOf(planReminders([item], settings, now), settings, now)
+  return calendarOf(remindedDates([item], settings, dayOf(now)), settings, now)
     .replaceAll('\r\n\t', '')
     .split(/\r\n|\r|\n/);
 }
@@ -22,6 +23,12 @@ it('puts the due date in the calendar, with an alarm at the reminder time', () =
       `TRIGGER;VALUE=DATE-TIME:${alarm}`,
     ]),
   );
+});
+
+it('keeps a payment that is still to come once its alarm time has passed', () => {
+  const lines = linesOf('Spring head', new Date('2027-03-14T12:00'));
+  expect(lines).toContain('DTSTART;VALUE=DATE:20270315');
+  expect(lines).not.toContain('BEGIN:VALARM');
 });
 
 it('gives a later file the same id and a higher sequence', () => {

@@ -11,7 +11,7 @@ const wholeDay = (day: Day) => day.split('-').map(Number) as DateArray;
 // The library escapes line feeds, but a lone carriage return would end the line too.
 const oneLine = (text: string) => text.replace(/\p{Cc}/gu, ' ');
 
-/** An all-day event on each due date, with its alarm. A later file has the same ids and a higher sequence. */
+/** An all-day event on each due date, with its alarm unless that has passed. A later file has the same ids and a higher sequence. */
 export function calendarOf(reminders: readonly Reminder[], settings: Settings, now: Date): string {
   const events = reminders.map((reminder): EventAttributes => {
     const { id, amount, dueDate, at } = reminder;
@@ -24,9 +24,16 @@ export function calendarOf(reminders: readonly Reminder[], settings: Settings, n
       start: wholeDay(dueDate),
       end: wholeDay(daysAfter(dueDate, 1)),
       transp: 'TRANSPARENT',
-      alarms: [
-        { action: 'display', trigger: at.getTime(), description: oneLine(reminderText(reminder, settings)) },
-      ],
+      alarms:
+        at > now
+          ? [
+              {
+                action: 'display',
+                trigger: at.getTime(),
+                description: oneLine(reminderText(reminder, settings)),
+              },
+            ]
+          : [],
     };
   });
   const { error, value } = createEvents(events);

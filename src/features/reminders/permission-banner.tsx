@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { attempt } from '@/components/outcomes';
+import { usePermission } from '@/components/reminder-note';
 import { ASKED_TO_NOTIFY } from '@/journal/reminder-keeper';
 import { notifier } from '@/platform/notifier';
-import type { Permission } from '@/platform/notifier-types';
 import { useOwnJournal } from '@/state/services';
-import { useOnReturn } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
@@ -16,16 +15,14 @@ import { updateReminders } from './reminder-upkeep';
 
 export function PermissionBanner(): ReactElement | null {
   const journal = useOwnJournal();
-  const [permission, setPermission] = useState<Permission>('granted');
+  const [permission, check] = usePermission();
   const [isExplaining, setExplaining] = useState(false);
-  const check = () => void notifier.permission().then(setPermission);
-  useEffect(check, []);
-  useOnReturn(check);
   if (permission === 'granted') return null;
 
   async function ask() {
     await journal.write({ device: ASKED_TO_NOTIFY.set(true) });
-    setPermission(await notifier.ask());
+    await notifier.ask();
+    check();
     updateReminders(journal);
   }
 

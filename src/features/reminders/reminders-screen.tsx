@@ -6,12 +6,13 @@ import { useChangeSettings } from '@/components/change-settings';
 import { openItem } from '@/components/item-tile';
 import { attempt } from '@/components/outcomes';
 import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
-import { MOST_SCHEDULED, planReminders } from '@/domain/reminders';
+import { MOST_SCHEDULED, remindedDates } from '@/domain/reminders';
 import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
 import { saveFile } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
 import { useServices } from '@/state/services';
 import { PRICE_MASK, usePricesHidden, useSettings, useSnapshot } from '@/state/snapshot';
+import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -64,7 +65,8 @@ export function RemindersScreen(): ReactElement {
   const change = useChangeSettings();
   const mask = usePricesHidden() ? PRICE_MASK : undefined;
   const { reminderFlags } = settings;
-  const plan = planReminders(items, settings, journal.now());
+  const dates = remindedDates(items, settings, useToday());
+  const plan = dates.filter(({ at }) => at > journal.now());
   const later = plan.length - MOST_SCHEDULED;
 
   async function addToCalendar() {
@@ -72,7 +74,7 @@ export function RemindersScreen(): ReactElement {
     await saveFile({
       name: 'doll-journal-reminders.ics',
       type: 'text/calendar',
-      content: calendarOf(plan, settings, journal.now()),
+      content: calendarOf(dates, settings, journal.now()),
     });
   }
 
@@ -89,7 +91,7 @@ export function RemindersScreen(): ReactElement {
           <Button
             icon={CalendarPlus}
             label={t`Add to calendar`}
-            disabled={plan.length === 0}
+            disabled={dates.length === 0}
             onPress={() => attempt(addToCalendar())}
           />
           <Text
@@ -121,7 +123,7 @@ export function RemindersScreen(): ReactElement {
             role="link"
             title={formatReminderTime(reminder.at)}
             detail={reminderText(reminder, settings, mask)}
-            onPress={() => openItem({ id: reminder.itemId })}
+            onPress={() => openItem(reminder.bill)}
           />
         ))}
         {later > 0 && (

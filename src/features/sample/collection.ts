@@ -287,11 +287,9 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     'clothes',
     { cloth: CLOTH.ochre, style: 3 },
     {
-      purchase: order(ARMOIRE, -140, [paid('deposit', 10, -140)], {
+      purchase: order(ARMOIRE, -140, [paid('deposit', 30, -140), kit.due('final', 65, -80)], {
         cancelledAt: day(-100),
         refund: price(20),
-        totalBeforeCancelling: price(95),
-        paidBeforeCancelling: price(30),
       }),
     },
   );

@@ -7,24 +7,25 @@ import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
 import { PayButton } from '@/components/payments/pay-button';
 import { daysBetween, formatDay } from '@/domain/days';
 import type { Due } from '@/domain/finance/due';
+import type { Bill } from '@/domain/payments/bill';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import { purchaseWait } from '@/domain/status';
 import type { Day, Item, Purchase } from '@/domain/types';
-import { urgencyOf, type Order, type Visit } from '@/domain/waiting';
+import { urgencyOf, type Visit } from '@/domain/waiting';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Text, type Tone } from '@/ui/text';
 
-export type Entry = Due | Order | Visit;
+export type Entry = Due | Bill | Visit;
 
 export function keyOf(entry: Entry): string {
-  const part = 'instalment' in entry ? entry.instalment : 'session' in entry ? entry.session : entry.item;
-  return `${entry.item.id}.${part.id}`;
+  if ('session' in entry) return `${entry.item.id}.${entry.session.id}`;
+  return 'instalment' in entry ? `${entry.bill.id}.${entry.instalment.id}` : entry.id;
 }
 
 export function WaitingRow({ entry }: { entry: Entry }): ReactElement {
   if ('instalment' in entry) return <PaymentRow {...entry} />;
-  return 'session' in entry ? <VisitRow {...entry} /> : <OrderRow {...entry} />;
+  return 'session' in entry ? <VisitRow {...entry} /> : <OrderRow bill={entry} />;
 }
 
 type Words = (string | null)[];
@@ -87,23 +88,27 @@ function expectation(expected: Day | null, today: Day): { words: string | null; 
 
 const URGENCY_TONES = { overdue: 'red', thisWeek: 'amber', none: 'muted' } as const;
 
-function PaymentRow({ item, instalment }: Due): ReactElement {
+function PaymentRow({ bill, instalment }: Due): ReactElement {
   const money = useMoney();
   const today = useToday();
-  const purchase = item.purchase!;
+  const { item, purchase } = bill;
   const { amount, dueDate } = instalment;
+  const title = purchase.instalments.includes(instalment)
+    ? instalmentTitle(purchase, instalment)
+    : t`Not yet scheduled`;
   return (
     <TwoLineRow
       item={item}
-      what={[instalmentTitle(purchase, instalment), amount === null ? t`Not known yet` : money(amount)]}
+      what={[title, amount === null ? t`Not known yet` : money(amount)]}
       when={[describeDueDate(dueDate, today), dueDate ? null : describeWait(purchase, today)]}
       tone={URGENCY_TONES[urgencyOf(today)(dueDate)]}
-      action={<PayButton item={item} instalment={instalment} />}
+      action={<PayButton bill={bill} instalment={instalment} />}
     />
   );
 }
 
-function OrderRow({ item, purchase }: Order): ReactElement {
+function OrderRow({ bill }: { bill: Bill }): ReactElement {
+  const { item, purchase } = bill;
   const today = useToday();
   const { words, tone } = expectation(purchase.expectedDelivery, today);
   return (
@@ -112,7 +117,7 @@ function OrderRow({ item, purchase }: Order): ReactElement {
       what={[describeWait(purchase, today) ?? t`Order date not known`]}
       when={[words ?? purchase.store]}
       tone={tone}
-      action={<ArrivedButton item={item} />}
+      action={<ArrivedButton bill={bill} />}
     />
   );
 }

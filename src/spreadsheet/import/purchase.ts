@@ -1,6 +1,7 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_AMOUNT, sumOf } from '@/domain/money';
 import { byKind, isFee } from '@/domain/payments/instalments';
+import { purchaseFromVersion1 } from '@/domain/payments/version-1';
 import { newInstalment, newPurchase } from '@/domain/records';
 import { paidOn } from '@/domain/status';
 import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Purchase } from '@/domain/types';
@@ -26,11 +27,14 @@ export function statedPurchase(row: Row): Purchase {
   const listed = row.take('morePayments');
   const more = listed ? readPayments(listed) : [];
   if (!more) row.keep('morePayments', 'word');
-  return newPurchase({
+  const purchase = newPurchase({
     foreignPrice: row.foreignPrice,
     ...row.fields<Purchase>('purchase'),
     instalments: instalments.concat(more ?? []).sort(byKind),
   });
+  return row.has('purchase.paidBeforeCancelling') || row.has('purchase.totalBeforeCancelling')
+    ? purchaseFromVersion1(purchase)
+    : purchase;
 }
 
 /** What is dated in the future has not happened: it is due or expected then. */

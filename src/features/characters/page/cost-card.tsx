@@ -25,7 +25,8 @@ function Figure({ label, amount, tone }: { label: string; amount: Cents; tone?: 
 
 export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement | null {
   const money = useMoney();
-  const { spent, owed, outstanding, notScheduled, makeupBalance, income, unknownCosts } = costOf(linked);
+  const { spent, owed, isOwedLess, outstanding, notScheduled, makeupBalance, income, unknownCosts } =
+    costOf(linked);
   if (linked.length === 0) return null;
   const lines: [string, Cents][] = [
     [t`Outstanding payments`, outstanding === owed ? 0 : outstanding],
@@ -37,9 +38,15 @@ export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement 
     <Card>
       <Row wrap gap="m">
         <Figure label={t`Cost in all`} amount={spent} />
-        <Figure label={t`Still owed`} amount={owed} tone={owed > 0 ? 'amber' : 'muted'} />
+        <Figure
+          label={isOwedLess ? t`Still owed, at most` : t`Still owed`}
+          amount={owed}
+          tone={owed > 0 ? 'amber' : 'muted'}
+        />
       </Row>
-      {owed > 0 && spent > 0 && <ProgressBar label={t`Paid so far`} fraction={1 - owed / spent} />}
+      {owed > 0 && spent > 0 && !isOwedLess && (
+        <ProgressBar label={t`Paid so far`} fraction={1 - owed / spent} />
+      )}
       {lines
         .filter(([, amount]) => amount !== 0)
         .map(([label, amount]) => (
@@ -50,6 +57,12 @@ export function CostCard({ linked }: { linked: readonly Item[] }): ReactElement 
             <Text variant="label">{money(amount)}</Text>
           </Row>
         ))}
+      {isOwedLess && (
+        <Text
+          variant="small"
+          tone="muted"
+        >{t`Less a deposit that is paid, but whose amount is not known.`}</Text>
+      )}
       {unknownCosts > 0 && (
         <Text variant="small" tone="muted">
           {plural(unknownCosts, { one: '# cost is not known yet.', other: '# costs are not known yet.' })}

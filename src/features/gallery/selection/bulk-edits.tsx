@@ -20,6 +20,7 @@ import { suitsCategory } from '@/domain/details';
 import { blankOf, schemaOf, type Field } from '@/domain/field-kinds';
 import { DETAILS_FIELDS, ITEM_FIELDS } from '@/domain/fields';
 import { SIZE_FIELDS } from '@/domain/fit/sizes';
+import { arrived } from '@/domain/payments/endings';
 import { newDetails } from '@/domain/records';
 import { distinct, fold } from '@/domain/text';
 import type { Day, Item } from '@/domain/types';
@@ -96,7 +97,7 @@ function setSizes(chosen: readonly Item[]): BulkEdit {
 function markArrived(chosen: readonly Item[], today: Day): BulkEdit[] {
   const canArrive = (item: Item) => isUndelivered(item) && (item.purchase!.orderDate ?? today) <= today;
   const edit = (item: Item) =>
-    canArrive(item) ? { ...item, purchase: { ...item.purchase!, deliveredAt: today } } : item;
+    canArrive(item) ? { ...item, purchase: arrived(item.purchase!, today) } : item;
   return chosen.some(canArrive) ? [{ title: t`Arrived today`, icon: PackageCheck, edit }] : [];
 }
 

@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { CharacterLinks } from '@/components/characters/character-links';
 import { FitCard } from '@/components/fit/fit-card';
+import { PurchaseCard } from '@/components/purchase/purchase-card';
 import { StatusBadges } from '@/components/status-badges';
 import { CATEGORY_LABELS } from '@/domain/labels';
+import { billOf } from '@/domain/payments/bill';
 import type { Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
@@ -14,7 +16,6 @@ import { Text } from '@/ui/text';
 import { CreationCard } from '../creation/creation-card';
 import { DetailsCard } from '../details/details-card';
 import { MakeupCard } from '../makeup/makeup-card';
-import { PurchaseCard } from '../purchase/purchase-card';
 import { RouteItem } from '../route-item';
 import { SaleCard } from '../sale/sale-card';
 import { WishCard } from '../wish/wish-card';
@@ -44,7 +45,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       </Column>
       {item.wish && <WishCard item={item} wish={item.wish} />}
       {item.sale && <SaleCard item={item} sale={item.sale} />}
-      {item.purchase && <PurchaseCard item={item} purchase={item.purchase} />}
+      {item.purchase && <PurchaseCard bill={billOf(item)!} />}
       {item.makeup.length > 0 && <MakeupCard item={item} />}
       {item.creation && <CreationCard creation={item.creation} />}
       {details && <DetailsCard item={item} details={details} />}

@@ -6,11 +6,13 @@ import { EditorScreen } from '@/components/form/editor-screen';
 import { FormField } from '@/components/form/form-field';
 import { TagsField } from '@/components/form/tags-field';
 import { NotFound } from '@/components/notice';
+import { dayOf } from '@/domain/days';
+import { duplicateOf } from '@/domain/duplicate';
 import { ITEM_FIELDS } from '@/domain/fields';
-import { changedFields, duplicateOf, newItem, newWish, photoIdsOf } from '@/domain/records';
-import { itemSchema } from '@/domain/schemas';
+import { KINDS } from '@/domain/kinds';
+import { newItem, newWish } from '@/domain/records';
 import { CATEGORIES, type Category, type Item } from '@/domain/types';
-import { editItem, saveItem } from '@/journal/edits';
+import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 
 import { showToast } from '@/ui/toast';
@@ -22,14 +24,14 @@ interface Props {
   title: string;
   address: string;
   initial: Item;
-  onSave: (item: Item) => Promise<unknown>;
+  onSave: (item: Item, base: Item) => Promise<unknown>;
   onSaved: () => void;
   onAnother?: (saved: Item) => void;
 }
 
 function ItemEditor(props: Props): ReactElement {
   return (
-    <EditorScreen {...props} schema={itemSchema} photosOf={photoIdsOf}>
+    <EditorScreen {...props} shape={KINDS.items}>
       <FormField name="photoIds" field={ITEM_FIELDS.photoIds} />
       <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
       <FormField name="category" field={ITEM_FIELDS.category} />
@@ -59,7 +61,7 @@ export function NewItemScreen(): ReactElement {
   const journal = useJournal();
   const [initial, setInitial] = useState(() => {
     const original = journal.snapshot.item(copy ?? '');
-    return original ? duplicateOf(original) : blankItem(category, Boolean(wish));
+    return original ? duplicateOf(original, dayOf(journal.now())) : blankItem(category, Boolean(wish));
   });
   const [query] = useState(
     () =>
@@ -92,8 +94,7 @@ export function EditItemScreen(): ReactElement {
       title={t`Edit item`}
       address={`/item/${id}/edit`}
       initial={item}
-      // Only what was edited, since an undo or a merge may have changed the rest meanwhile.
-      onSave={(edited) => editItem(journal, id, (latest) => ({ ...latest, ...changedFields(edited, item) }))}
+      onSave={(edited, base) => saveItem(journal, edited, base)}
       onSaved={() => backToItem(item)}
     />
   );

@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Facts } from '@/components/facts';
 import { SALE_FIELDS } from '@/domain/fields';
-import { figuresOf } from '@/domain/finance/figures';
+import { soldItemOf } from '@/domain/finance/sales';
 import { MODULE_LABELS } from '@/domain/labels';
-import { priceOf } from '@/domain/status';
 import type { Item, Sale } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -12,22 +11,18 @@ import { Card } from '@/ui/card';
 
 function Profit({ item }: { item: Item }): ReactElement {
   const money = useMoney();
-  const figures = figuresOf(item);
+  const { profit, ...figures } = soldItemOf(item);
   const income = money(figures.income);
   const spent = money(figures.spent);
-  const amount = money(Math.abs(figures.net));
-  if (priceOf(item) === null) {
+  const amount = money(Math.abs(profit ?? 0));
+  if (profit === null) {
     return <Banner title={t`${income} received`} detail={t`Add what it cost to see the profit.`} />;
   }
   return (
     <Banner
-      tint={figures.net < 0 ? 'amber' : 'green'}
-      title={figures.net < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
-      detail={
-        figures.unknownCosts > 0
-          ? t`${income} received, ${spent} spent, and costs that are not known yet`
-          : t`${income} received, ${spent} spent`
-      }
+      tint={profit < 0 ? 'amber' : 'green'}
+      title={profit < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
+      detail={t`${income} received, ${spent} spent`}
     />
   );
 }

@@ -1,15 +1,27 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { SALE_FIELDS } from '@/domain/fields';
-import type { Sale } from '@/domain/types';
+import { isUnpaid } from '@/domain/payments/bill';
+import { paymentStatusOf } from '@/domain/status';
+import type { Item, Sale } from '@/domain/types';
 import { SideBySide } from '@/ui/layout';
 
 const earlierChannel: Earlier = (item) => item.sale?.channel;
 
 const field = (key: keyof Sale) => ({ name: `sale.${key}`, field: SALE_FIELDS[key] });
 
+const canBeTakenOver = ({ purchase, sale }: Item): boolean =>
+  Boolean(sale?.buyerTakesOver) ||
+  (purchase !== null &&
+    (purchase.instalments.some(isUnpaid) ||
+      (purchase.deliveredAt === null && paymentStatusOf(purchase) === 'deposit_paid')));
+
 export function SaleFields(): ReactElement {
+  const isOffered = useWatch({ compute: canBeTakenOver });
+  const isTakenOver = useWatch({ name: 'sale.buyerTakesOver' });
   return (
     <>
       <SideBySide>
@@ -21,6 +33,16 @@ export function SaleFields(): ReactElement {
         <FormField {...field('channel')} earlier={earlierChannel} />
       </SideBySide>
       <FormField {...field('buyerNote')} />
+      {isOffered && (
+        <FormField
+          {...field('buyerTakesOver')}
+          hint={
+            isTakenOver
+              ? t`Only what you have paid counts. The rest is the buyer’s.`
+              : t`What is open stays yours to pay.`
+          }
+        />
+      )}
     </>
   );
 }

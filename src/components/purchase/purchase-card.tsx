@@ -1,14 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { Fact, Facts } from '@/components/facts';
-import { attempt } from '@/components/outcomes';
-import { ArrivedButton } from '@/components/payments/arrived-button';
-import { usePurchaseEdit } from '@/components/payments/use-purchase-edit';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { hasUnknownPayment, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
-import { paymentStatusOf, purchaseWait, settledOn } from '@/domain/status';
-import type { Day, Item, Purchase } from '@/domain/types';
+import { paymentStatusOf, purchaseWait } from '@/domain/status';
+import type { Day, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
@@ -16,17 +13,21 @@ import { Card } from '@/ui/card';
 import { Column, Row, SideBySide } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
-import { CancelSheet } from '@/components/purchase/cancel-sheet';
-import { SavedPayments } from '@/components/purchase/saved-payments';
+import { Fact, Facts } from '../facts';
+import { attempt } from '../outcomes';
+import { ArrivedButton } from '../payments/arrived-button';
+import { usePurchaseEdit } from '../payments/use-purchase-edit';
+import { RefundSheet } from './refund-sheet';
+import { SavedPayments } from './saved-payments';
 
 interface Props {
-  item: Item;
-  purchase: Purchase;
+  bill: Bill;
+  onRefund: (cancels: boolean) => void;
 }
 
 const NOTES = ['foreignPrice', 'orderNumber', 'trackingNumber'] as const;
 
-function describeWait({ item, purchase }: Props, today: Day): string | null {
+function describeWait({ item, purchase }: Bill, today: Day): string | null {
   if (purchase.cancelledAt) return t`Order cancelled`;
   const days = purchaseWait(purchase, today);
   if (days === null) return null;
@@ -39,13 +40,12 @@ function describeWait({ item, purchase }: Props, today: Day): string | null {
 
 function Progress({ purchase }: { purchase: Purchase }): ReactElement {
   const money = useMoney();
-  const { totalPrice, instalments, manualStatus } = purchase;
+  const { totalPrice } = purchase;
   const status = paymentStatusOf(purchase);
   const settled = settledOn(purchase);
   const paid = money(settled);
   const total = money(totalPrice ?? 0);
-  // A deposit that was only marked by hand has no amount to show.
-  const isMeasured = Boolean(totalPrice) && (instalments.length > 0 || manualStatus !== 'deposit_paid');
+  const isMeasured = Boolean(totalPrice) && !hasUnknownPayment(purchase);
   const price =
     totalPrice !== null
       ? total
@@ -65,63 +65,66 @@ function Progress({ purchase }: { purchase: Purchase }): ReactElement {
   );
 }
 
-function OpenOrder({ item, purchase, onCancel }: Props & { onCancel: () => void }): ReactElement {
-  const isAwaited = purchase.deliveredAt === null;
+function OpenOrder({ bill, onRefund }: Props): ReactElement {
+  const { item, purchase } = bill;
+  const isAwaited = purchase.deliveredAt === null && !bill.isTakenOver;
+  const refund = (paymentStatusOf(purchase) !== 'unpaid' || purchase.refund !== null) && (
+    <Button
+      kind="plain"
+      label={purchase.refund ? t`Change refund` : t`Add refund`}
+      onPress={() => onRefund(false)}
+    />
+  );
   return (
     <>
       <Progress purchase={purchase} />
-      <SavedPayments item={item} purchase={purchase} />
+      <SavedPayments bill={bill} more={refund} />
       <Facts
         fields={PURCHASE_FIELDS}
         of={purchase}
-        only={['orderDate', isAwaited ? 'expectedDelivery' : 'deliveredAt', ...NOTES]}
+        only={['orderDate', isAwaited ? 'expectedDelivery' : 'deliveredAt', 'refund', ...NOTES]}
       />
       {isAwaited && (!item.sale || purchase.expectedDelivery) && (
         <SideBySide>
-          <ArrivedButton item={item} />
-          {!item.sale && <Button kind="outline" label={t`Cancel order`} onPress={onCancel} />}
+          <ArrivedButton bill={bill} />
+          {!item.sale && <Button kind="outline" label={t`Cancel order`} onPress={() => onRefund(true)} />}
         </SideBySide>
       )}
     </>
   );
 }
 
-function CancelledOrder({ item, purchase, onCorrect }: Props & { onCorrect: () => void }): ReactElement {
+function CancelledOrder({ bill, onRefund }: Props): ReactElement {
   const edit = usePurchaseEdit();
   const money = useMoney();
-  const { name } = item;
+  const { name, purchase } = bill;
+  const kept = spentOn(bill);
   return (
     <>
+      <SavedPayments bill={bill} />
       <Facts
         fields={PURCHASE_FIELDS}
         of={purchase}
-        only={[
-          'orderDate',
-          'cancelledAt',
-          ...NOTES,
-          'totalBeforeCancelling',
-          'paidBeforeCancelling',
-          'refund',
-        ]}
+        only={['orderDate', 'cancelledAt', ...NOTES, 'totalPrice', 'refund']}
       >
-        <Fact label={t`Kept by the shop`} value={money(purchase.totalPrice ?? 0)} />
+        <Fact label={t`Kept by the shop`} value={kept === null ? t`Not known yet` : money(kept)} />
       </Facts>
       <SideBySide>
-        <Button label={t`Change refund`} onPress={onCorrect} />
+        <Button label={t`Change refund`} onPress={() => onRefund(true)} />
         <Button
           kind="outline"
           label={t`Reopen order`}
-          onPress={() => attempt(edit(item, t`Order of “${name}” reopened`, reopened))}
+          onPress={() => attempt(edit(bill, t`Order of “${name}” reopened`, reopened))}
         />
       </SideBySide>
     </>
   );
 }
 
-export function PurchaseCard(props: Props): ReactElement {
-  const [isCancelling, setCancelling] = useState(false);
-  const summary = [props.purchase.store, describeWait(props, useToday())].filter(Boolean).join(' · ');
-  const openSheet = () => setCancelling(true);
+export function PurchaseCard({ bill }: { bill: Bill }): ReactElement {
+  const [refund, setRefund] = useState<{ cancels: boolean } | null>(null);
+  const summary = [bill.purchase.store, describeWait(bill, useToday())].filter(Boolean).join(' · ');
+  const Body = bill.purchase.cancelledAt ? CancelledOrder : OpenOrder;
   return (
     <Card
       title={MODULE_LABELS.purchase()}
@@ -131,12 +134,8 @@ export function PurchaseCard(props: Props): ReactElement {
         </Text>
       }
     >
-      {props.purchase.cancelledAt ? (
-        <CancelledOrder {...props} onCorrect={openSheet} />
-      ) : (
-        <OpenOrder {...props} onCancel={openSheet} />
-      )}
-      {isCancelling && <CancelSheet {...props} onClose={() => setCancelling(false)} />}
+      <Body bill={bill} onRefund={(cancels) => setRefund({ cancels })} />
+      {refund && <RefundSheet bill={bill} {...refund} onClose={() => setRefund(null)} />}
     </Card>
   );
 }

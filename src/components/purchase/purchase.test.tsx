@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { paidOn } from '@/domain/status';
+import { figuresOf } from '@/domain/finance/figures';
 import { press, startApp, type } from '@test/render-app';
 
 test('a layaway is planned, paid, given a fee and cancelled on a phone', async () => {
   const journal = await startApp('/item/new');
-  const purchase = () => journal.snapshot.items[0]!.purchase!;
   await type('Name', 'Winter head');
   await press('Head', 'radio');
   await press('Add module');
@@ -25,5 +24,5 @@ test('a layaway is planned, paid, given a fee and cancelled on a phone', async (
   await type('Refund', '300');
   await press('Yes, cancel it');
   await screen.findByText('Kept by the shop');
-  expect([purchase().totalPrice, paidOn(purchase())]).toEqual([33_34, 33_34]);
+  expect(figuresOf(journal.snapshot.items[0]!)).toMatchObject({ spent: 33_34, paid: 33_34, outstanding: 0 });
 });

@@ -1,0 +1,32 @@
+import { addedBy } from './payments/instalments';
+import { withPreset } from './payments/presets';
+import { newItem, newPurchase } from './records';
+import { paymentStatusOf } from './status';
+import type { Day, Item, Purchase } from './types';
+
+/** Another of what is here and paid for is here and paid for. Anything else is ordered today. */
+function purchaseLike(original: Purchase, today: Day): Purchase {
+  const { store, totalPrice, instalments, deliveredAt } = original;
+  // Without the fees that were added to it, since their rows are not copied and would be added again.
+  const price = totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
+  const purchase = newPurchase({ store, totalPrice: price, orderDate: today });
+  const isOwing =
+    paymentStatusOf(original) !== 'paid' && (instalments.length > 0 || original.manualStatus !== null);
+  return deliveredAt === null || isOwing ? purchase : withPreset(purchase, 'owned', today);
+}
+
+/** Another of the same thing: what it is and where it is sold, without this one's history. */
+export function duplicateOf(item: Item, today: Day): Item {
+  const { name, category, photoIds, tags, notes, details, wish, purchase, creation } = item;
+  return newItem({
+    name,
+    category,
+    photoIds,
+    tags,
+    notes,
+    details,
+    wish: wish && { ...wish, closesAt: null },
+    purchase: purchase && purchaseLike(purchase, today),
+    creation: creation && { ...creation, startedAt: null, finishedAt: null },
+  });
+}

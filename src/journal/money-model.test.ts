@@ -1,0 +1,235 @@
+import fc from 'fast-check';
+import { figuresOf } from '@/domain/finance/figures';
+import { billOf } from '@/domain/payments/bill';
+import { arrived, cancelled, reopened } from '@/domain/payments/endings';
+import {
+  changeInstalment,
+  withInstalment,
+  withoutInstalment,
+  withPrice,
+} from '@/domain/payments/instalments';
+import { balanced, choosePreset, guideFor, putRow } from '@/domain/payments/plan';
+import { withPaid } from '@/domain/payments/row-edits';
+import { newInstalment, newItem, newPurchase, newSale } from '@/domain/records';
+import { unpaidOf } from '@/domain/status';
+import type { Instalment, Item, Purchase } from '@/domain/types';
+import { openDevice } from '@test/device';
+import { Ledger, STARTS, type Line, type Start } from '@test/ledger';
+import { editItem, saveItem } from './edits';
+import type { Journal } from './journal';
+import { editPurchase } from './purchase-edits';
+import type { Undo } from './undo';
+
+const TODAY = '2027-03-10';
+
+const describeLine = ({ kind, amount, isPaid, isOnTop = false }: Line) =>
+  [kind, amount, isPaid, isOnTop].join();
+const describeRow = (row: Instalment) =>
+  describeLine({ ...row, isPaid: row.paidAt !== null, isOnTop: row.addedToTotal });
+
+function begun(start: Start, totalPrice: number): Purchase {
+  const purchase = newPurchase({ totalPrice, orderDate: TODAY });
+  if (start === 'byHand') return { ...purchase, manualStatus: 'paid' };
+  const plan = choosePreset({ ...guideFor(purchase, TODAY), purchase }, start, TODAY);
+  const typed =
+    start === 'preorder' ? putRow(plan, { ...plan.purchase.instalments[0]!, amount: 50_00 }) : plan;
+  return balanced(typed, 1).purchase;
+}
+
+/** One purchase, kept both in a real journal and in the ledger. */
+class Story {
+  undo: { write: Undo; ledger: Ledger; item: Item } | null = null;
+  saveDraft: (() => Promise<void>) | null = null;
+
+  constructor(
+    readonly journal: Journal,
+    readonly id: string,
+    public ledger: Ledger,
+  ) {}
+
+  get item(): Item {
+    return this.journal.snapshot.item(this.id)!;
+  }
+
+  get purchase(): Purchase {
+    return this.item.purchase!;
+  }
+
+  async write(save: () => Promise<Undo>, inLedger: (ledger: Ledger) => void) {
+    const before = { ledger: this.ledger.copy(), item: this.item };
+    this.undo = { ...before, write: await save() };
+    inLedger(this.ledger);
+  }
+
+  edit(change: (purchase: Purchase) => Purchase, inLedger: (ledger: Ledger) => void) {
+    return this.write(() => editPurchase(this.journal, billOf(this.item)!, change), inLedger);
+  }
+
+  /** The action, and a check that its opposite would give the purchase back. */
+  reversibly(
+    change: (purchase: Purchase) => Purchase,
+    opposite: typeof change,
+    inLedger: (ledger: Ledger) => void,
+  ) {
+    expect(opposite(change(this.purchase))).toEqual(this.purchase);
+    return this.edit(change, inLedger);
+  }
+
+  /** An editor that is opened now, and saved after whatever comes next. */
+  draft(change: (purchase: Purchase) => Purchase, inLedger: (ledger: Ledger) => void) {
+    const base = this.item;
+    const edited = { ...base, purchase: change(this.purchase) };
+    this.saveDraft = () => this.write(() => saveItem(this.journal, edited, base), inLedger);
+  }
+
+  check() {
+    const { spent, paid, markedPaid, outstanding, income } = figuresOf(this.item);
+    expect({ spent, paid: paid + markedPaid, outstanding, income }).toEqual(this.ledger.figures());
+    expect(unpaidOf(this.item)).toHaveLength(this.ledger.open().length);
+    // The ledger moves no ticked amount unasked, so this holds the journal to the same.
+    expect(this.purchase.instalments.map(describeRow).sort()).toEqual(
+      this.ledger.rows.map(describeLine).sort(),
+    );
+  }
+}
+
+type Action = (story: Story, number: number) => unknown;
+
+// Prices are whole tens and fees end in 7 cents, so that a corrected total is never the bare price by chance.
+const priceFrom = (number: number) => (10 + number) * 10_00;
+const feeFrom = (number: number) => number * 1_00 + 7;
+
+const onRow =
+  (act: (story: Story, row: Instalment, place: number, number: number) => unknown): Action =>
+  (story, number) => {
+    const row = story.purchase.instalments[number % story.purchase.instalments.length];
+    const place = row && story.ledger.rows.map(describeLine).indexOf(describeRow(row));
+    return row && act(story, row, place!, number);
+  };
+
+const addFee =
+  (kind: 'shipping' | 'other', addedToTotal: boolean): Action =>
+  (story, number) => {
+    const fee = newInstalment(kind, { amount: feeFrom(number), addedToTotal });
+    const add = (purchase: Purchase) => withInstalment(purchase, fee);
+    const inLedger = (ledger: Ledger) => ledger.addFee(kind, fee.amount!, addedToTotal);
+    const isOwnRow = kind === 'other' && story.purchase.instalments.length > 0;
+    return isOwnRow
+      ? story.reversibly(add, (purchase) => withoutInstalment(purchase, fee.id), inLedger)
+      : story.edit(add, inLedger);
+  };
+
+const ACTIONS: Record<string, Action> = {
+  tick: onRow((story, row, place) => {
+    const untick = (purchase: Purchase) => changeInstalment(purchase, row.id, { paidAt: null });
+    const tick = (purchase: Purchase) => withPaid(purchase, row, row, TODAY);
+    const inLedger = (ledger: Ledger) => ledger.toggle(place);
+    if (row.amount === null) return;
+    return row.paidAt ? story.edit(untick, inLedger) : story.reversibly(tick, untick, inLedger);
+  }),
+  changeAmount: onRow((story, { id }, place, number) =>
+    story.edit(
+      (purchase) => changeInstalment(purchase, id, { amount: feeFrom(number) }),
+      (ledger) => ledger.changeAmount(place, feeFrom(number)),
+    ),
+  ),
+  remove: onRow((story, { id }, place) =>
+    story.edit(
+      (purchase) => withoutInstalment(purchase, id),
+      (ledger) => ledger.rows.splice(place, 1),
+    ),
+  ),
+  addShipping: addFee('shipping', true),
+  addFee: addFee('other', true),
+  addIncludedFee: addFee('other', false),
+  correctPrice(story, number) {
+    const [from, to] = [story.ledger.total(), priceFrom(number) + story.ledger.feesOnTop()];
+    return story.reversibly(
+      (purchase) => withPrice(purchase, to),
+      (purchase) => withPrice(purchase, from),
+      (ledger) => ledger.correctPrice(priceFrom(number)),
+    );
+  },
+  refund(story, percent) {
+    const refund = Math.floor((story.ledger.paid() * percent) / 100);
+    return story.edit(
+      (purchase) => ({ ...purchase, refund }),
+      (ledger) => (ledger.refund = refund),
+    );
+  },
+  cancelOrReopen(story, percent) {
+    const refund = Math.floor((story.ledger.paid() * percent) / 100);
+    return story.ledger.cancellation
+      ? story.edit(reopened, (ledger) => ledger.reopen())
+      : story.reversibly(
+          (purchase) => cancelled(purchase, TODAY, refund),
+          reopened,
+          (ledger) => ledger.cancel(refund),
+        );
+  },
+  arrive: (story) =>
+    story.edit(
+      (purchase) => arrived(purchase, TODAY),
+      (ledger) => ledger.arrive(),
+    ),
+  sell(story, number) {
+    const { purchase } = story;
+    const sale =
+      number % 5 === 0 ? null : newSale({ price: priceFrom(number), buyerTakesOver: number % 2 === 0 });
+    return story
+      .write(
+        () => editItem(story.journal, story.id, (item) => ({ ...item, sale })),
+        (ledger) => (ledger.sale = sale),
+      )
+      .then(() => expect(story.purchase).toEqual(purchase));
+  },
+  async undo(story) {
+    if (!story.undo) return;
+    const { write, ledger, item } = story.undo;
+    await write();
+    Object.assign(story, { ledger, undo: null });
+    expect(story.item).toEqual({ ...item, updatedAt: story.item.updatedAt });
+  },
+  draftFee(story, number) {
+    const fee = newInstalment('other', { amount: feeFrom(number), addedToTotal: true });
+    if (story.purchase.instalments.length === 0) return;
+    story.draft(
+      (purchase) => withInstalment(purchase, fee),
+      (ledger) => ledger.addFee('other', fee.amount!, true),
+    );
+  },
+  draftPrice(story, number) {
+    const price = priceFrom(number);
+    if (story.ledger.price === price || story.ledger.rows.some(({ follows }) => follows)) return;
+    const total = price + story.ledger.feesOnTop();
+    story.draft(
+      (purchase) => withPrice(purchase, total),
+      (ledger) => (ledger.price = price),
+    );
+  },
+  async saveDraft(story) {
+    await story.saveDraft?.();
+    story.saveDraft = null;
+  },
+};
+
+test('any sequence of money actions agrees with a ledger kept by hand', async () => {
+  const { journal } = await openDevice();
+  const anySteps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(100)), {
+    maxLength: 20,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.constantFrom(...STARTS), fc.nat(100), anySteps, async (start, number, steps) => {
+      const item = newItem({ name: 'Head', purchase: begun(start, priceFrom(number)) });
+      await saveItem(journal, item);
+      const story = new Story(journal, item.id, Ledger.begin(start, priceFrom(number)));
+      story.check();
+      for (const [action, argument] of steps) {
+        await ACTIONS[action]!(story, argument);
+        story.check();
+      }
+    }),
+    { seed: 13, numRuns: 100 },
+  );
+});
