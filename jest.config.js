@@ -11,7 +11,8 @@ const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [
   `<rootDir>/test/doubles/${file}`,
 ]);
 
-const UNCOMPILED_PACKAGES = '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js|nanoid';
+const UNCOMPILED_PACKAGES =
+  '@wuba|echarts|zrender|@shopify/flash-list|@formatjs|@exodus|@zip.js|nanoid|saxen';
 
 const testsThatDifferOnAndroid = readdirSync(`${__dirname}/src`, { recursive: true })
   .filter((file) => file.endsWith('.test.tsx'))

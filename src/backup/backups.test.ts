@@ -4,7 +4,7 @@ import { newItem } from '@/domain/records';
 import { saveItem } from '@/journal/edits';
 import { readText } from '@/platform/files/types';
 import { BACKUP_FAILED, isBackupDue } from './backup-state';
-import { Cancelled } from './progress';
+import { Cancelled } from '@/journal/progress';
 
 type Device = Awaited<ReturnType<typeof openBackedUpDevice>>;
 

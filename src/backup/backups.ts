@@ -11,7 +11,7 @@ import { openBackup, type Backup } from './format/open-backup';
 import { newestFirst, type BackupRecord } from './format/record';
 import { writeArchive } from './format/write-archive';
 import { writeData } from './format/write-data';
-import { Cancelled, type Watch } from './progress';
+import { Cancelled, type Watch } from '@/journal/progress';
 import { archiveName, BackupStore } from './store/backup-store';
 import { expendable } from './store/pruning';
 

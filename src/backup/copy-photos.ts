@@ -6,7 +6,7 @@ import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
-import { batchesOf, report, type Watch } from './progress';
+import { batchesOf, report, type Watch } from '@/journal/progress';
 
 const PHOTOS_PER_BATCH = 16;
 const BATCHES_AT_ONCE = 3;

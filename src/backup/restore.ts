@@ -13,7 +13,7 @@ import { breathe } from '@/platform/breathe';
 import { readLineages } from '@/storage/lineages';
 import type { Backup } from './format/open-backup';
 import { countOf } from './merge/news';
-import { batchesOf, report, type Watch } from './progress';
+import { batchesOf, report, type Watch } from '@/journal/progress';
 
 const DAYS_PURGE_PAUSES = 7;
 const RECORDS_PER_PAUSE = 500;

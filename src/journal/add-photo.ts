@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
-import type { Id } from '@/domain/types';
+import type { Id, Photo } from '@/domain/types';
+import type { Bytes } from '@/platform/bytes';
 import { newId } from '@/platform/new-id';
 import { toJpeg } from '@/platform/photos/convert';
 import { PHOTO_SIDES, type PickedPicture } from '@/platform/photos/store';
@@ -12,15 +13,25 @@ export const MAX_PHOTO_BYTES: number = MOST_MEGABYTES * 1024 * 1024;
 
 export const checksumOf = (bytes: Uint8Array): number => buf(bytes) >>> 0;
 
-/** Stores a picture for a record that is still to be saved. */
-export async function addPhoto(journal: Journal, { name, size, source }: PickedPicture): Promise<Id> {
+/** Writes a picture's file, and gives the row for the write that first names it. */
+export async function storePicture(
+  journal: Journal,
+  { name, size, source }: PickedPicture,
+  idOf: (jpeg: Bytes) => Id = newId,
+): Promise<Photo> {
   if (size > MAX_PHOTO_BYTES) throw new Refusal(t`“${name}” is larger than ${MOST_MEGABYTES} MB.`);
   const { bytes, width, height } = await toJpeg(source, PHOTO_SIDES.full).catch(() => {
     throw new Refusal(t`“${name}” is not a picture that can be read here.`);
   });
-  const id = newId();
+  const id = idOf(bytes);
   journal.photoKeeper.keepUntilSaved(id);
   await journal.photos.write(new Map([[id, bytes]]));
-  await journal.write({ photos: [{ id, width, height, crc32: checksumOf(bytes) }] });
-  return id;
+  return { id, width, height, crc32: checksumOf(bytes) };
+}
+
+/** Stores a picture for a record that is still to be saved. */
+export async function addPhoto(journal: Journal, picture: PickedPicture): Promise<Id> {
+  const photo = await storePicture(journal, picture);
+  await journal.write({ photos: [photo] });
+  return photo.id;
 }

@@ -22,7 +22,8 @@ export const DAYS_TO_UNDO = 30;
 
 export interface Undoable {
   key: string;
-  kind: 'restore' | 'merge';
+  kind: 'restore' | 'merge' | 'import';
+  /** Of an import, the file's name. */
   deviceName: string;
   at: Instant;
   expiresAt: Instant;

@@ -4,7 +4,7 @@ import { checksumOf } from '@/journal/add-photo';
 import type { Bytes } from '@/platform/bytes';
 import type { Append } from '@/platform/files/types';
 import type { PhotoStore } from '@/platform/photos/store';
-import { batchesOf, report, type Watch } from '../progress';
+import { batchesOf, report, type Watch } from '@/journal/progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { writeData, type Contents } from './write-data';

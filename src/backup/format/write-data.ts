@@ -8,7 +8,7 @@ import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
-import { batchesOf } from '../progress';
+import { batchesOf } from '@/journal/progress';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
 import type { BackupRecord } from './record';

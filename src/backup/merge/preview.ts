@@ -7,7 +7,7 @@ import type { Journal } from '@/journal/journal';
 import { readLineages } from '@/storage/lineages';
 import { copyPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
-import type { Watch } from '../progress';
+import type { Watch } from '@/journal/progress';
 import { differencesOf, type Conflict } from './conflict';
 import { planMerge, type Step } from './plan';
 

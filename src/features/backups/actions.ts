@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
 import type { Listing } from '@/backup/backups';
-import { Cancelled } from '@/backup/progress';
+import { Cancelled } from '@/journal/progress';
 import { attempt, describeFailure, isStorageFull } from '@/components/outcomes';
 import { dayOf } from '@/domain/days';
 import { Refusal } from '@/domain/refusal';

@@ -11,6 +11,7 @@ import type { Snapshot } from '@/journal/snapshot';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal, useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
+import { UndoBanner } from '@/components/undo-banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, SideBySide } from '@/ui/layout';
@@ -25,7 +26,6 @@ import { previewFile } from './restoring';
 import { StorageNote } from './storage-note';
 import { useIsBusy } from './task';
 import { TroubleBanner } from './trouble-banner';
-import { UndoBanner } from './undo-banner';
 
 function describeLastBackup(snapshot: Snapshot): string {
   const last = snapshot.device(LAST_BACKUP);
@@ -51,7 +51,7 @@ function OwnBackupSettings(): ReactElement {
     <>
       <Card title={t`Backup`}>
         <TroubleBanner />
-        <UndoBanner />
+        <UndoBanner kinds={['restore', 'merge']} />
         <Text>{describeLastBackup(snapshot)}</Text>
         <SideBySide>
           <Button

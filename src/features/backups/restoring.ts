@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { create } from 'zustand';
 import type { Backup } from '@/backup/format/open-backup';
-import type { Watch } from '@/backup/progress';
+import type { Watch } from '@/journal/progress';
 import type { Losses, Restorable } from '@/backup/restore';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { photoIdsIn } from '@/domain/collection';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
-import { Cancelled, type Watch } from '@/backup/progress';
+import { Cancelled, type Watch } from '@/journal/progress';
 import { attempt } from '@/components/outcomes';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Backup } from '@/backup/format/open-backup';
 import { newsOf, storeHoldsAll } from '@/backup/merge/news';
-import type { Watch } from '@/backup/progress';
+import type { Watch } from '@/journal/progress';
 import { Refusal } from '@/domain/refusal';
 import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';

@@ -3,7 +3,7 @@ import type { Backup } from '@/backup/format/open-backup';
 import type { Choices } from '@/backup/merge/conflict';
 import { merge, Outdated } from '@/backup/merge/merge';
 import { hasAnythingToShow, previewMerge, type MergePreview } from '@/backup/merge/preview';
-import type { Watch } from '@/backup/progress';
+import type { Watch } from '@/journal/progress';
 import { announceUndo, attempt } from '@/components/outcomes';
 import type { Journal } from '@/journal/journal';
 import { measureStorage } from '@/platform/files/folder';

@@ -1,23 +1,29 @@
 import { plural, t } from '@lingui/core/macro';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { undoablesOf, undoStored } from '@/journal/stored-undo';
-import { attempt } from '@/components/outcomes';
+import { undoablesOf, undoStored, type Undoable } from '@/journal/stored-undo';
 import { formatInstant } from '@/domain/days';
-import { useOwnJournal } from '@/state/services';
+import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { showToast } from '@/ui/toast';
+import { attempt } from './outcomes';
 
-/** The latest restore or merge, for as long as it can be undone. */
-export function UndoBanner(): ReactElement | null {
-  const journal = useOwnJournal();
-  const [latest] = undoablesOf(useSnapshot(), journal.now());
+const WORDS: Record<Undoable['kind'], (deviceName: string) => { title: string; action: string }> = {
+  restore: (deviceName) => ({ title: t`Restored a backup of ${deviceName}`, action: t`Undo restore` }),
+  merge: (deviceName) => ({ title: t`Merged a backup of ${deviceName}`, action: t`Undo merge` }),
+  import: (name) => ({ title: t`Imported “${name}”`, action: t`Undo import` }),
+};
+
+/** The latest write of these kinds, for as long as it can be undone. */
+export function UndoBanner({ kinds }: { kinds: readonly Undoable['kind'][] }): ReactElement | null {
+  const journal = useJournal();
+  const latest = undoablesOf(useSnapshot(), journal.now()).find(({ kind }) => kinds.includes(kind));
   if (!latest) return null;
   const { key, kind, deviceName, at } = latest;
-  const action = kind === 'restore' ? t`Undo restore` : t`Undo merge`;
+  const { title, action } = WORDS[kind](deviceName);
 
   async function undo() {
     const message = t`The journal goes back to how it was before. Whatever you have edited since stays as it is now.`;
@@ -33,11 +39,7 @@ export function UndoBanner(): ReactElement | null {
   }
 
   return (
-    <Banner
-      icon={Undo}
-      title={kind === 'restore' ? t`Restored a backup of ${deviceName}` : t`Merged a backup of ${deviceName}`}
-      detail={formatInstant(at)}
-    >
+    <Banner icon={Undo} title={title} detail={formatInstant(at)}>
       <Button kind="plain" label={action} onPress={() => attempt(undo())} />
     </Banner>
   );

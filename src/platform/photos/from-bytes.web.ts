@@ -1,0 +1,3 @@
+import type * as FromBytes from './from-bytes';
+
+export const pictureSourceOf: typeof FromBytes.pictureSourceOf = (bytes) => new Blob([bytes]);
