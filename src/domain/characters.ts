@@ -5,25 +5,38 @@ import { isKept } from './shelves';
 import { byName, fold } from './text';
 import type { Category, Character, Id, Item } from './types';
 
-export const PART_GROUPS = ['head', 'body', 'eyes', 'wig', 'wardrobe', 'belongings'] as const;
+export const PART_GROUPS = [
+  'doll',
+  'head',
+  'body',
+  'eyes',
+  'wig',
+  'wardrobe',
+  'accessories',
+  'belongings',
+] as const;
 export type PartGroup = (typeof PART_GROUPS)[number];
 
 export const PART_GROUP_LABELS: Record<PartGroup, Label> = {
+  doll: () => t`Whole doll`,
   head: () => t`Head`,
   body: () => t`Body`,
   eyes: () => t`Eyes`,
   wig: () => t`Wig`,
   wardrobe: () => t`Wardrobe`,
+  accessories: () => t`Accessories`,
   belongings: () => t`Belongings`,
 };
 
 export const PART_GROUP_OF: Record<Category, PartGroup> = {
+  doll: 'doll',
   head: 'head',
   body: 'body',
   eyeball: 'eyes',
   wig: 'wig',
   clothes: 'wardrobe',
   shoes: 'wardrobe',
+  accessory: 'accessories',
   dollhouse: 'belongings',
   diy_kit: 'belongings',
 };
@@ -57,7 +70,16 @@ export interface Parts {
 }
 
 export function partsOf(linked: readonly Item[]): Parts {
-  const current: Parts['current'] = { head: [], body: [], eyes: [], wig: [], wardrobe: [], belongings: [] };
+  const current: Parts['current'] = {
+    doll: [],
+    accessories: [],
+    head: [],
+    body: [],
+    eyes: [],
+    wig: [],
+    wardrobe: [],
+    belongings: [],
+  };
   const parts: Parts = { current, onTheirWay: [], wished: [], former: [] };
   for (const item of [...linked].sort(byName)) {
     if (isKept(item)) current[PART_GROUP_OF[item.category]].push(item);
@@ -67,10 +89,19 @@ export function partsOf(linked: readonly Item[]): Parts {
   return parts;
 }
 
-/** The record whose pictures show a character: itself, or its head if it has no portrait. */
+/** Those that hold something, and the empty places that a doll needs filled. A whole doll lacks only clothes. */
+export function shownPartGroups({ current }: Parts): PartGroup[] {
+  const needed: PartGroup[] =
+    current.doll.length > 0 ? ['wardrobe'] : ['head', 'body', 'eyes', 'wig', 'wardrobe'];
+  return PART_GROUPS.filter((group) => needed.includes(group) || current[group].length > 0);
+}
+
+/** The record whose pictures show a character: itself, or its doll or head if it has no portrait. */
 export function faceOf(character: Character, linked: readonly Item[]): Character | Item {
   if (character.photoIds.length > 0) return character;
-  const heads = linked.filter((item) => item.category === 'head' && isKept(item)).sort(byName);
+  const heads = linked
+    .filter((item) => ['doll', 'head'].includes(item.category) && isKept(item))
+    .sort(byName);
   return heads.find((head) => head.photoIds.length > 0) ?? heads[0] ?? character;
 }
 

@@ -17,14 +17,15 @@ function purchaseLike(original: Purchase, today: Day): Purchase {
 
 /** Another of the same thing: what it is and where it is sold, without this one's history. */
 export function duplicateOf(item: Item, today: Day): Item {
-  const { name, category, photoIds, tags, notes, details, wish, purchase, creation } = item;
+  const { name, category, photoIds, focuses, tags, notes, details, wish, purchase, creation } = item;
   return newItem({
     name,
     category,
     photoIds,
+    focuses,
     tags,
     notes,
-    details,
+    details: details && { ...details, edition: '', condition: '', flaws: '' },
     wish: wish && { ...wish, closesAt: null },
     purchase: purchase && purchaseLike(purchase, today),
     creation: creation && { ...creation, startedAt: null, finishedAt: null },

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { boolean, object } from 'yup';
+import { boolean, number, object } from 'yup';
 import * as kind from './field-kinds';
 import type { Fields } from './field-kinds';
 import {
@@ -19,6 +19,7 @@ import type {
   ItemCore,
   MakeupSession,
   PaymentStatus,
+  PhotoFocus,
   Purchase,
   Sale,
   Wish,
@@ -29,11 +30,19 @@ export const MAX_CHARACTER_NAME = 60;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
 
+const percent = number().required().min(0).max(100);
+const focuses = kind.list<PhotoFocus>(
+  () => t`Photo focus`,
+  object({ photoId: kind.idSchema, x: percent, y: percent }),
+  'photoId',
+);
+
 export const ITEM_FIELDS: Fields<ItemCore> = {
   id: kind.id,
   name: kind.name(MAX_ITEM_NAME),
   category: kind.choice<Category>(() => t`Category`, CATEGORY_LABELS, 'head'),
   photoIds: kind.photos(() => t`Photos`),
+  focuses,
   tags: kind.list(() => t`Tags`, kind.lineSchema()),
   notes: kind.notes(() => t`Notes`),
   ocIds: kind.links(() => t`Characters`, 'characters'),
@@ -109,11 +118,15 @@ export const DETAILS_FIELDS: Fields<Details> = {
   sculpt: kind.line(() => t`Sculpt`),
   scale: kind.line(() => t`Scale`),
   resin: kind.line(() => t`Resin colour`),
+  colour: kind.line(() => t`Colour`),
   headGirth: kind.line(() => t`Head girth`),
   wigSize: kind.line(() => t`Wig size`),
   eyeSize: kind.line(() => t`Eye size`),
   neckGirth: kind.line(() => t`Neck girth`),
   footLength: kind.line(() => t`Foot length`),
+  edition: kind.line(() => t`Edition number`),
+  condition: kind.line(() => t`Condition`),
+  flaws: kind.notes(() => t`Flaws`),
   place: kind.line(() => t`Kept in`),
   estimatedValue: kind.amount(() => t`Estimated value`),
   hasBox: kind.flag(() => t`Original box`),
@@ -130,6 +143,7 @@ export const CHARACTER_FIELDS: Fields<Character> = {
   id: kind.id,
   name: kind.name(MAX_CHARACTER_NAME),
   photoIds: kind.photos(() => t`Portraits`),
+  focuses,
   profile: kind.notes(() => t`Profile`),
   traits: kind.list(() => t`Traits`, object({ key: kind.lineSchema(), value: kind.lineSchema() }), 'key'),
   ...TIMESTAMPS,

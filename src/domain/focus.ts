@@ -1,11 +1,15 @@
-/** A place in a photo, in per cent from its left and its top. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import { t } from '@lingui/core/macro';
+import type { Id, PhotoFocus } from './types';
+
+export type Point = Omit<PhotoFocus, 'photoId'>;
 
 /** Where a standing doll's face is. */
 export const USUAL_FOCUS: Point = { x: 50, y: 15 };
+
+export const focusOf = (focuses: readonly PhotoFocus[], photoId: Id): Point =>
+  focuses.find((focus) => focus.photoId === photoId) ?? USUAL_FOCUS;
+
+export const describeFocus = ({ x, y }: Point): string => t`${x}% from the left, ${y}% from the top`;
 
 export const withinPhoto = (percent: number): number => Math.round(Math.min(100, Math.max(0, percent)));
 

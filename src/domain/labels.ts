@@ -5,21 +5,25 @@ import type { Category, CreationType, InstalmentKind, PaymentStatus, Status } fr
 export type Label = () => string;
 
 export const CATEGORY_LABELS: Record<Category, Label> = {
+  doll: () => t`Whole doll`,
   head: () => t`Head`,
   body: () => t`Body`,
   eyeball: () => t`Eyeballs`,
   wig: () => t`Wig`,
   clothes: () => t`Clothes`,
   shoes: () => t`Shoes`,
+  accessory: () => t`Accessory`,
   dollhouse: () => t`Dollhouse`,
   diy_kit: () => t`DIY kit`,
 };
 
 export const CATEGORY_GROUP_LABELS: Record<Category, Label> = {
   ...CATEGORY_LABELS,
+  doll: () => t`Whole dolls`,
   head: () => t`Heads`,
   body: () => t`Bodies`,
   wig: () => t`Wigs`,
+  accessory: () => t`Accessories`,
   dollhouse: () => t`Dollhouses`,
   diy_kit: () => t`DIY kits`,
 };

@@ -9,12 +9,14 @@ export type PastDay = Day;
 export type Instant = string;
 
 export const CATEGORIES = [
+  'doll',
   'head',
   'body',
   'eyeball',
   'wig',
   'clothes',
   'shoes',
+  'accessory',
   'dollhouse',
   'diy_kit',
 ] as const;
@@ -106,11 +108,16 @@ export interface Details {
   sculpt: string;
   scale: string;
   resin: string;
+  colour: string;
   headGirth: string;
   wigSize: string;
   eyeSize: string;
   neckGirth: string;
   footLength: string;
+  /** Its number in a limited run, such as "12/50". */
+  edition: string;
+  condition: string;
+  flaws: string;
   place: string;
   hasBox: boolean;
   hasCertificate: boolean;
@@ -129,11 +136,19 @@ export interface FitMark {
   fits: boolean;
 }
 
+/** What the crops of one photo keep, in per cent from its left and its top. */
+export interface PhotoFocus {
+  photoId: Id;
+  x: number;
+  y: number;
+}
+
 export interface ItemCore {
   id: Id;
   name: string;
   category: Category;
   photoIds: Id[];
+  focuses: PhotoFocus[];
   tags: string[];
   notes: string;
   ocIds: Id[];
@@ -165,6 +180,7 @@ export interface Character {
   id: Id;
   name: string;
   photoIds: Id[];
+  focuses: PhotoFocus[];
   profile: string;
   traits: Trait[];
   createdAt: Instant;

@@ -43,6 +43,11 @@ export const SCHEMA_2: string[] = [
   `alter table instalments add column ${flag('followsPrice')}`,
   `alter table sales add column ${flag('buyerTakesOver')}`,
 
+  ...['items', 'ocs'].map((table) => `alter table ${table} add column ${json('focuses')}`),
+  ...['colour', 'edition', 'condition', 'flaws'].map(
+    (name) => `alter table details add column ${text(name)}`,
+  ),
+
   // Stored undos and drafts say which version wrote them, and are upgraded when they are read.
   'alter table keepsakes rename to stash',
   'alter table stash add column version integer not null default 1',

@@ -3,7 +3,7 @@ import { body, doll, head, wig } from './figures';
 import type { Look } from './looks';
 import { accessory, clothes, dollhouse, eyeball, kit, shoes } from './things';
 
-const SHAPES: Record<Category | 'doll' | 'accessory', (look: Look) => string> = {
+const SHAPES: Record<Category, (look: Look) => string> = {
   doll,
   head,
   body,

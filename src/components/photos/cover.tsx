@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { focusOf } from '@/domain/focus';
 import type { Character, Item } from '@/domain/types';
 import { CategoryDrawing } from '../drawings/category-drawing';
 import { Photo } from './photo';
@@ -14,5 +15,5 @@ export function StandIn({ of }: { of: Item | Character }): ReactElement {
 export function Cover({ of }: { of: Item | Character }): ReactElement {
   const [photoId] = of.photoIds;
   const drawing = <StandIn of={of} />;
-  return photoId ? <Photo id={photoId} missing={drawing} /> : drawing;
+  return photoId ? <Photo id={photoId} focus={focusOf(of.focuses, photoId)} missing={drawing} /> : drawing;
 }

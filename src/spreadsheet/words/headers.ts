@@ -76,6 +76,10 @@ const WORDS = {
   'details.eyeSize': 'Eye size | 眼珠尺寸, 眼径 | アイサイズ',
   'details.neckGirth': 'Neck girth, neck, neck size, neck circumference | 颈围, 脖围 | 首回り, 首周り',
   'details.footLength': 'Foot length, foot size, shoe size, shoe length | 脚长 | 足のサイズ, 足長',
+  'details.colour': 'Item colour | 藏品颜色 | アイテムの色',
+  'details.edition': 'Edition number | 限量编号 | エディション番号',
+  'details.condition': 'Condition | 成色 | コンディション',
+  'details.flaws': 'Flaws | 瑕疵 | 傷や汚れ',
   'details.place':
     'Kept in, location, storage, stored in, place | 存放位置, 位置, 收纳位置 | 保管場所, 収納場所',
   'details.estimatedValue':

@@ -2,6 +2,7 @@ import type { Category, CreationType, PaymentStatus } from '@/domain/types';
 import { Vocabulary } from './vocabulary';
 
 export const CATEGORY_WORDS: Vocabulary<Category> = new Vocabulary({
+  doll: 'Whole doll, whole dolls | 整娃 | ドール本体',
   head: 'Head, heads, faceplate, faceplates | 娃头, 头, 单头, 头部, 娃頭, 脸壳 | ヘッド, 頭',
   body: 'Body, bodies | 娃体, 素体, 身体, 体, 单体, 娃體, 素體 | ボディ, ボディー',
   eyeball:
@@ -10,6 +11,7 @@ export const CATEGORY_WORDS: Vocabulary<Category> = new Vocabulary({
   clothes:
     'Clothes, clothing, outfit, outfits, dress, dresses, costume, costumes, apparel | 娃衣, 衣服, 服装, 服饰, 套装 | ドール服, 衣装, 服, 洋服, お洋服, アウトフィット, ドレス',
   shoes: 'Shoes, shoe, boots, footwear | 鞋子, 娃鞋, 鞋 | 靴, シューズ, ブーツ, くつ',
+  accessory: 'Accessory, accessories | 配饰 | 小物',
   dollhouse: "Dollhouse, dollhouses, doll's house, room box | 娃屋 | ドールハウス",
   diy_kit:
     'DIY kit, diy kits, diy, kit, kits | 材料包, diy材料包, 手作材料包 | 手作りキット, キット, diyキット',

@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
+import { describeFocus } from '@/domain/focus';
 import type { Fact } from '@/domain/merge/difference';
 import { fieldText } from '@/domain/field-text';
 import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS } from '@/domain/fields';
-import type { Cents, FitMark, Id, Trait } from '@/domain/types';
+import type { Cents, FitMark, Id, PhotoFocus, Trait } from '@/domain/types';
 import { listOf } from '../describe';
 
 /** Any field's value in words, empty where it has none. `nameOf` knows the records of both sides. */
@@ -14,6 +15,7 @@ export function factWords(
   if (field.linksTo) return listOf((value as Id[]).map(nameOf));
   if (field === ITEM_FIELDS.fitMarks)
     return (value as FitMark[]).map((mark) => fitWords(mark, nameOf)).join('\n');
+  if (field === ITEM_FIELDS.focuses) return (value as PhotoFocus[]).map(describeFocus).join('\n');
   if (field === CHARACTER_FIELDS.traits)
     return (value as Trait[]).map((trait) => `${trait.key}: ${trait.value}`).join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;

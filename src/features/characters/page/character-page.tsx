@@ -54,7 +54,7 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   const parts = useMemo(() => partsOf(linked), [linked]);
   const face = faceOf(character, linked);
   const today = useToday();
-  const head = parts.current.head[0]?.details;
+  const head = (parts.current.doll[0] ?? parts.current.head[0])?.details;
   const sculpt = [head?.maker, head?.sculpt].filter(Boolean).join(' ');
   return (
     <ShowcaseScreen title={name} pictured={face} onEdit={() => router.push(`/character/${id}/edit`)}>

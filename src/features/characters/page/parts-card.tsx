@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { offerUndo } from '@/components/outcomes';
-import { linkedTo, PART_GROUP_LABELS, PART_GROUPS, type Parts } from '@/domain/characters';
+import { linkedTo, PART_GROUP_LABELS, shownPartGroups, type Parts } from '@/domain/characters';
 import type { Id } from '@/domain/types';
 import { linkParts } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
@@ -32,14 +32,13 @@ export function PartsCard({ characterId, parts }: { characterId: Id; parts: Part
   const [linking, setLinking] = useState<PartFilter | null>(null);
   const room = useRoom();
   const columns = room < 360 ? 2 : room < 1100 ? 3 : 4;
-  const groups = PART_GROUPS.filter((group) => group !== 'belongings' || parts.current[group].length > 0);
   return (
     <Card
       title={t`Parts`}
       aside={<Button kind="plain" label={t`Link items`} onPress={() => setLinking('all')} />}
     >
       <Row wrap gap="none" style={styles.shelves}>
-        {groups.map((group) => (
+        {shownPartGroups(parts).map((group) => (
           <PartShelf
             key={group}
             title={PART_GROUP_LABELS[group]()}

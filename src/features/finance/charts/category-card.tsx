@@ -22,12 +22,14 @@ const SIZE = 180;
 
 /** A category keeps its colour whatever its rank. Each has a contrast of 3 or more on a card. */
 const COLOURS: Record<Category, Record<Palette['scheme'], string>> = {
+  doll: { light: '#6B2242', dark: '#FAD3E1' },
   head: { light: '#A63D62', dark: '#F09AB8' },
   body: { light: '#4F78AD', dark: '#8FB8E8' },
   eyeball: { light: '#2A8C99', dark: '#72CFD8' },
   wig: { light: '#7B5BB5', dark: '#BDA4F0' },
   clothes: { light: '#BD8420', dark: '#F0C470' },
   shoes: { light: '#7A5544', dark: '#B8957F' },
+  accessory: { light: '#6F7785', dark: '#AEB6C4' },
   dollhouse: { light: '#54914F', dark: '#98D293' },
   diy_kit: { light: '#D2603F', dark: '#F58F6F' },
 };

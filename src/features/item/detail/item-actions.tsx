@@ -7,6 +7,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { confirmAndDelete } from '@/components/delete-items';
+import { isSculpted } from '@/domain/details';
 import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
@@ -21,10 +22,9 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
   const close = () => setSheet(null);
-  const takesMakeup = item.category === 'head' || item.category === 'body';
   return (
     <Card tight>
-      {isKept(item) && takesMakeup && item.makeup.length === 0 && (
+      {isKept(item) && isSculpted(item.category) && item.makeup.length === 0 && (
         <ListRow
           title={t`Send to an artist`}
           icon={Brush}

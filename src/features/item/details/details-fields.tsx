@@ -14,11 +14,15 @@ export function DetailsFields(): ReactElement {
   // A field that has held a value stays, so that it does not vanish while it is being retyped.
   const [used, setUsed] = useState(filled);
   if (filled.some((key) => !used.includes(key))) setUsed([...new Set([...used, ...filled])]);
-  const shown = DETAIL_KEYS.filter((key) => suitsCategory(key, category) || used.includes(key));
+  // Flaws are asked for once there is a condition.
+  const isAsked = (key: DetailKey) =>
+    suitsCategory(key, category) && (key !== 'flaws' || used.includes('condition'));
+  const shown = DETAIL_KEYS.filter((key) => isAsked(key) || used.includes(key));
   const field = (key: DetailKey) => <DetailField key={key} name={key} category={category} />;
   return (
     <>
-      <SideBySide>{shown.filter((key) => !isFlag(key)).map(field)}</SideBySide>
+      <SideBySide>{shown.filter((key) => !isFlag(key) && key !== 'flaws').map(field)}</SideBySide>
+      {shown.includes('flaws') && field('flaws')}
       <Column gap="none">{shown.filter(isFlag).map(field)}</Column>
     </>
   );

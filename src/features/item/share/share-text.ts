@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { isSculpted } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
 import type { Item } from '@/domain/types';
 
@@ -10,19 +11,23 @@ export function shareText({ name, category, details, makeup, creation }: Item, o
   const [lastMakeup] = makeup
     .filter((session) => session.returnedAt)
     .sort((a, b) => (b.sentAt ?? '').localeCompare(a.sentAt ?? ''));
-  const told = (['maker', 'sculpt', 'scale', 'resin', 'wigSize', 'eyeSize'] as const).map((key) =>
-    fact(DETAILS_FIELDS[key].label(), details?.[key]),
-  );
-  // A buyer of a head or a body also wants to hear a no.
-  const tellsNo = occasion === 'sale' && (category === 'head' || category === 'body');
+  const told = (
+    ['maker', 'sculpt', 'scale', 'resin', 'colour', 'wigSize', 'eyeSize', 'edition'] as const
+  ).map((key) => fact(DETAILS_FIELDS[key].label(), details?.[key]));
+  // A buyer of a doll, a head or a body also wants to hear a no.
+  const tellsNo = occasion === 'sale' && isSculpted(category);
   const papers = (['hasBox', 'hasCertificate'] as const).map(
     (key) => details && fact(DETAILS_FIELDS[key].label(), details[key] ? t`Yes` : tellsNo ? t`No` : ''),
+  );
+  const wear = (['condition', 'flaws'] as const).map((key) =>
+    fact(DETAILS_FIELDS[key].label(), details?.[key]),
   );
   const lines = [
     occasion === 'sale' ? t`For sale: ${name}` : name,
     ...told,
     fact(t`Made by`, creation?.maker),
     fact(t`Makeup`, lastMakeup?.artist),
+    ...(occasion === 'sale' ? wear : []),
     ...papers,
   ];
   return lines.filter(Boolean).join('\n');
