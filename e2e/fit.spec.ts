@@ -99,3 +99,25 @@ test('a wish shows what it would fit, and counts only once it is ordered', async
   await openTab(page, 'Finance');
   await expect(text(page, '$35.00').first()).toBeVisible();
 });
+
+test('a character that is one whole doll has each list once, and asks once for its sizes', async ({
+  page,
+}) => {
+  await seed(page, [
+    { name: 'Petra', category: 'doll', details: { wigSize: '7-8' } },
+    { name: 'Blue wig', category: 'wig', details: { wigSize: 'MSD 7-8' } },
+    { name: 'Boots', category: 'shoes', details: { footLength: '7cm (inside 6.2cm)' } },
+    { name: 'Jade', category: 'eyeball' },
+  ]);
+  await page.goto('/character/new');
+  await field(page, 'Name').fill('Hana');
+  await button(page, 'Link items').click();
+  await page.getByRole('checkbox', { name: 'Petra' }).click();
+  await button(page, 'Done').click();
+  await save(page, 'Hana');
+  await expect(listed(page, 'Wigs')).toHaveText(['Blue wig7–8 in wig, head takes 7–8 in']);
+  await button(page, 'Add sizes').click();
+  await field(page, 'Foot length').fill('6');
+  await button(page, 'Save').click();
+  await expect(listed(page, 'Shoes')).toHaveText(['Boots6.2 cm shoes, 6 cm foot']);
+});

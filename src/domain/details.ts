@@ -9,7 +9,7 @@ const FOR_ALL: DetailKey[] = ['maker', 'scale', 'condition', 'flaws', 'place', '
 const SCULPTED: DetailKey[] = ['sculpt', 'resin', 'edition', 'hasCertificate'];
 
 const PARTICULAR: Record<Category, DetailKey[]> = {
-  doll: [...SCULPTED, 'headGirth', 'wigSize', 'eyeSize', 'footLength'],
+  doll: [...SCULPTED, 'headGirth', 'wigSize', 'eyeSize', 'neckGirth', 'footLength'],
   head: [...SCULPTED, 'headGirth', 'wigSize', 'eyeSize', 'neckGirth'],
   body: [...SCULPTED, 'neckGirth', 'footLength'],
   eyeball: ['colour', 'eyeSize'],

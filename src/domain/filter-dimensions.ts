@@ -6,12 +6,12 @@ import { readSize } from './fit/read-size';
 import { readScales } from './fit/scales';
 import { formatSize, type SizeField } from './fit/sizes';
 import { CATEGORY_GROUP_LABELS, PAYMENT_STATUS_LABELS, STATUS_LABELS, type Label } from './labels';
-import { onePerName } from './memoize';
+import { memoize, onePerName } from './memoize';
 import type { Surroundings } from './search-text';
 import { shelfOf } from './shelves';
 import { paymentStatusOf, statusOf } from './status';
 import { byPopularity, fold } from './text';
-import type { Item } from './types';
+import type { Category, Item } from './types';
 
 /** Names group regardless of case, accents and width. */
 export const groupKey: (name: string) => string = onePerName(fold);
@@ -90,6 +90,27 @@ const scalesIn = onePerName((text) =>
   readScales(text).map((scale) => (scale === groupKey(text) ? text : scale)),
 );
 
+const ONCE_USED: Category[] = ['doll', 'accessory'];
+
+/** Those that are not offered as a choice until something is in them. */
+export const unusedCategories: (items: readonly Item[]) => string[] = memoize((items) =>
+  ONCE_USED.filter((category) => !items.some((item) => item.category === category && !item.deletedAt)),
+);
+
+const anyCategory = fixed(
+  () => t`Category`,
+  CATEGORY_GROUP_LABELS,
+  (item) => item.category,
+);
+
+const category: DimensionRule = {
+  ...anyCategory,
+  options: (items, journal, chosen) =>
+    anyCategory
+      .options(items, journal, chosen)
+      .filter(({ value }) => chosen.includes(value) || !unusedCategories(journal.items).includes(value)),
+};
+
 const character: DimensionRule = {
   label: () => t`Character`,
   has: (item, values) => item.ocIds.some((id) => values.includes(id)),
@@ -99,11 +120,7 @@ const character: DimensionRule = {
 };
 
 const DIMENSION_RULES = {
-  category: fixed(
-    () => t`Category`,
-    CATEGORY_GROUP_LABELS,
-    (item) => item.category,
-  ),
+  category,
   status: fixed(
     () => t`Status`,
     STATUS_LABELS,

@@ -186,6 +186,7 @@ describe('filters', () => {
       );
     expect(offered([newItem({ name: 'plain' })])).toEqual(['category', 'status']);
     expect(offered([items[3]!])).toEqual(['category', 'wigSize']);
+    expect(DIMENSIONS.category.options(items, journal, [])).toHaveLength(8);
     expect(DIMENSIONS.wigSize.options(items, journal, [])).toEqual([{ value: '7–8 in', label: '7–8 in' }]);
     expect(DIMENSIONS.store.options([], journal, ['moon'])).toEqual([{ value: 'moon', label: 'Moon' }]);
   });

@@ -54,6 +54,32 @@ test.each<[Side, Side, boolean | null, string]>([
   expect([ofDoll.fitting, ofPart.fitting]).toEqual(fits ? [[part], [doll]] : [[], []]);
 });
 
+test('a whole doll counts as a head and as a body', () => {
+  const doll = make('doll', {
+    wigSize: '7-8',
+    eyeSize: '14',
+    neckGirth: '7',
+    footLength: '5.5',
+    scale: 'MSD',
+  });
+  const sides = [
+    wig('7-8'),
+    eyes('14'),
+    body({ neckGirth: '7' }),
+    head({ neckGirth: '7' }),
+    clothes('1/4'),
+    shoes('5.8'),
+  ];
+  const parts = sides.map((side) => make(...side));
+  expect(fitListsOf(doll, [doll, ...parts]).map(({ fitting }) => fitting)).toEqual(
+    parts.map((part) => [part]),
+  );
+  for (const part of parts)
+    expect(fitListsOf(part, [doll]).flatMap(({ fitting }) => fitting)).toEqual([doll]);
+  const unmeasured = fitListsOf(make('doll', {}), parts);
+  expect(unmeasured.map(({ category }) => category)).toEqual(['wig', 'eyeball', 'clothes', 'shoes']);
+});
+
 test('lists only what is owned or ordered', () => {
   const wigs = [
     { name: 'owned' },

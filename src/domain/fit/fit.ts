@@ -97,11 +97,15 @@ function fitListOf(role: Role, item: Item, items: readonly Item[]): FitList {
   return { ...role, ...silent, item, category, candidates, fitting: [...tried, ...bySize], gap };
 }
 
+/** Few whole dolls are ever taken apart, so one is not asked for its neck. */
+const asksInVain = ({ item, gap, fitting }: FitList) =>
+  item.category === 'doll' && gap?.field === 'neckGirth' && !gap.text && fitting.length === 0;
+
 /** One for each category that goes with the item, and of which the collector has something. */
 export const fitListsOf = (item: Item, items: readonly Item[]): FitList[] =>
   rolesOf(item.category)
     .map((role) => fitListOf(role, item, items))
-    .filter(({ candidates }) => candidates.length > 0);
+    .filter((list) => list.candidates.length > 0 && !asksInVain(list));
 
 /** Those of a pair that change with a new verdict. The doll holds it, and null takes it back. */
 export function withMark(doll: Item, part: Item, fits: boolean | null): Item[] {

@@ -97,7 +97,9 @@ const FIT_RULES: readonly FitRule[] = [
 
 export const otherSide = (side: Side): Side => (side === 'doll' ? 'part' : 'doll');
 
-export const countsAs = (category: Category, role: Category): boolean => category === role;
+/** A whole doll is a head and a body. */
+export const countsAs = (category: Category, role: Category): boolean =>
+  category === role || (category === 'doll' && (role === 'head' || role === 'body'));
 
 /** A rule, and the side of it on which an item stands. */
 export interface Role {

@@ -1,20 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { memo, type FunctionComponent } from 'react';
+import { unusedCategories } from '@/domain/filter-dimensions';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { memoize } from '@/domain/memoize';
-import type { Category, Item } from '@/domain/types';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { space } from '@/ui/tokens';
 
 const ALL = '';
-
-const ONCE_USED: Category[] = ['doll', 'accessory'];
-
-const unusedIn = memoize((items: readonly Item[]): string[] =>
-  ONCE_USED.filter((category) => !items.some((item) => item.category === category && !item.deletedAt)),
-);
 
 function choose(category: string) {
   useGallery.setState(({ filter }) => ({
@@ -25,7 +18,7 @@ function choose(category: string) {
 /** A short way to the filter's category. With several chosen in the sheet, no chip is. */
 export const CategoryChips: FunctionComponent = memo(function CategoryChips() {
   const value = useGallery(({ filter }) => filter.chosen.category?.join() ?? ALL);
-  const unused = unusedIn(useSnapshot().items);
+  const unused = unusedCategories(useSnapshot().items);
   const options = [{ value: ALL, label: t`All` }, ...optionsOf(CATEGORY_GROUP_LABELS)].filter(
     (option) => option.value === value || !unused.includes(option.value),
   );
