@@ -47,6 +47,10 @@ const rarely = (arbitrary: fc.Arbitrary<unknown>) =>
 export const anyItem = anyRecord(fields.ITEM_FIELDS, {
   name: anyName,
   tags: fc.array(anyName, { maxLength: 3 }),
+  focuses: fc.array(
+    fc.record({ photoId: anyId, x: fc.nat(100), y: fc.nat(100) }, { noNullPrototype: true }),
+    { maxLength: 1 },
+  ),
   purchase: orNull(
     anyRecord(fields.PURCHASE_FIELDS, {
       cancelledAt: rarely(anyDay),

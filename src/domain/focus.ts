@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { Id, PhotoFocus } from './types';
+import type { Id, Item, PhotoFocus } from './types';
 
 export type Point = Omit<PhotoFocus, 'photoId'>;
 
@@ -8,6 +8,16 @@ export const USUAL_FOCUS: Point = { x: 50, y: 15 };
 
 export const focusOf = (focuses: readonly PhotoFocus[], photoId: Id): Point =>
   focuses.find((focus) => focus.photoId === photoId) ?? USUAL_FOCUS;
+
+/** Those of photos that have since been removed go. */
+export const withFocus = (
+  { photoIds, focuses }: Pick<Item, 'photoIds' | 'focuses'>,
+  photoId: Id,
+  { x, y }: Point,
+): PhotoFocus[] => [
+  ...focuses.filter((focus) => focus.photoId !== photoId && photoIds.includes(focus.photoId)),
+  { photoId, x, y },
+];
 
 export const describeFocus = ({ x, y }: Point): string => t`${x}% from the left, ${y}% from the top`;
 

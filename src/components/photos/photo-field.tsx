@@ -2,10 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, Linking, View } from 'react-native';
 import { MAX_PHOTOS } from '@/domain/field-kinds';
-import type { Id } from '@/domain/types';
+import { focusOf, withFocus } from '@/domain/focus';
+import type { Id, PhotoFocus } from '@/domain/types';
 import { deviceValue } from '@/journal/device-state';
 import {
   acceptDroppedPictures,
@@ -20,6 +21,7 @@ import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
+import { lazily } from '@/ui/lazy';
 import { makeStyles, usePalette } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { radius } from '@/ui/tokens';
@@ -35,6 +37,8 @@ import { usePhotoIntake } from './use-photo-intake';
 /** The field that last opened a picker, which gets the result if Android ended the app meanwhile. */
 const PICKING_FOR = deviceValue('pickingFor', '');
 
+const FocusSheet = lazily(async () => (await import('./focus-sheet')).FocusSheet);
+
 const ORIGINS = {
   library: { icon: ImagePlus, label: () => t`Add photos` },
   camera: { icon: Camera, label: () => t`Take a photo` },
@@ -45,9 +49,13 @@ export function PhotoField({ name, label }: { name: string; label: string }): Re
   const styles = useStyles();
   const { accent } = usePalette();
   const journal = useJournal();
-  const { getValues } = useFormContext();
+  const { getValues, setValue } = useFormContext();
   const { value, onChange } = useController({ name }).field;
   const photoIds: Id[] = value;
+  // Only a record's own photos have a cover, and only some records are shown by theirs.
+  const focuses: PhotoFocus[] | undefined = useWatch({ name: 'focuses' });
+  const hasCover = name === 'photoIds' && focuses !== undefined;
+  const [focusing, setFocusing] = useState<Id | null>(null);
   const intake = usePhotoIntake();
   const holdSave = useHoldSave();
   const keepDraft = useKeepDraft();
@@ -98,7 +106,7 @@ export function PhotoField({ name, label }: { name: string; label: string }): Re
               style={styles.tile}
               onPress={() => setMenuAt(index)}
             >
-              <Photo id={id} />
+              <Photo id={id} focus={focusOf(focuses ?? [], id)} />
             </Touchable>
           ))}
           {Array.from({ length: intake.waiting }, (_, index) => (
@@ -146,7 +154,18 @@ export function PhotoField({ name, label }: { name: string; label: string }): Re
           photoIds={photoIds}
           index={menuAt}
           onChange={onChange}
+          onFocus={hasCover && menuAt === 0 ? () => setFocusing(photoIds[0]!) : undefined}
           onClose={() => setMenuAt(null)}
+        />
+      )}
+      {focusing && focuses && (
+        <FocusSheet
+          photoId={focusing}
+          focus={focusOf(focuses, focusing)}
+          onChange={(point) =>
+            setValue('focuses', withFocus({ photoIds, focuses }, focusing, point), { shouldDirty: true })
+          }
+          onClose={() => setFocusing(null)}
         />
       )}
     </View>

@@ -19,6 +19,7 @@ import { ArrivedButton } from '../payments/arrived-button';
 import { usePurchaseEdit } from '../payments/use-purchase-edit';
 import { RefundSheet } from './refund-sheet';
 import { SavedPayments } from './saved-payments';
+import { isSettled, SettledPurchase } from './settled-purchase';
 
 interface Props {
   bill: Bill;
@@ -125,17 +126,27 @@ export function PurchaseCard({ bill }: { bill: Bill }): ReactElement {
   const [refund, setRefund] = useState<{ cancels: boolean } | null>(null);
   const summary = [bill.purchase.store, describeWait(bill, useToday())].filter(Boolean).join(' · ');
   const Body = bill.purchase.cancelledAt ? CancelledOrder : OpenOrder;
-  return (
-    <Card
-      title={MODULE_LABELS.purchase()}
-      aside={
-        <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
-          {summary}
-        </Text>
-      }
-    >
+  // Decided when the page opens, so that the last tick does not fold the card under the finger.
+  const [isFolded] = useState(isSettled(bill));
+  const aside = (
+    <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
+      {summary}
+    </Text>
+  );
+  const body = (
+    <>
       <Body bill={bill} onRefund={(cancels) => setRefund({ cancels })} />
       {refund && <RefundSheet bill={bill} {...refund} onClose={() => setRefund(null)} />}
+    </>
+  );
+  return isFolded ? (
+    <SettledPurchase bill={bill}>
+      {summary !== '' && aside}
+      {body}
+    </SettledPurchase>
+  ) : (
+    <Card title={MODULE_LABELS.purchase()} aside={aside}>
+      {body}
     </Card>
   );
 }

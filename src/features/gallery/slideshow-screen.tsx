@@ -104,13 +104,13 @@ function Slideshow({ slides }: { slides: Slide[] }): ReactElement {
         ))}
       </View>
       <Row gap="l" style={styles.controls}>
-        <IconButton label={t`Previous photo`} icon={ChevronLeft} onPress={() => setTurn(turn - 1)} />
+        <IconButton repeats label={t`Previous photo`} icon={ChevronLeft} onPress={() => setTurn(turn - 1)} />
         <IconButton
           label={isPlaying ? t`Pause` : t`Play`}
           icon={isPlaying ? Pause : Play}
           onPress={() => setPlaying(!isPlaying)}
         />
-        <IconButton label={t`Next photo`} icon={ChevronRight} onPress={() => setTurn(turn + 1)} />
+        <IconButton repeats label={t`Next photo`} icon={ChevronRight} onPress={() => setTurn(turn + 1)} />
       </Row>
     </View>
   );

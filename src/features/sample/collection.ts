@@ -81,6 +81,21 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     }),
   });
   item(
+    t`Little Wren`,
+    'doll',
+    { hair: HAIR.honey, eyes: EYES.sky, cloth: CLOTH.navy, style: 1 },
+    {
+      purchase: bought('Acorn Dolls', 190, -380, 30),
+      details: newDetails({
+        ...sixth,
+        resin: t`Normal skin`,
+        edition: '12/50',
+        condition: t`Like new`,
+        flaws: t`A small mark on one knee.`,
+      }),
+    },
+  );
+  item(
     t`Blue bob wig`,
     'wig',
     { hair: HAIR.blue },
@@ -265,6 +280,16 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     'shoes',
     { cloth: CLOTH.red, style: 1 },
     { ocIds: hana, purchase: bought(ARMOIRE, 26, -180, 14), details: newDetails({ footLength: '5.8 cm' }) },
+  );
+  item(
+    t`Straw hat and glasses`,
+    'accessory',
+    {},
+    {
+      ocIds: hana,
+      purchase: bought(ARMOIRE, 18, -160, 10),
+      details: newDetails({ scale: '1/4', colour: t`Straw and rose`, place: drawer }),
+    },
   );
   item(
     t`Kimono sewing kit`,

@@ -24,6 +24,8 @@ const USUAL_LOOK: Look = {
   style: 0,
 };
 
+const centred = (photoIds: Id[]) => photoIds.map((photoId) => ({ photoId, x: 50, y: 43 }));
+
 /** Writes the sample's records briefly: days count from today, and prices are in dollars or the like. */
 export class SampleKit {
   readonly items: Item[] = [];
@@ -74,11 +76,14 @@ export class SampleKit {
     const place = this.items.length;
     const updatedAt = momentOf(this.day(-1 - place)).toISOString();
     const photoIds = [this.picture(category, look, place), ...(values.photoIds ?? [])];
-    this.items.push(newItem({ name, category, createdAt: updatedAt, updatedAt, ...values, photoIds }));
+    const focuses = centred(photoIds);
+    this.items.push(
+      newItem({ name, category, createdAt: updatedAt, updatedAt, ...values, photoIds, focuses }),
+    );
   };
 
   character = (values: Partial<Character>): Id[] => {
-    const character = newCharacter(values);
+    const character = newCharacter({ ...values, focuses: centred(values.photoIds ?? []) });
     this.characters.push(character);
     return [character.id];
   };

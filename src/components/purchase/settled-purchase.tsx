@@ -1,0 +1,63 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { isUnpaid, spentOn, type Bill } from '@/domain/payments/bill';
+import { paymentStatusOf } from '@/domain/status';
+import { useMoney } from '@/state/snapshot';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+/** Paid and delivered, with nothing left to do. */
+export const isSettled = ({ purchase }: Bill): boolean =>
+  purchase.deliveredAt !== null &&
+  purchase.cancelledAt === null &&
+  !purchase.instalments.some(isUnpaid) &&
+  paymentStatusOf(purchase) === 'paid';
+
+/** One line, which unfolds to the whole purchase. */
+export function SettledPurchase({ bill, children }: { bill: Bill; children: ReactNode }): ReactElement {
+  const money = useMoney();
+  const [isOpen, setOpen] = useState(false);
+  // An undo or a sync may unsettle it, and what is owed is never folded away.
+  if (!isOpen && !isSettled(bill)) setOpen(true);
+  const spent = spentOn(bill);
+  const title = MODULE_LABELS.purchase();
+  const summary = [
+    spent !== null && money(spent),
+    PAYMENT_STATUS_LABELS[paymentStatusOf(bill.purchase)](),
+    bill.purchase.store,
+  ];
+  return (
+    <Card tight style={styles.card}>
+      <Column gap="xs" role="group" aria-label={title}>
+        <Touchable aria-expanded={isOpen} style={styles.line} onPress={() => setOpen(!isOpen)}>
+          <Text variant="heading">{title}</Text>
+          <Text variant="small" tone="muted" numberOfLines={1} style={styles.summary}>
+            {!isOpen && summary.filter(Boolean).join(' · ')}
+          </Text>
+          <Icon glyph={isOpen ? ChevronUp : ChevronDown} tone="muted" size={18} />
+        </Touchable>
+        {isOpen && <Column style={styles.whole}>{children}</Column>}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    minHeight: TARGET,
+    borderRadius: radius.s,
+  },
+  summary: { flex: 1, textAlign: 'right' },
+  whole: { paddingBottom: space.m },
+});
