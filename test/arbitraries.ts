@@ -4,7 +4,7 @@ import type { Field, FieldKind } from '@/domain/field-kinds';
 import * as fields from '@/domain/fields';
 import { MAX_AMOUNT } from '@/domain/money';
 import { itemSchema } from '@/domain/schemas';
-import type { Character, Item } from '@/domain/types';
+import type { Character, Item, Order } from '@/domain/types';
 
 const orNull = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { freq: 3 });
 const anyDate = fc.date({ min: new Date('2020-01-01'), max: new Date('2030-01-01'), noInvalidDate: true });
@@ -68,3 +68,23 @@ export const anyCharacter = anyRecord(fields.CHARACTER_FIELDS, {
   name: anyName,
   traits: fc.array(fc.record({ key: anyLine, value: anyLine }, { noNullPrototype: true }), { maxLength: 3 }),
 }) as unknown as fc.Arbitrary<Character>;
+
+const anyOrderOf = (items: Item[]) =>
+  anyRecord(fields.ORDER_FIELDS, {
+    cancelledAt: rarely(anyDay),
+    instalments: fc.array(anyRecord(fields.INSTALMENT_FIELDS), { maxLength: 4 }),
+    lines: fc.uniqueArray(
+      anyRecord(fields.ORDER_LINE_FIELDS, {
+        itemId: fc.constantFrom(...items.map(({ id }) => id), 'purged'),
+      }),
+      {
+        minLength: 1,
+        selector: ({ itemId }) => itemId,
+      },
+    ),
+  }) as unknown as fc.Arbitrary<Order>;
+
+/** Some items, and orders that name some of them. */
+export const anyCollection = fc
+  .array(anyItem, { maxLength: 5 })
+  .chain((items) => fc.array(anyOrderOf(items), { maxLength: 3 }).map((orders) => ({ items, orders })));

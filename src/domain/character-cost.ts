@@ -1,4 +1,4 @@
-import { billsOf, totalsOf, type Figures } from './finance/figures';
+import { billsOf, ownFiguresOf, type Figures } from './finance/figures';
 import { hasUnknownPayment, isStopped } from './payments/bill';
 import { unplannedOf } from './payments/instalments';
 import type { Cents, Item } from './types';
@@ -12,7 +12,7 @@ interface CharacterCost extends Figures {
 
 /** The linked items' share of Finance, former parts included. A shared part counts in full for each character. */
 export function costOf(linked: readonly Item[]): CharacterCost {
-  const figures = totalsOf(linked);
+  const figures = ownFiguresOf(linked);
   const owed = figures.outstanding + figures.notScheduled + figures.makeupBalance;
   const isOwedLess = billsOf(linked).some(
     (bill) => !isStopped(bill) && hasUnknownPayment(bill.purchase) && unplannedOf(bill.purchase)! > 0,

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { Label } from './labels';
 import { memoize } from './memoize';
+import { awaitedBillsFor } from './orders/arrival';
 import { isKept } from './shelves';
 import { byName, fold } from './text';
 import type { Category, Character, Id, Item } from './types';
@@ -57,7 +58,7 @@ const linkedByCharacter = memoize((items: readonly Item[]) => {
 export const linkedTo = (characterId: Id, items: readonly Item[]): readonly Item[] =>
   linkedByCharacter(items).get(characterId) ?? [];
 
-export const isUndelivered = (item: Item): boolean => isKept(item) && item.purchase?.deliveredAt === null;
+export const isUndelivered = (item: Item): boolean => isKept(item) && awaitedBillsFor(item).length > 0;
 
 /** A character's items, each list by name. */
 export interface Parts {

@@ -1,14 +1,17 @@
+import { isParcel, purchaseOf, sharesOf } from './orders/shares';
 import { addedBy } from './payments/instalments';
 import { withPreset } from './payments/presets';
 import { newItem, newPurchase } from './records';
 import { paymentStatusOf } from './status';
-import type { Day, Item, Purchase } from './types';
+import type { Cents, Day, Item, Purchase } from './types';
+
+/** Without the fees that were added to it, since their rows are not copied and would be added again. */
+const barePrice = ({ totalPrice, instalments }: Purchase) =>
+  totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
 
 /** Another of what is here and paid for is here and paid for. Anything else is ordered today. */
-function purchaseLike(original: Purchase, today: Day): Purchase {
-  const { store, totalPrice, instalments, deliveredAt } = original;
-  // Without the fees that were added to it, since their rows are not copied and would be added again.
-  const price = totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
+function purchaseLike(original: Purchase, price: Cents | null, today: Day): Purchase {
+  const { store, instalments, deliveredAt } = original;
   const purchase = newPurchase({ store, totalPrice: price, orderDate: today });
   const isOwing =
     paymentStatusOf(original) !== 'paid' && (instalments.length > 0 || original.manualStatus !== null);
@@ -17,7 +20,9 @@ function purchaseLike(original: Purchase, today: Day): Purchase {
 
 /** Another of the same thing: what it is and where it is sold, without this one's history. */
 export function duplicateOf(item: Item, today: Day): Item {
-  const { name, category, photoIds, focuses, tags, notes, details, wish, purchase, creation } = item;
+  const { name, category, photoIds, focuses, tags, notes, details, wish, creation } = item;
+  const bought = purchaseOf(item);
+  const share = sharesOf(item).find(({ bill }) => !isParcel(bill));
   return newItem({
     name,
     category,
@@ -27,7 +32,9 @@ export function duplicateOf(item: Item, today: Day): Item {
     notes,
     details: details && { ...details, edition: '', condition: '', flaws: '' },
     wish: wish && { ...wish, closesAt: null },
-    purchase: purchase && purchaseLike(purchase, today),
+    purchase:
+      bought &&
+      purchaseLike(bought, item.purchase ? barePrice(bought) : (share!.line.price ?? share!.amount), today),
     creation: creation && { ...creation, startedAt: null, finishedAt: null },
   });
 }

@@ -23,6 +23,8 @@ export interface Field<Value = unknown> {
   options?: Readonly<Record<string, Label>>;
   /** For a list of objects: the key that tells one from another, so that each is merged by itself. */
   identity?: string;
+  /** For a list of objects whose values are amounts or days: their fields. */
+  entries?: Readonly<Record<string, Field>>;
   /** For a list of ids: their kind. An id leaves the list when its record is gone, and the order means nothing. */
   linksTo?: KindName;
   /** For bookkeeping, which a merge never asks about: the value that stands where both copies changed it. */

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { boolean, number, object } from 'yup';
+import { array, boolean, number, object } from 'yup';
 import * as kind from './field-kinds';
 import type { Fields } from './field-kinds';
 import {
@@ -18,6 +18,8 @@ import type {
   InstalmentKind,
   ItemCore,
   MakeupSession,
+  Order,
+  OrderLine,
   PaymentStatus,
   PhotoFocus,
   Purchase,
@@ -26,6 +28,7 @@ import type {
 } from './types';
 
 export const MAX_ITEM_NAME = 80;
+export const MAX_ORDER_LINES = 200;
 export const MAX_CHARACTER_NAME = 60;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
@@ -69,6 +72,30 @@ export const PURCHASE_FIELDS: Fields<Omit<Purchase, 'instalments'>> = {
   cancelledAt: kind.pastDay(() => t`Cancelled on`),
   refund: kind.amount(() => t`Refund`),
   earlierRefund: kind.amount(() => t`Refund before cancelling`),
+};
+
+export const ORDER_LINE_FIELDS: Fields<OrderLine> = {
+  itemId: kind.id,
+  price: kind.amount(() => t`Price`),
+  deliveredAt: PURCHASE_FIELDS.deliveredAt,
+};
+
+export const ORDER_FIELDS: Fields<Omit<Order, 'instalments'>> = {
+  id: kind.id,
+  name: kind.line(() => t`Name of the order`, kind.lineSchema(MAX_ITEM_NAME)),
+  ...PURCHASE_FIELDS,
+  lines: {
+    ...kind.list<OrderLine>(() => t`Items`, object(), 'itemId'),
+    entries: ORDER_LINE_FIELDS,
+    schema: array(kind.schemaOf(ORDER_LINE_FIELDS))
+      .defined()
+      .max(MAX_ORDER_LINES, () => t`An order holds at most ${MAX_ORDER_LINES} items`)
+      .test({
+        message: () => t`An item stands only once on an order`,
+        test: (lines?: OrderLine[]) => new Set(lines?.map((line) => line?.itemId)).size === lines?.length,
+      }),
+  },
+  ...TIMESTAMPS,
 };
 
 export const INSTALMENT_FIELDS: Fields<Instalment> = {

@@ -7,9 +7,10 @@ import { readScales } from './fit/scales';
 import { formatSize, type SizeField } from './fit/sizes';
 import { CATEGORY_GROUP_LABELS, PAYMENT_STATUS_LABELS, STATUS_LABELS, type Label } from './labels';
 import { memoize, onePerName } from './memoize';
+import { billsFor } from './orders/shares';
 import type { Surroundings } from './search-text';
 import { shelfOf } from './shelves';
-import { paymentStatusOf, statusOf } from './status';
+import { itemPaymentStatus, statusOf } from './status';
 import { byPopularity, fold } from './text';
 import type { Category, Item } from './types';
 
@@ -126,14 +127,13 @@ const DIMENSION_RULES = {
     STATUS_LABELS,
     (item) => (shelfOf(item) === 'collection' ? statusOf(item) : null),
   ),
-  payment: fixed(
-    () => t`Payment status`,
-    PAYMENT_STATUS_LABELS,
-    ({ purchase }) => purchase && paymentStatusOf(purchase),
-  ),
+  payment: fixed(() => t`Payment status`, PAYMENT_STATUS_LABELS, itemPaymentStatus),
   store: typed(
     () => t`Store`,
-    (item) => item.purchase?.store,
+    (item) =>
+      billsFor(item)
+        .map(({ purchase }) => purchase.store)
+        .filter(Boolean),
   ),
   makeup: yesOrNo(
     () => t`Makeup`,

@@ -1,4 +1,5 @@
 import { DIMENSIONS, type Dimension } from './filter-dimensions';
+import { billsFor, isParcel } from './orders/shares';
 import type { Surroundings } from './search-text';
 import type { Day, Item } from './types';
 
@@ -15,8 +16,8 @@ export const NO_FILTER: Filter = { chosen: {}, orderedFrom: null, orderedTo: nul
 const inUse = ({ chosen }: Filter) =>
   Object.entries(chosen).filter(([, values]) => values.length > 0) as [Dimension, readonly string[]][];
 
-export const orderDaysOf = (item: Item, _journal: Surroundings): Day[] =>
-  item.purchase?.orderDate ? [item.purchase.orderDate] : [];
+export const orderDaysOf = (item: Item): Day[] =>
+  billsFor(item).flatMap((bill) => (isParcel(bill) ? [] : (bill.purchase.orderDate ?? [])));
 
 /** One test for each dimension in use: an item must pass them all, and passes one with any chosen value. */
 export function testsOf(filter: Filter): ((item: Item, journal: Surroundings) => boolean)[] {
@@ -27,7 +28,7 @@ export function testsOf(filter: Filter): ((item: Item, journal: Surroundings) =>
         DIMENSIONS[dimension].has(item, values, journal),
   );
   const isInRange = (day: Day) => day >= (orderedFrom ?? day) && day <= (orderedTo ?? day);
-  if (orderedFrom || orderedTo) tests.push((item, journal) => orderDaysOf(item, journal).some(isInRange));
+  if (orderedFrom || orderedTo) tests.push((item) => orderDaysOf(item).some(isInRange));
   return tests;
 }
 

@@ -2,11 +2,11 @@
 import { t } from '@lingui/core/macro';
 import { itemHappenings } from './chronology';
 import * as fields from './fields';
-import { CATEGORY_LABELS } from './labels';
+import { CATEGORY_LABELS, ORDER_LABEL } from './labels';
 import * as modules from './modules';
 import { dayOrder } from './rules';
 import { describe, listOf, optional, type Shape } from './shape';
-import type { Character, Id, Instant, Item, ItemCore } from './types';
+import type { Character, Id, Instant, Item, ItemCore, Order } from './types';
 
 export interface StoredRecord {
   id: Id;
@@ -26,6 +26,7 @@ export interface RecordKind<Value extends StoredRecord = StoredRecord> extends S
 export interface Records {
   items: Item;
   characters: Character;
+  orders: Order;
 }
 
 export type KindName = keyof Records;
@@ -62,5 +63,13 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     ...describe<Character>({ table: 'ocs', fields: fields.CHARACTER_FIELDS, titleOf: ({ name }) => name }),
     ownerKey: 'ocId',
     labelOf: () => t`Character`,
+  },
+  orders: {
+    ...(modules.PURCHASE as Shape as Shape<Order>),
+    table: 'orders',
+    fields: fields.ORDER_FIELDS,
+    titleOf: ({ name, store }) => name || store || ORDER_LABEL(),
+    ownerKey: 'orderId',
+    labelOf: ORDER_LABEL,
   },
 };

@@ -64,3 +64,5 @@ export const MODULE_LABELS = {
 } satisfies Record<string, Label>;
 
 export type ModuleName = keyof typeof MODULE_LABELS;
+
+export const ORDER_LABEL: Label = () => t({ message: 'Order', context: 'several items bought together' });

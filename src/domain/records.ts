@@ -9,6 +9,7 @@ import type {
   InstalmentKind,
   Item,
   MakeupSession,
+  Order,
   Purchase,
   Sale,
   Wish,
@@ -40,6 +41,10 @@ export const newPurchase: Maker<Purchase> = maker<Purchase>({
   ...blankOf(fields.PURCHASE_FIELDS),
   instalments: [],
 });
+export const newOrder: Maker<Order> = maker<Order>(
+  { ...blankOf(fields.ORDER_FIELDS), instalments: [] },
+  identity,
+);
 export const newMakeupSession: Maker<MakeupSession> = maker<MakeupSession>(
   blankOf(fields.MAKEUP_FIELDS),
   () => ({ id: newId() }),

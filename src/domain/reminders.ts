@@ -1,7 +1,8 @@
 import { dayOf, daysAfter, momentOf } from './days';
 import { billsOf } from './finance/figures';
 import { onePerName } from './memoize';
-import { isStopped, openPaymentsOf, type Bill } from './payments/bill';
+import { awaitedOn } from './orders/arrival';
+import { openPaymentsOf, type Bill } from './payments/bill';
 import { canRemind } from './records';
 import type { Settings } from './settings';
 import type { Cents, Day, Instalment, Item } from './types';
@@ -40,8 +41,7 @@ export function remindedDates(items: readonly Item[], timing: Timing, today: Day
   }
   for (const bill of billsOf(items)) {
     for (const row of openPaymentsOf(bill)) if (row.remind && canRemind(row.kind)) add(bill, row.kind, row);
-    if (bill.purchase.deliveredAt === null && !isStopped(bill) && !bill.item.sale)
-      add(bill, 'delivery', null);
+    if (awaitedOn(bill).some(({ sale }) => !sale)) add(bill, 'delivery', null);
   }
   return dates.sort((a, b) => a.at.getTime() - b.at.getTime());
 }

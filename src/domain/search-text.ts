@@ -8,6 +8,7 @@ import { formatSize, SIZE_FIELDS } from './fit/sizes';
 import { KINDS } from './kinds';
 import { CATEGORY_GROUP_LABELS, CATEGORY_LABELS, type Label } from './labels';
 import { memoize, onePerName } from './memoize';
+import { sharesOf } from './orders/shares';
 import { walk, type Shape } from './shape';
 import { fold } from './text';
 import type { Category, Character, Id, Item } from './types';
@@ -78,6 +79,10 @@ function linked<Linked extends object>(
 
 /** The other records whose text finds an item. */
 const LINKED = [
+  linked(
+    (item) => sharesOf(item).map(({ bill }) => bill.order),
+    (order) => passagesIn(KINDS.orders, order),
+  ),
   linked(
     (item, journal) => item.ocIds.flatMap((id) => journal.character(id) ?? []),
     ({ name }) => [{ label: () => t`Character`, text: name }],

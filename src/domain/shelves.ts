@@ -1,4 +1,5 @@
 import { memoize } from './memoize';
+import { purchaseOf } from './orders/shares';
 import type { Item } from './types';
 
 /** Every item stands on one shelf. Only the collection's items have a status. */
@@ -7,7 +8,9 @@ export type Shelf = 'collection' | 'wishlist' | 'cancelled' | 'deleted';
 export function shelfOf(item: Item): Shelf {
   if (item.deletedAt) return 'deleted';
   if (item.wish) return 'wishlist';
-  return item.purchase?.cancelledAt ? 'cancelled' : 'collection';
+  const purchase = purchaseOf(item);
+  // A line that came before the rest of its order was cancelled is here to stay.
+  return purchase?.cancelledAt && (item.purchase || !purchase.deliveredAt) ? 'cancelled' : 'collection';
 }
 
 export const shelvesOf: (items: readonly Item[]) => Record<Shelf, readonly Item[]> = memoize((items) => {

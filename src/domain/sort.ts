@@ -1,3 +1,4 @@
+import { purchaseOf } from './orders/shares';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { nextDueDate, priceOf } from './status';
 import { byName, compareText } from './text';
@@ -7,7 +8,7 @@ type Value = string | number | null;
 
 const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
   name: (item) => item.name,
-  purchaseDate: (item) => item.purchase?.orderDate ?? null,
+  purchaseDate: (item) => purchaseOf(item)?.orderDate ?? null,
   price: priceOf,
   updated: (item) => item.updatedAt,
   nextDue: (item) => item.wish?.closesAt ?? nextDueDate(item),

@@ -1,5 +1,16 @@
 import { daysBetween, isKnown, UNKNOWN_DAY } from './days';
-import { billOf, hasUnknownPayment, isUnpaid, openPaymentsOf, paidOn, spentOn } from './payments/bill';
+import { knownSumOf, sumOf } from './money';
+import { awaitedBillsFor } from './orders/arrival';
+import { billsFor, sharesOf } from './orders/shares';
+import {
+  billOf,
+  hasUnknownPayment,
+  isUnpaid,
+  netPaidOn,
+  openPaymentsOf,
+  paidOn,
+  spentOn,
+} from './payments/bill';
 import type {
   Cents,
   Day,
@@ -15,17 +26,14 @@ import type {
 export { paidOn, settledOn } from './payments/bill';
 
 /** The payments that are still the collector's to make. */
-export function unpaidOf(item: Item): Instalment[] {
-  const bill = billOf(item);
-  return bill ? openPaymentsOf(bill) : [];
-}
+export const unpaidOf = (item: Item): Instalment[] => billsFor(item).flatMap(openPaymentsOf);
 
 export function statusOf(item: Item): Status {
-  const { sale, makeup, purchase } = item;
+  const { sale, makeup } = item;
   if (sale) return 'sold';
   if (makeup.some((session) => session.returnedAt === null)) return 'at_makeup';
   if (unpaidOf(item).length > 0) return 'awaiting_payment';
-  if (purchase?.deliveredAt === null) return 'awaiting_delivery';
+  if (awaitedBillsFor(item).length > 0) return 'awaiting_delivery';
   return 'owned';
 }
 
@@ -40,6 +48,12 @@ export function paymentStatusOf(purchase: Purchase): PaymentStatus {
   if (instalments.every(isUnpaid)) return 'unpaid';
   const isPlanned = totalPrice === null || instalments.some(({ kind }) => kind === 'final');
   return isPlanned && !instalments.some(isUnpaid) ? 'paid' : 'deposit_paid';
+}
+
+/** Of the item's own purchase and its orders together. Null where it has none. */
+export function itemPaymentStatus(item: Item): PaymentStatus | null {
+  const [first = null, ...others] = billsFor(item).map(({ purchase }) => paymentStatusOf(purchase));
+  return others.every((status) => status === first) ? first : 'deposit_paid';
 }
 
 export function nextDueDate(item: Item): Day | null {
@@ -61,8 +75,19 @@ export const purchaseWait = (purchase: Purchase, today: Day): number | null =>
 export const makeupWait = (session: MakeupSession, today: Day): number | null =>
   daysWaited(session.sentAt, session.returnedAt, today);
 
-/** The price that lists show and sort by: what it costs, is expected to cost, or cost to make. */
-export function priceOf(item: Item): Cents | null {
+/** What the item's own purchase and its shares of orders come to. Null where none of them is known. */
+export function boughtFor(item: Item): Cents | null {
   const bill = billOf(item);
-  return (bill && spentOn(bill)) ?? item.wish?.expectedPrice ?? item.creation?.materialsCost ?? null;
+  const own = bill && spentOn(bill);
+  const shares = knownSumOf(sharesOf(item), ({ amount }) => amount);
+  return shares === null ? own : shares + (own ?? 0);
 }
+
+/** How much of that is paid. */
+export const paidFor = (item: Item): Cents =>
+  (item.purchase ? netPaidOn(item.purchase) : 0) +
+  sumOf(sharesOf(item), ({ bill, partOf }) => partOf(netPaidOn(bill.order)));
+
+/** The price that lists show and sort by: what it costs, is expected to cost, or cost to make. */
+export const priceOf = (item: Item): Cents | null =>
+  boughtFor(item) ?? item.wish?.expectedPrice ?? item.creation?.materialsCost ?? null;

@@ -69,6 +69,24 @@ export interface Purchase {
   instalments: Instalment[];
 }
 
+export interface OrderLine {
+  /** It may name an item that is gone, whose share stays in the order. */
+  itemId: Id;
+  price: Cents | null;
+  /** Only where it came before the rest. */
+  deliveredAt: PastDay | null;
+}
+
+/** One purchase that several items share. */
+export interface Order extends Purchase {
+  id: Id;
+  /** Empty where it goes by its items' names. */
+  name: string;
+  lines: OrderLine[];
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
 export interface MakeupSession {
   id: Id;
   artist: string;

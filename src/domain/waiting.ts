@@ -2,7 +2,9 @@ import { daysAfter } from './days';
 import { duesOf, type Due } from './finance/due';
 import { billsOf } from './finance/figures';
 import { compareDays } from './finance/periods';
-import { hasUnknownPayment, isStopped, openPaymentsOf, type Bill } from './payments/bill';
+import { awaitedOn } from './orders/arrival';
+import { isParcel } from './orders/shares';
+import { hasUnknownPayment, openPaymentsOf, type Bill } from './payments/bill';
 import { isFee, unplannedOf } from './payments/instalments';
 import { newInstalment } from './records';
 import { shelvesOf } from './shelves';
@@ -36,11 +38,8 @@ function unplannedDueOf(bill: Bill): Due | null {
   return { bill, instalment: newInstalment('final', { amount }) };
 }
 
-function isAwaited(bill: Bill): boolean {
-  if (bill.purchase.deliveredAt !== null || isStopped(bill)) return false;
-  const status = statusOf(bill.item);
-  return status !== 'sold' && status !== 'at_makeup';
-}
+const isComing = (item: Item): boolean =>
+  !item.sale && item.makeup.every(({ returnedAt }) => returnedAt !== null);
 
 /** In each part what is expected soonest comes first, then what has been awaited longest. */
 export function waitingOf(items: readonly Item[], today: Day): Waiting {
@@ -48,17 +47,20 @@ export function waitingOf(items: readonly Item[], today: Day): Waiting {
   const dues = duesOf(items);
   const isLate = ({ instalment }: Due) => (instalment.dueDate ?? today) < today;
   const awaited = billsOf(items)
-    .filter(isAwaited)
+    .filter((bill) => awaitedOn(bill).some(isComing))
     .sort(
       (a, b) =>
         compareDays(a.purchase.expectedDelivery, b.purchase.expectedDelivery) ||
         compareDays(a.purchase.orderDate, b.purchase.orderDate) ||
         compareText(a.name, b.name),
     );
+  // What is shipped together is awaited once, as its parcel.
+  const packed = new Set(awaited.filter(isParcel).flatMap((bill) => awaitedOn(bill).map(({ id }) => id)));
+  const isPacked = (bill: Bill) => !isParcel(bill) && awaitedOn(bill).every(({ id }) => packed.has(id));
   return {
     overdue: dues.filter(isLate),
     toPay: [...dues.filter((due) => !isLate(due)), ...awaited.flatMap((bill) => unplannedDueOf(bill) ?? [])],
-    onItsWay: awaited.filter((bill) => !hasOpenPrice(bill) && !unplannedDueOf(bill)),
+    onItsWay: awaited.filter((bill) => !hasOpenPrice(bill) && !unplannedDueOf(bill) && !isPacked(bill)),
     atArtist: collection
       .filter((item) => statusOf(item) === 'at_makeup')
       .flatMap((item) =>

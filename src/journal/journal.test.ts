@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { anyCharacter, anyItem } from '@test/arbitraries';
 import { openDevice } from '@test/device';
+import { duplicateOf } from '@/domain/duplicate';
 import { newCharacter, newItem, newPurchase, duplicateOf } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import { readLineages } from '@/storage/lineages';
@@ -159,7 +160,7 @@ describe('the purge', () => {
 
   it("leaves the original's photo when a duplicate goes", async () => {
     const { journal, photos, item } = await withPhotographedItem();
-    const duplicate = duplicateOf(item);
+    const duplicate = duplicateOf(item, '2027-03-10');
     await saveItem(journal, duplicate);
     await deleteItems(journal, [duplicate.id]);
     await purgeRecords(journal, [duplicate.id]);

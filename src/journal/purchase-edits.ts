@@ -1,19 +1,47 @@
 import { t } from '@lingui/core/macro';
+import { awaitedBillsFor, billsEndedBy, withArrivals } from '@/domain/orders/arrival';
 import type { Bill } from '@/domain/payments/bill';
 import { Refusal } from '@/domain/refusal';
-import type { Purchase } from '@/domain/types';
-import { editItem } from './edits';
+import type { Day, Id, Item, Order, Purchase } from '@/domain/types';
+import { byId, type Change } from './change';
+import { toSave } from './edits';
 import type { Journal } from './journal';
+import type { Snapshot } from './snapshot';
 import type { Undo } from './undo';
 
-/** Edits the latest value of a bill's purchase. */
-export function editPurchase(
-  journal: Journal,
-  { id }: Bill,
-  edit: (purchase: Purchase) => Purchase,
-): Promise<Undo> {
-  return editItem(journal, id, (item) => {
-    if (!item.purchase) throw new Refusal(t`This purchase is no longer in the journal.`);
-    return { ...item, purchase: edit(item.purchase) };
+type PurchaseEdit = (purchase: Purchase) => Purchase;
+
+/** Each edit goes onto the latest value of its bill's purchase, be that an item's or an order. */
+function changeOf(snapshot: Snapshot, now: Date, edits: (readonly [Bill, PurchaseEdit])[]): Change {
+  const items: Item[] = [];
+  const orders: Order[] = [];
+  for (const [{ id }, edit] of edits) {
+    const [order, item] = [snapshot.find('orders', id), snapshot.item(id)];
+    if (order) orders.push(toSave(snapshot, now, 'orders', { ...order, ...edit(order) }));
+    else if (item?.purchase)
+      items.push(toSave(snapshot, now, 'items', { ...item, purchase: edit(item.purchase) }));
+    else throw new Refusal(t`This purchase is no longer in the journal.`);
+  }
+  return { items: byId(items), orders: byId(orders) };
+}
+
+export const editPurchase = (journal: Journal, bill: Bill, edit: PurchaseEdit): Promise<Undo> =>
+  journal.write((snapshot) => changeOf(snapshot, journal.now(), [[bill, edit]]));
+
+/** The items have come: with the bill that is named, or else with all that they were awaited on. */
+export function markArrived(journal: Journal, itemIds: readonly Id[], day: Day, by?: Bill): Promise<Undo> {
+  return journal.write((snapshot) => {
+    const arrivals = new Map<Id, { bill: Bill; ids: Set<Id> }>();
+    for (const item of itemIds.flatMap((id) => snapshot.item(id) ?? [])) {
+      for (const bill of by ? billsEndedBy(by, item) : awaitedBillsFor(item)) {
+        if (!arrivals.has(bill.id)) arrivals.set(bill.id, { bill, ids: new Set() });
+        arrivals.get(bill.id)!.ids.add(item.id);
+      }
+    }
+    const edits = Array.from(
+      arrivals.values(),
+      ({ bill, ids }) => [bill, () => withArrivals(bill, ids, day)] as const,
+    );
+    return changeOf(snapshot, journal.now(), edits);
   });
 }

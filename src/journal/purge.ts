@@ -1,7 +1,7 @@
 import { mapKinds, recordsIn } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
-import type { Id } from '@/domain/types';
+import type { Id, OrderLine } from '@/domain/types';
 import { dropExpiredStash, readStashedPhotoIds } from '@/storage/stash';
 import { readPhotos, removeRows } from '@/storage/records';
 import { removing } from './change';
@@ -37,9 +37,13 @@ function removeUnusedPhotos(journal: Journal): Promise<void> {
 /** Removes deleted records for good, with the photos that nothing else uses. Their lineages stay. */
 export async function purgeRecords(journal: Journal, ids: readonly Id[]): Promise<void> {
   if (ids.length > 0) {
-    await journal.write((snapshot) =>
-      mapKinds((kind) => removing(ids.filter((id) => isDeleted(snapshot.find(kind, id))))),
-    );
+    await journal.write((snapshot) => {
+      const purged = mapKinds((kind) => removing(ids.filter((id) => isDeleted(snapshot.find(kind, id)))));
+      // An order goes with the last of its items.
+      const isGone = ({ itemId }: OrderLine) => purged.items.has(itemId) || !snapshot.item(itemId);
+      const emptied = snapshot.orders.filter(({ lines }) => lines.every(isGone));
+      return { ...purged, orders: removing(emptied.map(({ id }) => id)) };
+    });
   }
   await removeUnusedPhotos(journal);
 }

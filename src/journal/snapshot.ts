@@ -1,7 +1,9 @@
 import { collectionOf, mapKinds, type Collection } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
+import { smallestUnit } from '@/domain/money';
+import { withOrders } from '@/domain/orders/shares';
 import type { Settings } from '@/domain/settings';
-import type { Character, Id, Item } from '@/domain/types';
+import type { Character, Id, Item, Order } from '@/domain/types';
 import type { DeviceValue } from './device-state';
 
 /**
@@ -79,12 +81,18 @@ export const withDelta = (memory: Memory, { edits, settings, device }: Delta): M
 });
 
 export function snapshotOf({ isWhole, records, settings, device }: Memory): Snapshot {
-  function find<Name extends KindName>(kind: Name, id: Id) {
-    const { list, places } = records[kind];
-    return list[places.get(id) ?? -1] as Records[Name] | undefined;
-  }
+  const stored = records.items.list as Item[];
+  const items = withOrders(
+    stored,
+    records.orders.list as Order[],
+    smallestUnit(settings.currency),
+    (id) => stored[records.items.places.get(id) ?? -1],
+  );
+  const collection = { ...collectionOf((name) => records[name].list), items };
+  const find = <Name extends KindName>(kind: Name, id: Id) =>
+    collection[kind][records[kind].places.get(id) ?? -1] as Records[Name] | undefined;
   return {
-    ...collectionOf((name) => records[name].list),
+    ...collection,
     isWhole,
     settings,
     find,

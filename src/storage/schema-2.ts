@@ -40,7 +40,22 @@ export const SCHEMA_2: string[] = [
     `itemId text primary key references items on delete cascade, ${PURCHASE_COLUMNS}`,
     'itemId',
   ),
-  `alter table instalments add column ${flag('followsPrice')}`,
+  `create table orders (
+    id text primary key, ${['name', 'createdAt', 'updatedAt'].map(text)}, ${json('lines')}, ${PURCHASE_COLUMNS}
+  ) strict`,
+  ...rebuild(
+    'instalments',
+    `itemId text references purchases on delete cascade,
+    orderId text references orders on delete cascade,
+    id text not null,
+    kind text not null check (kind in ('deposit', 'final', 'shipping', 'other')),
+    ${amount('amount')}, ${day('dueDate')}, ${pastDay('paidAt')},
+    ${['remind', 'addedToTotal', 'followsPrice'].map(flag)},
+    check ((itemId is null) <> (orderId is null)),
+    unique (itemId, id),
+    unique (orderId, id)`,
+    'itemId, id, kind',
+  ),
   `alter table sales add column ${flag('buyerTakesOver')}`,
 
   ...['items', 'ocs'].map((table) => `alter table ${table} add column ${json('focuses')}`),

@@ -11,8 +11,14 @@ export function invalidRow(table: string, index: number, cause: string): Refusal
 }
 
 /** A value as the app holds it. What cannot be read is passed on as it is, for the check to refuse. */
-function valueOf({ kind, blank }: Field, stored: unknown): unknown {
+function valueOf({ kind, blank, entries }: Field, stored: unknown): unknown {
   if (stored === undefined || stored === null) return kind === 'choice' ? null : blank;
+  if (entries && Array.isArray(stored)) {
+    const described = Object.entries(entries);
+    return stored.map((entry?: Row) =>
+      Object.fromEntries(described.map(([key, field]) => [key, valueOf(field, entry?.[key])])),
+    );
+  }
   if (kind === 'amount') {
     const [, whole, fraction = ''] = /^(\d+)(?:\.(\d\d?))?$/.exec(String(stored)) ?? [];
     return whole ? Number(whole + fraction.padEnd(2, '0')) : NaN;

@@ -25,11 +25,13 @@ export interface Contents {
 const RECORDS_PER_PAUSE = 1000;
 
 /** With amounts as decimal strings, and the fields of a purchase that the app derives. */
-function exported({ columns }: Table, row: Row, currency: string): Row {
+function exported(columns: Table['columns'], row: Row, currency: string): Row {
   const written: Row = {};
   for (const name in columns) {
     const value = row[name];
-    written[name] = value !== null && columns[name]!.kind === 'amount' ? toDecimal(value as number) : value;
+    const { kind, entries } = columns[name]!;
+    if (entries) written[name] = (value as Row[]).map((entry) => exported(entries, entry, currency));
+    else written[name] = value !== null && kind === 'amount' ? toDecimal(value as number) : value;
   }
   if (!columns.manualStatus) return written;
   return Object.assign(written, { currency, paymentStatus: paymentStatusOf(row as object as Purchase) });
@@ -51,7 +53,7 @@ export async function writeData({
   for (const name of KIND_NAMES) {
     for (const batch of batchesOf<object>(collection[name], RECORDS_PER_PAUSE)) {
       for (const [table, rows] of toTables(kindNamed(name), batch)) {
-        const written = rows.map((row) => exported(table, row, settings.currency));
+        const written = rows.map((row) => exported(table.columns, row, settings.currency));
         if (written.length > 0) parts.get(table.name)!.push(JSON.stringify(written).slice(1, -1));
       }
       await breathe();

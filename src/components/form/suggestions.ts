@@ -1,3 +1,4 @@
+import { purchaseOf } from '@/domain/orders/shares';
 import { memoize } from '@/domain/memoize';
 import { byPopularity } from '@/domain/text';
 import type { Item } from '@/domain/types';
@@ -20,6 +21,6 @@ export function useEarlier(earlier: Earlier | undefined): () => string[] {
   return () => (earlier ? valuesInUse(journal.snapshot.items, earlier) : []);
 }
 
-export const earlierStore: Earlier = (item) => item.purchase?.store;
+export const earlierStore: Earlier = (item) => purchaseOf(item)?.store;
 export const earlierMaker: Earlier = (item) => item.details?.maker;
 export const earlierPlace: Earlier = (item) => item.details?.place;

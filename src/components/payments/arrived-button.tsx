@@ -1,20 +1,29 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { awaitedOn } from '@/domain/orders/arrival';
 import type { Bill } from '@/domain/payments/bill';
-import { arrived } from '@/domain/payments/endings';
 import { isShippingToBeQuoted } from '@/domain/payments/instalments';
+import type { Item } from '@/domain/types';
+import { markArrived } from '@/journal/purchase-edits';
+import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
-import { attempt } from '../outcomes';
-import { usePurchaseEdit } from './use-purchase-edit';
+import { offerUndo } from '../outcomes';
 
-export function ArrivedButton({ bill }: { bill: Bill }): ReactElement {
-  const edit = usePurchaseEdit();
+interface Props {
+  bill: Bill;
+  /** One line of an order, which comes before the rest. */
+  only?: Item;
+}
+
+export function ArrivedButton({ bill, only }: Props): ReactElement {
+  const journal = useJournal();
   const today = useToday();
-  const { name } = bill;
-  const done = bill.purchase.instalments.some(isShippingToBeQuoted)
-    ? t`“${name}” has arrived, with no shipping fee`
-    : t`“${name}” has arrived`;
-  const arrive = () => attempt(edit(bill, done, (purchase) => arrived(purchase, today)));
+  const { name } = only ?? bill;
+  const awaited = awaitedOn(bill);
+  const ids = (only ? [only] : awaited).map(({ id }) => id);
+  const dropsFee = ids.length === awaited.length && bill.purchase.instalments.some(isShippingToBeQuoted);
+  const done = dropsFee ? t`“${name}” has arrived, with no shipping fee` : t`“${name}” has arrived`;
+  const arrive = () => offerUndo(done, markArrived(journal, ids, today, bill));
   return <Button snug label={t`Arrived`} aria-label={t`Arrived: ${name}`} onPress={arrive} />;
 }

@@ -1,10 +1,10 @@
 import { groupKey } from '../filter';
 import { sumOf } from '../money';
-import { billOf, spentOn } from '../payments/bill';
+import { spentOn } from '../payments/bill';
 import { makeupWait, purchaseWait } from '../status';
 import { byPopularity } from '../text';
 import type { Cents, Day, Item } from '../types';
-import { isCounted } from './figures';
+import { billsOf, isCounted } from './figures';
 import { largestFirst, type Share } from './spending';
 
 /** One order from a store, or one session with an artist. */
@@ -18,23 +18,31 @@ export interface Dealing extends Share {
 
 export type Trade = 'store' | 'artist';
 
-const DEALINGS: Record<Trade, (item: Item, today: Day) => Dealing[]> = {
-  store(item, today) {
-    const bill = billOf(item);
-    if (!bill) return [];
-    const { purchase } = bill;
-    const spent = spentOn(bill);
-    const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
-    return [{ item, name: purchase.store, amount: spent ?? 0, isPriced: spent !== null, wait }];
-  },
-  artist: (item, today) =>
-    item.makeup.map((session) => ({
-      item,
-      name: session.artist,
-      amount: session.fee ?? 0,
-      isPriced: session.fee !== null,
-      wait: session.returnedAt === null ? null : makeupWait(session, today),
-    })),
+const DEALINGS: Record<Trade, (items: readonly Item[], today: Day) => Dealing[]> = {
+  store: (items, today) =>
+    billsOf(items).map((bill) => {
+      const { item, purchase } = bill;
+      const spent = spentOn(bill);
+      const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
+      return {
+        item,
+        order: bill.order ? bill : undefined,
+        name: purchase.store,
+        amount: spent ?? 0,
+        isPriced: spent !== null,
+        wait,
+      };
+    }),
+  artist: (items, today) =>
+    items.filter(isCounted).flatMap((item) =>
+      item.makeup.map((session) => ({
+        item,
+        name: session.artist,
+        amount: session.fee ?? 0,
+        isPriced: session.fee !== null,
+        wait: session.returnedAt === null ? null : makeupWait(session, today),
+      })),
+    ),
 };
 
 /** A store or an artist, however the name was spelled. Dealings that name nobody share the empty name. */
@@ -57,7 +65,7 @@ function typicalOf(waits: number[]): number | null {
 /** The one that got the most money first. */
 export function dealersOf(items: readonly Item[], trade: Trade, today: Day): Dealer[] {
   const groups = new Map<string, Dealing[]>();
-  for (const dealing of items.filter(isCounted).flatMap((item) => DEALINGS[trade](item, today))) {
+  for (const dealing of DEALINGS[trade](items, today)) {
     const key = groupKey(dealing.name);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key)!.push(dealing);

@@ -9,6 +9,7 @@ import {
   spentOn,
   type Bill,
 } from '../payments/bill';
+import { sharesOf } from '../orders/shares';
 import { shelfOf } from '../shelves';
 import type { Cents, Item, MakeupSession } from '../types';
 
@@ -45,9 +46,15 @@ export function isCounted(item: Item): boolean {
   return shelf === 'collection' || shelf === 'cancelled';
 }
 
-export const billsOf: (items: readonly Item[]) => readonly Bill[] = memoize((items) =>
-  items.filter(isCounted).flatMap((item) => billOf(item) ?? []),
-);
+/** Each order once, however many of the items are on it. */
+const ordersOf = (items: readonly Item[]): Bill[] => [
+  ...new Set(items.flatMap((item) => sharesOf(item).map(({ bill }) => bill))),
+];
+
+export const billsOf: (items: readonly Item[]) => readonly Bill[] = memoize((items) => [
+  ...items.filter(isCounted).flatMap((item) => billOf(item) ?? []),
+  ...ordersOf(items),
+]);
 
 function addCost(figures: Figures, cost: Cents | null): void {
   if (cost === null) figures.unknownCosts += 1;
@@ -81,7 +88,8 @@ function addMakeup(figures: Figures, { fee, depositPaid }: MakeupSession): void 
   figures[balance > 0 ? 'makeupBalance' : 'aboveTotal'] += Math.abs(balance);
 }
 
-export function totalsOf(items: readonly Item[]): Figures {
+/** Of what the items hold themselves, and of whole orders. */
+export function sumFigures(items: readonly Item[], orders: readonly Bill[]): Figures {
   const figures: Figures = {
     spent: 0,
     paid: 0,
@@ -109,8 +117,24 @@ export function totalsOf(items: readonly Item[]): Figures {
     if (sale) figures.income += (sale.price ?? 0) - (sale.fees ?? 0);
     if (sale?.price === null) figures.unknownSales += 1;
   }
+  for (const bill of orders) addBill(figures, bill);
   figures.net = figures.income - figures.spent;
   return figures;
 }
 
-export const figuresOf = (item: Item): Figures => totalsOf([item]);
+export const totalsOf = (items: readonly Item[]): Figures => sumFigures(items, ordersOf(items));
+
+const SHARED = ['spent', 'paid', 'outstanding', 'markedPaid', 'notScheduled', 'aboveTotal'] as const;
+
+/** Of some items only: with their shares of orders, and not the whole. */
+export function ownFiguresOf(items: readonly Item[]): Figures {
+  const figures = sumFigures(items, []);
+  for (const { bill, partOf } of items.flatMap(sharesOf)) {
+    const whole = sumFigures([], [bill]);
+    for (const name of SHARED) figures[name] += partOf(whole[name]);
+  }
+  figures.unknownCosts += sumFigures([], ordersOf(items)).unknownCosts;
+  return { ...figures, net: figures.income - figures.spent };
+}
+
+export const figuresOf = (item: Item): Figures => ownFiguresOf([item]);

@@ -1,4 +1,5 @@
-import { billOf, isCostKnown } from '../payments/bill';
+import { billsFor, purchaseOf } from '../orders/shares';
+import { isCostKnown } from '../payments/bill';
 import { compareText } from '../text';
 import type { Cents, Item } from '../types';
 import { figuresOf, isCounted } from './figures';
@@ -15,9 +16,8 @@ export interface SoldItem {
 /** With neither a purchase nor a creation, nothing says what the item itself cost. */
 function areCostsKnown(item: Item): boolean {
   const { creation, makeup } = item;
-  const bill = billOf(item);
   const others = [...makeup.map(({ fee }) => fee), creation?.materialsCost];
-  return (bill ? isCostKnown(bill) : creation !== null) && !others.includes(null);
+  return Boolean(purchaseOf(item) ?? creation) && billsFor(item).every(isCostKnown) && !others.includes(null);
 }
 
 export function soldItemOf(item: Item): SoldItem {

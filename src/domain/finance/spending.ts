@@ -1,30 +1,42 @@
 import { monthsAfter } from '../days';
 import { memoize } from '../memoize';
-import { billOf, spentOn } from '../payments/bill';
+import { isOrder } from '../orders/shares';
+import { spentOn, type Bill } from '../payments/bill';
 import type { Category, Cents, Day, Item } from '../types';
-import { isCounted } from './figures';
+import { billsOf, isCounted, sumFigures, type Figures } from './figures';
 import { monthOf, monthsFrom, UNDATED, yearOf, type Period } from './periods';
 
-/** An item's part in some sum. */
+/** An item's part in some sum, or a whole order's. */
 export interface Share {
   item: Item;
+  order?: Bill;
   amount: Cents;
 }
 
+/** "Other" holds the shares that deleted items leave in their orders. */
+export type SliceName = Category | 'other';
+
 interface Cost extends Share {
+  category: SliceName;
   day: Day | null;
 }
 
 /** Every price, makeup fee and materials cost, on the day on which it counts. They sum to Total spent. */
 export const costsOf: (items: readonly Item[]) => readonly Cost[] = memoize((items) => {
   const costs: Cost[] = [];
-  const add = (item: Item, amount: Cents | null, day: Day | null) => {
-    if (amount) costs.push({ item, amount, day });
+  const add = (item: Item, amount: Cents | null, day: Day | null, more?: Partial<Cost>) => {
+    if (amount) costs.push({ item, amount, day, category: item.category, ...more });
   };
+  for (const bill of billsOf(items)) {
+    const day = bill.purchase.orderDate;
+    if (!isOrder(bill)) add(bill.item, spentOn(bill), day);
+    else {
+      for (const { item, amount } of bill.shares)
+        add(item ?? bill.item, amount, day, { order: bill, category: item?.category ?? 'other' });
+    }
+  }
   for (const item of items.filter(isCounted)) {
     const { makeup, creation } = item;
-    const bill = billOf(item);
-    if (bill) add(item, spentOn(bill), bill.purchase.orderDate);
     for (const { fee, sentAt } of makeup) add(item, fee, sentAt);
     if (creation) add(item, creation.materialsCost, creation.startedAt);
   }
@@ -45,21 +57,36 @@ function sumBy<Entry extends { amount: Cents }, Key>(
 
 export const largestFirst = (a: { amount: Cents }, b: { amount: Cents }): number => b.amount - a.amount;
 
-/** One share for each item. */
+/** One share for each item and each order. */
 export const perItem = (shares: readonly Share[]): Share[] =>
   Array.from(
-    sumBy(shares, ({ item }) => item),
-    ([item, amount]) => ({ item, amount }),
+    sumBy(shares, ({ item, order }) => order ?? item),
+    ([key, amount]) => ('order' in key ? { item: key.item, order: key, amount } : { item: key, amount }),
   ).sort(largestFirst);
 
+/** What one figure is made of. An order stands in it once. */
+export const sharesIn = (figure: keyof Figures, items: readonly Item[]): Share[] =>
+  [
+    ...items.map((item) => ({ item, amount: sumFigures([item], [])[figure] })),
+    ...billsOf(items).flatMap((order) =>
+      order.order ? { item: order.item, order, amount: sumFigures([], [order])[figure] } : [],
+    ),
+  ].filter(({ amount }) => amount !== 0);
+
+/** What one slice is made of. Here each item of an order stands by itself. */
+export const sharesInSlice = (name: SliceName, items: readonly Item[]): Share[] =>
+  costsOf(items)
+    .filter(({ category }) => category === name)
+    .map((cost) => (name === 'other' ? cost : { item: cost.item, amount: cost.amount }));
+
 export interface Slice {
-  category: Category;
+  category: SliceName;
   amount: Cents;
 }
 
 export const spendByCategory = (items: readonly Item[]): Slice[] =>
   Array.from(
-    sumBy(costsOf(items), ({ item }) => item.category),
+    sumBy(costsOf(items), ({ category }) => category),
     ([category, amount]) => ({ category, amount }),
   ).sort(largestFirst);
 

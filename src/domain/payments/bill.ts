@@ -1,11 +1,13 @@
 import { sumOf } from '../money';
-import type { Cents, Id, Instalment, Item, Purchase } from '../types';
+import type { Cents, Id, Instalment, Item, Order, Purchase } from '../types';
 
-/** A purchase with what it is for. Each figure, wait and reminder is worked out from bills. */
+/** An item's purchase, or an order. Each figure, wait and reminder is worked out from bills. */
 export interface Bill {
   id: Id;
   name: string;
+  /** Of an order, the first. */
   item: Item;
+  order: Order | null;
   purchase: Purchase;
   /** It was sold on, and what is still to pay is the buyer's. */
   isTakenOver: boolean;
@@ -13,7 +15,7 @@ export interface Bill {
 
 export function billOf(item: Item): Bill | null {
   const { id, name, purchase, sale } = item;
-  return purchase && { id, name, item, purchase, isTakenOver: sale?.buyerTakesOver ?? false };
+  return purchase && { id, name, item, order: null, purchase, isTakenOver: sale?.buyerTakesOver ?? false };
 }
 
 export const isUnpaid = ({ paidAt }: Instalment): boolean => paidAt === null;

@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { ItemRow } from '@/components/item-row';
+import { BillRow } from '@/components/payments/bill-row';
 import { formatDay } from '@/domain/days';
 import { amountDue, type Due } from '@/domain/finance/due';
 import { instalmentTitle } from '@/domain/payments/instalments';
@@ -26,8 +26,8 @@ export function DueRow({ bill, instalment }: Due): ReactElement {
   const { dueDate } = instalment;
   const title = instalmentTitle(bill.purchase, instalment);
   return (
-    <ItemRow
-      item={bill.item}
+    <BillRow
+      bill={bill}
       detail={dueDate ? `${title} · ${formatDay(dueDate, today)}` : title}
       figure={formatDues([{ bill, instalment }], money)}
     />

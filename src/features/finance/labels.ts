@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro';
 import type { Trade } from '@/domain/finance/dealings';
 import type { DueGroup } from '@/domain/finance/due';
 import type { Figures } from '@/domain/finance/figures';
-import type { Label } from '@/domain/labels';
+import type { SliceName } from '@/domain/finance/spending';
+import { CATEGORY_GROUP_LABELS, type Label } from '@/domain/labels';
 
 export const FIGURE_LABELS: Record<keyof Figures, Label> = {
   spent: () => t`Total spent`,
@@ -18,6 +19,8 @@ export const FIGURE_LABELS: Record<keyof Figures, Label> = {
   unknownCosts: () => t`Amounts not known yet`,
   unknownSales: () => t`Sale prices not known`,
 };
+
+export const SLICE_LABELS: Record<SliceName, Label> = { ...CATEGORY_GROUP_LABELS, other: () => t`Other` };
 
 export const DUE_GROUP_LABELS: Record<DueGroup, Label> = {
   overdue: () => t`Overdue`,

@@ -2,22 +2,23 @@ import { plural, t } from '@lingui/core/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
+import { BillRow } from '@/components/payments/bill-row';
 import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
 import { dealersOf, type Trade } from '@/domain/finance/dealings';
 import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
-import { COUNTS, figuresOf, type Figures } from '@/domain/finance/figures';
+import { COUNTS } from '@/domain/finance/figures';
 import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
 import { soldItemsOf } from '@/domain/finance/sales';
-import { costsOf, perItem, type Share } from '@/domain/finance/spending';
-import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { costsOf, perItem, sharesIn, sharesInSlice, type Share } from '@/domain/finance/spending';
+import { ORDER_LABEL } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
 import type { Day, Item } from '@/domain/types';
 import { useMoney, useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { DealerRow, nameOf } from './dealers-card';
 import { countPayments, DueRow, formatDues, keyOfDue } from './due-row';
-import { DUE_GROUP_LABELS, FIGURE_LABELS, TRADE_LABELS } from './labels';
+import { DUE_GROUP_LABELS, FIGURE_LABELS, SLICE_LABELS, TRADE_LABELS } from './labels';
 import type { ListName } from './links';
 import { SaleRow } from './sales-card';
 
@@ -39,8 +40,14 @@ function Shares({ title, shares, counted }: SharesProps): ReactElement {
   const total = format(sumOf(rows, ({ amount }) => amount));
   const subtitle = `${total} · ${plural(count, { one: '# item', other: '# items' })}`;
   return (
-    <ListScreen title={title} subtitle={subtitle} rows={rows} keyOf={({ item }) => item.id}>
-      {({ item, amount }) => <ItemRow item={item} figure={format(amount)} />}
+    <ListScreen title={title} subtitle={subtitle} rows={rows} keyOf={({ item, order }) => (order ?? item).id}>
+      {({ item, order, amount }) =>
+        order ? (
+          <BillRow bill={order} detail={ORDER_LABEL()} figure={format(amount)} />
+        ) : (
+          <ItemRow item={item} figure={format(amount)} />
+        )
+      }
     </ListScreen>
   );
 }
@@ -57,9 +64,6 @@ function Dues({ title, dues }: { title: string; dues: Due[] }): ReactElement {
 
 /** False where the address names nothing. */
 type Listing = (asked: { of: string; items: readonly Item[]; today: Day }) => ReactElement | false;
-
-const sharesIn = (figure: keyof Figures, items: readonly Item[]): Share[] =>
-  items.map((item) => ({ item, amount: figuresOf(item)[figure] })).filter(({ amount }) => amount !== 0);
 
 const allDealers = (trade: Trade): Listing =>
   function AllDealers({ items, today }) {
@@ -91,12 +95,7 @@ const LISTINGS: Record<ListName, Listing> = {
       <Shares title={formatPeriod(of)} shares={costsOf(items).filter(({ day }) => isIn(of, day))} />
     ),
   category: ({ of, items }) =>
-    isKeyOf(CATEGORY_GROUP_LABELS, of) && (
-      <Shares
-        title={CATEGORY_GROUP_LABELS[of]()}
-        shares={costsOf(items).filter(({ item }) => item.category === of)}
-      />
-    ),
+    isKeyOf(SLICE_LABELS, of) && <Shares title={SLICE_LABELS[of]()} shares={sharesInSlice(of, items)} />,
   due: ({ of, items, today }) =>
     isKeyOf(DUE_GROUP_LABELS, of) && (
       <Dues title={DUE_GROUP_LABELS[of]()} dues={dueGroupsOf(items, today)[of]} />

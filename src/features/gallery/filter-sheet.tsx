@@ -48,8 +48,7 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   const items = shelvesOf(snapshot.items)[shelf];
   const choices = useMemo(() => filterChoices(items, inForce, snapshot), [items, inForce, snapshot]);
   const hasDays =
-    Boolean(inForce.orderedFrom ?? inForce.orderedTo) ||
-    items.some((item) => orderDaysOf(item, snapshot).length > 0);
+    Boolean(inForce.orderedFrom ?? inForce.orderedTo) || items.some((item) => orderDaysOf(item).length > 0);
   const [filter, setFilter] = useState(inForce);
   const [checked, setChecked] = useState(false);
   const { chosen, orderedFrom, orderedTo } = filter;

@@ -7,7 +7,8 @@ import { formatDay } from '@/domain/days';
 import { DETAILS_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { memoize } from '@/domain/memoize';
-import { billOf, netPaidOn, spentOn } from '@/domain/payments/bill';
+import { billsFor, purchaseOf } from '@/domain/orders/shares';
+import { boughtFor, paidFor } from '@/domain/status';
 import type { Item } from '@/domain/types';
 import { useMoney, useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
@@ -24,10 +25,13 @@ interface ExtraColumn {
 
 /** In the order in which they get room. */
 const EXTRA_COLUMNS: ExtraColumn[] = [
-  { label: PURCHASE_FIELDS.store.label, text: ({ purchase }) => purchase?.store },
+  { label: PURCHASE_FIELDS.store.label, text: (item) => purchaseOf(item)?.store },
   {
     label: PURCHASE_FIELDS.orderDate.label,
-    text: ({ purchase }) => purchase?.orderDate && formatDay(purchase.orderDate),
+    text(item) {
+      const day = purchaseOf(item)?.orderDate;
+      return day && formatDay(day);
+    },
   },
   { label: DETAILS_FIELDS.maker.label, text: ({ details, creation }) => details?.maker || creation?.maker },
   { label: DETAILS_FIELDS.place.label, text: ({ details }) => details?.place },
@@ -76,8 +80,8 @@ export function TableRow(props: ItemLinkProps): ReactElement {
   const money = useMoney();
   const extras = useExtraColumns();
   const { item, selected, match } = props;
-  const bill = billOf(item);
-  const spent = bill && spentOn(bill);
+  const isBought = billsFor(item).length > 0;
+  const spent = boughtFor(item);
   return (
     <ItemLink {...props} style={styles.row}>
       <Row wrap style={styles.what}>
@@ -101,9 +105,9 @@ export function TableRow(props: ItemLinkProps): ReactElement {
       </Row>
       <Row wrap gap="xs" style={styles.money}>
         <Text variant="small" style={styles.figure}>
-          {bill ? money(netPaidOn(bill.purchase)) : '–'}
+          {isBought ? money(paidFor(item)) : '–'}
         </Text>
-        {bill && (
+        {isBought && (
           <Text variant="small" tone="muted" style={styles.figure}>
             / {spent === null ? '?' : money(spent)}
           </Text>

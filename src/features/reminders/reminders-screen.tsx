@@ -3,8 +3,8 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
-import { openItem } from '@/components/item-tile';
 import { attempt } from '@/components/outcomes';
+import { openBill } from '@/components/payments/bill-row';
 import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
 import { MOST_SCHEDULED, remindedDates } from '@/domain/reminders';
 import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
@@ -123,7 +123,7 @@ export function RemindersScreen(): ReactElement {
             role="link"
             title={formatReminderTime(reminder.at)}
             detail={reminderText(reminder, settings, mask)}
-            onPress={() => openItem(reminder.bill)}
+            onPress={() => openBill(reminder.bill)}
           />
         ))}
         {later > 0 && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ItemRow } from '@/components/item-row';
 import { describeMakeupWait } from '@/components/makeup-timeline';
 import { ArrivedButton } from '@/components/payments/arrived-button';
+import { BillRow } from '@/components/payments/bill-row';
 import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
 import { PayButton } from '@/components/payments/pay-button';
 import { daysBetween, formatDay } from '@/domain/days';
@@ -31,7 +32,7 @@ export function WaitingRow({ entry }: { entry: Entry }): ReactElement {
 type Words = (string | null)[];
 
 interface LinesProps {
-  item: Item;
+  of: Item | Bill;
   what: Words;
   when: Words;
   tone: Tone;
@@ -48,14 +49,15 @@ function Line({ words, tone }: { words: Words; tone: Tone }): ReactElement | nul
   );
 }
 
-function TwoLineRow({ item, what, when, tone, action }: LinesProps): ReactElement {
+function TwoLineRow({ of, what, when, tone, action }: LinesProps): ReactElement {
   const detail = (
     <>
       <Line words={what} tone="text" />
       <Line words={when} tone={tone} />
     </>
   );
-  return <ItemRow item={item} detail={detail} action={action} />;
+  const row = { detail, action };
+  return 'order' in of ? <BillRow bill={of} {...row} /> : <ItemRow item={of} {...row} />;
 }
 
 /** "2 days late · 8 Mar", "Due in 5 days · 15 Mar" or "No date". */
@@ -91,14 +93,14 @@ const URGENCY_TONES = { overdue: 'red', thisWeek: 'amber', none: 'muted' } as co
 function PaymentRow({ bill, instalment }: Due): ReactElement {
   const money = useMoney();
   const today = useToday();
-  const { item, purchase } = bill;
+  const { purchase } = bill;
   const { amount, dueDate } = instalment;
   const title = purchase.instalments.includes(instalment)
     ? instalmentTitle(purchase, instalment)
     : t`Not yet scheduled`;
   return (
     <TwoLineRow
-      item={item}
+      of={bill}
       what={[title, amount === null ? t`Not known yet` : money(amount)]}
       when={[describeDueDate(dueDate, today), dueDate ? null : describeWait(purchase, today)]}
       tone={URGENCY_TONES[urgencyOf(today)(dueDate)]}
@@ -108,12 +110,12 @@ function PaymentRow({ bill, instalment }: Due): ReactElement {
 }
 
 function OrderRow({ bill }: { bill: Bill }): ReactElement {
-  const { item, purchase } = bill;
+  const { purchase } = bill;
   const today = useToday();
   const { words, tone } = expectation(purchase.expectedDelivery, today);
   return (
     <TwoLineRow
-      item={item}
+      of={bill}
       what={[describeWait(purchase, today) ?? t`Order date not known`]}
       when={[words ?? purchase.store]}
       tone={tone}
@@ -127,7 +129,7 @@ function VisitRow({ item, session }: Visit): ReactElement {
   const { words, tone } = expectation(session.expectedReturn, today);
   return (
     <TwoLineRow
-      item={item}
+      of={item}
       what={[describeMakeupWait(session, today), session.artist]}
       when={[words]}
       tone={tone}

@@ -1,9 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
+import { formatDay } from '@/domain/days';
 import { describeFocus } from '@/domain/focus';
 import type { Fact } from '@/domain/merge/difference';
 import { fieldText } from '@/domain/field-text';
-import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS } from '@/domain/fields';
-import type { Cents, FitMark, Id, PhotoFocus, Trait } from '@/domain/types';
+import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS, ORDER_FIELDS } from '@/domain/fields';
+import type { Cents, FitMark, Id, OrderLine, PhotoFocus, Trait } from '@/domain/types';
 import { listOf } from '../describe';
 
 /** Any field's value in words, empty where it has none. `nameOf` knows the records of both sides. */
@@ -18,6 +19,14 @@ export function factWords(
   if (field === ITEM_FIELDS.focuses) return (value as PhotoFocus[]).map(describeFocus).join('\n');
   if (field === CHARACTER_FIELDS.traits)
     return (value as Trait[]).map((trait) => `${trait.key}: ${trait.value}`).join('\n');
+  if (field === ORDER_FIELDS.lines)
+    return (value as OrderLine[])
+      .map(({ itemId, price, deliveredAt }) =>
+        [nameOf(itemId), price !== null && money(price), deliveredAt && formatDay(deliveredAt)]
+          .filter(Boolean)
+          .join(' · '),
+      )
+      .join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
   if (field.kind === 'list') return listOf(value as string[]);
   if (field.kind === 'flag' && !value) return t`No`;

@@ -9,6 +9,7 @@ import { ShowcaseScreen } from '@/components/showcase-screen';
 import { faceOf, linkedTo, partsOf } from '@/domain/characters';
 import { formatDay } from '@/domain/days';
 import { CHARACTER_FIELDS } from '@/domain/fields';
+import { awaitedBillsFor } from '@/domain/orders/arrival';
 import type { Character, Day, Item } from '@/domain/types';
 import { deleteCharacter } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
@@ -29,7 +30,8 @@ import { ItemsCard } from './items-card';
 import { MakeupHistory } from './makeup-history';
 import { PartsCard } from './parts-card';
 
-function describeArrival({ purchase }: Item, today: Day): string {
+function describeArrival(item: Item, today: Day): string {
+  const purchase = awaitedBillsFor(item).at(-1)?.purchase;
   const day = purchase?.expectedDelivery && formatDay(purchase.expectedDelivery, today);
   return [purchase?.store, day ? t`Expected ${day}` : t`No delivery date yet`].filter(Boolean).join(' · ');
 }

@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro';
 import type { EChartsOption } from 'echarts';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spendByCategory, type Slice } from '@/domain/finance/spending';
-import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { spendByCategory, type Slice, type SliceName } from '@/domain/finance/spending';
 import { sumOf } from '@/domain/money';
-import type { Category, Item } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import { deviceLocale } from '@/platform/region';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
@@ -15,13 +14,14 @@ import { textWidth } from '@/ui/text-scale';
 import { usePalette } from '@/ui/theme';
 import { radius, space, TARGET, type Palette } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { SLICE_LABELS } from '../labels';
 import { openList } from '../links';
 import { Chart } from './chart';
 
 const SIZE = 180;
 
 /** A category keeps its colour whatever its rank. Each has a contrast of 3 or more on a card. */
-const COLOURS: Record<Category, Record<Palette['scheme'], string>> = {
+const COLOURS: Record<SliceName, Record<Palette['scheme'], string>> = {
   doll: { light: '#6B2242', dark: '#FAD3E1' },
   head: { light: '#A63D62', dark: '#F09AB8' },
   body: { light: '#4F78AD', dark: '#8FB8E8' },
@@ -32,6 +32,7 @@ const COLOURS: Record<Category, Record<Palette['scheme'], string>> = {
   accessory: { light: '#6F7785', dark: '#AEB6C4' },
   dollhouse: { light: '#54914F', dark: '#98D293' },
   diy_kit: { light: '#D2603F', dark: '#F58F6F' },
+  other: { light: '#8A8578', dark: '#8F8A80' },
 };
 
 const percent = new Intl.NumberFormat(deviceLocale, { style: 'percent' });
@@ -67,7 +68,7 @@ export function CategoryCard({ items }: { items: readonly Item[] }): ReactElemen
           {slices.map(({ category, amount }, index) => (
             <Touchable key={category} role="link" style={styles.entry} onPress={() => open(index)}>
               <View style={[styles.dot, { backgroundColor: COLOURS[category][palette.scheme] }]} />
-              <Text style={styles.name}>{CATEGORY_GROUP_LABELS[category]()}</Text>
+              <Text style={styles.name}>{SLICE_LABELS[category]()}</Text>
               <Text variant="label">{money(amount)}</Text>
               <Text variant="small" tone="muted" style={styles.part}>
                 {formatPart(amount / total)}

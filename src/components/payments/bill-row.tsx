@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { ComponentProps, ReactElement } from 'react';
+import type { Bill } from '@/domain/payments/bill';
+import { ItemRow } from '../item-row';
+
+export const openBill = ({ id, order }: Bill): void => router.push(order ? `/order/${id}` : `/item/${id}`);
+
+type Props = { bill: Bill } & Pick<ComponentProps<typeof ItemRow>, 'detail' | 'figure' | 'action'>;
+
+/** A purchase's item, or an order under its own name with its first item's picture. */
+export function BillRow({ bill, ...row }: Props): ReactElement {
+  const item = bill.order ? { ...bill.item, name: bill.name, sale: null } : bill.item;
+  return <ItemRow {...row} item={item} onPress={() => openBill(bill)} />;
+}

@@ -1,0 +1,130 @@
+// An order is stored beside its items, and a snapshot joins the two. An item gets a new identity whenever one of
+// its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
+import { plural } from '@lingui/core/macro';
+import { billOf, spentOn, type Bill } from '../payments/bill';
+import { isFee } from '../payments/instalments';
+import type { Cents, Id, Item, Order, OrderLine, Purchase } from '../types';
+import { apportion, weightsOf } from './apportion';
+
+export interface OrderBill extends Bill {
+  order: Order;
+  /** One for each line. They sum to what the order cost. */
+  shares: OrderShare[];
+}
+
+export interface OrderShare {
+  bill: OrderBill;
+  line: OrderLine;
+  /** Null where it was deleted. Its share stays, so that no other item's cost moves. */
+  item: Item | null;
+  amount: Cents | null;
+  /** This line's part of any other amount of the order. */
+  partOf(amount: Cents): Cents;
+}
+
+const NONE: readonly OrderShare[] = [];
+const SHARES = new WeakMap<Item, readonly OrderShare[]>();
+
+/** The item must come from a snapshot: a copy of it is on no order. */
+export const sharesOf = (item: Item): readonly OrderShare[] => SHARES.get(item) ?? NONE;
+
+/** The item's own purchase, then its orders. */
+export function billsFor(item: Item): Bill[] {
+  const own = billOf(item);
+  const orders = sharesOf(item).map(({ bill }) => bill);
+  return own ? [own, ...orders] : orders;
+}
+
+export const isOrder = (bill: Bill): bill is OrderBill => bill.order !== null;
+
+/** An order that is only a shared fee: its items were bought elsewhere. */
+export const isParcel = ({ order }: Bill): boolean =>
+  order !== null && order.instalments.length > 0 && order.instalments.every(({ kind }) => isFee(kind));
+
+/** An order as one of its items sees it. */
+export const asPurchase = ({ bill: { order }, line }: OrderShare): Purchase =>
+  line.deliveredAt ? { ...order, deliveredAt: line.deliveredAt } : order;
+
+/** How the item was bought: its own purchase, or else its order. */
+export function purchaseOf(item: Item): Purchase | null {
+  const share = item.purchase ? undefined : sharesOf(item).find(({ bill }) => !isParcel(bill));
+  return share ? asPurchase(share) : item.purchase;
+}
+
+/** Null while all its items are deleted. */
+function billFor(order: Order, found: readonly (Item | undefined)[], unit: Cents): OrderBill | null {
+  const kept = found.map((item) => (item && !item.deletedAt && !item.wish ? item : null));
+  const [item, ...others] = kept.filter((each) => each !== null);
+  if (!item) return null;
+  const bill: OrderBill = {
+    id: order.id,
+    get name() {
+      const [first, more] = [item.name, others.length];
+      return order.name || (more === 0 ? first : plural(more, { other: `${first} and # more` }));
+    },
+    item,
+    order,
+    purchase: order,
+    isTakenOver: false,
+    shares: [],
+  };
+  const weights = weightsOf(order);
+  const spent = spentOn(bill);
+  const amounts = spent === null ? [] : apportion(spent, weights, unit);
+  bill.shares = order.lines.map((line, place) => ({
+    bill,
+    line,
+    item: kept[place]!,
+    amount: amounts[place] ?? null,
+    partOf: (amount) => amount && apportion(amount, weights, unit)[place]!,
+  }));
+  return bill;
+}
+
+const isSame = (a: readonly unknown[], b: readonly unknown[]) =>
+  a.length === b.length && a.every((value, place) => value === b[place]);
+
+/** Builds again only when one of `inputs` is another than the last time. */
+function remembering<Key extends object, Value>() {
+  const built = new WeakMap<Key, { inputs: readonly unknown[]; value: Value }>();
+  return (key: Key, inputs: readonly unknown[], build: () => Value): Value => {
+    const last = built.get(key);
+    if (last && isSame(last.inputs, inputs)) return last.value;
+    const value = build();
+    built.set(key, { inputs, value });
+    return value;
+  };
+}
+
+const lastBill = remembering<Order, OrderBill | null>();
+const lastItem = remembering<Item, Item>();
+const lastList = remembering<readonly Item[], readonly Item[]>();
+
+function joined(item: Item, shares: readonly OrderShare[]): Item {
+  const copy = { ...item };
+  SHARES.set(copy, shares);
+  return copy;
+}
+
+/** The same items in the same places, each knowing its shares. `unit` is the currency's smallest amount. */
+export function withOrders(
+  items: readonly Item[],
+  orders: readonly Order[],
+  unit: Cents,
+  find: (id: Id) => Item | undefined = (id) => items.find((item) => item.id === id),
+): readonly Item[] {
+  return lastList(items, [orders, unit], () => {
+    const byItem = new Map<Item | null, OrderShare[]>();
+    for (const order of orders) {
+      const found = order.lines.map(({ itemId }) => find(itemId));
+      const bill = lastBill(order, [unit, ...found], () => billFor(order, found, unit));
+      for (const share of bill?.shares ?? NONE)
+        byItem.set(share.item, [...(byItem.get(share.item) ?? NONE), share]);
+    }
+    return items.map((item) => {
+      // An item that was written back as it came from a snapshot still knows the shares that it had then.
+      const shares = byItem.get(item) ?? (SHARES.has(item) ? NONE : null);
+      return shares ? lastItem(item, shares, () => joined(item, shares)) : item;
+    });
+  });
+}
