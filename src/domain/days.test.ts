@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { daysBetween, formatDay, isDay, timeOf } from './days';
+import { INSTALMENT } from './modules';
+import { upgraded } from './upgrades';
 
 // As Hermes does, which rolls a month past 12 over into later years.
 beforeAll(() =>
@@ -33,4 +35,9 @@ it('counts whole days across a change to daylight saving', () => {
 
 it('shows a day that is on no calendar as it stands', () => {
   expect(formatDay('2026-25-04')).toBe('2026-25-04');
+});
+
+it('turns round a day that version 1 stored with its month last', () => {
+  const stored = { dueDate: '2026-25-04', paidAt: '2026-04-05' };
+  expect(upgraded(INSTALMENT, stored, 1)).toMatchObject({ dueDate: '2026-04-25', paidAt: '2026-04-05' });
 });

@@ -24,6 +24,12 @@ export const timeOf = (text: Day | Instant): number =>
 export const isDay = (text: string): boolean =>
   /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(timeOf(text));
 
+/** On a phone, version 1 could store 25/04/2026 as "2026-25-04". Any other text is left as it is. */
+export function withMonthFirst(text: string): string {
+  const turned = text.replace(/^(\d{4})-(1[3-9]|[23]\d)-(\d\d)$/, '$1-$3-$2');
+  return turned !== text && isDay(turned) ? turned : text;
+}
+
 /** The day on the local calendar. */
 export const dayOf = (moment: Date): Day => formatISO(moment, { representation: 'date' });
 

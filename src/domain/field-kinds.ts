@@ -4,7 +4,7 @@ import { isDay, UNKNOWN_DAY } from './days';
 import type { KindName } from './kinds';
 import type { Label } from './labels';
 import { describeAmountProblem, MAX_AMOUNT } from './money';
-import { countCharacters } from './text';
+import { countCharacters, withoutNul } from './text';
 import type { Cents, Day, Id, Instant, PastDay } from './types';
 
 export const MAX_PHOTOS = 9;
@@ -36,6 +36,7 @@ export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
 const textSchema = (max: number): AnySchema =>
   string()
     .defined()
+    .transform((text: unknown) => (typeof text === 'string' ? withoutNul(text) : text))
     .test({
       message: () => t`Use at most ${max} characters`,
       test: (text) => text.length <= max || countCharacters(text) <= max,

@@ -82,3 +82,8 @@ it.each<[Partial<Instalment>, RegExp | null]>([
 it('promises nothing while notifications are denied', () => {
   expect(reminderNote(final(), settings, now, false)).toBe('No reminder: notifications are off');
 });
+
+it('a day that is on no calendar stops no other reminder', () => {
+  const items = ['2027-25-04', '2027-03-15'].map((dueDate) => head({ instalments: [final({ dueDate })] }));
+  expect(planReminders(items, settings, now)).toMatchObject([{ dueDate: '2027-03-15' }]);
+});

@@ -1,4 +1,4 @@
-import { dayOf, daysAfter, momentOf } from './days';
+import { dayOf, daysAfter, isDay, momentOf } from './days';
 import { billsOf } from './finance/figures';
 import { onePerName } from './memoize';
 import { awaitedOn } from './orders/arrival';
@@ -36,7 +36,7 @@ export function remindedDates(items: readonly Item[], timing: Timing, today: Day
   function add(bill: Bill, kind: ReminderKind, instalment: Instalment | null) {
     const { expectedDelivery, totalPrice } = bill.purchase;
     const { id, amount, dueDate } = instalment ?? { id: kind, amount: totalPrice, dueDate: expectedDelivery };
-    if (dueDate && dueDate >= today && timing.reminderFlags[kind])
+    if (dueDate && dueDate >= today && timing.reminderFlags[kind] && isDay(dueDate))
       dates.push({ id: `${bill.id}.${id}`, bill, instalment, kind, amount, dueDate, at: timeFor(dueDate) });
   }
   for (const bill of billsOf(items)) {

@@ -47,3 +47,13 @@ it('accepts 80 emoji, a return on the day of sending, and an unknown day', () =>
   );
   expect(problemsOf({ name: '🎀'.repeat(80), makeup })).toEqual([]);
 });
+
+it('takes a NUL out of any text', () => {
+  const pasted = { name: '\0 Spring\0 head', tags: ['a\0'], notes: 'one\0\ntwo' };
+  expect(itemSchema.cast(newItem(pasted))).toMatchObject({
+    name: 'Spring head',
+    tags: ['a'],
+    notes: 'one\ntwo',
+  });
+  expect(() => itemSchema.validateSyncAt('name', newItem({ name: '\0' }))).toThrow('Enter a name');
+});

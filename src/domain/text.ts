@@ -82,3 +82,6 @@ export function distinct(values: readonly string[]): string[] {
 }
 
 export const byName = (a: { name: string }, b: { name: string }): number => compareText(a.name, b.name);
+
+/** A NUL comes with pasted text. It cannot be seen, and it makes a file look as if it were no text. */
+export const withoutNul = (text: string): string => text.replaceAll('\0', '');

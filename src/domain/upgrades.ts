@@ -1,5 +1,6 @@
 // What an earlier version stored becomes today's record here, be it in the database, a backup, an undo or a draft.
 import { t } from '@lingui/core/macro';
+import { withMonthFirst } from './days';
 import { amount, type Field } from './field-kinds';
 import { purchaseFromVersion1 } from './payments/version-1';
 import { blankValue, rowsIn, type Part, type Row, type Shape } from './shape';
@@ -46,6 +47,10 @@ export function upgraded<Value extends object>(shape: Shape<Value>, stored: obje
   if (version >= VERSION) return stored as Value;
   const blank = blankValue(shape);
   const earlier: Row = { ...blank, ...stored };
+  for (const [key, { kind }] of Object.entries(shape.fields)) {
+    const day = (kind === 'day' || kind === 'pastDay') && earlier[key];
+    if (typeof day === 'string') earlier[key] = withMonthFirst(day);
+  }
   for (const [key, part] of Object.entries(shape.parts)) {
     const rows = rowsIn(earlier, key).map((row) => upgraded(part.shape, row, version));
     earlier[key] = part.isList ? rows : (rows[0] ?? null);

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from '@/domain/kinds';
+import { withinLimits } from '@/domain/limits';
 import { applyChanges } from '@/domain/merge/three-way';
 import { Refusal } from '@/domain/refusal';
 import { itemSchema, schemaFor } from '@/domain/schemas';
@@ -33,7 +34,7 @@ export function toSave<Name extends KindName>(
   const kind: RecordKind<Records[Name]> = KINDS[name];
   const latest = snapshot.find(name, edited.id);
   const merged = base && latest ? applyChanges(kind, base, edited, latest) : edited;
-  return schemaFor(kind).validateSync(stamped(merged, latest, now), ONLY_FIELDS);
+  return schemaFor(kind).validateSync(stamped(withinLimits(kind, merged, latest), latest, now), ONLY_FIELDS);
 }
 
 export function saveRecord<Name extends KindName>(
@@ -59,7 +60,7 @@ export function editRecords<Name extends KindName>(
     const records = ids.map((id) => {
       const record = snapshot.find(kind, id);
       if (!record) throw new Refusal(t`This item is no longer in the journal.`);
-      return stamped(edit(record), record, now);
+      return stamped(withinLimits<Records[Name]>(KINDS[kind], edit(record), record), record, now);
     });
     return { [kind]: byId(records) };
   });

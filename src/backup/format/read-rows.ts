@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { timeOf } from '@/domain/days';
+import { timeOf, withMonthFirst } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { Refusal } from '@/domain/refusal';
 import type { fieldChecker } from '@/domain/schemas';
@@ -23,6 +23,7 @@ function valueOf({ kind, blank, entries }: Field, stored: unknown): unknown {
     const [, whole, fraction = ''] = /^(\d+)(?:\.(\d\d?))?$/.exec(String(stored)) ?? [];
     return whole ? Number(whole + fraction.padEnd(2, '0')) : NaN;
   }
+  if ((kind === 'day' || kind === 'pastDay') && typeof stored === 'string') return withMonthFirst(stored);
   const isInstant = kind === 'instant' && /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(String(stored));
   return isInstant ? (new Date(timeOf(stored as string)).toJSON() ?? '') : stored;
 }

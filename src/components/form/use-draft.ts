@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
+import { useNavigationContainerRef } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState, type Context } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { photoIdsOf, type Shape } from '@/domain/shape';
@@ -29,7 +30,7 @@ export function useKeepDraft(): () => Promise<void> {
 // A draft is a safety net: if it cannot be written, the form is still there and Save will say why.
 const quietly = (write: Promise<void>) => write.catch(logged('draft'));
 
-/** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form goes. */
+/** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form is left. */
 export function useDraft<Values extends { id: Id }>(
   form: UseFormReturn<Values>,
   address: string,
@@ -37,6 +38,7 @@ export function useDraft<Values extends { id: Id }>(
   base: Values,
 ): EditorDraft {
   const journal = useJournal();
+  const navigation = useNavigationContainerRef();
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [unreadable] = useState(
     () => new Map(Object.entries(journal.snapshot.device(DRAFTS)[address]?.unreadable ?? {})),
@@ -50,10 +52,16 @@ export function useDraft<Values extends { id: Id }>(
 
   function drop() {
     clearTimeout(timer.current);
+    timer.current = undefined;
     return quietly(dropDraft(journal, address));
   }
 
-  const dropLatest = useEffectEvent(drop);
+  // Where the navigation has gone too, nobody left the form: Android took the activity away.
+  const onUnmount = useEffectEvent(() => {
+    if (navigation.current) return drop();
+    clearTimeout(timer.current);
+    return timer.current && keep();
+  });
   const keepLatest = useEffectEvent(keep);
   useEffect(() => {
     const draft = journal.snapshot.device(DRAFTS)[address];
@@ -73,7 +81,7 @@ export function useDraft<Values extends { id: Id }>(
     return () => {
       stop();
       withdrawMessage?.();
-      void dropLatest();
+      void onUnmount();
     };
   }, [form, journal, address, shape, base]);
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { act, cleanup, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths, phone } from '@test/doubles/expo-file-system';
 import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
 import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
 import { newItem } from '@/domain/records';
-import { DRAFTS, keepDraft } from '@/journal/drafts';
+import { DRAFTS } from '@/journal/drafts';
 import { editItem, saveItem } from '@/journal/edits';
 
 beforeEach(phone.wipe);
@@ -59,15 +59,26 @@ it('reopens the form, with the picked photo, after the system ended the app', as
       '/item/new?': { values: { name: 'Half typed' } },
     }),
   );
-  // An app that is ended cleans nothing up.
-  cleanup();
-  await keepDraft(journal, '/item/new?', { values: { name: 'Half typed' } }, []);
+  // Android unmounts React as it takes the activity away, here before a pause has written the last word.
+  await type('Name', 'Half typed wig');
+  screen.unmount();
+  await new Promise((resume) => setTimeout(resume, 100));
   await quitApp();
 
   picker.pending = [picked('head.jpg', '600x800')];
   await startApp();
-  expect(await screen.findByDisplayValue('Half typed')).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Half typed wig')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Photos: photo 1 of 1')).toBeOnTheScreen();
+});
+
+it('drops the draft of a form that is discarded', async () => {
+  const journal = await startApp();
+  await press('Add item');
+  await type('Name', 'Half typed');
+  await waitFor(() => expect(journal.snapshot.device(DRAFTS)).not.toEqual({}));
+  await press('Cancel');
+  await press('Discard');
+  await waitFor(() => expect(journal.snapshot.device(DRAFTS)).toEqual({}));
 });
 
 it('goes on with "Add from photos" after Android ended the app', async () => {

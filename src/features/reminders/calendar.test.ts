@@ -7,12 +7,15 @@ import { calendarOf } from './calendar';
 const settings = { ...DEFAULT_SETTINGS, currency: 'USD' };
 const final = newInstalment('final', { id: 'final', amount: 120_00, dueDate: '2027-03-15' });
 
-function linesOf(name: string, now: Date) {
+function fileOf(name: string, now: Date) {
   const item = newItem({ id: 'head', name, purchase: newPurchase({ instalments: [final] }) });
-  return calendarOf(remindedDates([item], settings, dayOf(now)), settings, now)
-    .replaceAll('\r\n\t', '')
-    .split(/\r\n|\r|\n/);
+  return calendarOf(remindedDates([item], settings, dayOf(now)), settings, now);
 }
+
+const linesOf = (name: string, now: Date) =>
+  fileOf(name, now)
+    .replace(/\r\n[ \t]/g, '')
+    .split(/\r\n|\r|\n/);
 
 it('puts the due date in the calendar, with an alarm at the reminder time', () => {
   const alarm = new Date('2027-03-12T09:00').toISOString().replace(/[-:]|\.000/g, '');
@@ -43,4 +46,13 @@ it('keeps a name as text', () => {
   const lines = linesOf('a;b,c\rEND:VEVENT\nX:1', new Date('2027-03-01'));
   expect(lines).toContain('SUMMARY:Final payment for a\\;b\\,c END:VEVENT X:1 ($120.00)');
   expect(lines.filter((line) => line.startsWith('END:VEVENT'))).toHaveLength(1);
+});
+
+it('folds a line at 75 octets, between characters', () => {
+  const name = '春日限定头雕🎀'.repeat(12);
+  const now = new Date('2027-03-01');
+  const lines = Buffer.from(fileOf(name, now)).toString().split('\r\n');
+  expect(Math.max(...lines.map((line) => Buffer.byteLength(line)))).toBeLessThanOrEqual(75);
+  expect(lines.join()).not.toContain('\ufffd');
+  expect(linesOf(name, now)).toContain(`SUMMARY:Final payment for ${name} ($120.00)`);
 });

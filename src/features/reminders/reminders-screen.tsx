@@ -8,7 +8,7 @@ import { openBill } from '@/components/payments/bill-row';
 import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
 import { MOST_SCHEDULED, remindedDates } from '@/domain/reminders';
 import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
-import { saveFile } from '@/platform/files';
+import { openFile } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
 import { useServices } from '@/state/services';
 import { PRICE_MASK, usePricesHidden, useSettings, useSnapshot } from '@/state/snapshot';
@@ -71,12 +71,28 @@ export function RemindersScreen(): ReactElement {
 
   async function addToCalendar() {
     const { calendarOf } = await import('./calendar');
-    await saveFile({
+    await openFile({
       name: 'doll-journal-reminders.ics',
       type: 'text/calendar',
       content: calendarOf(dates, settings, journal.now()),
     });
   }
+
+  const calendarButton = (
+    <>
+      {' '}
+      <Button
+        icon={CalendarPlus}
+        label={t`Add to calendar`}
+        disabled={dates.length === 0}
+        onPress={() => attempt(addToCalendar())}
+      />
+      <Text
+        variant="small"
+        tone="muted"
+      >{t`Adding the file again updates its events. It does not remove those that you have paid since.`}</Text>
+    </>
+  );
 
   return (
     <Screen title={t`Reminders`} leading={<BackButton />}>
@@ -88,16 +104,7 @@ export function RemindersScreen(): ReactElement {
       {!notifier.worksWhileClosed && !isSample && (
         <Card title={t`A browser cannot notify while it is closed`}>
           <Text>{t`Reminders show only while this page is open. To be sure of them, put them in your calendar.`}</Text>
-          <Button
-            icon={CalendarPlus}
-            label={t`Add to calendar`}
-            disabled={dates.length === 0}
-            onPress={() => attempt(addToCalendar())}
-          />
-          <Text
-            variant="small"
-            tone="muted"
-          >{t`Adding the file again updates its events. It does not remove those that you have paid since.`}</Text>
+          {calendarButton}
         </Card>
       )}
       <Card tight title={t`Remind me of`}>
@@ -132,6 +139,7 @@ export function RemindersScreen(): ReactElement {
           </Text>
         )}
       </Card>
+      {notifier.worksWhileClosed && !isSample && dates.length > 0 && calendarButton}
     </Screen>
   );
 }

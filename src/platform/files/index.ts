@@ -1,8 +1,10 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { logError } from '../log';
 import { onCode } from '../on-code';
 import { cachedCopies } from './copies';
 import { storedFile } from './folder';
@@ -49,3 +51,18 @@ export function cachedFile(name: string, content: NewFile['content']): { name: s
 
 export const saveFile = async ({ name, type, content }: NewFile): Promise<void> =>
   handOver(cachedFile(name, content), type);
+
+const GRANT_READING = 1;
+
+/** For a file that another app is to take in. Android's calendars open files, but are not in its share sheet. */
+export async function openFile({ name, type, content }: NewFile): Promise<void> {
+  const file = cachedFile(name, content);
+  if (Platform.OS !== 'android') return handOver(file, type);
+  const data = new File(file.source).contentUri;
+  await startActivityAsync('android.intent.action.VIEW', { data, type, flags: GRANT_READING }).catch(
+    (error) => {
+      logError('No app opens the file', error);
+      return handOver(file, type);
+    },
+  );
+}

@@ -18,3 +18,5 @@ export const handOver: typeof Files.handOver = async ({ name, source }, type) =>
 
 export const saveFile: typeof Files.saveFile = ({ name, type, content }) =>
   handOver({ name, source: new Blob([content]) }, type);
+
+export const openFile: typeof Files.openFile = saveFile;

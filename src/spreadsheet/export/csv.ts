@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { UNKNOWN_DAY } from '@/domain/days';
 import { amountAsTyped, knownSumOf, toDecimal } from '@/domain/money';
 import { paymentStatusOf, settledOn } from '@/domain/status';
-import { distinct } from '@/domain/text';
+import { distinct, withoutNul } from '@/domain/text';
 import { INSTALMENT_KINDS, type Item, type MakeupSession } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import { COLUMNS } from '../columns';
@@ -71,7 +71,7 @@ function writerOf(key: ColumnKey): (values: Record<string, unknown>) => string {
     if (typeof value === 'number') return toDecimal(value).replace('.', DECIMAL_MARK);
     return words
       ? words.wordFor(value as string)
-      : guard(Array.isArray(value) ? value.join('; ') : String(value));
+      : guard(withoutNul(Array.isArray(value) ? value.join('; ') : String(value)));
   };
 }
 

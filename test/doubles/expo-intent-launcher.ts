@@ -1,0 +1,1 @@
+export const startActivityAsync = jest.fn(async () => ({ resultCode: 0 }));
