@@ -1,5 +1,17 @@
 import type { Page } from '@playwright/test';
-import { button, dialog, field, goBack, inDays, itemLinks, radio, save, seed, text } from './support/app';
+import {
+  button,
+  dialog,
+  field,
+  goBack,
+  inDays,
+  itemLinks,
+  openTab,
+  radio,
+  save,
+  seed,
+  text,
+} from './support/app';
 import { expect, test } from './support/test';
 
 const search = (page: Page, query: string) => page.getByRole('searchbox').fill(query);
@@ -86,4 +98,19 @@ test('ticks outlast searches and edits, and an edit says what it really changed'
   await expect(itemLinks(page)).toHaveText([/^Curls/]);
   await search(page, 'attic');
   await expect(itemLinks(page)).toHaveText([/^Boots/]);
+});
+
+test('a category is found by its name in the collector’s language, with no space before it', async ({
+  page,
+}) => {
+  await seed(page, [
+    { name: '金色长卷', category: 'wig' },
+    { name: '金色礼服', category: 'clothes' },
+  ]);
+  await openTab(page, 'Settings');
+  await radio(page, '简体中文').click();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'zh-Hans');
+  await page.goto('/');
+  await search(page, '金色的假发');
+  await expect(itemLinks(page)).toHaveText(['金色长卷分类：假发']);
 });
