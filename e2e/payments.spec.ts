@@ -156,6 +156,7 @@ test('"Already have it" invents no date, and takes a price that is found later',
   await button(page, 'Edit').click();
   await field(page, 'Total price').pressSequentially('480');
   await save(page, NAME);
+  await button(page, 'Purchase $480.00 · Paid').click();
   await expect(card(page)).toContainText('$480.00 of $480.00');
   await expect(card(page)).toContainText('KRW 650,000');
   await expect(card(page)).not.toContainText(/Mar|Waiting|Took/);

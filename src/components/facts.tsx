@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Field, Fields } from '@/domain/field-kinds';
 import { fieldText } from '@/domain/field-text';
-import { PURCHASE_FIELDS } from '@/domain/fields';
-import { PRICE_MASK, useMoney, usePricesHidden } from '@/state/snapshot';
+import { useMoney } from '@/state/snapshot';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { space } from '@/ui/tokens';
+import { useTextMask } from './price-mask';
 
 interface FactProps {
   label: string;
@@ -39,11 +39,11 @@ interface Props<Shape> {
 /** Those fields of a record that have a value. */
 export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): ReactElement | null {
   const money = useMoney();
-  const hidesPrices = usePricesHidden();
+  const maskOf = useTextMask();
   const facts = (only ?? (Object.keys(fields) as (keyof Shape)[])).flatMap((key) => {
     const field: Field = fields[key];
     const text = fieldText(field, of[key], money);
-    const value = text && hidesPrices && field === PURCHASE_FIELDS.foreignPrice ? PRICE_MASK : text;
+    const value = text && (maskOf(field) ?? text);
     return value
       ? [<Fact key={String(key)} label={field.label()} value={value} long={field.kind === 'notes'} />]
       : [];

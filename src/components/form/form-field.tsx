@@ -11,6 +11,7 @@ import { Column, Row } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 import { SwitchRow } from '@/ui/toggles';
 import { PhotoField } from '../photos/photo-field';
+import { useTextMask } from '../price-mask';
 import { AmountField } from './amount-field';
 import { useEarlier, type Earlier } from './suggestions';
 
@@ -49,6 +50,7 @@ export function FormField({
     fieldState,
   } = useController({ name });
   const onChange = (change ?? set) as typeof set;
+  const maskOf = useTextMask();
   const earlierValues = useEarlier(earlier);
   const labelled = { label, hint, error: fieldState.error?.message };
   const control = { ...labelled, value, onChange, ref };
@@ -85,7 +87,15 @@ export function FormField({
       return <PhotoField name={name} label={label} />;
     default: {
       const suggest = () => (usual.length > 0 ? distinct([...earlierValues(), ...usual]) : earlierValues());
-      return <TextField {...control} {...typing} multiline={field.kind === 'notes'} suggest={suggest} />;
+      return (
+        <TextField
+          {...control}
+          {...typing}
+          multiline={field.kind === 'notes'}
+          suggest={suggest}
+          mask={maskOf(field)}
+        />
+      );
     }
   }
 }
