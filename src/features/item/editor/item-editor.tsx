@@ -13,10 +13,11 @@ import { KINDS } from '@/domain/kinds';
 import { newItem, newWish } from '@/domain/records';
 import { CATEGORIES, type Category, type Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
+import type { Journal } from '@/journal/journal';
 import { useJournal } from '@/state/services';
-
 import { showToast } from '@/ui/toast';
 import { backToItem } from '../route-item';
+import { LastUsedChips } from './last-used-chips';
 import { Modules } from './modules';
 import { MoreFields } from './more-fields';
 
@@ -24,17 +25,19 @@ interface Props {
   title: string;
   address: string;
   initial: Item;
+  isNew?: boolean;
   onSave: (item: Item, base: Item) => Promise<unknown>;
   onSaved: () => void;
   onAnother?: (saved: Item) => void;
 }
 
-function ItemEditor(props: Props): ReactElement {
+function ItemEditor({ isNew, ...props }: Props): ReactElement {
   return (
     <EditorScreen {...props} shape={KINDS.items}>
       <FormField name="photoIds" field={ITEM_FIELDS.photoIds} />
       <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
       <FormField name="category" field={ITEM_FIELDS.category} />
+      {isNew && <LastUsedChips />}
       <MoreFields>
         <TagsField />
         <FormField name="notes" field={ITEM_FIELDS.notes} />
@@ -45,40 +48,51 @@ function ItemEditor(props: Props): ReactElement {
   );
 }
 
+type Start = { category?: string; wish?: string; copy?: string };
+
 // No category is chosen for the collector: the empty one fails validation until they pick.
-const blankItem = (category: string | undefined, isWish: boolean) =>
+const blankItem = ({ category, wish }: Start) =>
   newItem({
     category: CATEGORIES.find((known) => known === category) ?? ('' as Category),
-    wish: isWish ? newWish() : null,
+    wish: wish ? newWish() : null,
   });
 
-export function NewItemScreen(): ReactElement {
-  const { category, wish, copy } = useLocalSearchParams<{
-    category?: string;
-    wish?: string;
-    copy?: string;
-  }>();
-  const journal = useJournal();
-  const [initial, setInitial] = useState(() => {
-    const original = journal.snapshot.item(copy ?? '');
-    return original ? duplicateOf(original, dayOf(journal.now())) : blankItem(category, Boolean(wish));
+/** The item that the editor begins with, and the address that begins with the same. */
+function opening(journal: Journal, { category, wish, copy }: Start) {
+  const original = journal.snapshot.item(copy ?? '');
+  const query = new URLSearchParams({
+    ...(category && { category }),
+    ...(wish && { wish }),
+    ...(copy && { copy }),
   });
-  const [query] = useState(
-    () =>
-      new URLSearchParams({ ...(category && { category }), ...(wish && { wish }), ...(copy && { copy }) }),
-  );
+  return {
+    initial: original ? duplicateOf(original, dayOf(journal.now())) : blankItem({ category, wish }),
+    address: `/item/new?${query}`,
+  };
+}
+
+export function NewItemScreen(): ReactElement {
+  const start = useLocalSearchParams<Start>();
+  const journal = useJournal();
+  const [{ initial, address }, setOpening] = useState(() => opening(journal, start));
+
+  function beginAnother({ name, category, wish }: Item) {
+    showToast({ message: t`“${name}” saved` });
+    const next = { category, wish: wish ? 'yes' : undefined, copy: undefined };
+    router.setParams(next);
+    setOpening(opening(journal, next));
+  }
+
   return (
     <ItemEditor
       key={initial.id}
+      isNew
       title={initial.wish ? t`New wish` : t`New item`}
-      address={`/item/new?${query}`}
+      address={address}
       initial={initial}
       onSave={(item) => saveItem(journal, item)}
       onSaved={() => router.replace(`/item/${initial.id}`)}
-      onAnother={({ name, ...saved }) => {
-        showToast({ message: t`“${name}” saved` });
-        setInitial(blankItem(saved.category, saved.wish !== null));
-      }}
+      onAnother={beginAnother}
     />
   );
 }
