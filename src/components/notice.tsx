@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -19,12 +20,16 @@ interface Props {
 /** Stands in for a screen that cannot be shown. It needs no open journal. */
 export function Notice({ title, message, cause, children }: Props): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       role="main"
       style={styles.page}
-      contentContainerStyle={styles.centre}
+      contentContainerStyle={[
+        styles.centre,
+        { paddingTop: top + space.xl, paddingBottom: bottom + space.xl },
+      ]}
     >
       <Column gap="l" style={styles.words}>
         <Text variant="title" level={1}>

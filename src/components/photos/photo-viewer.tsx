@@ -33,7 +33,7 @@ interface Props {
 
 /** The full-screen zoom. */
 export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
   const [zoom, setZoom] = useState(NO_ZOOM);
   useFocusReturn();
@@ -47,7 +47,17 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
   const keys = { onKeyDown: ({ key }: KeyboardEvent) => turn(KEY_STEPS[key]) };
   return (
     <Layer label={describePhoto(label, index, count)} onClose={onClose}>
-      <View {...keys} style={[styles.viewer, { paddingTop: top + space.l, paddingBottom: bottom + space.l }]}>
+      <View
+        {...keys}
+        style={[
+          styles.viewer,
+          {
+            paddingTop: top + space.l,
+            paddingBottom: bottom + space.l,
+            paddingHorizontal: Math.max(left, right) + space.l,
+          },
+        ]}
+      >
         <Zoomable zoom={zoom} onZoom={setZoom} onSwipe={turn}>
           <Photo id={photoIds[index]!} size="full" fit="contain" />
         </Zoomable>
@@ -88,7 +98,6 @@ const styles = StyleSheet.create({
   viewer: {
     flex: 1,
     justifyContent: 'space-between',
-    paddingHorizontal: space.l,
     backgroundColor: DARK.page,
   },
 });

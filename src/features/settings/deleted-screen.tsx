@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemRow } from '@/components/item-row';
 import { attempt, offerUndo } from '@/components/outcomes';
 import { shelvesOf } from '@/domain/shelves';
@@ -69,6 +70,7 @@ function DeletedRow({ item }: { item: Item }): ReactElement {
 export function DeletedScreen(): ReactElement {
   const journal = useJournal();
   const deleted = sortItems(shelvesOf(useSnapshot().items).deleted, 'updated', 'desc');
+  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <Screen
       title={t`Recently deleted`}
@@ -84,7 +86,7 @@ export function DeletedScreen(): ReactElement {
         data={deleted}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => <DeletedRow item={item} />}
-        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom: space.xxl }}
+        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom }}
         ListEmptyComponent={
           <EmptyState
             title={t`Nothing deleted`}

@@ -9,6 +9,7 @@ import type { Item } from '@/domain/types';
 import { useGallery } from '@/state/gallery';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
+import { useAndroidBack } from '@/ui/android-back';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { lazily } from '@/ui/lazy';
@@ -26,6 +27,7 @@ export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElemen
   const selection = useSelection();
   const shelf = useGallery((gallery) => gallery.shelf);
   const [isMenuOpen, setMenuOpen] = useState(false);
+  useAndroidBack(stopSelecting);
   const isChosen = (item: Item) => selection?.has(item.id);
   const chosen = shelvesOf(useSnapshot().items)[shelf].filter(isChosen);
   const count = chosen.length;
