@@ -71,6 +71,6 @@ export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   picture: { width: 80, height: 80, marginHorizontal: -space.xs, borderRadius: radius.l, overflow: 'hidden' },
-  starters: { justifyContent: 'center', columnGap: 0 },
+  starters: { justifyContent: 'center' },
   middle: { width: 104, height: 104, zIndex: 1 },
 });

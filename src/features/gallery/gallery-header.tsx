@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { lazily } from '@/ui/lazy';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
-import { useIsWide } from '@/ui/theme';
+import { useIsWide, useRoom } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { addItem } from './add-item';
 import { CategoryChips } from './category-chips';
@@ -24,6 +24,8 @@ import { SortSheet } from './sort-sheet';
 import { ViewToggle } from './view-toggle';
 
 const FilterSheet = lazily(async () => (await import('./filter-sheet')).FilterSheet);
+const ROOM_FOR_ONE_ROW = 1200;
+
 const MoreSheet = lazily(async () => (await import('./more-sheet')).MoreSheet);
 
 function Search(): ReactElement {
@@ -44,9 +46,10 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
   const [sheet, setSheet] = useState<'sort' | 'filter' | 'more' | null>(null);
   const filterCount = useGallery(({ filter }) => testsOf(filter).length);
   const isWide = useIsWide();
+  const isOneRow = useRoom() >= ROOM_FOR_ONE_ROW;
   const close = () => setSheet(null);
   const finding = (
-    <Row gap="none" style={isWide ? styles.findingBeside : styles.inset}>
+    <Row gap="none" style={isOneRow ? styles.findingBeside : styles.inset}>
       <Column grow style={styles.search}>
         <Search />
       </Column>
@@ -63,16 +66,16 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
   );
   return (
     <Column gap={isWide ? 's' : 'none'} style={isWide ? styles.wide : styles.narrow}>
-      <Row gap="none" style={styles.inset}>
+      <Row wrap gap="none" style={styles.inset}>
         <Text variant={isWide ? 'title' : 'heading'} level={1} style={styles.title}>{t`Gallery`}</Text>
         <ShelfTabs />
-        {isWide && finding}
+        {isOneRow && finding}
         <IconButton label={t`More`} icon={Ellipsis} onPress={() => setSheet('more')} />
         {isWide && (
           <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
         )}
       </Row>
-      {!isWide && finding}
+      {!isOneRow && finding}
       <CategoryChips />
       {sheet === 'sort' && <SortSheet onClose={close} />}
       {sheet === 'filter' && <FilterSheet onClose={close} />}

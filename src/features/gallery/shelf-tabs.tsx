@@ -6,6 +6,7 @@ import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -61,7 +62,8 @@ export function ShelfTabs(): ReactElement {
 }
 
 const useStyles = makeStyles((palette) => ({
-  line: { flex: 1 },
+  // With large text it takes a line of its own.
+  line: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112) },
   tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingTop: 6, outlineOffset: -2 },
   label: { alignSelf: 'flex-start', paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   open: { borderColor: palette.accent },
