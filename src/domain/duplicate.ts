@@ -1,13 +1,9 @@
 import { isParcel, purchaseOf, sharesOf } from './orders/shares';
-import { addedBy } from './payments/instalments';
+import { barePriceOf } from './payments/instalments';
 import { withPreset } from './payments/presets';
 import { newItem, newPurchase } from './records';
 import { paymentStatusOf } from './status';
 import type { Cents, Day, Item, Purchase } from './types';
-
-/** Without the fees that were added to it, since their rows are not copied and would be added again. */
-const barePrice = ({ totalPrice, instalments }: Purchase) =>
-  totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
 
 /** Another of what is here and paid for is here and paid for. Anything else is ordered today. */
 function purchaseLike(original: Purchase, price: Cents | null, today: Day): Purchase {
@@ -34,7 +30,7 @@ export function duplicateOf(item: Item, today: Day): Item {
     wish: wish && { ...wish, closesAt: null },
     purchase:
       bought &&
-      purchaseLike(bought, item.purchase ? barePrice(bought) : (share!.line.price ?? share!.amount), today),
+      purchaseLike(bought, item.purchase ? barePriceOf(bought) : (share!.line.price ?? share!.amount), today),
     creation: creation && { ...creation, startedAt: null, finishedAt: null },
   });
 }

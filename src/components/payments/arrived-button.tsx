@@ -7,16 +7,17 @@ import type { Item } from '@/domain/types';
 import { markArrived } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { Button } from '@/ui/button';
+import { Button, type ButtonKind } from '@/ui/button';
 import { offerUndo } from '../outcomes';
 
 interface Props {
   bill: Bill;
   /** One line of an order, which comes before the rest. */
   only?: Item;
+  kind?: ButtonKind;
 }
 
-export function ArrivedButton({ bill, only }: Props): ReactElement {
+export function ArrivedButton({ bill, only, kind }: Props): ReactElement {
   const journal = useJournal();
   const today = useToday();
   const { name } = only ?? bill;
@@ -25,5 +26,5 @@ export function ArrivedButton({ bill, only }: Props): ReactElement {
   const dropsFee = ids.length === awaited.length && bill.purchase.instalments.some(isShippingToBeQuoted);
   const done = dropsFee ? t`“${name}” has arrived, with no shipping fee` : t`“${name}” has arrived`;
   const arrive = () => offerUndo(done, markArrived(journal, ids, today, bill));
-  return <Button snug label={t`Arrived`} aria-label={t`Arrived: ${name}`} onPress={arrive} />;
+  return <Button snug kind={kind} label={t`Arrived`} aria-label={t`Arrived: ${name}`} onPress={arrive} />;
 }

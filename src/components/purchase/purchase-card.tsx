@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
-import { hasUnknownPayment, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
+import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
 import { paymentStatusOf, purchaseWait } from '@/domain/status';
 import type { Day, Purchase } from '@/domain/types';
@@ -28,13 +28,16 @@ interface Props {
 
 const NOTES = ['foreignPrice', 'orderNumber', 'trackingNumber'] as const;
 
-function describeWait({ item, purchase }: Bill, today: Day): string | null {
+const isSold = ({ item, order }: Bill) => !order && item.sale !== null;
+
+function describeWait(bill: Bill, today: Day): string | null {
+  const { purchase } = bill;
   if (purchase.cancelledAt) return t`Order cancelled`;
   const days = purchaseWait(purchase, today);
   if (days === null) return null;
   if (purchase.deliveredAt)
     return plural(days, { 0: 'Arrived the same day', one: 'Took # day', other: 'Took # days' });
-  return item.sale || purchase.orderDate! > today
+  return isSold(bill) || purchase.orderDate! > today
     ? null
     : plural(days, { 0: 'Ordered today', one: 'Waiting # day', other: 'Waiting # days' });
 }
@@ -67,9 +70,9 @@ function Progress({ purchase }: { purchase: Purchase }): ReactElement {
 }
 
 function OpenOrder({ bill, onRefund }: Props): ReactElement {
-  const { item, purchase } = bill;
+  const { purchase } = bill;
   const isAwaited = purchase.deliveredAt === null && !bill.isTakenOver;
-  const refund = (paymentStatusOf(purchase) !== 'unpaid' || purchase.refund !== null) && (
+  const refund = (settledOn(purchase) > 0 || hasUnknownPayment(purchase) || purchase.refund !== null) && (
     <Button
       kind="plain"
       label={purchase.refund ? t`Change refund` : t`Add refund`}
@@ -78,17 +81,17 @@ function OpenOrder({ bill, onRefund }: Props): ReactElement {
   );
   return (
     <>
-      <Progress purchase={purchase} />
+      {(purchase.totalPrice !== 0 || isCostKnown(bill)) && <Progress purchase={purchase} />}
       <SavedPayments bill={bill} more={refund} />
       <Facts
         fields={PURCHASE_FIELDS}
         of={purchase}
         only={['orderDate', isAwaited ? 'expectedDelivery' : 'deliveredAt', 'refund', ...NOTES]}
       />
-      {isAwaited && (!item.sale || purchase.expectedDelivery) && (
+      {isAwaited && (!isSold(bill) || purchase.expectedDelivery) && (
         <SideBySide>
           <ArrivedButton bill={bill} />
-          {!item.sale && <Button kind="outline" label={t`Cancel order`} onPress={() => onRefund(true)} />}
+          {!isSold(bill) && <Button kind="outline" label={t`Cancel order`} onPress={() => onRefund(true)} />}
         </SideBySide>
       )}
     </>
@@ -127,7 +130,7 @@ export function PurchaseCard({ bill }: { bill: Bill }): ReactElement {
   const summary = [bill.purchase.store, describeWait(bill, useToday())].filter(Boolean).join(' · ');
   const Body = bill.purchase.cancelledAt ? CancelledOrder : OpenOrder;
   // Decided when the page opens, so that the last tick does not fold the card under the finger.
-  const [isFolded] = useState(isSettled(bill));
+  const [isFolded] = useState(!bill.order && isSettled(bill));
   const aside = (
     <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
       {summary}

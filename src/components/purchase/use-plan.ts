@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { smallestUnit } from '@/domain/money';
@@ -19,6 +20,10 @@ export interface Planning {
   setPrice: (totalPrice: Cents | null) => void;
 }
 
+type Amounts = Pick<Purchase, 'totalPrice' | 'instalments'>;
+
+const amountsOf = ({ totalPrice, instalments }: Purchase): Amounts => ({ totalPrice, instalments });
+
 /** The editor's purchase with its preset. Null for the moment between the module's removal and its card's. */
 export function usePlan(): Planning | null {
   const { setValue, trigger, formState } = useFormContext<WithPurchase>();
@@ -27,28 +32,26 @@ export function usePlan(): Planning | null {
   const unit = smallestUnit(useCurrency());
   const today = useToday();
   // A price is typed digit by digit, and only the last is the correction.
-  const typedOver = useRef<Pick<Purchase, 'totalPrice' | 'instalments'>>(null);
+  const typing = useRef<Record<'over' | 'shown', Amounts>>(null);
   if (!values) return null;
   const { guide = guideFor(values, today), ...purchase } = values;
 
-  function show(plan: Plan) {
+  function setPlan(plan: Plan) {
     const { purchase: next, ...nextGuide } = balanced(plan, unit);
     setValue('purchase.guide', nextGuide);
     for (const key of Object.keys(next) as (keyof Purchase)[]) {
       if (!Object.is(next[key], purchase[key])) setValue(`purchase.${key}`, next[key], { shouldDirty: true });
     }
     if (isSubmitted) void trigger();
+    return next;
   }
 
-  return {
-    plan: { ...guide, purchase },
-    setPlan(plan) {
-      typedOver.current = null;
-      show(plan);
-    },
-    setPrice(totalPrice) {
-      typedOver.current ??= { totalPrice: purchase.totalPrice, instalments: purchase.instalments };
-      show({ ...guide, purchase: withPrice({ ...purchase, ...typedOver.current }, totalPrice) });
-    },
-  };
+  function setPrice(totalPrice: Cents | null) {
+    const now = amountsOf(purchase);
+    const over = typing.current && dequal(typing.current.shown, now) ? typing.current.over : now;
+    const shown = setPlan({ ...guide, purchase: withPrice({ ...purchase, ...over }, totalPrice) });
+    typing.current = { over, shown: amountsOf(shown) };
+  }
+
+  return { plan: { ...guide, purchase }, setPlan, setPrice };
 }

@@ -102,9 +102,11 @@ test('a cancelled order takes its items to that shelf, and a cancelled parcel do
     ['cancelled', 20_00],
     ['cancelled', 10_00],
   ]);
-  expect(shelfOf(ordered([null], { instalments: [newInstalment('shipping')], cancelledAt: TODAY })[0]!)).toBe(
-    'collection',
-  );
+  expect(
+    shelfOf(
+      ordered([null], { totalPrice: 0, instalments: [newInstalment('shipping')], cancelledAt: TODAY })[0]!,
+    ),
+  ).toBe('collection');
 });
 
 test('what is shipped together costs its own price and its share, and is awaited as one parcel', () => {

@@ -2,7 +2,7 @@
 // its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
 import { plural } from '@lingui/core/macro';
 import { billOf, spentOn, type Bill } from '../payments/bill';
-import { isFee } from '../payments/instalments';
+import { isFee, unplannedOf } from '../payments/instalments';
 import type { Cents, Id, Item, Order, OrderLine, Purchase } from '../types';
 import { apportion, weightsOf } from './apportion';
 
@@ -39,7 +39,7 @@ export const isOrder = (bill: Bill): bill is OrderBill => bill.order !== null;
 
 /** An order that is only a shared fee: its items were bought elsewhere. */
 export const isParcel = ({ order }: Bill): boolean =>
-  order !== null && order.instalments.length > 0 && order.instalments.every(({ kind }) => isFee(kind));
+  order !== null && order.instalments.every(({ kind }) => isFee(kind)) && unplannedOf(order) === 0;
 
 /** An order as one of its items sees it. */
 export const asPurchase = ({ bill: { order }, line }: OrderShare): Purchase =>

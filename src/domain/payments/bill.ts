@@ -53,7 +53,9 @@ export function spentOn(bill: Bill): Cents | null {
   const { purchase } = bill;
   if (isStopped(bill))
     return hasUnknownPayment(purchase) && settledOn(purchase) === 0 ? null : netPaidOn(purchase);
-  return purchase.totalPrice === null ? null : Math.max(0, purchase.totalPrice - refundOn(purchase));
+  // A total of 0 with a fee still to be quoted was not free.
+  if (!purchase.totalPrice) return isCostKnown(bill) ? 0 : null;
+  return Math.max(0, purchase.totalPrice - refundOn(purchase));
 }
 
 /** False while it may still turn out to have cost more than `spentOn` says. */

@@ -54,6 +54,10 @@ export function instalmentTitle(purchase: Purchase, instalment: Instalment): str
 export const addedBy = (rows: readonly Instalment[]): Cents =>
   sumOf(rows, ({ kind, addedToTotal, amount }) => (isFee(kind) && addedToTotal ? amount || 0 : 0));
 
+/** The total without the fees that were added to it. */
+export const barePriceOf = ({ totalPrice, instalments }: Purchase): Cents | null =>
+  totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
+
 /** The total follows the fees that were added to it. */
 function withRows(purchase: Purchase, instalments: Instalment[]): Purchase {
   const { totalPrice } = purchase;

@@ -54,7 +54,7 @@ export function FinanceScreen(): ReactElement {
           picture={<Icon glyph={ChartColumn} tone="accent" size={48} />}
           title={t`Add a purchase to see spending`}
         >
-          <Button label={t`Add an order`} onPress={() => router.push('/item/new')} />
+          <Button label={t`Add item`} onPress={() => router.push('/item/new')} />
         </EmptyState>
       </Screen>
     );

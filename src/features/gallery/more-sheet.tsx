@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Images from 'lucide-react-native/icons/images';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import type { Item } from '@/domain/types';
@@ -13,6 +14,7 @@ import { ViewOptions } from './view-options';
 export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose: () => void }): ReactElement {
   const entries = [
     { title: t`Select items`, icon: ListChecks, onPress: startSelecting },
+    { title: t`Add order`, icon: PackagePlus, onPress: () => router.push('/order/new') },
     { title: t`Add from photos`, icon: Images, onPress: () => router.push('/add-from-photos') },
     { title: t`Export or print`, icon: FileDown, onPress: () => router.push('/export') },
   ];

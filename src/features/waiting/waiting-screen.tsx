@@ -76,7 +76,7 @@ export function WaitingScreen(): ReactElement {
           title={t`Nothing to wait for`}
           message={t`Payments to make, orders on their way and dolls at the artist gather here.`}
         >
-          <Button label={t`Add an order`} onPress={() => router.push('/item/new')} />
+          <Button label={t`Add item`} onPress={() => router.push('/item/new')} />
         </EmptyState>
       )}
     </Screen>

@@ -1,17 +1,26 @@
 import { plural, t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
+import Package from 'lucide-react-native/icons/package';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormSheet } from '@/components/form/form-sheet';
-import { announceUndo, attempt } from '@/components/outcomes';
+import { announceUndo, attempt, offerUndo } from '@/components/outcomes';
+import { ShipTogetherSheet } from '@/components/purchase/ship-together-sheet';
+import { isUndelivered } from '@/domain/characters';
+import { MAX_ORDER_LINES } from '@/domain/fields';
+import { purchaseOf } from '@/domain/orders/shares';
+import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { editItems } from '@/journal/edits';
+import { markArrived } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { confirm } from '@/ui/confirm';
 import { Menu } from '@/ui/menu';
 import { showToast } from '@/ui/toast';
 import { bulkEditsFor, type BulkEdit } from './bulk-edits';
+import { stopSelecting } from './selection';
 
 interface Props {
   chosen: readonly Item[];
@@ -24,6 +33,7 @@ export function BulkEditSheets({ chosen, isMenuOpen, onMenuClose }: Props): Reac
   const journal = useJournal();
   const today = useToday();
   const [picked, pick] = useState<BulkEdit | null>(null);
+  const [isShipping, setShipping] = useState(false);
 
   async function apply({ edit, warning }: BulkEdit, values: FieldValues) {
     const title = warning?.(values);
@@ -49,15 +59,33 @@ export function BulkEditSheets({ chosen, isMenuOpen, onMenuClose }: Props): Reac
       </FormSheet>
     );
   }
+  if (isShipping)
+    return <ShipTogetherSheet items={chosen} onShipped={stopSelecting} onClose={() => setShipping(false)} />;
   if (!isMenuOpen) return null;
+  const awaited = chosen
+    .filter((item) => isUndelivered(item) && (purchaseOf(item)?.orderDate ?? today) <= today)
+    .map(({ id }) => id);
+  const arrive = () =>
+    offerUndo(
+      plural(awaited.length, { one: '# item changed', other: '# items changed' }),
+      markArrived(journal, awaited, today),
+    );
+  const canShip = chosen.length > 1 && chosen.length <= MAX_ORDER_LINES && chosen.every(isKept);
+  const deliveries = [
+    awaited.length > 0 && { title: t`Arrived today`, icon: PackageCheck, onPress: arrive },
+    canShip && { title: t`Ship together`, icon: Package, onPress: () => setShipping(true) },
+  ].filter((entry) => entry !== false);
   return (
     <Menu
       title={plural(chosen.length, { one: 'Change # item', other: 'Change # items' })}
-      entries={bulkEditsFor(chosen, today).map((bulk) => ({
-        title: bulk.title,
-        icon: bulk.icon,
-        onPress: () => (bulk.form ? pick(bulk) : attempt(apply(bulk, {}))),
-      }))}
+      entries={[
+        ...deliveries,
+        ...bulkEditsFor(chosen).map((bulk) => ({
+          title: bulk.title,
+          icon: bulk.icon,
+          onPress: () => (bulk.form ? pick(bulk) : attempt(apply(bulk, {}))),
+        })),
+      ]}
       onClose={onMenuClose}
     />
   );

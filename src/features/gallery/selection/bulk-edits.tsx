@@ -3,7 +3,6 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Factory from 'lucide-react-native/icons/factory';
 import Heart from 'lucide-react-native/icons/heart';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Tag from 'lucide-react-native/icons/tag';
@@ -15,15 +14,13 @@ import { DetailField } from '@/components/fit/detail-field';
 import { FormField } from '@/components/form/form-field';
 import { earlierMaker, earlierPlace, type Earlier } from '@/components/form/suggestions';
 import { TagsField } from '@/components/form/tags-field';
-import { isUndelivered } from '@/domain/characters';
 import { suitsCategory } from '@/domain/details';
 import { blankOf, schemaOf, type Field } from '@/domain/field-kinds';
 import { DETAILS_FIELDS, ITEM_FIELDS } from '@/domain/fields';
 import { SIZE_FIELDS } from '@/domain/fit/sizes';
-import { arrived } from '@/domain/payments/endings';
 import { newDetails } from '@/domain/records';
 import { distinct, fold } from '@/domain/text';
-import type { Day, Item } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import type { Glyph } from '@/ui/icon';
 import { Text } from '@/ui/text';
 
@@ -94,18 +91,10 @@ function setSizes(chosen: readonly Item[]): BulkEdit {
   };
 }
 
-function markArrived(chosen: readonly Item[], today: Day): BulkEdit[] {
-  const canArrive = (item: Item) => isUndelivered(item) && (item.purchase!.orderDate ?? today) <= today;
-  const edit = (item: Item) =>
-    canArrive(item) ? { ...item, purchase: arrived(item.purchase!, today) } : item;
-  return chosen.some(canArrive) ? [{ title: t`Arrived today`, icon: PackageCheck, edit }] : [];
-}
-
 const { category, tags, ocIds } = ITEM_FIELDS;
 
 /** What can be done to these items. */
-export const bulkEditsFor = (chosen: readonly Item[], today: Day): BulkEdit[] => [
-  ...markArrived(chosen, today),
+export const bulkEditsFor = (chosen: readonly Item[]): BulkEdit[] => [
   {
     title: t`Set category`,
     icon: Shapes,

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Brush from 'lucide-react-native/icons/brush';
 import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
@@ -34,6 +35,14 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
       )}
       {isKept(item) && (
         <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />
+      )}
+      {isKept(item) && item.purchase && (
+        <ListRow
+          title={t`Add another item to this order`}
+          icon={PackagePlus}
+          trailing={null}
+          onPress={() => router.push(`/order/new?from=${item.id}`)}
+        />
       )}
       <ListRow title={t`Share`} icon={Share} trailing={null} onPress={() => setSheet('share')} />
       <ListRow

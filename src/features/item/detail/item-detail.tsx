@@ -8,6 +8,7 @@ import { FitCard } from '@/components/fit/fit-card';
 import { PurchaseCard } from '@/components/purchase/purchase-card';
 import { StatusBadges } from '@/components/status-badges';
 import { CATEGORY_LABELS } from '@/domain/labels';
+import { sharesOf } from '@/domain/orders/shares';
 import { billOf } from '@/domain/payments/bill';
 import type { Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
@@ -16,6 +17,7 @@ import { Text } from '@/ui/text';
 import { CreationCard } from '../creation/creation-card';
 import { DetailsCard } from '../details/details-card';
 import { MakeupCard } from '../makeup/makeup-card';
+import { OrderShareCard } from '../purchase/order-share-card';
 import { RouteItem } from '../route-item';
 import { SaleCard } from '../sale/sale-card';
 import { WishCard } from '../wish/wish-card';
@@ -46,6 +48,9 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       {item.wish && <WishCard item={item} wish={item.wish} />}
       {item.sale && <SaleCard item={item} sale={item.sale} />}
       {item.purchase && <PurchaseCard bill={billOf(item)!} />}
+      {sharesOf(item).map((share) => (
+        <OrderShareCard key={share.bill.id} share={share} />
+      ))}
       {item.makeup.length > 0 && <MakeupCard item={item} />}
       {item.creation && <CreationCard creation={item.creation} />}
       {details && <DetailsCard item={item} details={details} />}

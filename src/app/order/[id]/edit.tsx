@@ -1,0 +1,1 @@
+export { EditOrderRoute as default } from '@/features/orders/routes';

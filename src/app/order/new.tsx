@@ -1,0 +1,1 @@
+export { NewOrderRoute as default } from '@/features/orders/routes';

@@ -1,0 +1,44 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { ArrivedButton } from '@/components/payments/arrived-button';
+import { openBill } from '@/components/payments/bill-row';
+import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { awaitedOn } from '@/domain/orders/arrival';
+import { isParcel, type OrderShare } from '@/domain/orders/shares';
+import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
+import { isFee } from '@/domain/payments/instalments';
+import { paymentStatusOf } from '@/domain/status';
+import { useMoney } from '@/state/snapshot';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+/** An item's part in an order, and the way to that order. */
+export function OrderShareCard({ share: { bill, item, amount } }: { share: OrderShare }): ReactElement {
+  const money = useMoney();
+  const { order } = bill;
+  const [share, total] = [money(amount ?? 0), money(spentOn(bill) ?? 0)];
+  const status = order.cancelledAt
+    ? t`Order cancelled`
+    : (amount !== null || order.totalPrice === null) && PAYMENT_STATUS_LABELS[paymentStatusOf(order)]();
+  // Nothing is sent before its price is paid.
+  const canArrive = awaitedOn(bill).includes(item!) && openPaymentsOf(bill).every(({ kind }) => isFee(kind));
+  return (
+    <Card
+      title={isParcel(bill) ? t`Shipped together` : ORDER_LABEL()}
+      aside={
+        <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
+          {[order.store, status].filter(Boolean).join(' · ')}
+        </Text>
+      }
+    >
+      <ListRow
+        role="link"
+        title={bill.name}
+        detail={amount === null ? t`Price not known yet` : t`Its share is ${share} of ${total}`}
+        onPress={() => openBill(bill)}
+      />
+      {canArrive && <ArrivedButton bill={bill} only={isParcel(bill) ? undefined : item!} />}
+    </Card>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditOrderScreen, NewOrderScreen } from './order-editor';
+export { OrderScreen } from './order-page';
