@@ -69,7 +69,10 @@ async function stateOf(device: Device) {
   const revisions = [...(await readLineages(device.journal.database))].map(
     ([id, lineage]) => `${id} ${lineage.length}`,
   );
-  return { items: [...items].sort((a, b) => a.id.localeCompare(b.id)), revisions: revisions.sort() };
+  return {
+    items: [...device.journal.snapshot.items].sort((a, b) => a.id.localeCompare(b.id)),
+    revisions: revisions.sort(),
+  };
 }
 
 const OPERATIONS: Record<string, (device: Device) => Promise<() => Promise<unknown>>> = {
@@ -101,7 +104,7 @@ describe.each([false, true])('with the app ended at the fault: %s', (isFatal) =>
       const state = await stateOf(device);
       for (const { id } of (await device.backups().refresh()).backups) {
         const backup = await device.backups().open(id);
-        expect([backup.itemIds.length, await backup.photoFile('body')?.read()]).toEqual([
+        expect([backup.ids.items.length, await backup.photoFile('body')?.read()]).toEqual([
           2,
           new Uint8Array([1, 2, 3]),
         ]);

@@ -310,7 +310,9 @@ describe('going back', () => {
       ['Renamed', 'Wig'],
       jpegOf('new'),
     ]);
-    expect(await readLineages(device.journal.database)).toEqual(before);
+    expect(await readLineages(device.journal.database)).toEqual(
+      new Map([...before, [head.id, [...before.get(head.id)!, expect.any(String)]]]),
+    );
   });
 
   it('keeps an edit made after the restore when it is undone', async () => {

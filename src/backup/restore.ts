@@ -1,7 +1,8 @@
 import { dequal } from 'dequal';
-import { isAlive, KIND_NAMES, recordsIn, type KindedRecord } from '@/domain/collection';
+import { isAlive, KIND_NAMES, kindNamed, recordsIn, type KindedRecord } from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
-import { compareLineages, contentOf, unite } from '@/domain/lineage';
+import type { StoredRecord } from '@/domain/kinds';
+import { compareLineages, contentOf, marksOf, revisionOf, unite } from '@/domain/lineage';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newRevision, writesOf, type Change } from '@/journal/change';
 import { PURGE_PAUSED_UNTIL, TAKEN_IN } from '@/journal/device-state';
@@ -36,7 +37,7 @@ export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Re
 }
 
 export interface Losses {
-  /** Here, and not in the backup. */
+  /** Here, be it in "Recently deleted", and not in the backup. */
   removed: KindedRecord[];
   /** With changes that the backup does not have. */
   reverted: KindedRecord[];
@@ -46,27 +47,25 @@ export function lossesOf(journal: Journal, { backup, records }: Restorable): Pro
   const theirs = new Map(records.map(({ record }) => [record.id, record]));
   return journal.withLock(async (snapshot) => {
     const lineages = await readLineages(journal.database);
-    const live = recordsIn(snapshot).filter(({ record }) => isAlive(record));
+    const ours = recordsIn(snapshot);
+    // Coming back from "Recently deleted" is no loss.
+    const asAlive = (record: StoredRecord) => contentOf({ ...record, deletedAt: null });
     const goesBack = ({ record }: KindedRecord) =>
       theirs.has(record.id) &&
       ['older', 'diverged'].includes(
         compareLineages(backup.lineages.get(record.id)!, lineages.get(record.id)!),
       ) &&
-      contentOf(record) !== contentOf(theirs.get(record.id)!);
-    return { removed: live.filter(({ record }) => !theirs.has(record.id)), reverted: live.filter(goesBack) };
+      (isAlive(record) ? contentOf : asAlive)(theirs.get(record.id)!) !== asAlive(record);
+    return { removed: ours.filter(({ record }) => !theirs.has(record.id)), reverted: ours.filter(goesBack) };
   });
 }
 
 /** Where a record goes back, the result descends from both, so that other devices take it. */
-function restoredLineage(
-  theirs: Lineage,
-  ours: Lineage,
-  isSameContent: () => boolean,
-  revision: string,
-): Lineage {
+function restoredLineage(theirs: Lineage, ours: Lineage, revision: () => string | null): Lineage {
   const order = compareLineages(theirs, ours);
   if (order === 'newer' || order === 'same') return theirs;
-  return unite(ours, isSameContent() ? theirs : [...theirs, revision]);
+  const added = revision();
+  return unite(ours, added ? [...theirs, added] : theirs);
 }
 
 function planRestore(
@@ -91,8 +90,11 @@ function planRestore(
   for (const { kind, record } of records) {
     const { id } = record;
     const own = snapshot.find(kind, id);
-    const isSameContent = () => own !== undefined && contentOf(own) === contentOf(record);
-    const lineage = restoredLineage(backup.lineages.get(id)!, ours.get(id) ?? [], isSameContent, revision);
+    const lineage = restoredLineage(backup.lineages.get(id)!, ours.get(id) ?? [], () =>
+      own && contentOf(own) === contentOf(record)
+        ? null
+        : revisionOf(revision, marksOf(kindNamed(kind), own ?? null, record)),
+    );
     const isChanged = !dequal(own, record);
     if (isChanged) edits.push({ kind, id, after: record });
     if (isChanged || !dequal(lineage, ours.get(id))) lineages.set(id, lineage);

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { undoablesOf, undoStored, type Undoable } from '@/journal/stored-undo';
+import { countRemovedByUndo, undoablesOf, undoStored, type Undoable } from '@/journal/stored-undo';
 import { formatInstant } from '@/domain/days';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
@@ -26,8 +26,14 @@ export function UndoBanner({ kinds }: { kinds: readonly Undoable['kind'][] }): R
   const { title, action } = WORDS[kind](deviceName);
 
   async function undo() {
-    const message = t`The journal goes back to how it was before. Whatever you have edited since stays as it is now.`;
-    if (!(await confirm({ title: action, message, action: t`Undo` }))) return;
+    const removed = await countRemovedByUndo(journal, key);
+    const message = [
+      t`The journal goes back to how it was before. Whatever you have edited since stays as it is now.`,
+      removed > 0 && plural(removed, { one: '# record will go.', other: '# records will go.' }),
+    ]
+      .filter(Boolean)
+      .join('\n');
+    if (!(await confirm({ title: action, message, action: t`Undo`, destructive: removed > 0 }))) return;
     const kept = await undoStored(journal, key);
     showToast({
       message: plural(kept, {

@@ -45,6 +45,11 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
             () => t`It cannot be sold before it was ordered`,
             ({ purchase, sale }) => [purchase?.orderDate, sale?.soldAt],
           ),
+          {
+            path: 'wish',
+            message: () => t`It cannot be both wished for and purchased`,
+            isBrokenBy: ({ wish, purchase }) => Boolean(wish && purchase),
+          },
         ],
       },
       {

@@ -26,6 +26,7 @@ export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
     table: 'purchases',
     fields: fields.PURCHASE_FIELDS,
     titleOf: MODULE_LABELS.purchase,
+    together: [['cancelledAt', 'refund', 'earlierRefund']],
     // A fee that raised the total takes the total with it, so what is merged is the price without such fees.
     merging: {
       split: (purchase) => withFees(purchase, -1),

@@ -23,7 +23,9 @@ export interface Shape<Value extends object = object> {
   happenings?(value: Value): Happening[];
   /** What the collector calls it. `owner` is the value that holds it. */
   titleOf(value: Value, owner?: object): string;
-  /** For fields that only make sense together: they are merged as `split` gives them, then joined again. */
+  /** Groups of fields that a merge takes from one side or the other, never from both. */
+  together?: string[][];
+  /** For fields that follow from others: they are merged as `split` gives them, then joined again. */
   merging?: {
     split(value: Value): Value;
     join(value: Value): Value;

@@ -1,9 +1,10 @@
 // What an earlier version stored becomes today's record here, be it in the database, a backup, an undo or a draft.
 import { t } from '@lingui/core/macro';
 import { withMonthFirst } from './days';
-import { amount, type Field } from './field-kinds';
+import { amount, MAX_NOTES, type Field } from './field-kinds';
 import { purchaseFromVersion1 } from './payments/version-1';
 import { blankValue, rowsIn, type Part, type Row, type Shape } from './shape';
+import type { Item } from './types';
 
 /** What one version does to the rows of one table. A field that is only new needs none: it starts blank. */
 interface Upgrade {
@@ -13,9 +14,17 @@ interface Upgrade {
   upgrade(earlier: object): object;
 }
 
+/** A merge in version 1 could leave an item both wished for and purchased. The wish's link stays, as a note. */
+function withoutFulfilledWish(item: Item): Item {
+  if (!item.wish || !item.purchase) return item;
+  const notes = [item.notes, item.wish.link].filter(Boolean).join('\n');
+  return { ...item, wish: null, notes: notes.length > MAX_NOTES ? item.notes : notes };
+}
+
 /** For each version from 2 on, by table. */
 const UPGRADES: Record<string, Upgrade>[] = [
   {
+    items: { upgrade: withoutFulfilledWish },
     purchases: {
       retired: {
         totalBeforeCancelling: amount(() => t`Total before cancelling`),

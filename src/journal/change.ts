@@ -1,5 +1,7 @@
-import { KIND_NAMES, linkedIds, linksOf } from '@/domain/collection';
+import { dequal } from 'dequal';
+import { KIND_NAMES, kindNamed, linkedIds, linksOf } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
+import { marksOf, revisionOf } from '@/domain/lineage';
 import type { Settings } from '@/domain/settings';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newId } from '@/platform/new-id';
@@ -53,20 +55,25 @@ function editsOf(snapshot: Snapshot, change: RecordWrites, kind: KindName): Edit
   return Array.from(writes, ([id, after]) => ({ kind, id, before: snapshot.find(kind, id) ?? null, after }));
 }
 
-/** A change with its consequences worked out, and the records that get a new revision by it. */
-export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisedIds: Id[] } {
+/** A change with its consequences worked out, and the new revision that it gives each record. */
+export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisions: Map<Id, string> } {
   const { lineages, settings = {} } = change;
   const edits = KIND_NAMES.flatMap((kind) => editsOf(snapshot, change, kind));
   // Neither a lost link nor a purge makes a revision: the deletion behind it already did.
   const revised = edits.filter(
     ({ kind, id, before, after }) => change[kind]?.has(id) && (after || !before?.deletedAt),
   );
-  const relabels = (settings.currency ?? snapshot.settings.currency) !== snapshot.settings.currency;
-  const counts = revised.length > 0 || (relabels && snapshot.items.length > 0);
+  const revision = newRevision();
+  const revisions = new Map<Id, string>();
+  for (const { kind, id, before, after } of revised)
+    if (!lineages?.has(id)) revisions.set(id, revisionOf(revision, marksOf(kindNamed(kind), before, after)));
+  const count = snapshot.device(CHANGE_COUNT);
+  const changesSettings = count > 0 && !dequal({ ...snapshot.settings, ...settings }, snapshot.settings);
+  const counts = revised.length > 0 || Boolean(lineages?.size) || changesSettings;
   return {
     edits,
     settings,
-    device: { ...(counts && CHANGE_COUNT.set(snapshot.device(CHANGE_COUNT) + 1)), ...change.device },
-    revisedIds: revised.map(({ id }) => id).filter((id) => !lineages?.has(id)),
+    revisions,
+    device: { ...(counts && CHANGE_COUNT.set(count + 1)), ...change.device },
   };
 }

@@ -14,7 +14,7 @@ export function deviceValue<Value>(key: string, initial: Value): DeviceValue<Val
 
 export const DEVICE_ID: DeviceValue<string> = deviceValue('deviceId', '');
 
-/** Rises with each write that changes a record or the currency. 0 in a journal that was never used. */
+/** Rises with each write that changes a record or a setting. 0 in a journal that was never used. */
 export const CHANGE_COUNT: DeviceValue<number> = deviceValue('changeCount', 0);
 
 export const PURGE_PAUSED_UNTIL: DeviceValue<Instant> = deviceValue('purgePausedUntil', '');

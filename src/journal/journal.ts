@@ -5,12 +5,12 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { newId } from '@/platform/new-id';
 import type { PhotoStore } from '@/platform/photos/store';
 import { connect, type Database, type Sqlite } from '@/storage/connection';
-import { appendRevision, writeLineages } from '@/storage/lineages';
+import { appendRevisions, writeLineages } from '@/storage/lineages';
 import { migrate } from '@/storage/migrations';
 import { readRecords, writePhotos, writeRecords } from '@/storage/records';
 import { writeStash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
-import { deltaOf, newRevision, writesOf, type Change } from './change';
+import { deltaOf, writesOf, type Change } from './change';
 import { DEVICE_ID, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
 import { indexed, snapshotOf, withDelta, type Memory, type Snapshot } from './snapshot';
@@ -114,7 +114,7 @@ export class Journal {
             name === 'items' ? onProgress : undefined,
           );
         await writeLineages(transaction, change.lineages ?? new Map());
-        await appendRevision(transaction, delta.revisedIds, newRevision());
+        await appendRevisions(transaction, delta.revisions);
         await writePhotos(transaction, change.photos ?? []);
         await writeValues(transaction, 'settings', delta.settings);
         await writeValues(transaction, 'deviceState', delta.device);

@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import { KIND_NAMES, kindNamed, mapKinds, photoIdsIn } from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
 import type { KindName } from '@/domain/kinds';
-import { compareLineages } from '@/domain/lineage';
+import { compareLineages, marksOf, revisionOf } from '@/domain/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import type { Id, Instant, Lineage } from '@/domain/types';
@@ -41,6 +41,8 @@ type StoredEdit = [id: Id, before: object | null, after?: object | null];
 interface StoredUndo extends Partial<Record<KindName, StoredEdit[]>> {
   lineages: [id: Id, before: Lineage | null, after: Lineage | null][];
   settings: Partial<Settings>;
+  /** Version 1 did not store it. */
+  settingsAfter?: Partial<Settings>;
 }
 
 export type LineagePlan = (
@@ -60,10 +62,9 @@ export async function writeUndoably(
     const now = journal.now();
     const known = await readLineages(journal.database);
     const change = await plan(snapshot, known);
-    const { edits, settings, revisedIds } = deltaOf(snapshot, change);
-    const revision = newRevision();
+    const { edits, settings, revisions } = deltaOf(snapshot, change);
     const lineages = new Map(change.lineages);
-    for (const id of revisedIds) lineages.set(id, [...(known.get(id) ?? []), revision]);
+    for (const [id, revision] of revisions) lineages.set(id, [...(known.get(id) ?? []), revision]);
     const value: StoredUndo = {
       ...mapKinds((name) =>
         edits
@@ -77,6 +78,7 @@ export async function writeUndoably(
       settings: Object.fromEntries(
         Object.keys(settings).map((name) => [name, snapshot.settings[name as keyof Settings]]),
       ),
+      settingsAfter: settings,
     };
     const photoIds = photoIdsIn(
       edits.flatMap(({ kind, before }) => (before ? { kind, record: before } : [])),
@@ -93,44 +95,78 @@ export async function writeUndoably(
   return async () => void (await undoStored(journal, key));
 }
 
-/** Puts the earlier records and lineages back. What was edited since stays; it answers in how many records. */
-export async function undoStored(journal: Journal, key: string): Promise<number> {
-  const edited = new Set<Id>();
-  await journal.write(async (snapshot) => {
-    const stashed = await readStashed<StoredUndo>(journal.database, key);
-    if (!stashed) throw new Refusal(t`This can no longer be undone.`);
-    const { value: undo, version } = stashed;
-    const known = await readLineages(journal.database);
-    const earlier = new Map(undo.lineages.map(([id, before]) => [id, before]));
-    const lineages = new Map<Id, Lineage | null>();
-    for (const [id, before, after] of undo.lineages) {
-      if (compareLineages(known.get(id) ?? [], after ?? []) === 'same') lineages.set(id, before);
-      else edited.add(id);
-    }
-    const edits: Omit<Edit, 'before'>[] = [];
-    for (const kind of KIND_NAMES) {
-      const read = (stored: object | null) => stored && upgraded(kindNamed(kind), stored, version);
-      for (const [id, before, after] of undo[kind] ?? []) {
-        if (!edited.has(id)) edits.push({ kind, id, after: read(before) });
-        else if (after) {
-          const { record } = withoutEdit(snapshot, { kind, id, before: read(before), after: read(after) });
-          if (dequal(record, snapshot.find(kind, id) ?? null)) continue;
-          edits.push({ kind, id, after: record });
-          lineages.set(id, [...(earlier.get(id) ?? []), newRevision()]);
-        }
+/** Begins the id of a revision that put a record back exactly as its lineage had it. */
+const PUT_BACK = 'undo';
+
+const isUnedited = (now: Lineage, then: Lineage) => {
+  const edits = (lineage: Lineage) => lineage.filter((revision) => !revision.startsWith(PUT_BACK));
+  return compareLineages(edits(now), edits(then)) === 'same';
+};
+
+/**
+ * Undoing a merge or a restore is a new edit on the earlier lineage: where the undone result has reached another
+ * device, the two meet as a conflict. Undoing an import is an edit like any other, which other devices take.
+ */
+async function planUndo(journal: Journal, snapshot: Snapshot, key: string) {
+  const stashed = await readStashed<StoredUndo>(journal.database, key);
+  if (!stashed) throw new Refusal(t`This can no longer be undone.`);
+  const { value: undo, version } = stashed;
+  const known = await readLineages(journal.database);
+  const earlier = new Map(undo.lineages.map(([id, before]) => [id, before]));
+  const travels = new Set(undo.lineages.flatMap(([id, before, after]) => (before && after ? id : [])));
+  const edited = new Set(
+    undo.lineages.flatMap(([id, , after]) => (isUnedited(known.get(id) ?? [], after ?? []) ? [] : id)),
+  );
+  const lineages = new Map([...earlier].filter(([id]) => !edited.has(id)));
+  const edits: Omit<Edit, 'before'>[] = [];
+  const revision = newRevision();
+  for (const kind of KIND_NAMES) {
+    const shape = kindNamed(kind);
+    const read = (stored: object | null) => stored && upgraded(shape, stored, version);
+    for (const [id, stored, after] of undo[kind] ?? []) {
+      const [before, latest] = [read(stored), snapshot.find(kind, id) ?? null];
+      const undone = marksOf(shape, latest, before);
+      if (!edited.has(id)) {
+        edits.push({ kind, id, after: before });
+        if (travels.has(id)) lineages.set(id, [...earlier.get(id)!, revisionOf(PUT_BACK + revision, undone)]);
+      } else if (after) {
+        const { record } = withoutEdit(snapshot, { kind, id, before, after: read(after) });
+        if (dequal(record, latest)) continue;
+        edits.push({ kind, id, after: record });
+        lineages.set(id, [
+          ...(earlier.get(id) ?? []),
+          revisionOf(revision, undone, marksOf(shape, before, record)),
+        ]);
       }
     }
-    return {
-      ...writesOf(edits),
-      lineages,
-      settings: undo.settings,
-      device: {
-        // Merges can be undone in any order, so every other device's backup is to be merged again.
-        ...TAKEN_IN.set({}),
-        ...UNDOABLES.set(snapshot.device(UNDOABLES).filter((undoable) => undoable.key !== key)),
-      },
-      stash: { [key]: null },
-    };
+  }
+  const settings = Object.entries(undo.settings).filter(([name]) => {
+    const setting = name as keyof Settings;
+    return !undo.settingsAfter || dequal(undo.settingsAfter[setting], snapshot.settings[setting]);
   });
-  return edited.size;
+  return { edits, lineages, settings: Object.fromEntries(settings), editedSince: edited.size };
+}
+
+/** How many records an undo would take out of the journal. */
+export function countRemovedByUndo(journal: Journal, key: string): Promise<number> {
+  return journal.withLock(async (snapshot) => {
+    const { edits } = await planUndo(journal, snapshot, key);
+    return edits.filter(({ kind, id, after }) => !after && snapshot.find(kind, id)).length;
+  });
+}
+
+/** Puts the earlier records and settings back. What was edited since stays; it answers in how many records. */
+export async function undoStored(journal: Journal, key: string): Promise<number> {
+  let kept = 0;
+  await journal.write(async (snapshot) => {
+    const { edits, lineages, settings, editedSince } = await planUndo(journal, snapshot, key);
+    kept = editedSince;
+    const undoables = snapshot.device(UNDOABLES);
+    const device = UNDOABLES.set(undoables.filter((undoable) => undoable.key !== key));
+    const change = { ...writesOf(edits), settings, device, stash: { [key]: null } };
+    if (undoables.find((undoable) => undoable.key === key)?.kind === 'import') return change;
+    // Merges can be undone in any order, so every other device's backup is to be looked over again.
+    return { ...change, lineages, device: { ...device, ...TAKEN_IN.set({}) } };
+  });
+  return kept;
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Id, Lineage } from '@/domain/types';
 import type { Database } from './connection';
 import { removeRows, type Writes } from './records';
-import { eachOf, insertRows, readRows, type Columns } from './rows';
+import { insertRows, readRows, type Columns } from './rows';
 
 const COLUMNS: Columns = { id: null, revisions: null };
 
@@ -19,10 +19,12 @@ export async function writeLineages(database: Database, writes: Writes<Lineage>)
   await insertRows(database, 'lineages', COLUMNS, rows);
 }
 
-export async function appendRevision(database: Database, ids: Id[], revision: string): Promise<void> {
-  if (ids.length === 0) return;
+/** One revision for each record, by its id. */
+export async function appendRevisions(database: Database, revisions: ReadonlyMap<Id, string>): Promise<void> {
+  if (revisions.size === 0) return;
   await sql`
-    insert into lineages (id, revisions) select value, ${revision} from ${eachOf(ids)} where true
+    insert into lineages (id, revisions)
+    select key, value from json_each(${JSON.stringify(Object.fromEntries(revisions))}) where true
     on conflict (id) do update set revisions = revisions || ' ' || excluded.revisions
   `.execute(database);
 }

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { reach, type AnySchema } from 'yup';
 import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { contentOf, derivedRevision } from '@/domain/lineage';
+import { contentOf, derivedRevision, REVISION } from '@/domain/lineage';
 import { onePerName } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
@@ -80,7 +80,7 @@ function readSettings(stored: unknown): Partial<Settings> {
 }
 
 function readLineages(rows: Row[]): Map<Id, Lineage> {
-  const isRevision = (revision: unknown) => typeof revision === 'string' && /^[\w-]{1,64}$/.test(revision);
+  const isRevision = (revision: unknown) => typeof revision === 'string' && REVISION.test(revision);
   return new Map(
     rows.map(({ id, revisions }, index) => {
       if (

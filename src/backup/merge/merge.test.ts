@@ -152,9 +152,9 @@ describe('conflicts', () => {
     const backup = await backupOf(tablet);
     const preview = await previewMerge(phone.journal, backup);
     const choices = new Map([[preview.conflicts[0]!.differences[0]!.key, 'there' as const]]);
-    await edit(phone, body, { notes: 'Restrung' });
+    await edit(phone, body, { name: 'Slim body' });
     await expect(merge(phone.journal, preview, choices)).rejects.toThrow(Outdated);
-    expect(itemOn(phone, body)).toMatchObject({ name: 'Body', notes: 'Restrung' });
+    expect(itemOn(phone, body)).toMatchObject({ name: 'Slim body' });
     const { conflicts } = await previewMerge(phone.journal, backup);
     expect(conflicts.map(({ differences }) => choices.has(differences[0]!.key))).toEqual([false, true]);
   });
@@ -253,7 +253,7 @@ describe('currency', () => {
 });
 
 describe('undo', () => {
-  test('puts records and lineages back, and the backup is news again', async () => {
+  test('puts the records back as a new edit on their earlier lineages, and the backup is news again', async () => {
     const { phone, tablet } = await twoDevices();
     await edit(phone, body, { notes: 'Restrung' });
     await edit(tablet, body, { notes: 'Yellowed' });
@@ -264,7 +264,10 @@ describe('undo', () => {
     await (
       await pull(phone, tablet, () => 'there')
     ).undo!();
-    expect(await stateOf(phone)).toEqual(before);
+    expect(await stateOf(phone)).toEqual({
+      records: before.records,
+      lineages: new Map([...before.lineages].map(([id, lineage]) => [id, [...lineage, expect.any(String)]])),
+    });
     expect(newsOf(phone.journal.snapshot, (await phone.backups().refresh()).backups)).toHaveLength(1);
   });
 

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import type { StoredRecord } from '@/domain/kinds';
-import { compareLineages, contentOf, derivedRevision } from '@/domain/lineage';
+import { kindNamed } from '@/domain/collection';
+import { compareLineages, marksOf, unite } from '@/domain/lineage';
 import { Refusal } from '@/domain/refusal';
-import type { Instant, Lineage } from '@/domain/types';
+import type { Instant } from '@/domain/types';
 import { writesOf, type Change } from '@/journal/change';
 import type { Journal } from '@/journal/journal';
 import { writeUndoably, type LineagePlan } from '@/journal/stored-undo';
@@ -12,6 +12,7 @@ import { nameOf, resolve, type Choices } from './conflict';
 import { notesOfMerge } from './news';
 import { planMerge, type Step } from './plan';
 import { hasAnythingToShow, type MergePreview } from './preview';
+import { settled } from './rule';
 
 /** The merge would no longer do what its preview showed. */
 export class Outdated extends Refusal {}
@@ -19,31 +20,21 @@ export class Outdated extends Refusal {}
 const isSameStep = (a: Step, b: Step) =>
   a.id === b.id && a.before === b.before && compareLineages(a.lineage, b.lineage) === 'same';
 
-function outcomeOf({ after, conflict }: Step, choices: Choices, now: Instant): StoredRecord | null {
-  if (!conflict) return after;
+function decide(step: Step, choices: Choices, now: Instant): Step {
+  const { conflict } = step;
+  if (!conflict) return step;
   const { record, problem } = resolve(conflict, choices);
   const name = nameOf(conflict);
   if (!record) throw new Refusal(problem ?? t`Choose what to keep of “${name}” first.`);
-  return { ...record, updatedAt: now };
+  const marks = Object.values(conflict.outcomes).map((one) => marksOf(kindNamed(conflict.kind), one, record));
+  return { ...step, after: { ...record, updatedAt: now }, lineage: settled(step.lineage, record, ...marks) };
 }
 
-/** The same on every device that settles the same copies the same way, so that they do not disagree again. */
-const revisionAfter = (lineage: Lineage, outcome: StoredRecord): string =>
-  derivedRevision([...lineage].sort().join() + contentOf(outcome));
-
-function changeOf(steps: readonly Step[], choices: Choices, now: Instant): Change {
-  const decided = steps.map((step) => ({ ...step, after: outcomeOf(step, choices, now) }));
-  return {
-    ...writesOf(
-      decided.flatMap(({ kind, id, before, after }) => (after === before ? [] : { kind: kind!, id, after })),
-    ),
-    lineages: new Map(
-      decided.map(({ id, lineage, isRevision, after }) => [
-        id,
-        isRevision ? [...lineage, revisionAfter(lineage, after!)] : lineage,
-      ]),
-    ),
-  };
+function changeOf(steps: readonly Step[]): Change {
+  const edits = steps.flatMap(({ kind, id, before, after }) =>
+    after === before ? [] : { kind: kind!, id, after },
+  );
+  return { ...writesOf(edits), lineages: new Map(steps.map(({ id, lineage }) => [id, lineage])) };
 }
 
 /** Does what the preview showed, in one transaction. There is no undo where it had nothing to show. */
@@ -60,12 +51,16 @@ export async function merge(journal: Journal, preview: MergePreview, choices: Ch
       steps.every((step, index) => isSameStep(step, preview.steps[index]!));
     if (!isAsShown) throw new Outdated(t`The journal changed meanwhile. Look over the merge once more.`);
     return {
-      ...changeOf(steps, choices, now),
+      ...changeOf(steps.map((step) => decide(step, choices, now))),
       photos: photos.rows,
       settings: relabels ? { currency: currency.after } : {},
       device: notesOfMerge(snapshot, backup.record, {
         changesAnything: steps.length > 0,
-        makesRevision: steps.some((step) => step.isRevision),
+        makesRevision: steps.some(
+          (step) =>
+            step.conflict ||
+            step.lineage.length > unite(backup.lineages.get(step.id)!, lineages.get(step.id) ?? []).length,
+        ),
         backupHoldsAll,
       }),
     };

@@ -1,15 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { isAlive, KIND_NAMES, linkedIds, linksOf, type Link } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { compareLineages, unite } from '@/domain/lineage';
+import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/lineage';
 import { onePerName } from '@/domain/memoize';
 import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import type { BackupData } from '../format/read-data';
-import { differencesOf, type Conflict } from './conflict';
-import { standingSide, withLinksMended } from './rule';
+import { conflictOf, differencesOf, type Conflict } from './conflict';
+import { settled, standingSide, withLinksMended } from './rule';
 
 /** What becomes of one record. */
 export interface Step {
@@ -21,9 +21,9 @@ export interface Step {
   after: StoredRecord | null;
   /** Holds the revisions of both sides. */
   lineage: Lineage;
-  /** The sides disagreed, so the outcome is a revision of its own. */
-  isRevision: boolean;
-  /** Where it is set, `after` is still to be decided. */
+  /** One side deleted it without having seen the other's edit. */
+  isRescued?: boolean;
+  /** Where it is set, `after` and its revision are still to be decided. */
   conflict?: Conflict;
 }
 
@@ -62,24 +62,27 @@ export function planMerge(
       there: backup.read(id) ?? null,
     };
     const before = copies.here;
-    if (onBothSides(copies)) copies = withLinksMended(linksOf(kind!), copies, order, has, survives);
+    const [ours, theirs] = [lineages.get(id) ?? [], backup.lineages.get(id)!];
+    const marks = { here: marksBeyond(ours, theirs), there: marksBeyond(theirs, ours) };
+    const hasChanged = mapPair(marks, isMarked);
+    if (onBothSides(copies)) copies = withLinksMended(linksOf(kind!), copies, hasChanged, has, survives);
     const alive = mapPair(copies, isAlive);
-    const lineage = unite(backup.lineages.get(id)!, lineages.get(id) ?? []);
-    const step = {
-      id,
-      kind,
-      before,
-      lineage,
-      isRevision: order === 'diverged' && alive.here !== alive.there,
-    };
+    const lineage = unite(theirs, ours);
+    const step = { id, kind, before, after: copies.here, lineage };
     const side = standingSide(order, alive);
-    if (side === 'there')
-      return { ...step, after: alive.there ? copies.there : deleted(copies, lineages.has(id), now) };
-    const both = side === 'both' && onBothSides(copies) && { kind: kind!, copies };
-    const differences = both ? differencesOf(both) : [];
-    return both && differences.length > 0
-      ? { ...step, after: copies.here, isRevision: true, conflict: { ...both, differences } }
-      : { ...step, after: copies.here };
+    if (side === 'both') {
+      const both = { kind: kind!, copies: copies as Pair<StoredRecord> };
+      if (differencesOf(both).length === 0) return step;
+      const conflict = conflictOf(both, hasChanged);
+      const after = conflict.outcomes.here;
+      return conflict.differences.length > 0
+        ? { ...step, conflict }
+        : { ...step, after, lineage: settled(lineage, after) };
+    }
+    const after = side === 'here' || alive.there ? copies[side] : deleted(copies, lineages.has(id), now);
+    if (order !== 'diverged' || alive.here === alive.there) return { ...step, after };
+    const overruled = marks[alive.here ? 'there' : 'here'];
+    return { ...step, after, isRescued: true, lineage: settled(lineage, after!, overruled) };
   });
 
   function linksAt(id: Id): Pair<Id[]> {

@@ -28,11 +28,11 @@ export interface MergePreview {
   photos: CopiedPhotos;
 }
 
-function effectOf({ kind, before, after, isRevision, conflict }: Step): Effect | null {
+function effectOf({ kind, before, after, isRescued, conflict }: Step): Effect | null {
   if (conflict) return null;
   if (!isAlive(after)) return isAlive(before) ? 'deleted' : null;
-  if (!isAlive(before)) return before || isRevision ? 'returned' : 'added';
-  if (isRevision) return 'spared';
+  if (!isAlive(before)) return before || isRescued ? 'returned' : 'added';
+  if (isRescued) return 'spared';
   return differencesOf({ kind: kind!, copies: { here: before, there: after } }).length > 0 ? 'changed' : null;
 }
 

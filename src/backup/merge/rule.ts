@@ -1,8 +1,9 @@
 import { linkedIds, type Link } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
-import type { LineageOrder } from '@/domain/lineage';
+import { contentOf, derivedRevision, revisionOf, type LineageOrder, type Marks } from '@/domain/lineage';
 import { mapPair, type Pair, type Side } from '@/domain/merge/difference';
-import type { Id } from '@/domain/types';
+import type { Judge } from '@/domain/merge/three-way';
+import type { Id, Lineage } from '@/domain/types';
 
 /**
  * Whose copy of a record stands. `order` is that of the backup's lineage against the one here, and a
@@ -16,13 +17,13 @@ export function standingSide(order: LineageOrder, alive: Pair<boolean>): Side | 
 }
 
 /**
- * Unlinking a deleted record makes no revision, so a missing link is an edit only where the lineages
- * differ and that side has the record. Any other missing link is taken from the other copy.
+ * Unlinking a deleted record makes no revision, so a missing link is an edit only where that side
+ * changed it and has the record. Any other missing link is taken from the other copy.
  */
 export function withLinksMended(
   links: Link[],
   copies: Pair<StoredRecord>,
-  order: LineageOrder,
+  hasChanged: Judge['hasChanged'],
   has: Pair<(id: Id) => boolean>,
   survives: (id: Id) => boolean,
 ): Pair<StoredRecord> {
@@ -30,9 +31,16 @@ export function withLinksMended(
     links.reduce((record, link) => {
       const own = linkedIds(record, link);
       const others = linkedIds(copies[side === 'here' ? 'there' : 'here'], link);
-      const isLost = (id: Id) => !own.includes(id) && (order === 'same' || !has[side](id));
+      const isLost = (id: Id) =>
+        !own.includes(id) && !(has[side](id) && hasChanged[side](`/${link.key}/"${id}"`));
       const ids = [...own, ...others.filter(isLost)].filter(survives);
       return ids.join() === own.join() ? record : { ...record, [link.key]: ids };
     }, copy),
   );
 }
+
+/** With a revision that is the same on every device that settles the same copies the same way, so that they agree. */
+export const settled = (lineage: Lineage, outcome: StoredRecord, ...marks: Marks[]): Lineage => [
+  ...lineage,
+  revisionOf(derivedRevision([...lineage].sort().join() + contentOf(outcome)), ...marks),
+];

@@ -17,7 +17,7 @@ export interface Difference {
   key: string;
   /** The module, payment or makeup session that it lies in. Empty for the record's own fields. */
   part: string;
-  /** Null where the part is taken or left as a whole. */
+  /** Null where a part, or a group of fields, is chosen as a whole. */
   field: Field | null;
   /** Null on a side that lacks the part. */
   options: Pair<Fact[] | null> & { both?: Fact[] };

@@ -47,9 +47,10 @@ function mergeElements<Element>(
   lead?: Side,
 ): Element[] {
   const steps = mapPair(lists, (list) => [...list.keys()]);
-  const rearranger = isInSameOrder(lists.here, lists.there)
-    ? null
-    : (settledSide(inside(place, ORDER), steps) ?? lead);
+  const order = inside(place, ORDER);
+  const isRearranged = order.hasChanged.here(order.path) || order.hasChanged.there(order.path);
+  const rearranger =
+    isRearranged && !isInSameOrder(lists.here, lists.there) ? (settledSide(order, steps) ?? lead) : null;
   return uniteInOrder(steps, rearranger).flatMap((step) => {
     const copies = mapPair(lists, (list) => list.get(step) ?? null);
     const element = mergeOne(inside(place, step), copies);
@@ -85,6 +86,21 @@ function mergeField(place: Place, field: Field, values: Pair<unknown>): unknown 
   return choice === 'both' ? (both ?? merged.here) : offered[choice];
 }
 
+function mergeTogether(place: Place, { fields }: Shape, keys: string[], copies: Pair<Row>): Row {
+  const values = mapPair(copies, (copy) => Object.fromEntries(keys.map((key) => [key, copy[key]])));
+  const hasChanged = mapPair(
+    place.hasChanged,
+    (test) => () => keys.some((key) => test(`${place.path}/${key}`)),
+  );
+  const shown = keys.filter((key) => !dequal(values.here[key], values.there[key]));
+  const options = mapPair(values, (value) =>
+    shown.map((key) => ({ field: fields[key]!, value: value[key] })),
+  );
+  return values[
+    settledSide({ ...place, hasChanged }, values) ?? (ask(place, values, { field: null, options }) as Side)
+  ];
+}
+
 function mergeValue(place: Place, shape: Shape, whole: Pair<Row | null>): Row | null {
   const side = settledSide(place, whole);
   if (side) return whole[side];
@@ -95,15 +111,17 @@ function mergeValue(place: Place, shape: Shape, whole: Pair<Row | null>): Row | 
   const { merging } = shape;
   const copies = mapPair(whole, (value) => (merging?.split(value) ?? value) as Row);
   const merged = { ...copies.here };
-  for (const [key, field] of Object.entries({
-    ...shape.fields,
-    ...merging?.fieldsFor([whole.here, whole.there]),
-  }))
-    merged[key] = mergeField(
-      inside(place, key),
-      field,
-      mapPair(copies, (copy) => copy[key]),
-    );
+  const fields = { ...shape.fields, ...merging?.fieldsFor([whole.here, whole.there]) };
+  for (const [key, field] of Object.entries(fields)) {
+    const group = shape.together?.find((keys) => keys.includes(key));
+    if (!group)
+      merged[key] = mergeField(
+        inside(place, key),
+        field,
+        mapPair(copies, (copy) => copy[key]),
+      );
+    else if (key === group[0]) Object.assign(merged, mergeTogether(place, shape, group, copies));
+  }
   for (const [key, part] of Object.entries(shape.parts)) {
     function mergePart(at: Place, pair: Pair<Row | null>) {
       const holder = pair.here ? 'here' : 'there';
