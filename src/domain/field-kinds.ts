@@ -7,7 +7,7 @@ import { describeAmountProblem, MAX_AMOUNT } from './money';
 import { countCharacters, withoutNul } from './text';
 import type { Cents, Day, Id, Instant, PastDay } from './types';
 
-export const MAX_PHOTOS = 9;
+const MAX_PHOTOS = 9;
 export const MAX_LINE = 500;
 export const MAX_NOTES = 20_000;
 
@@ -21,6 +21,8 @@ export interface Field<Value = unknown> {
   schema: AnySchema;
   blank: Value;
   options?: Readonly<Record<string, Label>>;
+  /** For photos: how many there is room for. */
+  most?: number;
   /** For a list of objects: the key that tells one from another, so that each is merged by itself. */
   identity?: string;
   /** For a list of objects whose values are amounts or days: their fields. */
@@ -157,12 +159,13 @@ export const links = (label: Label, linksTo: KindName): Field<Id[]> => ({
   linksTo,
 });
 
-export const photos = (label: Label): Field<Id[]> => ({
+export const photos = (label: Label, most: number = MAX_PHOTOS): Field<Id[]> => ({
   kind: 'photos',
   label,
   schema: array(idSchema)
     .defined()
-    .max(MAX_PHOTOS, () => t`There is room for ${MAX_PHOTOS} photos`),
+    .max(most, () => t`There is room for ${most} photos`),
+  most,
   blank: [],
 });
 

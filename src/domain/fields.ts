@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { array, boolean, number, object } from 'yup';
+import { array, boolean, number, object, string } from 'yup';
 import * as kind from './field-kinds';
-import type { Fields } from './field-kinds';
+import type { Field, Fields } from './field-kinds';
 import {
+  CARE_LABELS,
   CATEGORY_LABELS,
   CREATION_TYPE_LABELS,
+  ENTRY_KIND_LABELS,
   INSTALMENT_KIND_LABELS,
   PAYMENT_STATUS_LABELS,
 } from './labels';
@@ -13,7 +15,10 @@ import type {
   Character,
   Creation,
   CreationType,
+  Day,
   Details,
+  Entry,
+  EntryKind,
   Instalment,
   InstalmentKind,
   ItemCore,
@@ -30,6 +35,7 @@ import type {
 export const MAX_ITEM_NAME = 80;
 export const MAX_ORDER_LINES = 200;
 export const MAX_CHARACTER_NAME = 60;
+const MAX_ENTRY_PHOTOS = 20;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
 
@@ -174,4 +180,24 @@ export const CHARACTER_FIELDS: Fields<Character> = {
   profile: kind.notes(() => t`Profile`),
   traits: kind.list(() => t`Traits`, object({ key: kind.lineSchema(), value: kind.lineSchema() }), 'key'),
   ...TIMESTAMPS,
+};
+
+const entryDay = kind.day(() => t`Date`);
+
+export const ENTRY_FIELDS: Fields<Entry> = {
+  id: kind.id,
+  day: {
+    ...entryDay,
+    schema: entryDay.schema.nonNullable(() => t`Enter a whole, real date`),
+    blank: '',
+  } as Field<Day>,
+  kind: kind.choice<EntryKind>(() => t`Kind of entry`, ENTRY_KIND_LABELS, 'note'),
+  text: kind.notes(() => t`Words`),
+  care: kind.list(() => t`What was done`, string().defined().oneOf(Object.keys(CARE_LABELS))),
+  photoIds: kind.photos(() => t`Photos`, MAX_ENTRY_PHOTOS),
+  focuses,
+  itemIds: kind.links(() => t`Items`, 'items'),
+  ocIds: ITEM_FIELDS.ocIds,
+  ...TIMESTAMPS,
+  deletedAt: ITEM_FIELDS.deletedAt,
 };

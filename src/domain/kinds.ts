@@ -1,12 +1,14 @@
 // The one list of record kinds. Storage, the write path, undo, backup, merge and photo upkeep loop over it.
 import { t } from '@lingui/core/macro';
 import { itemHappenings } from './chronology';
+import { formatDay } from './days';
 import * as fields from './fields';
-import { CATEGORY_LABELS, ORDER_LABEL } from './labels';
+import { CATEGORY_LABELS, ENTRY_KIND_LABELS, ORDER_LABEL } from './labels';
 import * as modules from './modules';
 import { dayOrder } from './rules';
 import { describe, listOf, optional, type Shape } from './shape';
-import type { Character, Id, Instant, Item, ItemCore, Order } from './types';
+import { openingOf } from './text';
+import type { Character, Entry, Id, Instant, Item, ItemCore, Order } from './types';
 
 export interface StoredRecord {
   id: Id;
@@ -27,6 +29,7 @@ export interface Records {
   items: Item;
   characters: Character;
   orders: Order;
+  entries: Entry;
 }
 
 export type KindName = keyof Records;
@@ -76,5 +79,15 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     titleOf: ({ name, store }) => name || store || ORDER_LABEL(),
     ownerKey: 'orderId',
     labelOf: ORDER_LABEL,
+  },
+  entries: {
+    ...describe<Entry>({
+      table: 'entries',
+      fields: fields.ENTRY_FIELDS,
+      titleOf: ({ day, text }) => [formatDay(day), openingOf(text)].filter(Boolean).join(' · '),
+      happenings: ({ day }) => [{ path: 'day', day }],
+    }),
+    ownerKey: 'entryId',
+    labelOf: ({ kind }) => ENTRY_KIND_LABELS[kind](),
   },
 };

@@ -1,5 +1,13 @@
 import { t } from '@lingui/core/macro';
-import type { Category, CreationType, InstalmentKind, PaymentStatus, Status } from './types';
+import type {
+  CareKind,
+  Category,
+  CreationType,
+  EntryKind,
+  InstalmentKind,
+  PaymentStatus,
+  Status,
+} from './types';
 
 /** Words are looked up when they are shown, because the language can change. */
 export type Label = () => string;
@@ -52,6 +60,19 @@ export const INSTALMENT_KIND_LABELS: Record<InstalmentKind, Label> = {
 export const CREATION_TYPE_LABELS: Record<CreationType, Label> = {
   diy: () => t`Made it myself`,
   custom_commission: () => t`Custom commission`,
+};
+
+export const ENTRY_KIND_LABELS: Record<EntryKind, Label> = {
+  note: () => t({ message: 'Note', context: 'kind of journal entry' }),
+  look: () => t`Look`,
+  care: () => t`Care`,
+};
+
+export const CARE_LABELS: Record<CareKind, Label> = {
+  restrung: () => t`Restrung`,
+  cleaned: () => t`Cleaned`,
+  repaired: () => t`Repaired`,
+  yellowing: () => t`Yellowing`,
 };
 
 export const MODULE_LABELS = {

@@ -5,6 +5,7 @@ import type {
   Character,
   Creation,
   Details,
+  Entry,
   Instalment,
   InstalmentKind,
   Item,
@@ -37,6 +38,10 @@ export const NO_MODULES: Pick<Item, 'purchase' | 'makeup' | 'sale' | 'creation' 
 
 export const newItem: Maker<Item> = maker<Item>({ ...blankOf(fields.ITEM_FIELDS), ...NO_MODULES }, identity);
 export const newCharacter: Maker<Character> = maker<Character>(blankOf(fields.CHARACTER_FIELDS), identity);
+export const newEntry: (values: Partial<Entry> & Pick<Entry, 'day'>) => Entry = maker<Entry>(
+  blankOf(fields.ENTRY_FIELDS),
+  identity,
+);
 export const newPurchase: Maker<Purchase> = maker<Purchase>({
   ...blankOf(fields.PURCHASE_FIELDS),
   instalments: [],

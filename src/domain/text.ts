@@ -85,3 +85,16 @@ export const byName = (a: { name: string }, b: { name: string }): number => comp
 
 /** A NUL comes with pasted text. It cannot be seen, and it makes a file look as if it were no text. */
 export const withoutNul = (text: string): string => text.replaceAll('\0', '');
+
+const OPENING = 40;
+
+/** The start of a text's first line, to call it by. */
+export function openingOf(text: string): string {
+  const letters = Array.from(
+    text
+      .trim()
+      .slice(0, 4 * OPENING)
+      .split('\n')[0]!,
+  );
+  return letters.slice(0, OPENING).join('') + (letters.length > OPENING ? '…' : '');
+}

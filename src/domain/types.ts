@@ -34,6 +34,10 @@ export type InstalmentKind = (typeof INSTALMENT_KINDS)[number];
 export const CREATION_TYPES = ['diy', 'custom_commission'] as const;
 export type CreationType = (typeof CREATION_TYPES)[number];
 
+export type EntryKind = 'note' | 'look' | 'care';
+
+export type CareKind = 'restrung' | 'cleaned' | 'repaired' | 'yellowing';
+
 // Throughout, a null amount is "not known yet", which is not the same as 0.
 
 export interface Instalment {
@@ -203,6 +207,22 @@ export interface Character {
   traits: Trait[];
   createdAt: Instant;
   updatedAt: Instant;
+}
+
+/** A page of the diary. Of a look, `itemIds` are what its one character wears. */
+export interface Entry {
+  id: Id;
+  day: Day;
+  kind: EntryKind;
+  text: string;
+  care: CareKind[];
+  photoIds: Id[];
+  focuses: PhotoFocus[];
+  itemIds: Id[];
+  ocIds: Id[];
+  createdAt: Instant;
+  updatedAt: Instant;
+  deletedAt: Instant | null;
 }
 
 export interface Photo {

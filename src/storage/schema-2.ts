@@ -63,6 +63,15 @@ export const SCHEMA_2: string[] = [
     (name) => `alter table details add column ${text(name)}`,
   ),
 
+  `create table entries (
+    id text primary key,
+    day text not null check (day is date(day)),
+    kind text not null check (kind in ('note', 'look', 'care')),
+    ${['care', 'photoIds', 'focuses', 'itemIds', 'ocIds'].map(json)},
+    ${['text', 'createdAt', 'updatedAt'].map(text)},
+    deletedAt text
+  ) strict`,
+
   // Stored undos and drafts say which version wrote them, and are upgraded when they are read.
   'alter table keepsakes rename to stash',
   'alter table stash add column version integer not null default 1',

@@ -84,7 +84,7 @@ export function FormField({
         </Labelled>
       );
     case 'photos':
-      return <PhotoField name={name} label={label} />;
+      return <PhotoField name={name} label={label} most={field.most!} />;
     default: {
       const suggest = () => (usual.length > 0 ? distinct([...earlierValues(), ...usual]) : earlierValues());
       return (

@@ -4,7 +4,6 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, Linking, View } from 'react-native';
-import { MAX_PHOTOS } from '@/domain/field-kinds';
 import { focusOf, withFocus } from '@/domain/focus';
 import type { Id, PhotoFocus } from '@/domain/types';
 import { deviceValue } from '@/journal/device-state';
@@ -44,8 +43,14 @@ const ORIGINS = {
   camera: { icon: Camera, label: () => t`Take a photo` },
 };
 
+interface Props {
+  name: string;
+  label: string;
+  most: number;
+}
+
 /** The photos at `name` in the surrounding form. */
-export function PhotoField({ name, label }: { name: string; label: string }): ReactElement {
+export function PhotoField({ name, label, most }: Props): ReactElement {
   const styles = useStyles();
   const { accent } = usePalette();
   const journal = useJournal();
@@ -62,15 +67,15 @@ export function PhotoField({ name, label }: { name: string; label: string }): Re
   const view = useRef<View>(null);
   const [menuAt, setMenuAt] = useState<number | null>(null);
   const [isDenied, setDenied] = useState(false);
-  const room = MAX_PHOTOS - photoIds.length - intake.waiting;
+  const room = most - photoIds.length - intake.waiting;
 
   function take(pictures: PickedPicture[]) {
     const extra = pictures.length - room;
     if (extra > 0) {
       showToast({
         message: plural(extra, {
-          one: `There is room for ${MAX_PHOTOS} photos, so # was left out.`,
-          other: `There is room for ${MAX_PHOTOS} photos, so # were left out.`,
+          one: `There is room for ${most} photos, so # was left out.`,
+          other: `There is room for ${most} photos, so # were left out.`,
         }),
       });
     }
@@ -95,7 +100,7 @@ export function PhotoField({ name, label }: { name: string; label: string }): Re
   return (
     <View ref={view} role="group" aria-label={label}>
       <Labelled
-        label={photoIds.length > 0 ? `${label} · ${photoIds.length}/${MAX_PHOTOS}` : label}
+        label={photoIds.length > 0 ? `${label} · ${photoIds.length}/${most}` : label}
         error={intake.refusals.join(' ') || undefined}
       >
         <Row wrap>

@@ -1,0 +1,35 @@
+import { memoize } from '../memoize';
+import type { CareKind, Day, Entry, Id } from '../types';
+
+const descending = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
+
+/** Within a day, the one that was written later is the newer. */
+export const newestFirst = (a: Entry, b: Entry): number =>
+  descending(a.day, b.day) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+
+const entriesBySubject = memoize((entries: readonly Entry[]) => {
+  const about = new Map<Id, Entry[]>();
+  for (const entry of entries) {
+    if (entry.deletedAt) continue;
+    for (const id of entry.itemIds.concat(entry.ocIds)) {
+      const known = about.get(id);
+      if (known) known.push(entry);
+      else about.set(id, [entry]);
+    }
+  }
+  return about;
+});
+
+const NONE: readonly Entry[] = [];
+
+/** Those that name an item or a character, but for deleted ones, in no particular order. */
+export const entriesAbout = (id: Id, entries: readonly Entry[]): readonly Entry[] =>
+  entriesBySubject(entries).get(id) ?? NONE;
+
+/** The day on which each kind of care was last done, the latest first. */
+export function lastCare(entries: readonly Entry[]): [CareKind, Day][] {
+  const last = new Map<CareKind, Day>();
+  for (const { care, day } of entries.filter(({ kind }) => kind === 'care').sort(newestFirst))
+    for (const done of care) if (!last.has(done)) last.set(done, day);
+  return [...last];
+}
