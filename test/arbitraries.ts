@@ -26,7 +26,7 @@ const BY_KIND: Record<FieldKind, (field: Field) => fc.Arbitrary<unknown>> = {
   amount: () => orNull(anyAmount),
   day: () => orNull(anyDay),
   pastDay: () => orNull(fc.oneof(anyDay, fc.constant(UNKNOWN_DAY))),
-  flag: () => fc.boolean(),
+  flag: (field) => fc.constantFrom(field.blank, true, false),
   choice: (field) => fc.constantFrom(field.blank, ...Object.keys(field.options!)),
   photos: () => fc.array(anyId, { maxLength: 2 }),
   list: () => fc.constant([]),

@@ -19,7 +19,10 @@ const byId = <Value extends { id: string }>(records: readonly Value[]) =>
   [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** An item of version 1, with what later versions store differently spelled out. */
-function asStoredToday(item): Item {
+function asStoredToday({ details, ...stored }): Item {
+  // A switch that was off is a question not answered.
+  const answers = { hasBox: details?.hasBox || null, hasCertificate: details?.hasCertificate || null };
+  const item = { ...stored, details: details && { ...details, ...answers } };
   if (!item.purchase) return item;
   const { totalBeforeCancelling, paidBeforeCancelling, ...purchase } = item.purchase;
   if (!purchase.cancelledAt) return { ...item, purchase };

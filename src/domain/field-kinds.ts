@@ -135,6 +135,13 @@ export const flag = (label: Label): Field<boolean> => ({
   blank: false,
 });
 
+/** Yes or no, and null until it is answered. */
+export const answer = (label: Label): Field<boolean | null> => ({
+  ...flag(label),
+  schema: boolean().nullable().defined(),
+  blank: null,
+});
+
 export function choice<Value extends string | null>(
   label: Label,
   options: Record<NonNullable<Value>, Label>,

@@ -5,7 +5,7 @@ import type { Cents } from './types';
 
 /** A field's value in words; empty where it has none. Lists and photos are for their own components. */
 export function fieldText(field: Field, value: unknown, money: (amount: Cents) => string): string {
-  if (value === null || value === false) return '';
+  if (value === null || (value === false && field.blank === false)) return '';
   switch (field.kind) {
     case 'amount':
       return money(value as Cents);
@@ -15,7 +15,7 @@ export function fieldText(field: Field, value: unknown, money: (amount: Cents) =
     case 'instant':
       return formatInstant(value as string);
     case 'flag':
-      return t`Yes`;
+      return value ? t`Yes` : t`No`;
     case 'choice':
       return field.options![value as string]!();
     default:

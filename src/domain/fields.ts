@@ -162,8 +162,8 @@ export const DETAILS_FIELDS: Fields<Details> = {
   flaws: kind.notes(() => t`Flaws`),
   place: kind.line(() => t`Kept in`),
   estimatedValue: kind.amount(() => t`Estimated value`),
-  hasBox: kind.flag(() => t`Original box`),
-  hasCertificate: kind.flag(() => t`Certificate`),
+  hasBox: kind.answer(() => t`Original box`),
+  hasCertificate: kind.answer(() => t`Certificate`),
 };
 
 export const WISH_FIELDS: Fields<Wish> = {

@@ -141,8 +141,8 @@ export interface Details {
   condition: string;
   flaws: string;
   place: string;
-  hasBox: boolean;
-  hasCertificate: boolean;
+  hasBox: boolean | null;
+  hasCertificate: boolean | null;
   estimatedValue: Cents | null;
 }
 

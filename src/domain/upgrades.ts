@@ -4,7 +4,7 @@ import { withMonthFirst } from './days';
 import { amount, MAX_NOTES, type Field } from './field-kinds';
 import { purchaseFromVersion1 } from './payments/version-1';
 import { blankValue, rowsIn, type Part, type Row, type Shape } from './shape';
-import type { Item } from './types';
+import type { Details, Item } from './types';
 
 /** What one version does to the rows of one table. A field that is only new needs none: it starts blank. */
 interface Upgrade {
@@ -25,6 +25,14 @@ function withoutFulfilledWish(item: Item): Item {
 const UPGRADES: Record<string, Upgrade>[] = [
   {
     items: { upgrade: withoutFulfilledWish },
+    // These were switches, and off did not tell "no" from "never asked".
+    details: {
+      upgrade: (details: Details) => ({
+        ...details,
+        hasBox: details.hasBox || null,
+        hasCertificate: details.hasCertificate || null,
+      }),
+    },
     purchases: {
       retired: {
         totalBeforeCancelling: amount(() => t`Total before cancelling`),

@@ -12,7 +12,8 @@ export const eachOf = (values: readonly string[]): RawBuilder<string> =>
   sql`(select value from json_each(${JSON.stringify(values)}))`;
 
 function asJson([name, field]: [string, Columns[string]]): RawBuilder<unknown> {
-  if (field?.kind === 'flag') return sql`json(iif(${sql.id(name)}, 'true', 'false'))`;
+  if (field?.kind === 'flag')
+    return sql`json(case ${sql.id(name)} when 1 then 'true' when 0 then 'false' end)`;
   return field?.kind === 'list' || field?.kind === 'photos' ? sql`json(${sql.id(name)})` : sql.id(name);
 }
 

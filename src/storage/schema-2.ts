@@ -62,6 +62,10 @@ export const SCHEMA_2: string[] = [
   ...['colour', 'edition', 'condition', 'flaws'].map(
     (name) => `alter table details add column ${text(name)}`,
   ),
+  ...['hasBox', 'hasCertificate'].flatMap((name) => [
+    `alter table details drop column ${name}`,
+    `alter table details add column ${name} integer check (${name} in (0, 1))`,
+  ]),
 
   `create table entries (
     id text primary key,

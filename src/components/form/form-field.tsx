@@ -76,7 +76,21 @@ export function FormField({
       );
     }
     case 'flag':
-      return <SwitchRow label={label} detail={hint} value={value} onChange={onChange} />;
+      if (field.blank === false)
+        return <SwitchRow label={label} detail={hint} value={value} onChange={onChange} />;
+      return (
+        <Labelled {...labelled}>
+          <ChoiceChips
+            label={label}
+            options={[
+              { value: true, label: t`Yes` },
+              { value: false, label: t`No` },
+            ]}
+            value={value}
+            onChange={(answer) => onChange(answer === value ? null : answer)}
+          />
+        </Labelled>
+      );
     case 'choice':
       return (
         <Labelled {...labelled}>

@@ -65,6 +65,7 @@ function writerOf(key: ColumnKey): (values: Record<string, unknown>) => string {
   const ifNull = kind === 'pastDay' ? no! : field === 'amount' ? unknown! : '';
   return (values) => {
     const value = field ? (values[group] as Record<string, unknown> | null)?.[field] : values[group];
+    if (value === false && group === 'details') return no!;
     if (value === undefined || value === false) return '';
     if (value === null) return ifNull;
     if (value === true || (kind === 'pastDay' && value === UNKNOWN_DAY)) return yes!;

@@ -29,7 +29,7 @@ export function factWords(
       .join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
   if (field.kind === 'list') return listOf(value as string[]);
-  if (field.kind === 'flag' && !value) return t`No`;
+  if (value === false) return t`No`;
   if (field.kind !== 'photos') return fieldText(field, value, money);
   const count = (value as Id[]).length;
   return plural(count, { one: '# photo', other: '# photos' });

@@ -4,7 +4,7 @@ import { DetailField } from '@/components/fit/detail-field';
 import { DETAIL_KEYS, filledDetails, suitsCategory, type DetailKey } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
 import type { Item } from '@/domain/types';
-import { Column, SideBySide } from '@/ui/layout';
+import { SideBySide } from '@/ui/layout';
 
 const isFlag = (key: DetailKey) => DETAILS_FIELDS[key].kind === 'flag';
 
@@ -23,7 +23,7 @@ export function DetailsFields(): ReactElement {
     <>
       <SideBySide>{shown.filter((key) => !isFlag(key) && key !== 'flaws').map(field)}</SideBySide>
       {shown.includes('flaws') && field('flaws')}
-      <Column gap="none">{shown.filter(isFlag).map(field)}</Column>
+      <SideBySide>{shown.filter(isFlag).map(field)}</SideBySide>
     </>
   );
 }

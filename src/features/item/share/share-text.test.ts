@@ -10,6 +10,7 @@ const head = newItem({
     sculpt: 'Primrose',
     resin: 'Tan',
     hasBox: true,
+    hasCertificate: false,
     place: 'Bedroom',
     estimatedValue: 400_00,
   }),
@@ -29,6 +30,10 @@ it('tells a buyer what they ask, and nothing private', () => {
     'Original box: Yes',
     'Certificate: No',
   ]);
+});
+
+it('says nothing of a box that nobody was asked about', () => {
+  expect(shareText({ ...head, details: newDetails(), makeup: [] }, 'sale')).toBe('For sale: Spring head');
 });
 
 it('is only the name where nothing more is known', () => {

@@ -1,12 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { isSculpted } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
 import type { Item } from '@/domain/types';
 
 export type Occasion = 'show' | 'sale';
 
 /** Built from a list of what may be told, so that prices, stores and notes cannot slip in. */
-export function shareText({ name, category, details, makeup, creation }: Item, occasion: Occasion): string {
+export function shareText({ name, details, makeup, creation }: Item, occasion: Occasion): string {
   const fact = (label: string, value: string | undefined) => value && t`${label}: ${value}`;
   const [lastMakeup] = makeup
     .filter((session) => session.returnedAt)
@@ -14,10 +13,10 @@ export function shareText({ name, category, details, makeup, creation }: Item, o
   const told = (
     ['maker', 'sculpt', 'scale', 'resin', 'colour', 'wigSize', 'eyeSize', 'edition'] as const
   ).map((key) => fact(DETAILS_FIELDS[key].label(), details?.[key]));
-  // A buyer of a doll, a head or a body also wants to hear a no.
-  const tellsNo = occasion === 'sale' && isSculpted(category);
-  const papers = (['hasBox', 'hasCertificate'] as const).map(
-    (key) => details && fact(DETAILS_FIELDS[key].label(), details[key] ? t`Yes` : tellsNo ? t`No` : ''),
+  // A buyer also wants to hear a no.
+  const no = occasion === 'sale' ? t`No` : '';
+  const papers = (['hasBox', 'hasCertificate'] as const).map((key) =>
+    fact(DETAILS_FIELDS[key].label(), details?.[key] ? t`Yes` : details?.[key] === false ? no : ''),
   );
   const wear = (['condition', 'flaws'] as const).map((key) =>
     fact(DETAILS_FIELDS[key].label(), details?.[key]),
