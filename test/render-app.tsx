@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { openOwnJournal } from '@/features/shell/opening';
 import type { Journal } from '@/journal/journal';
 import { useSession } from '@/state/services';
-import { storedDatabases } from './native-sqlite';
+import { phone } from './doubles/expo-file-system';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -20,12 +20,12 @@ export async function startApp(initialUrl = '/') {
 export async function quitApp() {
   cleanup();
   await useSession.getState().own?.journal.close();
-  useSession.setState({ own: null, sample: null });
+  useSession.setState({ own: null, sample: null, openingProblem: null });
 }
 
 afterEach(async () => {
   await quitApp();
-  storedDatabases.clear();
+  phone.wipe();
 });
 
 export async function press(

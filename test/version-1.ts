@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { openDevice } from './device';
-import { storedDatabases } from './native-sqlite';
+import { storeDatabase } from './native-sqlite';
 
 export const fixturePath = (name: string) => join(__dirname, 'fixtures/version-1', name);
 
@@ -18,16 +18,16 @@ export const fixturePhotos = new Map(
   ]),
 );
 
-function storeDatabase() {
+function storeVersionOne() {
   const name = `${randomUUID()}.db`;
-  storedDatabases.set(`/databases/${name}`, gunzipSync(readFileSync(fixturePath('journal.db.gz'))));
+  storeDatabase(name, gunzipSync(readFileSync(fixturePath('journal.db.gz'))));
   return name;
 }
 
-export const versionOneSqlite = () => openDatabaseAsync(storeDatabase());
+export const versionOneSqlite = () => openDatabaseAsync(storeVersionOne());
 
 export async function openVersionOneDevice() {
-  const device = await openDevice({ name: storeDatabase(), now: expected.now });
+  const device = await openDevice({ name: storeVersionOne(), now: expected.now });
   await device.photos.write(fixturePhotos);
   return device;
 }

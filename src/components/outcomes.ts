@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { ValidationError } from 'yup';
 import { Refusal } from '@/domain/refusal';
 import type { Undo } from '@/journal/undo';
+import { logError } from '@/platform/log';
 import { failureWithdrawal, showToast } from '@/ui/toast';
 
 export const isStorageFull = (error: unknown): boolean =>
@@ -24,6 +25,7 @@ export async function attempt(work: Promise<unknown>): Promise<boolean> {
     withdrawEarlierFailure?.();
     return true;
   } catch (error) {
+    logError('an action', error);
     showToast({ message: describeFailure(error), failure: true });
     return false;
   }

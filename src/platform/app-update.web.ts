@@ -1,5 +1,6 @@
 import { Workbox } from 'workbox-window';
 import type * as AppUpdate from './app-update';
+import { logged } from './log';
 
 export const watchForUpdate: typeof AppUpdate.watchForUpdate = (offer) => {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
@@ -11,5 +12,5 @@ export const watchForUpdate: typeof AppUpdate.watchForUpdate = (offer) => {
     }),
   );
   // Where it cannot be registered the app still works, for as long as its server does.
-  worker.register().catch(() => {});
+  worker.register().catch(logged('registering the service worker'));
 };

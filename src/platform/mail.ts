@@ -1,5 +1,6 @@
 import { composeAsync } from 'expo-mail-composer';
 import { Linking, Platform } from 'react-native';
+import { logError } from './log';
 
 interface Mail {
   /** Empty for no recipient. */
@@ -20,6 +21,9 @@ export function composeMail({ to, subject, body }: Mail): Promise<boolean> {
       : openLink();
   return opening.then(
     () => true,
-    () => false,
+    (error: unknown) => {
+      logError('opening the mail app', error);
+      return false;
+    },
   );
 }

@@ -9,13 +9,17 @@ export interface Services {
   isSample: boolean;
 }
 
+/** Why the journal is not open: another tab has it, or opening failed. */
+export type OpeningProblem = { takeOver: () => void } | { error: unknown };
+
 interface Session {
   /** Set before any screen is drawn. */
   own: Services | null;
   sample: Services | null;
+  openingProblem: OpeningProblem | null;
 }
 
-export const useSession = create<Session>(() => ({ own: null, sample: null }));
+export const useSession = create<Session>(() => ({ own: null, sample: null, openingProblem: null }));
 
 /** Those that the screens show: the sample's while it is open, else the collector's own. */
 export const useServices = (): Services => useSession(({ own, sample }) => (sample ?? own)!);

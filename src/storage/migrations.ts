@@ -11,6 +11,8 @@ import { SCHEMA_2 } from './schema-2';
 /** The statements that lead to each schema version, from version 1. Only ever append. */
 export const MIGRATIONS: string[][] = [SCHEMA_1, SCHEMA_2];
 
+export const DATABASE_VERSION: number = MIGRATIONS.length;
+
 export class WrittenByNewerApp extends Error {}
 
 /** Reads the columns that the earlier version has. The upgrade fills in the rest. */

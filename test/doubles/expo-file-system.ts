@@ -80,11 +80,12 @@ export class File extends Entry {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
-  write(content: string | Uint8Array) {
+  write(content: string | Uint8Array, { append = false } = {}) {
     if (!this.exists) this.create();
-    fs.writeFileSync(this.path, content);
+    fs.writeFileSync(this.path, content, { flag: append ? 'a' : 'w' });
   }
 
+  textSync = () => fs.readFileSync(this.path, 'utf8');
   text = async () => fs.readFileSync(this.path, 'utf8');
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
 

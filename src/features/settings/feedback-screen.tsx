@@ -5,10 +5,13 @@ import { attempt } from '@/components/outcomes';
 import { deviceValue } from '@/journal/device-state';
 import { describeDevice, feedbackAddress } from '@/platform/about';
 import { composeMail } from '@/platform/mail';
+import { readLog } from '@/platform/log';
+import { share } from '@/platform/share';
 import { useOwnJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
@@ -22,7 +25,9 @@ export function FeedbackScreen(): ReactElement {
   const [text, setText] = useState(() => journal.snapshot.device(DRAFT));
   const [withDetails, setWithDetails] = useState(false);
   const [outcome, setOutcome] = useState<'empty' | 'opened' | 'noMailApp' | null>(null);
-  const body = withDetails ? `${text}\n\n${describeDevice()}` : text;
+  const [log] = useState(readLog);
+  const [withLog, setWithLog] = useState(false);
+  const body = [text, withDetails && describeDevice(), withLog && log].filter(Boolean).join('\n\n');
 
   function change(next: string) {
     setText(next);
@@ -30,13 +35,15 @@ export function FeedbackScreen(): ReactElement {
     void attempt(journal.write({ device: DRAFT.set(next) }));
   }
 
+  const isMailTried = outcome === 'opened' || outcome === 'noMailApp';
+  const ifWritten = (action: () => unknown) => () => (text.trim() ? action() : setOutcome('empty'));
+
   async function send() {
-    if (!text.trim()) return setOutcome('empty');
     const opened = await composeMail({ to: feedbackAddress, subject: t`Doll Journal feedback`, body });
     setOutcome(opened ? 'opened' : 'noMailApp');
   }
 
-  const copy = () => attempt(copyText(body));
+  const copy = () => copyText(body);
 
   return (
     <Screen title={t`Feedback`} leading={<BackButton />}>
@@ -60,9 +67,37 @@ export function FeedbackScreen(): ReactElement {
             {describeDevice()}
           </Text>
         )}
+        {log !== '' && (
+          <SwitchRow
+            label={t`Add the error log`}
+            detail={t`It holds no names, notes or amounts.`}
+            value={withLog}
+            onChange={setWithLog}
+          />
+        )}
+        {withLog && (
+          <Text variant="small" selectable>
+            {log}
+          </Text>
+        )}
       </Card>
-      <Button kind="primary" label={t`Open in your mail app`} onPress={send} />
-      {(outcome === 'opened' || outcome === 'noMailApp') && (
+      {!feedbackAddress && (
+        <Text tone="muted">
+          {t`This copy of the app has no address for feedback. Send your text to whoever gave you the app.`}
+        </Text>
+      )}
+      <Button kind="primary" label={t`Open in your mail app`} onPress={ifWritten(send)} />
+      {(!feedbackAddress || isMailTried) && (
+        <Row wrap>
+          <Button kind="outline" label={t`Copy text`} onPress={ifWritten(() => attempt(copy()))} />
+          <Button
+            kind="outline"
+            label={t`Share`}
+            onPress={ifWritten(() => attempt(share(body, null, copy)))}
+          />
+        </Row>
+      )}
+      {isMailTried && (
         <Banner
           tint={outcome === 'opened' ? 'neutral' : 'amber'}
           title={outcome === 'opened' ? t`Send it from your mail app` : t`No mail app answered`}
@@ -73,7 +108,6 @@ export function FeedbackScreen(): ReactElement {
             .join(' ')
             .trim()}
         >
-          <Button kind="plain" label={t`Copy text`} onPress={copy} />
           <Button kind="plain" label={t`Clear`} onPress={() => change('')} />
         </Banner>
       )}

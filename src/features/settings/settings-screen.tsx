@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Coins from 'lucide-react-native/icons/coins';
 import FileDown from 'lucide-react-native/icons/file-down';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -10,6 +11,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { shelvesOf } from '@/domain/shelves';
+import { DAMAGE } from '@/journal/recovery/damage';
 import { appVersion } from '@/platform/about';
 import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';
@@ -25,7 +27,7 @@ const THEME_LABELS = { system: () => t`System`, light: () => t`Light`, dark: () 
 
 /** `backups` is the part that the backups feature draws. */
 export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElement {
-  const { items, settings } = useSnapshot();
+  const { items, settings, device } = useSnapshot();
   const change = useChangeSettings();
   const [isChoosingCurrency, setChoosingCurrency] = useState(false);
   const count = shelvesOf(items).deleted.length;
@@ -72,6 +74,9 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
     <>
       {backups}
       <Card tight>
+        {device(DAMAGE) && (
+          <ListRow title={t`Damaged journal`} icon={FileWarning} onPress={() => router.push('/recovery')} />
+        )}
         <ListRow
           title={t`Feedback`}
           detail={t`Questions, problems and ideas`}

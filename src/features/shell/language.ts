@@ -3,11 +3,11 @@ import { t } from '@lingui/core/macro';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import type { Journal } from '@/journal/journal';
 import { bestLanguage, loadLanguage, type Language } from '@/locales/languages';
+import { logError } from '@/platform/log';
 import { setPageLanguage } from '@/platform/page';
 import { deviceLanguages } from '@/platform/region';
 import { useSession } from '@/state/services';
 import { showToast } from '@/ui/toast';
-import { useObstacle } from './opening';
 
 const never = () => () => {};
 
@@ -22,7 +22,7 @@ function wantedBy(journal: Journal | undefined): Language {
  */
 export function useLanguage(): string | null {
   const journal = useSession(({ own }) => own?.journal);
-  const isKnown = useObstacle((obstacle) => obstacle !== null) || journal !== undefined;
+  const isKnown = useSession(({ own, openingProblem }) => own !== null || openingProblem !== null);
   const wanted = useSyncExternalStore(journal?.subscribe ?? never, () =>
     isKnown ? wantedBy(journal) : null,
   );
@@ -33,9 +33,10 @@ export function useLanguage(): string | null {
     let isWanted = true;
     loadLanguage(wanted)
       .then(() => isWanted && i18n.activate(wanted))
-      .catch(() =>
-        showToast({ message: t`The language could not be loaded. Reload to try again.`, failure: true }),
-      )
+      .catch((error: unknown) => {
+        logError('loading a language', error);
+        showToast({ message: t`The language could not be loaded. Reload to try again.`, failure: true });
+      })
       .finally(() => {
         setPageLanguage(i18n.locale);
         setSpoken(i18n.locale);

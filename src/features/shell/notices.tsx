@@ -1,25 +1,27 @@
 import { t } from '@lingui/core/macro';
 import { reloadAppAsync } from 'expo';
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Notice } from '@/components/notice';
+import { UpgradeFailed } from '@/journal/recovery/upgrade-copy';
+import { logError } from '@/platform/log';
+import type { OpeningProblem } from '@/state/services';
 import { WrittenByNewerApp } from '@/storage/migrations';
 import { Button } from '@/ui/button';
-import type { Obstacle } from './opening';
 
-export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactElement {
-  if ('takeOver' in obstacle) {
+export function OpeningNotice({ problem }: { problem: OpeningProblem }): ReactElement {
+  if ('takeOver' in problem) {
     return (
       <Notice
         title={t`The journal is open in another tab`}
         message={t`One tab at a time can use it, so that no change is lost.`}
       >
-        <Button kind="primary" label={t`Use it here`} onPress={obstacle.takeOver} />
+        <Button kind="primary" label={t`Use it here`} onPress={problem.takeOver} />
       </Notice>
     );
   }
   const retry = <Button kind="primary" label={t`Try again`} onPress={reloadAppAsync} />;
-  if (obstacle.error instanceof WrittenByNewerApp) {
+  if (problem.error instanceof WrittenByNewerApp) {
     return (
       <Notice
         title={t`Update the app to open this journal`}
@@ -29,11 +31,22 @@ export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactEleme
       </Notice>
     );
   }
+  if (problem.error instanceof UpgradeFailed) {
+    return (
+      <Notice
+        title={t`The journal could not be brought up to date`}
+        message={t`It is as it was before. Check that the device has free space, then try again.`}
+        cause={String(problem.error.cause ?? problem.error)}
+      >
+        {retry}
+      </Notice>
+    );
+  }
   return (
     <Notice
       title={t`The journal could not be opened`}
       message={t`Nothing has been erased. Check that the device has free space, then try again. A browser needs an https or localhost address and a window that is not private.`}
-      cause={String(obstacle.error)}
+      cause={String(problem.error)}
     >
       {retry}
     </Notice>
@@ -41,6 +54,7 @@ export function ObstacleNotice({ obstacle }: { obstacle: Obstacle }): ReactEleme
 }
 
 export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
+  useEffect(() => logError('drawing a screen', error), [error]);
   const recover = () => {
     router.replace('/');
     void retry();

@@ -1,27 +1,26 @@
-import { create } from 'zustand';
-import { Journal } from '@/journal/journal';
-import { openJournalDatabase } from '@/platform/database';
+import type { Journal } from '@/journal/journal';
+import { openStoredJournal } from '@/journal/recovery/open-stored';
+import { lockDatabase } from '@/platform/database';
+import { logError } from '@/platform/log';
 import { openPhotoLibrary } from '@/platform/photos/library';
 import { deviceCurrency } from '@/platform/region';
 import { useSession } from '@/state/services';
 
-export type Obstacle = { takeOver: () => void } | { error: unknown };
-
-/** What keeps the journal from opening, if anything does. */
-export const useObstacle = create<Obstacle | null>(() => null);
-
 export async function openOwnJournal(): Promise<void> {
   try {
     const photos = openPhotoLibrary();
-    const sqlite = await openJournalDatabase({
-      onHeldElsewhere: (takeOver) => useObstacle.setState({ takeOver }, true),
-      letGo: async () => useSession.getState().own?.journal.close(),
+    await lockDatabase({
+      onHeldElsewhere: (takeOver) => useSession.setState({ openingProblem: { takeOver } }),
+      finishWriting: async () => useSession.getState().own?.journal.withLock(() => {}),
     });
-    const show = (journal: Journal) =>
-      useSession.getState().own ?? useSession.setState({ own: { journal, photos, isSample: false } });
-    show(await Journal.open({ sqlite, photos, now: () => new Date(), currency: deviceCurrency }, show));
+    function show(journal: Journal) {
+      if (useSession.getState().own?.journal !== journal)
+        useSession.setState({ own: { journal, photos, isSample: false }, openingProblem: null });
+    }
+    const now = () => new Date();
+    show(await openStoredJournal({ photos, now, currency: deviceCurrency, onFirstScreen: show }));
   } catch (error) {
-    useSession.setState({ own: null });
-    useObstacle.setState({ error }, true);
+    logError('opening the journal', error);
+    useSession.setState({ own: null, openingProblem: { error } });
   }
 }

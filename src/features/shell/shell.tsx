@@ -9,8 +9,7 @@ import { ThemeProvider } from '@/ui/theme';
 import { HEADING_FONT } from '@/ui/tokens';
 import { Frame } from './frame';
 import { useLanguage } from './language';
-import { ObstacleNotice } from './notices';
-import { useObstacle } from './opening';
+import { OpeningNotice } from './notices';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -18,7 +17,7 @@ void SplashScreen.preventAutoHideAsync();
 export function Shell({ children }: { children: ReactNode }): ReactElement | null {
   const [fontLoaded, fontError] = useFonts({ [HEADING_FONT]: Fraunces_600SemiBold });
   const isOpen = useSession(({ own }) => own !== null);
-  const obstacle = useObstacle();
+  const problem = useSession(({ openingProblem }) => openingProblem);
   const language = useLanguage();
   // A browser swaps the font in when it arrives; a phone would not.
   const isReady = language !== null && (fontLoaded || fontError !== null || Platform.OS === 'web');
@@ -29,7 +28,7 @@ export function Shell({ children }: { children: ReactNode }): ReactElement | nul
 
   if (!isReady) return null;
   if (!isOpen)
-    return <ThemeProvider theme="system">{obstacle && <ObstacleNotice obstacle={obstacle} />}</ThemeProvider>;
+    return <ThemeProvider theme="system">{problem && <OpeningNotice problem={problem} />}</ThemeProvider>;
   return (
     <KeyboardProvider>
       <Frame language={language}>{children}</Frame>

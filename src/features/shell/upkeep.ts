@@ -2,6 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { DRAFTS } from '@/journal/drafts';
 import { purgeExpired } from '@/journal/purge';
+import { isDamageUntold } from '@/journal/recovery/damage';
+import { logged } from '@/platform/log';
 import { useOwnJournal } from '@/state/services';
 import { useDayRollover, useToday } from '@/state/today';
 import { watchUpdates } from './update-banner';
@@ -17,15 +19,16 @@ export function useUpkeep(): void {
 
   useEffect(() => {
     // A purge that fails loses nothing, and runs again the next day or launch.
-    const timer = setTimeout(() => purgeExpired(journal).catch(() => {}), SETTLE_MS);
+    const timer = setTimeout(() => purgeExpired(journal).catch(logged('purging')), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [journal, today]);
 
   useEffect(watchUpdates, []);
 
-  const reopenDraft = useEffectEvent(() => {
+  const openFirstScreen = useEffectEvent(() => {
+    if (isDamageUntold(journal.snapshot)) return router.navigate('/recovery');
     const [address] = Object.keys(journal.snapshot.device(DRAFTS));
     if (address && here === '/') router.push(address);
   });
-  useEffect(() => reopenDraft(), []);
+  useEffect(() => openFirstScreen(), [journal]);
 }

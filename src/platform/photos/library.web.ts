@@ -1,5 +1,6 @@
 import { transfer } from 'comlink';
 import pLimit from 'p-limit';
+import { logged } from '../log';
 import { workerOnDemand } from '../workers.web';
 import { toJpeg } from './convert';
 import { embed } from './embed';
@@ -29,7 +30,7 @@ async function withThumbnail<Form>(id: string, ask: () => Promise<Form | null>, 
 export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
   const addresses = new Map<string, string>();
   // It starts beside SQLite. A failure is told to whoever needs a photo.
-  files().catch(() => {});
+  files().catch(logged('starting the photo worker'));
 
   async function addressOf(id: string, size: PhotoSize): Promise<string | null> {
     const { makeAddress, dropAddress } = await files();
