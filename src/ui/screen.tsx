@@ -71,7 +71,7 @@ export function Screen({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" tone="muted">
+            <Text variant="subtitle" tone="muted">
               {subtitle}
             </Text>
           ) : null}

@@ -19,13 +19,24 @@ const SERIF = Platform.select<TextStyle>({
   default: { fontFamily: HEADING_FONT },
 });
 
-/** Text that is large already grows less, as the systems' own titles do, so that its words stay whole. */
-const MOST_GROWTH: Record<string, number> = { display: 1.3, title: 1.5, heading: 1.75 };
+/**
+ * Text that is large already grows less, as the systems' own titles do, so that its words stay whole.
+ * So does text that never scrolls away, which would leave no room for the page.
+ */
+const MOST_GROWTH: Record<string, number> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.75,
+  subtitle: 1.5,
+  strip: 1.5,
+};
 
 const VARIANTS = StyleSheet.create({
   display: { ...SERIF, ...textSize(34, 42, MOST_GROWTH.display) },
   title: { ...SERIF, ...textSize(28, 36, MOST_GROWTH.title) },
   heading: { ...SERIF, ...textSize(19, 26, MOST_GROWTH.heading) },
+  subtitle: textSize(14, 19, MOST_GROWTH.subtitle),
+  strip: { ...textSize(12, 16, MOST_GROWTH.strip), fontWeight: '600' },
   body: textSize(16, 22),
   strong: { ...textSize(16, 22), fontWeight: '600' },
   small: textSize(14, 19),

@@ -21,7 +21,7 @@ export function SampleBanner(): ReactElement | null {
   return (
     <Row role="region" aria-label={t`Sample collection`} style={styles.bar}>
       <Text
-        variant="caption"
+        variant="strip"
         tone="accent"
         style={styles.words}
       >{t`Sample collection. Nothing here is kept.`}</Text>
