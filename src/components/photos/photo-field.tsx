@@ -47,10 +47,12 @@ interface Props {
   name: string;
   label: string;
   most: number;
+  /** Gets each picture as it was picked, with its metadata. Save waits for it. */
+  onAdded?: (picture: PickedPicture) => Promise<void>;
 }
 
 /** The photos at `name` in the surrounding form. */
-export function PhotoField({ name, label, most }: Props): ReactElement {
+export function PhotoField({ name, label, most, onAdded }: Props): ReactElement {
   const styles = useStyles();
   const { accent } = usePalette();
   const journal = useJournal();
@@ -80,7 +82,10 @@ export function PhotoField({ name, label, most }: Props): ReactElement {
       });
     }
     holdSave(
-      intake.take(pictures.slice(0, room), (id) => getValues(name) && onChange([...getValues(name), id])),
+      intake.take(pictures.slice(0, room), (id, picture) => {
+        if (getValues(name)) onChange([...getValues(name), id]);
+        return onAdded?.(picture);
+      }),
     );
   }
 

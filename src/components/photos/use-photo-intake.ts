@@ -11,7 +11,10 @@ interface Intake {
   /** Why pictures of the last batch were refused. */
   refusals: string[];
   /** Stores the pictures in order. One that fails does not stop the rest. */
-  take(pictures: readonly PickedPicture[], onStored: (id: Id) => unknown): Promise<void>;
+  take(
+    pictures: readonly PickedPicture[],
+    onStored: (id: Id, picture: PickedPicture) => unknown,
+  ): Promise<void>;
 }
 
 export function usePhotoIntake(): Intake {
@@ -26,7 +29,7 @@ export function usePhotoIntake(): Intake {
       setWaiting((count) => count + pictures.length);
       for (const picture of pictures) {
         try {
-          await onStored(await addPhoto(journal, picture));
+          await onStored(await addPhoto(journal, picture), picture);
         } catch (error) {
           setRefusals((earlier) => [...earlier, describeFailure(error)]);
         }

@@ -14,10 +14,11 @@ export type PictureOrigin = 'library' | 'camera';
 export const PICTURE_ORIGINS: readonly PictureOrigin[] = ['library', 'camera'];
 
 function picturesOf({ assets }: Partial<Pick<ImagePickerResult, 'assets'>>): PickedPicture[] {
-  return (assets ?? []).map(({ uri, fileName, fileSize }) => ({
+  return (assets ?? []).map(({ uri, fileName, fileSize, exif }) => ({
     name: fileName ?? uri.split('/').pop()!,
     size: fileSize ?? 0,
     source: uri,
+    takenAt: exif?.DateTimeOriginal,
   }));
 }
 
@@ -49,6 +50,7 @@ export async function pickPictures(
     return launch(() =>
       launchImageLibraryAsync({
         allowsMultipleSelection: true,
+        exif: true,
         orderedSelection: true,
         selectionLimit: limit,
       }),

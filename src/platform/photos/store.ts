@@ -38,6 +38,8 @@ export interface PickedPicture {
   name: string;
   size: number;
   source: PictureSource;
+  /** See `timeTaken`. */
+  takenAt?: string;
 }
 
 export function sizeWithin(
