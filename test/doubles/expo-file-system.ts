@@ -16,6 +16,10 @@ export const phone = {
   cutsCopiesShort: false,
   /** Android closes the descriptor of the next handle on a picked file, as its garbage collector can. */
   losesNextHandle: false,
+  /** The provider hands files over through a pipe, which `copy` takes for empty. */
+  streamsPickedFiles: false,
+  /** Android has made the activity anew. */
+  hasLostPickers: false,
   /** How often a picked folder was listed, which is slow. */
   listings: 0,
   wipe() {
@@ -28,6 +32,8 @@ export const phone = {
       grantWithdrawn: false,
       cutsCopiesShort: false,
       losesNextHandle: false,
+      streamsPickedFiles: false,
+      hasLostPickers: false,
       listings: 0,
     });
   },
@@ -75,6 +81,10 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
+  get contentUri() {
+    return this.uri.replace(/^file:/, 'content:');
+  }
+
   create({ overwrite = false } = {}) {
     if (this.isPicked) throw new Error('File.create does not work with content addresses');
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
@@ -92,6 +102,7 @@ export class File extends Entry {
   async copy(destination: File | Directory, { overwrite = false } = {}) {
     const target = destination instanceof Directory ? new File(destination, this.name) : destination;
     fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    if (this.isPicked && phone.streamsPickedFiles) fs.truncateSync(target.path, 0);
     if (target.isPicked && phone.cutsCopiesShort) fs.truncateSync(target.path, this.size >> 1);
   }
 
@@ -123,6 +134,7 @@ export class File extends Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
+    if (phone.hasLostPickers) throw new Error('Attempting to launch an unregistered ActivityResultLauncher');
     if (!phone.pickedFolder)
       throw Object.assign(new Error('The file picker was cancelled by the user'), {
         code: 'ERR_PICKER_CANCELLED',
@@ -147,8 +159,10 @@ export class Directory extends Entry {
       .map((entry) => new (entry.isDirectory() ? Directory : File)(this, encodeURIComponent(entry.name)));
   }
 
+  /** Android's storage ignores case, and gives a second folder of the same name a number. */
   createDirectory(name: string) {
-    const directory = new Directory(this, name);
+    const isTaken = this.isPicked && fs.readdirSync(this.path).some((other) => other.toLowerCase() === name);
+    const directory = new Directory(this, isTaken ? `${name} (1)` : name);
     fs.mkdirSync(directory.path);
     return directory;
   }

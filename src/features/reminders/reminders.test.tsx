@@ -1,13 +1,17 @@
+import { File } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { Linking } from 'react-native';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 import { system } from '@test/doubles/expo-notifications';
 import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
 import { dayOf, daysAfter, momentOf } from '@/domain/days';
 import { newItem } from '@/domain/records';
 import { saveItem } from '@/journal/edits';
 
-// Android and iOS differ in how they ask for the permission.
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
 beforeEach(system.reset);
 
 const today = dayOf(new Date());
@@ -75,4 +79,18 @@ it('opens the item on a tap, also from a cold start, and copes with one that is 
   act(() => system.tap({ content: { data: { itemId: 'purged' } } }));
   await press('Back to the Gallery');
   expect(await screen.findByRole('heading', { name: 'Gallery' })).toBeOnTheScreen();
+});
+
+it('hands the reminders to the calendar', async () => {
+  await startApp();
+  await addPreorder();
+  act(() => router.push('/reminders'));
+  await press('Add to calendar');
+  const uri = await waitFor(() =>
+    Platform.OS === 'ios'
+      ? jest.mocked(shareAsync).mock.calls[0]![0]
+      : jest.mocked(startActivityAsync).mock.calls[0]![1]!.data!,
+  );
+  expect(uri).toMatch(Platform.OS === 'ios' ? /^file:.+\.ics$/ : /^content:.+\.ics$/);
+  expect(await new File(uri).text()).toContain('SUMMARY:Final payment for Spring head');
 });
