@@ -19,6 +19,8 @@ export class Ledger {
   price = 0;
   rows: Line[] = [];
   isPaidByHand = false;
+  /** Selling one item of an order leaves the order alone. */
+  isOrder = false;
   refund = 0;
   cancellation: { refundBefore: number } | null = null;
   sale: { price: number | null; buyerTakesOver: boolean } | null = null;
@@ -61,7 +63,7 @@ export class Ledger {
   }
 
   isOver(): boolean {
-    return Boolean(this.cancellation || this.sale?.buyerTakesOver);
+    return Boolean(this.cancellation || (this.sale?.buyerTakesOver && !this.isOrder));
   }
 
   open(): Line[] {

@@ -131,6 +131,20 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await item('Ochre cape');
   },
 
+  async orders({ page, stop, peek, enter, item }) {
+    await openSample(page);
+    await item('Stella · Wig', () =>
+      enter('order', page.getByRole('link', { name: /^Stella Its share/ }), () =>
+        peek('refund', button(page, 'Add refund')),
+      ),
+    );
+    await page.goto('/order/new');
+    await button(page, 'Full set').press('Enter');
+    await button(page, 'New item').press('Enter');
+    await stop('order editor');
+    await peek('item picker', button(page, 'Existing item or wish'));
+  },
+
   async 'the item editor'({ page, stop, peek }) {
     await page.goto('/item/new');
     await button(page, 'Save').press('Enter');

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import { figuresOf } from '@/domain/finance/figures';
-import { billOf } from '@/domain/payments/bill';
-import { arrived, cancelled, reopened } from '@/domain/payments/endings';
+import { figuresOf, totalsOf } from '@/domain/finance/figures';
+import { formGrownFrom, newLine } from '@/domain/orders/form';
+import { billsFor } from '@/domain/orders/shares';
+import type { Bill } from '@/domain/payments/bill';
+import { cancelled, reopened } from '@/domain/payments/endings';
 import {
   changeInstalment,
   withInstalment,
@@ -15,9 +17,10 @@ import { unpaidOf } from '@/domain/status';
 import type { Instalment, Item, Purchase } from '@/domain/types';
 import { openDevice } from '@test/device';
 import { Ledger, STARTS, type Line, type Start } from '@test/ledger';
-import { editItem, saveItem } from './edits';
+import { editItem, saveItem, saveRecord } from './edits';
 import type { Journal } from './journal';
-import { editPurchase } from './purchase-edits';
+import { saveOrder } from './order-edits';
+import { editPurchase, markArrived } from './purchase-edits';
 import type { Undo } from './undo';
 
 const TODAY = '2027-03-10';
@@ -38,7 +41,7 @@ function begun(start: Start, totalPrice: number): Purchase {
 
 /** One purchase, kept both in a real journal and in the ledger. */
 class Story {
-  undo: { write: Undo; ledger: Ledger; item: Item } | null = null;
+  undo: { write: Undo; ledger: Ledger; records: object[] } | null = null;
   saveDraft: (() => Promise<void>) | null = null;
 
   constructor(
@@ -51,18 +54,31 @@ class Story {
     return this.journal.snapshot.item(this.id)!;
   }
 
+  get bill(): Bill {
+    return billsFor(this.item)[0]!;
+  }
+
   get purchase(): Purchase {
-    return this.item.purchase!;
+    return this.bill.purchase;
+  }
+
+  /** The item, and the others on its order once it has one. */
+  get items(): Item[] {
+    return this.bill.order?.lines.map(({ itemId }) => this.journal.snapshot.item(itemId)!) ?? [this.item];
+  }
+
+  get records(): object[] {
+    return [...this.items, this.purchase].map((record) => ({ ...record, updatedAt: '' }));
   }
 
   async write(save: () => Promise<Undo>, inLedger: (ledger: Ledger) => void) {
-    const before = { ledger: this.ledger.copy(), item: this.item };
+    const before = { ledger: this.ledger.copy(), records: this.records };
     this.undo = { ...before, write: await save() };
     inLedger(this.ledger);
   }
 
   edit(change: (purchase: Purchase) => Purchase, inLedger: (ledger: Ledger) => void) {
-    return this.write(() => editPurchase(this.journal, billOf(this.item)!, change), inLedger);
+    return this.write(() => editPurchase(this.journal, this.bill, change), inLedger);
   }
 
   /** The action, and a check that its opposite would give the purchase back. */
@@ -78,12 +94,18 @@ class Story {
   /** An editor that is opened now, and saved after whatever comes next. */
   draft(change: (purchase: Purchase) => Purchase, inLedger: (ledger: Ledger) => void) {
     const base = this.item;
-    const edited = { ...base, purchase: change(this.purchase) };
-    this.saveDraft = () => this.write(() => saveItem(this.journal, edited, base), inLedger);
+    const { order } = this.bill;
+    const purchase = change(this.purchase);
+    const save = () =>
+      order
+        ? saveRecord(this.journal, 'orders', { ...order, ...purchase }, order)
+        : saveItem(this.journal, { ...base, purchase }, base);
+    this.saveDraft = () => this.write(save, inLedger);
   }
 
   check() {
-    const { spent, paid, markedPaid, outstanding, income } = figuresOf(this.item);
+    const { spent, paid, markedPaid, outstanding, income } = totalsOf(this.items);
+    expect(this.items.reduce((sum, item) => sum + figuresOf(item).spent, 0)).toBe(spent);
     expect({ spent, paid: paid + markedPaid, outstanding, income }).toEqual(this.ledger.figures());
     expect(unpaidOf(this.item)).toHaveLength(this.ledger.open().length);
     // The ledger moves no ticked amount unasked, so this holds the journal to the same.
@@ -168,10 +190,30 @@ const ACTIONS: Record<string, Action> = {
         );
   },
   arrive: (story) =>
-    story.edit(
-      (purchase) => arrived(purchase, TODAY),
+    story.purchase.deliveredAt === null &&
+    !story.ledger.isOver() &&
+    story.write(
+      () =>
+        markArrived(
+          story.journal,
+          story.items.map(({ id }) => id),
+          TODAY,
+        ),
       (ledger) => ledger.arrive(),
     ),
+  growIntoOrder(story, number) {
+    if (story.ledger.isOrder) return;
+    const base = formGrownFrom(story.item, story.purchase);
+    const form = {
+      ...base,
+      lines: [base.lines[0]!, { ...newLine('wig'), price: feeFrom(number) }, newLine('shoes')],
+    };
+    story.saveDraft = null;
+    return story.write(
+      () => saveOrder(story.journal, form, base, story.id),
+      (ledger) => (ledger.isOrder = true),
+    );
+  },
   sell(story, number) {
     const { purchase } = story;
     const sale =
@@ -185,10 +227,11 @@ const ACTIONS: Record<string, Action> = {
   },
   async undo(story) {
     if (!story.undo) return;
-    const { write, ledger, item } = story.undo;
+    const { write, ledger, records } = story.undo;
     await write();
+    if (ledger.isOrder !== story.ledger.isOrder) story.saveDraft = null;
     Object.assign(story, { ledger, undo: null });
-    expect(story.item).toEqual({ ...item, updatedAt: story.item.updatedAt });
+    expect(story.records).toEqual(records);
   },
   draftFee(story, number) {
     const fee = newInstalment('other', { amount: feeFrom(number), addedToTotal: true });
@@ -213,7 +256,7 @@ const ACTIONS: Record<string, Action> = {
   },
 };
 
-test('any sequence of money actions agrees with a ledger kept by hand', async () => {
+test('any sequence of money actions, on a purchase or an order, agrees with a ledger kept by hand', async () => {
   const { journal } = await openDevice();
   const anySteps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(100)), {
     maxLength: 20,

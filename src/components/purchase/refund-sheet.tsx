@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { object, type AnySchema, type TestContext } from 'yup';
+import { object, type TestContext } from 'yup';
 import { inThePast } from '@/domain/chronology';
+import { schemaOf } from '@/domain/field-kinds';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { applyChanges } from '@/domain/merge/three-way';
 import { PURCHASE } from '@/domain/modules';
@@ -23,21 +24,21 @@ type Values = Pick<Purchase, 'orderDate' | 'cancelledAt' | 'refund'> & { paid: C
 
 const AMOUNT = PURCHASE_FIELDS.refund;
 
-const refundSchema = object({
-  paid: AMOUNT.schema.required(() => t`Enter what you paid`),
-  refund: AMOUNT.schema.test({
-    message: () => t`A refund cannot be more than you paid`,
-    test: (refund: Cents, { parent }: TestContext) => !isAmount(parent.paid) || !(refund > parent.paid),
-  }),
+const paidSchema = AMOUNT.schema.required(() => t`Enter what you paid`);
+const amountSchema = AMOUNT.schema.test({
+  message: () => t`A refund cannot be more than you paid`,
+  test: (refund: Cents, { parent }: TestContext) => !isAmount(parent.paid) || !(refund > parent.paid),
 });
 
-const cancelSchema = (
-  refundSchema.concat(
-    object({
-      cancelledAt: PURCHASE_FIELDS.cancelledAt.schema.required(() => t`Enter a whole, real date`),
-      refund: AMOUNT.schema.required(() => t`Enter the refund, or 0`),
-    }),
-  ) as AnySchema
+const refundSchema = object({ paid: paidSchema, refund: amountSchema });
+
+const cancelSchema = schemaOf(
+  {},
+  {
+    paid: paidSchema,
+    refund: amountSchema.required(() => t`Enter the refund, or 0`),
+    cancelledAt: PURCHASE_FIELDS.cancelledAt.schema.required(() => t`Enter a whole, real date`),
+  },
 ).test(
   inThePast(({ cancelledAt, orderDate }: Values) => [
     { path: 'cancelledAt', day: cancelledAt, ordered: orderDate },

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { CLOTH, EYES, HAIR, SKIN, type Look } from '@/components/drawings/looks';
 import { newCreation, newDetails, newInstalment, newMakeupSession, newSale, newWish } from '@/domain/records';
 import type { Cents, Day } from '@/domain/types';
+import { addFullSet } from './full-set';
 import { SampleKit } from './kit';
 
 // The shops, makers and artists are made up.
@@ -312,7 +313,7 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     'clothes',
     { cloth: CLOTH.ochre, style: 3 },
     {
-      purchase: order(ARMOIRE, -140, [paid('deposit', 30, -140), kit.due('final', 65, -80)], {
+      purchase: order(ARMOIRE, -140, [paid('deposit', 30, -140), due('final', 65, -80)], {
         cancelledAt: day(-100),
         refund: price(20),
       }),
@@ -333,5 +334,6 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     { cloth: CLOTH.navy, style: 1 },
     { wish: newWish({ expectedPrice: price(310) }) },
   );
+  addFullSet(kit, MOON);
   return kit;
 }

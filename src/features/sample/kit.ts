@@ -12,6 +12,7 @@ import type {
   Instalment,
   InstalmentKind,
   Item,
+  Order,
   Purchase,
 } from '@/domain/types';
 import { newId } from '@/platform/new-id';
@@ -30,6 +31,7 @@ const centred = (photoIds: Id[]) => photoIds.map((photoId) => ({ photoId, x: 50,
 export class SampleKit {
   readonly items: Item[] = [];
   readonly characters: Character[] = [];
+  readonly orders: Order[] = [];
   readonly pictures = new Map<Id, string>();
 
   constructor(
