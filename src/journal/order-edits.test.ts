@@ -1,10 +1,15 @@
+import fc from 'fast-check';
+import { readData } from '@/backup/format/read-data';
+import { writeData } from '@/backup/format/write-data';
 import { totalsOf } from '@/domain/finance/figures';
 import { blankOrderForm, formOf, lineFor, newLine } from '@/domain/orders/form';
 import { newItem, newWish } from '@/domain/records';
-import { findItems } from '@/domain/search';
+import { wholeTextOf } from '@/domain/search-text';
 import { shelfOf } from '@/domain/shelves';
 import { priceOf, statusOf } from '@/domain/status';
+import { anyCollection } from '@test/arbitraries';
 import { openDevice } from '@test/device';
+import { byId } from './change';
 import { deleteItems, saveItem, undeleteItems } from './edits';
 import { saveOrder } from './order-edits';
 import { markArrived } from './purchase-edits';
@@ -32,7 +37,7 @@ test('an order makes its new items, takes its wishes, and outlives a restart', a
     ['Head', 'collection', 180_00],
     ['Luna · Wig', 'collection', 90_00],
   ]);
-  expect(findItems(items(), 'moon', device.journal.snapshot)).toHaveLength(2);
+  expect(wholeTextOf(items()[0]!, device.journal.snapshot)).toContain('moon atelier');
 });
 
 test('a line arrives by itself, also under an open editor, and the last one delivers the order', async () => {
@@ -64,4 +69,35 @@ test('an item that no change touched keeps its identity, so that lists do not re
   const [head] = items();
   await saveItem(device.journal, newItem({ name: 'Another' }));
   expect(items()[0]).toBe(head);
+});
+
+test('any order comes back from the database and from data.json as it was, its prices written as decimals', async () => {
+  const record = {
+    id: 'a',
+    createdAt: '2027-03-10T12:00:00Z',
+    deviceName: 'iPad',
+    itemCount: 0,
+    sizeBytes: 0,
+    schemaVersion: 2,
+  };
+  await fc.assert(
+    fc.asyncProperty(anyCollection, async ({ items, orders }) => {
+      const device = await openDevice();
+      await device.journal.write({ items: byId(items), orders: byId(orders) });
+      await device.restart();
+      const { snapshot } = device.journal;
+      expect(new Set(snapshot.orders)).toEqual(new Set(orders));
+      const contents = {
+        record,
+        settings: snapshot.settings,
+        collection: snapshot,
+        photos: [],
+        lineages: new Map(),
+      };
+      const text = new TextDecoder().decode(await writeData(contents));
+      expect(orders.map(({ id }) => readData(text).read(id))).toEqual(orders);
+      expect(text).not.toMatch(/"price":\d/);
+    }),
+    { seed: 3, numRuns: 15 },
+  );
 });

@@ -44,7 +44,7 @@ function Sum({ figures, lines }: { figures: Figures; lines: (typeof LINES)[numbe
   const styles = useStyles();
   const money = useMoney();
   const known = (sign: string, name: keyof Figures) => (
-    <Row spread wrap style={styles.known}>
+    <Row spread wrap style={[styles.known, name === 'spent' && styles.result]}>
       <Text variant="small" tone="muted">
         {FIGURE_LABELS[name]()}
       </Text>
@@ -106,6 +106,7 @@ const useStyles = makeStyles((palette) => ({
   // A long amount takes a line of its own rather than breaking in two.
   half: { minWidth: '47%' },
   lines: { marginBottom: -space.s, borderTopWidth: 1, borderColor: palette.line },
+  result: { borderTopWidth: 1, borderColor: palette.line, paddingTop: space.s },
   sum: { paddingVertical: space.s },
   // Its amount ends where those before a chevron do.
   known: { paddingVertical: space.xs, paddingRight: 16 + space.xs },

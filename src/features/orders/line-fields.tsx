@@ -13,12 +13,13 @@ import { newItem } from '@/domain/records';
 import type { Cents } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { IconButton } from '@/ui/button';
-import { Chip } from '@/ui/chips';
+import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 
 interface Props {
   place: number;
@@ -42,43 +43,47 @@ export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | 
     : snapshot.item(line.id);
   const placeholder = usualName(orderName, category);
   const name = isNew ? line.name || placeholder || t`New item` : item ? item.name : t`A deleted item`;
-  const price = (
-    <View style={styles.price}>
-      <FormField {...field('price')} placeholder={t`Optional`} onChange={onPrice} />
-    </View>
-  );
+  const picture = <View style={styles.picture}>{item ? <Cover of={item} /> : null}</View>;
   return (
-    <Column gap="xs" role="group" aria-label={name} style={styles.line}>
-      <Row>
-        <View style={styles.picture}>{item ? <Cover of={item} /> : null}</View>
-        <Row grow>
-          {isNew ? (
-            category ? (
-              <Chip
-                label={CATEGORY_LABELS[category]()}
-                accessibilityHint={t`Shows its category and photos`}
-                aria-expanded={isOpen}
-                icon={isOpen ? ChevronUp : ChevronDown}
-                onPress={() => setOpen(!isOpen)}
-              />
-            ) : (
-              <Text variant="strong">{t`New item`}</Text>
-            )
-          ) : (
-            <Text variant="strong" numberOfLines={2} style={styles.shrink}>
-              {name}
-            </Text>
-          )}
-        </Row>
-        {onRemove && <IconButton icon={X} label={t`Remove ${name} from the order`} onPress={onRemove} />}
-      </Row>
-      <Row wrap style={styles.inputs}>
-        {isNew && (
-          <View style={styles.name}>
-            <FormField {...field('name')} placeholder={placeholder} autoFocus={!category} />
-          </View>
+    <Column role="group" aria-label={name} style={isNew && isOpen && styles.open}>
+      <Row wrap gap="xs" style={styles.line}>
+        {isNew ? (
+          <Touchable
+            aria-label={t`Category and photos of ${name}`}
+            aria-expanded={isOpen}
+            style={styles.end}
+            onPress={() => setOpen(!isOpen)}
+          >
+            {picture}
+            <View style={styles.mark}>
+              <Icon glyph={isOpen ? ChevronUp : ChevronDown} size={14} />
+            </View>
+          </Touchable>
+        ) : (
+          <View style={styles.end}>{picture}</View>
         )}
-        {price}
+        <View style={styles.name}>
+          {isNew ? (
+            <FormField
+              {...field('name')}
+              label={category ? CATEGORY_LABELS[category]() : undefined}
+              placeholder={placeholder}
+              autoFocus={!category}
+            />
+          ) : (
+            <View style={styles.beside}>
+              <Text variant="strong" numberOfLines={2}>
+                {name}
+              </Text>
+            </View>
+          )}
+        </View>
+        <View style={styles.price}>
+          <FormField {...field('price')} placeholder="" onChange={onPrice} />
+        </View>
+        <View style={[styles.end, styles.last]}>
+          {onRemove && <IconButton icon={X} label={t`Remove ${name} from the order`} onPress={onRemove} />}
+        </View>
       </Row>
       {isNew && isOpen && (
         <>
@@ -97,17 +102,35 @@ export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | 
   );
 }
 
+// What has no label of its own stands level with the inputs, under theirs.
+const underLabel = {
+  marginTop: textWidth(20) + space.xs,
+  minHeight: TARGET,
+  justifyContent: 'center',
+} as const;
+
 const useStyles = makeStyles((palette) => ({
-  line: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: palette.line },
+  open: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: palette.line },
+  line: { alignItems: 'flex-start' },
+  beside: underLabel,
+  end: { ...underLabel, width: TARGET, borderRadius: radius.s },
+  last: { marginRight: -space.m },
   picture: {
-    width: 33,
-    height: 44,
+    width: 36,
+    height: TARGET,
     borderRadius: radius.s,
     overflow: 'hidden',
     backgroundColor: palette.tints.neutral.ground,
   },
-  shrink: { flexShrink: 1 },
-  inputs: { alignItems: 'flex-start' },
-  name: { flexGrow: 2, flexShrink: 1, flexBasis: textWidth(148) },
-  price: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(88) },
+  mark: {
+    position: 'absolute',
+    right: 2,
+    bottom: -2,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.card,
+  },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(104) },
+  price: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(64) },
 }));

@@ -46,7 +46,7 @@ function LineRow({ share, canArrive }: { share: OrderShare; canArrive: boolean }
     <ItemRow
       item={item}
       detail={[cost, day && t`Arrived ${day}`, item.sale && t`Sold`].filter(Boolean).join(' · ')}
-      action={canArrive && <ArrivedButton bill={bill} only={item} kind="plain" />}
+      action={canArrive && <ArrivedButton bill={bill} only={item} kind="outline" />}
     />
   );
 }
