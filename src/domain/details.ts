@@ -26,8 +26,9 @@ export const isSculpted = (category: Category): boolean => PARTICULAR[category].
 
 export const DETAIL_KEYS = Object.keys(DETAILS_FIELDS) as DetailKey[];
 
-export const suitsCategory = (key: DetailKey, category: Category): boolean =>
-  FOR_ALL.includes(key) || PARTICULAR[category].includes(key);
+/** A new item's form has no category until one is chosen. */
+export const suitsCategory = (key: DetailKey, category: Category | ''): boolean =>
+  FOR_ALL.includes(key) || (category !== '' && PARTICULAR[category].includes(key));
 
 export const filledDetails = (details: Details | null): DetailKey[] =>
   details ? DETAIL_KEYS.filter((key) => details[key] !== DETAILS_FIELDS[key].blank) : [];

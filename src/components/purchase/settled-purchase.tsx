@@ -10,8 +10,12 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
+import { useRoom } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+
+const ROOM_FOR_STORE = 390;
 
 /** Paid and delivered, with nothing left to do. */
 export const isSettled = ({ purchase }: Bill): boolean =>
@@ -26,19 +30,20 @@ export function SettledPurchase({ bill, children }: { bill: Bill; children: Reac
   const [isOpen, setOpen] = useState(false);
   // An undo or a sync may unsettle it, and what is owed is never folded away.
   if (!isOpen && !isSettled(bill)) setOpen(true);
+  const hasRoom = useRoom() >= ROOM_FOR_STORE;
   const spent = spentOn(bill);
   const title = MODULE_LABELS.purchase();
   const summary = [
     spent !== null && money(spent),
     PAYMENT_STATUS_LABELS[paymentStatusOf(bill.purchase)](),
-    bill.purchase.store,
+    hasRoom && bill.purchase.store,
   ];
   return (
     <Card tight style={styles.card}>
       <Column gap="xs" role="group" aria-label={title}>
         <Touchable aria-expanded={isOpen} style={styles.line} onPress={() => setOpen(!isOpen)}>
           <Text variant="heading">{title}</Text>
-          <Text variant="small" tone="muted" numberOfLines={1} style={styles.summary}>
+          <Text variant="small" tone="muted" style={styles.summary}>
             {!isOpen && summary.filter(Boolean).join(' · ')}
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} tone="muted" size={18} />
@@ -53,11 +58,13 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.xs },
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.s,
     minHeight: TARGET,
     borderRadius: radius.s,
   },
-  summary: { flex: 1, textAlign: 'right' },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(104), textAlign: 'right' },
   whole: { paddingBottom: space.m },
 });
