@@ -208,6 +208,16 @@ test('a wig with a photo, price, size and doll takes 10 taps', async ({ page }) 
   for (const fact of [/\$38\.00/, '7-8 in', 'Luna', 'Owned'])
     await expect(text(page, fact).first()).toBeVisible();
   await expect(page.getByRole('main').locator('img').first()).toBeVisible();
+
+  await goBack(page);
+  await addItem(page, 'Third wig', 'Wig', async () => {
+    for (const name of ['Wig size: 7-8 in', 'For Luna']) {
+      await checkbox(page, name).check();
+      await checkbox(page, name).uncheck();
+    }
+    await expect(field(page, 'Wig size')).toHaveCount(0);
+  });
+  await expect(text(page, /7-8|Luna/)).toHaveCount(0);
 });
 
 test.describe('in Japanese on a small phone', () => {

@@ -97,7 +97,7 @@ test('a double tap on Save makes one item, and tags are suggested from earlier o
   await expect(itemLinks(page)).toHaveCount(2);
 });
 
-test('a full disk is told, and keeps the form', async ({ page, context, baseURL }) => {
+test('a full disk is told until there is room, and keeps the form', async ({ page, context, baseURL }) => {
   await page.goto('/item/new?category=head');
   await expect(field(page, 'Name')).toBeVisible();
   const browser = await context.newCDPSession(page);
@@ -109,6 +109,9 @@ test('a full disk is told, and keeps the form', async ({ page, context, baseURL 
   await button(page, 'Save').click();
   await expect(page.getByText(/^Nothing was saved: this device seems to be out of storage/)).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Head');
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL! });
+  await save(page, 'Head');
+  await expect(page.getByText(/^Nothing was saved/)).toHaveCount(0);
 });
 
 test('a deleted item can be undone, restored, and removed for good', async ({ page }) => {
