@@ -162,6 +162,14 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await peek('character picker', button(page, 'Link a character'));
   },
 
+  async 'what was used last'({ page, stop }) {
+    await openSample(page);
+    await button(page, 'Add item').first().press('Enter');
+    await page.getByRole('radio', { name: 'Wig' }).press('Space');
+    await page.getByRole('checkbox', { name: /^Wig size/ }).press('Space');
+    await stop('editor with offers');
+  },
+
   async 'characters, waiting and finance'({ page, peek, enter, tab }) {
     await openSample(page);
     await tab('OC Album');
