@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { strToU8, zipSync } from 'fflate';
-import { previewImport, type Choices } from '@/spreadsheet/import/preview';
+import { collectionOf, mapKinds, type Collection } from '@/domain/collection';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { Journal } from '@/journal/journal';
+import { indexed, snapshotOf } from '@/journal/snapshot';
+import { NO_CHOICES, type Choices, type Destination } from '@/spreadsheet/import/choices';
+import { previewImport } from '@/spreadsheet/import/preview';
+import { importPreview } from '@/spreadsheet/import/write';
 import { openSource, type Source } from '@/spreadsheet/read/source';
 
 export const TODAY = '2027-03-10';
@@ -9,22 +15,43 @@ export const sample = (name: string) => readFileSync(`${__dirname}/../src/spread
 
 export function open(content: string | Uint8Array, name = 'list.csv') {
   const bytes = new Uint8Array(typeof content === 'string' ? strToU8(content) : content);
-  return openSource({ name, size: bytes.length, read: async () => bytes });
+  return openSource({ name, size: bytes.length, read: async (at, length) => bytes.slice(at, at + length) });
 }
 
-type Options = Partial<Choices & Parameters<typeof previewImport>[2]>;
+export function snapshotWith(records: Partial<Collection>, currency = 'USD') {
+  const all = collectionOf((name) => records[name] ?? []);
+  const settings = { ...DEFAULT_SETTINGS, currency };
+  return snapshotOf({ isWhole: true, records: mapKinds((name) => indexed(all[name])), settings, device: {} });
+}
 
-export function previewOf(
-  { tables, refusal }: Source,
-  { answers = {}, targets = {}, ...journal }: Options = {},
-) {
+type Options = Partial<Choices & Destination>;
+
+/** With the new items at hand, and the ids of the questions that are still open. */
+export function previewOf({ tables, refusal }: Source, options: Options = {}) {
   if (refusal) throw new Error(refusal);
-  const empty = { items: [], characters: [], currency: 'USD', today: TODAY };
-  return previewImport(tables[0]!, { answers, targets }, { ...empty, ...journal });
+  const given = {
+    ...NO_CHOICES,
+    items: [],
+    characters: [],
+    orders: [],
+    currency: 'USD',
+    today: TODAY,
+    ...options,
+  };
+  const result = previewImport(tables, given, given);
+  const asked = result.questions.filter(({ answer }) => !answer).map(({ id }) => id);
+  return { ...result, asked, items: result.added.map(({ item }) => item) };
 }
+
+export type Previewed = ReturnType<typeof previewOf>;
 
 export const preview = async (content: string | Uint8Array, options?: Options) =>
   previewOf(await open(content), options);
+
+export async function importInto(journal: Journal, content: string | Uint8Array, options?: Options) {
+  const result = await preview(content, { ...journal.snapshot, ...options });
+  return { ...result, ...(await importPreview(journal, result, { name: 'list.csv', choices: NO_CHOICES })) };
+}
 
 type Written = string | number | Date | { amount: number; format: string } | { error: string };
 

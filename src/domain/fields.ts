@@ -60,7 +60,10 @@ export const ITEM_FIELDS: Fields<ItemCore> = {
     object({ itemId: kind.idSchema, fits: boolean().defined() }),
     'itemId',
   ),
-  importKey: { ...kind.line(() => t`Spreadsheet row`), reconcile: (here, there) => here || there },
+  importKey: {
+    ...kind.line(() => t`Spreadsheet row`),
+    reconcile: (here, there) => (here > there ? here : there),
+  },
   ...TIMESTAMPS,
   deletedAt: kind.optionalInstant(() => t`Deleted`),
 };
@@ -101,6 +104,7 @@ export const ORDER_FIELDS: Fields<Omit<Order, 'instalments'>> = {
         test: (lines?: OrderLine[]) => new Set(lines?.map((line) => line?.itemId)).size === lines?.length,
       }),
   },
+  importKey: ITEM_FIELDS.importKey,
   ...TIMESTAMPS,
 };
 

@@ -87,6 +87,8 @@ export interface Order extends Purchase {
   /** Empty where it goes by its items' names. */
   name: string;
   lines: OrderLine[];
+  /** As an item's. */
+  importKey: string;
   createdAt: Instant;
   updatedAt: Instant;
 }
@@ -175,7 +177,7 @@ export interface ItemCore {
   notes: string;
   ocIds: Id[];
   fitMarks: FitMark[];
-  /** Names the spreadsheet row that the item came from, so that importing it again adds nothing. */
+  /** What its spreadsheet row said, in short, so that importing again knows the row and what has changed in it. */
   importKey: string;
   createdAt: Instant;
   updatedAt: Instant;

@@ -1,11 +1,17 @@
 import { t } from '@lingui/core/macro';
 import type { Field } from '@/domain/field-kinds';
 import * as fields from '@/domain/fields';
-import { INSTALMENT_KIND_LABELS, MODULE_LABELS } from '@/domain/labels';
+import { INSTALMENT_KIND_LABELS, MODULE_LABELS, ORDER_LABEL } from '@/domain/labels';
 import { PURCHASE } from '@/domain/modules';
 import { shapeAt } from '@/domain/upgrades';
 import { HEADERS, type ColumnKey } from './words/headers';
-import { CATEGORY_WORDS, CREATION_WORDS, PAYMENT_WORDS, STANDING_WORDS } from './words/values';
+import {
+  CATEGORY_WORDS,
+  CREATION_WORDS,
+  PAYMENT_KIND_WORDS,
+  PAYMENT_WORDS,
+  STANDING_WORDS,
+} from './words/values';
 import type { Vocabulary } from './words/vocabulary';
 
 /** What a column can mean. A key such as `sale.price` is that field of that module, or of that kind of payment. */
@@ -13,14 +19,20 @@ export type Column = Pick<Field, 'kind' | 'label'> & { words?: Vocabulary<string
 
 const MODULE_FIELDS: Record<string, Record<string, Field>> = {
   // With the fields that version 1 exported.
-  purchase: shapeAt(PURCHASE, 1).fields,
+  purchase: { ...shapeAt(PURCHASE, 1).fields, ...PURCHASE.fields },
   details: fields.DETAILS_FIELDS,
   makeup: fields.MAKEUP_FIELDS,
   sale: fields.SALE_FIELDS,
   creation: fields.CREATION_FIELDS,
+  line: fields.ORDER_LINE_FIELDS,
   wish: fields.WISH_FIELDS,
 };
-const GROUP_LABELS: Record<string, () => string> = { ...MODULE_LABELS, ...INSTALMENT_KIND_LABELS };
+const GROUP_LABELS: Record<string, () => string> = {
+  ...MODULE_LABELS,
+  ...INSTALMENT_KIND_LABELS,
+  payment: () => t`Numbered payment`,
+  line: ORDER_LABEL,
+};
 
 const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
   name: fields.ITEM_FIELDS.name,
@@ -38,8 +50,11 @@ const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
   owed: { kind: 'amount', label: () => t`Still owed` },
   paidAt: fields.INSTALMENT_FIELDS.paidAt,
   morePayments: { kind: 'notes', label: () => t`More payments` },
+  orderShare: { kind: 'amount', label: () => t`Share of orders` },
+  orderId: { kind: 'line', label: () => t`Journal order id` },
   journalId: { kind: 'line', label: () => t`Journal id` },
   'purchase.manualStatus': { words: PAYMENT_WORDS },
+  'payment.kind': { words: PAYMENT_KIND_WORDS },
   'creation.type': { words: CREATION_WORDS },
   'sale.soldAt': { kind: 'pastDay' },
 };
@@ -57,5 +72,9 @@ export const COLUMNS = Object.fromEntries(HEADERS.meanings.map((key) => [key, de
   ColumnKey,
   Column
 >;
+
+/** Only the journal's own exports have these, so they are matched by their exact header and never offered. */
+export const isOfExports = (key: ColumnKey): boolean =>
+  /Id$|^line\.|^orderShare|^morePayments|BeforeCancelling|earlierRefund/.test(key);
 
 export const isDayColumn = (key: ColumnKey): boolean => ['day', 'pastDay'].includes(COLUMNS[key].kind);

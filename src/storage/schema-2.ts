@@ -41,7 +41,7 @@ export const SCHEMA_2: string[] = [
     'itemId',
   ),
   `create table orders (
-    id text primary key, ${['name', 'createdAt', 'updatedAt'].map(text)}, ${json('lines')}, ${PURCHASE_COLUMNS}
+    id text primary key, ${['name', 'importKey', 'createdAt', 'updatedAt'].map(text)}, ${json('lines')}, ${PURCHASE_COLUMNS}
   ) strict`,
   ...rebuild(
     'instalments',

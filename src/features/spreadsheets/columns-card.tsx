@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { SearchSheet } from '@/components/search-sheet';
 import { fold } from '@/domain/text';
-import { COLUMNS } from '@/spreadsheet/columns';
-import type { SheetColumn, Target } from '@/spreadsheet/import/layout';
-import { columnTitle } from '@/spreadsheet/import/row';
+import { COLUMNS, isOfExports } from '@/spreadsheet/columns';
+import { columnTitle, type SheetColumn, type Target } from '@/spreadsheet/layout/match-columns';
 import { HEADERS } from '@/spreadsheet/words/headers';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -12,7 +11,9 @@ import { Text } from '@/ui/text';
 import { RadioRow } from '@/ui/toggles';
 import { Capped } from './capped';
 
-const TARGETS = (['toNotes', 'drop', ...HEADERS.meanings] as const).map((id) => ({ id }));
+const TARGETS = (['toNotes', 'drop', ...HEADERS.meanings.filter((key) => !isOfExports(key))] as const).map(
+  (id) => ({ id }),
+);
 
 const labelOf = (target: Target): string =>
   target === 'toNotes' ? t`Keep in the notes` : target === 'drop' ? t`Leave out` : COLUMNS[target].label();
@@ -20,19 +21,20 @@ const textOf = ({ id }: { id: Target }) => fold(labelOf(id));
 
 interface Props {
   columns: readonly SheetColumn[];
-  onMatch: (index: number, target: Target) => void;
+  onMatch: (id: string, target: Target) => void;
 }
 
-export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
+export function ColumnsCard({ columns, onMatch }: Props): ReactElement | null {
   const [changing, setChanging] = useState<SheetColumn | null>(null);
+  if (columns.length === 0) return null;
   return (
     <Card tight title={t`Columns`}>
-      <Capped entries={columns} first={20}>
+      <Capped entries={columns.filter(({ examples }) => examples.length > 0)} first={20}>
         {(column) => (
           <ListRow
             title={`${columnTitle(column)} → ${labelOf(column.target)}`}
             tone={column.target === 'drop' ? 'muted' : 'text'}
-            detail={String(column.examples[0]).slice(0, 60)}
+            detail={column.examples[0]?.text.slice(0, 60)}
             onPress={() => setChanging(column)}
           />
         )}
@@ -43,7 +45,10 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
           title={columnTitle(changing)}
           header={
             <Text variant="small" tone="muted" numberOfLines={2}>
-              {changing.examples.slice(0, 3).join(' · ')}
+              {changing.examples
+                .slice(0, 3)
+                .map(({ text }) => text)
+                .join(' · ')}
             </Text>
           }
           entries={TARGETS}
@@ -53,7 +58,7 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement {
               label={labelOf(id)}
               checked={id === changing.target}
               onPress={() => {
-                onMatch(changing.index, id);
+                onMatch(changing.id, id);
                 setChanging(null);
               }}
             />

@@ -11,6 +11,7 @@ import { saveFile } from '@/platform/files';
 import { printPage } from '@/platform/print';
 import { writeCsv } from '@/spreadsheet/export/csv';
 import { isStillOwned, writeInventory } from '@/spreadsheet/export/inventory';
+import { writeXlsx, XLSX_TYPE } from '@/spreadsheet/export/xlsx';
 import { useShownItems } from '@/state/gallery';
 import { useServices } from '@/state/services';
 import { useCurrency, useSnapshot } from '@/state/snapshot';
@@ -26,23 +27,34 @@ import { SwitchRow } from '@/ui/toggles';
 
 const countOf = ({ length }: readonly Item[]) => plural(length, { one: '# item', other: '# items' });
 
+const FORMATS = { xlsx: { type: XLSX_TYPE, write: writeXlsx }, csv: { type: 'text/csv', write: writeCsv } };
+
 function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
   const snapshot = useSnapshot();
   const today = useToday();
+  const [format, setFormat] = useState<keyof typeof FORMATS>('csv');
   const [isBusy, setBusy] = useState(false);
 
   async function save() {
+    const { type, write } = FORMATS[format];
     setBusy(true);
-    const name = `doll-journal-${today}.csv`;
-    await attempt(
-      breathe().then(() => saveFile({ name, type: 'text/csv', content: writeCsv(items, snapshot) })),
-    );
+    const name = `doll-journal-${today}.${format}`;
+    await attempt(breathe().then(() => saveFile({ name, type, content: write(items, snapshot) })));
     setBusy(false);
   }
 
   return (
     <Card title={t`Spreadsheet`} aside={<Text tone="muted">{countOf(items)}</Text>}>
-      <Text tone="muted">{t`A CSV file for Excel, Numbers or LibreOffice, which can be imported again. It has no photos: only a backup is a complete copy.`}</Text>
+      <Text tone="muted">{t`For Excel, Numbers or LibreOffice, and it can be imported again. It has no photos: only a backup is a complete copy.`}</Text>
+      <ChoiceChips
+        label={t`Format`}
+        options={[
+          { value: 'csv', label: t`CSV, one table` },
+          { value: 'xlsx', label: t`XLSX, with tabs` },
+        ]}
+        value={format}
+        onChange={setFormat}
+      />
       <Button kind="primary" icon={FileDown} label={t`Export spreadsheet`} busy={isBusy} onPress={save} />
     </Card>
   );

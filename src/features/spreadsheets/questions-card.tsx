@@ -53,7 +53,8 @@ interface Props {
   onAnswer: (id: string, answer: string) => void;
 }
 
-export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactElement {
+export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactElement | null {
+  if (questions.length === 0) return null;
   const open = questions.filter(({ answer }) => !answer).length;
   return (
     <Card

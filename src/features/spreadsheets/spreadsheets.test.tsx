@@ -3,9 +3,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { importPreview } from '@/spreadsheet/import/preview';
 import { press, startApp } from '@test/render-app';
-import { preview, sample } from '@test/spreadsheets';
+import { importInto, sample } from '@test/spreadsheets';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -29,7 +28,7 @@ async function sharedBy(button: string) {
 }
 
 test('a picked file is imported once its question is answered', async () => {
-  const file = new File(Paths.cache, 'picked');
+  const file = new File(Paths.cache, 'list');
   file.create();
   file.write(new Uint8Array(sample('unclear-dates.tsv')));
   jest
@@ -46,7 +45,7 @@ test('a picked file is imported once its question is answered', async () => {
 
 test('the spreadsheet and the inventory go to the share sheet', async () => {
   const journal = await startApp('/export');
-  await act(async () => void (await importPreview(journal, await preview(sample('plain.csv')))));
+  await act(async () => void (await importInto(journal, sample('plain.csv'))));
   expect(await sharedBy('Export spreadsheet')).toEqual({
     uri: expect.stringMatching(/\.csv$/),
     content: expect.stringContaining('Chloé wig'),

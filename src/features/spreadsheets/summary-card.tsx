@@ -1,32 +1,39 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
-import { offerUndo } from '@/components/outcomes';
-import { totalsOf } from '@/domain/finance/figures';
+import { useMemo, type ReactElement } from 'react';
+import { announceUndo, attempt } from '@/components/outcomes';
+import { billsOf, totalsOf } from '@/domain/finance/figures';
 import { sumOf } from '@/domain/money';
-import { isFee } from '@/domain/payments/instalments';
-import type { Item } from '@/domain/types';
-import { importPreview, type Preview } from '@/spreadsheet/import/preview';
+import { isStopped } from '@/domain/payments/bill';
+import { addedBy } from '@/domain/payments/instalments';
+import type { Choices } from '@/spreadsheet/import/choices';
+import { entriesToWrite, type Preview } from '@/spreadsheet/import/preview';
+import type { Problem } from '@/spreadsheet/import/row';
+import { importPreview } from '@/spreadsheet/import/write';
 import { useJournal } from '@/state/services';
 import { useMoney } from '@/state/snapshot';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
+import { SwitchRow } from '@/ui/toggles';
+import { placeText } from './row-lists';
+import { TaskProgress } from './task-progress';
+import { useTask } from './use-task';
 
-const feesOnTop = ({ purchase }: Item) =>
-  sumOf(purchase?.instalments ?? [], ({ kind, addedToTotal, amount }) =>
-    isFee(kind) && addedToTotal ? amount : 0,
-  );
-
-function Figures({ items, problems }: Pick<Preview, 'items' | 'problems'>): ReactElement {
+function Figures({ preview }: { preview: Preview }): ReactElement {
   const money = useMoney();
+  const items = useMemo(() => preview.added.map(({ item }) => item), [preview]);
+  const orders = preview.orders.filter(({ before }) => !before).length;
+  const photos = sumOf(preview.added, ({ pictures }) => pictures.length);
+  const problems = preview.problems.filter(({ kind }) => kind !== 'rounded');
   const totals = useMemo(() => totalsOf(items), [items]);
   const wishes = items.filter(({ wish }) => wish).length;
   const added =
-    sumOf(items, (item) => feesOnTop(item) + sumOf(item.makeup, ({ fee }) => fee)) + totals.materials;
+    sumOf(billsOf(items), (bill) => (isStopped(bill) ? 0 : addedBy(bill.purchase.instalments))) +
+    sumOf(items, (item) => sumOf(item.makeup, ({ fee }) => fee)) +
+    totals.materials;
   const [prices, extras, owed] = [money(totals.spent - added), money(added), money(totals.outstanding)];
   return (
     <>
@@ -43,6 +50,8 @@ function Figures({ items, problems }: Pick<Preview, 'items' | 'problems'>): Reac
       <Row wrap gap="xs">
         <Badge tint="green" label={plural(items.length - wishes, { one: '# item', other: '# items' })} />
         {wishes > 0 && <Badge tint="violet" label={plural(wishes, { one: '# wish', other: '# wishes' })} />}
+        {orders > 0 && <Badge tint="neutral" label={plural(orders, { one: '# order', other: '# orders' })} />}
+        {photos > 0 && <Badge tint="blue" label={plural(photos, { one: '# photo', other: '# photos' })} />}
         {totals.outstanding > 0 && <Badge tint="amber" label={t`${owed} to pay`} />}
         {totals.unknownCosts > 0 && (
           <Badge
@@ -58,45 +67,110 @@ function Figures({ items, problems }: Pick<Preview, 'items' | 'problems'>): Reac
   );
 }
 
-export function SummaryCard({ preview }: { preview: Preview }): ReactElement {
+function Rounding({ problems }: { problems: readonly Problem[] }): ReactElement | null {
+  const rounded = problems.filter(({ kind }) => kind === 'rounded');
+  if (rounded.length === 0) return null;
+  const place = placeText(rounded[0]!);
+  return (
+    <Text variant="small" tone="muted">
+      {plural(rounded.length, {
+        one: `One amount has more decimals than it can keep or shows, and is rounded (${place}).`,
+        other: `# amounts have more decimals than they can keep or show, and are rounded (first: ${place}).`,
+      })}
+    </Text>
+  );
+}
+
+function wordsFor(count: number, updates: number): { action: string; done: string } {
+  if (updates === 0)
+    return {
+      action: plural(count, { one: 'Import # item', other: 'Import # items' }),
+      done: plural(count, { one: '# item imported', other: '# items imported' }),
+    };
+  if (count > 0)
+    return {
+      action: t`Import ${count} and update ${updates}`,
+      done: t`${count} imported, ${updates} updated`,
+    };
+  return {
+    action: plural(updates, { one: 'Update # item', other: 'Update # items' }),
+    done: plural(updates, { one: '# item updated', other: '# items updated' }),
+  };
+}
+
+interface Props {
+  name: string;
+  preview: Preview;
+  choices: Choices;
+  onHiddenRows: (areImported: boolean) => void;
+}
+
+export function SummaryCard({ name, preview, choices, onHiddenRows }: Props): ReactElement {
   const journal = useJournal();
-  const [progress, setProgress] = useState<number | null>(null);
-  const { items, problems, questions, known } = preview;
-  const count = items.length;
+  const task = useTask();
+  const { added, unchanged, questions, hiddenRows } = preview;
+  const entries = entriesToWrite(preview);
+  const changed = [...preview.changed, ...preview.orders.filter(({ before }) => before)];
+  const updates = changed.filter(({ isChosen }) => isChosen).length;
+  const { action, done } = wordsFor(added.length, updates);
   const isOpen = questions.some(({ answer }) => !answer);
 
   async function run() {
-    setProgress(0);
-    const message = plural(count, { one: '# item imported', other: '# items imported' });
-    const write = importPreview(journal, preview, (fraction) => setProgress(Math.floor(fraction * 20) / 20));
-    if (await offerUndo(message, write)) router.dismissTo('/');
-    else setProgress(null);
+    const imported = await task.run((watch) => importPreview(journal, preview, { ...watch, name, choices }));
+    if (!imported) return;
+    const lacking = imported.withoutPicture.length;
+    const remark = plural(lacking, {
+      one: 'A picture of # item could not be read.',
+      other: 'Pictures of # items could not be read.',
+    });
+    announceUndo(lacking > 0 ? `${done} · ${remark}` : done, imported.undo);
+    router.dismissTo('/');
   }
 
   return (
-    <Card title={count === 0 ? t`Nothing to import` : undefined}>
-      {count > 0 && <Figures items={items} problems={problems} />}
-      {known > 0 && (
+    <Card title={added.length + changed.length === 0 ? t`Nothing to import` : undefined}>
+      {added.length > 0 && <Figures preview={preview} />}
+      {changed.length > 0 && (
+        <Text>
+          {plural(changed.length, {
+            one: '# row differs from its item. See below.',
+            other: '# rows differ from their items. See below.',
+          })}
+        </Text>
+      )}
+      {unchanged.length > 0 && (
         <Text tone="muted">
-          {plural(known, {
+          {plural(unchanged.length, {
             one: '# row is in your journal already, and is not added again.',
             other: '# rows are in your journal already, and are not added again.',
           })}
         </Text>
       )}
-      {count + known === 0 && (
+      {added.length + changed.length + unchanged.length === 0 && (
         <Text tone="muted">{t`No row names an item. Check below which column holds the names.`}</Text>
       )}
-      {progress !== null && <ProgressBar label={t`Importing`} fraction={progress} />}
-      {count > 0 && (
-        <Button
-          kind="primary"
-          label={plural(count, { one: 'Import # item', other: 'Import # items' })}
-          disabled={isOpen}
-          busy={progress !== null}
-          onPress={run}
+      <Rounding problems={preview.problems} />
+      {hiddenRows > 0 && (
+        <SwitchRow
+          label={plural(hiddenRows, { one: 'Include # hidden row', other: 'Include # hidden rows' })}
+          value={choices.withHiddenRows}
+          onChange={onHiddenRows}
         />
       )}
+      {added.length + updates > 0 && (
+        <Button
+          kind="primary"
+          label={action}
+          disabled={isOpen}
+          busy={task.progress !== null}
+          onPress={() => attempt(run())}
+        />
+      )}
+      <TaskProgress
+        label={t`Importing`}
+        task={task}
+        canCancel={entries.some(({ pictures }) => pictures.length > 0)}
+      />
       {isOpen && (
         <Text variant="small" tone="muted">{t`Answer the questions above first. The total may change.`}</Text>
       )}

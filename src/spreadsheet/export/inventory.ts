@@ -12,6 +12,8 @@ import { shelfOf } from '@/domain/shelves';
 import { compareText, distinct } from '@/domain/text';
 import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
 
+import { escapeMarkup } from './markup';
+
 const MAX_INVENTORY = 5000;
 
 export interface InventoryOptions {
@@ -35,8 +37,6 @@ small { display: block; font-size: 8.5pt }
 img { display: block; width: 22mm; height: 22mm; object-fit: cover; border-radius: 2mm }
 .amount { width: 33mm; padding-left: 3mm; text-align: right; font-variant-numeric: tabular-nums }
 .sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
-
-const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** What is in the collector's hands, or at an artist's: not sold, wished for or still on order. */
 export const isStillOwned = (item: Item): boolean =>
@@ -75,11 +75,11 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
 
   const money = (amount: Cents | null) => (amount === null ? '–' : formatAmount(amount, currency));
   const priceCells = (tag: string, ...texts: string[]) =>
-    showPrices ? texts.map((text) => `<${tag} class="amount">${escape(text)}</${tag}>`).join('') : '';
+    showPrices ? texts.map((text) => `<${tag} class="amount">${escapeMarkup(text)}</${tag}>`).join('') : '';
   function sumRow(style: string, label: string, summed: Item[]): string {
     const sums = [paidFor, valueOf].map((of) => money(knownSumOf(summed, of)));
     return showPrices
-      ? `<tr class="${style}"><td></td><td>${escape(label)}</td>${priceCells('td', ...sums)}</tr>`
+      ? `<tr class="${style}"><td></td><td>${escapeMarkup(label)}</td>${priceCells('td', ...sums)}</tr>`
       : '';
   }
 
@@ -87,12 +87,12 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
   for (const category of CATEGORIES) {
     const group = items.filter((item) => item.category === category);
     if (group.length === 0) continue;
-    const heading = escape(`${CATEGORY_GROUP_LABELS[category]()} · ${group.length}`);
+    const heading = escapeMarkup(`${CATEGORY_GROUP_LABELS[category]()} · ${group.length}`);
     rows.push(`<tr class="heading"><td colspan="${showPrices ? 4 : 2}"><h2>${heading}</h2></td></tr>`);
     for (const item of group) {
       const photo = item.photoIds[0] && (await embedThumbnail(item.photoIds[0]));
-      const picture = photo ? `<img alt="" src="${escape(photo)}">` : '';
-      const words = `<b>${escape(item.name)}</b><small>${escape(factsOf(item, money))}</small>`;
+      const picture = photo ? `<img alt="" src="${escapeMarkup(photo)}">` : '';
+      const words = `<b>${escapeMarkup(item.name)}</b><small>${escapeMarkup(factsOf(item, money))}</small>`;
       rows.push(
         `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(paidFor(item)), money(valueOf(item)))}</tr>`,
       );
@@ -102,15 +102,15 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
   }
 
   const photoWidth = items.some(({ photoIds }) => photoIds.length > 0) ? 26 : 0;
-  const title = escape(t`Collection inventory`);
-  const summary = escape(
+  const title = escapeMarkup(t`Collection inventory`);
+  const summary = escapeMarkup(
     `${formatDay(today)} · ${plural(items.length, { one: '# item', other: '# items' })}`,
   );
-  const note = escape(
+  const note = escapeMarkup(
     t`The price paid includes shipping, makeup and materials. A dash is an amount that is not known, and adds nothing to the totals.`,
   );
-  return `<!doctype html><html lang="${escape(i18n.locale)}"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head>
+  return `<!doctype html><html lang="${escapeMarkup(i18n.locale)}"><head><meta charset="utf-8"><title>${title}</title><style>${STYLE}</style></head>
 <body><h1>${title}</h1><p>${summary}</p><table>
-<thead><tr><th style="width: ${photoWidth}mm"></th><th>${escape(t`Item`)}</th>${priceCells('th', t`Price paid`, t`Estimated value`)}</tr></thead>
+<thead><tr><th style="width: ${photoWidth}mm"></th><th>${escapeMarkup(t`Item`)}</th>${priceCells('th', t`Price paid`, t`Estimated value`)}</tr></thead>
 <tbody>${rows.join('\n')}${sumRow('sum total', t`Total`, items)}</tbody></table>${showPrices ? `<p>${note}</p>` : ''}</body></html>`;
 }

@@ -1,92 +1,156 @@
 import { UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
-import { onePerName } from '@/domain/memoize';
 import { countCharacters } from '@/domain/text';
 import type { Day } from '@/domain/types';
 import { COLUMNS, isDayColumn } from '../columns';
-import { readSheetAmount } from '../read/amounts';
-import { readDay, yearOfPartialDay } from '../read/days';
-import type { Cell, Line } from '../read/table';
+import { isPlaceholder, plainWordOf } from '../layout/contents';
+import { readShare, readSheetAmount } from '../read/amounts';
+import { readDay, readDayOfYear, yearOfPartialDay } from '../read/days';
+import type { Cell } from '../read/table';
 import type { ColumnKey } from '../words/headers';
-import { PLAIN_WORDS } from '../words/values';
-import type { SheetColumn } from './layout';
 import type { Interview } from './questions';
-import { dayOrderOf, loneMarkOf } from './spelling';
+import { dayOrderOf, loneMarkOf, yearOf } from './spelling';
 
 /** Null is "not known", and false is a plain "no", also in place of a date. */
 export type Value = string | number | boolean | null;
 
-export type Fault = 'amount' | 'day' | 'partialDay' | 'word' | 'tooLong';
+export type Fault = 'amount' | 'day' | 'partialDay' | 'word' | 'tooLong' | 'formula';
 
-/** Nothing where the cell only marks an empty place, as "-" and "0000-00-00" do. */
-export type Reading = { value: Value; fault?: Fault } | undefined;
+export interface Reading {
+  value: Value;
+  fault?: Fault;
+  isRounded?: boolean;
+  /** A part of the price, in place of an amount. */
+  share?: number;
+  /** The cell shows no year, and has the one that the collector chose. */
+  isYearless?: boolean;
+}
 
-export interface Sheet {
-  lines: readonly Line[];
-  columns: readonly SheetColumn[];
+/** Gives nothing where the cell only marks an empty place, as "-" and "0000-00-00" do. */
+export type CellReader = (cell: Cell) => Reading | undefined;
+
+/** What a column's spelling is decided from. */
+export interface ColumnContext {
+  header: string;
+  cells(): Cell[];
+  /** Of all the file's columns of amounts, or of days. */
+  cellsInFile(kind: 'amounts' | 'days'): Cell[];
   from1904: boolean | undefined;
+  /** In the journal's own export, "-" is a text like any other. */
+  isExport: boolean;
   today: Day;
   interview: Interview;
 }
 
-export const isPlaceholder = (cell: Cell): boolean =>
-  /^([-–—−ー/.]*|0+([-/.]0+){2}( 00:00:00)?)$/.test(String(cell));
-
-const fitsIn = (text: string, most: number) => text.length <= most || countCharacters(text) <= most;
-
-function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Fault): Reading {
-  const word = isPlaceholder(cell) ? 'nothing' : (PLAIN_WORDS.meaningOf(String(cell)) ?? '');
+function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Fault): Reading | undefined {
+  const word = isPlaceholder(cell) ? 'nothing' : (plainWordOf(cell) ?? '');
   if (word === 'nothing') return undefined;
   return word in values ? { value: values[word]! } : { value: null, fault };
 }
 
-/** Decides the column's spelling, and gives the reader of its cells. */
-export function readerOf(key: ColumnKey, index: number, sheet: Sheet): (cell: Cell) => Reading {
-  const { kind, words } = COLUMNS[key];
-  const { lines, columns, interview, from1904, today } = sheet;
-  const cellsAt = (at: number) => lines.map(({ cells }) => cells[at] ?? '').filter((cell) => cell !== '');
-  const cellsOfKind = (test: (other: ColumnKey) => boolean) => () =>
-    columns.flatMap((other) =>
-      other.target in COLUMNS && test(other.target as ColumnKey) ? cellsAt(other.index) : [],
-    );
+function amountReader({ header, cells, cellsInFile, interview }: ColumnContext): CellReader {
+  const loneMark = loneMarkOf(cells(), () => cellsInFile('amounts'), interview);
+  const isInPercent = /[%％]$|\([%％]\)/.test(header) && !/\d/.test(header);
+  return (cell) => {
+    const amount = readSheetAmount(cell, loneMark);
+    const share =
+      amount && isInPercent ? amount.cents / (amount.cents <= 100 ? 100 : 100_00) : readShare(cell);
+    if (share !== null) return { value: null, share };
+    return amount
+      ? { value: amount.cents, isRounded: amount.isRounded }
+      : inWords(cell, { unknown: null, free: 0 }, 'amount');
+  };
+}
 
-  if (kind === 'amount') {
-    const loneMark = loneMarkOf(
-      cellsAt(index),
-      cellsOfKind((other) => COLUMNS[other].kind === 'amount'),
-      interview,
-    );
-    return onePerName((cell: Cell) => {
-      const value = readSheetAmount(cell, loneMark);
-      return value === null ? inWords(cell, { unknown: null, free: 0 }, 'amount') : { value };
-    });
-  }
-  if (isDayColumn(key)) {
-    const order = dayOrderOf(cellsAt(index), cellsOfKind(isDayColumn), interview);
-    const said = kind === 'day' ? { unknown: null } : { yes: UNKNOWN_DAY, no: false, unknown: null };
-    return onePerName((cell: Cell): Reading => {
-      const value = readDay(cell, order, from1904);
-      if (value) return { value };
-      const year = yearOfPartialDay(cell);
-      if (!year) return inWords(cell, said, 'day');
-      return { value: kind === 'pastDay' && year <= today ? UNKNOWN_DAY : null, fault: 'partialDay' };
-    });
-  }
-  if (kind === 'flag') {
+function dayReader(
+  isPast: boolean,
+  { cells, cellsInFile, interview, from1904, today }: ColumnContext,
+): CellReader {
+  const order = dayOrderOf(cells(), () => cellsInFile('days'), interview);
+  const said = isPast ? { yes: UNKNOWN_DAY, no: false, unknown: null } : { unknown: null };
+  const withoutDay = (year: string): Reading => ({
+    value: isPast && year <= today ? UNKNOWN_DAY : null,
+    fault: 'partialDay',
+  });
+  return (cell) => {
+    const value = readDay(cell.text, order, from1904);
+    if (value) return { value };
+    const stored = cell.day?.slice(5);
+    const orders = stored ? (['mdy', 'dmy'] as const) : [order];
+    const dayOfYear = orders
+      .map((each) => readDayOfYear(cell.text, each))
+      .find((day) => day && day === (stored ?? day));
+    if (dayOfYear) {
+      const day = readDay(`${yearOf(cell, today, interview)}-${dayOfYear}`, 'ymd');
+      return day ? { value: day, isYearless: !cell.day } : withoutDay('');
+    }
+    const year = cell.day?.slice(0, 4) ?? yearOfPartialDay(cell.text);
+    return year ? withoutDay(year) : inWords(cell, said, 'day');
+  };
+}
+
+/** Typed into a spreadsheet, the scale 1/3 and the wig size 8-9 become dates, and 1:6 becomes a time. */
+function sizeAsTyped({ text, day }: Cell, key: ColumnKey): string {
+  const isScale = key === 'details.scale';
+  const [, hour, minute] = /^0?(1):0?(\d\d?)(?::00)?(?: AM)?$/i.exec(text) ?? [];
+  if (isScale && hour) return `${hour}:${minute}`;
+  const dayOfYear = day?.slice(5) ?? (/[a-z月]/i.test(text) ? readDayOfYear(text, 'mdy') : null);
+  if (!dayOfYear) return text;
+  const [small, large] = dayOfYear
+    .split('-')
+    .map(Number)
+    .sort((a, b) => a - b);
+  return `${small}${small === 1 ? '/' : '-'}${large}`;
+}
+
+const fitsIn = (text: string, most: number) => text.length <= most || countCharacters(text) <= most;
+export const MAX_LINK = 2000;
+
+function textReader(key: ColumnKey, { isExport }: ColumnContext): CellReader {
+  const isLine = COLUMNS[key].kind === 'line';
+  const most =
+    key === 'name' || key === 'notes'
+      ? Infinity
+      : key === 'wish.link'
+        ? MAX_LINK
+        : isLine
+          ? MAX_LINE
+          : MAX_NOTES;
+  const isSize = /^details\.(scale|.*Size|.*Girth|.*Length)$/.test(key);
+  return (cell) => {
+    if (!isExport && (isPlaceholder(cell) || /^n\/a$/i.test(cell.text))) return undefined;
+    const text = isSize ? sizeAsTyped(cell, key) : (key === 'wish.link' && cell.link) || cell.text;
+    return fitsIn(text, most) ? { value: text } : { value: null, fault: 'tooLong' };
+  };
+}
+
+function kindReader(key: ColumnKey, context: ColumnContext): CellReader {
+  const { kind, words } = COLUMNS[key];
+  if (kind === 'amount') return amountReader(context);
+  if (isDayColumn(key)) return dayReader(kind === 'pastDay', context);
+  if (kind === 'flag')
     return (cell) =>
-      /^\d$/.test(String(cell)) && Number(cell) < 2
-        ? { value: Number(cell) === 1 }
+      /^[01]$/.test(cell.text)
+        ? { value: cell.text === '1' }
         : inWords(cell, { yes: true, no: false }, 'word');
-  }
-  if (words) {
-    const meaningOf = onePerName((text) => words.meaningOf(text));
-    // An unknown category or status is asked about, so it is no fault.
-    const fault = key === 'category' || key === 'status' ? undefined : 'word';
-    return (cell) => {
-      const value = meaningOf(String(cell));
-      return value ? { value } : isPlaceholder(cell) ? undefined : { value: null, fault };
-    };
-  }
-  const most = key === 'name' || key === 'notes' ? Infinity : kind === 'line' ? MAX_LINE : MAX_NOTES;
-  return (cell) => (fitsIn(String(cell), most) ? { value: String(cell) } : { value: null, fault: 'tooLong' });
+  if (!words) return textReader(key, context);
+  // An unknown category or status is asked about, so it is no fault.
+  const fault = key === 'category' || key === 'status' ? undefined : 'word';
+  return (cell) => {
+    const value = words.meaningOf(cell.text);
+    return value ? { value } : isPlaceholder(cell) ? undefined : { value: null, fault };
+  };
+}
+
+/** Decides the column's spelling, and gives the reader of its cells. */
+export function readerOf(key: ColumnKey, context: ColumnContext): CellReader {
+  const read = kindReader(key, context);
+  // A column repeats most of its cells.
+  const readings = new Map<string | Cell, Reading | undefined>();
+  return (cell) => {
+    if (cell.isUncomputed) return { value: null, fault: 'formula' };
+    const known = cell.number === undefined && !cell.day && !cell.link ? cell.text : cell;
+    if (!readings.has(known)) readings.set(known, read(cell));
+    return readings.get(known);
+  };
 }

@@ -2,17 +2,17 @@
 import { t } from '@lingui/core/macro';
 import { MAX_AMOUNT } from '@/domain/money';
 import { fold } from '@/domain/text';
-import type { Line } from '../read/table';
-import type { Sheet } from './cells';
-import type { SheetColumn } from './layout';
+import { isPrice, type SheetColumn } from '../layout/match-columns';
+import { cellAt, columnLetter, type Line } from '../read/table';
 import type { Interview } from './questions';
-import { rowReader, type Row } from './row';
+import { rowReader, type ListContext } from './read-row';
+import type { Place, Row } from './row';
 
 /** Gives a test for rows whose cells stand under the wrong headers, as after a typed `1,200` without quotation marks. */
-function shiftTest({ lines, interview }: Sheet, header: Line | undefined): (line: Line) => boolean {
+function shiftTest({ lines, interview }: ListContext, header: Line | undefined): (line: Line) => boolean {
   const room = header?.width ?? Infinity;
-  const allEndInSeparator = lines.every(({ width }) => width > room);
-  return ({ number: row, width, cells }) =>
+  const allEndInSeparator = lines.every(({ width = 0 }) => width > room);
+  return ({ number: row, width = 0, cells }) =>
     (allEndInSeparator ? cells.length : width) > room &&
     interview.ask('shifted', () => ({
       text: t`Row ${row} has more cells than the header. A comma in a name or an amount may have moved them. What should happen to such rows?`,
@@ -28,14 +28,40 @@ const whenShifted = (column: SheetColumn): SheetColumn =>
 
 /** Reads a sheet's rows. Of a shifted one it takes the name and the category, and leaves the rest for the notes. */
 export function shiftAwareReader(
-  sheet: Sheet,
+  columns: readonly SheetColumn[],
   header: Line | undefined,
-  currency: string,
-): (line: Line) => Row {
-  const readRow = rowReader(sheet, currency);
-  const readShiftedRow = rowReader({ ...sheet, columns: sheet.columns.map(whenShifted) }, currency);
-  const isShifted = shiftTest(sheet, header);
-  return (line) => (isShifted(line) ? readShiftedRow(line) : readRow(line));
+  context: ListContext,
+): (line: Line, place: Place) => Row {
+  const readRow = rowReader(columns, context);
+  const readShiftedRow = rowReader(columns.map(whenShifted), context);
+  const isShifted = shiftTest(context, header);
+  return (line, place) => (isShifted(line) ? readShiftedRow : readRow)(line, place);
+}
+
+/** Of columns that claim the same price and differ, the collector says which was paid. The rest go to the notes. */
+export function withOnePrice(
+  columns: SheetColumn[],
+  lines: readonly Line[],
+  interview: Interview,
+): SheetColumn[] {
+  return columns.map((column) => {
+    const rivals = columns.filter(({ target }) => isPrice(target) && target === column.target);
+    if (rivals.length < 2) return column;
+    const first = rivals[0]!.index;
+    const differing = lines.find((line) =>
+      rivals.some(({ index }) => cellAt(line, index).text !== cellAt(line, first).text),
+    );
+    const answer =
+      differing &&
+      interview.ask(`price:${rivals.map(({ id }) => id).join()}`, () => ({
+        text: t`Which column holds the price that you paid?`,
+        options: rivals.map(({ id, index, header }) => ({
+          value: id,
+          label: `${header} (${columnLetter(index)}) · ${cellAt(differing, index).text || '–'}`,
+        })),
+      }));
+    return column.id === (answer ?? rivals[0]!.id) ? column : { ...column, target: 'toNotes' };
+  });
 }
 
 /** Where a row has several pieces and no total, its price may be that of one. */
@@ -44,7 +70,7 @@ export function priceAllPieces(row: Row, interview: Interview): void {
   if (!row.has('quantity') || !price || row.has('purchase.totalPrice')) return;
   const quantity = Number(/^[x×*]? ?(\d+)(\.0+)?\D*$/.exec(fold(row.text('quantity')))?.[1]);
   if (!(quantity > 1)) return;
-  const { number } = row;
+  const number = row.place.row;
   const answer = interview.ask('quantity', () => ({
     text: t`Row ${number} has a quantity of ${quantity}. What is the price for?`,
     options: [

@@ -2,25 +2,30 @@ import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_CHARACTER_NAME, MAX_ITEM_NAME } from '@/domain/fields';
+import { MOST_TAGS } from '@/domain/limits';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
-import { settledOn } from '@/domain/status';
 import { distinct } from '@/domain/text';
-import type { Category, Day, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
-import { owedOn } from '../payment-list';
+import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
 import type { ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
-import { impliedPurchase, statedPurchase } from './purchase';
+import { readList } from '../lists-in-cells';
+import { MAX_LINK } from './cells';
+import { statedMakeup, statedPurchase } from './exported';
+import { impliedPurchase } from './purchase';
 import type { Row } from './row';
 
 export interface Verdicts {
-  category: Category;
+  category: Category | undefined;
   standing: Standing | undefined;
   today: Day;
+  /** What the row's tab or heading adds to its own cells. */
+  inherited: { scale?: string; tag?: string; character?: string };
+  /** In an export, the rows with its further payments and makeup sessions. */
+  further: readonly Row[];
+  /** The order that it is part of, which then stands for its purchase. */
+  order: Purchase | undefined;
   characterId: (name: string) => Id;
 }
-
-/** The journal's own export states everything, so nothing is inferred from its rows. */
-const isExported = (row: Row) => row.has('journalId');
 
 function shorten(text: string, most: number): string {
   const characters = text.length > most ? Array.from(text) : [];
@@ -34,10 +39,9 @@ function shorten(text: string, most: number): string {
 
 function nameOf(row: Row): string {
   const key = (['name', 'details.sculpt', 'characters'] as const).find((candidate) => row.peek(candidate));
-  const number = row.number;
   if (!key) {
     row.keep('name', 'unnamed');
-    return t`Unnamed (row ${number})`;
+    return t`Unnamed`;
   }
   const whole = row.take(key)!.replace(/\s*[\n\t]\s*/g, ' ');
   const name = shorten(whole, MAX_ITEM_NAME);
@@ -45,19 +49,15 @@ function nameOf(row: Row): string {
   return name;
 }
 
-function listOf(row: Row, key: ColumnKey, longest: number): string[] {
-  const entries = row.take(key)?.split(isExported(row) ? ';' : /[;,；，、|\n]|\s(?=#)/) ?? [];
-  const whole = entries.map((entry) => entry.trim()).filter(Boolean);
+function listOf(row: Row, key: ColumnKey, longest: number, inherited: string = ''): string[] {
+  const text = row.take(key) ?? '';
+  if (!text && !inherited) return [];
+  const entries = row.isExported ? readList(text) : text.split(/[;,；，、|\n]|\s(?=#)/);
+  const whole = [...entries, inherited].map((entry) => entry.trim()).filter(Boolean);
   const short = whole.map((entry) => shorten(entry, longest));
   if (short.some((entry, index) => entry !== whole[index])) row.keep(key, 'shortened');
-  return short.length > 1 ? distinct(short) : short;
-}
-
-/** A day that comes before the one that it must follow is kept in the notes only. */
-function notBefore(earlier: Day | null | undefined, later: Day | null, row: Row, key: ColumnKey): Day | null {
-  if (!earlier || !isKnown(later) || earlier <= later) return later;
-  row.keep(key, 'order');
-  return null;
+  if (short.length > MOST_TAGS) row.keep(key, 'tooMany');
+  return short.length > 1 ? distinct(short.slice(0, MOST_TAGS)) : short;
 }
 
 function makeupOf(row: Row, standing: Standing | undefined): MakeupSession[] {
@@ -66,14 +66,14 @@ function makeupOf(row: Row, standing: Standing | undefined): MakeupSession[] {
     return row.peek('makeup.returnedAt')
       ? [...makeupOf(row, 'owned'), newMakeupSession()]
       : [newMakeupSession(row.fields('makeup'))];
-  if (!row.mentions('makeup') && !(isExported(row) && row.has('makeup.returnedAt'))) return [];
+  if (!row.mentions('makeup')) return [];
   const session = newMakeupSession(row.fields('makeup'));
   const { sentAt, expectedReturn, returnedAt, fee } = session;
   const isAway =
     row.has('makeup.returnedAt') || expectedReturn || (sentAt && row.columns.has('makeup.returnedAt'));
   if (returnedAt || !isAway) {
-    session.returnedAt = notBefore(sentAt, returnedAt, row, 'makeup.returnedAt') ?? UNKNOWN_DAY;
-    if (!isExported(row)) session.depositPaid ??= fee;
+    session.returnedAt = row.dayAfter(sentAt, returnedAt, 'makeup.returnedAt') ?? UNKNOWN_DAY;
+    session.depositPaid ??= fee;
   }
   return [session];
 }
@@ -85,31 +85,26 @@ function saleOf(row: Row, standing: Standing | undefined, purchase: Purchase | n
   }
   const sale = newSale(row.fields('sale'));
   const soldAt = isKnown(sale.soldAt) ? sale.soldAt : null;
-  return { ...sale, soldAt: notBefore(purchase?.orderDate, soldAt, row, 'sale.soldAt') };
+  return { ...sale, soldAt: row.dayAfter(purchase?.orderDate, soldAt, 'sale.soldAt') };
 }
 
 function wishOf(row: Row): Wish {
   const wish = newWish(row.fields('wish'));
-  if (!isExported(row))
-    wish.expectedPrice ??= row.amount('price') || row.amount('purchase.totalPrice') || null;
+  if (row.isExported) return wish;
+  wish.expectedPrice ??= row.amount('price') || row.amount('purchase.totalPrice') || null;
+  if (!wish.link && row.links[0] && row.links[0].length <= MAX_LINK) wish.link = row.links.shift()!;
   return wish;
 }
 
-function purchaseOf(row: Row, { standing, today }: Verdicts): Purchase | null {
-  if (!isExported(row)) return standing === 'wished' ? null : impliedPurchase(row, standing, today);
-  row.take('journalId');
-  if (!row.has('purchase.deliveredAt') && !row.mentions('purchase')) return null;
-  const purchase = statedPurchase(row);
-  if (purchase.instalments.length > 0) purchase.manualStatus = null;
-  // These two columns only sum up the payments, so they differ from them only where the file was edited.
-  const sums = { paid: settledOn(purchase), owed: owedOn(purchase) };
-  for (const key of ['paid', 'owed'] as const)
-    if ((row.amount(key) ?? sums[key]) !== sums[key]) row.keep(key, 'disagrees');
-  return purchase;
+function purchaseOf(row: Row, { standing, today, further, order }: Verdicts): Purchase | null {
+  if (row.isExported) return statedPurchase(row, further);
+  return standing === 'wished' || order ? null : impliedPurchase(row, standing, today);
 }
 
-function notesOf(row: Row): string {
-  const whole = [row.take('notes'), ...row.leftovers()].filter(Boolean).join('\n');
+function notesOf(row: Row, further: readonly Row[]): string {
+  const whole = [row.take('notes'), ...[row, ...further].flatMap((each) => each.leftovers())]
+    .filter(Boolean)
+    .join('\n');
   const notes = shorten(whole, MAX_NOTES);
   if (notes !== whole) row.keep('notes', 'notesCut');
   return notes;
@@ -117,24 +112,24 @@ function notesOf(row: Row): string {
 
 /** Valid by construction, since checking each item against its schema would take longer than all the rest. */
 export function itemOf(row: Row, verdicts: Verdicts): Item {
-  const { category, standing, characterId } = verdicts;
+  const { category, standing, characterId, inherited, further } = verdicts;
   const purchase = purchaseOf(row, verdicts);
-  const details = row.fields('details');
+  const details = { ...(inherited.scale && { scale: inherited.scale }), ...row.fields<Details>('details') };
   const creation = row.mentions('creation') ? newCreation(row.fields('creation')) : null;
   if (creation)
-    creation.finishedAt = notBefore(creation.startedAt, creation.finishedAt, row, 'creation.finishedAt');
+    creation.finishedAt = row.dayAfter(creation.startedAt, creation.finishedAt, 'creation.finishedAt');
   const item = newItem({
     name: nameOf(row),
-    category,
-    tags: listOf(row, 'tags', MAX_LINE),
-    ocIds: listOf(row, 'characters', MAX_CHARACTER_NAME).map(characterId),
+    ...(category && { category }),
+    tags: listOf(row, 'tags', MAX_LINE, inherited.tag),
+    ocIds: listOf(row, 'characters', MAX_CHARACTER_NAME, inherited.character).map(characterId),
     purchase,
-    makeup: makeupOf(row, standing),
-    sale: saleOf(row, standing, purchase),
+    makeup: row.isExported ? [row, ...further].flatMap(statedMakeup) : makeupOf(row, standing),
+    sale: saleOf(row, standing, purchase ?? verdicts.order ?? null),
     creation,
     details: Object.keys(details).length > 0 ? newDetails(details) : null,
     wish: standing === 'wished' ? wishOf(row) : null,
   });
-  item.notes = notesOf(row);
+  item.notes = notesOf(row, further);
   return item;
 }

@@ -1,152 +1,154 @@
 import { t } from '@lingui/core/macro';
-import { newCharacter } from '@/domain/records';
+import { ITEM_FIELDS } from '@/domain/fields';
+import { KINDS } from '@/domain/kinds';
+import { smallestUnit } from '@/domain/money';
+import { withOrders } from '@/domain/orders/shares';
 import { fold } from '@/domain/text';
-import type { Character, Day, Id, Item } from '@/domain/types';
-import { byId } from '@/journal/change';
-import { stamped } from '@/journal/edits';
-import type { Journal } from '@/journal/journal';
-import type { Snapshot } from '@/journal/snapshot';
-import type { Undo } from '@/journal/undo';
-import type { Line, Table } from '../read/table';
-import { priceAllPieces, shiftAwareReader } from './doubts';
-import { itemOf } from './item';
-import { columnLetter, isPrice, layoutOf, type SheetColumn, type Target } from './layout';
-import { categoryOf, standingOf } from './meanings';
-import { Interview, type Answers, type Question } from './questions';
-import type { Problem } from './row';
-import { rowKeys, sortLines } from './rows';
+import type { Character, Id, Item } from '@/domain/types';
+import type { Picture, Table } from '../read/table';
+import { Cast } from './characters';
+import type { Choices, Destination } from './choices';
+import { collectRows, type Found } from './collect';
+import { draftsOf, type Draft } from './drafts';
+import { recordsIn } from './exported';
+import { derivedId, idMaker } from './ids';
+import { withRowIds } from './marks';
+import { askCategory } from './meanings';
+import { entryOfExport, entryOfRows, type OrderEntry, type Outcome } from './orders';
+import { Interview, type Question } from './questions';
+import { recognise, type Match } from './recognise';
+import type { Place, Problem, Row } from './row';
+import { canTellChanges, updatedItem } from './update';
 
-export interface Choices {
-  answers: Answers;
-  /** The matches that the collector changed, by the column's index. */
-  targets: Readonly<Record<number, Target>>;
+/** A row, as the item that it adds or that it is already. */
+export interface Entry {
+  place: Place;
+  item: Item;
+  /** Those that become its photos. */
+  pictures: Picture[];
 }
 
-type Destination = Pick<Snapshot, 'items' | 'characters'> & { currency: string; today: Day };
+export interface Update extends Entry {
+  before: Item;
+  /** It is offered, but not made unasked, where it might undo what the collector has done in the journal. */
+  isChosen: boolean;
+}
 
 /** What an import would do. While a question is open, its first option stands in. */
-export interface Preview {
-  columns: SheetColumn[];
-  /** The columns were matched without a header to go by. */
-  isGuessed: boolean;
+export interface Preview extends Omit<Found, 'rows'> {
   questions: Question[];
-  items: Item[];
+  /** Their items know their shares of the new orders. */
+  added: Entry[];
+  changed: Update[];
+  unchanged: Entry[];
+  /** The new and the changed. */
+  orders: OrderEntry[];
   characters: Character[];
   problems: Problem[];
-  /** Titles, totals and the like. */
-  leftOut: Line[];
-  /** How many rows are in the journal already. */
-  known: number;
 }
 
-/** Of columns that claim the same price and differ, the collector says which was paid. The rest go to the notes. */
-function withOnePrice(columns: SheetColumn[], lines: readonly Line[], interview: Interview): SheetColumn[] {
-  return columns.map((column) => {
-    const rivals = columns.filter(({ target }) => isPrice(target) && target === column.target);
-    if (rivals.length < 2) return column;
-    const first = rivals[0]!.index;
-    const differing = lines.find(({ cells }) => rivals.some(({ index }) => cells[index] !== cells[first]));
-    const answer =
-      differing &&
-      interview.ask(column.target, () => ({
-        text: t`Which column holds the price that you paid?`,
-        options: rivals.map(({ index, header }) => ({
-          value: String(index),
-          label: `${header} (${columnLetter(index)}) · ${differing.cells[index] || '–'}`,
-        })),
-      }));
-    return column.index === Number(answer ?? first) ? column : { ...column, target: 'toNotes' };
-  });
+export const MOST_PICTURES: number = ITEM_FIELDS.photoIds.most!;
+
+function picturesOf(row: Row): Picture[] {
+  if (row.pictures.length > MOST_PICTURES) row.report('pictures');
+  return row.pictures.slice(0, MOST_PICTURES);
 }
 
-/** Links to the character of a name, and makes one where there is none. */
-function characterFinder(existing: readonly Character[], made: Character[]): (name: string) => Id {
-  const ids = new Map(existing.map(({ id, name }) => [fold(name), id]));
-  return (name) => {
-    if (!ids.has(fold(name))) {
-      made.push(newCharacter({ name }));
-      ids.set(fold(name), made.at(-1)!.id);
-    }
-    return ids.get(fold(name))!;
+function additionOf(draft: Draft, idOf: (description: string) => Id, interview: Interview): Entry {
+  const { row, item, purchase, journalId } = draft;
+  const facts = [
+    fold(item.name),
+    draft.category,
+    purchase?.store.toLowerCase(),
+    purchase?.orderDate,
+    purchase?.totalPrice,
+  ];
+  const id = idOf(journalId ?? facts.join('\n'));
+  const category = draft.category ?? askCategory(row.text('category'), interview) ?? item.category;
+  return {
+    place: row.place,
+    item: withRowIds(KINDS.items, Object.assign(item, { id, category }), null, (path) =>
+      derivedId(id + path),
+    ),
+    pictures: picturesOf(row),
   };
 }
 
-const presentItems = ({ items }: Pick<Snapshot, 'items'>) => items.filter(({ deletedAt }) => !deletedAt);
+function updateOf({ row, item }: Draft, { held, isSame }: Match, choices: Choices): Update {
+  const choice = choices.rows[row.place.key];
+  return {
+    place: row.place,
+    before: held,
+    item: isSame ? held : updatedItem(item, held, row.isExported),
+    pictures: held.photoIds.length === 0 ? picturesOf(row) : [],
+    isChosen: choice ? choice === 'in' : isSame || (!row.isExported && canTellChanges(held)),
+  };
+}
 
-export function previewImport(table: Table, { answers, targets }: Choices, journal: Destination): Preview {
-  const { currency, today } = journal;
-  const layout = layoutOf(table);
-  const interview = new Interview(answers);
-  const matched = layout.columns.map((column) => ({
-    ...column,
-    target: targets[column.index] ?? column.target,
-  }));
-  const { items: lines, others } = sortLines(layout.lines, matched);
+function withShares(added: Entry[], orders: readonly OrderEntry[], currency: string): Entry[] {
+  const fresh = orders.flatMap(({ order, before }) => (before ? [] : order));
+  if (fresh.length === 0) return added;
+  const byId = new Map(added.map(({ item }) => [item.id, item]));
+  const items = withOrders([...byId.values()], fresh, smallestUnit(currency), (id) => byId.get(id));
+  return added.map((entry, at) => ({ ...entry, item: items[at]! }));
+}
 
-  // Rows that are here already raise no questions. An exported row is known by its item's id.
-  const present = presentItems(journal);
-  const keys = new Set(present.map(({ importKey }) => importKey));
-  const ids = new Set(present.map(({ id }) => id));
-  const idAt = matched.find(({ target }) => target === 'journalId')?.index ?? -1;
-  const keyOf = rowKeys();
-  const fresh = lines
-    .map((line) => ({ line, importKey: keyOf(line) }))
-    .filter(({ line, importKey }) => !ids.delete(String(line.cells[idAt])) && !keys.has(importKey));
+export function previewImport(tables: readonly Table[], choices: Choices, journal: Destination): Preview {
+  const interview = new Interview(choices.answers);
+  const cast = new Cast(journal.characters);
+  const { rows, ...found } = collectRows(tables, choices, { ...journal, interview });
+  const records = recordsIn(rows);
+  const { drafts, leftOut, ...ofRows } = draftsOf(records.items, { journal, choices, cast, interview });
+  const matches = recognise(
+    drafts.filter(({ row }) => choices.rows[row.place.key] !== 'apart'),
+    journal.items,
+  );
 
-  const columns = withOnePrice(matched, lines, interview);
-  const sheet = { lines, columns, interview, today, from1904: table.from1904 };
-  const readRow = shiftAwareReader(sheet, layout.header, currency);
-  const characters: Character[] = [];
-  const characterId = characterFinder(journal.characters, characters);
-  const items: Item[] = [];
-  const problems: Problem[] = [];
-  const leftOut = [...layout.titles, ...others];
-  for (const { line, importKey } of fresh) {
-    const row = readRow(line);
-    const standing = standingOf(row, interview);
-    if (standing === 'leftOut') {
-      leftOut.push(line);
-      continue;
-    }
-    priceAllPieces(row, interview);
-    const category = categoryOf(row, line.section, interview) ?? 'head';
-    items.push(Object.assign(itemOf(row, { category, standing, today, characterId }), { importKey }));
-    problems.push(...row.problems);
+  const takenIds = new Set(journal.items.map(({ id }) => id));
+  const idOf = idMaker((id) => takenIds.has(id));
+  const [added, changed, unchanged]: [Entry[], Update[], Entry[]] = [[], [], []];
+  const outcomes = new Map<Row, Outcome>();
+  const reported: Row[] = records.orders.flatMap(({ row, further }) => [row, ...further]);
+  for (const draft of drafts) {
+    const match = matches.get(draft);
+    const update = match && updateOf(draft, match, choices);
+    const isUnchanged = update && update.item === update.before && update.pictures.length === 0;
+    if (update) (isUnchanged ? unchanged : changed).push(update);
+    else added.push(additionOf(draft, idOf, interview));
+    outcomes.set(draft.row, { item: match?.held ?? added.at(-1)!.item, isNew: !match });
+    if (!isUnchanged) reported.push(draft.row, ...draft.further);
   }
 
-  const { isGuessed } = layout;
-  if (isGuessed) {
+  const itemIds = new Map(
+    drafts.flatMap(({ row, journalId }) =>
+      journalId ? [[journalId, outcomes.get(row)!.item.id] as const] : [],
+    ),
+  );
+  const existing = new Map(journal.orders.map((order) => [order.id, order]));
+  const orders = [
+    ...ofRows.orders.flatMap((order) => entryOfRows(order, outcomes, choices)),
+    ...records.orders.flatMap((order) => entryOfExport(order, itemIds, existing, choices)),
+  ];
+
+  if (found.isGuessed) {
     interview.ask('columns', () => ({
       text: t`No header row was recognised, so the columns were matched by what they hold. Are the matches below right?`,
       options: [{ value: 'right', label: t`The matches are right` }],
     }));
   }
-  const questions = fresh.length > 0 ? [...interview.questions.values()] : [];
+  // Rows that are all here already raise no questions.
+  const isAllKnown = unchanged.length > 0 && added.length + changed.length + orders.length === 0;
   return {
-    columns,
-    isGuessed,
-    questions,
-    items,
-    characters,
-    problems,
-    leftOut,
-    known: lines.length - fresh.length,
+    ...{ ...found, changed, unchanged, orders },
+    added: withShares(added, orders, journal.currency),
+    leftOut: found.leftOut.concat(leftOut),
+    questions: isAllKnown ? [] : [...interview.questions.values()],
+    characters: cast.newFor([...added, ...changed].map(({ item }) => item)),
+    problems: reported.flatMap(({ problems }) => problems),
   };
 }
 
-/** One transaction. A row that has come in since the preview is not added twice. */
-export function importPreview(
-  journal: Journal,
-  preview: Preview,
-  onProgress?: (fraction: number) => void,
-): Promise<Undo> {
-  return journal.write((snapshot) => {
-    const now = journal.now();
-    const keys = new Set(presentItems(snapshot).map(({ importKey }) => importKey));
-    const items = preview.items.filter(({ importKey }) => !keys.has(importKey));
-    return {
-      items: byId(items.map((item) => stamped(item, undefined, now))),
-      characters: byId(preview.characters.map((character) => stamped(character, undefined, now))),
-    };
-  }, onProgress);
-}
+export const entriesToWrite = ({ added, changed }: Preview): (Entry | Update)[] => [
+  ...added,
+  ...changed.filter(({ isChosen }) => isChosen),
+];

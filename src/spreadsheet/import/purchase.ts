@@ -1,153 +1,151 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
-import { MAX_AMOUNT, sumOf } from '@/domain/money';
 import { byKind, isFee } from '@/domain/payments/instalments';
-import { purchaseFromVersion1 } from '@/domain/payments/version-1';
 import { newInstalment, newPurchase } from '@/domain/records';
-import { paidOn } from '@/domain/status';
-import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Purchase } from '@/domain/types';
-import { owedOn, readPayments } from '../payment-list';
+import {
+  INSTALMENT_KINDS,
+  type Cents,
+  type Day,
+  type Instalment,
+  type PastDay,
+  type PaymentStatus,
+  type Purchase,
+} from '@/domain/types';
 import type { ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
-import type { Row } from './row';
+import { amountOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
+import type { Row, Slot } from './row';
+
+/** What a row says, in the terms that decide its payments. */
+interface Said extends Stated {
+  status: PaymentStatus | null;
+  /** Its "Paid on" cell: a day, or false for "no". */
+  paidDay: PastDay | false | null | undefined;
+  isHere: boolean;
+  isAwaited: boolean;
+  standing: Standing | undefined;
+  today: Day;
+}
+
+/** The payments that a row becomes. */
+interface Outcome {
+  /** Which of the payments that the row leaves unticked have been made. */
+  ticks(said: Said): Instalment[];
+  /** What becomes of the part of the total that no payment covers. */
+  rest: 'paid' | 'owed' | 'unscheduled';
+}
+
+const isDenied = ({ status, paidDay }: Said) => (status !== null && status !== 'paid') || paidDay === false;
+const hasParts = ({ payments }: Said) => priceParts(payments).length > 0;
+const paidOf = (payments: readonly Instalment[]) =>
+  amountOf(payments.filter(({ paidAt }) => paidAt !== null));
+
+/** Null where the row states neither what is paid nor what is owed. */
+const paidInAll = ({ paid, owed, total }: Said): Cents | null =>
+  paid ?? (owed === null || total === null ? null : Math.max(0, total - owed));
+
+/** Shipping is often billed last, after the price is paid and before the parcel leaves. */
+const allButFeesToCome = ({ unticked, isHere, today }: Said) =>
+  unticked.filter(
+    ({ kind, amount, dueDate }) => isHere || !isFee(kind) || (amount !== null && (dueDate ?? today) <= today),
+  );
+
+function asFarAsPaid(said: Said): Instalment[] {
+  let left = paidInAll(said)! - paidOf(said.payments);
+  return said.unticked.filter(({ amount }) => amount !== null && amount <= left && (left -= amount) >= 0);
+}
+
+/** The first line that fits a row decides. */
+const OUTCOMES: [what: string, fits: (said: Said) => unknown, Outcome][] = [
+  [
+    'paid, shipped, arrived or sold',
+    (said) => said.status === 'paid' || ((said.isHere || said.standing === 'shipped') && !isDenied(said)),
+    { ticks: allButFeesToCome, rest: 'paid' },
+  ],
+  ['an amount paid or still owed', (said) => paidInAll(said) !== null, { ticks: asFarAsPaid, rest: 'owed' }],
+  ['called unpaid', (said) => said.status === 'unpaid' && hasParts(said), { ticks: () => [], rest: 'owed' }],
+  ['a deposit, or numbered payments', hasParts, { ticks: ({ made }) => made, rest: 'owed' }],
+  ['a day of payment', ({ paidDay }) => paidDay, { ticks: allButFeesToCome, rest: 'paid' }],
+  [
+    'awaited or cancelled, or not known to be paid',
+    (said) => said.isAwaited || isDenied(said) || said.paidDay === null || said.owed !== null,
+    { ticks: () => [], rest: 'unscheduled' },
+  ],
+  ['only a price: she already has it', () => true, { ticks: allButFeesToCome, rest: 'paid' }],
+];
+
+/** An amount paid that the row's own payments fall short of is one more payment. */
+function addUnlistedPayment(said: Said, paidAt: PastDay): void {
+  const { payments, total } = said;
+  const amount = (paidInAll(said) ?? 0) - paidOf(payments);
+  const isFirst =
+    paidOf(payments) + amount < (total ?? 0) && !payments.some(({ kind }) => kind === 'deposit');
+  if (amount > 0) payments.push(newInstalment(isFirst ? 'deposit' : 'final', { amount, paidAt }));
+}
+
+/** A final payment that the row dates and does not price is the rest. */
+function addRest(said: Said, paidAt: PastDay | null): void {
+  const { payments, total, owed } = said;
+  const unpriced = priceParts(payments).filter(({ amount }) => amount === null);
+  const amount = total === null ? (paidAt ? null : owed) : Math.max(0, total - amountOf(payments));
+  if (unpriced.length === 1 && unpriced[0]!.kind === 'final') unpriced[0]!.amount = amount;
+  else if (unpriced.length === 0 && (amount ?? (paidAt && !hasParts(said))))
+    payments.push(newInstalment('final', { amount, paidAt }));
+}
 
 const SUMMARIES: ColumnKey[] = ['price', 'purchase.totalPrice', 'paid', 'owed', 'paidAt'];
+const PARTS = new RegExp(`^(purchase|payment\\d+|${INSTALMENT_KINDS.join('|')})$`);
 
-const amountOf = (payments: readonly Instalment[]) => sumOf(payments, ({ amount }) => amount);
-const isOpen = ({ paidAt }: Instalment) => paidAt === null;
+export const isOfPurchase = ({ key, module = '' }: Slot): boolean =>
+  SUMMARIES.includes(key as ColumnKey) || PARTS.test(module);
 
-/** The purchase exactly as the row's cells state it. */
-export function statedPurchase(row: Row): Purchase {
-  const instalments = INSTALMENT_KINDS.flatMap((kind) => {
-    const amount = row.peek(`${kind}.amount`);
-    // In a collector's own sheet a lone 0 means that there is no such payment.
-    const isStated = row.mentions(kind) || amount === null || (amount === 0 && row.has('journalId'));
-    const values = row.fields<Instalment>(kind);
-    return isStated ? [newInstalment(kind, values)] : [];
-  });
-  const listed = row.take('morePayments');
-  const more = listed ? readPayments(listed) : [];
-  if (!more) row.keep('morePayments', 'word');
-  const purchase = newPurchase({
-    foreignPrice: row.foreignPrice,
-    ...row.fields<Purchase>('purchase'),
-    instalments: instalments.concat(more ?? []).sort(byKind),
-  });
-  return row.has('purchase.paidBeforeCancelling') || row.has('purchase.totalBeforeCancelling')
-    ? purchaseFromVersion1(purchase)
-    : purchase;
-}
-
-/** What is dated in the future has not happened: it is due or expected then. */
-function moveFutureDays(purchase: Purchase, today: Day): void {
-  const isFuture = (day: Day | null) => isKnown(day) && day > today;
-  if (isFuture(purchase.deliveredAt) && !purchase.expectedDelivery)
-    [purchase.expectedDelivery, purchase.deliveredAt] = [purchase.deliveredAt, null];
-  for (const payment of purchase.instalments)
-    if (isFuture(payment.paidAt) && !payment.dueDate)
-      [payment.dueDate, payment.paidAt] = [payment.paidAt, null];
-}
-
-/** The all-in cost. Fees come on top of a price, and are inside a total, unless the figures show otherwise. */
-function settleTotal(purchase: Purchase, row: Row, paid: Cents | null, owed: Cents | null): void {
-  const fees = purchase.instalments.filter(({ kind }) => isFee(kind));
-  const parts = purchase.instalments.filter(({ kind }) => !isFee(kind));
-  const price = purchase.totalPrice === null ? row.amount('price') : row.peek('price');
-  const stated = purchase.totalPrice ?? (price as Cents | null | undefined) ?? null;
-  if (price === stated) row.take('price');
-
-  const isSilent = !row.has('price') && !row.has('purchase.totalPrice');
-  const fromParts =
-    parts.some(({ kind }) => kind === 'final') && parts.every(({ amount }) => amount !== null);
-  const fromPaid = paid === null ? null : paid + (owed ?? 0);
-  const base = stated ?? (isSilent ? (fromParts ? amountOf(parts) : fromPaid) : null);
-  const isAllIn =
-    stated === null
-      ? !fromParts
-      : parts.length > 0 && amountOf(parts) === stated
-        ? false
-        : purchase.totalPrice !== null || (parts.length > 0 && amountOf(purchase.instalments) === stated);
-  const total = base === null ? null : base + (isAllIn ? 0 : amountOf(fees));
-  purchase.totalPrice = total !== null && total > MAX_AMOUNT ? base && Math.min(base, MAX_AMOUNT) : total;
-  for (const fee of fees) fee.addedToTotal = total !== null && (!isAllIn || fee.amount === null);
-
-  const [unpriced, ...others] = parts.filter(
-    ({ kind, amount }) => amount === null && !row.has(`${kind}.amount`),
-  );
-  if (unpriced?.kind === 'final' && others.length === 0) {
-    const rest = restOf(purchase);
-    const paidBesides = Math.max(0, (paid ?? 0) - amountOf(parts));
-    unpriced.amount = owed ?? (rest && Math.max(0, rest - paidBesides));
-  }
-}
-
-const restOf = ({ totalPrice, instalments }: Purchase): Cents | null =>
-  totalPrice === null ? null : Math.max(0, totalPrice - amountOf(instalments));
-
-/** Makes the payments come to the amount that the row says was paid. */
-function payUpTo(purchase: Purchase, paid: Cents, undecided: Instalment[], paidAt: Day): void {
-  for (const payment of undecided)
-    if (payment.amount !== null && paidOn(purchase) + payment.amount <= paid) payment.paidAt = paidAt;
-  const amount = paid - paidOn(purchase);
-  const isPart =
-    paid < (purchase.totalPrice ?? 0) && !purchase.instalments.some(({ kind }) => kind === 'deposit');
-  if (amount > 0) purchase.instalments.push(newInstalment(isPart ? 'deposit' : 'final', { amount, paidAt }));
-}
+const speaksOfBuying = (row: Row) =>
+  SUMMARIES.some((key) => row.has(key)) ||
+  row.peek('purchase.deliveredAt') === false ||
+  row.entries.some(({ slot, value }) => value && PARTS.test(slot.module ?? ''));
 
 /** The purchase that a collector's own row stands for, with what the row leaves unsaid filled in. */
 export function impliedPurchase(row: Row, standing: Standing | undefined, today: Day): Purchase | null {
-  const isWaiting = standing === 'ordered' || standing === 'shipped';
-  const isMentioned =
-    SUMMARIES.some((key) => row.has(key)) ||
-    ['purchase', ...INSTALMENT_KINDS].some((part) => row.mentions(part));
-  if (!isMentioned && !isWaiting && row.peek('purchase.deliveredAt') !== false) return null;
+  const isOnOrder = standing === 'ordered' || standing === 'shipped' || standing === 'cancelled';
+  if (!isOnOrder && !speaksOfBuying(row)) return null;
 
-  const purchase = statedPurchase(row);
-  const { instalments, manualStatus } = purchase;
-  const statedPaid = row.amount('paid') ?? null;
-  const owed = row.amount('owed') ?? null;
-  const paidDay = row.take<Day | false>('paidAt');
-  const paidAt = paidDay || UNKNOWN_DAY;
-  moveFutureDays(purchase, today);
-  settleTotal(purchase, row, statedPaid, owed);
-  const { totalPrice } = purchase;
-  const paid = statedPaid ?? (owed !== null && totalPrice !== null ? Math.max(0, totalPrice - owed) : null);
+  const purchase = newPurchase({ foreignPrice: row.foreignPrice, ...row.fields<Purchase>('purchase') });
+  if (isKnown(purchase.deliveredAt) && purchase.deliveredAt > today && !purchase.expectedDelivery)
+    [purchase.expectedDelivery, purchase.deliveredAt] = [purchase.deliveredAt, null];
+  const isHere =
+    purchase.deliveredAt !== null || standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
+  const said: Said = {
+    ...statedIn(row, today),
+    status: purchase.manualStatus,
+    paidDay: row.take<PastDay | false>('paidAt'),
+    isAwaited:
+      !isHere && (isOnOrder || purchase.expectedDelivery !== null || row.has('purchase.deliveredAt')),
+    ...{ isHere, standing, today },
+  };
 
-  const isHere = purchase.deliveredAt !== null || ['owned', 'atMakeup', 'sold'].includes(standing ?? '');
-  const isAway =
-    !isHere && (isWaiting || purchase.expectedDelivery !== null || row.has('purchase.deliveredAt'));
-  const hasParts = instalments.some(({ kind }) => !isFee(kind));
-  const isDoubted =
-    paidDay === false ||
-    paidDay === null ||
-    (['purchase.manualStatus', 'paid', 'owed'] as const).some((key) => row.has(key));
+  const [, , { ticks, rest }] = OUTCOMES.find(([, fits]) => fits(said))!;
+  const paidAt = said.paidDay || UNKNOWN_DAY;
+  for (const payment of ticks(said)) payment.paidAt = paidAt;
+  if (rest === 'owed') addUnlistedPayment(said, paidAt);
+  if (rest !== 'unscheduled') addRest(said, rest === 'paid' ? paidAt : null);
+
+  const { payments, total } = said;
+  if (paidOf(payments) !== (paidInAll(said) ?? paidOf(payments)))
+    row.keep(said.paid === null ? 'owed' : 'paid', 'disagrees');
+  if (isKnown(paidAt) && !payments.some((payment) => payment.paidAt === paidAt)) row.keep('paidAt');
+  if (rest === 'unscheduled') row.keep('owed');
+
+  // With nothing said of delivery, what is paid for has come, unless the list has a column that would say so.
   const isPaidUp =
-    manualStatus === 'paid' ||
-    (!isDoubted && (isHere || standing === 'shipped' || (!hasParts && (Boolean(paidDay) || !isAway))));
-
-  const unticked = instalments.filter((payment) => isOpen(payment) && !row.has(`${payment.kind}.paidAt`));
-  if (paid !== null) {
-    payUpTo(purchase, paid, unticked, paidAt);
-    if (paidOn(purchase) > paid) row.keep(statedPaid === null ? 'owed' : 'paid', 'disagrees');
-    const unscheduled = (owed ?? 0) - owedOn(purchase);
-    if (unscheduled > 0) instalments.push(newInstalment('final', { amount: unscheduled }));
-  } else {
-    for (const payment of unticked) {
-      const isPaid =
-        payment.kind === 'deposit' ? manualStatus !== 'unpaid' : isPaidUp && payment.amount !== null;
-      if (payment.dueDate ? manualStatus === 'paid' : isPaid) payment.paidAt = paidAt;
-    }
-    const amount = restOf(purchase);
-    if (isPaidUp && (amount ?? !hasParts)) instalments.push(newInstalment('final', { amount, paidAt }));
-  }
-  instalments.sort(byKind);
-  if (isKnown(paidAt) && !instalments.some((payment) => payment.paidAt === paidAt)) row.keep('paidAt');
-  if (instalments.length > 0) purchase.manualStatus = null;
-
-  const isOwing =
-    instalments.some(isOpen) ||
-    (manualStatus !== null && manualStatus !== 'paid') ||
-    (!isPaidUp && (totalPrice === null ? hasParts : paidOn(purchase) < totalPrice));
-  const lacksArrival = hasParts && row.columns.has('purchase.deliveredAt');
-  if (isHere || !(isAway || isOwing || lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
-  return purchase;
+    payments.every((payment) => payment.paidAt !== null) &&
+    (rest === 'paid' || (total !== null && paidOf(payments) >= total));
+  const lacksArrival = row.columns.has('purchase.deliveredAt') && priceParts(payments).length > 1;
+  if (isHere || (isPaidUp && !said.isAwaited && !lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
+  if (standing === 'cancelled') purchase.cancelledAt ??= UNKNOWN_DAY;
+  if (/refund|退款|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
+  return withFullPayment({
+    ...purchase,
+    totalPrice: total,
+    instalments: payments.sort(byKind),
+    manualStatus: payments.length > 0 ? null : said.status,
+  });
 }

@@ -1,159 +1,148 @@
-import { t } from '@lingui/core/macro';
-import type { Cents } from '@/domain/types';
-import { COLUMNS } from '../columns';
-import { splitAmount } from '../read/amounts';
-import type { Cell, Line } from '../read/table';
-import { splitSign } from '../words/currencies';
-import { HEADERS, type ColumnKey } from '../words/headers';
-import { isPlaceholder, readerOf, type Fault, type Sheet, type Value } from './cells';
-import { columnLetter, isPrice } from './layout';
-import { memoTest } from './spelling';
+import { isKnown } from '@/domain/days';
+import type { Cents, Day, PastDay } from '@/domain/types';
+import type { Picture } from '../read/table';
+import type { ColumnKey } from '../words/headers';
+import type { Fault, Reading, Value } from './cells';
 
-export type ProblemKind = Fault | 'order' | 'disagrees' | 'shortened' | 'unnamed' | 'notesCut';
+export type ProblemKind =
+  Fault | 'order' | 'disagrees' | 'shortened' | 'unnamed' | 'notesCut' | 'rounded' | 'pictures' | 'tooMany';
 
-export interface Problem {
+/** Where a row stands in the file. */
+export interface Place {
+  key: string;
+  /** Empty unless the file has several tabs. */
+  tab: string;
   row: number;
+}
+
+export interface Problem extends Place {
   column: string;
   text: string;
   kind: ProblemKind;
 }
 
-interface Entry {
+/** Numbered payments are modules of their own: `payment2.amount`. */
+export type RowKey = ColumnKey | `payment${number}.${string}`;
+
+/** What all the cells of a column have in common. */
+export interface Slot {
   header: string;
   title: string;
-  cell: Cell;
-  value: Value;
+  key?: RowKey;
+  /** The two halves of a key such as `sale.price`. */
+  module?: string;
+  field?: string;
+  isAmount: boolean;
+}
+
+export interface Entry extends Reading {
+  slot: Slot;
+  text: string;
   /** The item holds what the cell says. Whatever is not used goes to the notes, so no cell is lost. */
   isUsed: boolean;
   /** It goes to the notes even when it is used. */
   isKept: boolean;
 }
 
-const FIELDS_OF = new Map<string, [ColumnKey, string][]>();
-for (const key of HEADERS.meanings) {
-  const [group, field] = key.split('.') as [string, string?];
-  if (field) FIELDS_OF.set(group, [...(FIELDS_OF.get(group) ?? []), [key, field]]);
-}
-
 /** One row's cells, read. */
 export class Row {
   readonly problems: Problem[] = [];
+  readonly entries: Entry[] = [];
+  readonly pictures: Picture[] = [];
+  /** The addresses that its cells link to. */
+  readonly links: string[] = [];
+  /** Its cells' comments, and whatever else has no place but the notes. */
+  readonly remarks: string[] = [];
   /** The price as written, where it is in another currency and is not counted. */
   foreignPrice = '';
-  private readonly entries: Entry[] = [];
-  private readonly byKey = new Map<ColumnKey, Entry>();
+  /** Its price or a payment is merged with the row above, and is counted there. */
+  sharesAmount = false;
+  private readonly byKey = new Map<RowKey, Entry>();
 
   constructor(
-    readonly number: number,
-    /** The columns that the sheet has, filled in this row or not. */
+    readonly place: Place,
+    /** The columns that the list has, filled in this row or not. */
     readonly columns: ReadonlySet<string>,
   ) {}
 
-  add(entry: Entry, key?: ColumnKey): void {
+  add(entry: Entry): void {
+    const { key } = entry.slot;
     this.entries.push(entry);
     if (key && !this.byKey.has(key)) this.byKey.set(key, entry);
   }
 
-  has(key: ColumnKey): boolean {
+  /** The journal's own export states everything, so nothing is concluded from its rows. */
+  get isExported(): boolean {
+    return this.has('journalId') || this.has('orderId');
+  }
+
+  has(key: RowKey): boolean {
     return this.byKey.has(key);
   }
 
-  text(key: ColumnKey): string {
-    return String(this.byKey.get(key)?.cell ?? '');
+  text(key: RowKey): string {
+    return this.byKey.get(key)?.text ?? '';
   }
 
-  peek(key: ColumnKey): Value | undefined {
-    return this.byKey.get(key)?.value;
+  peek<Type extends Value = Value>(key: RowKey): Type | null | undefined {
+    return this.byKey.get(key)?.value as Type | null | undefined;
   }
 
-  take<Type extends Value = string>(key: ColumnKey): Type | null | undefined {
+  take<Type extends Value = string>(key: RowKey): Type | null | undefined {
     const entry = this.byKey.get(key);
     if (entry) entry.isUsed = true;
     return entry?.value as Type | null | undefined;
   }
 
-  amount(key: ColumnKey): Cents | null | undefined {
-    return this.take<Cents>(key);
+  amount(key: RowKey): Cents | null {
+    return this.take<Cents>(key) ?? null;
   }
 
   /** Whether any column of a module says more than "no", "unknown" or 0. */
   mentions(module: string): boolean {
-    return FIELDS_OF.get(module)!.some(([key]) => this.peek(key));
+    return this.entries.some(({ slot, value }) => slot.module === module && value);
   }
 
   /** Takes what the row says of a module's fields. */
   fields<Shape>(module: string): Partial<Shape> {
     const values: Record<string, Value> = {};
-    for (const [key, field] of FIELDS_OF.get(module)!) {
-      const value = this.take<Value>(key);
-      if (value || value === 0) values[field] = value;
+    for (const { slot } of this.entries) {
+      const value = slot.module === module ? this.take<Value>(slot.key!) : null;
+      // A "no" in place of a day leaves it empty, while "Original box: no" is an answer.
+      if (value || value === 0 || (value === false && module === 'details')) values[slot.field!] = value;
     }
     return values as Partial<Shape>;
   }
 
-  correct(key: ColumnKey, value: Value): void {
+  /** The day of a cell, unless it comes before the one that it must follow: then it is kept in the notes only. */
+  dayAfter(earlier: Day | null | undefined, later: PastDay | null, key: RowKey): PastDay | null {
+    if (!earlier || !isKnown(later) || earlier <= later) return later;
+    this.keep(key, 'order');
+    return null;
+  }
+
+  correct(key: RowKey, value: Value): void {
     this.byKey.get(key)!.value = value;
   }
 
   /** Keeps a cell in the notes, and lists it if it is a problem. */
-  keep(key: ColumnKey, kind?: ProblemKind): void {
+  keep(key: RowKey, kind?: ProblemKind): void {
     const entry = this.byKey.get(key);
     if (entry) entry.isKept = true;
-    if (kind)
-      this.problems.push({ row: this.number, column: entry?.title ?? '', text: this.text(key), kind });
+    if (kind) this.report(kind, entry);
   }
 
+  report(kind: ProblemKind, entry?: Entry): void {
+    this.problems.push({ ...this.place, column: entry?.slot.title ?? '', text: entry?.text ?? '', kind });
+  }
+
+  /** The lines for the notes. */
   leftovers(): string[] {
     return this.entries
       .filter(({ isUsed, isKept }) => isKept || !isUsed)
-      .map(({ header, cell }) => (header ? `${header}: ${cell}` : String(cell)));
+      .map(({ slot, text }) => labelled(slot.header, text))
+      .concat(this.remarks, this.links);
   }
 }
 
-export function columnTitle({ header, index }: { header: string; index: number }): string {
-  const letter = columnLetter(index);
-  return header || t`Column ${letter}`;
-}
-
-/** Decides how each column is spelled, and gives the reader of the sheet's rows. */
-export function rowReader(sheet: Sheet, currency: string): (line: Line) => Row {
-  const isMemo = memoTest(currency, sheet.interview);
-  const columns = sheet.columns
-    .filter(({ target }) => target !== 'drop')
-    .map((column) => {
-      const key = column.target === 'toNotes' ? undefined : (column.target as ColumnKey);
-      const read = key && readerOf(key, column.index, sheet);
-      return { ...column, key, read, title: columnTitle(column), sign: splitSign(column.header).sign };
-    });
-  const keys = new Set(columns.map(({ target }) => target));
-  const currencyAt = columns.find(({ key }) => key === 'currency')?.index ?? -1;
-  const priceAt = columns.find(({ target }) => isPrice(target))?.index ?? -1;
-
-  return ({ number, cells }) => {
-    const row = new Row(number, keys);
-    const named = isPlaceholder(cells[currencyAt] ?? '') ? '' : String(cells[currencyAt]);
-    const rowSign = named
-      ? splitSign(named).sign || named.toUpperCase()
-      : splitAmount(cells[priceAt] ?? '').sign;
-    for (const { index, header, title, key, read, sign } of columns) {
-      const cell = cells[index] ?? '';
-      if (cell === '') continue;
-      const reading = read ? read(cell) : isPlaceholder(cell) ? undefined : { value: null };
-      if (!reading) continue;
-      const isKept = Boolean(reading.fault);
-      const entry = { header, title, cell, value: reading.value, isUsed: key === 'currency', isKept };
-      if (reading.fault)
-        row.problems.push({ row: number, column: title, text: String(cell), kind: reading.fault });
-      if (key && COLUMNS[key].kind === 'amount' && entry.value) {
-        const own = splitAmount(cell).sign;
-        const written = own || sign || rowSign;
-        if (isMemo(written)) {
-          Object.assign(entry, { value: null, isKept: true, cell: own ? cell : `${written} ${cell}` });
-          if (isPrice(key)) row.foreignPrice = String(entry.cell).slice(0, 80);
-        }
-      }
-      row.add(entry, key);
-    }
-    return row;
-  };
-}
+export const labelled = (header: string, text: string): string => (header ? `${header}: ${text}` : text);

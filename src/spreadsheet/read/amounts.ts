@@ -9,32 +9,60 @@ export type LoneMark = 'thousands' | 'decimals';
 const BARE = /^[\d.,]*$/;
 const LONE_MARK = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-/** An amount's currency sign, if it has one, and its digits. */
-export const splitAmount = (cell: Cell): { sign: string; rest: string } =>
-  typeof cell === 'number' || BARE.test(cell) ? { sign: '', rest: String(cell) } : splitSign(cell);
+const MULTIPLES: Record<string, number> = { k: 1e3, 千: 1e3, w: 1e4, 万: 1e4, 萬: 1e4, 만: 1e4 };
+const LONGEST = 40;
 
-function rounded(value: number): Cents | null {
-  const cents = Math.round(Number((value * 100).toPrecision(15)));
-  return cents >= 0 && cents <= MAX_AMOUNT ? Math.abs(cents) : null;
+/** An amount's currency sign, if it has one, and its digits. */
+export const splitAmount = (text: string): { sign: string; rest: string } =>
+  BARE.test(text) || text.length > LONGEST ? { sign: '', rest: text } : splitSign(text);
+
+export interface SheetAmount {
+  cents: Cents;
+  /** It had more than two decimals, or more than its cell shows. */
+  isRounded: boolean;
 }
 
-/** Null if it cannot be read. A workbook's own numbers are rounded to hundredths, as it shows them. */
-export function readSheetAmount(cell: Cell, loneMark: LoneMark): Cents | null {
-  if (typeof cell === 'number') return rounded(cell);
-  const digits = splitAmount(cell).rest.replace(/^\+|[.,]-+$|\(税込み?\)$/g, '');
+function rounded(value: number, isRounded: boolean = false): SheetAmount | null {
+  const exact = Number((value * 100).toPrecision(13));
+  const cents = Math.abs(Math.round(exact));
+  return exact >= 0 && cents <= MAX_AMOUNT ? { cents, isRounded: isRounded || cents !== exact } : null;
+}
+
+/** "1.2万", "1k", and "1万2" or "1万2000", which are both 12,000. */
+function multiplied(digits: string): number | undefined {
+  const [, lead, unit, tail = '', tailUnit] =
+    /^(\d+(?:[.,]\d{1,2})?) ?([k千w万萬만])([\d,]*)(千)?$/i.exec(digits) ?? [];
+  if (!lead || !unit) return undefined;
+  const multiple = MULTIPLES[unit.toLowerCase()]!;
+  const tailMultiple = tailUnit ? 1e3 : tail.length === 1 ? multiple / 10 : 1;
+  return Number(lead.replace(',', '.')) * multiple + Number(tail.replace(',', '')) * tailMultiple;
+}
+
+/** Null if it cannot be read. */
+export function readSheetAmount(cell: Cell, loneMark: LoneMark): SheetAmount | null {
+  if (cell.day || cell.text.endsWith('%') || cell.text.length > LONGEST) return null;
+  if (cell.number !== undefined) return rounded(cell.number, cell.isRounded);
+  const digits = splitAmount(cell.text).rest.replace(/^\+|[.,]-+$| ?\(税込み?\)$/g, '');
   const groupMark = loneMark === 'thousands' ? LONE_MARK.exec(digits)?.[1] : undefined;
-  // An exponent, or the noise of floating point.
-  if (/^\d+([.,]\d+)?e[+-]?\d+$|^\d+[.,]\d\d(0{6}|9{6})\d+$/i.test(digits))
-    return rounded(Number(digits.replace(',', '.')));
-  const amount = readAmount(digits, groupMark ?? '');
-  const read = amount === 'tooManyDecimals' ? readAmount(digits.replace(/([.,]\d\d)0+$/, '$1'), '') : amount;
-  return typeof read === 'number' ? read : null;
+  const cents = readAmount(digits, groupMark ?? '');
+  if (typeof cents === 'number') return { cents, isRounded: false };
+  if (cents === 'tooManyDecimals')
+    return rounded(Number(digits.replace(/\D(?=.*\D)/g, '').replace(',', '.')));
+  if (/^\d+([.,]\d+)?e[+-]?\d+$/i.test(digits)) return rounded(Number(digits.replace(',', '.')));
+  const value = multiplied(digits);
+  return value === undefined ? null : rounded(value);
+}
+
+/** Of "30%", 0.3. */
+export function readShare({ text }: Cell): number | null {
+  const percent = /^(\d{1,3}(?:[.,]\d+)?) ?[%％]$/.exec(text)?.[1];
+  return percent ? Number(percent.replace(',', '.')) / 100 : null;
 }
 
 /** A cell of `column` such as "1.250" that neither the column nor the rest of the file shows to be thousands. */
 export function doubtfulAmount(column: readonly Cell[], file: () => readonly Cell[]): string | undefined {
   const digitsOf = (cells: readonly Cell[]) =>
-    cells.filter((cell) => typeof cell === 'string').map((cell) => splitAmount(cell).rest);
+    cells.filter(({ number }) => number === undefined).map(({ text }) => splitAmount(text).rest);
   const own = digitsOf(column);
   const lone = own.filter((digits) => LONE_MARK.test(digits));
 

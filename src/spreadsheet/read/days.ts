@@ -1,7 +1,6 @@
 import { DAY_MS, isDay } from '@/domain/days';
 import { fold } from '@/domain/text';
 import type { Day } from '@/domain/types';
-import type { Cell } from './table';
 
 export const DAY_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
@@ -35,28 +34,39 @@ function dayFrom(year = '', month = '', day = ''): Day | null {
   return isDay(text) ? text : null;
 }
 
-function fromSerial(serial: number, from1904: boolean): Day {
+/** A spreadsheet stores a date as a count of days. Null for one outside the years that the journal takes. */
+export function dayOfSerial(serial: number, from1904: boolean): Day | null {
   const start = from1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
-  return new Date(start + Math.floor(serial) * DAY_MS).toISOString().slice(0, 10);
+  // A second is added because a date at midnight can be stored a hair before it.
+  const date = new Date(start + serial * DAY_MS + 1000);
+  return dayFrom(String(date.getUTCFullYear()), String(date.getUTCMonth() + 1), String(date.getUTCDate()));
 }
 
-/** Null unless the cell names one whole day. `order` counts only where the cell leaves it open. */
-export function readDay(cell: Cell, order: DayOrder, from1904: boolean = false): Day | null {
-  if (typeof cell === 'string' && isDay(cell)) return cell;
-  const text = fold(String(cell))
+const LONGEST = 60;
+
+const bare = (written: string): string =>
+  fold(written.length > LONGEST ? '' : written)
     .replace(TIME, '')
     .replace(FILLER, ' ')
     .replace(/^(令和|平成|[rh])(\d\d?|元)/, (_, era: string, year) =>
       String(ERAS[era]! + (Number(year) || 1)),
     )
     .trim();
-  if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return fromSerial(parseInt(text), from1904);
+
+const partsOf = (text: string): string[] => text.match(/[a-z]+|\d+|[^\s\-‐–/.,'年月日号년월일]/g) ?? [];
+const monthOf = (part: string): number => MONTHS.findIndex((month) => month.test(part)) + 1;
+
+/** Null unless the text names one whole day. `order` counts only where the text leaves it open. */
+export function readDay(written: string, order: DayOrder, from1904: boolean = false): Day | null {
+  if (isDay(written)) return written;
+  const text = bare(written);
+  if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return dayOfSerial(parseInt(text), from1904);
   if (/^\d{8}$/.test(text)) return dayFrom(text.slice(0, 4), text.slice(4, 6), text.slice(6));
 
-  const parts = text.match(/[a-z]+|\d+|[^\s\-‐–/.,'年月日号년월일]/g) ?? [];
+  const parts = partsOf(text);
   if (parts.length !== 3) return null;
   const [first, second, third] = parts as [string, string, string];
-  const [one, two] = [first, second].map((part) => MONTHS.findIndex((month) => month.test(part)) + 1);
+  const [one, two] = [first, second].map(monthOf);
   if (one) return dayFrom(third, String(one), second);
   if (first.length === 4 || /[年년]/.test(text)) return dayFrom(first, two ? String(two) : second, third);
   if (two) return dayFrom(third, String(two), first);
@@ -64,18 +74,44 @@ export function readDay(cell: Cell, order: DayOrder, from1904: boolean = false):
   return order === 'dmy' ? dayFrom(third, second, first) : dayFrom(third, first, second);
 }
 
-/** A year, or a month of one: it says that something happened, though not on which day. */
-export const yearOfPartialDay = (cell: Cell): string | undefined =>
-  /^(?:[a-z]+\.? |\d\d?[/.-])?((?:19|20)\d\d)(?:年|[/.年-]\d\d?月?(?:-00)?)?$/i.exec(String(cell))?.[1];
+// A leap year, so that 29 February is a day.
+const ANY_YEAR = '2000';
+
+/** "03-15" of `3月15日`, `15-Mar` or `3/15`. Not of `Jun-19`, which is how spreadsheets show a month of a year. */
+export function readDayOfYear(written: string, order: DayOrder): string | null {
+  const text = bare(written);
+  const parts = partsOf(text);
+  if (parts.length !== 2 || /^[a-z]+\.?[-'/]|'|[年년]|^\d+,\d+$/.test(text)) return null;
+  const [first, second] = parts as [string, string];
+  const [one, two] = parts.map(monthOf);
+  const isDayFirst = two || (!one && order === 'dmy' && !/[月월]/.test(text));
+  const day = isDayFirst
+    ? dayFrom(ANY_YEAR, String(two || second), first)
+    : dayFrom(ANY_YEAR, String(one || first), second);
+  return day && day.slice(5);
+}
+
+/** The year of a date without a day, such as "2019", "Jun-19" or "2019年6月": something happened, on an unknown day. */
+export function yearOfPartialDay(written: string): string | undefined {
+  const text = bare(written);
+  const [, month = '', year] = /^([a-z]+)\.? ?[-'/](\d\d)$/.exec(text) ?? [];
+  if (year && monthOf(month)) return dayFrom(year, '1', '1')!.slice(0, 4);
+  return /^(?:[a-z]+\d?[.,]?[ -]|\d\d?[/.-])?((?:19|20)\d\d)(?:年|[/.年-]\d\d?月?(?:-00|[上中下]旬)?)?$/.exec(
+    text,
+  )?.[1];
+}
 
 /**
  * The orders that fit all these cells, less those that make no difference: one where the cells settle it.
  * Where they contradict each other, every order that reads any of them.
  */
-export function possibleOrders(cells: readonly Cell[]): { orders: DayOrder[]; example: Cell } {
+export function possibleOrders(cells: readonly string[]): { orders: DayOrder[]; example: string } {
   const readings = [...new Set(cells)]
-    .filter((cell) => !isDay(String(cell)))
-    .map((cell) => ({ cell, days: DAY_ORDERS.map((order) => readDay(cell, order)) }))
+    .filter((cell) => !isDay(cell))
+    .map((cell) => ({
+      cell,
+      days: DAY_ORDERS.map((order) => readDay(cell, order) ?? readDayOfYear(cell, order)),
+    }))
     .filter(({ days }) => new Set(days).size > 1);
   const indexes = [0, 1, 2];
   const fitting = indexes.filter((index) => readings.every(({ days }) => days[index]));

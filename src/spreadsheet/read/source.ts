@@ -2,12 +2,13 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { t } from '@lingui/core/macro';
 import chardet from 'chardet';
 import { Refusal } from '@/domain/refusal';
+import type { Watch } from '@/journal/progress';
 import type { StoredFile } from '@/platform/files/types';
-import { notASpreadsheet, type Table } from './table';
+import { listsOn } from '../layout/lists';
+import { MAX_ROWS, MAX_TEXT_MB, MAX_WORKBOOK_MB, MB, notASpreadsheet, tooLarge, tooManyRows } from './limits';
+import type { Table } from './table';
 import { readText } from './text';
-import { readWorkbook } from './workbook';
-
-const MAX_MB = 50;
+import { readWorkbook } from './xlsx/workbook';
 
 /** What the collector handed over. */
 export interface Source {
@@ -20,14 +21,16 @@ export interface Source {
   refusal?: string;
 }
 
-function checkSize(name: string, size: number): void {
-  if (size > MAX_MB * 2 ** 20)
-    throw new Refusal(t`“${name}” is larger than ${MAX_MB} MB. Split it and import the parts.`);
+function checkSize(name: string, size: number, megabytes: number): void {
+  if (size > megabytes * MB) throw tooLarge(name, megabytes);
 }
 
 function sourceOf(name: string, all: Table[]): Source {
   const tables = all.filter(({ lines }) => lines.length > 0);
   if (tables.length === 0) throw new Refusal(t`“${name}” is empty.`);
+  // Reading leaves room for a header, and only now is it known how much of that the header takes.
+  const isTooLong = (table: Table) => listsOn(table).some(({ lines }) => lines.length > MAX_ROWS);
+  if (tables.some((table) => table.lines.length > MAX_ROWS && isTooLong(table))) throw tooManyRows(name);
   return { name, tables };
 }
 
@@ -52,7 +55,7 @@ export function decodeSource(name: string, bytes: Uint8Array, encoding: string):
 
 export function pastedSource(text: string): Source {
   const name = t`Pasted cells`;
-  checkSize(name, text.length);
+  checkSize(name, text.length, MAX_TEXT_MB);
   return sourceOf(name, [readText(name, text)]);
 }
 
@@ -60,16 +63,31 @@ export function pastedSource(text: string): Source {
 const OTHER_FORMATS = /^(%PDF|\x89PNG|\xff\xd8\xff|GIF8|RIFF|[^]{4}ftyp|\x1f\x8b)/;
 const OLD_OR_LOCKED_EXCEL = '\xd0\xcf\x11\xe0';
 
-export async function openSource({ name, size, read }: Omit<StoredFile, 'source'>): Promise<Source> {
-  checkSize(name, size);
+const SAMPLE_BYTES = 20_000;
+
+/** From the first line that is not plain ASCII, since only such lines tell encodings apart. */
+function encodingOf(bytes: Uint8Array): string {
+  let at = 0;
+  while (at < bytes.length && bytes[at]! < 0x80 && bytes[at] !== 0) at += 1;
+  const from = at < SAMPLE_BYTES / 2 ? 0 : at - 100;
+  const end = bytes.indexOf(10, from + SAMPLE_BYTES);
+  return chardet.detect(bytes.subarray(from, Math.min(end < 0 ? Infinity : end, from + 2 * SAMPLE_BYTES)))!;
+}
+
+export async function openSource(file: Omit<StoredFile, 'source'>, watch: Watch = {}): Promise<Source> {
+  const { name, size } = file;
   if (size === 0) return sourceOf(name, []);
-  const bytes = await read(0, size);
-  const signature = String.fromCharCode(...bytes.subarray(0, 8));
-  if (signature.startsWith('PK\x03\x04')) return sourceOf(name, await readWorkbook(name, bytes));
+  const signature = String.fromCharCode(...(await file.read(0, Math.min(8, size))));
+  if (signature.startsWith('PK\x03\x04')) {
+    checkSize(name, size, MAX_WORKBOOK_MB);
+    return sourceOf(name, await readWorkbook(file, watch));
+  }
   if (signature.startsWith(OLD_OR_LOCKED_EXCEL))
     throw new Refusal(
       t`“${name}” is in an old format or has a password. Save it as XLSX or CSV, without a password.`,
     );
   if (OTHER_FORMATS.test(signature)) throw notASpreadsheet(name);
-  return decodeSource(name, bytes, chardet.detect(bytes)!);
+  checkSize(name, size, MAX_TEXT_MB);
+  const bytes = await file.read(0, size);
+  return decodeSource(name, bytes, encodingOf(bytes));
 }

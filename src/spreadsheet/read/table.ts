@@ -1,52 +1,70 @@
-import { t } from '@lingui/core/macro';
-import { Refusal } from '@/domain/refusal';
-import { unguard } from '../guard';
+import type { Day } from '@/domain/types';
+import type { Bytes } from '@/platform/bytes';
 
-/** A workbook's numbers stay numbers, since they have no spelling to decide. Empty is `''`. */
-export type Cell = string | number;
+/** A picture in a workbook. Its bytes stay in the file until they are asked for. */
+export interface Picture {
+  name: string;
+  size: number;
+  checksum: number;
+  read(): Promise<Bytes>;
+}
+
+/** A cell of a text file has only its text. */
+export interface Cell {
+  /** As the spreadsheet program shows it, except that a whole date is always `YYYY-MM-DD`. */
+  text: string;
+  /** A workbook's numbers have no spelling to decide. */
+  number?: number;
+  /** The cell stores more decimals than it shows. */
+  isRounded?: boolean;
+  /** The day stored behind a date, which may show only a part of it. */
+  day?: Day;
+  link?: string;
+  comment?: string;
+  pictures?: Picture[];
+  isBold?: boolean;
+  /** A formula whose result the file does not hold. The text is the formula. */
+  isUncomputed?: boolean;
+  /** How many columns it is merged across. */
+  span?: number;
+  /** It is merged with the cell above, and repeats it. */
+  isRepeat?: boolean;
+}
 
 export interface Line {
   /** As the spreadsheet numbers it. */
   number: number;
   cells: Cell[];
-  /** How many cells were written, with the empty ones at its end. */
-  width: number;
+  /** In a text file, how many cells were written, with the empty ones at its end. */
+  width?: number;
+  isHidden?: boolean;
 }
 
-/** A sheet without its empty rows. */
+/** A tab of a workbook or a whole text file, without its empty rows. */
 export interface Table {
+  /** The tab's. A text file has none. */
   name: string;
   lines: Line[];
+  isHidden?: boolean;
   /** The workbook counts its days from 1904, not from 1900. */
   from1904?: boolean;
 }
 
-export const MAX_ROWS = 100_000;
-const MAX_COLUMNS = 200;
-/** How far down the header may stand. */
-export const HEADER_ROOM = 50;
+export const EMPTY: Cell = { text: '' };
 
-export function tooManyRows(name: string): Refusal {
-  const limit = MAX_ROWS.toLocaleString();
-  return new Refusal(t`“${name}” has more than ${limit} rows. Split it and import the parts.`);
-}
+export const isFilled = ({ text, comment, pictures }: Cell): boolean =>
+  text !== '' || comment !== undefined || pictures !== undefined;
 
-export const tooManyColumns = (name: string): Refusal =>
-  new Refusal(t`“${name}” has more than ${MAX_COLUMNS} columns. Remove those that you do not need.`);
+export const cellAt = ({ cells }: Line, index: number): Cell => cells[index] ?? EMPTY;
 
-export const notASpreadsheet = (name: string): Refusal =>
-  new Refusal(t`“${name}” is not a spreadsheet that can be read. Save it as CSV or XLSX and try again.`);
+/** The cells with words or figures of their own. */
+export const writtenIn = ({ cells }: Line): Cell[] =>
+  cells.filter(({ text, isRepeat }) => text !== '' && !isRepeat);
 
 const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\u200b\ufeff]/g;
 
-const tidy = (cell: Cell): Cell =>
-  typeof cell === 'number' ? cell : unguard(cell.replace(INVISIBLE, '').trim());
+export const tidy = (text: string): string => text.replace(INVISIBLE, '').trim();
 
-/** Adds a row to a table unless it is empty, and holds the limits. */
-export function addLine({ name, lines }: Table, number: number, written: readonly Cell[]): void {
-  const cells = written.map(tidy);
-  while (cells.at(-1) === '') cells.pop();
-  if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
-  if (cells.length > 0 && lines.push({ number, cells, width: written.length }) > MAX_ROWS + HEADER_ROOM)
-    throw tooManyRows(name);
-}
+/** As a spreadsheet names it. */
+export const columnLetter = (index: number): string =>
+  (index < 26 ? '' : columnLetter(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));

@@ -1,17 +1,22 @@
 import { t } from '@lingui/core/macro';
 import Papa from 'papaparse';
 import { Refusal } from '@/domain/refusal';
+import { unguard } from '../guard';
 import { HEADERS } from '../words/headers';
-import { addLine, HEADER_ROOM, notASpreadsheet, type Table } from './table';
+import { HEADER_ROOM, MAX_CELL_LENGTH, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from './limits';
+import { notASpreadsheet, Tally, tooManyCells, tooManyColumns, tooManyRows } from './limits';
+import { EMPTY, tidy, type Line, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|', '，'];
 const SAMPLE_LENGTH = 100_000;
+/** A spreadsheet has no more, even counting empty ones. */
+const LAST_ROW = 2 ** 20;
 
 /** The separator that gives a header of known words, or else the most rows of one width. */
 function separatorOf(text: string): string {
   function score(delimiter: string): number {
-    const rows = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, preview: HEADER_ROOM }).data;
-    const split = rows.filter((row) => row.length > 1);
+    const rows = Papa.parse<string[]>(text, { delimiter, preview: HEADER_ROOM }).data;
+    const split = rows.filter((row) => row.length > 1).map((row) => row.slice(0, MAX_COLUMNS));
     const known = split.map((row) => row.filter((cell) => HEADERS.meaningOf(cell)).length - 1);
     const alike = split.map((row) => split.filter((other) => other.length === row.length).length);
     return Math.max(0, ...known) * HEADER_ROOM + Math.max(0, ...alike);
@@ -23,33 +28,66 @@ function separatorOf(text: string): string {
   return isOneColumn && !text.startsWith('"') ? '\t' : SEPARATORS[scores.indexOf(best)]!;
 }
 
+/** Excel may write separators down to the last row that was ever formatted. */
+function withoutEmptyEnd(text: string): string {
+  const isBlank = (code: number) => code <= 32 || code === 44 || code === 59;
+  let end = text.length;
+  while (end > 0 && isBlank(text.charCodeAt(end - 1))) end -= 1;
+  const lineEnd = text.slice(end, end + MAX_COLUMNS).search(/[\r\n]|$/);
+  return text.slice(0, end && end + lineEnd);
+}
+
+/** Counting marks is many times quicker than parsing, so an absurd file is refused before it is parsed. */
+function checkCellCount(name: string, text: string, delimiter: string): void {
+  const separator = delimiter.charCodeAt(0);
+  let [cells, rows] = [0, 0];
+  for (let at = 0; at < text.length && cells + rows <= MAX_CELLS; at += 1) {
+    const code = text.charCodeAt(at);
+    if (code === separator) cells += 1;
+    else if (code === 10 || (code === 13 && text.charCodeAt(at + 1) !== 10)) rows += 1;
+  }
+  if (cells + rows <= MAX_CELLS) return;
+  if (rows > MAX_ROWS) throw tooManyRows(name);
+  throw cells > rows * MAX_COLUMNS ? tooManyColumns(name) : tooManyCells(name);
+}
+
+// Many control characters, or markup, JSON and the like.
+const NOT_CELLS = /([\0-\x08][^\0-\x08]*){30}|^[^\n]*\0[^\n]*\0|^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[{[])/i;
+
 /** Reads CSV, TSV or pasted cells. */
 export function readText(name: string, written: string): Table {
   const start = written.slice(0, 2000);
-  if (/\0|([\x01-\x08][^\x01-\x08]*){9}|^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[{[])/i.test(start))
-    throw notASpreadsheet(name);
-  const text = written.replace(/\r\n?/g, '\n');
-  const delimiter = separatorOf(text);
-  // Between tabs a quotation mark is often just that, as in `"Luna" head`.
-  const fastMode = delimiter === '\t' && /(^|\t)"[^"\t\n]*("[^"\t\n]|\t)/m.test(text) ? true : undefined;
-  const table: Table = { name, lines: [] };
+  if (NOT_CELLS.test(start)) throw notASpreadsheet(name);
+  const whole = withoutEmptyEnd(written);
+  const delimiter = separatorOf(whole.slice(0, SAMPLE_LENGTH).replace(/\r\n?/g, '\n'));
+  checkCellCount(name, whole, delimiter);
+  const text = whole
+    .replace(/\r\n?/g, '\n')
+    .replace(new RegExp(`([${delimiter}]) +(?="[^"\n]*" *([${delimiter}]|$))`, 'gm'), '$1');
+  const tally = new Tally(name);
+  const lines: Line[] = [];
   let row = 0;
-  Papa.parse<string[]>(
-    text.replace(new RegExp(`([${delimiter}]) +(?="[^"\n]*" *([${delimiter}]|$))`, 'gm'), '$1'),
-    {
-      delimiter,
-      newline: '\n',
-      fastMode,
-      step({ data, errors }) {
-        row += 1;
-        if (errors.length > 0) {
-          throw new Refusal(
-            t`Row ${row} of “${name}” has a quotation mark (") that is not closed where its cell ends. Mend that cell and try again.`,
-          );
-        }
-        addLine(table, row, data);
-      },
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    // Between tabs a quotation mark is often just that, as in `"Luna" head`.
+    fastMode: delimiter === '\t' && /(^|\t)"[^"\t\n]*("[^"\t\n]|\t)/m.test(text),
+    step({ data, errors }) {
+      row += 1;
+      if (errors.length > 0) {
+        throw new Refusal(
+          t`Row ${row} of “${name}” has a quotation mark (") that is not closed where its cell ends. Mend that cell and try again.`,
+        );
+      }
+      if (row > LAST_ROW) throw tooManyRows(name);
+      const width = data.length;
+      while (data.length > 0 && tidy(data.at(-1)!) === '') data.pop();
+      if (data.length === 0) return;
+      tally.addRow(data.length);
+      if (data.some(({ length }) => length > MAX_CELL_LENGTH)) throw notASpreadsheet(name);
+      const cells = data.map((cell) => (cell ? { text: tidy(unguard(cell.trim())) } : EMPTY));
+      lines.push({ number: row, cells, width });
     },
-  );
-  return table;
+  });
+  return { name: '', lines };
 }

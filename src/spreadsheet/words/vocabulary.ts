@@ -1,11 +1,17 @@
 import { i18n } from '@lingui/core';
 import { fold } from '@/domain/text';
 
+const LONGEST = 80;
+
 /** What is left of a word for comparing: no case, accents, spaces or punctuation. A lone "?" is a word. */
-const wordKey = (text: string): string =>
-  fold(text)
-    .replace(/[^\p{L}\p{N}✓✔☑✅✗✘❌○◯×?]/gu, '')
+export const wordKey = (text: string): string =>
+  fold(text.length > LONGEST ? '' : text)
+    .replace(/[^\p{L}\p{N}✓✔☑☐√✅✗✘❌○◯×?]/gu, '')
     .replace(/(?<=.)\?+$/, '');
+
+// Chinese and Japanese have no spaces, so any of their characters may start a word.
+const WORD_START = /[\u3040-\u9fff]|[a-z\u00c0-\u024f]+/gi;
+const LONGEST_WORD = 24;
 
 const LANGUAGES = ['en', 'zh', 'ja'];
 
@@ -21,9 +27,9 @@ export class Vocabulary<Meaning extends string> {
   constructor(private readonly words: Record<Meaning, string>) {
     this.meanings = Object.keys(words) as Meaning[];
     const add = (word: string, meaning: Meaning) =>
-      this.byKey.set(wordKey(word), [...this.meaningsOf(word), meaning]);
+      this.byKey.set(wordKey(word), [...new Set([...this.meaningsOf(word), meaning])]);
     for (const meaning of this.meanings) for (const word of this.written(meaning)) add(word, meaning);
-    for (const meaning of this.meanings) for (const word of words[meaning].split(/[,|]/)) add(word, meaning);
+    for (const meaning of this.meanings) for (const word of this.wordsOf(meaning)) add(word, meaning);
   }
 
   /** The likeliest first. */
@@ -33,6 +39,19 @@ export class Vocabulary<Meaning extends string> {
 
   meaningOf(text: string): Meaning | undefined {
     return this.meaningsOf(text)[0];
+  }
+
+  /** The longest known word that ends the text, and what stands before it. */
+  endOf(text: string): { meaning: Meaning; before: string } | undefined {
+    for (const { index } of text.matchAll(WORD_START)) {
+      const meaning = text.length - index <= LONGEST_WORD && this.meaningOf(text.slice(index));
+      if (meaning) return { meaning, before: text.slice(0, index) };
+    }
+    return undefined;
+  }
+
+  wordsOf(meaning: Meaning): string[] {
+    return this.words[meaning].split(/[,|]/).map((word) => word.trim());
   }
 
   wordFor(meaning: Meaning): string {

@@ -1,0 +1,86 @@
+import { plural, t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { fieldText } from '@/domain/field-text';
+import type { Field } from '@/domain/field-kinds';
+import { kindNamed } from '@/domain/collection';
+import type { Id, OrderLine } from '@/domain/types';
+import { differencesOf, type Difference } from '@/spreadsheet/import/differences';
+import type { Preview } from '@/spreadsheet/import/preview';
+import { useMoney, useSnapshot } from '@/state/snapshot';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Tick } from '@/ui/toggles';
+import { Capped } from './capped';
+import type { ChooseRow } from './row-lists';
+
+const LONGEST_VALUE = 60;
+
+export function ChangedCard({
+  preview,
+  onChoose,
+}: {
+  preview: Preview;
+  onChoose: ChooseRow;
+}): ReactElement | null {
+  const money = useMoney();
+  const snapshot = useSnapshot();
+  const { changed, orders, characters } = preview;
+  const updates = [
+    ...changed.map((update) => ({ ...update, kind: 'items' as const, after: update.item })),
+    ...orders.flatMap(({ order, before, ...update }) =>
+      before ? { ...update, kind: 'orders' as const, before, after: order, pictures: [] } : [],
+    ),
+  ];
+  if (updates.length === 0) return null;
+
+  const nameOf = (id: Id) =>
+    (snapshot.character(id) ?? characters.find((character) => character.id === id))?.name;
+  function textOf(field: Field, value: unknown): string {
+    if (field.entries)
+      return (value as OrderLine[]).map(({ price }) => (price === null ? '?' : money(price))).join(' + ');
+    const text = Array.isArray(value)
+      ? (field.linksTo ? value.map(nameOf) : value).join(', ')
+      : fieldText(field, value, money);
+    const line = text.replaceAll('\n', ' · ');
+    return line.length > LONGEST_VALUE ? `…${line.slice(-LONGEST_VALUE)}` : line || '–';
+  }
+  function describe(difference: Difference): string {
+    const { part, field } = difference;
+    if (!field) return difference.isAdded ? t`Added: ${part}` : t`Removed: ${part}`;
+    return `${[part, field.label()].filter(Boolean).join(' · ')}: ${textOf(field, difference.before)} → ${textOf(field, difference.after)}`;
+  }
+  const linesOf = ({ kind, before, after, pictures }: (typeof updates)[number]) => [
+    ...differencesOf(kindNamed(kind), before, after).map(describe),
+    ...(pictures.length > 0 ? [plural(pictures.length, { one: '# photo', other: '# photos' })] : []),
+  ];
+
+  return (
+    <Card tight title={t`Changed in the list`}>
+      <Capped entries={updates}>
+        {(update) => (
+          <>
+            <ListRow
+              role="checkbox"
+              aria-checked={update.isChosen}
+              title={kindNamed(update.kind).titleOf(update.before)}
+              detail={linesOf(update).join('\n')}
+              trailing={<Tick checked={update.isChosen} />}
+              onPress={() => onChoose(update.place, update.isChosen ? 'unchanged' : 'in')}
+            />
+            {!update.isChosen && update.kind === 'items' && (
+              <Row>
+                <Button
+                  kind="plain"
+                  label={t`Add as another item`}
+                  onPress={() => onChoose(update.place, 'apart')}
+                />
+              </Row>
+            )}
+          </>
+        )}
+      </Capped>
+    </Card>
+  );
+}

@@ -1,0 +1,85 @@
+// Each row as an item, before it is known whether the journal has that item already.
+import { KINDS } from '@/domain/kinds';
+import type { Cast } from './characters';
+import type { Choices, Destination } from './choices';
+import { leftOutOf, type LeftOut } from './collect';
+import { priceAllPieces } from './doubts';
+import type { RecordRows } from './exported';
+import { itemOf, type Verdicts } from './item';
+import { importKeyOf } from './marks';
+import { askAboutGroups, standingOf, statedCategory } from './meanings';
+import { ordersAmong, type OrderOfRows } from './order-rows';
+import type { Interview } from './questions';
+import type { Candidate } from './recognise';
+import type { Row } from './row';
+
+export interface Draft extends Candidate {
+  row: Row;
+  further: readonly Row[];
+}
+
+interface Context {
+  journal: Destination;
+  choices: Choices;
+  cast: Cast;
+  interview: Interview;
+}
+
+function inheritedBy(
+  { row, group: { name, scale } }: RecordRows,
+  { cast, interview }: Context,
+): Verdicts['inherited'] {
+  if (row.isExported) return {};
+  const meaning = name && (cast.knows(name) ? 'characters' : askAboutGroups(name, interview));
+  return {
+    scale,
+    character: meaning === 'characters' ? name : undefined,
+    tag: meaning === 'tags' ? name : undefined,
+  };
+}
+
+export function draftsOf(
+  records: readonly RecordRows[],
+  context: Context,
+): { drafts: Draft[]; orders: OrderOfRows[]; leftOut: LeftOut[] } {
+  const { journal, choices, cast, interview } = context;
+  const leftOut: LeftOut[] = [];
+  const members = records.flatMap((record) => {
+    const { row, line, group } = record;
+    const standing = standingOf(row, group, interview);
+    if (standing === 'leftOut' && choices.rows[row.place.key] !== 'in') {
+      leftOut.push(leftOutOf(row.place, line, 'chosen'));
+      return [];
+    }
+    priceAllPieces(row, interview);
+    return { record, row, standing };
+  });
+  const orders = ordersAmong(members, journal, interview);
+
+  const drafts = members.map(({ record, row, standing }): Draft => {
+    const { line, group, further } = record;
+    const order = orders.get(row)?.purchase;
+    const category = statedCategory(row, group);
+    const inherited = inheritedBy(record, context);
+    const item = itemOf(row, {
+      category,
+      standing,
+      inherited,
+      further,
+      order,
+      today: journal.today,
+      characterId: cast.idOf,
+    });
+    item.importKey = importKeyOf(KINDS.items, item);
+    return {
+      row,
+      further,
+      line,
+      item,
+      category,
+      purchase: item.purchase ?? order ?? null,
+      journalId: row.text('journalId') || undefined,
+    };
+  });
+  return { drafts, orders: [...new Set(orders.values())], leftOut };
+}

@@ -1,0 +1,82 @@
+// Reads the rows of the journal's own export.
+import { UNKNOWN_DAY } from '@/domain/days';
+import { isUnpaid, settledOn } from '@/domain/payments/bill';
+import { MOST_PAYMENTS } from '@/domain/limits';
+import { byKind, isFee } from '@/domain/payments/instalments';
+import { newMakeupSession, newPurchase } from '@/domain/records';
+import { purchaseFromVersion1 } from '@/domain/payments/version-1';
+import { fold } from '@/domain/text';
+import type { MakeupSession, Purchase } from '@/domain/types';
+import { amountOf, listedPayments, statedPayments, withFullPayment } from './stated';
+import type { FoundRow } from './collect';
+import type { Row } from './row';
+
+export interface RecordRows extends FoundRow {
+  /** The rows with its further payments, makeup sessions and lines, below it or on other tabs. */
+  further: Row[];
+}
+
+const isItemRow = (row: Row) => row.has('journalId') && row.has('category');
+const isOrderRow = (row: Row) =>
+  row.has('orderId') && !row.has('journalId') && row.has('purchase.deliveredAt');
+
+/** Gives each further row to the item or order of its id. One added by hand to such a tab goes by its name. */
+export function recordsIn(found: readonly FoundRow[]): { items: RecordRows[]; orders: RecordRows[] } {
+  const records = found.map((each): RecordRows => ({ ...each, further: [] }));
+  const owners = new Map<string, RecordRows>();
+  for (const record of records) {
+    const { row } = record;
+    if (isItemRow(row)) owners.set(row.text('journalId'), record).set(fold(row.text('name')), record);
+    if (isOrderRow(row)) owners.set(row.text('orderId'), record);
+  }
+  if (!records.some(({ row }) => row.isExported)) return { items: records, orders: [] };
+
+  const items = records.filter(({ row }) => {
+    for (const key of ['journalId', 'orderId', 'orderShare'] as const) row.take(key);
+    if (isOrderRow(row)) return false;
+    const byName = row.columns.has('journalId') && !row.columns.has('category') ? fold(row.text('name')) : '';
+    const owner = row.has('category')
+      ? undefined
+      : owners.get(row.text('orderId') || row.text('journalId') || byName);
+    if (!owner) return true;
+    row.take('name');
+    owner.further.push(row);
+    return false;
+  });
+  return { items, orders: records.filter(({ row }) => isOrderRow(row)) };
+}
+
+export function statedPurchase(row: Row, further: readonly Row[]): Purchase | null {
+  if (!row.has('purchase.deliveredAt') && !row.mentions('purchase')) return null;
+  const instalments = [row, ...further].flatMap((each) => [
+    ...statedPayments(each).values(),
+    ...listedPayments(each),
+  ]);
+  if (instalments.splice(MOST_PAYMENTS).length > 0) row.report('tooMany');
+  const purchase = newPurchase({
+    ...row.fields<Purchase>('purchase'),
+    instalments: instalments.sort(byKind),
+  });
+  if (instalments.length > 0) purchase.manualStatus = null;
+  // These two columns only sum up the payments, so they differ from them only where the file was edited.
+  const sums = { paid: settledOn(purchase), owed: amountOf(instalments.filter(isUnpaid)) };
+  if (purchase.cancelledAt || row.peek('sale.buyerTakesOver')) sums.owed = 0;
+  for (const key of ['paid', 'owed'] as const)
+    if ((row.amount(key) ?? sums[key]) !== sums[key]) row.keep(key, 'disagrees');
+  const fees = instalments.filter(({ kind }) => isFee(kind));
+  for (const fee of fees) fee.addedToTotal = (purchase.totalPrice ?? -1) >= amountOf(fees);
+  const isOfVersion1 = row.has('purchase.paidBeforeCancelling') || row.has('purchase.totalBeforeCancelling');
+  return isOfVersion1 ? purchaseFromVersion1(purchase) : withFullPayment(purchase);
+}
+
+export function statedMakeup(row: Row): MakeupSession[] {
+  if (!row.has('makeup.returnedAt') && !row.mentions('makeup')) return [];
+  const session = newMakeupSession(row.fields('makeup'));
+  const { sentAt, returnedAt } = session;
+  return [
+    {
+      ...session,
+      returnedAt: returnedAt && (row.dayAfter(sentAt, returnedAt, 'makeup.returnedAt') ?? UNKNOWN_DAY),
+    },
+  ];
+}

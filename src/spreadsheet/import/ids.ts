@@ -1,0 +1,31 @@
+// What is imported gets ids that follow from what it is, so two devices that import one list make the same records.
+import type { Id } from '@/domain/types';
+
+/** 32 bits, by FNV-1a with a final mix. */
+export function hashOf(text: string, seed: number = 0): number {
+  let hash = 0x811c9dc5 ^ Math.imul(seed, 0x9e3779b1);
+  for (let at = 0; at < text.length; at += 1)
+    hash = Math.imul(hash ^ (hash >>> 15) ^ text.charCodeAt(at), 0x01000193);
+  hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
+  return (hash ^ (hash >>> 13)) >>> 0;
+}
+
+/** A UUID of version 8, the one for ids that an app works out itself. */
+export function derivedId(text: string): Id {
+  const [a, b, c, d] = [1, 2, 3, 4].map((seed) =>
+    hashOf(text, seed).toString(16).padStart(8, '0'),
+  ) as string[];
+  return `${a}-${b!.slice(0, 4)}-8${b!.slice(5)}-8${c!.slice(1, 4)}-${c!.slice(4)}${d}`;
+}
+
+/** Gives each description an id, and equal ones the next that is not taken. */
+export function idMaker(isTaken: (id: Id) => boolean): (description: string) => Id {
+  const counts = new Map<string, number>();
+  return (description) => {
+    let [id, count] = ['', counts.get(description) ?? 0];
+    do id = derivedId(`${(count += 1)} ${description}`);
+    while (isTaken(id));
+    counts.set(description, count);
+    return id;
+  };
+}

@@ -1,0 +1,129 @@
+import { monthsAfter } from '@/domain/days';
+import { MAX_AMOUNT } from '@/domain/money';
+import type { Cents, Day } from '@/domain/types';
+import { COLUMNS } from '../columns';
+import { isPlaceholder } from '../layout/contents';
+import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
+import { splitAmount } from '../read/amounts';
+import { cellAt, type Cell, type Line } from '../read/table';
+import { splitSign } from '../words/currencies';
+import type { ColumnKey } from '../words/headers';
+import { readerOf, type CellReader, type ColumnContext } from './cells';
+import { isOfPurchase } from './purchase';
+import { labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
+
+/** What is the same for all the columns of a list. */
+export interface ListContext extends Omit<ColumnContext, 'header' | 'cells'> {
+  lines: readonly Line[];
+  /** Whether amounts with this sign are kept as a memo only. */
+  isMemo(sign: string): boolean;
+}
+
+export const filledIn = (lines: readonly Line[], index: number): Cell[] =>
+  lines.map((line) => cellAt(line, index)).filter(({ text }) => text !== '');
+
+interface ReadColumn extends Slot {
+  index: number;
+  read: CellReader;
+  /** The currency that its header names. */
+  sign: string;
+}
+
+const asNote: CellReader = (cell) => (isPlaceholder(cell) ? undefined : { value: null });
+
+function prepare(columns: readonly SheetColumn[], context: ListContext): ReadColumn[] {
+  return columns.flatMap((column, at): ReadColumn | [] => {
+    const { index, header, target } = column;
+    if (target === 'drop') return [];
+    const common = { index, header, title: columnTitle(column), sign: splitSign(header).sign };
+    if (target === 'toNotes') return { ...common, read: asNote, isAmount: false };
+    const number = columns.slice(0, at + 1).filter((other) => other.target === target).length;
+    const key = target.replace(/^payment\./, `payment${number}.`) as RowKey;
+    const [module, field] = key.includes('.') ? key.split('.') : [];
+    const read = readerOf(target as ColumnKey, {
+      ...context,
+      header,
+      cells: () => filledIn(context.lines, index),
+    });
+    return { ...common, key, module, field, read, isAmount: COLUMNS[target].kind === 'amount' };
+  });
+}
+
+const LINK_WORDS = /link|page|here|url|www\.|https?:|链接|リンク/i;
+
+/** What a cell has besides its text. */
+export function addAttachments(row: Row, { header, key }: Pick<Slot, 'header' | 'key'>, cell: Cell): void {
+  const { text, pictures, comment, link } = cell;
+  if (pictures) row.pictures.push(...pictures);
+  if (comment) row.remarks.push(labelled(key === 'name' ? '' : header, comment));
+  if (link && key !== 'wish.link' && link !== text) row.links.push(link);
+  if (link && key === 'wish.link' && !LINK_WORDS.test(text)) row.remarks.push(labelled(header, text));
+}
+
+/** "30%" is of the price, and "10 Feb" after an order of "20 Nov" is in the year after. */
+function settleRelativeCells(row: Row): void {
+  for (const entry of row.entries) {
+    const { share, isYearless, slot } = entry;
+    if (share !== undefined) {
+      const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice') ?? NaN;
+      const isOfPrice =
+        !/^(price|purchase\.totalPrice|sale\..*)$/.test(slot.key!) && price * share <= MAX_AMOUNT;
+      if (isOfPrice) entry.value = Math.round(price * share);
+      else row.keep(slot.key!, 'amount');
+    }
+    const ordered = isYearless && row.peek<Day>('purchase.orderDate');
+    if (ordered && (entry.value as Day) < ordered && (entry.value as Day).slice(0, 4) === ordered.slice(0, 4))
+      entry.value = monthsAfter(entry.value as Day, 12);
+  }
+}
+
+/** Decides how each column is spelled, and gives the reader of the list's rows. */
+export function rowReader(
+  all: readonly SheetColumn[],
+  context: ListContext,
+): (line: Line, place: Place) => Row {
+  const columns = prepare(all, context);
+  const keys = new Set(all.map(({ target }) => target));
+  const currencyAt = all.find(({ target }) => target === 'currency')?.index ?? -1;
+  const priceAt = all.find(({ target }) => isPrice(target))?.index ?? -1;
+
+  function signOfRow(line: Line): string {
+    const named = cellAt(line, currencyAt);
+    return isPlaceholder(named)
+      ? splitAmount(cellAt(line, priceAt).text).sign
+      : splitSign(named.text).sign || named.text.toUpperCase();
+  }
+
+  return (line, place) => {
+    const row = new Row(place, keys);
+    const rowSign = signOfRow(line);
+    for (const slot of columns) {
+      const cell = cellAt(line, slot.index);
+      addAttachments(row, slot, cell);
+      const isShared = cell.isRepeat && slot.isAmount;
+      if (isShared && isOfPurchase(slot)) row.sharesAmount = true;
+      const reading = cell.text === '' || isShared ? undefined : slot.read(cell);
+      if (!reading) continue;
+      const text = (slot.key === 'wish.link' && cell.link) || cell.text;
+      const entry: Entry = {
+        slot,
+        text,
+        isUsed: slot.key === 'currency',
+        isKept: Boolean(reading.fault),
+        ...reading,
+      };
+      if (reading.fault ?? reading.isRounded) row.report(reading.fault ?? 'rounded', entry);
+      if (slot.isAmount && entry.value) {
+        const own = splitAmount(text).sign;
+        const written = own || slot.sign || rowSign;
+        if (context.isMemo(written)) {
+          Object.assign(entry, { value: null, isKept: true, text: own ? text : `${written} ${text}` });
+          if (slot.index === priceAt) row.foreignPrice = entry.text.slice(0, 80);
+        }
+      }
+      row.add(entry);
+    }
+    settleRelativeCells(row);
+    return row;
+  };
+}

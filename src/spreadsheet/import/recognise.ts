@@ -1,0 +1,99 @@
+// Finds the items that a list's rows describe, however the list has been saved or rearranged since.
+import { purchaseOf } from '@/domain/orders/shares';
+import { fold } from '@/domain/text';
+import type { Category, Id, Item, Purchase } from '@/domain/types';
+import type { Line } from '../read/table';
+import { markOf, marksIn } from './marks';
+import { isVersion1Key, version1KeyOf } from './version-1';
+
+export interface Candidate {
+  item: Item;
+  /** Nothing where the row does not say. */
+  category: Category | undefined;
+  /** Its own, or that of the order that it is part of. */
+  purchase: Purchase | null;
+  line: Line;
+  /** Of a row from the journal's own export. */
+  journalId: Id | undefined;
+}
+
+export interface Match {
+  held: Item;
+  /** The row says just what it said when it was imported. */
+  isSame: boolean;
+}
+
+// Among thousands of one name, a row is compared with the first that are still free.
+const MOST_COMPARED = 100;
+const FACTS = ['store', 'orderDate', 'totalPrice', 'orderNumber'] as const;
+
+/** How many facts of its purchase the row gives otherwise. What it said before, and was corrected here, agrees. */
+function contradictions({ item, category, purchase }: Candidate, held: Item): number {
+  // Version 1 had neither whole dolls nor accessories.
+  const wasMisfiled = isVersion1Key(held.importKey) && (category === 'doll' || category === 'accessory');
+  const marks = marksIn(held.importKey) ?? [];
+  if (
+    category &&
+    category !== held.category &&
+    !wasMisfiled &&
+    !marks.includes(markOf('/category', category))
+  )
+    return Infinity;
+  return FACTS.filter((key) => {
+    const [said, kept] =
+      key === 'totalPrice'
+        ? [item.purchase?.[key], held.purchase?.[key]]
+        : [purchase?.[key], purchaseOf(held)?.[key]];
+    return (
+      said &&
+      kept &&
+      fold(String(said)) !== fold(String(kept)) &&
+      !marks.includes(markOf(`/purchase 1/${key}`, said))
+    );
+  }).length;
+}
+
+/** Each item is matched to one row at most, the surest matches first. */
+export function recognise(candidates: readonly Candidate[], items: readonly Item[]): Map<Candidate, Match> {
+  const matches = new Map<Candidate, Match>();
+  const free = new Set(items.filter(({ deletedAt }) => !deletedAt));
+
+  function matchBy(
+    keyOfItem: (item: Item) => string | undefined,
+    keyOfRow: (candidate: Candidate) => string | undefined,
+    { isSame = false, mostContradictions = Infinity },
+  ): void {
+    const byKey = new Map<string | undefined, Set<Item>>();
+    for (const item of matches.size < candidates.length ? free : []) {
+      const key = keyOfItem(item);
+      if (key) byKey.set(key, (byKey.get(key) ?? new Set<Item>()).add(item));
+    }
+    for (const candidate of byKey.size > 0 ? candidates : []) {
+      const alike = matches.has(candidate) ? undefined : byKey.get(keyOfRow(candidate));
+      let compared = 0;
+      for (const held of alike ?? []) {
+        if (++compared > MOST_COMPARED) break;
+        if (mostContradictions < Infinity && contradictions(candidate, held) > mostContradictions) continue;
+        matches.set(candidate, { held, isSame });
+        for (const set of [alike!, free]) set.delete(held);
+        break;
+      }
+    }
+  }
+
+  const importKey = (item: Item) => item.importKey;
+  const firstName = (item: Item) => marksIn(item.importKey)?.[0];
+  const name = (item: Item) => fold(item.name);
+  const version1Key = (item: Item) =>
+    isVersion1Key(item.importKey) ? item.importKey.replace(/-\d+$/, '') : undefined;
+  matchBy(
+    ({ id }) => id,
+    ({ journalId }) => journalId,
+    {},
+  );
+  matchBy(importKey, ({ item }) => importKey(item), { isSame: true, mostContradictions: 1 });
+  matchBy(version1Key, ({ line }) => version1KeyOf(line), { isSame: true });
+  for (const mostContradictions of [0, 1])
+    for (const keyOf of [name, firstName]) matchBy(keyOf, ({ item }) => keyOf(item), { mostContradictions });
+  return matches;
+}

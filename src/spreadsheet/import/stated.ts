@@ -1,0 +1,121 @@
+// The payments and the total that a row's cells state, before anything is concluded from them.
+import { isKnown } from '@/domain/days';
+import { MAX_AMOUNT, sumOf } from '@/domain/money';
+import { addedBy, isFee, isFullPayment } from '@/domain/payments/instalments';
+import { newInstalment } from '@/domain/records';
+import type { Cents, Day, Instalment, InstalmentKind, Purchase } from '@/domain/types';
+import type { Row, RowKey } from './row';
+import { readPayments } from './version-1';
+
+export interface Stated {
+  /** With its fees. */
+  total: Cents | null;
+  payments: Instalment[];
+  /** Those of which the row does not say whether they are paid. */
+  unticked: Instalment[];
+  /** Deposits and numbered payments with no date: a collector writes these down once she has made them. */
+  made: Instalment[];
+  /** What the row says is paid, or still owed, in all. */
+  paid: Cents | null;
+  owed: Cents | null;
+}
+
+export const amountOf = (payments: readonly Instalment[]): Cents => sumOf(payments, ({ amount }) => amount);
+export const priceParts = (payments: readonly Instalment[]): Instalment[] =>
+  payments.filter(({ kind }) => !isFee(kind));
+
+/** Each payment that has columns of its own, by the first half of their keys. */
+export function statedPayments(row: Row): Map<string, Instalment> {
+  const payments = new Map<string, Instalment>();
+  for (const { slot } of row.entries) {
+    const { module = '' } = slot;
+    if (payments.has(module) || !/^(deposit|final|shipping|other|payment\d+)$/.test(module)) continue;
+    const amount = row.peek(`${module}.amount` as RowKey);
+    // In a collector's own sheet a lone 0 means that there is no such payment.
+    const isStated = row.mentions(module) || amount === null || (amount === 0 && row.isExported);
+    const values = row.fields<Instalment>(module);
+    const numbered = module === 'payment1' && !row.mentions('deposit') ? 'deposit' : 'final';
+    const kind = values.kind ?? (module.startsWith('payment') ? numbered : (module as InstalmentKind));
+    if (isStated) payments.set(module, newInstalment(kind, values));
+  }
+  return payments;
+}
+
+/** The single payment of something paid in full follows a later correction of the price. */
+export function withFullPayment(purchase: Purchase): Purchase {
+  const price = (purchase.totalPrice ?? NaN) - addedBy(purchase.instalments);
+  for (const row of purchase.instalments)
+    row.followsPrice =
+      (row.amount ?? NaN) === price || (row.amount ?? purchase.totalPrice) === null
+        ? isFullPayment(purchase, row)
+        : false;
+  return purchase;
+}
+
+/** Version 1 exported the payments that had no columns of their own in one cell. */
+export function listedPayments(row: Row): Instalment[] {
+  const listed = row.take('morePayments');
+  const payments = listed ? readPayments(listed) : [];
+  if (!payments) row.keep('morePayments', 'word');
+  return payments ?? [];
+}
+
+/** The figure that the total starts from, and whether the fees are in it already. */
+function baseOf(row: Row, { payments, paid, owed }: Stated): [base: Cents | null, holdsFees: boolean] {
+  const parts = priceParts(payments);
+  const total = row.amount('purchase.totalPrice');
+  const price = row.peek<Cents>('price') ?? null;
+  const stated = total ?? price;
+  if (price === stated || price! + amountOf(payments) - amountOf(parts) === stated) row.take('price');
+  if (stated !== null) {
+    // Fees come on top of a price and are inside a total, unless the payments add up the other way.
+    const addsUpTo = (some: Instalment[]) => parts.length > 0 && amountOf(some) === stated;
+    return [stated, !addsUpTo(parts) && (total !== null || addsUpTo(payments))];
+  }
+  if (row.has('price') || row.has('purchase.totalPrice')) return [null, true];
+  if (parts.some(({ kind }) => kind === 'final') && parts.every(({ amount }) => amount !== null))
+    return [amountOf(parts), false];
+  return [paid === null ? null : paid + (owed ?? 0), true];
+}
+
+/** "Balance" beside a deposit is the final payment, whether or not it has been paid since. */
+function takeBalance(row: Row, figures: Stated): void {
+  const parts = priceParts(figures.payments);
+  const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice');
+  const sum = amountOf(parts) + (figures.owed ?? 0);
+  if (!figures.owed || figures.paid !== null || amountOf(parts) === 0 || sum !== (price ?? sum)) return;
+  const final =
+    parts.find(({ kind, amount }) => kind === 'final' && amount === null) ?? newInstalment('final');
+  if (!parts.includes(final)) for (const list of [figures.payments, figures.unticked]) list.push(final);
+  [final.amount, figures.owed] = [figures.owed, null];
+}
+
+export function statedIn(row: Row, today: Day): Stated {
+  const own = [...statedPayments(row)];
+  const payments = [...own.map(([, payment]) => payment), ...listedPayments(row)];
+  // What is dated in the future has not happened: it is due then.
+  for (const payment of payments)
+    if (isKnown(payment.paidAt) && payment.paidAt > today)
+      [payment.dueDate, payment.paidAt] = [payment.dueDate ?? payment.paidAt, null];
+  const open = own.filter(([module]) => !row.has(`${module}.paidAt` as RowKey));
+  const figures: Stated = {
+    total: null,
+    payments,
+    unticked: open.map(([, payment]) => payment),
+    made: open.flatMap(([module, payment]) =>
+      /^(deposit|payment)/.test(module) && !payment.dueDate ? payment : [],
+    ),
+    paid: row.amount('paid'),
+    owed: row.amount('owed'),
+  };
+  takeBalance(row, figures);
+
+  const [base, holdsFees] = baseOf(row, figures);
+  const fees = payments.filter(({ kind }) => isFee(kind));
+  const sum = base === null ? null : base + (holdsFees ? 0 : amountOf(fees));
+  const isTooLarge = sum !== null && sum > MAX_AMOUNT;
+  figures.total = isTooLarge ? Math.min(base!, MAX_AMOUNT) : sum;
+  for (const fee of fees)
+    fee.addedToTotal = sum !== null && !isTooLarge && (!holdsFees || fee.amount === null);
+  return figures;
+}

@@ -1,0 +1,123 @@
+// Finds the rows of a tab that are headers.
+import { HEADER_ROOM } from '../read/limits';
+import { cellAt, writtenIn, type Cell, type Line } from '../read/table';
+import { CLOSE, matchesOf } from '../words/header-matches';
+import { HEADERS, PAYMENT_PARTS, type ColumnKey } from '../words/headers';
+import { fits, isFigure } from './contents';
+import type { Header } from './match-columns';
+
+/** The first and last of a header's one or two rows, as places among the tab's lines. */
+export interface HeaderRows {
+  first: number;
+  last: number;
+  /** Its words were understood. */
+  isKnown: boolean;
+}
+
+export function meaningOfHeader(text: string): ColumnKey | undefined {
+  const [best] = matchesOf(text);
+  return best && best.score >= CLOSE - 0.2 ? best.key : undefined;
+}
+
+export const isNaming = (key: string | undefined): boolean => key === 'name' || key === 'details.sculpt';
+
+const isValue = (text: string) => fits('status', { text }) || fits('category', { text });
+
+function scoreOf(line: Line): number {
+  const cells = writtenIn(line);
+  const known = new Set(cells.map(({ text }) => meaningOfHeader(text)).filter(Boolean));
+  // A column of names may be headed "Wigs".
+  const [first, ...others] = cells;
+  const isHeader = ({ text }: Cell) => meaningOfHeader(text) && !isValue(text);
+  if (first && fits('category', first) && others.some(isHeader)) known.add('name');
+  return known.size - cells.filter(isFigure).length + (known.has('name') ? 0.5 : 0);
+}
+
+/** Sure enough to be believed in the middle of a list. Quick for the many rows that are not. */
+function isPlainlyHeader(line: Line): boolean {
+  if (line.cells.some(({ text }) => /^\D{0,3}\d/.test(text) && !/[a-z期回]/i.test(text))) return false;
+  const cells = writtenIn(line);
+  if (
+    cells.length < 2 ||
+    !cells.some(({ text }) => isNaming(HEADERS.meaningOf(text)) || fits('category', { text }))
+  )
+    return false;
+  const known = new Set(
+    cells.filter(({ text }) => !isValue(text)).map(({ text }) => HEADERS.meaningOf(text)),
+  );
+  known.delete(undefined);
+  return known.size >= Math.max(2, cells.length / 2);
+}
+
+/** Words in another language, above a column of figures. */
+function headsFigures([first, ...rest]: Line[]): boolean {
+  if (first!.cells.some((cell) => isFigure(cell) || fits('category', cell))) return false;
+  return first!.cells.some(({ text }, index) => {
+    const below = rest.map((line) => cellAt(line, index)).filter((cell) => cell.text !== '');
+    return text !== '' && below.length > 0 && below.every(isFigure);
+  });
+}
+
+function mainHeader(lines: readonly Line[]): HeaderRows | undefined {
+  const top = lines.slice(0, HEADER_ROOM);
+  const widths = top.map((line) => writtenIn(line).length);
+  const scores = top.map(scoreOf);
+  const best = Math.max(...scores);
+  const at = scores.indexOf(best);
+  const start = widths.findIndex((width) => width > Math.max(...widths) / 2);
+  // With one word understood, it must be the first full row, and that word must be no row's status.
+  const isFirstFullRow = at <= start + (best > 1 ? 1 : 0) && widths[at]! >= widths[start]! / 2;
+  const isLikely = best > 1 || (best === 1 && !writtenIn(top[at]!).some(({ text }) => isValue(text)));
+  if (best >= 2 || (isFirstFullRow && isLikely)) return { first: at, last: at, isKnown: best > 1 };
+  return start >= 0 && headsFigures(top.slice(start))
+    ? { first: start, last: start, isKnown: false }
+    : undefined;
+}
+
+/** Whether `lower` divides the groups of `upper`, as "Amount" and "Paid on" do "Deposit". */
+function areTwoRows(upper: Line | undefined, lower: Line | undefined): boolean {
+  if (!upper || lower?.number !== upper.number + 1) return false;
+  const [groups, parts] = [writtenIn(upper), writtenIn(lower)];
+  if (groups.length < 2 && !upper.cells.some(({ text }) => /\.amount$/.test(meaningOfHeader(text) ?? '')))
+    return false;
+  if (
+    parts.length < 2 ||
+    [...groups, ...parts].some(isFigure) ||
+    groups.some(({ text }) => text.endsWith(':'))
+  )
+    return false;
+  const known = parts.filter(({ text }) => meaningOfHeader(text) ?? PAYMENT_PARTS.meaningOf(text));
+  return (
+    known.length > parts.length / 2 &&
+    lower.cells.some(({ text }, index) => text && !cellAt(upper, index).text)
+  );
+}
+
+/** In their order. A tab may hold several lists, one below the other. */
+export function findHeaders(lines: readonly Line[]): HeaderRows[] {
+  const main = mainHeader(lines);
+  const found: HeaderRows[] = [];
+  const mainTexts = main && lines[main.first]!.cells.map(({ text }) => text.toLowerCase());
+  const repeatsMain = ({ cells }: Line) =>
+    mainTexts?.every((text, index) => text === cells[index]?.text.toLowerCase());
+  lines.forEach((line, at) => {
+    const taken = found.at(-1)?.last ?? -1;
+    if (at <= taken || !(repeatsMain(line) || isPlainlyHeader(line))) return;
+    const last = areTwoRows(line, lines[at + 1]) ? at + 1 : at;
+    const first = last === at && at - 1 > taken && areTwoRows(lines[at - 1], line) ? at - 1 : at;
+    found.push({ first, last, isKnown: repeatsMain(line) ? main!.isKnown : true });
+  });
+  return found;
+}
+
+/** Each column's header. A group reaches as far as it is merged, or else to the next one. */
+export function headersOf([upper, lower]: readonly Line[]): Header[] {
+  if (!lower) return upper?.cells.map(({ text }) => ({ group: '', text })) ?? [];
+  let [group, end] = ['', 0];
+  return Array.from({ length: Math.max(upper!.cells.length, lower.cells.length) }, (_, index) => {
+    const [above, below] = [cellAt(upper!, index), cellAt(lower, index)];
+    const text = below.isRepeat ? '' : below.text;
+    if (above.text) [group, end] = [above.text, text ? index + (above.span ?? Infinity) : 0];
+    return text ? { group: index < end ? group : '', text } : { group: '', text: above.text };
+  });
+}

@@ -1,0 +1,186 @@
+import { t } from '@lingui/core/macro';
+import { fold } from '@/domain/text';
+import { COLUMNS, isDayColumn } from '../columns';
+import { cellAt, columnLetter, isFilled, type Cell, type Line } from '../read/table';
+import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '../words/header-matches';
+import { PAYMENT_PARTS, type ColumnKey } from '../words/headers';
+import {
+  fits,
+  isAmount,
+  isCode,
+  isDate,
+  isFigure,
+  isLink,
+  looksLikePrices,
+  shareOf,
+  varietyOf,
+} from './contents';
+
+/** `toNotes` keeps a column in the notes under its header. */
+export type Target = ColumnKey | 'toNotes' | 'drop';
+
+export interface SheetColumn {
+  /** The same for columns of one header in several tabs, so that a match is changed once for all. */
+  id: string;
+  index: number;
+  header: string;
+  /** Its first few cells. */
+  examples: Cell[];
+  /** What it was matched to. Two columns may both claim to be the price. */
+  target: Target;
+}
+
+/** A header of two rows has a group, as "Deposit" over "Amount" and "Paid on". */
+export interface Header {
+  group: string;
+  text: string;
+}
+
+export const isPrice = (target: Target): boolean => target === 'price' || target === 'purchase.totalPrice';
+
+export function columnTitle({ header, index }: SheetColumn): string {
+  const letter = columnLetter(index);
+  return header || t`Column ${letter}`;
+}
+
+const EXAMPLES = 30;
+const OF_A_SALE = { amount: 'sale.price', paidAt: 'sale.soldAt', dueDate: undefined } as const;
+
+/** What "Due" or "Paid" means beside the header of a payment or a sale. */
+function partOf(owner: string, text: string): HeaderMatch[] | undefined {
+  const part = PAYMENT_PARTS.meaningOf(text.replace(/\(.*\)/, ''));
+  const key = matchesOf(owner).find(({ score }) => score >= CLOSE)?.key;
+  const [group] = (key === 'owed' ? 'final' : (key ?? '')).split('.');
+  const keyOf = (name: keyof typeof OF_A_SALE) => (group === 'sale' ? OF_A_SALE[name] : `${group}.${name}`);
+  const parts = part === 'paidAt' ? ([part, 'amount'] as const) : part ? [part] : [];
+  const keys = parts.map(keyOf).filter((each): each is ColumnKey => each !== undefined && each in COLUMNS);
+  return keys.length > 0
+    ? keys.map((each, rank) => ({ key: each, score: EXACT + 0.1 - rank / 100 }))
+    : undefined;
+}
+
+function wordMatches(headers: readonly Header[]): (readonly HeaderMatch[])[] {
+  const partAt = headers.map(({ text }) => PAYMENT_PARTS.meaningOf(text));
+  const isRepeated = (at: number) => partAt[at] && partAt.filter((part) => part === partAt[at]).length > 1;
+  const isNumbered = (text: string) => matchesOf(text)[0]?.key.startsWith('payment.');
+  let owner = '';
+  return headers.map(({ group, text }, at) => {
+    if (group) {
+      const joined = matchesOf(`${group} ${text}`).filter(({ score }) => score >= CLOSE);
+      return partOf(group, text) ?? (joined.length > 0 ? joined : matchesOf(text));
+    }
+    // A lone "Due" beside a deposit is the rest's. Where there are several, each is its neighbour's.
+    const beside = isRepeated(at) || isNumbered(owner) ? partOf(owner, text) : undefined;
+    if (!partAt[at] || partAt[at] === 'amount') owner = text;
+    return beside && (partAt[at] !== 'amount' || isRepeated(at))
+      ? [...beside, ...matchesOf(text)]
+      : matchesOf(text);
+  });
+}
+
+/** The header's score, raised by cells that fit. 0 where they rule the meaning out. */
+function scoreOf({ key, score }: HeaderMatch, { header, examples }: SheetColumn): number {
+  const { kind } = COLUMNS[key];
+  const share = shareOf(examples, (cell) => fits(key, cell));
+  const isExact = score > EXACT - 0.5;
+  const isTyped = kind === 'amount' || isDayColumn(key);
+  // Words for a category or a status that are not ours are asked about.
+  const mayBeOdd = score >= CLOSE && (key === 'category' || key === 'status');
+  if (!isExact && ((share < 0.5 && !mayBeOdd) || (isTyped && isAboutTheProduct(header)))) return 0;
+  if (score < CLOSE && (isDayColumn(key) || (kind === 'amount' && !looksLikePrices(examples)))) return 0;
+  // "Shipping" may hold the carrier, and "Payment" the card.
+  const isOtherwise = (isTyped && !isPrice(key)) || key === 'purchase.manualStatus';
+  if (isOtherwise && share === 0 && examples.length > 2) return 0;
+  if (key === 'name') {
+    const saysName = /name|title|名/i.test(header);
+    const holdsOther = shareOf(examples, (cell) => isCode(cell) || fits('category', cell)) > 0.8;
+    return holdsOther && !saysName ? 0 : score + (saysName ? 0.7 : 0.5) + varietyOf(examples) / 10;
+  }
+  // Beside a column of names, "Doll" says whose they are only if some doll has several.
+  if (key === 'characters' && /^doll$/i.test(header) && varietyOf(examples) === 1) return 0;
+  // A status that only ever says whether it is paid says nothing of delivery.
+  return score + share / 2 + (key === 'purchase.manualStatus' && share === 1 ? 0.02 : 0);
+}
+
+const MAY_REPEAT = /^(notes$|payment\.)/;
+
+function matchByHeaders(columns: SheetColumn[], headers: readonly Header[]): void {
+  const matches = wordMatches(headers);
+  const claims = columns
+    .flatMap((column) =>
+      matches[column.index]!.map((match) => ({ column, key: match.key, score: scoreOf(match, column) })),
+    )
+    .filter(({ score, column, key }) => score > 0 && (column.examples.length > 0 || MAY_REPEAT.test(key)))
+    .sort((a, b) => b.score - a.score);
+  const best = new Map<ColumnKey, number>();
+  for (const { column, key, score } of claims) {
+    const isRival = isPrice(key) && best.get(key)! - score < 0.5;
+    if (column.target !== 'toNotes' || (best.has(key) && !isRival && !MAY_REPEAT.test(key))) continue;
+    column.target = key;
+    if (!best.has(key)) best.set(key, score);
+  }
+}
+
+function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
+  const has = (key: ColumnKey) => columns.some(({ target }) => target === key);
+  function claim(key: ColumnKey, suits: (cells: Cell[], column: SheetColumn) => boolean, among = columns) {
+    const open = among.filter(({ target, examples }) => target === 'toNotes' && examples.length > 0);
+    const column = has(key) ? undefined : open.find((each) => suits(each.examples, each));
+    if (column) column.target = key;
+  }
+  // "Eyes" over "Yes" and "No" is no category, and "Paid" is no status.
+  for (const key of ['category', 'status'] as const)
+    claim(key, (cells) => shareOf(cells, (cell) => fits(key, cell)) > 0.8);
+  if (isGuessed) {
+    const isHers = ({ header }: SheetColumn) => !isAboutTheProduct(header);
+    claim(
+      'purchase.orderDate',
+      (cells, column) => isHers(column) && cells.some((cell) => isDate(cell) && !isAmount(cell)),
+    );
+    claim('price', (cells, column) => isHers(column) && looksLikePrices(cells));
+  }
+  if (has('details.sculpt') || has('characters')) return;
+  const areWords = (cells: Cell[]) =>
+    shareOf(cells, (cell) => isCode(cell) || isFigure(cell) || (isLink(cell) && !cell.link)) < 0.8;
+  const isNamed = (column: SheetColumn) => matchesOf(column.header).some(({ key }) => key === 'name');
+  claim('name', (cells, column) => column.header !== '' && areWords(cells) && varietyOf(cells) > 0.5);
+  claim('name', (_, column) => isNamed(column));
+  const description = columns.find(({ header, target }) => target === 'notes' && /descr|说明/i.test(header));
+  if (description && !has('name')) description.target = 'name';
+  claim('name', areWords);
+  claim('name', (cells) => !cells.every(isFigure));
+  const category = columns.find((column) => column.target === 'category' && isNamed(column));
+  if (category && !has('name')) category.target = 'name';
+}
+
+/** The columns that hold anything, each with what it seems to be. `place` tells apart those with no header. */
+export function matchColumns(
+  headers: readonly Header[],
+  lines: readonly Line[],
+  isGuessed: boolean,
+  place: string,
+): SheetColumn[] {
+  const width = lines.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
+  const all = Array.from({ length: width }, (_, index) => headers[index] ?? { group: '', text: '' });
+  const titles = all.map(({ group, text }) => `${group} ${text}`.trim());
+  const columns = titles.map((header, index): SheetColumn => {
+    const examples: Cell[] = [];
+    for (const line of lines)
+      if (cellAt(line, index).text && examples.push(cellAt(line, index)) === EXAMPLES) break;
+    const earlier = titles.slice(0, index).filter((other) => other === header).length;
+    return {
+      id: header ? `${fold(header)}#${earlier}` : `${place}:${index}`,
+      index,
+      header,
+      examples,
+      target: 'toNotes',
+    };
+  });
+  matchByHeaders(columns, all);
+  matchByCells(columns, isGuessed);
+  // An empty "Date 1" keeps its place, so that "Date 2" goes with "Payment 2".
+  return columns.filter(
+    ({ index, target }) =>
+      target.startsWith('payment.') || lines.some((line) => isFilled(cellAt(line, index))),
+  );
+}
