@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { dateFormat, isDay } from './days';
+import { dateFormat, dayOf, isDay } from './days';
 import { INSTALMENT_KIND_LABELS, type Label } from './labels';
 import { formatBareAmount } from './money';
 import { instalmentTitle } from './payments/instalments';
@@ -47,7 +47,7 @@ export function reminderText(
   return isDelivery ? t`${subject} (${amount}): expected ${when}` : t`${subject}: ${amount} due ${when}`;
 }
 
-/** What will happen for a payment. Null where there is nothing to say: it is paid, or its kind never reminds. */
+/** What will happen for a payment. Null where there is nothing to say: it is paid or late, or its kind never reminds. */
 export function reminderNote(
   { kind, paidAt, remind, dueDate }: Instalment,
   settings: Settings,
@@ -56,6 +56,7 @@ export function reminderNote(
 ): string | null {
   if (paidAt !== null || !canRemind(kind)) return null;
   if (!dueDate || !isDay(dueDate)) return t`No date, so no reminder`;
+  if (dueDate < dayOf(now)) return null;
   if (!remind) return t`Reminder off`;
   if (!settings.reminderFlags[kind]) return t`No reminder: these are off in Settings`;
   if (!canNotify) return t`No reminder: notifications are off`;

@@ -74,6 +74,7 @@ it.each<[Partial<Instalment>, RegExp | null]>([
   [{ dueDate: '2027-03-02' }, /^No reminder: its time has passed$/],
   [{ dueDate: '2028-03-15' }, /^Reminder Mar 12, 2028/],
   [{ paidAt: '2027-03-01' }, null],
+  [{ dueDate: '2027-02-28' }, null],
   [{ kind: 'other' }, null],
 ])('tells a row what will happen: %j', (values, note) => {
   expect(reminderNote(final(values), settings, now, true)).toEqual(note && expect.stringMatching(note));

@@ -23,8 +23,6 @@ import type {
   Status,
 } from './types';
 
-export { paidOn, settledOn } from './payments/bill';
-
 /** The payments that are still the collector's to make. */
 export const unpaidOf = (item: Item): Instalment[] => billsFor(item).flatMap(openPaymentsOf);
 

@@ -104,7 +104,7 @@ export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | 
 
 // What has no label of its own stands level with the inputs, under theirs.
 const underLabel = {
-  marginTop: textWidth(20) + space.xs,
+  marginTop: textWidth(22),
   minHeight: TARGET,
   justifyContent: 'center',
 } as const;

@@ -7,7 +7,7 @@ import type { MergePreview } from '@/backup/merge/preview';
 import { KIND_NAMES, titleOf } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { unplannedOf } from '@/domain/payments/instalments';
-import { settledOn } from '@/domain/status';
+import { settledOn } from '@/domain/payments/bill';
 import type { Id, Item } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { useMoney } from '@/state/snapshot';

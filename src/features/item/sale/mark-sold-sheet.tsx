@@ -2,10 +2,12 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { announceUndo } from '@/components/outcomes';
+import { inThePast } from '@/domain/chronology';
+import { purchaseOf } from '@/domain/orders/shares';
 import { newSale } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
-import { editItem } from '@/journal/edits';
+import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { SaleFields } from './sale-fields';
@@ -13,17 +15,22 @@ import { SaleFields } from './sale-fields';
 export function MarkSoldSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const journal = useJournal();
   const soldAt = useToday();
-  const { id, name } = item;
+  const { name } = item;
+  const ordered = item.purchase ? null : purchaseOf(item)?.orderDate;
+  // The item's own rules know only its own purchase, not its order.
+  const schema = itemSchema.test(
+    inThePast(({ sale }: Item) => [{ path: 'sale.soldAt', day: sale!.soldAt, ordered }]),
+  );
 
-  async function sell({ sale }: Item) {
-    const undo = await editItem(journal, id, (latest) => ({ ...latest, sale }));
+  async function sell(sold: Item, base: Item) {
+    const undo = await saveItem(journal, sold, { ...base, sale: null });
     announceUndo(t`“${name}” marked sold`, undo);
   }
 
   return (
     <FormSheet<Item>
       title={t`Mark sold`}
-      schema={itemSchema}
+      schema={schema}
       initial={{ ...item, sale: newSale({ soldAt }) }}
       onSave={sell}
       onClose={onClose}

@@ -6,7 +6,7 @@ import { newPurchase } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import type { Item, Wish } from '@/domain/types';
 import { asOrdered } from '@/domain/wishes';
-import { editItem } from '@/journal/edits';
+import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { PurchaseFields } from '@/components/purchase/purchase-fields';
@@ -21,10 +21,10 @@ interface Props {
 export function OrderSheet({ item, wish, onClose }: Props): ReactElement {
   const journal = useJournal();
   const orderDate = useToday();
-  const { id, name } = item;
+  const { name } = item;
 
   async function save({ purchase }: Item) {
-    const undo = await editItem(journal, id, (latest) => asOrdered(latest, purchase!));
+    const undo = await saveItem(journal, asOrdered(item, purchase), item);
     announceUndo(t`“${name}” is now in your collection`, undo);
   }
 
