@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { DAY_MS } from '@/domain/days';
 import { Journal } from '@/journal/journal';
+import { purgeExpired } from '@/journal/purge';
 import type { PhotoStore } from '@/platform/photos/store';
 import { temporaryFolder } from './temporary';
 
@@ -43,4 +45,15 @@ export async function openDevice({
     },
   };
   return device;
+}
+
+/** The purge believes `time` only once the clock has gone on from it for a day. */
+export async function purgeOnTwoDays(
+  device: { journal: Journal; clock: { now: Date } },
+  time: string | number,
+) {
+  for (const days of [0, 1]) {
+    device.clock.now = new Date(new Date(time).getTime() + days * DAY_MS);
+    await purgeExpired(device.journal);
+  }
 }

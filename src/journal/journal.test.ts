@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { anyCharacter, anyItem } from '@test/arbitraries';
-import { openDevice } from '@test/device';
+import { openDevice, purgeOnTwoDays } from '@test/device';
 import { duplicateOf } from '@/domain/duplicate';
-import { newCharacter, newItem, newPurchase, duplicateOf } from '@/domain/records';
+import { newCharacter, newItem, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import { readLineages } from '@/storage/lineages';
 import { WrittenByNewerApp } from '@/storage/migrations';
@@ -12,6 +12,7 @@ import { CHANGE_COUNT, FIRST_SCREEN, PURGE_PAUSED_UNTIL } from './device-state';
 import { deleteItems, editItem, saveItem } from './edits';
 import { Journal } from './journal';
 import { purgeExpired, purgeRecords } from './purge';
+import { undoablesOf, writeUndoably } from './stored-undo';
 
 const revisions = async (journal: Journal, id: string) =>
   (await readLineages(journal.database)).get(id)?.length;
@@ -141,20 +142,32 @@ describe('the purge', () => {
   it('takes an item and its photo after 30 days, and not before', async () => {
     const { device, journal, photos, item } = await withPhotographedItem();
     await deleteItems(journal, [item.id]);
-    device.clock.now = new Date('2027-03-31T11:59:00Z');
-    await purgeExpired(journal);
+    await purgeOnTwoDays(device, '2027-03-31T11:59:00Z');
     expect(await photos.list()).toEqual(['front']);
-    device.clock.now = new Date('2027-03-31T12:00:00Z');
-    await purgeExpired(journal);
+    await purgeOnTwoDays(device, '2027-03-31T12:00:00Z');
     expect([journal.snapshot.items, await photos.list()]).toEqual([[], []]);
+  });
+
+  it('takes no item and no undo on the word of one clock reading', async () => {
+    const { device, journal, photos, item } = await withPhotographedItem();
+    await deleteItems(journal, [item.id]);
+    const writeWithUndo = () => writeUndoably(journal, { kind: 'restore', deviceName: '' }, () => ({}));
+    const undo = await writeWithUndo();
+    for (const time of ['2027-03-02', '2032-03-02', '2027-03-04', '2027-03-05']) {
+      device.clock.now = new Date(time);
+      await purgeExpired(journal);
+      await writeWithUndo();
+    }
+    expect([journal.snapshot.items.length, await photos.list()]).toEqual([1, ['front']]);
+    expect(undoablesOf(journal.snapshot, device.clock.now)).toHaveLength(5);
+    await expect(undo()).resolves.toBeUndefined();
   });
 
   it('waits while it is paused', async () => {
     const { device, journal, item } = await withPhotographedItem();
     await deleteItems(journal, [item.id]);
     await journal.write({ device: PURGE_PAUSED_UNTIL.set('2027-06-01T00:00:00.000Z') });
-    device.clock.now = new Date('2027-05-01');
-    await purgeExpired(journal);
+    await purgeOnTwoDays(device, '2027-05-01');
     expect(journal.snapshot.items).toHaveLength(1);
   });
 
@@ -180,8 +193,7 @@ describe('the purge', () => {
     await device.restart();
     await purgeExpired(device.journal);
     expect(await photos.list()).toEqual(['draft']);
-    device.clock.now = new Date('2027-04-02');
-    await purgeExpired(device.journal);
+    await purgeOnTwoDays(device, '2027-04-02');
     expect(await photos.list()).toEqual([]);
   });
 });

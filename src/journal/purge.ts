@@ -7,6 +7,7 @@ import { readPhotos, removeRows } from '@/storage/records';
 import { removing } from './change';
 import { PURGE_PAUSED_UNTIL } from './device-state';
 import type { Journal } from './journal';
+import { trustedTime } from './trusted-time';
 
 export const DAYS_UNTIL_PURGE = 30;
 
@@ -49,7 +50,7 @@ export async function purgeRecords(journal: Journal, ids: readonly Id[]): Promis
 }
 
 export async function purgeExpired(journal: Journal): Promise<void> {
-  const now = journal.now();
+  const now = await trustedTime(journal);
   if (now.toISOString() < journal.snapshot.device(PURGE_PAUSED_UNTIL)) return;
   await dropExpiredStash(journal.database, now.toISOString());
   const expired = recordsIn(journal.snapshot).filter(

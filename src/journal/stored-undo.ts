@@ -16,6 +16,7 @@ import { deltaOf, newRevision, writesOf, type Change } from './change';
 import { deviceValue, TAKEN_IN, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
 import type { Edit, Snapshot } from './snapshot';
+import { lastTrustedTime } from './trusted-time';
 import { withoutEdit, type Undo } from './undo';
 
 export const DAYS_TO_UNDO = 30;
@@ -88,7 +89,10 @@ export async function writeUndoably(
     return {
       ...change,
       lineages,
-      device: { ...change.device, ...UNDOABLES.set([undoable, ...undoablesOf(snapshot, now)]) },
+      device: {
+        ...change.device,
+        ...UNDOABLES.set([undoable, ...undoablesOf(snapshot, lastTrustedTime(snapshot))]),
+      },
       stash: { [key]: { value, photoIds, expiresAt } },
     };
   }, onProgress);

@@ -2,6 +2,7 @@ import { DAY_MS } from '@/domain/days';
 import { logged } from '@/platform/log';
 import { deviceValue } from './device-state';
 import type { Journal } from './journal';
+import type { Snapshot } from './snapshot';
 
 /** In milliseconds. `confirmed` is the last reading that the clock went on from for a day. */
 export interface ClockReadings {
@@ -17,9 +18,13 @@ export function afterReading(earlier: ClockReadings | null, now: number): ClockR
   return now - earlier.latest < DAY_MS ? earlier : { confirmed: earlier.latest, latest: now };
 }
 
+/** For the plan of a write, which cannot wait for `trustedTime` to note a reading. */
+export const lastTrustedTime = ({ device }: Snapshot): Date =>
+  new Date(Number(device(CLOCK_READINGS)?.confirmed ?? 0));
+
 /**
  * A time that has surely passed: two readings of the clock, a day or more apart, both reached it.
- * Whatever is removed for its age is measured against this. It may write, so no plan of a write calls it.
+ * Whatever is removed for its age is measured against this.
  */
 export async function trustedTime(journal: Journal): Promise<Date> {
   const earlier = journal.snapshot.device(CLOCK_READINGS);
