@@ -78,7 +78,7 @@ test('the theme is kept, and a new currency only relabels', async ({ page }) => 
 test('feedback shows its details before sending, and keeps its draft', async ({ page }) => {
   await page.goto('/feedback');
   await field(page, 'Your question, problem or idea').fill('More wigs, please');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: /^Add device/ }).click();
   await expect(text(page, /^Doll Journal \d.*\(web\)/)).toBeVisible();
   await page.evaluate(() => (window.open = (address) => void (document.title = String(address)) ?? null));
   await button(page, 'Open in your mail app').click();

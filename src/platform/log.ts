@@ -6,12 +6,13 @@ export const MOST_LOG_LINES = 20;
 const KNOWN_CAUSES =
   /disk is full|disk I\/O error|no space left|malformed|not a database|database is locked|unable to open database|constraint failed|no such (table|column|file)|permission|timed out|failed to fetch/i;
 const CODE_PLACE = /[\w-]+\.(js|bundle|jsbundle):\d+:\d+/;
+const BUILD_HASH = /-[\da-f]{32}/;
 
 function describe(error: unknown): string {
   if (typeof error !== 'object' || !error || !('stack' in error)) return typeof error;
   const { name, message, stack, code } = error as Error & { code?: unknown };
   const nativeCode = /^ERR_[A-Z_]+$/.exec(String(code))?.[0];
-  const place = CODE_PLACE.exec(stack?.replace(message, '') ?? '')?.[0];
+  const place = CODE_PLACE.exec(stack?.replace(message, '') ?? '')?.[0].replace(BUILD_HASH, '');
   return [name, nativeCode, KNOWN_CAUSES.exec(message)?.[0], place].filter(Boolean).join(', ');
 }
 
