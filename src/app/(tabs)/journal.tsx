@@ -1,0 +1,1 @@
+export { JournalRoute as default } from '@/features/diary/routes';

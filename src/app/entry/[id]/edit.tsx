@@ -1,0 +1,1 @@
+export { EditEntryRoute as default } from '@/features/diary/routes';

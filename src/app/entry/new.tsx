@@ -1,0 +1,1 @@
+export { NewEntryRoute as default } from '@/features/diary/routes';

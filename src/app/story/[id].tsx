@@ -1,0 +1,1 @@
+export { StoryRoute as default } from '@/features/diary/routes';

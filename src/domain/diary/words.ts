@@ -1,0 +1,34 @@
+import { plural, t } from '@lingui/core/macro';
+import { CARE_LABELS, ENTRY_KIND_LABELS } from '../labels';
+import type { Entry } from '../types';
+import { waitBefore, type EventKind } from './events';
+import type { EventLine } from './timeline';
+
+export const EVENT_SENTENCES: Record<EventKind, (name: string) => string> = {
+  ordered: (name) => t`Ordered ${name}`,
+  arrived: (name) => t`${name} arrived`,
+  sent: (name) => t`${name} went to the artist`,
+  back: (name) => t`${name} came back from the artist`,
+  finished: (name) => t`Finished ${name}`,
+  sold: (name) => t`Sold ${name}`,
+};
+
+/** A whole order goes by its own name. */
+export function nameOfLine([{ item, bill }, ...others]: EventLine): string {
+  const [first, more] = [item.name, others.length];
+  if (more === 0) return first;
+  const isWhole = bill?.shares.filter((share) => share.item).length === more + 1;
+  return isWhole ? bill.name : plural(more, { other: `${first} and # more` });
+}
+
+export const describeWait = (days: number | null): string =>
+  days ? plural(days, { one: 'After # day of waiting', other: 'After # days of waiting' }) : '';
+
+/** How long it took, or else the store or the artist. */
+export const detailOfLine = ([event]: EventLine): string => describeWait(waitBefore(event)) || event.party;
+
+/** What sort of entry it is, where that needs saying: "Look", or "Restrung · Cleaned". */
+export function describeKind({ kind, care }: Entry): string {
+  if (kind === 'note') return '';
+  return care.map((done) => CARE_LABELS[done]()).join(' · ') || ENTRY_KIND_LABELS[kind]();
+}

@@ -1,0 +1,92 @@
+import { t } from '@lingui/core/macro';
+import { useFocusEffect } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CategoryDrawing } from '@/components/drawings/category-drawing';
+import { writeEntry } from '@/components/entry-links';
+import { TabScreen } from '@/components/tab-screen';
+import { memoriesOf } from '@/domain/diary/memories';
+import { ofKind, searchStory } from '@/domain/diary/narrow';
+import { characterStory, Timeline, wholeStory } from '@/domain/diary/timeline';
+import { forwardDroppedPictures } from '@/platform/photos/picker';
+import { useSnapshot } from '@/state/snapshot';
+import { useToday } from '@/state/today';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { useIsWide } from '@/ui/theme';
+import { radius } from '@/ui/tokens';
+import { MemoryCards } from './memory-cards';
+import { NarrowingBar, WHOLE, type Narrowing } from './narrowing';
+import { TimelineList } from './timeline/timeline-list';
+
+function EmptyJournal(): ReactElement {
+  return (
+    <TabScreen title={t`Journal`}>
+      <EmptyState
+        picture={
+          <View style={styles.cameo}>
+            <CategoryDrawing category="doll" seed="journal" />
+          </View>
+        }
+        title={t`Begin with a photo`}
+        message={t`Keep the days you spend with your dolls. Orders and arrivals join them by themselves.`}
+      >
+        <Button kind="primary" icon={Plus} label={t`New entry`} onPress={() => writeEntry()} />
+      </EmptyState>
+    </TabScreen>
+  );
+}
+
+export function JournalScreen(): ReactElement {
+  const { items, entries, item, character } = useSnapshot();
+  const today = useToday();
+  const [narrowing, setNarrowing] = useState(WHOLE);
+  const shown = useDeferredValue(narrowing);
+  const { kind, month } = shown;
+  const query = shown.query.trim();
+  const characterId = shown.characterId && character(shown.characterId)?.id;
+  const whole = useMemo(() => wholeStory({ items, entries }, today), [items, entries, today]);
+  const timeline = useMemo(() => {
+    let story = characterId ? characterStory(characterId, { items, entries }, today) : whole;
+    if (kind) story = ofKind(story, kind);
+    return new Timeline(query ? searchStory(story, query, { item, character }) : story);
+  }, [whole, items, entries, today, characterId, kind, query, item, character]);
+  const isWhole = !(query || kind || characterId || month);
+  const memories = useMemo(() => (isWhole ? memoriesOf(timeline, entries, today) : []), [isWhole, timeline, entries, today]);
+  const AddButton = useIsWide() ? Button : IconButton;
+  useFocusEffect(useCallback(() => forwardDroppedPictures(writeEntry), []));
+
+  if (whole.entries.length + whole.events.length === 0) return <EmptyJournal />;
+  return (
+    <TabScreen
+      title={t`Journal`}
+      actions={
+        <AddButton kind="primary" icon={Plus} label={t`New entry`} onPress={() => writeEntry({ character: characterId ?? undefined })} />
+      }
+      scroll={false}
+    >
+      <NarrowingBar
+        timeline={timeline}
+        value={narrowing}
+        onChange={(change: Partial<Narrowing>) => setNarrowing({ ...narrowing, ...change })}
+      />
+      <TimelineList
+        // Another choice starts at the top.
+        key={[query, kind, characterId, month].join()}
+        timeline={timeline}
+        from={month}
+        header={memories.length > 0 ? <MemoryCards memories={memories} /> : null}
+        empty={
+          <EmptyState title={t`Nothing in the journal matches`}>
+            <Button label={t`Show everything`} onPress={() => setNarrowing(WHOLE)} />
+          </EmptyState>
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cameo: { width: 144, height: 176, borderRadius: radius.round, overflow: 'hidden' },
+});

@@ -1,0 +1,137 @@
+import { t } from '@lingui/core/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import X from 'lucide-react-native/icons/x';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { charactersByName } from '@/domain/characters';
+import type { StoryKind } from '@/domain/diary/narrow';
+import type { Month, Timeline } from '@/domain/diary/timeline';
+import type { Label } from '@/domain/labels';
+import type { Id } from '@/domain/types';
+import { onShortcut } from '@/platform/page';
+import { useJournal } from '@/state/services';
+import { Button, IconButton } from '@/ui/button';
+import { Chip, ChipGroup, ChoiceChips, optionsOf } from '@/ui/chips';
+import { Labelled } from '@/ui/labelled';
+import { Column, Row } from '@/ui/layout';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { space } from '@/ui/tokens';
+import { formatMonth, formatMonthAlone } from './dates';
+
+export interface Narrowing {
+  query: string;
+  kind: StoryKind | null;
+  characterId: Id | null;
+  month: Month | null;
+}
+
+export const WHOLE: Narrowing = { query: '', kind: null, characterId: null, month: null };
+
+const KIND_LABELS: Record<StoryKind, Label> = {
+  note: () => t({ message: 'Notes', context: 'kind of journal entry' }),
+  look: () => t`Looks`,
+  care: () => t`Care`,
+  event: () => t`Events`,
+};
+
+interface Props {
+  timeline: Timeline;
+  value: Narrowing;
+  onChange: (change: Partial<Narrowing>) => void;
+}
+
+type SheetProps = Props & { onClose: () => void };
+
+function FilterSheet({ value, onChange, onClose }: SheetProps): ReactElement {
+  const characters = charactersByName(useJournal().snapshot.characters);
+  const all = { value: null, label: t`All` };
+  return (
+    <Sheet title={t`Filter`} onClose={onClose} footer={<Button kind="primary" label={t`Done`} onPress={onClose} />}>
+      <Labelled label={t`Kind of entry`}>
+        <ChoiceChips
+          label={t`Kind of entry`}
+          options={[all, ...optionsOf(KIND_LABELS)]}
+          value={value.kind}
+          onChange={(kind) => onChange({ kind })}
+        />
+      </Labelled>
+      {characters.length > 0 && (
+        <Labelled label={t`Character`}>
+          <ChoiceChips
+            label={t`Character`}
+            options={[all, ...characters.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={value.characterId}
+            onChange={(characterId) => onChange({ characterId })}
+          />
+        </Labelled>
+      )}
+    </Sheet>
+  );
+}
+
+function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): ReactElement {
+  function jump(month: Month) {
+    onChange({ month: month === months[0] ? null : month });
+    onClose();
+  }
+  return (
+    <Sheet title={t`Go to a month`} onClose={onClose}>
+      {[...new Set(months.map((month) => month.slice(0, 4)))].map((year) => (
+        <Labelled key={year} label={year}>
+          <ChipGroup label={year}>
+            {months
+              .filter((month) => month.startsWith(year))
+              .reverse()
+              .map((month) => (
+                <Chip key={month} label={formatMonthAlone(month)} aria-label={formatMonth(month)} onPress={() => jump(month)} />
+              ))}
+          </ChipGroup>
+        </Labelled>
+      ))}
+    </Sheet>
+  );
+}
+
+/** The search, the filter and the month, with a chip that takes back each choice. */
+export function NarrowingBar(props: Props): ReactElement {
+  const { timeline, value, onChange } = props;
+  const [sheet, setSheet] = useState<'filter' | 'month' | null>(null);
+  const search = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
+  const { snapshot } = useJournal();
+  const month = value.month && formatMonth(value.month);
+  const chosen = Object.entries({
+    kind: value.kind && KIND_LABELS[value.kind](),
+    characterId: value.characterId && snapshot.character(value.characterId)?.name,
+    month: month && t`Until ${month}`,
+  }).flatMap(([key, label]) => (label ? { key, label } : []));
+  const close = () => setSheet(null);
+  return (
+    <Column gap="xs" style={styles.bar}>
+      <Row gap="none">
+        <Column grow style={styles.search}>
+          <SearchField ref={search} label={t`Search the journal`} value={value.query} onChange={(query) => onChange({ query })} />
+        </Column>
+        <IconButton label={t`Filter`} icon={ListFilter} onPress={() => setSheet('filter')} />
+        <IconButton label={t`Go to a month`} icon={CalendarDays} disabled={timeline.days.length === 0} onPress={() => setSheet('month')} />
+      </Row>
+      {chosen.length > 0 && (
+        <ChipGroup label={t`Filter`}>
+          {chosen.map(({ key, label }) => (
+            <Chip key={key} label={label} aria-label={t`Remove ${label}`} icon={X} onPress={() => onChange({ [key]: null })} />
+          ))}
+        </ChipGroup>
+      )}
+      {sheet === 'filter' && <FilterSheet {...props} onClose={close} />}
+      {sheet === 'month' && <MonthSheet {...props} onClose={close} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingLeft: space.l, paddingRight: space.xs, paddingBottom: space.xs },
+  search: { marginRight: space.xs },
+});

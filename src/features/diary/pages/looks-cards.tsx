@@ -1,0 +1,79 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { openEntry, writeEntry } from '@/components/entry-links';
+import { openItem } from '@/components/item-tile';
+import { Cover } from '@/components/photos/cover';
+import { EntryCover } from '@/components/photos/entry-cover';
+import { formatDay } from '@/domain/days';
+import { itemsIn, wearerOf } from '@/domain/diary/looks';
+import { isKept } from '@/domain/shelves';
+import type { Entry, Id, Item } from '@/domain/types';
+import { useJournal } from '@/state/services';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { MOST_TILES, Tile, TileStrip } from '../tiles';
+import { wearingAgain } from '../wear-again';
+
+function LookTile({ look, ...more }: { look: Entry; caption?: string; action?: ReactElement | null }): ReactElement {
+  return <Tile {...more} picture={<EntryCover entry={look} />} title={formatDay(look.day, useToday())} onPress={() => openEntry(look)} />;
+}
+
+function PastLook({ look }: { look: Entry }): ReactElement {
+  const wearAgain = wearingAgain(useJournal(), look);
+  const day = formatDay(look.day, useToday());
+  const button = wearAgain && <Button snug label={t`Wear`} aria-label={t`Wear again: ${day}`} onPress={wearAgain} />;
+  return <LookTile look={look} action={button} />;
+}
+
+/** `looks` are the character's, the latest first. */
+export function WearingCard({ characterId, looks }: { characterId: Id; looks: Entry[] }): ReactElement {
+  const { snapshot } = useJournal();
+  const [latest, ...past] = looks as [Entry, ...Entry[]];
+  const items = itemsIn(latest, snapshot).filter(isKept);
+  const wearerOfItem = (item: Item) => snapshot.character(wearerOf(item, snapshot.entries) ?? '');
+  const worn = items.filter((item) => wearerOfItem(item)?.id === characterId);
+  const lent = items.filter((item) => !worn.includes(item));
+  const newLook = <Button kind="plain" label={t`New look`} onPress={() => writeEntry({ kind: 'look', character: characterId })} />;
+  return (
+    <Card title={t`Wearing now`} aside={newLook}>
+      <TileStrip label={t`Latest look`}>
+        {(latest.photoIds.length > 0 || worn.length === 0) && <LookTile look={latest} />}
+        {worn.map((item) => (
+          <Tile key={item.id} picture={<Cover of={item} />} title={item.name} onPress={() => openItem(item)} />
+        ))}
+      </TileStrip>
+      {lent.map((item) => {
+        const [name, wearer] = [item.name, wearerOfItem(item)?.name ?? ''];
+        return <Text key={item.id} variant="small" tone="muted">{t`${wearer} has taken “${name}”.`}</Text>;
+      })}
+      {past.length > 0 && (
+        <>
+          <Text variant="label" tone="muted" level={3}>{t`Past looks`}</Text>
+          <TileStrip label={t`Past looks`}>
+            {past.slice(0, MOST_TILES).map((look) => (
+              <PastLook key={look.id} look={look} />
+            ))}
+          </TileStrip>
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** `looks` are those that the item was in. */
+export function WornCard({ item, looks }: { item: Item; looks: Entry[] }): ReactElement {
+  const { snapshot } = useJournal();
+  const nameOf = (id: Id = '') => snapshot.character(id)?.name;
+  const wearer = nameOf(wearerOf(item, snapshot.entries));
+  return (
+    <Card title={t`Looks`} aside={wearer && <Text variant="label" tone="accent">{t`Worn by ${wearer}`}</Text>}>
+      <TileStrip label={t`Past looks`}>
+        {looks.slice(0, MOST_TILES).map((look) => (
+          <LookTile key={look.id} look={look} caption={nameOf(look.ocIds[0])} />
+        ))}
+      </TileStrip>
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openEntry } from '@/components/entry-links';
+import { Fact } from '@/components/facts';
+import { EntryCover } from '@/components/photos/entry-cover';
+import { formatDay } from '@/domain/days';
+import { lastCare } from '@/domain/diary/entries';
+import { Timeline, type Story } from '@/domain/diary/timeline';
+import { describeKind } from '@/domain/diary/words';
+import type { Label } from '@/domain/labels';
+import type { CareKind, Id } from '@/domain/types';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
+import { EventRow, QuietLine } from '../timeline/quiet-line';
+import { rowsOf } from '../timeline/rows';
+
+const MOST_ROWS = 4;
+
+const LAST_DONE: Record<CareKind, Label> = {
+  restrung: () => t`Last restrung`,
+  cleaned: () => t`Last cleaned`,
+  repaired: () => t`Last repaired`,
+  yellowing: () => t`Yellowing last noted`,
+};
+
+interface Props {
+  /** Of the item or the character. */
+  id: Id;
+  story: Story;
+  onWrite: () => void;
+}
+
+/** The latest of a story, and when each kind of care was last done. */
+export function StoryCard({ id, story, onWrite }: Props): ReactElement {
+  const today = useToday();
+  const rows = useMemo(() => {
+    const timeline = new Timeline(story);
+    const days = timeline.days.slice(0, MOST_ROWS + 1);
+    return rowsOf(timeline, days, days).filter((row) => row.type === 'entry' || row.type === 'event');
+  }, [story]);
+  const care = lastCare(story.entries);
+  return (
+    <Card title={t`Story`} aside={<Button kind="plain" label={t`New entry`} onPress={onWrite} />}>
+      {care.length > 0 && (
+        <Row wrap gap="none" style={styles.care}>
+          {care.map(([done, day]) => (
+            <Fact key={done} label={LAST_DONE[done]()} value={formatDay(day, today)} />
+          ))}
+        </Row>
+      )}
+      <Column gap="xs">
+        {rows.slice(0, MOST_ROWS).map((row) => (
+          <Row key={row.key}>
+            <Column grow>
+              {row.type === 'event' ? (
+                <EventRow line={row.line} />
+              ) : (
+                <QuietLine
+                  picture={<EntryCover entry={row.entry} />}
+                  title={row.entry.text.trim() || describeKind(row.entry) || t`Photos`}
+                  detail={row.entry.text.trim() && describeKind(row.entry)}
+                  onPress={() => openEntry(row.entry)}
+                />
+              )}
+            </Column>
+            <Text variant="small" tone="muted" style={styles.day}>
+              {formatDay(row.day, today)}
+            </Text>
+          </Row>
+        ))}
+        {rows.length > MOST_ROWS && (
+          <Button kind="plain" role="link" label={t`Read the whole story`} onPress={() => router.push(`/story/${id}`)} />
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  care: { alignItems: 'flex-start', rowGap: space.m },
+  day: { maxWidth: '35%', textAlign: 'right' },
+});

@@ -1,0 +1,53 @@
+import { useReducer, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PORTRAIT } from '@/components/photos/cover';
+import { Photo } from '@/components/photos/photo';
+import { focusOf } from '@/domain/focus';
+import type { Entry, Id } from '@/domain/types';
+import { radius, space } from '@/ui/tokens';
+
+const WIDEST = 2;
+
+/** A photo never changes, so a row that is scrolled back to has its height at once. */
+const shapes = new Map<Id, number>();
+
+interface Props {
+  entry: Entry;
+  photoIds: readonly Id[];
+  mostHeight: number;
+  /** Drawn over each photo. */
+  over?: (id: Id) => ReactNode;
+}
+
+/** Photos side by side at one height, each in its own shape. Only a very tall one is cropped, at its feet. */
+export function PhotoRow({ entry, photoIds, mostHeight, over }: Props): ReactElement {
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const shapeOf = (id: Id) => shapes.get(id) ?? PORTRAIT;
+  function learn(id: Id, aspect: number) {
+    const shape = Math.min(WIDEST, Math.max(PORTRAIT, aspect));
+    if (!(Math.abs(shape - shapeOf(id)) > 0.01)) return;
+    shapes.set(id, shape);
+    redraw();
+  }
+  const width = photoIds.reduce((sum, id) => sum + shapeOf(id), 0);
+  return (
+    <View style={[styles.row, { maxWidth: width * mostHeight }]}>
+      {photoIds.map((id) => (
+        <View key={id} style={[styles.photo, { flex: shapeOf(id) / width, aspectRatio: shapeOf(id) }]}>
+          <Photo
+            id={id}
+            size={photoIds.length > 2 ? 'thumbnail' : 'full'}
+            focus={focusOf(entry.focuses, id)}
+            onAspect={(aspect) => learn(id, aspect)}
+          />
+          {over?.(id)}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs, width: '100%' },
+  photo: { borderRadius: radius.m, overflow: 'hidden' },
+});

@@ -1,0 +1,106 @@
+import { plural } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/characters/portrait';
+import { openEntry } from '@/components/entry-links';
+import { Cover, PORTRAIT } from '@/components/photos/cover';
+import { itemsIn } from '@/domain/diary/looks';
+import { describeKind } from '@/domain/diary/words';
+import type { Entry, Id } from '@/domain/types';
+import { useJournal } from '@/state/services';
+import { Badge } from '@/ui/badge';
+import { Row } from '@/ui/layout';
+import { Text, textSize } from '@/ui/text';
+import { makeStyles, useRoom } from '@/ui/theme';
+import { radius, space, TARGET } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { formatLongDay } from '../dates';
+import { PhotoRow } from '../photo-row';
+
+const ROOM_FOR_ONE_ROW = 640;
+const MOST_HEIGHT = 460;
+const MOST_WORN = 5;
+const MOST_NAMES = 6;
+const MOST_LINES = 8;
+const MOST_LETTERS = 1200;
+
+/** On a phone the first of several has a row to itself. */
+const rowsOf = (ids: Id[], isRoomy: boolean): Id[][] =>
+  isRoomy || ids.length <= 2 ? [ids.slice(0, 3)] : [ids.slice(0, 1), ids.slice(1, 4)];
+
+function Photos({ entry }: { entry: Entry }): ReactElement {
+  const styles = useStyles();
+  const count = entry.photoIds.length;
+  const rows = rowsOf(entry.photoIds, useRoom() >= ROOM_FOR_ONE_ROW);
+  const shown = rows.flat();
+  const more = (id: Id) =>
+    id === shown.at(-1) &&
+    count > shown.length && (
+      <View style={styles.more}>
+        <Badge tint="neutral" label={`+${count - shown.length}`} />
+      </View>
+    );
+  return (
+    <View role="img" aria-label={plural(count, { one: '# photo', other: '# photos' })} style={styles.photos}>
+      {rows.map((photoIds, place) => (
+        <PhotoRow key={place} entry={entry} photoIds={photoIds} mostHeight={MOST_HEIGHT} over={more} />
+      ))}
+    </View>
+  );
+}
+
+/** An entry in a timeline: its photos, her words, and whom it is about. */
+export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
+  const styles = useStyles();
+  const { snapshot } = useJournal();
+  const { kind, day, photoIds } = entry;
+  const text = entry.text.trim().slice(0, MOST_LETTERS);
+  const items = itemsIn(entry, snapshot);
+  const characters = entry.ocIds.flatMap((id) => snapshot.character(id) ?? []);
+  const names = [...characters, ...(kind === 'look' ? [] : items)].slice(0, MOST_NAMES).map(({ name }) => name);
+  const worn = kind === 'look' ? items.slice(0, MOST_WORN) : [];
+  const label = describeKind(entry);
+  const covers = worn.map((item) => (
+    <View key={item.id} style={photoIds.length > 0 ? styles.wornSmall : styles.worn}>
+      <Cover of={item} />
+    </View>
+  ));
+  return (
+    <Touchable
+      role="link"
+      aria-label={[formatLongDay(day), label, ...names, text].filter(Boolean).join(', ')}
+      style={styles.entry}
+      onPress={() => openEntry(entry)}
+    >
+      {photoIds.length > 0 ? <Photos entry={entry} /> : worn.length > 0 && <Row gap="xs">{covers}</Row>}
+      {text !== '' && (
+        <Text numberOfLines={MOST_LINES} style={styles.words}>
+          {text}
+        </Text>
+      )}
+      {(label !== '' || names.length > 0) && (
+        <Row style={styles.about}>
+          {characters[0] && <Avatar character={characters[0]} size={24} />}
+          <Text variant="small" tone="muted" numberOfLines={2} style={styles.names}>
+            <Text variant="label" tone="accent">
+              {label}
+            </Text>
+            {(label && names.length > 0 ? ' · ' : '') + names.join(' · ')}
+          </Text>
+          {photoIds.length > 0 && <Row gap="xs">{covers}</Row>}
+        </Row>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  entry: { gap: space.s, minHeight: TARGET, marginBottom: space.xl, borderRadius: radius.m },
+  photos: { gap: space.xs, marginBottom: space.xs },
+  more: { position: 'absolute', right: space.s, bottom: space.s },
+  words: textSize(17, 26),
+  about: { alignItems: 'center' },
+  names: { flexShrink: 1 },
+  worn: { flex: 1, maxWidth: 96, aspectRatio: PORTRAIT, borderRadius: radius.s, overflow: 'hidden' },
+  wornSmall: { width: 24, height: 24, borderRadius: radius.round, overflow: 'hidden' },
+}));

@@ -1,0 +1,116 @@
+import { plural } from '@lingui/core/macro';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { monthOf, type Month, type Timeline } from '@/domain/diary/timeline';
+import type { Day } from '@/domain/types';
+import { Button } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
+import { makeStyles } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+import { formatLongDay, formatMonth, formatWeekday } from '../dates';
+import { EntryBlock } from './entry-block';
+import { EventRow } from './quiet-line';
+import { rowsOf, type DayRow, type TimelineRow } from './rows';
+
+const DAYS_AT_ONCE = 40;
+
+function MonthHeading({ month }: { month: Month }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="m" style={styles.month}>
+      <Text variant="heading" level={2} style={styles.monthName}>
+        {formatMonth(month)}
+      </Text>
+      <View style={styles.rule} />
+    </Row>
+  );
+}
+
+/** The day's number stands in the margin, beside its first row. */
+function Dated({ row: { day, startsDay, type }, children }: { row: DayRow; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="m" style={[styles.row, startsDay && styles.startsDay]}>
+      <View style={styles.margin}>
+        {startsDay && (
+          <View accessible role="heading" aria-level={3} aria-label={formatLongDay(day)} style={styles.day}>
+            <Text variant="heading" tone={type === 'entry' ? 'accent' : 'muted'}>
+              {Number(day.slice(8))}
+            </Text>
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4} style={styles.weekday}>
+              {formatWeekday(day)}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Column grow>{children}</Column>
+    </Row>
+  );
+}
+
+interface Props {
+  timeline: Timeline;
+  /** The month to begin with, if not the latest. */
+  from?: Month | null;
+  header?: ReactElement | null;
+  empty: ReactElement;
+}
+
+export function TimelineList({ timeline, from, header, empty }: Props): ReactElement {
+  const styles = useStyles();
+  const [dayCount, setDayCount] = useState(DAYS_AT_ONCE);
+  const [unfolded, setUnfolded] = useState<Day[]>([]);
+  const days = useMemo(() => (from ? timeline.days.filter((day) => monthOf(day) <= from) : timeline.days), [timeline, from]);
+  const rows = useMemo(() => rowsOf(timeline, days.slice(0, dayCount), unfolded), [timeline, days, dayCount, unfolded]);
+  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+
+  function draw({ item: row }: { item: TimelineRow }) {
+    if (row.type === 'month') return <MonthHeading month={row.key} />;
+    return (
+      <Dated row={row}>
+        {row.type === 'entry' && <EntryBlock entry={row.entry} />}
+        {row.type === 'event' && <EventRow line={row.line} />}
+        {row.type === 'more' && (
+          <Button
+            kind="plain"
+            label={plural(row.count, { other: '# more on this day' })}
+            style={styles.more}
+            onPress={() => setUnfolded([...unfolded, row.day])}
+          />
+        )}
+      </Dated>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={draw}
+      onEndReached={() => dayCount < days.length && setDayCount(dayCount + DAYS_AT_ONCE)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+    />
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  month: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.s },
+  monthName: { flexShrink: 1 },
+  rule: { flex: 1, height: 1, backgroundColor: palette.line },
+  row: { alignItems: 'flex-start', paddingLeft: space.m, paddingRight: space.l },
+  startsDay: { paddingTop: space.s },
+  margin: { width: textWidth(36) },
+  day: { alignItems: 'center' },
+  weekday: { marginTop: -2, fontWeight: '400' },
+  more: { alignSelf: 'flex-start', marginLeft: -space.s },
+}));
