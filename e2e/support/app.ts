@@ -16,8 +16,12 @@ export const text = (scope: Scope, words: string | RegExp) =>
   scope.getByText(words, { exact: true }).filter({ visible: true });
 export const itemLinks = (page: Page) => page.getByRole('main').getByRole('link');
 
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('navigation').getByRole('link', { name }).click();
+/** On a phone, Settings is a gear on each of the other tabs. */
+export async function openTab(page: Page, name: string) {
+  if (name === 'Settings' && page.url().endsWith('/settings')) return;
+  const gear = page.getByRole('main').getByRole('link', { name, exact: true });
+  await page.getByRole('navigation').getByRole('link', { name }).or(gear).click();
+}
 
 /** A day relative to today, as a date field takes it. */
 export const inDays = (days: number) => new Date(Date.now() + days * 86_400_000).toLocaleDateString('sv');

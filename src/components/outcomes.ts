@@ -3,7 +3,7 @@ import { ValidationError } from 'yup';
 import { Refusal } from '@/domain/refusal';
 import type { Undo } from '@/journal/undo';
 import { logError } from '@/platform/log';
-import { failureWithdrawal, showToast } from '@/ui/toast';
+import { failureWithdrawal, showToast, type Toast } from '@/ui/toast';
 
 export const isStorageFull = (error: unknown): boolean =>
   /disk is full|disk I\/O|quota|ENOSPC|no space|enough space|out of space/i.test(String(error));
@@ -31,11 +31,11 @@ export async function attempt(work: Promise<unknown>): Promise<boolean> {
   }
 }
 
-export function announceUndo(message: string, undo: Undo): void {
-  showToast({ message, action: { label: t`Undo`, onPress: () => void attempt(undo()) } });
+export function announceUndo(message: string, undo: Undo, sequel?: Toast['sequel']): void {
+  showToast({ message, sequel, action: { label: t`Undo`, onPress: () => void attempt(undo()) } });
 }
 
 /** Like `attempt`, for a write: once it is on disk, says so and offers Undo. */
-export function offerUndo(message: string, write: Promise<Undo>): Promise<boolean> {
-  return attempt(write.then((undo) => announceUndo(message, undo)));
+export function offerUndo(message: string, write: Promise<Undo>, sequel?: Toast['sequel']): Promise<boolean> {
+  return attempt(write.then((undo) => announceUndo(message, undo, sequel)));
 }

@@ -11,7 +11,15 @@ import { space } from '@/ui/tokens';
 /** The way to Settings, where there is no rail to hold it. */
 export function SettingsGear({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   if (useIsWide()) return null;
-  return <IconButton role="link" label={t`Settings`} icon={Gear} style={style} onPress={() => router.navigate('/settings')} />;
+  return (
+    <IconButton
+      role="link"
+      label={t`Settings`}
+      icon={Gear}
+      style={style}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
 }
 
 export function TabScreen({ actions, ...screen }: ComponentProps<typeof Screen>): ReactElement {

@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { charactersByName } from './characters';
+import { wasEverWorn, WEARABLE } from './diary/looks';
 import { DETAILS_FIELDS } from './fields';
 import { readSize } from './fit/read-size';
 import { readScales } from './fit/scales';
@@ -148,6 +149,11 @@ const DIMENSION_RULES = {
     (item) => item.sale !== null,
   ),
   character,
+  worn: fixed(
+    () => t`Looks`,
+    { true: () => t`Has been worn`, false: () => t`Never worn` },
+    (item, { entries }) => (WEARABLE.includes(item.category) ? String(wasEverWorn(item, entries)) : null),
+  ),
   tag: typed(
     () => t`Tags`,
     (item) => item.tags,

@@ -1,6 +1,7 @@
 // What a search looks through. It goes by the fields' descriptions, so a new text field is searched as it is added.
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { entriesAbout } from './diary/entries';
 import { ITEM_FIELDS } from './fields';
 import { readSize } from './fit/read-size';
 import { readScales } from './fit/scales';
@@ -11,12 +12,13 @@ import { memoize, onePerName } from './memoize';
 import { sharesOf } from './orders/shares';
 import { walk, type Shape } from './shape';
 import { fold } from './text';
-import type { Category, Character, Id, Item } from './types';
+import type { Category, Character, Entry, Id, Item } from './types';
 
 /** The rest of the journal, as far as searching and filtering an item needs it. */
 export interface Surroundings {
   items: readonly Item[];
   characters: readonly Character[];
+  entries: readonly Entry[];
   character(id: Id): Character | undefined;
 }
 
@@ -86,6 +88,11 @@ const LINKED = [
   linked(
     (item, journal) => item.ocIds.flatMap((id) => journal.character(id) ?? []),
     ({ name }) => [{ label: () => t`Character`, text: name }],
+  ),
+  linked(
+    (item, journal) => entriesAbout(item.id, journal.entries),
+    // A look's words are about its character, not about each thing that it wore.
+    ({ kind, text }) => (text && kind !== 'look' ? [{ label: () => t`Journal`, text }] : []),
   ),
 ];
 

@@ -4,11 +4,12 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 export function lazily<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): (props: Props) => ReactElement | undefined {
+  let known: ComponentType<Props> | undefined;
   return function Lazy(props) {
-    const [Loaded, setLoaded] = useState<ComponentType<Props>>();
+    const [Loaded, setLoaded] = useState(() => known);
     useEffect(() => {
       load().then(
-        (component) => setLoaded(() => component),
+        (component) => setLoaded(() => (known = component)),
         // Thrown from an update, it reaches the screen's error boundary.
         (error: unknown) =>
           setLoaded(() => {

@@ -12,9 +12,16 @@ import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
 import { Touchable } from './touchable';
 
-interface Toast {
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+export interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: Action;
+  /** A second line for a happy moment, and what might be done next. */
+  sequel?: Action & { detail: string };
   /** A failure stays until it is dismissed or replaced. */
   failure?: boolean;
 }
@@ -61,28 +68,41 @@ export function Toasts({ atTop }: { atTop: boolean }): ReactElement {
     const timer = setTimeout(dismissToast, toast.action ? 10_000 : 4000);
     return () => clearTimeout(timer);
   }, [toast]);
-  const act = () => {
-    dismissToast();
-    toast?.action?.onPress();
-  };
+  const buttonFor = ({ label, onPress }: Action) => (
+    <Touchable
+      style={styles.button}
+      onPress={() => {
+        dismissToast();
+        onPress();
+      }}
+    >
+      <Text variant="strong" tone="page">
+        {label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View role="status" pointerEvents="box-none" style={[styles.area, place]}>
       {toast && (
-        <Row gap="none" style={[styles.toast, toast.failure && styles.failure]}>
-          <Text variant="small" tone="page" style={styles.message}>
-            {toast.message}
-          </Text>
-          {toast.action && (
-            <Touchable onPress={act} style={styles.button}>
-              <Text variant="strong" tone="page">
-                {toast.action.label}
-              </Text>
+        <View style={[styles.toast, toast.failure && styles.failure]}>
+          <Row gap="none">
+            <Text variant="small" tone="page" style={styles.message}>
+              {toast.message}
+            </Text>
+            {toast.action && buttonFor(toast.action)}
+            <Touchable aria-label={t`Dismiss`} onPress={dismissToast} style={styles.button}>
+              <Icon glyph={X} tone="page" size={18} />
             </Touchable>
+          </Row>
+          {toast.sequel && (
+            <Row wrap gap="none" style={styles.sequel}>
+              <Text variant="small" tone="page" style={styles.message}>
+                {toast.sequel.detail}
+              </Text>
+              {buttonFor(toast.sequel)}
+            </Row>
           )}
-          <Touchable aria-label={t`Dismiss`} onPress={dismissToast} style={styles.button}>
-            <Icon glyph={X} tone="page" size={18} />
-          </Touchable>
-        </Row>
+        </View>
       )}
     </View>
   );
@@ -98,7 +118,8 @@ const useStyles = makeStyles((palette) => ({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
   failure: { backgroundColor: palette.tints.red.ink },
-  message: { flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
+  sequel: { paddingRight: space.s, borderTopWidth: 1, borderColor: palette.muted },
+  message: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
   button: {
     minHeight: TARGET,
     minWidth: TARGET,

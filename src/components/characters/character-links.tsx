@@ -12,8 +12,8 @@ import { Avatar } from './portrait';
 
 export const openCharacter = ({ id }: Character): void => router.push(`/character/${id}`);
 
-/** The characters that an item is a part of. */
-export function CharacterLinks({ item }: { item: Item }): ReactElement | null {
+/** The characters that an item is a part of, or that an entry is about. */
+export function CharacterLinks({ item }: { item: Pick<Item, 'ocIds'> }): ReactElement | null {
   const styles = useStyles();
   const snapshot = useSnapshot();
   const characters = item.ocIds.flatMap((id) => snapshot.character(id) ?? []);

@@ -1,13 +1,17 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { describeWait } from '@/domain/diary/events';
 import { awaitedOn } from '@/domain/orders/arrival';
+import { purchaseOf } from '@/domain/orders/shares';
 import type { Bill } from '@/domain/payments/bill';
 import { isShippingToBeQuoted } from '@/domain/payments/instalments';
+import { purchaseWait } from '@/domain/status';
 import type { Item } from '@/domain/types';
 import { markArrived } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { Button, type ButtonKind } from '@/ui/button';
+import { writeEntry } from '../entry-links';
 import { offerUndo } from '../outcomes';
 
 interface Props {
@@ -25,6 +29,13 @@ export function ArrivedButton({ bill, only, kind }: Props): ReactElement {
   const ids = (only ? [only] : awaited).map(({ id }) => id);
   const dropsFee = ids.length === awaited.length && bill.purchase.instalments.some(isShippingToBeQuoted);
   const done = dropsFee ? t`“${name}” has arrived, with no shipping fee` : t`“${name}” has arrived`;
-  const arrive = () => offerUndo(done, markArrived(journal, ids, today, bill));
+  const arrive = () =>
+    offerUndo(done, markArrived(journal, ids, today, bill), {
+      // A parcel's wait began when what it brings was ordered.
+      detail:
+        describeWait(purchaseWait(purchaseOf(only ?? bill.item) ?? bill.purchase, today)) || t`Welcome home`,
+      label: t`Add the first photos`,
+      onPress: () => writeEntry({ items: ids.join() }),
+    });
   return <Button snug kind={kind} label={t`Arrived`} aria-label={t`Arrived: ${name}`} onPress={arrive} />;
 }

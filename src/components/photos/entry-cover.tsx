@@ -17,7 +17,10 @@ export function EntryCover({ entry }: { entry: Entry }): ReactElement {
   const [photoId] = entry.photoIds;
   if (photoId) return <Photo id={photoId} focus={focusOf(entry.focuses, photoId)} />;
   const worn = entry.kind === 'look' ? itemsIn(entry, snapshot).slice(0, 4) : [];
-  const cell = { minWidth: worn.length > 2 ? '50%' : '100%', height: worn.length > 1 ? '50%' : '100%' } as const;
+  const cell = {
+    minWidth: worn.length > 2 ? '50%' : '100%',
+    height: worn.length > 1 ? '50%' : '100%',
+  } as const;
   return (
     <View style={[StyleSheet.absoluteFill, styles.blank]}>
       {worn.length === 0 && <Icon glyph={NotebookPen} tone="accent" />}

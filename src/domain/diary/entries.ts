@@ -1,3 +1,4 @@
+import { isDay } from '../days';
 import { memoize } from '../memoize';
 import type { CareKind, Day, Entry, Id } from '../types';
 
@@ -32,4 +33,10 @@ export function lastCare(entries: readonly Entry[]): [CareKind, Day][] {
   for (const { care, day } of entries.filter(({ kind }) => kind === 'care').sort(newestFirst))
     for (const done of care) if (!last.has(done)) last.set(done, day);
   return [...last];
+}
+
+/** The day in a camera's "2026:03:14 09:30:00", which is local time. Null for a clock that was never set. */
+export function dayInCameraTime(time: string): Day | null {
+  const day = time.slice(0, 10).replaceAll(':', '-');
+  return isDay(day) && !/^(1970|1980|2000)-01-01/.test(day) ? day : null;
 }

@@ -1,4 +1,5 @@
 // What the records say has happened. It is derived, and never stored as an entry.
+import { plural } from '@lingui/core/macro';
 import { daysBetween, isKnown } from '../days';
 import { memoize } from '../memoize';
 import { asPurchase, isParcel, purchaseOf, sharesOf, type OrderBill } from '../orders/shares';
@@ -23,6 +24,9 @@ export interface ItemEvent {
 /** In days. Null where its beginning is not known. */
 export const waitBefore = ({ since, day }: ItemEvent): number | null =>
   since && since <= day ? daysBetween(since, day) : null;
+
+export const describeWait = (days: number | null): string =>
+  days ? plural(days, { one: 'After # day of waiting', other: 'After # days of waiting' }) : '';
 
 /** An unknown day makes no event. */
 export const eventsOf: (item: Item) => readonly ItemEvent[] = memoize((item) => {

@@ -52,8 +52,10 @@ export function memoriesOf(timeline: Timeline, entries: readonly Entry[], today:
     const day = daysAfter(today, ahead);
     for (const then of sameDayBefore(day, firstYear)) {
       const years = yearOf(day) - yearOf(then);
-      if (ahead === 0) for (const entry of timeline.on(then).entries) memories.push({ kind: 'entry', entry, years });
-      for (const line of arrivalsOn(timeline, then)) memories.push({ kind: 'anniversary', line, years, inDays: ahead });
+      if (ahead === 0)
+        for (const entry of timeline.on(then).entries) memories.push({ kind: 'entry', entry, years });
+      for (const line of arrivalsOn(timeline, then))
+        memories.push({ kind: 'anniversary', line, years, inDays: ahead });
     }
   }
   return memories.slice(0, MOST);

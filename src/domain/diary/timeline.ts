@@ -9,6 +9,8 @@ export interface Story {
   events: readonly ItemEvent[];
 }
 
+export const isEmpty = ({ entries, events }: Story): boolean => entries.length + events.length === 0;
+
 interface Records {
   items: readonly Item[];
   entries: readonly Entry[];

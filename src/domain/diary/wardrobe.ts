@@ -8,13 +8,19 @@ import type { Category, Id, Item } from '../types';
 export const canBeWorn = (item: Item): boolean => isKept(item) && !isUndelivered(item);
 
 export interface Garment {
+  id: Id;
   item: Item;
   /** Null where neither the sizes nor the owner say. */
   fits: boolean | null;
 }
 
 /** All that a character could put on of one category: what it has on, then what fits, its own before the rest. */
-export function garmentsFor(characterId: Id, category: Category, items: readonly Item[], worn: readonly Id[]): Garment[] {
+export function garmentsFor(
+  characterId: Id,
+  category: Category,
+  items: readonly Item[],
+  worn: readonly Id[],
+): Garment[] {
   const dolls = linkedTo(characterId, items)
     .filter(isKept)
     .flatMap((doll) =>
@@ -23,12 +29,16 @@ export function garmentsFor(characterId: Id, category: Category, items: readonly
         .map((role) => ({ doll, role })),
     );
   return items
-    .filter((item) => item.category === category && (worn.includes(item.id) ? !item.deletedAt : canBeWorn(item)))
+    .filter(
+      (item) => item.category === category && (worn.includes(item.id) ? !item.deletedAt : canBeWorn(item)),
+    )
     .map((item) => {
       const verdicts = dolls.map(({ doll, role }) => fitOf(role, doll, item).fits);
       const fits = verdicts.includes(true) || (verdicts.includes(false) ? false : null);
-      const rank = worn.includes(item.id) ? 0 : (fits ? 2 : fits === null ? 4 : 6) - Number(item.ocIds.includes(characterId));
-      return { item, fits, rank };
+      const rank = worn.includes(item.id)
+        ? 0
+        : (fits ? 2 : fits === null ? 4 : 6) - Number(item.ocIds.includes(characterId));
+      return { id: item.id, item, fits, rank };
     })
     .sort((a, b) => a.rank - b.rank || byName(a.item, b.item));
 }

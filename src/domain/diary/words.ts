@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { CARE_LABELS, ENTRY_KIND_LABELS } from '../labels';
 import type { Entry } from '../types';
-import { waitBefore, type EventKind } from './events';
+import { describeWait, waitBefore, type EventKind } from './events';
 import type { EventLine } from './timeline';
 
 export const EVENT_SENTENCES: Record<EventKind, (name: string) => string> = {
@@ -20,9 +20,6 @@ export function nameOfLine([{ item, bill }, ...others]: EventLine): string {
   const isWhole = bill?.shares.filter((share) => share.item).length === more + 1;
   return isWhole ? bill.name : plural(more, { other: `${first} and # more` });
 }
-
-export const describeWait = (days: number | null): string =>
-  days ? plural(days, { one: 'After # day of waiting', other: 'After # days of waiting' }) : '';
 
 /** How long it took, or else the store or the artist. */
 export const detailOfLine = ([event]: EventLine): string => describeWait(waitBefore(event)) || event.party;

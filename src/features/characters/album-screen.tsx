@@ -5,13 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { CategoryDrawing } from '@/components/drawings/category-drawing';
+import { TabScreen } from '@/components/tab-screen';
 import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
 import { matcher } from '@/domain/text';
 import { onShortcut } from '@/platform/page';
 import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { useColumnCount, useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -50,13 +50,13 @@ export function AlbumScreen(): ReactElement {
   const sorted = charactersByName(characters);
   if (count === 0) {
     return (
-      <Screen title={t`OC Album`} maxWidth={FULL_WIDTH}>
+      <TabScreen title={t`OC Album`} maxWidth={FULL_WIDTH}>
         <EmptyAlbum />
-      </Screen>
+      </TabScreen>
     );
   }
   return (
-    <Screen
+    <TabScreen
       title={t`OC Album`}
       subtitle={plural(count, { one: '# character', other: '# characters' })}
       actions={<AddButton kind="primary" icon={Plus} label={t`New character`} onPress={addCharacter} />}
@@ -86,7 +86,7 @@ export function AlbumScreen(): ReactElement {
           />
         }
       />
-    </Screen>
+    </TabScreen>
   );
 }
 

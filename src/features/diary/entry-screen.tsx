@@ -30,7 +30,8 @@ import { wearingAgain } from './wear-again';
 /** Of the window's height, so that her words show under the first photo. */
 const MOST_PHOTO = 0.66;
 
-const inPairs = (ids: Id[]): Id[][] => ids.flatMap((_, place) => (place % 2 === 0 ? [ids.slice(place, place + 2)] : []));
+const inPairs = (ids: Id[]): Id[][] =>
+  ids.flatMap((_, place) => (place % 2 === 0 ? [ids.slice(place, place + 2)] : []));
 
 function EntryPage({ entry }: { entry: Entry }): ReactElement {
   const journal = useJournal();
@@ -47,8 +48,11 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
       onPress={() => setZoomed(photoIds.indexOf(photoId))}
     />
   );
-  const row = (ids: Id[]) => <PhotoRow key={ids[0]} entry={entry} photoIds={ids} mostHeight={mostHeight} over={zoomButton} />;
-  const remove = async () => (await offerUndo(t`Entry deleted`, deleteRecords(journal, 'entries', [id]))) && goBack();
+  const row = (ids: Id[]) => (
+    <PhotoRow key={ids[0]} entry={entry} photoIds={ids} mostHeight={mostHeight} over={zoomButton} />
+  );
+  const remove = async () =>
+    (await offerUndo(t`Entry deleted`, deleteRecords(journal, 'entries', [id]))) && goBack();
   return (
     <Screen
       title={title}
@@ -75,7 +79,9 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
         {wearAgain && <ListRow title={t`Wear again`} icon={Shirt} trailing={null} onPress={wearAgain} />}
         <ListRow title={t`Delete entry`} icon={Trash} tone="red" trailing={null} onPress={remove} />
       </Card>
-      {zoomed !== null && <PhotoViewer label={title} photoIds={photoIds} first={zoomed} onClose={() => setZoomed(null)} />}
+      {zoomed !== null && (
+        <PhotoViewer label={title} photoIds={photoIds} first={zoomed} onClose={() => setZoomed(null)} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { writeEntry } from '@/components/entry-links';
 import { TabScreen } from '@/components/tab-screen';
 import { memoriesOf } from '@/domain/diary/memories';
 import { ofKind, searchStory } from '@/domain/diary/narrow';
-import { characterStory, Timeline, wholeStory } from '@/domain/diary/timeline';
+import { characterStory, isEmpty, Timeline, wholeStory } from '@/domain/diary/timeline';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -53,16 +53,24 @@ export function JournalScreen(): ReactElement {
     return new Timeline(query ? searchStory(story, query, { item, character }) : story);
   }, [whole, items, entries, today, characterId, kind, query, item, character]);
   const isWhole = !(query || kind || characterId || month);
-  const memories = useMemo(() => (isWhole ? memoriesOf(timeline, entries, today) : []), [isWhole, timeline, entries, today]);
+  const memories = useMemo(
+    () => (isWhole ? memoriesOf(timeline, entries, today) : []),
+    [isWhole, timeline, entries, today],
+  );
   const AddButton = useIsWide() ? Button : IconButton;
   useFocusEffect(useCallback(() => forwardDroppedPictures(writeEntry), []));
 
-  if (whole.entries.length + whole.events.length === 0) return <EmptyJournal />;
+  if (isEmpty(whole)) return <EmptyJournal />;
   return (
     <TabScreen
       title={t`Journal`}
       actions={
-        <AddButton kind="primary" icon={Plus} label={t`New entry`} onPress={() => writeEntry({ character: characterId ?? undefined })} />
+        <AddButton
+          kind="primary"
+          icon={Plus}
+          label={t`New entry`}
+          onPress={() => writeEntry({ character: characterId ?? undefined })}
+        />
       }
       scroll={false}
     >

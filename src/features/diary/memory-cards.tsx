@@ -4,9 +4,9 @@ import { ScrollView, View } from 'react-native';
 import { openEntry, writeEntry } from '@/components/entry-links';
 import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
-import { waitBefore } from '@/domain/diary/events';
+import { describeWait, waitBefore } from '@/domain/diary/events';
 import type { Memory } from '@/domain/diary/memories';
-import { describeKind, describeWait, EVENT_SENTENCES, nameOfLine } from '@/domain/diary/words';
+import { describeKind, EVENT_SENTENCES, nameOfLine } from '@/domain/diary/words';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
@@ -55,7 +55,11 @@ function MemoryCard({ memory, isAlone }: { memory: Memory; isAlone: boolean }): 
   const styles = useStyles();
   const { when, title, detail, onPress } = wordingOf(memory);
   return (
-    <Touchable role="link" style={[styles.card, isAlone ? styles.alone : styles.amongOthers]} onPress={onPress}>
+    <Touchable
+      role="link"
+      style={[styles.card, isAlone ? styles.alone : styles.amongOthers]}
+      onPress={onPress}
+    >
       <View style={styles.picture}>
         {memory.kind === 'entry' ? <EntryCover entry={memory.entry} /> : <Cover of={memory.line[0].item} />}
       </View>
@@ -86,7 +90,9 @@ export function MemoryCards({ memories }: { memories: readonly Memory[] }): Reac
       ))}
     </View>
   );
-  return isAlone ? cards : (
+  return isAlone ? (
+    cards
+  ) : (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       {cards}
     </ScrollView>

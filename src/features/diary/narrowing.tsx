@@ -49,7 +49,11 @@ function FilterSheet({ value, onChange, onClose }: SheetProps): ReactElement {
   const characters = charactersByName(useJournal().snapshot.characters);
   const all = { value: null, label: t`All` };
   return (
-    <Sheet title={t`Filter`} onClose={onClose} footer={<Button kind="primary" label={t`Done`} onPress={onClose} />}>
+    <Sheet
+      title={t`Filter`}
+      onClose={onClose}
+      footer={<Button kind="primary" label={t`Done`} onPress={onClose} />}
+    >
       <Labelled label={t`Kind of entry`}>
         <ChoiceChips
           label={t`Kind of entry`}
@@ -86,7 +90,12 @@ function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): Re
               .filter((month) => month.startsWith(year))
               .reverse()
               .map((month) => (
-                <Chip key={month} label={formatMonthAlone(month)} aria-label={formatMonth(month)} onPress={() => jump(month)} />
+                <Chip
+                  key={month}
+                  label={formatMonthAlone(month)}
+                  aria-label={formatMonth(month)}
+                  onPress={() => jump(month)}
+                />
               ))}
           </ChipGroup>
         </Labelled>
@@ -113,15 +122,31 @@ export function NarrowingBar(props: Props): ReactElement {
     <Column gap="xs" style={styles.bar}>
       <Row gap="none">
         <Column grow style={styles.search}>
-          <SearchField ref={search} label={t`Search the journal`} value={value.query} onChange={(query) => onChange({ query })} />
+          <SearchField
+            ref={search}
+            label={t`Search the journal`}
+            value={value.query}
+            onChange={(query) => onChange({ query })}
+          />
         </Column>
         <IconButton label={t`Filter`} icon={ListFilter} onPress={() => setSheet('filter')} />
-        <IconButton label={t`Go to a month`} icon={CalendarDays} disabled={timeline.days.length === 0} onPress={() => setSheet('month')} />
+        <IconButton
+          label={t`Go to a month`}
+          icon={CalendarDays}
+          disabled={timeline.days.length === 0}
+          onPress={() => setSheet('month')}
+        />
       </Row>
       {chosen.length > 0 && (
         <ChipGroup label={t`Filter`}>
           {chosen.map(({ key, label }) => (
-            <Chip key={key} label={label} aria-label={t`Remove ${label}`} icon={X} onPress={() => onChange({ [key]: null })} />
+            <Chip
+              key={key}
+              label={label}
+              aria-label={t`Remove ${label}`}
+              icon={X}
+              onPress={() => onChange({ [key]: null })}
+            />
           ))}
         </ChipGroup>
       )}

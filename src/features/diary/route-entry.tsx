@@ -19,7 +19,11 @@ export function RouteEntry({ children }: { children: (entry: Entry) => ReactElem
   if (!entry.deletedAt) return children(entry);
   return (
     <Notice title={t`Entry deleted`} message={t`It waits in “Recently deleted”, in case you want it back.`}>
-      <Button kind="primary" label={t`Restore`} onPress={() => offerUndo(t`Entry restored`, undeleteRecords(journal, 'entries', [id]))} />
+      <Button
+        kind="primary"
+        label={t`Restore`}
+        onPress={() => offerUndo(t`Entry restored`, undeleteRecords(journal, 'entries', [id]))}
+      />
       <Button label={t`Go back`} onPress={goBack} />
     </Notice>
   );

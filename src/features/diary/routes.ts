@@ -2,8 +2,9 @@ import type { ComponentType } from 'react';
 import { lazily } from '@/ui/lazy';
 import type * as Screens from './screens';
 
-const screen = <Props extends object>(pick: (screens: typeof Screens) => ComponentType<Props>): ComponentType<Props> =>
-  lazily(async () => pick(await import('./screens')));
+const screen = <Props extends object>(
+  pick: (screens: typeof Screens) => ComponentType<Props>,
+): ComponentType<Props> => lazily(async () => pick(await import('./screens')));
 
 export const JournalRoute = screen(({ JournalScreen }) => JournalScreen);
 export const EntryRoute = screen(({ EntryScreen }) => EntryScreen);

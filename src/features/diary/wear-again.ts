@@ -16,10 +16,19 @@ export function wearingAgain(journal: Journal, look: Entry): (() => Promise<unkn
   const { id, name } = character;
   const items = itemsIn(look, snapshot).filter(canBeWorn);
   const worn = wornBy(id, snapshot);
-  if (items.length === 0 || (items.length === worn.length && items.every((item) => worn.includes(item)))) return null;
-  const done = items.length < look.itemIds.length ? t`${name} wears what is left of this look` : t`${name} wears this look again`;
+  if (items.length === 0 || (items.length === worn.length && items.every((item) => worn.includes(item))))
+    return null;
+  const done =
+    items.length < look.itemIds.length
+      ? t`${name} wears what is left of this look`
+      : t`${name} wears this look again`;
   return () => {
-    const entry = newEntry({ kind: 'look', day: dayOf(journal.now()), ocIds: [id], itemIds: items.map((item) => item.id) });
+    const entry = newEntry({
+      kind: 'look',
+      day: dayOf(journal.now()),
+      ocIds: [id],
+      itemIds: items.map((item) => item.id),
+    });
     return offerUndo(done, saveRecord(journal, 'entries', entry));
   };
 }

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
+import { TabScreen } from '@/components/tab-screen';
 import { totalsOf } from '@/domain/finance/figures';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
-import { Screen } from '@/ui/screen';
 import { CategoryCard } from './charts/category-card';
 import { MonthlyCard } from './charts/monthly-card';
 import { DealersCard } from './dealers-card';
@@ -48,7 +48,7 @@ export function FinanceScreen(): ReactElement {
   const summary = <SummaryCard figures={figures} />;
   if (Object.values(figures).every((figure) => figure === 0)) {
     return (
-      <Screen title={t`Finance`} maxWidth={WIDE_PAGE}>
+      <TabScreen title={t`Finance`} maxWidth={WIDE_PAGE}>
         {summary}
         <EmptyState
           picture={<Icon glyph={ChartColumn} tone="accent" size={48} />}
@@ -56,11 +56,11 @@ export function FinanceScreen(): ReactElement {
         >
           <Button label={t`Add item`} onPress={() => router.push('/item/new')} />
         </EmptyState>
-      </Screen>
+      </TabScreen>
     );
   }
   return (
-    <Screen title={t`Finance`} maxWidth={WIDE_PAGE}>
+    <TabScreen title={t`Finance`} maxWidth={WIDE_PAGE}>
       <TwoColumns
         first={
           <>
@@ -70,6 +70,6 @@ export function FinanceScreen(): ReactElement {
         }
         second={<>{cards?.lists}</>}
       />
-    </Screen>
+    </TabScreen>
   );
 }

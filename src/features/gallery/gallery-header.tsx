@@ -6,6 +6,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
+import { SettingsGear } from '@/components/tab-screen';
 import { testsOf } from '@/domain/filter';
 import type { Item } from '@/domain/types';
 import { onShortcut } from '@/platform/page';
@@ -71,6 +72,7 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
         <ShelfTabs />
         {isOneRow && finding}
         <IconButton label={t`More`} icon={Ellipsis} onPress={() => setSheet('more')} />
+        <SettingsGear />
         {isWide && (
           <Button kind="primary" label={t`Add item`} icon={Plus} onPress={addItem} style={styles.add} />
         )}

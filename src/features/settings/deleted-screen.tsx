@@ -3,13 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemRow } from '@/components/item-row';
 import { attempt, offerUndo } from '@/components/outcomes';
-import { shelvesOf } from '@/domain/shelves';
-import { sortItems } from '@/domain/sort';
-import type { Item } from '@/domain/types';
-import { undeleteItems } from '@/journal/edits';
+import { EntryCover } from '@/components/photos/entry-cover';
+import { recordsIn, titleOf } from '@/domain/collection';
+import type { Entry, Item } from '@/domain/types';
+import { undeleteRecords } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';
 import { DAYS_UNTIL_PURGE as days, daysUntilPurge, purgeRecords } from '@/journal/purge';
 import { useJournal } from '@/state/services';
@@ -17,59 +18,81 @@ import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { BackButton, Screen } from '@/ui/screen';
-import { space } from '@/ui/tokens';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/tokens';
 
-async function confirmAndPurge(journal: Journal, items: readonly Item[]) {
-  const count = items.length;
-  const name = items[0]!.name;
+type Deleted = { kind: 'items'; record: Item } | { kind: 'entries'; record: Entry };
+
+function questionAbout(deleted: readonly Deleted[]): string {
+  const count = deleted.length;
+  const name = titleOf(deleted[0]!);
+  if (count === 1) return t`Remove “${name}” for good?`;
+  return deleted.every(({ kind }) => kind === 'items')
+    ? plural(count, { other: 'Remove # items for good?' })
+    : plural(count, { other: 'Remove all # for good?' });
+}
+
+async function confirmAndPurge(journal: Journal, deleted: readonly Deleted[]) {
   const agreed = await confirm({
-    title: count === 1 ? t`Remove “${name}” for good?` : plural(count, { other: 'Remove # items for good?' }),
+    title: questionAbout(deleted),
     message: t`The photos go too. This cannot be undone.`,
     action: t`Remove for good`,
     destructive: true,
   });
-  if (agreed)
-    await attempt(
-      purgeRecords(
-        journal,
-        items.map((item) => item.id),
-      ),
-    );
+  const ids = deleted.map(({ record }) => record.id);
+  if (agreed) await attempt(purgeRecords(journal, ids));
 }
 
-function DeletedRow({ item }: { item: Item }): ReactElement {
+function DeletedRow({ deleted }: { deleted: Deleted }): ReactElement {
   const journal = useJournal();
-  const { id, name } = item;
-  const daysLeft = daysUntilPurge(item, journal.now());
+  const { kind, record } = deleted;
+  const name = titleOf(deleted);
+  const daysLeft = daysUntilPurge(record, journal.now());
+  const detail = plural(daysLeft, { one: '# day left', other: '# days left' });
   const buttons = (
     <Row gap="xs">
       <IconButton
         kind="tinted"
         label={t`Restore ${name}`}
         icon={Undo}
-        onPress={() => offerUndo(t`“${name}” restored`, undeleteItems(journal, [id]))}
+        onPress={() => offerUndo(t`“${name}” restored`, undeleteRecords(journal, kind, [record.id]))}
       />
       <IconButton
         label={t`Remove ${name} for good`}
         icon={Trash}
-        onPress={() => confirmAndPurge(journal, [item])}
+        onPress={() => confirmAndPurge(journal, [deleted])}
       />
     </Row>
   );
+  if (kind === 'items') return <ItemRow item={record} detail={detail} action={buttons} />;
   return (
-    <ItemRow
-      item={item}
-      detail={plural(daysLeft, { one: '# day left', other: '# days left' })}
-      action={buttons}
-    />
+    <Row gap="m" style={styles.entry}>
+      <View style={styles.picture}>
+        <EntryCover entry={record} />
+      </View>
+      <Column gap="none" grow>
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </Column>
+      {buttons}
+    </Row>
   );
 }
 
 export function DeletedScreen(): ReactElement {
   const journal = useJournal();
-  const deleted = sortItems(shelvesOf(useSnapshot().items).deleted, 'updated', 'desc');
+  const deleted = recordsIn(useSnapshot())
+    .filter((each): each is Deleted => Boolean(each.record.deletedAt))
+    .sort(
+      (a, b) =>
+        Number(a.record.deletedAt! < b.record.deletedAt!) - Number(a.record.deletedAt! > b.record.deletedAt!),
+    );
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <Screen
@@ -85,15 +108,20 @@ export function DeletedScreen(): ReactElement {
       <FlashList
         data={deleted}
         keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <DeletedRow item={item} />}
+        renderItem={({ item }) => <DeletedRow deleted={item} />}
         contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom }}
         ListEmptyComponent={
           <EmptyState
             title={t`Nothing deleted`}
-            message={t`A deleted item waits here for ${days} days, in case you want it back.`}
+            message={t`A deleted item or entry waits here for ${days} days, in case you want it back.`}
           />
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { paddingVertical: 6 },
+  picture: { width: 45, height: 60, borderRadius: radius.s, overflow: 'hidden' },
+});

@@ -18,8 +18,9 @@ import { Card } from '@/ui/card';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
 import { ListRow } from '@/ui/list-row';
-import { Screen } from '@/ui/screen';
+import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
 import { CurrencySheet } from './currency-sheet';
 import { LanguageChoice } from './language-choice';
 
@@ -27,10 +28,16 @@ const THEME_LABELS = { system: () => t`System`, light: () => t`Light`, dark: () 
 
 /** `backups` is the part that the backups feature draws. */
 export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElement {
-  const { items, settings, device } = useSnapshot();
+  const { items, entries, settings, device } = useSnapshot();
   const change = useChangeSettings();
   const [isChoosingCurrency, setChoosingCurrency] = useState(false);
+  const isWide = useIsWide();
   const count = shelvesOf(items).deleted.length;
+  const entryCount = entries.filter(({ deletedAt }) => deletedAt).length;
+  const deleted = [
+    count > 0 && plural(count, { one: '# item', other: '# items' }),
+    entryCount > 0 && plural(entryCount, { one: '# entry', other: '# entries' }),
+  ];
   const general = (
     <>
       <Card tight>
@@ -63,7 +70,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
         <ListRow title={t`Export or print`} icon={FileDown} onPress={() => router.push('/export')} />
         <ListRow
           title={t`Recently deleted`}
-          detail={count > 0 ? plural(count, { one: '# item', other: '# items' }) : undefined}
+          detail={deleted.filter(Boolean).join(' · ')}
           icon={Trash}
           onPress={() => router.push('/deleted')}
         />
@@ -87,7 +94,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
     </>
   );
   return (
-    <Screen title={t`Settings`} maxWidth={WIDE_PAGE}>
+    <Screen title={t`Settings`} leading={!isWide && <BackButton />} maxWidth={WIDE_PAGE}>
       <TwoColumns first={general} second={backupsAndFeedback} />
       <Text
         variant="small"

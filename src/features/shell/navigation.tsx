@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { router, usePathname, useSegments } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Settings from 'lucide-react-native/icons/settings-2';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +19,14 @@ import { Touchable } from '@/ui/touchable';
 
 const TABS = [
   { path: '/', icon: LayoutGrid, label: () => t`Gallery` },
+  { path: '/journal', icon: BookOpen, label: () => t`Journal` },
   { path: '/waiting', icon: Clock, label: () => t`Waiting` },
   { path: '/characters', icon: Heart, label: () => t`OC Album` },
   { path: '/finance', icon: ChartColumn, label: () => t`Finance` },
-  { path: '/settings', icon: Settings, label: () => t`Settings` },
 ];
+
+// Without a rail, each tab has a gear.
+const RAIL_TABS = [...TABS, { path: '/settings', icon: Settings, label: () => t`Settings` }];
 
 const useIsOnTab = () => useSegments()[0] === '(tabs)';
 
@@ -30,7 +34,7 @@ function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
   const styles = useStyles();
   const here = usePathname();
   const isOnTab = useIsOnTab();
-  return TABS.map(({ path, icon, label }) => {
+  return (inRail ? RAIL_TABS : TABS).map(({ path, icon, label }) => {
     const isHere = path === here;
     const tone = isHere ? 'accent' : 'muted';
     return (

@@ -8,6 +8,7 @@ it('shows every tab of the sample collection, and leaves no trace of it', async 
   await press('Try a sample collection');
   await screen.findByRole('link', { name: /Spring head/ });
   for (const [tab, words] of [
+    ['Journal', 'Navy winter coat arrived'],
     ['Waiting', 'Garden cottage'],
     ['OC Album', 'Hana'],
     ['Finance', 'Total spent'],

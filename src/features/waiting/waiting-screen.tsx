@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, type ReactElement } from 'react';
 import { CappedRows } from '@/ui/long-lists';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
+import { TabScreen } from '@/components/tab-screen';
 import { amountDue } from '@/domain/finance/due';
 import type { Cents } from '@/domain/types';
 import { waitingOf, type Waiting } from '@/domain/waiting';
@@ -14,7 +15,6 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
-import { Screen } from '@/ui/screen';
 import type { Tint } from '@/ui/tokens';
 import { SECTION_LABELS, type Section } from './sections';
 import { keyOf, WaitingRow, type Entry } from './waiting-row';
@@ -67,7 +67,7 @@ export function WaitingScreen(): ReactElement {
   const payments = cards('overdue', 'toPay');
   const parcels = cards('onItsWay', 'atArtist');
   return (
-    <Screen title={t`Waiting`} subtitle={summarise(waiting, money)} maxWidth={WIDE_PAGE}>
+    <TabScreen title={t`Waiting`} subtitle={summarise(waiting, money)} maxWidth={WIDE_PAGE}>
       {payments.length + parcels.length > 0 ? (
         <TwoColumns first={payments} second={parcels} />
       ) : (
@@ -79,6 +79,6 @@ export function WaitingScreen(): ReactElement {
           <Button label={t`Add item`} onPress={() => router.push('/item/new')} />
         </EmptyState>
       )}
-    </Screen>
+    </TabScreen>
   );
 }

@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { PartPicker } from '@/components/characters/part-picker';
 import { ItemRow } from '@/components/item-row';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import type { Id, Item } from '@/domain/types';
@@ -11,7 +12,6 @@ import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { toggled } from '@/ui/chips';
 import { Column } from '@/ui/layout';
-import { PartPicker } from '../part-picker';
 
 const MOST_SHOWN = 12;
 

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Fact } from '@/components/facts';
 import { offerUndo } from '@/components/outcomes';
@@ -50,7 +50,12 @@ function DeleteRow({ character: { id, name } }: { character: Character }): React
   return <ListRow title={t`Delete character`} icon={Trash} tone="red" trailing={null} onPress={remove} />;
 }
 
-function CharacterPage({ character }: { character: Character }): ReactElement {
+interface Props {
+  /** The part that the diary draws. */
+  Diary: ComponentType<{ character: Character }>;
+}
+
+function CharacterPage({ character, Diary }: Props & { character: Character }): ReactElement {
   const { id, name, profile, traits } = character;
   const linked = linkedTo(id, useSnapshot().items);
   const parts = useMemo(() => partsOf(linked), [linked]);
@@ -75,6 +80,7 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
           </Row>
         </Card>
       )}
+      <Diary character={character} />
       <PartsCard characterId={id} parts={parts} />
       <CostCard linked={linked} />
       <ItemsCard
@@ -93,8 +99,8 @@ function CharacterPage({ character }: { character: Character }): ReactElement {
   );
 }
 
-export function CharacterScreen(): ReactElement {
-  return <RouteCharacter>{(character) => <CharacterPage character={character} />}</RouteCharacter>;
+export function CharacterScreen(props: Props): ReactElement {
+  return <RouteCharacter>{(character) => <CharacterPage {...props} character={character} />}</RouteCharacter>;
 }
 
 const LONG_TRAIT = 40;

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PartPicker, type PartFilter } from '@/components/characters/part-picker';
 import { offerUndo } from '@/components/outcomes';
 import { linkedTo, PART_GROUP_LABELS, shownPartGroups, type Parts } from '@/domain/characters';
 import type { Id } from '@/domain/types';
@@ -11,7 +12,6 @@ import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { useRoom } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { PartPicker, type PartFilter } from '../part-picker';
 import { PartShelf } from './part-shelf';
 
 interface LinkProps {

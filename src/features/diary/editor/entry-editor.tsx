@@ -39,7 +39,12 @@ interface Props {
 function EntryEditor({ entry, isNew, ...props }: Props): ReactElement {
   const journal = useJournal();
   async function save(edited: Entry, base: Entry) {
-    const undo = await saveRecord(journal, 'entries', edited.kind === 'care' ? edited : { ...edited, care: [] }, base);
+    const undo = await saveRecord(
+      journal,
+      'entries',
+      edited.kind === 'care' ? edited : { ...edited, care: [] },
+      base,
+    );
     // Undoing a new entry would take its words and photos for good, where deleting it keeps them for a while.
     if (!isNew) announceUndo(t`Entry saved`, undo);
   }
@@ -70,7 +75,9 @@ export function NewEntryScreen(): ReactElement {
       address={newEntryAddress({ items, character, kind })}
       entry={entry}
       // An entry may belong far down the timeline, so it is shown. A look shows on its character.
-      onSaved={() => (name ? router.dismissTo(`/character/${character}`) : router.replace(`/entry/${entry.id}`))}
+      onSaved={() =>
+        name ? router.dismissTo(`/character/${character}`) : router.replace(`/entry/${entry.id}`)
+      }
     />
   );
 }

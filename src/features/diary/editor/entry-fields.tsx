@@ -21,7 +21,10 @@ import { Chip, ChipGroup, MultipleChips, optionsOf, toggled } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
 import { WardrobeField } from './wardrobe-field';
 
-const NOTE_OR_CARE = { ...ENTRY_FIELDS.kind, options: { note: ENTRY_KIND_LABELS.note, care: ENTRY_KIND_LABELS.care } };
+const NOTE_OR_CARE = {
+  ...ENTRY_FIELDS.kind,
+  options: { note: ENTRY_KIND_LABELS.note, care: ENTRY_KIND_LABELS.care },
+};
 
 function CareField(): ReactElement {
   const { value, onChange } = useController<Entry, 'care'>({ name: 'care' }).field;
@@ -42,7 +45,13 @@ function ItemLinksField(): ReactElement {
     <Labelled label={label}>
       <ChipGroup label={label}>
         {itemsIn({ itemIds: value }, snapshot).map(({ id, name }) => (
-          <Chip key={id} label={name} aria-label={t`Unlink ${name}`} icon={X} onPress={() => onChange(toggled(value, id))} />
+          <Chip
+            key={id}
+            label={name}
+            aria-label={t`Unlink ${name}`}
+            icon={X}
+            onPress={() => onChange(toggled(value, id))}
+          />
         ))}
         <Chip label={t`Link items`} icon={Plus} onPress={() => setPicking(true)} />
       </ChipGroup>
@@ -70,13 +79,18 @@ function useDayFromPhoto(isNew: boolean): [Day | null, (picture: PickedPicture) 
 
 export function EntryFields({ isNew }: { isNew: boolean }): ReactElement {
   const { snapshot } = useJournal();
-  const [id, kind, day, ocIds] = useWatch<Entry, ['id', 'kind', 'day', 'ocIds']>({ name: ['id', 'kind', 'day', 'ocIds'] });
+  const [id, kind, day, ocIds] = useWatch<Entry, ['id', 'kind', 'day', 'ocIds']>({
+    name: ['id', 'kind', 'day', 'ocIds'],
+  });
   const [suggested, suggest] = useDayFromPhoto(isNew);
   const wearerId = ocIds[0] ?? '';
   const latest = kind === 'look' ? latestLook(wearerId, snapshot.entries) : undefined;
   const hints = [
     day === suggested && t`The day on which the photo was taken.`,
-    latest && latest.id !== id && day < latest.day && t`There is a later look, so this is one of the past looks.`,
+    latest &&
+      latest.id !== id &&
+      day < latest.day &&
+      t`There is a later look, so this is one of the past looks.`,
   ];
   const { photoIds } = ENTRY_FIELDS;
   return (

@@ -26,7 +26,9 @@ function TickedCover({ item, isOn }: { item: Item; isOn: boolean }): ReactElemen
   return (
     <>
       <Cover of={item} />
-      <View style={[StyleSheet.absoluteFill, styles.frame, isOn && styles.on]}>{isOn && <Tick checked />}</View>
+      <View style={[StyleSheet.absoluteFill, styles.frame, isOn && styles.on]}>
+        {isOn && <Tick checked />}
+      </View>
     </>
   );
 }
@@ -64,7 +66,9 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
         <Text variant="label" level={2}>
           {title}
         </Text>
-        {count > MOST_TILES && <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />}
+        {count > MOST_TILES && (
+          <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
+        )}
       </Row>
       <TileStrip label={title}>
         {garments
@@ -88,7 +92,12 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
           entries={garments}
           textOf={textOf}
           row={(garment) => (
-            <ItemRow item={garment.item} detail={describe(garment)} selected={worn.includes(garment.id)} onPress={onToggle} />
+            <ItemRow
+              item={garment.item}
+              detail={describe(garment)}
+              selected={worn.includes(garment.id)}
+              onPress={onToggle}
+            />
           )}
           footer={() => <Button kind="primary" label={t`Done`} onPress={close} />}
           onClose={close}

@@ -16,14 +16,30 @@ import { Text } from '@/ui/text';
 import { MOST_TILES, Tile, TileStrip } from '../tiles';
 import { wearingAgain } from '../wear-again';
 
-function LookTile({ look, ...more }: { look: Entry; caption?: string; action?: ReactElement | null }): ReactElement {
-  return <Tile {...more} picture={<EntryCover entry={look} />} title={formatDay(look.day, useToday())} onPress={() => openEntry(look)} />;
+function LookTile({
+  look,
+  ...more
+}: {
+  look: Entry;
+  caption?: string;
+  action?: ReactElement | null;
+}): ReactElement {
+  return (
+    <Tile
+      {...more}
+      picture={<EntryCover entry={look} />}
+      title={formatDay(look.day, useToday())}
+      onPress={() => openEntry(look)}
+    />
+  );
 }
 
 function PastLook({ look }: { look: Entry }): ReactElement {
   const wearAgain = wearingAgain(useJournal(), look);
   const day = formatDay(look.day, useToday());
-  const button = wearAgain && <Button snug label={t`Wear`} aria-label={t`Wear again: ${day}`} onPress={wearAgain} />;
+  const button = wearAgain && (
+    <Button snug label={t`Wear`} aria-label={t`Wear again: ${day}`} onPress={wearAgain} />
+  );
   return <LookTile look={look} action={button} />;
 }
 
@@ -35,13 +51,24 @@ export function WearingCard({ characterId, looks }: { characterId: Id; looks: En
   const wearerOfItem = (item: Item) => snapshot.character(wearerOf(item, snapshot.entries) ?? '');
   const worn = items.filter((item) => wearerOfItem(item)?.id === characterId);
   const lent = items.filter((item) => !worn.includes(item));
-  const newLook = <Button kind="plain" label={t`New look`} onPress={() => writeEntry({ kind: 'look', character: characterId })} />;
+  const newLook = (
+    <Button
+      kind="plain"
+      label={t`New look`}
+      onPress={() => writeEntry({ kind: 'look', character: characterId })}
+    />
+  );
   return (
     <Card title={t`Wearing now`} aside={newLook}>
       <TileStrip label={t`Latest look`}>
         {(latest.photoIds.length > 0 || worn.length === 0) && <LookTile look={latest} />}
         {worn.map((item) => (
-          <Tile key={item.id} picture={<Cover of={item} />} title={item.name} onPress={() => openItem(item)} />
+          <Tile
+            key={item.id}
+            picture={<Cover of={item} />}
+            title={item.name}
+            onPress={() => openItem(item)}
+          />
         ))}
       </TileStrip>
       {lent.map((item) => {
@@ -68,7 +95,10 @@ export function WornCard({ item, looks }: { item: Item; looks: Entry[] }): React
   const nameOf = (id: Id = '') => snapshot.character(id)?.name;
   const wearer = nameOf(wearerOf(item, snapshot.entries));
   return (
-    <Card title={t`Looks`} aside={wearer && <Text variant="label" tone="accent">{t`Worn by ${wearer}`}</Text>}>
+    <Card
+      title={t`Looks`}
+      aside={wearer && <Text variant="label" tone="accent">{t`Worn by ${wearer}`}</Text>}
+    >
       <TileStrip label={t`Past looks`}>
         {looks.slice(0, MOST_TILES).map((look) => (
           <LookTile key={look.id} look={look} caption={nameOf(look.ocIds[0])} />

@@ -40,7 +40,8 @@ export function CharacterDiary({ character: { id } }: { character: Character }):
   const today = useToday();
   const story = useMemo(() => characterStory(id, { items, entries }, today), [id, items, entries, today]);
   const looks = looksOf(id, entries);
-  const offersLook = looks.length === 0 && items.some((item) => WEARABLE.includes(item.category) && canBeWorn(item));
+  const offersLook =
+    looks.length === 0 && items.some((item) => WEARABLE.includes(item.category) && canBeWorn(item));
   const write = () => writeEntry({ character: id });
   return (
     <>
@@ -48,7 +49,13 @@ export function CharacterDiary({ character: { id } }: { character: Character }):
       {(offersLook || isEmpty(story)) && (
         <Row wrap>
           {isEmpty(story) && <Button icon={NotebookPen} label={t`New entry`} onPress={write} />}
-          {offersLook && <Button icon={Shirt} label={t`New look`} onPress={() => writeEntry({ kind: 'look', character: id })} />}
+          {offersLook && (
+            <Button
+              icon={Shirt}
+              label={t`New look`}
+              onPress={() => writeEntry({ kind: 'look', character: id })}
+            />
+          )}
         </Row>
       )}
       {!isEmpty(story) && <StoryCard id={id} story={story} onWrite={write} />}

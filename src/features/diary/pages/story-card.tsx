@@ -75,7 +75,12 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
           </Row>
         ))}
         {rows.length > MOST_ROWS && (
-          <Button kind="plain" role="link" label={t`Read the whole story`} onPress={() => router.push(`/story/${id}`)} />
+          <Button
+            kind="plain"
+            role="link"
+            label={t`Read the whole story`}
+            onPress={() => router.push(`/story/${id}`)}
+          />
         )}
       </Column>
     </Card>

@@ -57,7 +57,9 @@ export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
   const text = entry.text.trim().slice(0, MOST_LETTERS);
   const items = itemsIn(entry, snapshot);
   const characters = entry.ocIds.flatMap((id) => snapshot.character(id) ?? []);
-  const names = [...characters, ...(kind === 'look' ? [] : items)].slice(0, MOST_NAMES).map(({ name }) => name);
+  const names = [...characters, ...(kind === 'look' ? [] : items)]
+    .slice(0, MOST_NAMES)
+    .map(({ name }) => name);
   const worn = kind === 'look' ? items.slice(0, MOST_WORN) : [];
   const label = describeKind(entry);
   const covers = worn.map((item) => (

@@ -53,7 +53,14 @@ export function EventRow({ line }: { line: EventLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: TARGET, paddingVertical: 2, borderRadius: radius.s },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: TARGET,
+    paddingVertical: 2,
+    borderRadius: radius.s,
+  },
   picture: { width: 32, height: 40, borderRadius: radius.s, overflow: 'hidden' },
   detail: { fontWeight: '400' },
 });

@@ -4,7 +4,8 @@ import type { Day, Entry } from '@/domain/types';
 /** A day of more events, such as that of a whole list's orders, shows the first few. */
 const MOST_LINES = 4;
 
-type Content = { type: 'entry'; entry: Entry } | { type: 'event'; line: EventLine } | { type: 'more'; count: number };
+type Content =
+  { type: 'entry'; entry: Entry } | { type: 'event'; line: EventLine } | { type: 'more'; count: number };
 
 export type DayRow = Content & { key: string; day: Day; startsDay: boolean };
 export type TimelineRow = DayRow | { type: 'month'; key: Month };

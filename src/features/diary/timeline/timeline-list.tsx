@@ -31,7 +31,13 @@ function MonthHeading({ month }: { month: Month }): ReactElement {
 }
 
 /** The day's number stands in the margin, beside its first row. */
-function Dated({ row: { day, startsDay, type }, children }: { row: DayRow; children: ReactNode }): ReactElement {
+function Dated({
+  row: { day, startsDay, type },
+  children,
+}: {
+  row: DayRow;
+  children: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="m" style={[styles.row, startsDay && styles.startsDay]}>
@@ -64,8 +70,14 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
   const styles = useStyles();
   const [dayCount, setDayCount] = useState(DAYS_AT_ONCE);
   const [unfolded, setUnfolded] = useState<Day[]>([]);
-  const days = useMemo(() => (from ? timeline.days.filter((day) => monthOf(day) <= from) : timeline.days), [timeline, from]);
-  const rows = useMemo(() => rowsOf(timeline, days.slice(0, dayCount), unfolded), [timeline, days, dayCount, unfolded]);
+  const days = useMemo(
+    () => (from ? timeline.days.filter((day) => monthOf(day) <= from) : timeline.days),
+    [timeline, from],
+  );
+  const rows = useMemo(
+    () => rowsOf(timeline, days.slice(0, dayCount), unfolded),
+    [timeline, days, dayCount, unfolded],
+  );
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
 
   function draw({ item: row }: { item: TimelineRow }) {

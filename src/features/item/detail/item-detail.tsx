@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { CharacterLinks } from '@/components/characters/character-links';
@@ -24,7 +24,12 @@ import { WishCard } from '../wish/wish-card';
 import { DeletedItem } from './deleted-item';
 import { ItemActions } from './item-actions';
 
-function ItemDetail({ item }: { item: Item }): ReactElement {
+interface Props {
+  /** The part that the diary draws. */
+  Diary: ComponentType<{ item: Item }>;
+}
+
+function ItemDetail({ item, Diary }: Props & { item: Item }): ReactElement {
   const { id, name, category, tags, notes, details } = item;
   return (
     <ShowcaseScreen title={name} pictured={item} onEdit={() => router.push(`/item/${id}/edit`)}>
@@ -54,16 +59,17 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       {item.makeup.length > 0 && <MakeupCard item={item} />}
       {item.creation && <CreationCard creation={item.creation} />}
       {details && <DetailsCard item={item} details={details} />}
+      <Diary item={item} />
       <FitCard item={item} />
       <ItemActions item={item} />
     </ShowcaseScreen>
   );
 }
 
-export function ItemDetailScreen(): ReactElement {
+export function ItemDetailScreen(props: Props): ReactElement {
   return (
     <RouteItem>
-      {(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail item={item} />)}
+      {(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail {...props} item={item} />)}
     </RouteItem>
   );
 }

@@ -1,8 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useChoosing, type ChoosingProps } from '@/components/form/use-choosing';
-import { ItemRow } from '@/components/item-row';
-import { SearchSheet } from '@/components/search-sheet';
 import { PART_GROUP_LABELS, PART_GROUP_OF, type PartGroup } from '@/domain/characters';
 import { searchTextOf } from '@/domain/search';
 import { byName } from '@/domain/text';
@@ -12,6 +9,9 @@ import { Button } from '@/ui/button';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useChoosing, type ChoosingProps } from '../form/use-choosing';
+import { ItemRow } from '../item-row';
+import { SearchSheet } from '../search-sheet';
 
 export type PartFilter = PartGroup | 'all';
 
@@ -24,7 +24,7 @@ function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
   return items.filter((item) => !item.deletedAt).sort((a, b) => place(a) - place(b) || byName(a, b));
 }
 
-/** Chooses the items of a character. Those that were chosen when it opened stand first. */
+/** Chooses the items of a character or an entry. Those that were chosen when it opened stand first. */
 export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement {
   const { snapshot } = useJournal();
   const choosing = useChoosing(props);
@@ -35,13 +35,22 @@ export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement
     () => (group === 'all' ? items : items.filter((item) => PART_GROUP_OF[item.category] === group)),
     [items, group],
   );
+  function ownerAndResin({ ocIds, details }: Item) {
+    const owner = ocIds.flatMap((id) => snapshot.character(id)?.name ?? []).join(', ');
+    return [owner && t`Belongs to ${owner}`, details?.resin].filter(Boolean).join(' · ');
+  }
   return (
     <SearchSheet
       title={t`Link items`}
       entries={entries}
       textOf={searchTextOf}
       row={(item) => (
-        <ItemRow item={item} selected={chosen.has(item.id)} onPress={() => choosing.toggle(item.id)} />
+        <ItemRow
+          item={item}
+          match={ownerAndResin(item)}
+          selected={chosen.has(item.id)}
+          onPress={() => choosing.toggle(item.id)}
+        />
       )}
       empty={t`Nothing to link here yet. Add items in the Gallery first.`}
       header={
