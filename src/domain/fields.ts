@@ -162,10 +162,10 @@ export const DETAILS_FIELDS: Fields<Details> = {
   neckGirth: kind.line(() => t`Neck girth`),
   footLength: kind.line(() => t`Foot length`),
   edition: kind.line(() => t`Edition number`),
-  condition: kind.line(() => t`Condition`),
-  flaws: kind.notes(() => t`Flaws`),
   place: kind.line(() => t`Kept in`),
   estimatedValue: kind.amount(() => t`Estimated value`),
+  condition: kind.line(() => t`Condition`),
+  flaws: kind.notes(() => t`Flaws`),
   hasBox: kind.answer(() => t`Original box`),
   hasCertificate: kind.answer(() => t`Certificate`),
 };
