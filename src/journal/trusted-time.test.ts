@@ -11,8 +11,11 @@ it.each([
   ['yesterday, in daily use', [100, 101, 102], 101],
   ['no jump, however often it is read that day', [100, 2000, 2000.1, 2000.5], 100],
   ['no jump that was taken back', [100, 2000, 101, 102], 101],
-  ['a jump that the clock went on from', [100, 2000, 2001], 2000],
-  ['no time that the clock has gone back behind', [100, 2000, 2001, 102], 102],
+  ['a pause that the clock went on from', [100, 200, 201], 200],
+  ['no leap of years within a month', [100, 2000, 2001, 2029], 100],
+  ['a leap of years after a month', [100, 2000, 2001, 2030], 2000],
+  ['no return from years behind within a month', [2000, 2001, 100, 2002, 2003, 2031], 100],
+  ['no time that the clock has gone back behind', [100, 2000, 2030, 102], 102],
 ])('trusts %s', (_, days, confirmed) => expect(confirmedAfter(days)).toBe(confirmed));
 
 it('never trusts a time that only one reading has reached', () => {

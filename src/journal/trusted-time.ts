@@ -10,12 +10,18 @@ export interface ClockReadings {
   latest: number;
 }
 
+const LEAP_MS = 180 * DAY_MS;
+
 const CLOCK_READINGS = deviceValue<ClockReadings | null>('clockReadings', null);
 
 export function afterReading(earlier: ClockReadings | null, now: number): ClockReadings {
   if (!earlier) return { confirmed: 0, latest: now };
   if (now < earlier.latest) return { confirmed: Math.min(earlier.confirmed, now), latest: now };
-  return now - earlier.latest < DAY_MS ? earlier : { confirmed: earlier.latest, latest: now };
+  // After a leap, either side of it may be the wrong one. What was deleted before it still gets its month.
+  const hasLeapt = earlier.confirmed > 0 && earlier.latest - earlier.confirmed > LEAP_MS;
+  return now - earlier.latest < (hasLeapt ? 30 : 1) * DAY_MS
+    ? earlier
+    : { confirmed: earlier.latest, latest: now };
 }
 
 /** For the plan of a write, which cannot wait for `trustedTime` to note a reading. */
