@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { CLOTH, EYES, HAIR, SKIN, type Look } from '@/components/drawings/looks';
 import { newCreation, newDetails, newInstalment, newMakeupSession, newSale, newWish } from '@/domain/records';
 import type { Cents, Day } from '@/domain/types';
+import { addDiary } from './diary';
 import { addFullSet } from './full-set';
 import { SampleKit } from './kit';
 
@@ -86,7 +87,7 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     'doll',
     { hair: HAIR.honey, eyes: EYES.sky, cloth: CLOTH.navy, style: 1 },
     {
-      purchase: bought('Acorn Dolls', 190, -380, 30),
+      purchase: bought('Acorn Dolls', 190, -380, 21),
       details: newDetails({
         ...sixth,
         resin: t`Normal skin`,
@@ -335,5 +336,6 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     { wish: newWish({ expectedPrice: price(310) }) },
   );
   addFullSet(kit, MOON);
+  addDiary(kit, { hana, elise, pip });
   return kit;
 }

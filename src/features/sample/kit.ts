@@ -2,12 +2,13 @@ import { CLOTH, EYES, GROUNDS, HAIR, nth, SKIN, type Look } from '@/components/d
 import { portraitSvg, svgAddress } from '@/components/drawings/shapes';
 import { daysAfter, momentOf } from '@/domain/days';
 import { sumOf } from '@/domain/money';
-import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
+import { newCharacter, newEntry, newInstalment, newItem, newPurchase } from '@/domain/records';
 import type {
   Category,
   Cents,
   Character,
   Day,
+  Entry,
   Id,
   Instalment,
   InstalmentKind,
@@ -16,6 +17,7 @@ import type {
   Purchase,
 } from '@/domain/types';
 import { newId } from '@/platform/new-id';
+import { sceneSvg, type Setting } from './scenes';
 
 const USUAL_LOOK: Look = {
   hair: HAIR.chestnut,
@@ -32,6 +34,7 @@ export class SampleKit {
   readonly items: Item[] = [];
   readonly characters: Character[] = [];
   readonly orders: Order[] = [];
+  readonly entries: Entry[] = [];
   readonly pictures = new Map<Id, string>();
 
   constructor(
@@ -44,13 +47,20 @@ export class SampleKit {
   /** A hundred times as much in yen or won. */
   price = (amount: number): Cents => amount * 100 * this.smallestUnit;
 
-  picture = (category: Category, look: Partial<Look>, ground: number): Id => {
+  private keep(svg: string): Id {
     const id = newId();
-    this.pictures.set(
-      id,
-      svgAddress(portraitSvg(category, { ...USUAL_LOOK, ...look }, nth(GROUNDS.light, ground))),
-    );
+    this.pictures.set(id, svgAddress(svg));
     return id;
+  }
+
+  picture = (category: Category, look: Partial<Look>, ground: number): Id =>
+    this.keep(portraitSvg(category, { ...USUAL_LOOK, ...look }, nth(GROUNDS.light, ground)));
+
+  scene = (setting: Setting, ...dolls: Look[]): Id => this.keep(sceneSvg(setting, dolls));
+
+  entry = (values: Partial<Entry> & Pick<Entry, 'day'>): void => {
+    const createdAt = momentOf(values.day).toISOString();
+    this.entries.push(newEntry({ ...values, createdAt, updatedAt: createdAt }));
   };
 
   paid = (kind: InstalmentKind, amount: number, on: number): Instalment =>

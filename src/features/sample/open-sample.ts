@@ -33,13 +33,19 @@ function memoryLibrary(addresses: Map<Id, string>): PhotoLibrary {
 /** A journal of its own that is never written to disk. It borrows only the collector's settings. */
 export async function openSample(own: Journal): Promise<Services> {
   const { settings } = own.snapshot;
-  const { items, characters, orders, pictures } = sampleCollection(
+  const { items, characters, orders, entries, pictures } = sampleCollection(
     dayOf(own.now()),
     smallestUnit(settings.currency),
   );
   const photos = memoryLibrary(pictures);
   const sqlite = await openDatabaseAsync(':memory:', { useNewConnection: true });
   const journal = await Journal.open({ sqlite, photos, now: own.now, currency: settings.currency });
-  await journal.write({ items: byId(items), characters: byId(characters), orders: byId(orders), settings });
+  await journal.write({
+    items: byId(items),
+    characters: byId(characters),
+    orders: byId(orders),
+    entries: byId(entries),
+    settings,
+  });
   return { journal, photos, isSample: true };
 }
