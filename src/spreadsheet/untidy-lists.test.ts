@@ -138,6 +138,50 @@ const SAMPLES: Record<string, [check: (result: Previewed) => void, asked?: strin
       ]),
   ],
   'hidden-rows.xlsx': [(result) => expect([result.hiddenRows, figures(result)[0]]).toEqual([1, 290])],
+  'resin-family.xlsx': [
+    (result) => {
+      expect(kinds(result).join()).toBe('doll,doll,doll,doll,wig,wig,eyeball,body wish,accessory wish');
+      expect([figures(result), pictures(result).filter(Boolean).length]).toEqual([[1570.5, 1570.5, 0], 3]);
+      expect(result.tabs.flatMap(({ name, isImported }) => (isImported ? [] : name))).toEqual([
+        'Overview',
+        'Lists',
+      ]);
+    },
+  ],
+  'layaways.xlsx': [
+    (result) =>
+      expect([figures(result), result.items.map(nextDueDate)]).toEqual([
+        [916, 716, 200],
+        ['2035-01-14', null, null, null, null],
+      ]),
+  ],
+  'wa-quan.xlsx': [
+    (result) =>
+      expect([kinds(result), figures(result)]).toEqual([
+        ['head', 'head', 'clothes', 'clothes'],
+        [2812, 2212, 600],
+      ]),
+    ['year'],
+    'CNY',
+  ],
+  'omukae.xlsx': [
+    (result) =>
+      expect([kinds(result), figures(result)[0]]).toEqual([
+        ['doll', 'wig', 'eyeball', 'clothes', 'head'],
+        94_160,
+      ]),
+    ['orders'],
+    'JPY',
+  ],
+  'blythe-shelf.xlsx': [
+    (result) => {
+      expect([result.items.length, figures(result)[0]]).toEqual([7, 768.4]);
+      // One price is merged over three rows.
+      expect(result.orders).toMatchObject([{ order: { totalPrice: 45_00, lines: [{}, {}, {}] } }]);
+    },
+    ['category:'],
+    'EUR',
+  ],
   'uncached-formula.xlsx': [
     ({ problems }) =>
       expect(problems).toMatchObject([{ row: 2, column: 'Price', text: '=100+20', kind: 'formula' }]),

@@ -6,6 +6,7 @@ import { attempt } from '@/components/outcomes';
 import { shelvesOf } from '@/domain/shelves';
 import { sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
+import type { Watch } from '@/journal/progress';
 import { breathe } from '@/platform/breathe';
 import { saveFile } from '@/platform/files';
 import { printPage } from '@/platform/print';
@@ -20,10 +21,11 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ChoiceChips } from '@/ui/chips';
 import { EmptyState } from '@/ui/empty-state';
-import { ProgressBar } from '@/ui/progress-bar';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SwitchRow } from '@/ui/toggles';
+import { TaskProgress } from './task-progress';
+import { useTask } from './use-task';
 
 const countOf = ({ length }: readonly Item[]) => plural(length, { one: '# item', other: '# items' });
 
@@ -65,33 +67,32 @@ function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
   const currency = useCurrency();
   const today = useToday();
   const [hidesPrices, setHidesPrices] = useState(false);
-  const [progress, setProgress] = useState<number | null>(null);
+  const task = useTask();
   const owned = items.filter(isStillOwned);
 
-  async function print() {
-    setProgress(0);
-    const page = writeInventory(owned, {
+  async function print(watch: Watch) {
+    const embedThumbnail = (id: string) => photos.embedThumbnail(id);
+    const page = await writeInventory(owned, {
+      ...watch,
       currency,
       today,
+      embedThumbnail,
       showPrices: !hidesPrices,
-      embedThumbnail: (id) => photos.embedThumbnail(id),
-      onProgress: setProgress,
     });
-    await attempt(page.then((html) => printPage(`doll-inventory-${today}`, html)));
-    setProgress(null);
+    await printPage(`doll-inventory-${today}`, page);
   }
 
   return (
     <Card title={t`Inventory`} aside={<Text tone="muted">{countOf(owned)}</Text>}>
       <Text tone="muted">{t`For your insurance: what you still own, with photos, details, the price paid and the estimated value. Print it, or save it as a PDF.`}</Text>
       <SwitchRow label={t`Hide prices`} value={hidesPrices} onChange={setHidesPrices} />
-      {progress !== null && <ProgressBar label={t`Preparing the inventory`} fraction={progress} />}
+      <TaskProgress label={t`Preparing the inventory`} task={task} />
       <Button
         icon={Printer}
         label={t`Print inventory`}
         disabled={owned.length === 0}
-        busy={progress !== null}
-        onPress={print}
+        busy={task.progress !== null}
+        onPress={() => attempt(task.run(print))}
       />
     </Card>
   );

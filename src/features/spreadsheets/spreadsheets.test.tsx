@@ -7,14 +7,15 @@ import { press, startApp } from '@test/render-app';
 import { importInto, sample } from '@test/spreadsheets';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('@/platform/region', () => ({ ...jest.requireActual('@/platform/region'), deviceRegion: 'DE' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-// The stand-in's "PDF" holds the page that it was given.
+// The stand-in's "PDF" holds the paper's size and the page that it was given.
 jest.mock('expo-print', () => ({
-  async printToFileAsync({ html }: { html: string }) {
+  async printToFileAsync({ html, width, height }: { html: string; width?: number; height?: number }) {
     const files = jest.requireActual('expo-file-system');
     const pdf = new files.File(files.Paths.cache, 'printed.pdf');
     pdf.create({ overwrite: true });
-    pdf.write(html);
+    pdf.write(`${width} × ${height} ${html}`);
     return { uri: pdf.uri };
   },
 }));
@@ -52,6 +53,6 @@ test('the spreadsheet and the inventory go to the share sheet', async () => {
   });
   expect(await sharedBy('Print inventory')).toEqual({
     uri: expect.stringMatching(/doll-inventory-.*\.pdf$/),
-    content: expect.stringContaining('$1,562.50'),
+    content: expect.stringMatching(/^595 × 842 [^]*\$1,562\.50/),
   });
 });

@@ -151,7 +151,7 @@ describe('an export of version 1', () => {
 
 describe('the inventory', () => {
   const bought = (totalPrice: number) =>
-    newPurchase({ totalPrice, deliveredAt: 'unknown', store: '<i>Shop' });
+    newPurchase({ totalPrice, manualStatus: 'paid', deliveredAt: 'unknown', store: '<i>Shop' });
   const items = [
     newItem({
       name: '<script>Luna',
@@ -162,6 +162,7 @@ describe('the inventory', () => {
     newItem({ name: 'Bob', category: 'wig', purchase: bought(24_50) }),
     newItem({ name: 'Gone', purchase: bought(1), sale: newSale() }),
     newItem({ name: 'Gone', purchase: newPurchase({ totalPrice: 1 }) }),
+    newItem({ name: 'Unpaid', purchase: { ...bought(99_00), manualStatus: 'unpaid' } }),
     newItem({ name: 'Gone', wish: newWish() }),
   ];
   const pageOf = (showPrices: boolean) =>
@@ -172,7 +173,7 @@ describe('the inventory', () => {
       embedThumbnail: async () => 'data:image/jpeg;base64,AQID',
     });
 
-  test('sums what is still owned, and escapes the collector’s words', async () => {
+  test('sums what was paid for what is still owned, and escapes the collector’s words', async () => {
     const page = await pageOf(true);
     expect(page).toMatch(/Total<.*\$324\.50.*\$450\.00/);
     expect(page).toContain('base64,AQID');
@@ -188,8 +189,11 @@ test('the inventory does not give a makeup fee as the price of a doll whose pric
     newItem({
       name: 'Luna',
       category: 'head',
-      makeup: [newMakeupSession({ fee })],
-      purchase: totalPrice === undefined ? null : newPurchase({ totalPrice, deliveredAt: TODAY }),
+      makeup: [newMakeupSession({ fee, depositPaid: fee })],
+      purchase:
+        totalPrice === undefined
+          ? null
+          : newPurchase({ totalPrice, manualStatus: 'paid', deliveredAt: TODAY }),
     });
   const page = await writeInventory([painted(70_00), painted(80_00, null), painted(50_00, 300_00)], {
     currency: 'USD',

@@ -1,27 +1,28 @@
 import { i18n } from '@lingui/core';
 import { plural, t } from '@lingui/core/macro';
+import pLimit from 'p-limit';
 import { formatDay } from '@/domain/days';
 import { detailLabel, filledDetails } from '@/domain/details';
 import { fieldText } from '@/domain/field-text';
 import { DETAILS_FIELDS, MAKEUP_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
-import { figuresOf } from '@/domain/finance/figures';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { formatAmount, knownSumOf } from '@/domain/money';
+import { formatAmount, knownSumOf, sumOf } from '@/domain/money';
+import { purchaseOf } from '@/domain/orders/shares';
 import { Refusal } from '@/domain/refusal';
 import { shelfOf } from '@/domain/shelves';
+import { paidFor, priceOf } from '@/domain/status';
 import { compareText, distinct } from '@/domain/text';
 import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
-
+import { report, type Watch } from '@/journal/progress';
 import { escapeMarkup } from './markup';
 
 const MAX_INVENTORY = 5000;
 
-export interface InventoryOptions {
+export interface InventoryOptions extends Watch {
   currency: string;
   today: Day;
   showPrices: boolean;
   embedThumbnail: (id: Id) => Promise<string | null>;
-  onProgress?: (fraction: number) => void;
 }
 
 const STYLE = `
@@ -34,24 +35,27 @@ table { width: 100%; border-collapse: collapse; table-layout: fixed }
 tr { break-inside: avoid } .heading { break-after: avoid }
 th, td { padding: 2mm 0; text-align: left; vertical-align: top; border-bottom: 0.2mm solid #ddd2cd; overflow-wrap: anywhere }
 small { display: block; font-size: 8.5pt }
-img { display: block; width: 22mm; height: 22mm; object-fit: cover; border-radius: 2mm }
+img { display: block; width: 22mm; height: 29mm; object-fit: cover; object-position: top; border-radius: 2mm }
 .amount { width: 33mm; padding-left: 3mm; text-align: right; font-variant-numeric: tabular-nums }
 .sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
 
 /** What is in the collector's hands, or at an artist's: not sold, wished for or still on order. */
 export const isStillOwned = (item: Item): boolean =>
-  shelfOf(item) === 'collection' && !item.sale && item.purchase?.deliveredAt !== null;
+  shelfOf(item) === 'collection' && !item.sale && purchaseOf(item)?.deliveredAt !== null;
 
 /** With its makeup and materials. Null where its own price is not known: a makeup fee must not pass for it. */
-function paidFor(item: Item): Cents | null {
-  const { purchase, creation } = item;
-  const price = purchase ? purchase.totalPrice : (creation?.materialsCost ?? null);
-  return price === null ? null : figuresOf(item).spent;
+function pricePaidFor(item: Item): Cents | null {
+  if (priceOf(item) === null) return null;
+  return (
+    paidFor(item) + sumOf(item.makeup, ({ depositPaid }) => depositPaid) + (item.creation?.materialsCost ?? 0)
+  );
 }
 
 const valueOf = (item: Item) => item.details?.estimatedValue ?? null;
 
-function factsOf({ details, category, purchase, makeup }: Item, money: (amount: Cents) => string): string {
+function factsOf(item: Item, money: (amount: Cents) => string): string {
+  const { details, category, makeup } = item;
+  const purchase = purchaseOf(item);
   const keys = filledDetails(details).filter((key) => key !== 'estimatedValue');
   const facts = [
     ...keys.map((key) => [detailLabel(key, category), fieldText(DETAILS_FIELDS[key], details![key], money)]),
@@ -64,9 +68,25 @@ function factsOf({ details, category, purchase, makeup }: Item, money: (amount: 
   return facts.flatMap(([label, value]) => (value ? `${label}: ${value}` : [])).join(' · ');
 }
 
+/** Several at a time, so that reading one file overlaps with making another's picture. */
+async function photosOf(
+  items: readonly Item[],
+  { embedThumbnail, ...watch }: InventoryOptions,
+): Promise<Map<Item, string | null>> {
+  const pictured = items.filter(({ photoIds }) => photoIds.length > 0);
+  const photos = new Map<Item, string | null>();
+  const inTurn = pLimit(4);
+  async function embed(item: Item) {
+    report(watch, photos.size / pictured.length);
+    photos.set(item, await embedThumbnail(item.photoIds[0]!));
+  }
+  await Promise.all(pictured.map((item) => inTurn(embed, item))).finally(inTurn.clearQueue);
+  return photos;
+}
+
 /** A page to print, of those of the items that are still owned. It holds its own photos and loads nothing. */
 export async function writeInventory(all: readonly Item[], options: InventoryOptions): Promise<string> {
-  const { currency, today, showPrices, embedThumbnail, onProgress } = options;
+  const { currency, today, showPrices } = options;
   const items = all.filter(isStillOwned).sort((a, b) => compareText(a.name, b.name));
   if (items.length > MAX_INVENTORY)
     throw new Refusal(
@@ -77,12 +97,13 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
   const priceCells = (tag: string, ...texts: string[]) =>
     showPrices ? texts.map((text) => `<${tag} class="amount">${escapeMarkup(text)}</${tag}>`).join('') : '';
   function sumRow(style: string, label: string, summed: Item[]): string {
-    const sums = [paidFor, valueOf].map((of) => money(knownSumOf(summed, of)));
+    const sums = [pricePaidFor, valueOf].map((of) => money(knownSumOf(summed, of)));
     return showPrices
       ? `<tr class="${style}"><td></td><td>${escapeMarkup(label)}</td>${priceCells('td', ...sums)}</tr>`
       : '';
   }
 
+  const photos = await photosOf(items, options);
   const rows: string[] = [];
   for (const category of CATEGORIES) {
     const group = items.filter((item) => item.category === category);
@@ -90,13 +111,12 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
     const heading = escapeMarkup(`${CATEGORY_GROUP_LABELS[category]()} · ${group.length}`);
     rows.push(`<tr class="heading"><td colspan="${showPrices ? 4 : 2}"><h2>${heading}</h2></td></tr>`);
     for (const item of group) {
-      const photo = item.photoIds[0] && (await embedThumbnail(item.photoIds[0]));
+      const photo = photos.get(item);
       const picture = photo ? `<img alt="" src="${escapeMarkup(photo)}">` : '';
       const words = `<b>${escapeMarkup(item.name)}</b><small>${escapeMarkup(factsOf(item, money))}</small>`;
       rows.push(
-        `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(paidFor(item)), money(valueOf(item)))}</tr>`,
+        `<tr><td>${picture}</td><td>${words}</td>${priceCells('td', money(pricePaidFor(item)), money(valueOf(item)))}</tr>`,
       );
-      if (rows.length % 50 === 0) onProgress?.(Math.min(1, rows.length / items.length));
     }
     rows.push(sumRow('sum', t`Subtotal`, group));
   }

@@ -26,7 +26,9 @@ export function statedCategory(row: Row, group: Group): Category | undefined {
   if (row.peek('category')) return row.take<Category>('category')!;
   // A word that is not one of ours stays in the notes.
   if (row.has('category')) return categoryIn(row.text('category')) ?? group.category;
-  return group.category ?? categoryIn(row.text('name'));
+  // "Dolls" may be heads and bodies too.
+  const isSure = group.category && group.category !== 'doll';
+  return isSure ? group.category : (categoryIn(row.text('name')) ?? group.category);
 }
 
 export function askCategory(word: string, interview: Interview): Category | undefined {

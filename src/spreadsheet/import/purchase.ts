@@ -40,8 +40,9 @@ const paidOf = (payments: readonly Instalment[]) =>
   amountOf(payments.filter(({ paidAt }) => paidAt !== null));
 
 /** Null where the row states neither what is paid nor what is owed. */
-const paidInAll = ({ paid, owed, total }: Said): Cents | null =>
-  paid ?? (owed === null || total === null ? null : Math.max(0, total - owed));
+const paidInAll = ({ paid, owed, total, standing }: Said): Cents | null =>
+  // Nothing is owed on a cancelled order, however little was paid.
+  paid ?? (owed === null || total === null || standing === 'cancelled' ? null : Math.max(0, total - owed));
 
 /** Shipping is often billed last, after the price is paid and before the parcel leaves. */
 const allButFeesToCome = ({ unticked, isHere, today }: Said) =>

@@ -77,8 +77,14 @@ function mainHeader(lines: readonly Line[]): HeaderRows | undefined {
 /** Whether `lower` divides the groups of `upper`, as "Amount" and "Paid on" do "Deposit". */
 function areTwoRows(upper: Line | undefined, lower: Line | undefined): boolean {
   if (!upper || lower?.number !== upper.number + 1) return false;
-  const [groups, parts] = [writtenIn(upper), writtenIn(lower)];
-  if (groups.length < 2 && !upper.cells.some(({ text }) => /\.amount$/.test(meaningOfHeader(text) ?? '')))
+  // Past a column that both leave empty, there may be a summary beside the list.
+  const isGap = (at: number) => !cellAt(upper, at).text && !cellAt(lower, at).text;
+  const start = Math.min(...[upper, lower].map(({ cells }) => cells.findIndex(({ text }) => text)));
+  const gap = upper.cells.findIndex((_, at) => at > start && isGap(at));
+  const [groups, parts] = [upper, lower].map((line) =>
+    writtenIn({ ...line, cells: line.cells.slice(0, gap < 0 ? undefined : gap) }),
+  ) as [Cell[], Cell[]];
+  if (groups.length < 2 && !groups.some(({ text }) => /\.amount$/.test(meaningOfHeader(text) ?? '')))
     return false;
   if (
     parts.length < 2 ||

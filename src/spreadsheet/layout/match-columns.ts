@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { fold } from '@/domain/text';
 import { COLUMNS, isDayColumn } from '../columns';
+import { splitAmount } from '../read/amounts';
 import { cellAt, columnLetter, isFilled, type Cell, type Line } from '../read/table';
 import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '../words/header-matches';
 import { PAYMENT_PARTS, type ColumnKey } from '../words/headers';
@@ -123,16 +124,22 @@ function matchByHeaders(columns: SheetColumn[], headers: readonly Header[]): voi
 
 function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
   const has = (key: ColumnKey) => columns.some(({ target }) => target === key);
-  function claim(key: ColumnKey, suits: (cells: Cell[], column: SheetColumn) => boolean, among = columns) {
-    const open = among.filter(({ target, examples }) => target === 'toNotes' && examples.length > 0);
+  function claim(key: ColumnKey, suits: (cells: Cell[], column: SheetColumn) => boolean) {
+    const open = columns.filter(({ target, examples }) => target === 'toNotes' && examples.length > 0);
     const column = has(key) ? undefined : open.find((each) => suits(each.examples, each));
     if (column) column.target = key;
   }
-  // "Eyes" over "Yes" and "No" is no category, and "Paid" is no status.
   for (const key of ['category', 'status'] as const)
     claim(key, (cells) => shareOf(cells, (cell) => fits(key, cell)) > 0.8);
+  const isHers = ({ header }: SheetColumn) => !isAboutTheProduct(header);
+  const hasAmounts = columns.some(({ target }) => COLUMNS[target as ColumnKey]?.kind === 'amount');
+  const isMoney = (cell: Cell) => isAmount(cell) && splitAmount(cell.text).sign !== '';
+  if (!hasAmounts)
+    claim(
+      'price',
+      (cells, column) => column.header !== '' && isHers(column) && shareOf(cells, isMoney) > 0.8,
+    );
   if (isGuessed) {
-    const isHers = ({ header }: SheetColumn) => !isAboutTheProduct(header);
     claim(
       'purchase.orderDate',
       (cells, column) => isHers(column) && cells.some((cell) => isDate(cell) && !isAmount(cell)),
@@ -152,6 +159,12 @@ function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
   const category = columns.find((column) => column.target === 'category' && isNamed(column));
   if (category && !has('name')) category.target = 'name';
 }
+
+/** Such numbers change whenever the list is sorted, and say nothing of an item. */
+const numbersRows = ({ header, examples }: SheetColumn) =>
+  /^(no\.?|nr\.?|#|序号|番号)$/i.test(header) &&
+  examples.filter(({ text }) => /^\d+$/.test(text)).every(({ text }, at) => Number(text) === at + 1) &&
+  examples.some(isAmount);
 
 /** The columns that hold anything, each with what it seems to be. `place` tells apart those with no header. */
 export function matchColumns(
@@ -177,6 +190,7 @@ export function matchColumns(
     };
   });
   matchByHeaders(columns, all);
+  for (const column of columns) if (numbersRows(column)) column.target = 'drop';
   matchByCells(columns, isGuessed);
   // An empty "Date 1" keeps its place, so that "Date 2" goes with "Payment 2".
   return columns.filter(

@@ -31,8 +31,8 @@ export function groupOf(text: string): Group {
   const isUnderstood = !/[\p{L}\p{N}]/u.test(rest.replace(EMPTY_WORDS, ''));
   if (isUnderstood) return group;
   // "Willow's wigs" are wigs too, and "Wigs & eyes" are not all eyes.
-  const isMixed = /[&+/,、和]|\band\b/.test(rest);
-  if (isMixed) return {};
+  if (/[&+/,、和]|\band\b/.test(rest) || rest.split(' ').some((word) => CATEGORY_WORDS.meaningOf(word)))
+    return {};
   const owner = /^(.+?)(?:['’]s |的|の)/.exec(text)?.[1];
   return { ...group, name: (owner ?? text).replace(DECORATION, '') };
 }

@@ -42,7 +42,7 @@ const KIND_WORDS = new Set(stemsOf('date amount price fee'));
 /** Figures and days of the product, not of the collector's purchase. */
 const NOT_HERS =
   /releas|retail|msrp|rrp|list pri|launch|birth|added|updated|year|points|discount|saving|profit|定价|定価|发售|発売|发行|生日|誕生|年份|折扣|优惠|割引/;
-const WITH_SHIPPING = /(incl\S*|inc\.?|with|w\/|\+) ?(ship|post)\w*|含[邮运]|包邮|送料込/i;
+const WITH_SHIPPING = /(?<=.)(incl\S*|inc\.?|with|w\/|\+) ?(ship|post)\w*|含[邮运]|包邮|送料込/i;
 const NUMBERED =
   /(?:payment|instal+ment|pmt|layaway|付款|支払い?) ?#?\d+|(?:\d+(?:st|nd|rd|th)|first|second|third|fourth) (?:payment|instal+ment)|第?[一二三四五六七八九十\d]+(?:期|回目|次付款)|(?<=^(?:due|paid|date|due date) ?)#?\d$/;
 
@@ -105,7 +105,9 @@ function numberedMatches(header: string): HeaderMatch[] | undefined {
 
 function findMatches(header: string): HeaderMatch[] {
   const whole = header.normalize('NFKC');
-  const bare = splitSign(whole).rest.replace(/\([^)]*\)|\[[^\]]*\]| in$/g, '');
+  const { sign, rest } = splitSign(whole);
+  if (sign && !wordKey(rest)) return [{ key: 'price', score: CLOSE }];
+  const bare = rest.replace(WITH_SHIPPING, '').replace(/\([^)]*\)|\[[^\]]*\]| in$/g, '');
   const numbered = numberedMatches(fold(bare).replaceAll('_', ' ').trim());
   if (numbered) return numbered;
   // "Price (€)", "Date (sold)" and "名称/Name" mean what their known part does.
@@ -120,7 +122,7 @@ function findMatches(header: string): HeaderMatch[] {
   const exact = tries.map((text) => HEADERS.meaningsOf(text)).find(({ length }) => length > 0);
   if (exact) return exact.map((key, rank) => ({ key, score: EXACT - rank / 100 }));
 
-  const [stems, key] = [stemsOf(bare.replace(WITH_SHIPPING, '')).map(corrected), wordKey(bare)];
+  const [stems, key] = [stemsOf(bare).map(corrected), wordKey(bare)];
   const scores = PHRASES.map((phrase) => ({
     key: phrase.key,
     score: latinScore(phrase.stems, stems) || cjkScore(phrase.word, key),

@@ -81,3 +81,6 @@ export const SUMMARY_LABEL: RegExp =
 
 export const FOOTNOTE: RegExp =
   /^([*※†]|\(?(notes?|nb|ps|todo|to do|注|注意|备注|说明|備考) ?:|(last )?updated\b|as of\b|(all )?prices? (are|in|incl)|最后更新|更新日)/;
+
+export const LEDGER_LABEL: RegExp =
+  /^(payments?|instal+ments|face-?ups?|make-?up)( (log|history|schedule|sessions))?$|^(付款|支付|送妆|妆面)记录$|^(支払い?|メイク)(履歴|記録)$/i;
