@@ -34,6 +34,8 @@ async function expectFigures(page: Page, ...figures: string[]) {
   for (const name of figures) await expect(page.getByRole('link', { name, exact: true })).toBeVisible();
 }
 
+test.use({ permissions: ['notifications'] });
+
 test.beforeEach(async ({ page }) => {
   await page.clock.setFixedTime(new Date(2027, 2, 10, 12));
   await page.goto('/');

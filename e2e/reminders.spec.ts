@@ -47,7 +47,7 @@ function setPermission(page: Page, permission: NotificationPermission) {
 test('acceptance check 4: one reminder, three days before at 09:00, until it is paid', async ({ page }) => {
   await seed(page, [preorder]);
   await openReminders(page);
-  await expect(itemLinks(page)).toHaveText([new RegExp(`^Mar 12, 09:00\\sAM${TEXT}$`)]);
+  await expect(itemLinks(page)).toHaveText([new RegExp(`^Mar 12, 2027, 09:00\\sAM${TEXT}$`)]);
   expect(readFileSync(await download(page, button(page, 'Add to calendar')), 'utf8')).toContain(
     'TRIGGER;VALUE=DATE-TIME:20270312T080000Z',
   );
@@ -71,6 +71,9 @@ test('acceptance check 5: nothing is scheduled while final payments are off', as
 
 test('acceptance check 11: a denied permission shows how to allow it', async ({ page }) => {
   await setPermission(page, 'denied');
+  await seed(page, [preorder]);
+  await itemLinks(page).filter({ hasText: /^Spring head/ }).click();
+  await expect(page.getByText('No reminder: notifications are off')).toBeVisible();
   await page.goto('/reminders');
   await expect(heading(page, 'A browser cannot notify while it is closed')).toBeVisible();
   await button(page, 'Open system settings').click();

@@ -81,7 +81,7 @@ export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | 
         <View style={styles.price}>
           <FormField {...field('price')} placeholder="" onChange={onPrice} />
         </View>
-        <View style={[styles.end, styles.last]}>
+        <View style={styles.end}>
           {onRemove && <IconButton icon={X} label={t`Remove ${name} from the order`} onPress={onRemove} />}
         </View>
       </Row>
@@ -111,10 +111,9 @@ const underLabel = {
 
 const useStyles = makeStyles((palette) => ({
   open: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: palette.line },
-  line: { alignItems: 'flex-start' },
+  line: { alignItems: 'flex-start', justifyContent: 'flex-end' },
   beside: underLabel,
   end: { ...underLabel, width: TARGET, borderRadius: radius.s },
-  last: { marginRight: -space.m },
   picture: {
     width: 36,
     height: TARGET,
