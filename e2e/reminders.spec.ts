@@ -72,7 +72,9 @@ test('acceptance check 5: nothing is scheduled while final payments are off', as
 test('acceptance check 11: a denied permission shows how to allow it', async ({ page }) => {
   await setPermission(page, 'denied');
   await seed(page, [preorder]);
-  await itemLinks(page).filter({ hasText: /^Spring head/ }).click();
+  await itemLinks(page)
+    .filter({ hasText: /^Spring head/ })
+    .click();
   await expect(page.getByText('No reminder: notifications are off')).toBeVisible();
   await page.goto('/reminders');
   await expect(heading(page, 'A browser cannot notify while it is closed')).toBeVisible();

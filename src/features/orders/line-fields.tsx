@@ -111,7 +111,7 @@ const underLabel = {
 
 const useStyles = makeStyles((palette) => ({
   open: { paddingBottom: space.m, borderBottomWidth: 1, borderColor: palette.line },
-  line: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  line: { alignItems: 'flex-start', justifyContent: 'flex-end', marginRight: -space.s },
   beside: underLabel,
   end: { ...underLabel, width: TARGET, borderRadius: radius.s },
   picture: {
