@@ -4,8 +4,9 @@ import { isDay, UNKNOWN_DAY } from './days';
 import type { KindName } from './kinds';
 import type { Label } from './labels';
 import { describeAmountProblem, MAX_AMOUNT } from './money';
+import { describeRateProblem, isRate } from './rates';
 import { countCharacters, withoutNul } from './text';
-import type { Cents, Day, Id, Instant, PastDay } from './types';
+import type { Cents, Day, Id, Instant, PastDay, Rate } from './types';
 
 const MAX_PHOTOS = 9;
 export const MAX_LINE = 500;
@@ -21,6 +22,8 @@ export interface Field<Value = unknown> {
   schema: AnySchema;
   blank: Value;
   options?: Readonly<Record<string, Label>>;
+  /** For an amount: it is not in the journal's currency. */
+  isForeign?: boolean;
   /** For photos: how many there is room for. */
   most?: number;
   /** For a list of objects: the key that tells one from another, so that each is merged by itself. */
@@ -113,6 +116,19 @@ export const amount = (label: Label): Field<Cents | null> => ({
     .max(MAX_AMOUNT, () => describeAmountProblem('tooLarge')),
   blank: null,
 });
+
+export const foreignAmount = (label: Label): Field<Cents | null> => ({ ...amount(label), isForeign: true });
+
+export const currency = (label: Label): Field<string> =>
+  line(
+    label,
+    string()
+      .defined()
+      .matches(/^([A-Z]{3})?$/),
+  );
+
+export const rate = (label: Label): Field<Rate> =>
+  line(label, lineSchema().test({ message: describeRateProblem, test: (text) => !text || isRate(text) }));
 
 export const day = (label: Label): Field<Day | null> => ({
   kind: 'day',

@@ -35,6 +35,7 @@ import type {
 export const MAX_ITEM_NAME = 80;
 export const MAX_ORDER_LINES = 200;
 export const MAX_CHARACTER_NAME = 60;
+const MAX_FEE_LABEL = 40;
 const MAX_ENTRY_PHOTOS = 20;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
@@ -68,12 +69,24 @@ export const ITEM_FIELDS: Fields<ItemCore> = {
   deletedAt: kind.optionalInstant(() => t`Deleted`),
 };
 
+const receiptIds = kind.photos(() => t`Receipts`);
+const expectedDelivery = kind.day(() => t`Expected delivery`);
+
 export const PURCHASE_FIELDS: Fields<Omit<Purchase, 'instalments'>> = {
   store: kind.line(() => t`Store`),
   totalPrice: kind.amount(() => t`Total price`),
   foreignPrice: kind.line(() => t`Price in another currency`),
+  foreignCurrency: kind.currency(() => t`Priced in`),
+  foreignTotal: kind.foreignAmount(() => t`Foreign price`),
+  rate: kind.rate(() => t`Exchange rate`),
+  homeCurrency: kind.currency(() => t`Converted to`),
   orderDate: kind.day(() => t`Order date`),
-  expectedDelivery: kind.day(() => t`Expected delivery`),
+  expectedDelivery,
+  estimate: kind.line(() => t`Shop’s estimate`),
+  earlierPromises: kind.list(() => t`Promised earlier`, expectedDelivery.schema.nonNullable()),
+  shippedAt: kind.pastDay(() => t`Shipped on`),
+  disputeUntil: kind.day(() => t`Last day to dispute`),
+  receiptIds,
   deliveredAt: kind.pastDay(() => t`Delivered on`),
   orderNumber: kind.line(() => t`Order number`),
   trackingNumber: kind.line(() => t`Tracking number`),
@@ -111,7 +124,9 @@ export const ORDER_FIELDS: Fields<Omit<Order, 'instalments'>> = {
 export const INSTALMENT_FIELDS: Fields<Instalment> = {
   id: kind.id,
   kind: kind.choice<InstalmentKind>(() => t`Kind of payment`, INSTALMENT_KIND_LABELS, 'final'),
+  label: kind.line(() => t`What it is for`, kind.lineSchema(MAX_FEE_LABEL)),
   amount: kind.amount(() => t`Amount`),
+  foreignAmount: kind.foreignAmount(() => t`Foreign amount`),
   dueDate: kind.day(() => t`Due date`),
   paidAt: kind.pastDay(() => t`Paid on`),
   remind: kind.flag(() => t`Remind me`),
@@ -129,6 +144,7 @@ export const MAKEUP_FIELDS: Fields<MakeupSession> = {
   returnedAt: kind.pastDay(() => t`Returned on`),
   beforePhotoIds: kind.photos(() => t`Before`),
   afterPhotoIds: kind.photos(() => t`After`),
+  receiptIds,
   notes: kind.notes(() => t`Makeup notes`),
 };
 

@@ -4,6 +4,7 @@ import { sessionHappenings } from './chronology';
 import { formatDay } from './days';
 import * as fields from './fields';
 import { MODULE_LABELS } from './labels';
+import { asEntered, isForeign, repriced } from './payments/foreign';
 import { addedBy, byKind, instalmentTitle } from './payments/instalments';
 import { dayOrder } from './rules';
 import { describe, listOf, type Shape } from './shape';
@@ -12,6 +13,7 @@ import type { Creation, Details, Instalment, MakeupSession, Purchase, Sale, Wish
 export const INSTALMENT: Shape<Instalment> = describe<Instalment>({
   table: 'instalments',
   fields: fields.INSTALMENT_FIELDS,
+  together: [['amount', 'foreignAmount']],
   titleOf: (instalment, purchase: Purchase) => instalmentTitle(purchase, instalment),
 });
 
@@ -26,11 +28,16 @@ export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
     table: 'purchases',
     fields: fields.PURCHASE_FIELDS,
     titleOf: MODULE_LABELS.purchase,
-    together: [['cancelledAt', 'refund', 'earlierRefund']],
+    together: [
+      ['cancelledAt', 'refund', 'earlierRefund'],
+      ['totalPrice', 'foreignCurrency', 'foreignTotal', 'rate', 'homeCurrency'],
+      ['expectedDelivery', 'estimate'],
+    ],
     // A fee that raised the total takes the total with it, so what is merged is the price without such fees.
     merging: {
-      split: (purchase) => withFees(purchase, -1),
-      join: (purchase) => withFees({ ...purchase, instalments: [...purchase.instalments].sort(byKind) }, 1),
+      split: (purchase) => (isForeign(purchase) ? asEntered(purchase) : withFees(purchase, -1)),
+      join: (purchase) =>
+        repriced(withFees({ ...purchase, instalments: [...purchase.instalments].sort(byKind) }, 1)),
       fieldsFor(copies) {
         const { totalPrice } = fields.PURCHASE_FIELDS;
         const hasFees = copies.some(({ instalments }) => addedBy(instalments) > 0);

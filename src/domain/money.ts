@@ -63,9 +63,11 @@ export function describeAmountProblem(problem: AmountProblem): string {
 /** "120.00", the same in every locale. */
 export const toDecimal = (amount: Cents): string => (amount / 100).toFixed(2);
 
+export const decimalAsTyped = (decimal: string): string => decimal.replace('.', localeDecimalMark);
+
 /** The text that an amount field shows for a stored amount. */
 export const amountAsTyped = (amount: Cents): string =>
-  toDecimal(amount).replace(/\.00$/, '').replace('.', localeDecimalMark);
+  decimalAsTyped(toDecimal(amount).replace(/\.00$/, ''));
 
 const formatsOf = onePerName((currency) => {
   const style = { style: 'currency', currency } as const;

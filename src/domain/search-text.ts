@@ -42,9 +42,11 @@ const meaningOf = onePerName((key) => {
   });
 });
 
+const UNSEARCHED = ['importKey', 'rate', 'homeCurrency'];
+
 const textFieldsOf = memoize(({ fields }: Shape) =>
   Object.entries(fields)
-    .filter(([key, { kind }]) => (kind === 'line' || kind === 'notes') && key !== 'importKey')
+    .filter(([key, { kind }]) => (kind === 'line' || kind === 'notes') && !UNSEARCHED.includes(key))
     .map(([key, { label }]) => ({ key, label, mean: meaningOf(key) })),
 );
 

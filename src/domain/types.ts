@@ -7,6 +7,8 @@ export type Day = string;
 export type PastDay = Day;
 /** ISO 8601 in UTC. */
 export type Instant = string;
+/** What one of a foreign currency costs, as an exact decimal such as "0.128". Empty where it is not known. */
+export type Rate = string;
 
 export const CATEGORIES = [
   'doll',
@@ -43,7 +45,11 @@ export type CareKind = 'restrung' | 'cleaned' | 'repaired' | 'yellowing';
 export interface Instalment {
   id: Id;
   kind: InstalmentKind;
+  /** What a fee is for, such as "Customs". */
+  label: string;
   amount: Cents | null;
+  /** In the purchase's foreign currency. Until it is paid, `amount` is this at the rate. */
+  foreignAmount: Cents | null;
   dueDate: Day | null;
   paidAt: PastDay | null;
   remind: boolean;
@@ -58,8 +64,22 @@ export interface Purchase {
   totalPrice: Cents | null;
   /** A memo such as "KRW 650,000", never summed. */
   foreignPrice: string;
+  /** Empty, unless it is priced in another currency. Then `totalPrice` follows the foreign total and the payments. */
+  foreignCurrency: string;
+  /** Without the fees that were added to the total. */
+  foreignTotal: Cents | null;
+  rate: Rate;
+  /** The journal's currency, which the rate leads to and is rounded for. */
+  homeCurrency: string;
   orderDate: Day | null;
   expectedDelivery: Day | null;
+  /** The shop's words, such as "90 to 120 days", of which `expectedDelivery` is the last day. */
+  estimate: string;
+  /** The expected deliveries that it had before, the first one first. */
+  earlierPromises: Day[];
+  shippedAt: PastDay | null;
+  disputeUntil: Day | null;
+  receiptIds: Id[];
   deliveredAt: PastDay | null;
   orderNumber: string;
   trackingNumber: string;
@@ -76,6 +96,7 @@ export interface Purchase {
 export interface OrderLine {
   /** It may name an item that is gone, whose share stays in the order. */
   itemId: Id;
+  /** In the currency that the order is priced in. */
   price: Cents | null;
   /** Only where it came before the rest. */
   deliveredAt: PastDay | null;
@@ -104,6 +125,7 @@ export interface MakeupSession {
   returnedAt: PastDay | null;
   beforePhotoIds: Id[];
   afterPhotoIds: Id[];
+  receiptIds: Id[];
   notes: string;
 }
 

@@ -17,9 +17,11 @@ const flag = (name: string) => `${name} integer not null default 0 check (${name
 
 const PURCHASE_COLUMNS = `
   ${['store', 'foreignPrice', 'orderNumber', 'trackingNumber'].map(text)},
-  ${['totalPrice', 'refund', 'earlierRefund'].map(amount)},
-  ${['orderDate', 'expectedDelivery'].map(day)},
-  ${['deliveredAt', 'cancelledAt'].map(pastDay)},
+  ${['foreignCurrency', 'rate', 'homeCurrency', 'estimate'].map(text)},
+  ${['totalPrice', 'foreignTotal', 'refund', 'earlierRefund'].map(amount)},
+  ${['orderDate', 'expectedDelivery', 'disputeUntil'].map(day)},
+  ${['shippedAt', 'deliveredAt', 'cancelledAt'].map(pastDay)},
+  ${['earlierPromises', 'receiptIds'].map(json)},
   manualStatus text check (manualStatus in ('unpaid', 'deposit_paid', 'paid'))`;
 
 export const SCHEMA_2: string[] = [
@@ -49,13 +51,14 @@ export const SCHEMA_2: string[] = [
     orderId text references orders on delete cascade,
     id text not null,
     kind text not null check (kind in ('deposit', 'final', 'shipping', 'other')),
-    ${amount('amount')}, ${day('dueDate')}, ${pastDay('paidAt')},
+    ${text('label')}, ${['amount', 'foreignAmount'].map(amount)}, ${day('dueDate')}, ${pastDay('paidAt')},
     ${['remind', 'addedToTotal', 'followsPrice'].map(flag)},
     check ((itemId is null) <> (orderId is null)),
     unique (itemId, id),
     unique (orderId, id)`,
     'itemId, id, kind',
   ),
+  `alter table makeupSessions add column ${json('receiptIds')}`,
   `alter table sales add column ${flag('buyerTakesOver')}`,
 
   ...['items', 'ocs'].map((table) => `alter table ${table} add column ${json('focuses')}`),

@@ -86,7 +86,7 @@ function mergeField(place: Place, field: Field, values: Pair<unknown>): unknown 
   return choice === 'both' ? (both ?? merged.here) : offered[choice];
 }
 
-function mergeTogether(place: Place, { fields }: Shape, keys: string[], copies: Pair<Row>): Row {
+function mergeTogether(place: Place, fields: Shape['fields'], keys: string[], copies: Pair<Row>): Row {
   const values = mapPair(copies, (copy) => Object.fromEntries(keys.map((key) => [key, copy[key]])));
   const hasChanged = mapPair(
     place.hasChanged,
@@ -114,13 +114,15 @@ function mergeValue(place: Place, shape: Shape, whole: Pair<Row | null>): Row | 
   const fields = { ...shape.fields, ...merging?.fieldsFor([whole.here, whole.there]) };
   for (const [key, field] of Object.entries(fields)) {
     const group = shape.together?.find((keys) => keys.includes(key));
-    if (!group)
+    const differing = group?.filter((each) => !dequal(copies.here[each], copies.there[each]));
+    // Where only one field of a group differs, the question is that field's own.
+    if (!group || differing!.length < 2)
       merged[key] = mergeField(
         inside(place, key),
         field,
         mapPair(copies, (copy) => copy[key]),
       );
-    else if (key === group[0]) Object.assign(merged, mergeTogether(place, shape, group, copies));
+    else if (key === group[0]) Object.assign(merged, mergeTogether(place, fields, group, copies));
   }
   for (const [key, part] of Object.entries(shape.parts)) {
     function mergePart(at: Place, pair: Pair<Row | null>) {

@@ -18,7 +18,9 @@ export function apportion(amount: Cents, weights: readonly number[], smallest: C
 }
 
 /** By price. Lines with none share equally what the priced ones leave of the total. */
-export function weightsOf({ lines, totalPrice }: Pick<Order, 'lines' | 'totalPrice'>): number[] {
+export function weightsOf(order: Pick<Order, 'lines' | 'totalPrice'> & Partial<Order>): number[] {
+  const { lines } = order;
+  const totalPrice = order.foreignCurrency ? order.foreignTotal : order.totalPrice;
   const unpriced = lines.filter(({ price }) => price === null).length;
   const left = Math.max(0, (totalPrice ?? 0) - sumOf(lines, ({ price }) => price));
   return lines.map(({ price }) => (price === null ? left : price * Math.max(1, unpriced)));

@@ -11,9 +11,10 @@ import {
   type InstalmentKind,
   type Purchase,
 } from '../types';
+import { addedBy, isFee } from './fees';
+import { inShopCurrency, isForeign, repriced, withEstimate, withoutForeignPrice } from './foreign';
 
-/** Fees come on top of the price. Deposits and finals are parts of it. */
-export const isFee = (kind: InstalmentKind): boolean => kind === 'shipping' || kind === 'other';
+export { addedBy, isFee };
 
 export const byKind = (a: Instalment, b: Instalment): number =>
   INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind);
@@ -31,8 +32,8 @@ export const paymentsOf = ({ instalments }: Purchase): Instalment[] =>
 export const priceRowsOf = (purchase: Purchase): Instalment[] =>
   paymentsOf(purchase).filter(({ kind }) => !isFee(kind));
 
-export const isShippingToBeQuoted = ({ kind, amount, paidAt }: Instalment): boolean =>
-  kind === 'shipping' && amount === null && paidAt === null;
+export const isShippingToBeQuoted = ({ kind, amount, foreignAmount, paidAt }: Instalment): boolean =>
+  kind === 'shipping' && amount === null && foreignAmount === null && paidAt === null;
 
 /** In a form, an amount that cannot be read yet is NaN. */
 export const isAmount = (amount: Cents | null): amount is Cents => Number.isFinite(amount);
@@ -42,6 +43,7 @@ export const isFullPayment = (purchase: Purchase, { kind, paidAt, dueDate }: Ins
 
 /** "Deposit", "Final payment", or "Payment 2 of 3" in a layaway. */
 export function instalmentTitle(purchase: Purchase, instalment: Instalment): string {
+  if (instalment.label && isFee(instalment.kind)) return instalment.label;
   if (isFullPayment(purchase, instalment)) return t`Full payment`;
   const rows = priceRowsOf(purchase);
   const number = rows.findIndex(({ id }) => id === instalment.id) + 1;
@@ -51,9 +53,6 @@ export function instalmentTitle(purchase: Purchase, instalment: Instalment): str
   return t`Payment ${number} of ${count}`;
 }
 
-export const addedBy = (rows: readonly Instalment[]): Cents =>
-  sumOf(rows, ({ kind, addedToTotal, amount }) => (isFee(kind) && addedToTotal ? amount || 0 : 0));
-
 /** The total without the fees that were added to it. */
 export const barePriceOf = ({ totalPrice, instalments }: Purchase): Cents | null =>
   totalPrice === null ? null : Math.max(0, totalPrice - addedBy(instalments));
@@ -62,11 +61,11 @@ export const barePriceOf = ({ totalPrice, instalments }: Purchase): Cents | null
 function withRows(purchase: Purchase, instalments: Instalment[]): Purchase {
   const { totalPrice } = purchase;
   const change = addedBy(instalments) - addedBy(purchase.instalments);
-  return {
+  return repriced({
     ...purchase,
     instalments,
     totalPrice: totalPrice === null ? null : Math.max(0, totalPrice + change),
-  };
+  });
 }
 
 /** What was marked paid by hand, as the row that stands for it beside `first`, unless `first` is that payment. */
@@ -94,10 +93,15 @@ export function withInstalment(purchase: Purchase, instalment: Instalment): Purc
   const row = { ...inItsRow(purchase, instalment) };
   const earlier = instalments.find(({ id }) => id === row.id);
   // A total that is entered later is all-in, so a fee that is known before it never raised it.
-  row.addedToTotal &&= isFee(row.kind) && (isAmount(totalPrice) || row.amount === null);
-  row.followsPrice &&= row.kind === 'final' && row.amount === earlier?.amount;
+  row.addedToTotal &&=
+    isFee(row.kind) && (isAmount(totalPrice) || isForeign(purchase) || row.amount === null);
+  row.followsPrice &&=
+    row.kind === 'final' && row.amount === earlier?.amount && row.foreignAmount === earlier.foreignAmount;
   if (instalments.length === 0)
-    return withRows({ ...purchase, manualStatus: null }, [...paidByHand(purchase, row), row].sort(byKind));
+    return withRows(
+      { ...purchase, manualStatus: null },
+      [...paidByHand(purchase, withEstimate(purchase, row)), row].sort(byKind),
+    );
   const rows = earlier
     ? instalments.map((other) => (other === earlier ? row : other))
     : [...instalments, row];
@@ -130,6 +134,7 @@ export function remainderOf(purchase: Purchase): Cents | null {
 export function withPrice(purchase: Purchase, totalPrice: Cents | null): Purchase {
   const before = purchase.totalPrice;
   if (totalPrice === before) return purchase;
+  if (isForeign(purchase)) return withPrice(withoutForeignPrice(purchase), totalPrice);
   const fees = addedBy(purchase.instalments);
   // Typed back to the bare price, or below the fees, the total no longer has them on top to give back.
   const keepsFees =
@@ -146,6 +151,10 @@ export function withPrice(purchase: Purchase, totalPrice: Cents | null): Purchas
       : remainderOf({ ...priced, instalments: instalments.filter((row) => row !== only) });
   return { ...priced, instalments: instalments.map((row) => (row === only ? { ...row, amount } : row)) };
 }
+
+/** The same for the price in the currency that the purchase is priced in. */
+export const withShopPrice = (purchase: Purchase, price: Cents | null): Purchase =>
+  inShopCurrency(purchase, (plain) => withPrice(plain, price));
 
 /** The kind of payment that is most likely to be added next. */
 export function nextKindOf(purchase: Purchase): InstalmentKind {

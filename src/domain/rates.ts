@@ -1,0 +1,41 @@
+import { t } from '@lingui/core/macro';
+import { decimalAsTyped, smallestUnit } from './money';
+import type { Cents, Rate } from './types';
+
+const DECIMALS = 12;
+const ONE = BigInt(10 ** DECIMALS);
+
+export const isRate = (text: string): boolean => /^\d{1,7}(\.\d{1,12})?$/.test(text) && Number(text) > 0;
+
+export function describeRateProblem(): string {
+  const example = decimalAsTyped('0.13');
+  return t`Enter a rate, such as ${example}`;
+}
+
+/** To six figures, or as many whole ones as it has. Empty where the number can be no rate. */
+export function rateOf(value: number): Rate {
+  if (!(value > 0 && Number.isFinite(value))) return '';
+  const decimals = Math.min(DECIMALS, Math.max(1, 5 - Math.floor(Math.log10(value))));
+  const rate = value.toFixed(decimals).replace(/\.?0*$/, '');
+  return isRate(rate) ? rate : '';
+}
+
+function scaled(rate: Rate): bigint {
+  const [whole, fraction = ''] = rate.split('.');
+  return BigInt(whole + fraction.padEnd(DECIMALS, '0'));
+}
+
+/** In whole numbers, so that half a cent always rounds away from 0. */
+function times(amount: Cents, above: bigint, below: bigint, currency: string): Cents {
+  const unit = currency ? smallestUnit(currency) : 1;
+  const [part, whole] = [BigInt(Math.abs(amount)) * above, below * BigInt(unit)];
+  return Math.sign(amount) * Number((part + part + whole) / (whole + whole)) * unit || 0;
+}
+
+/** A foreign amount in the currency `to`. Null without an amount or a rate. */
+export const converted = (amount: Cents | null, rate: Rate, to: string): Cents | null =>
+  Number.isInteger(amount) && isRate(rate) ? times(amount!, scaled(rate), ONE, to) : null;
+
+/** The other way: the journal's amount in the foreign currency `to`. */
+export const convertedBack = (amount: Cents | null, rate: Rate, to: string): Cents | null =>
+  Number.isInteger(amount) && isRate(rate) ? times(amount!, ONE, scaled(rate), to) : null;
