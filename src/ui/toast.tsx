@@ -118,7 +118,7 @@ const useStyles = makeStyles((palette) => ({
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
   failure: { backgroundColor: palette.tints.red.ink },
-  sequel: { paddingRight: space.s, borderTopWidth: 1, borderColor: palette.muted },
+  sequel: { marginRight: space.l, borderTopWidth: 1, borderColor: palette.muted },
   message: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
   button: {
     minHeight: TARGET,

@@ -59,3 +59,12 @@ export function wornBy(characterId: Id, journal: Wardrobe): Item[] {
   const look = latestLook(characterId, journal.entries);
   return look ? itemsIn(look, journal).filter((item) => wearerOf(item, journal.entries) === characterId) : [];
 }
+
+/** Leaves out the looks that only repeat an earlier one, with no photo or word of their own. The latest first. */
+export function withoutRepeats(looks: readonly Entry[]): Entry[] {
+  const outfitOf = ({ ocIds, itemIds }: Entry) => [...ocIds, ...itemIds].sort().join();
+  const earliest = new Map(looks.map((look) => [outfitOf(look), look]));
+  return looks.filter(
+    (look) => look.text || look.photoIds.length > 0 || earliest.get(outfitOf(look)) === look,
+  );
+}

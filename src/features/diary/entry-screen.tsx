@@ -30,8 +30,8 @@ import { wearingAgain } from './wear-again';
 /** Of the window's height, so that her words show under the first photo. */
 const MOST_PHOTO = 0.66;
 
-const inPairs = (ids: Id[]): Id[][] =>
-  ids.flatMap((_, place) => (place % 2 === 0 ? [ids.slice(place, place + 2)] : []));
+/** In pairs, and the last three together, so that none is left over. */
+const inRows = (ids: Id[]): Id[][] => (ids.length <= 3 ? [ids] : [ids.slice(0, 2), ...inRows(ids.slice(2))]);
 
 function EntryPage({ entry }: { entry: Entry }): ReactElement {
   const journal = useJournal();
@@ -66,7 +66,7 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
           {text.trim()}
         </Text>
       )}
-      {photoIds.length > 1 && <Column gap="xs">{inPairs(photoIds.slice(1)).map(row)}</Column>}
+      {photoIds.length > 1 && <Column gap="xs">{inRows(photoIds.slice(1)).map(row)}</Column>}
       <CharacterLinks item={entry} />
       {items.length > 0 && (
         <Card tight title={kind === 'look' ? t`In this look` : t`Items`}>

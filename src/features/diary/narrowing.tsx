@@ -157,6 +157,6 @@ export function NarrowingBar(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: space.l, paddingRight: space.xs, paddingBottom: space.xs },
+  bar: { paddingLeft: space.l, paddingRight: space.xs, paddingBottom: space.s },
   search: { marginRight: space.xs },
 });

@@ -22,7 +22,8 @@ interface Props {
 /** Photos side by side at one height, each in its own shape. Only a very tall one is cropped, at its feet. */
 export function PhotoRow({ entry, photoIds, mostHeight, over }: Props): ReactElement {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
-  const shapeOf = (id: Id) => shapes.get(id) ?? PORTRAIT;
+  const drawn = new Map(photoIds.map((id) => [id, shapes.get(id)]));
+  const shapeOf = (id: Id) => drawn.get(id) ?? PORTRAIT;
   function learn(id: Id, aspect: number) {
     const shape = Math.min(WIDEST, Math.max(PORTRAIT, aspect));
     if (!(Math.abs(shape - shapeOf(id)) > 0.01)) return;

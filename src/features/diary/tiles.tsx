@@ -12,13 +12,13 @@ export const MOST_TILES = 12;
 interface Props extends TouchableProps {
   picture: ReactNode;
   title: string;
-  caption?: string;
-  tone?: Tone;
+  /** Captions. */
+  children?: ReactNode;
   /** A control of its own, under the tile. */
   action?: ReactNode;
 }
 
-export function Tile({ picture, title, caption, tone = 'muted', action, ...touchable }: Props): ReactElement {
+export function Tile({ picture, title, children, action, ...touchable }: Props): ReactElement {
   return (
     <View style={styles.tile}>
       <Touchable role="link" {...touchable} style={styles.link}>
@@ -26,15 +26,19 @@ export function Tile({ picture, title, caption, tone = 'muted', action, ...touch
         <Text variant="small" numberOfLines={2}>
           {title}
         </Text>
-        {caption ? (
-          <Text variant="caption" tone={tone} numberOfLines={2}>
-            {caption}
-          </Text>
-        ) : null}
+        {children}
       </Touchable>
       {action}
     </View>
   );
+}
+
+export function Caption({ text, tone = 'muted' }: { text?: string; tone?: Tone }): ReactNode {
+  return text ? (
+    <Text variant="caption" tone={tone} numberOfLines={2}>
+      {text}
+    </Text>
+  ) : null;
 }
 
 /** Tiles in a line that scrolls out to the edges of its card or screen. */
@@ -51,7 +55,7 @@ export function TileStrip({ label, children }: { label: string; children: ReactN
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.l },
   tiles: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.xs },
-  tile: { width: textWidth(96), justifyContent: 'space-between' },
+  tile: { width: textWidth(96), justifyContent: 'space-between', gap: space.xs },
   link: { borderRadius: radius.s },
   picture: { aspectRatio: PORTRAIT, marginBottom: space.xs, borderRadius: radius.m, overflow: 'hidden' },
 });

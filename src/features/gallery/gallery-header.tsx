@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   wide: { paddingTop: space.l, paddingBottom: space.xs },
   // An icon's own margin makes up the rest on the right.
   inset: { paddingLeft: space.l, paddingRight: space.xs },
-  title: { marginRight: space.l },
+  title: { marginRight: space.s },
   search: { marginRight: space.xs },
   findingBeside: { width: '40%', maxWidth: 460 },
   add: { marginLeft: space.s, marginRight: space.m },

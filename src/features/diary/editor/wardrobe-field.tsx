@@ -17,9 +17,11 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
-import { MOST_TILES, Tile, TileStrip } from '../tiles';
+import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
 
 const textOf = ({ item }: Garment) => searchTextOf(item);
+
+const describeFit = ({ fits }: Garment) => (fits === null ? '' : fits ? t`Fits` : t`Does not fit`);
 
 function TickedCover({ item, isOn }: { item: Item; isOn: boolean }): ReactElement {
   const styles = useStyles();
@@ -54,10 +56,10 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
   const title = CATEGORY_GROUP_LABELS[category]();
   const close = () => setOpen(false);
 
-  function describe({ item, fits }: Garment) {
-    const wearer = snapshot.character(wearerOf(item, snapshot.entries) ?? '')?.name;
-    const fit = fits === null ? '' : fits ? t`Fits` : t`Does not fit`;
-    return [fit, wearer && t`Worn by ${wearer}`].filter(Boolean).join(' · ');
+  function describeWearer({ item }: Garment) {
+    const wearerId = wearerOf(item, snapshot.entries) ?? characterId;
+    const wearer = wearerId !== characterId && snapshot.character(wearerId)?.name;
+    return wearer ? t`Worn by ${wearer}` : '';
   }
 
   return (
@@ -80,10 +82,11 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
               aria-checked={worn.includes(garment.id)}
               picture={<TickedCover item={garment.item} isOn={worn.includes(garment.id)} />}
               title={garment.item.name}
-              caption={describe(garment)}
-              tone={garment.fits ? 'green' : 'muted'}
               onPress={() => onToggle(garment.item)}
-            />
+            >
+              <Caption text={describeFit(garment)} tone={garment.fits ? 'green' : 'muted'} />
+              <Caption text={describeWearer(garment)} tone="accent" />
+            </Tile>
           ))}
       </TileStrip>
       {isOpen && (
@@ -94,7 +97,7 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
           row={(garment) => (
             <ItemRow
               item={garment.item}
-              detail={describe(garment)}
+              detail={[describeFit(garment), describeWearer(garment)].filter(Boolean).join(' · ')}
               selected={worn.includes(garment.id)}
               onPress={onToggle}
             />

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { openEntry, writeEntry } from '@/components/entry-links';
 import { openItem } from '@/components/item-tile';
 import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';
-import { itemsIn, wearerOf } from '@/domain/diary/looks';
+import { itemsIn, wearerOf, withoutRepeats } from '@/domain/diary/looks';
 import { isKept } from '@/domain/shelves';
 import type { Entry, Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
@@ -13,7 +13,7 @@ import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
-import { MOST_TILES, Tile, TileStrip } from '../tiles';
+import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
 import { wearingAgain } from '../wear-again';
 
 function LookTile({
@@ -21,16 +21,12 @@ function LookTile({
   ...more
 }: {
   look: Entry;
-  caption?: string;
-  action?: ReactElement | null;
+  children?: ReactNode;
+  action?: ReactNode;
 }): ReactElement {
+  const title = formatDay(look.day, useToday());
   return (
-    <Tile
-      {...more}
-      picture={<EntryCover entry={look} />}
-      title={formatDay(look.day, useToday())}
-      onPress={() => openEntry(look)}
-    />
+    <Tile {...more} picture={<EntryCover entry={look} />} title={title} onPress={() => openEntry(look)} />
   );
 }
 
@@ -43,10 +39,29 @@ function PastLook({ look }: { look: Entry }): ReactElement {
   return <LookTile look={look} action={button} />;
 }
 
+function PastLooks({
+  looks,
+  children,
+}: {
+  looks: Entry[];
+  children: (look: Entry) => ReactElement;
+}): ReactElement {
+  const [count, setCount] = useState(MOST_TILES);
+  return (
+    <TileStrip label={t`Past looks`}>
+      {looks.slice(0, count).map(children)}
+      {looks.length > count && (
+        <Button kind="plain" label={t`Earlier looks`} onPress={() => setCount(count + MOST_TILES)} />
+      )}
+    </TileStrip>
+  );
+}
+
 /** `looks` are the character's, the latest first. */
 export function WearingCard({ characterId, looks }: { characterId: Id; looks: Entry[] }): ReactElement {
   const { snapshot } = useJournal();
-  const [latest, ...past] = looks as [Entry, ...Entry[]];
+  const latest = looks[0]!;
+  const past = withoutRepeats(looks.slice(1));
   const items = itemsIn(latest, snapshot).filter(isKept);
   const wearerOfItem = (item: Item) => snapshot.character(wearerOf(item, snapshot.entries) ?? '');
   const worn = items.filter((item) => wearerOfItem(item)?.id === characterId);
@@ -61,7 +76,7 @@ export function WearingCard({ characterId, looks }: { characterId: Id; looks: En
   return (
     <Card title={t`Wearing now`} aside={newLook}>
       <TileStrip label={t`Latest look`}>
-        {(latest.photoIds.length > 0 || worn.length === 0) && <LookTile look={latest} />}
+        <LookTile look={latest} />
         {worn.map((item) => (
           <Tile
             key={item.id}
@@ -73,16 +88,12 @@ export function WearingCard({ characterId, looks }: { characterId: Id; looks: En
       </TileStrip>
       {lent.map((item) => {
         const [name, wearer] = [item.name, wearerOfItem(item)?.name ?? ''];
-        return <Text key={item.id} variant="small" tone="muted">{t`${wearer} has taken “${name}”.`}</Text>;
+        return <Text key={item.id} variant="small" tone="muted">{t`${wearer} has borrowed “${name}”.`}</Text>;
       })}
       {past.length > 0 && (
         <>
           <Text variant="label" tone="muted" level={3}>{t`Past looks`}</Text>
-          <TileStrip label={t`Past looks`}>
-            {past.slice(0, MOST_TILES).map((look) => (
-              <PastLook key={look.id} look={look} />
-            ))}
-          </TileStrip>
+          <PastLooks looks={past}>{(look) => <PastLook key={look.id} look={look} />}</PastLooks>
         </>
       )}
     </Card>
@@ -95,15 +106,14 @@ export function WornCard({ item, looks }: { item: Item; looks: Entry[] }): React
   const nameOf = (id: Id = '') => snapshot.character(id)?.name;
   const wearer = nameOf(wearerOf(item, snapshot.entries));
   return (
-    <Card
-      title={t`Looks`}
-      aside={wearer && <Text variant="label" tone="accent">{t`Worn by ${wearer}`}</Text>}
-    >
-      <TileStrip label={t`Past looks`}>
-        {looks.slice(0, MOST_TILES).map((look) => (
-          <LookTile key={look.id} look={look} caption={nameOf(look.ocIds[0])} />
-        ))}
-      </TileStrip>
+    <Card title={t`Looks`} aside={wearer && <Text variant="label" tone="muted">{t`Worn by ${wearer}`}</Text>}>
+      <PastLooks looks={withoutRepeats(looks)}>
+        {(look) => (
+          <LookTile key={look.id} look={look}>
+            <Caption text={nameOf(look.ocIds[0])} />
+          </LookTile>
+        )}
+      </PastLooks>
     </Card>
   );
 }

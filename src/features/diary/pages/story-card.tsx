@@ -40,7 +40,8 @@ interface Props {
 export function StoryCard({ id, story, onWrite }: Props): ReactElement {
   const today = useToday();
   const rows = useMemo(() => {
-    const timeline = new Timeline(story);
+    // Looks have a card of their own.
+    const timeline = new Timeline({ ...story, entries: story.entries.filter(({ kind }) => kind !== 'look') });
     const days = timeline.days.slice(0, MOST_ROWS + 1);
     return rowsOf(timeline, days, days).filter((row) => row.type === 'entry' || row.type === 'event');
   }, [story]);
@@ -74,7 +75,7 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
             </Text>
           </Row>
         ))}
-        {rows.length > MOST_ROWS && (
+        {(rows.length > MOST_ROWS || story.entries.length > 0) && (
           <Button
             kind="plain"
             role="link"

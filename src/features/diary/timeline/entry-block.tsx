@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/characters/portrait';
 import { openEntry } from '@/components/entry-links';
 import { Cover, PORTRAIT } from '@/components/photos/cover';
@@ -11,7 +11,7 @@ import { useJournal } from '@/state/services';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { Text, textSize } from '@/ui/text';
-import { makeStyles, useRoom } from '@/ui/theme';
+import { useRoom } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { formatLongDay } from '../dates';
@@ -29,7 +29,6 @@ const rowsOf = (ids: Id[], isRoomy: boolean): Id[][] =>
   isRoomy || ids.length <= 2 ? [ids.slice(0, 3)] : [ids.slice(0, 1), ids.slice(1, 4)];
 
 function Photos({ entry }: { entry: Entry }): ReactElement {
-  const styles = useStyles();
   const count = entry.photoIds.length;
   const rows = rowsOf(entry.photoIds, useRoom() >= ROOM_FOR_ONE_ROW);
   const shown = rows.flat();
@@ -51,7 +50,6 @@ function Photos({ entry }: { entry: Entry }): ReactElement {
 
 /** An entry in a timeline: its photos, her words, and whom it is about. */
 export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
-  const styles = useStyles();
   const { snapshot } = useJournal();
   const { kind, day, photoIds } = entry;
   const text = entry.text.trim().slice(0, MOST_LETTERS);
@@ -81,7 +79,7 @@ export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
         </Text>
       )}
       {(label !== '' || names.length > 0) && (
-        <Row style={styles.about}>
+        <Row>
           {characters[0] && <Avatar character={characters[0]} size={24} />}
           <Text variant="small" tone="muted" numberOfLines={2} style={styles.names}>
             <Text variant="label" tone="accent">
@@ -96,13 +94,12 @@ export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({
-  entry: { gap: space.s, minHeight: TARGET, marginBottom: space.xl, borderRadius: radius.m },
+const styles = StyleSheet.create({
+  entry: { gap: space.s, minHeight: TARGET, marginBottom: space.l, borderRadius: radius.m },
   photos: { gap: space.xs, marginBottom: space.xs },
   more: { position: 'absolute', right: space.s, bottom: space.s },
   words: textSize(17, 26),
-  about: { alignItems: 'center' },
   names: { flexShrink: 1 },
   worn: { flex: 1, maxWidth: 96, aspectRatio: PORTRAIT, borderRadius: radius.s, overflow: 'hidden' },
   wornSmall: { width: 24, height: 24, borderRadius: radius.round, overflow: 'hidden' },
-}));
+});

@@ -40,7 +40,10 @@ function Dated({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="m" style={[styles.row, startsDay && styles.startsDay]}>
+    <Row
+      gap="m"
+      style={[styles.row, startsDay && (type === 'entry' ? styles.startsWithEntry : styles.startsDay)]}
+    >
       <View style={styles.margin}>
         {startsDay && (
           <View accessible role="heading" aria-level={3} aria-label={formatLongDay(day)} style={styles.day}>
@@ -116,11 +119,12 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
 }
 
 const useStyles = makeStyles((palette) => ({
-  month: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.s },
+  month: { paddingHorizontal: space.l, paddingTop: space.xl, paddingBottom: space.xs },
   monthName: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: palette.line },
   row: { alignItems: 'flex-start', paddingLeft: space.m, paddingRight: space.l },
   startsDay: { paddingTop: space.s },
+  startsWithEntry: { paddingTop: space.l },
   margin: { width: textWidth(36) },
   day: { alignItems: 'center' },
   weekday: { marginTop: -2, fontWeight: '400' },
