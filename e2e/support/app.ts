@@ -14,7 +14,8 @@ export const dialog = (page: Page) => page.getByRole('dialog').last();
 /** Only on the screen that is shown: covered ones stay in the page. */
 export const text = (scope: Scope, words: string | RegExp) =>
   scope.getByText(words, { exact: true }).filter({ visible: true });
-export const itemLinks = (page: Page) => page.getByRole('main').getByRole('link');
+/** Those with words, which leaves out the gear in the header. */
+export const itemLinks = (page: Page) => page.getByRole('main').getByRole('link').filter({ hasText: /./ });
 
 /** On a phone, Settings is a gear on each of the other tabs. */
 export async function openTab(page: Page, name: string) {

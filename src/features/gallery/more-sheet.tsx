@@ -1,13 +1,18 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Images from 'lucide-react-native/icons/images';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
+import { shelvesOf } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
+import { useGallery } from '@/state/gallery';
+import { useSnapshot } from '@/state/snapshot';
 import { Menu } from '@/ui/menu';
+import { useIsWide } from '@/ui/theme';
 import { startSelecting } from './selection/selection';
 import { ViewOptions } from './view-options';
 
@@ -18,6 +23,14 @@ export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose:
     { title: t`Add from photos`, icon: Images, onPress: () => router.push('/add-from-photos') },
     { title: t`Export or print`, icon: FileDown, onPress: () => router.push('/export') },
   ];
+  // On a narrow phone the third shelf's tab may lie past the header's edge.
+  const hasCancelled = shelvesOf(useSnapshot().items).cancelled.length > 0;
+  if (!useIsWide() && hasCancelled)
+    entries.push({
+      title: t`Cancelled orders`,
+      icon: Ban,
+      onPress: () => useGallery.setState({ shelf: 'cancelled' }),
+    });
   const slideshow = { title: t`Slideshow`, icon: Play, onPress: () => router.push('/slideshow') };
   return (
     <Menu title={t`More`} entries={shown.length > 0 ? [slideshow, ...entries] : entries} onClose={onClose}>
