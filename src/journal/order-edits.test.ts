@@ -3,16 +3,18 @@ import { readData } from '@/backup/format/read-data';
 import { writeData } from '@/backup/format/write-data';
 import { totalsOf } from '@/domain/finance/figures';
 import { blankOrderForm, formOf, lineFor, newLine } from '@/domain/orders/form';
-import { newItem, newWish } from '@/domain/records';
+import { billsFor } from '@/domain/orders/shares';
+import { withInstalment } from '@/domain/payments/instalments';
+import { newInstalment, newItem, newWish } from '@/domain/records';
 import { wholeTextOf } from '@/domain/search-text';
 import { shelfOf } from '@/domain/shelves';
-import { priceOf, statusOf } from '@/domain/status';
+import { priceOf, statusOf, unpaidOf } from '@/domain/status';
 import { anyCollection } from '@test/arbitraries';
 import { openDevice } from '@test/device';
 import { byId } from './change';
 import { deleteItems, saveItem, undeleteItems } from './edits';
-import { saveOrder } from './order-edits';
-import { markArrived } from './purchase-edits';
+import { saveOrder, shipTogether } from './order-edits';
+import { editPurchase, markArrived } from './purchase-edits';
 import { purgeRecords } from './purge';
 
 const TODAY = '2027-03-10';
@@ -62,6 +64,25 @@ test('an order leaves the figures and returns with its items, and is purged with
   await deleteItems(journal, [ids[1]!]);
   await purgeRecords(journal, ids);
   expect(journal.snapshot.orders).toEqual([]);
+});
+
+test('a parcel stands in for an order’s unquoted shipping once it holds all of it, and delivers it', async () => {
+  const { device, ids, items } = await withOrder();
+  const { journal } = device;
+  await editPurchase(journal, billsFor(items()[0]!)[0]!, (order) =>
+    withInstalment(order, newInstalment('shipping')),
+  );
+  const ship = (some: string[]) =>
+    shipTogether(journal, some, { amount: 30_00, dueDate: null, paidAt: TODAY, trackingNumber: '' }, TODAY);
+  const undo = await ship([ids[0]!]);
+  expect(unpaidOf(items()[0]!)).toHaveLength(1);
+  await undo();
+  await ship(ids);
+  await markArrived(journal, ids, TODAY, billsFor(items()[0]!)[1]);
+  expect(items().map((item) => [statusOf(item), priceOf(item)])).toEqual([
+    ['owned', 195_00],
+    ['owned', 105_00],
+  ]);
 });
 
 test('an item that no change touched keeps its identity, so that lists do not redraw it', async () => {

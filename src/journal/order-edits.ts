@@ -1,13 +1,16 @@
 import { applyChanges } from '@/domain/merge/three-way';
 import { PURCHASE } from '@/domain/modules';
+import { awaitedOn } from '@/domain/orders/arrival';
 import { usualName, type OrderForm } from '@/domain/orders/form';
-import { isShippingToBeQuoted } from '@/domain/payments/instalments';
+import { billsFor, isParcel } from '@/domain/orders/shares';
+import { isShippingToBeQuoted, withoutUnquotedShipping } from '@/domain/payments/instalments';
 import { newInstalment, newItem, newOrder } from '@/domain/records';
 import type { Day, Id, Instalment, Item, Order, Purchase } from '@/domain/types';
 import { asOrdered } from '@/domain/wishes';
 import { byId } from './change';
 import { toSave } from './edits';
 import type { Journal } from './journal';
+import { purchaseChange } from './purchase-edits';
 import type { Undo } from './undo';
 
 const orderOf = ({ id, name, purchase, lines }: OrderForm): Order =>
@@ -59,12 +62,19 @@ export function shipTogether(
       instalments: [newInstalment('shipping', { ...fee, addedToTotal: true })],
       lines: ids.map((itemId) => ({ itemId, price: null, deliveredAt: null })),
     });
-    const items = ids.flatMap((id) => {
-      const item = snapshot.item(id);
-      if (!item?.purchase?.instalments.some(isShippingToBeQuoted)) return [];
-      const instalments = item.purchase.instalments.filter((row) => !isShippingToBeQuoted(row));
-      return toSave(snapshot, now, 'items', { ...item, purchase: { ...item.purchase, instalments } });
-    });
-    return { items: byId(items), orders: byId([toSave(snapshot, now, 'orders', parcel)]) };
+    const bills = new Set(ids.flatMap((id) => snapshot.item(id) ?? []).flatMap(billsFor));
+    const packed = [...bills].filter(
+      (bill) =>
+        bill.purchase.instalments.some(isShippingToBeQuoted) &&
+        !isParcel(bill) &&
+        awaitedOn(bill).every(({ id }) => ids.includes(id)),
+    );
+    const change = purchaseChange(
+      snapshot,
+      now,
+      packed.map((bill) => [bill, withoutUnquotedShipping]),
+    );
+    change.orders.set(parcel.id, toSave(snapshot, now, 'orders', parcel));
+    return change;
   });
 }

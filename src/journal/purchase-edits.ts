@@ -3,7 +3,7 @@ import { awaitedBillsFor, billsEndedBy, withArrivals } from '@/domain/orders/arr
 import type { Bill } from '@/domain/payments/bill';
 import { Refusal } from '@/domain/refusal';
 import type { Day, Id, Item, Order, Purchase } from '@/domain/types';
-import { byId, type Change } from './change';
+import { byId } from './change';
 import { toSave } from './edits';
 import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
@@ -12,7 +12,11 @@ import type { Undo } from './undo';
 type PurchaseEdit = (purchase: Purchase) => Purchase;
 
 /** Each edit goes onto the latest value of its bill's purchase, be that an item's or an order. */
-function changeOf(snapshot: Snapshot, now: Date, edits: (readonly [Bill, PurchaseEdit])[]): Change {
+export function purchaseChange(
+  snapshot: Snapshot,
+  now: Date,
+  edits: (readonly [Bill, PurchaseEdit])[],
+): { items: Map<Id, Item | null>; orders: Map<Id, Order | null> } {
   const items: Item[] = [];
   const orders: Order[] = [];
   for (const [{ id }, edit] of edits) {
@@ -26,7 +30,7 @@ function changeOf(snapshot: Snapshot, now: Date, edits: (readonly [Bill, Purchas
 }
 
 export const editPurchase = (journal: Journal, bill: Bill, edit: PurchaseEdit): Promise<Undo> =>
-  journal.write((snapshot) => changeOf(snapshot, journal.now(), [[bill, edit]]));
+  journal.write((snapshot) => purchaseChange(snapshot, journal.now(), [[bill, edit]]));
 
 /** The items have come: with the bill that is named, or else with all that they were awaited on. */
 export function markArrived(journal: Journal, itemIds: readonly Id[], day: Day, by?: Bill): Promise<Undo> {
@@ -42,6 +46,6 @@ export function markArrived(journal: Journal, itemIds: readonly Id[], day: Day, 
       arrivals.values(),
       ({ bill, ids }) => [bill, () => withArrivals(bill, ids, day)] as const,
     );
-    return changeOf(snapshot, journal.now(), edits);
+    return purchaseChange(snapshot, journal.now(), edits);
   });
 }

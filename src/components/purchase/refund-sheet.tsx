@@ -7,6 +7,7 @@ import { schemaOf } from '@/domain/field-kinds';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { applyChanges } from '@/domain/merge/three-way';
 import { PURCHASE } from '@/domain/modules';
+import { isParcel } from '@/domain/orders/shares';
 import { hasUnknownPayment, settledOn, type Bill } from '@/domain/payments/bill';
 import { cancelled, withPaidSoFar } from '@/domain/payments/endings';
 import { isAmount } from '@/domain/payments/instalments';
@@ -45,7 +46,8 @@ const cancelSchema = schemaOf(
   ]),
 );
 
-function RefundFields({ purchase, cancels }: { purchase: Purchase; cancels: boolean }): ReactElement {
+function RefundFields({ bill, cancels }: Omit<Props, 'onClose'>): ReactElement {
+  const { purchase } = bill;
   const money = useMoney();
   const { setValue } = useFormContext<Values>();
   const { paid, refund } = useWatch() as Values;
@@ -78,11 +80,13 @@ function RefundFields({ purchase, cancels }: { purchase: Purchase; cancels: bool
       {cancels && kept && (
         <Text variant="strong">{t`The shop keeps ${kept}, which stays in your spending.`}</Text>
       )}
-      <Text variant="small" tone="muted">
-        {cancels
-          ? t`It moves to “Cancelled” in the Gallery and stops reminding. Its payments are kept, in case you reopen it.`
-          : t`For a missing or damaged piece. It lowers what you spent and what you paid.`}
-      </Text>
+      {!(cancels && isParcel(bill)) && (
+        <Text variant="small" tone="muted">
+          {cancels
+            ? t`It moves to “Cancelled” in the Gallery and stops reminding. Its payments are kept, in case you reopen it.`
+            : t`For a missing or damaged piece. It lowers what you spent and what you paid.`}
+        </Text>
+      )}
     </>
   );
 }
@@ -121,7 +125,7 @@ export function RefundSheet({ bill, cancels, onClose }: Props): ReactElement {
       onSave={save}
       onClose={onClose}
     >
-      <RefundFields purchase={purchase} cancels={cancels} />
+      <RefundFields bill={bill} cancels={cancels} />
     </FormSheet>
   );
 }

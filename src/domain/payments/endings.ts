@@ -2,13 +2,12 @@ import { UNKNOWN_DAY } from '../days';
 import { newInstalment } from '../records';
 import type { Cents, PastDay, Purchase } from '../types';
 import { hasUnknownPayment, isUnpaid, paidOn } from './bill';
-import { isShippingToBeQuoted } from './instalments';
+import { withoutUnquotedShipping } from './instalments';
 
 /** A shipping fee that was never quoted is no longer waited for. */
 export const arrived = (purchase: Purchase, deliveredAt: PastDay): Purchase => ({
-  ...purchase,
+  ...withoutUnquotedShipping(purchase),
   deliveredAt,
-  instalments: purchase.instalments.filter((row) => !isShippingToBeQuoted(row)),
 });
 
 /** Records the answer to "Paid so far", which is asked only where the journal cannot tell. */

@@ -35,6 +35,11 @@ export const priceRowsOf = (purchase: Purchase): Instalment[] =>
 export const isShippingToBeQuoted = ({ kind, amount, foreignAmount, paidAt }: Instalment): boolean =>
   kind === 'shipping' && amount === null && foreignAmount === null && paidAt === null;
 
+export const withoutUnquotedShipping = (purchase: Purchase): Purchase => ({
+  ...purchase,
+  instalments: purchase.instalments.filter((row) => !isShippingToBeQuoted(row)),
+});
+
 /** In a form, an amount that cannot be read yet is NaN. */
 export const isAmount = (amount: Cents | null): amount is Cents => Number.isFinite(amount);
 

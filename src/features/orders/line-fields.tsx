@@ -130,6 +130,6 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
-  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(104) },
-  price: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(64) },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(96) },
+  price: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(80) },
 }));

@@ -77,6 +77,7 @@ export function WaitingScreen(): ReactElement {
           message={t`Payments to make, orders on their way and dolls at the artist gather here.`}
         >
           <Button label={t`Add item`} onPress={() => router.push('/item/new')} />
+          <Button kind="plain" label={t`Add order`} onPress={() => router.push('/order/new')} />
         </EmptyState>
       )}
     </TabScreen>
