@@ -20,24 +20,31 @@ export async function jpegOf(page: Page, name: string, { width = 300, height = 2
   return { name, mimeType: 'image/jpeg', buffer: Buffer.from(address.split(',')[1]!, 'base64') };
 }
 
-/** Adds EXIF as a phone that was held upright writes it: orientation 6, and a GPS latitude. */
-export function withCameraTags(jpeg: Buffer) {
-  const tiff = Buffer.from(
-    [
-      '4d4d002a00000008',
-      // Two tags: the orientation, and where the GPS tags are.
-      '0002 0112 0003 00000001 00060000 8825 0004 00000001 00000026 00000000',
-      // North, at the three fractions that follow.
-      '0002 0001 0002 00000002 4e000000 0002 0005 00000003 00000044 00000000',
-      '00000030 00000001 00000033 00000001 0000001e 00000001',
-    ]
-      .join('')
-      .replaceAll(' ', ''),
-    'hex',
-  );
+function withExif(jpeg: Buffer, hex: string[]) {
+  const tiff = Buffer.from(['4d4d002a00000008', ...hex].join('').replaceAll(' ', ''), 'hex');
   const header = Buffer.from([0xff, 0xe1, 0, tiff.length + 8, ...Buffer.from('Exif\0\0')]);
   return Buffer.concat([jpeg.subarray(0, 2), header, tiff, jpeg.subarray(2)]);
 }
+
+/** Adds EXIF as a phone that was held upright writes it: orientation 6, and a GPS latitude. */
+export const withCameraTags = (jpeg: Buffer) =>
+  withExif(jpeg, [
+    // Two tags: the orientation, and where the GPS tags are.
+    '0002 0112 0003 00000001 00060000 8825 0004 00000001 00000026 00000000',
+    // North, at the three fractions that follow.
+    '0002 0001 0002 00000002 4e000000 0002 0005 00000003 00000044 00000000',
+    '00000030 00000001 00000033 00000001 0000001e 00000001',
+  ]);
+
+export const takenAt = <File extends { buffer: Buffer }>(file: File, time: string) => ({
+  ...file,
+  buffer: withExif(file.buffer, [
+    // Where the EXIF tags are, and the one tag there: DateTimeOriginal.
+    '0001 8769 0004 00000001 0000001a 00000000',
+    '0001 9003 0002 00000014 0000002c 00000000',
+    Buffer.from(`${time}\0`).toString('hex'),
+  ]),
+});
 
 /** Every photo that the browser holds, by id. */
 export async function storedPhotos(page: Page) {

@@ -188,6 +188,23 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     );
   },
 
+  async 'the Journal'({ page, stop, peek, enter, tab }) {
+    await openSample(page);
+    await tab('Journal');
+    await peek('journal filter', button(page, 'Filter'));
+    await peek('months', button(page, 'Go to a month'));
+    await enter('entry', page.getByRole('link', { name: 'Everyone stayed up' }), () =>
+      enter('entry editor', button(page, 'Edit')),
+    );
+    await openTab(page, 'OC Album');
+    await enter('character with looks', itemLinks(page).filter({ hasText: 'Pip' }), async () => {
+      await enter('look editor', button(page, 'New look'));
+      await enter('story', page.getByRole('link', { name: 'Read the whole story' }));
+      await button(page, /^Wear again/).press('Enter');
+      await stop('look worn again');
+    });
+  },
+
   async 'a large wardrobe'({ page, peek }) {
     const dresses = Array.from({ length: 9 }, (_, index) => ({
       name: `Dress ${index}`,

@@ -11,6 +11,7 @@ import {
   PAYMENT_STATUS_LABELS,
 } from './labels';
 import type {
+  CareKind,
   Category,
   Character,
   Creation,
@@ -213,7 +214,10 @@ export const ENTRY_FIELDS: Fields<Entry> = {
   } as Field<Day>,
   kind: kind.choice<EntryKind>(() => t`Kind of entry`, ENTRY_KIND_LABELS, 'note'),
   text: kind.notes(() => t`Words`),
-  care: kind.list(() => t`What was done`, string().defined().oneOf(Object.keys(CARE_LABELS))),
+  care: {
+    ...kind.list<CareKind>(() => t`What was done`, string().defined().oneOf(Object.keys(CARE_LABELS))),
+    options: CARE_LABELS,
+  },
   photoIds: kind.photos(() => t`Photos`, MAX_ENTRY_PHOTOS),
   focuses,
   itemIds: kind.links(() => t`Items`, 'items'),

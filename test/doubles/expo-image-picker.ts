@@ -25,10 +25,10 @@ function checkLauncher() {
   if (picker.isUnregistered) throw new Error('Attempting to launch an unregistered ActivityResultLauncher');
 }
 
-export async function launchImageLibraryAsync() {
+export async function launchImageLibraryAsync({ exif = false } = {}) {
   checkLauncher();
   if (picker.endsApp) await new Promise(() => (picker.endsApp = false));
-  return resultOf(picker.next.splice(0));
+  return resultOf(picker.next.splice(0).map((asset) => ({ ...asset, exif: exif ? asset.exif : null })));
 }
 
 export async function launchCameraAsync() {

@@ -28,7 +28,8 @@ export function factWords(
       )
       .join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
-  if (field.kind === 'list') return listOf(value as string[]);
+  if (field.kind === 'list')
+    return listOf((value as string[]).map((each) => field.options?.[each]?.() ?? each));
   if (value === false) return t`No`;
   if (field.kind !== 'photos') return fieldText(field, value, money);
   const count = (value as Id[]).length;

@@ -18,6 +18,8 @@ import { rowsOf, type DayRow, type TimelineRow } from './rows';
 
 const DAYS_AT_ONCE = 40;
 
+const describeRest = (count: number) => plural(count, { other: '# more on this day' });
+
 function MonthHeading({ month }: { month: Month }): ReactElement {
   const styles = useStyles();
   return (
@@ -92,7 +94,7 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
         {row.type === 'more' && (
           <Button
             kind="plain"
-            label={plural(row.count, { other: '# more on this day' })}
+            label={describeRest(row.count)}
             style={styles.more}
             onPress={() => setUnfolded([...unfolded, row.day])}
           />
