@@ -143,7 +143,7 @@ test('the place in a long list is kept after an item, a tab and the browser’s 
   await tile.click();
   await page.goBack();
   await expect(tile).toBeInViewport();
-  await openTab(page, 'Settings');
+  await openTab(page, 'Waiting');
   await openTab(page, 'Gallery');
   await expect(tile).toBeInViewport();
   expect(await itemLinks(page).count()).toBeLessThan(60);

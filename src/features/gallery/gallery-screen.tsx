@@ -45,7 +45,7 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
   return (
     <Page title={t`Gallery`}>
       <SlidingBar bar={<GalleryHeader shown={items} />}>
-        {(under) => <ItemList {...under} items={items} banners={banners} empty={empty} />}
+        <ItemList items={items} banners={banners} empty={empty} />
       </SlidingBar>
       {isSelecting ? (
         <SelectionBar shown={items} />

@@ -24,7 +24,7 @@ import { useColumnCount } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { TableHeading, TableRow } from './item-table';
 import { toggleSelected, useSelection } from './selection/selection';
-import type { UnderBar } from './sliding-bar';
+import { useUnderBar } from './sliding-bar';
 import { GROUPING, SMALL_TILES } from './view-options';
 
 function PricedRow(props: ItemLinkProps): ReactElement {
@@ -96,13 +96,14 @@ function GroupHeading({ title, items }: Group): ReactElement {
   );
 }
 
-interface Props extends UnderBar {
+interface Props {
   items: readonly Item[];
   banners: ReactNode;
   empty: ReactElement;
 }
 
-export function ItemList({ items, banners, empty, inset, onScroll }: Props): ReactElement {
+export function ItemList({ items, banners, empty }: Props): ReactElement {
+  const { inset, onScroll } = useUnderBar();
   const viewMode = useArrangement('viewMode');
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');

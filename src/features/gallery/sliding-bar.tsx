@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   AccessibilityInfo,
   Animated,
@@ -15,15 +15,20 @@ const USUAL_HEIGHT = 140;
 const DELIBERATE_SCROLL = 12;
 const SLIDE_MS = 180;
 
-export interface UnderBar {
+interface UnderBar {
   /** The room that the list leaves at its top. */
   inset: number;
   onScroll?: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
 
+const Under = createContext<UnderBar>({ inset: 0 });
+
+/** For the list inside a `SlidingBar`. */
+export const useUnderBar = (): UnderBar => use(Under);
+
 interface Props {
   bar: ReactNode;
-  children: (under: UnderBar) => ReactNode;
+  children: ReactNode;
 }
 
 /** On a narrow screen the bar lies over a list, leaves as that scrolls on, and returns as it scrolls back. */
@@ -65,7 +70,7 @@ export function SlidingBar({ bar, children }: Props): ReactElement {
       >
         {bar}
       </Animated.View>
-      {children(slides ? { inset: height, onScroll } : { inset: 0 })}
+      <Under value={slides ? { inset: height, onScroll } : { inset: 0 }}>{children}</Under>
     </View>
   );
 }
