@@ -10,13 +10,19 @@ export function hashOf(text: string, seed: number = 0): number {
   return (hash ^ (hash >>> 13)) >>> 0;
 }
 
+const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(2, '0'));
+const hexOf = (hash: number) =>
+  HEX[hash >>> 24]! + HEX[(hash >> 16) & 255] + HEX[(hash >> 8) & 255] + HEX[hash & 255];
+
 /** A UUID of version 8, the one for ids that an app works out itself. */
 export function derivedId(text: string): Id {
-  const [a, b, c, d] = [1, 2, 3, 4].map((seed) =>
-    hashOf(text, seed).toString(16).padStart(8, '0'),
-  ) as string[];
-  return `${a}-${b!.slice(0, 4)}-8${b!.slice(5)}-8${c!.slice(1, 4)}-${c!.slice(4)}${d}`;
+  const hex = [1, 2, 3, 4].map((seed) => hexOf(hashOf(text, seed))).join('');
+  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20)}`;
 }
+
+/** For a payment or a makeup session: its record's id with another ending. */
+export const idInside = (ownerId: Id, step: string): Id =>
+  ownerId.slice(0, 28) + hexOf(hashOf(step, hashOf(ownerId)));
 
 /** Gives each description an id, and equal ones the next that is not taken. */
 export function idMaker(isTaken: (id: Id) => boolean): (description: string) => Id {

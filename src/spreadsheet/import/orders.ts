@@ -7,9 +7,10 @@ import type { Id, Item, Order, OrderLine } from '@/domain/types';
 import type { Choices } from './choices';
 import { statedPurchase, type RecordRows } from './exported';
 import { derivedId } from './ids';
-import { importKeyOf, withRowIds } from './marks';
+import { importKeyOf } from './marks';
 import type { OrderOfRows } from './order-rows';
 import type { Place, Row } from './row';
+import { withRowIds } from './row-changes';
 import { canTellChanges, updatedOrder } from './update';
 
 export interface OrderEntry {
@@ -32,7 +33,7 @@ function entryOf(row: Row, said: Order, before: Order | undefined, choices: Choi
   if (!before)
     return {
       place,
-      order: withRowIds(KINDS.orders, marked, null, (path) => derivedId(said.id + path)),
+      order: withRowIds(KINDS.orders, marked, null, said.id),
       isChosen: true,
     };
   const order = marked.importKey === before.importKey ? before : updatedOrder(marked, before, isExported);

@@ -11,12 +11,12 @@ import type { Choices, Destination } from './choices';
 import { collectRows, type Found } from './collect';
 import { draftsOf, type Draft } from './drafts';
 import { recordsIn } from './exported';
-import { derivedId, idMaker } from './ids';
-import { withRowIds } from './marks';
+import { idMaker } from './ids';
 import { askCategory } from './meanings';
 import { entryOfExport, entryOfRows, type OrderEntry, type Outcome } from './orders';
 import { Interview, type Question } from './questions';
 import { recognise, type Match } from './recognise';
+import { withRowIds } from './row-changes';
 import type { Place, Problem, Row } from './row';
 import { canTellChanges, updatedItem } from './update';
 
@@ -67,9 +67,7 @@ function additionOf(draft: Draft, idOf: (description: string) => Id, interview: 
   const category = draft.category ?? askCategory(row.text('category'), interview) ?? item.category;
   return {
     place: row.place,
-    item: withRowIds(KINDS.items, Object.assign(item, { id, category }), null, (path) =>
-      derivedId(id + path),
-    ),
+    item: withRowIds(KINDS.items, Object.assign(item, { id, category }), null, id),
     pictures: picturesOf(row),
   };
 }

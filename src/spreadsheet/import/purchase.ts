@@ -109,19 +109,21 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   const isOnOrder = standing === 'ordered' || standing === 'shipped' || standing === 'cancelled';
   if (!isOnOrder && !speaksOfBuying(row)) return null;
 
-  const purchase = newPurchase({ foreignPrice: row.foreignPrice, ...row.fields<Purchase>('purchase') });
+  const purchase = newPurchase(row.fields<Purchase>('purchase'));
+  purchase.foreignPrice ||= row.foreignPrice;
   if (isKnown(purchase.deliveredAt) && purchase.deliveredAt > today && !purchase.expectedDelivery)
     [purchase.expectedDelivery, purchase.deliveredAt] = [purchase.deliveredAt, null];
   const isHere =
     purchase.deliveredAt !== null || standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
-  const said: Said = {
-    ...statedIn(row, today),
+  const said: Said = Object.assign(statedIn(row, today), {
     status: purchase.manualStatus,
     paidDay: row.take<PastDay | false>('paidAt'),
     isAwaited:
       !isHere && (isOnOrder || purchase.expectedDelivery !== null || row.has('purchase.deliveredAt')),
-    ...{ isHere, standing, today },
-  };
+    isHere,
+    standing,
+    today,
+  });
 
   const [, , { ticks, rest }] = OUTCOMES.find(([, fits]) => fits(said))!;
   const paidAt = said.paidDay || UNKNOWN_DAY;
@@ -143,10 +145,11 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   if (isHere || (isPaidUp && !said.isAwaited && !lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
   if (standing === 'cancelled') purchase.cancelledAt ??= UNKNOWN_DAY;
   if (/refund|退款|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
-  return withFullPayment({
-    ...purchase,
-    totalPrice: total,
-    instalments: payments.sort(byKind),
-    manualStatus: payments.length > 0 ? null : said.status,
-  });
+  return withFullPayment(
+    Object.assign(purchase, {
+      totalPrice: total,
+      instalments: payments.sort(byKind),
+      manualStatus: payments.length > 0 ? null : said.status,
+    }),
+  );
 }

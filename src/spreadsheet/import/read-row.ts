@@ -105,14 +105,17 @@ export function rowReader(
       const reading = cell.text === '' || isShared ? undefined : slot.read(cell);
       if (!reading) continue;
       const text = (slot.key === 'wish.link' && cell.link) || cell.text;
+      const { value, fault, share, isYearless } = reading;
       const entry: Entry = {
         slot,
         text,
+        value,
+        share,
+        isYearless,
         isUsed: slot.key === 'currency',
-        isKept: Boolean(reading.fault),
-        ...reading,
+        isKept: Boolean(fault),
       };
-      if (reading.fault ?? reading.isRounded) row.report(reading.fault ?? 'rounded', entry);
+      if (fault ?? reading.isRounded) row.report(fault ?? 'rounded', entry);
       if (slot.isAmount && entry.value) {
         const own = splitAmount(text).sign;
         const written = own || slot.sign || rowSign;

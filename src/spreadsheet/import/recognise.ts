@@ -3,7 +3,7 @@ import { purchaseOf } from '@/domain/orders/shares';
 import { fold } from '@/domain/text';
 import type { Category, Id, Item, Purchase } from '@/domain/types';
 import type { Line } from '../read/table';
-import { markOf, marksIn } from './marks';
+import { markAt, marksIn } from './marks';
 import { isVersion1Key, version1KeyOf } from './version-1';
 
 export interface Candidate {
@@ -36,7 +36,7 @@ function contradictions({ item, category, purchase }: Candidate, held: Item): nu
     category &&
     category !== held.category &&
     !wasMisfiled &&
-    !marks.includes(markOf('/category', category))
+    !marks.includes(markAt(['category'], category))
   )
     return Infinity;
   return FACTS.filter((key) => {
@@ -48,7 +48,7 @@ function contradictions({ item, category, purchase }: Candidate, held: Item): nu
       said &&
       kept &&
       fold(String(said)) !== fold(String(kept)) &&
-      !marks.includes(markOf(`/purchase 1/${key}`, said))
+      !marks.includes(markAt(['purchase', key], said))
     );
   }).length;
 }

@@ -7,13 +7,13 @@ import { schemaFor } from '@/domain/schemas';
 import type { Shape } from '@/domain/shape';
 import { paymentStatusOf } from '@/domain/status';
 import type { Item, Order, Purchase } from '@/domain/types';
-import { derivedId } from './ids';
-import { importKeyOf, markOf, marksIn, withRowChanges, withRowIds } from './marks';
+import { importKeyOf, markAt, marksIn } from './marks';
+import { withRowChanges } from './row-changes';
 
 /** The collector's own notes stay, and the row's new lines go below them. */
 function notesAfter(row: Item, held: Item, marks: readonly string[]): string {
-  if (!row.notes || marks.includes(markOf('/notes', row.notes))) return held.notes;
-  if (marksIn(held.importKey)?.includes(markOf('/notes', held.notes))) return row.notes;
+  if (!row.notes || marks.includes(markAt(['notes'], row.notes))) return held.notes;
+  if (marksIn(held.importKey)?.includes(markAt(['notes'], held.notes))) return row.notes;
   const added = row.notes.split('\n').filter((line) => !held.notes.includes(line));
   return [held.notes, ...added].filter(Boolean).join('\n').slice(0, Math.max(MAX_NOTES, held.notes.length));
 }
@@ -47,8 +47,7 @@ function updated<Value extends Imported>(
   isExported: boolean,
   more?: Partial<Value>,
 ): Value {
-  const aligned = withRowIds(shape, row, held, (path) => derivedId(held.id + path));
-  const result = { ...withRowChanges(shape, marksOf(shape, held, isExported), aligned, held), ...more };
+  const result = { ...withRowChanges(shape, marksOf(shape, held, isExported), row, held), ...more };
   if (dequal(result, held) || !schemaFor(shape).isValidSync(result)) return held;
   return isExported ? result : { ...result, importKey: row.importKey };
 }

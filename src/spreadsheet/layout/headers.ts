@@ -23,8 +23,11 @@ export const isNaming = (key: string | undefined): boolean => key === 'name' || 
 
 const isValue = (text: string) => fits('status', { text }) || fits('category', { text });
 
+const startsAsFigure = ({ text }: Cell) => /^\D{0,3}\d/.test(text) && !/[a-z期回]/i.test(text);
+
 function scoreOf(line: Line): number {
   const cells = writtenIn(line);
+  if (cells.filter(startsAsFigure).length > cells.length / 3) return 0;
   const known = new Set(cells.map(({ text }) => meaningOfHeader(text)).filter(Boolean));
   // A column of names may be headed "Wigs".
   const [first, ...others] = cells;
@@ -35,7 +38,7 @@ function scoreOf(line: Line): number {
 
 /** Sure enough to be believed in the middle of a list. Quick for the many rows that are not. */
 function isPlainlyHeader(line: Line): boolean {
-  if (line.cells.some(({ text }) => /^\D{0,3}\d/.test(text) && !/[a-z期回]/i.test(text))) return false;
+  if (line.cells.some(startsAsFigure)) return false;
   const cells = writtenIn(line);
   if (
     cells.length < 2 ||

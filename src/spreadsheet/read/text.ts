@@ -40,10 +40,11 @@ function withoutEmptyEnd(text: string): string {
 /** Counting marks is many times quicker than parsing, so an absurd file is refused before it is parsed. */
 function checkCellCount(name: string, text: string, delimiter: string): void {
   const separator = delimiter.charCodeAt(0);
-  let [cells, rows] = [0, 0];
+  let [cells, rows, quotes] = [0, 0, 0];
   for (let at = 0; at < text.length && cells + rows <= MAX_CELLS; at += 1) {
     const code = text.charCodeAt(at);
     if (code === separator) cells += 1;
+    else if (code === 34 && ++quotes > 2 * MAX_CELLS) throw notASpreadsheet(name);
     else if (code === 10 || (code === 13 && text.charCodeAt(at + 1) !== 10)) rows += 1;
   }
   if (cells + rows <= MAX_CELLS) return;
