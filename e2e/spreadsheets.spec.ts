@@ -37,6 +37,43 @@ test('a clean list comes in with one press, goes out, and is not added twice', a
   await expect(text(page, /^4 rows are in your journal already/)).toBeVisible();
 });
 
+test('a workbook comes in with its tabs and pictures, is updated later, and is undone', async ({ page }) => {
+  await page.goto('/import');
+  await choose(page, 'tabs.xlsx');
+  await button(page, 'Leave out Aster').click();
+  await expect(button(page, 'Import 4 items')).toBeVisible();
+  await button(page, 'Import as an item: Wishlist, row 2').click();
+  await button(page, 'Import 5 items').click();
+  const photo = itemLinks(page).filter({ hasText: 'Moss' }).locator('img');
+  await expect(photo).toHaveAttribute('src', /^blob:/);
+
+  await page.goto('/import');
+  await field(page, 'Cells').fill(
+    'Name\tType\tPrice\tDeposit\tStatus\nMoss\thead\t200\t100\tArrived\nJade\teyes\t18',
+  );
+  await button(page, 'Preview').click();
+  await expect(page.getByRole('checkbox', { name: /^Moss/ })).toBeChecked();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await button(page, 'Import 1 and update 1').click();
+  await expect(itemLinks(page)).toHaveCount(5);
+
+  await page.goto('/export');
+  await radio(page, 'XLSX, with tabs').click();
+  const buffer = readFileSync(await download(page, button(page, 'Export spreadsheet')));
+  await page.goto('/import');
+  await upload(page, button(page, 'Choose a file'), {
+    name: 'back.xlsx',
+    mimeType: 'application/zip',
+    buffer,
+  });
+  await expect(text(page, /^6 rows are in your journal already/)).toBeVisible();
+
+  await button(page, 'Choose another').click();
+  await button(page, 'Undo import').click();
+  await button(dialog(page), 'Undo').click();
+  await expect(text(page, 'Imported “tabs.xlsx”')).toBeVisible();
+});
+
 test('questions come first, and Undo takes the import back', async ({ page }) => {
   await page.goto('/import');
   await choose(page, 'unclear-dates.tsv');

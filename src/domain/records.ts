@@ -19,13 +19,17 @@ import type {
 /** A maker of records: blank but for the values that it is given. */
 type Maker<Shape> = (values?: Partial<Shape>) => Shape;
 
-function maker<Shape>(blank: Shape, fresh?: () => Partial<Shape>): Maker<Shape> {
-  return (values) => ({ ...blank, ...fresh?.(), ...values });
+function maker<Shape>(blank: Shape, fresh?: (given?: Partial<Shape>) => Partial<Shape>): Maker<Shape> {
+  return (values) => ({ ...blank, ...fresh?.(values), ...values });
 }
 
 // A record that has not been saved carries this until the journal stamps it.
 const UNSAVED = new Date(0).toISOString();
-const identity = () => ({ id: newId(), createdAt: UNSAVED, updatedAt: UNSAVED });
+const identity = (given?: { id?: string }) => ({
+  id: given?.id ?? newId(),
+  createdAt: UNSAVED,
+  updatedAt: UNSAVED,
+});
 
 export const NO_MODULES: Pick<Item, 'purchase' | 'makeup' | 'sale' | 'creation' | 'details' | 'wish'> = {
   purchase: null,
@@ -65,5 +69,5 @@ export const canRemind = (kind: InstalmentKind): kind is 'final' | 'shipping' =>
   kind === 'final' || kind === 'shipping';
 
 export function newInstalment(kind: InstalmentKind, values?: Partial<Instalment>): Instalment {
-  return { ...BLANK_INSTALMENT, id: newId(), kind, remind: canRemind(kind), ...values };
+  return { ...BLANK_INSTALMENT, id: values?.id ?? newId(), kind, remind: canRemind(kind), ...values };
 }

@@ -119,6 +119,8 @@ export function itemOf(row: Row, verdicts: Verdicts): Item {
   if (creation)
     creation.finishedAt = row.dayAfter(creation.startedAt, creation.finishedAt, 'creation.finishedAt');
   const item = newItem({
+    // It follows from what the item turns out to be.
+    id: '',
     name: nameOf(row),
     ...(category && { category }),
     tags: listOf(row, 'tags', MAX_LINE, inherited.tag),

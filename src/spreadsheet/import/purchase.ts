@@ -1,6 +1,6 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { byKind, isFee } from '@/domain/payments/instalments';
-import { newInstalment, newPurchase } from '@/domain/records';
+import { newPurchase } from '@/domain/records';
 import {
   INSTALMENT_KINDS,
   type Cents,
@@ -12,7 +12,7 @@ import {
 } from '@/domain/types';
 import type { ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
-import { amountOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
+import { amountOf, paymentOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
 import type { Row, Slot } from './row';
 
 /** What a row says, in the terms that decide its payments. */
@@ -80,7 +80,7 @@ function addUnlistedPayment(said: Said, paidAt: PastDay): void {
   const amount = (paidInAll(said) ?? 0) - paidOf(payments);
   const isFirst =
     paidOf(payments) + amount < (total ?? 0) && !payments.some(({ kind }) => kind === 'deposit');
-  if (amount > 0) payments.push(newInstalment(isFirst ? 'deposit' : 'final', { amount, paidAt }));
+  if (amount > 0) payments.push(paymentOf(isFirst ? 'deposit' : 'final', { amount, paidAt }));
 }
 
 /** A final payment that the row dates and does not price is the rest. */
@@ -90,7 +90,7 @@ function addRest(said: Said, paidAt: PastDay | null): void {
   const amount = total === null ? (paidAt ? null : owed) : Math.max(0, total - amountOf(payments));
   if (unpriced.length === 1 && unpriced[0]!.kind === 'final') unpriced[0]!.amount = amount;
   else if (unpriced.length === 0 && (amount ?? (paidAt && !hasParts(said))))
-    payments.push(newInstalment('final', { amount, paidAt }));
+    payments.push(paymentOf('final', { amount, paidAt }));
 }
 
 const SUMMARIES: ColumnKey[] = ['price', 'purchase.totalPrice', 'paid', 'owed', 'paidAt'];

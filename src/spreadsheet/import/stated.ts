@@ -20,6 +20,10 @@ export interface Stated {
   owed: Cents | null;
 }
 
+/** It gets its id with its item. */
+export const paymentOf = (kind: InstalmentKind, values: Partial<Instalment> = {}): Instalment =>
+  newInstalment(kind, Object.assign(values, { id: '' }));
+
 export const amountOf = (payments: readonly Instalment[]): Cents => sumOf(payments, ({ amount }) => amount);
 export const priceParts = (payments: readonly Instalment[]): Instalment[] =>
   payments.filter(({ kind }) => !isFee(kind));
@@ -36,7 +40,7 @@ export function statedPayments(row: Row): Map<string, Instalment> {
     const values = row.fields<Instalment>(module);
     const numbered = module === 'payment1' && !row.mentions('deposit') ? 'deposit' : 'final';
     const kind = values.kind ?? (module.startsWith('payment') ? numbered : (module as InstalmentKind));
-    if (isStated) payments.set(module, newInstalment(kind, values));
+    if (isStated) payments.set(module, paymentOf(kind, values));
   }
   return payments;
 }
@@ -84,8 +88,7 @@ function takeBalance(row: Row, figures: Stated): void {
   const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice');
   const sum = amountOf(parts) + (figures.owed ?? 0);
   if (!figures.owed || figures.paid !== null || amountOf(parts) === 0 || sum !== (price ?? sum)) return;
-  const final =
-    parts.find(({ kind, amount }) => kind === 'final' && amount === null) ?? newInstalment('final');
+  const final = parts.find(({ kind, amount }) => kind === 'final' && amount === null) ?? paymentOf('final');
   if (!parts.includes(final)) for (const list of [figures.payments, figures.unticked]) list.push(final);
   [final.amount, figures.owed] = [figures.owed, null];
 }

@@ -36,20 +36,18 @@ function scoreOf(line: Line): number {
   return known.size - cells.filter(isFigure).length + (known.has('name') ? 0.5 : 0);
 }
 
+const meaningOfWord = (text: string) => (/\d\d/.test(text) ? undefined : HEADERS.meaningOf(text));
+
 /** Sure enough to be believed in the middle of a list. Quick for the many rows that are not. */
 function isPlainlyHeader(line: Line): boolean {
   if (line.cells.some(startsAsFigure)) return false;
   const cells = writtenIn(line);
-  if (
-    cells.length < 2 ||
-    !cells.some(({ text }) => isNaming(HEADERS.meaningOf(text)) || fits('category', { text }))
-  )
-    return false;
-  const known = new Set(
-    cells.filter(({ text }) => !isValue(text)).map(({ text }) => HEADERS.meaningOf(text)),
+  const meanings = cells.map(({ text }) => meaningOfWord(text));
+  const known = new Set(meanings.filter((key, at) => key && !isValue(cells[at]!.text)));
+  return (
+    known.size >= Math.max(2, cells.length / 2) &&
+    (meanings.some(isNaming) || cells.some((cell) => fits('category', cell)))
   );
-  known.delete(undefined);
-  return known.size >= Math.max(2, cells.length / 2);
 }
 
 /** Words in another language, above a column of figures. */

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { Refusal } from '@/domain/refusal';
 import { unguard } from '../guard';
 import { HEADERS } from '../words/headers';
-import { HEADER_ROOM, MAX_CELL_LENGTH, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from './limits';
+import { HEADER_ROOM, MAX_CELL_LENGTH, MAX_CELLS, MAX_COLUMNS, MAX_ROWS, MB } from './limits';
 import { notASpreadsheet, Tally, tooManyCells, tooManyColumns, tooManyRows } from './limits';
 import { EMPTY, tidy, type Line, type Table } from './table';
 
@@ -72,7 +72,9 @@ export function readText(name: string, written: string): Table {
     delimiter,
     newline: '\n',
     // Between tabs a quotation mark is often just that, as in `"Luna" head`.
-    fastMode: delimiter === '\t' && /(^|\t)"[^"\t\n]*("[^"\t\n]|\t)/m.test(text),
+    fastMode:
+      (delimiter === '\t' && /(^|\t)"[^"\t\n]*("[^"\t\n]|\t)/m.test(text)) ||
+      (text.length < 5 * MB && !text.includes('"')),
     step({ data, errors }) {
       row += 1;
       if (errors.length > 0) {
