@@ -12,6 +12,7 @@ import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Facts } from './facts';
 import { PhotoThumbs } from './photos/photo-thumbs';
+import { Receipts } from './photos/receipts';
 
 /** Where a session stands, with its day count. */
 export function describeMakeupWait(session: MakeupSession, today: Day): string {
@@ -71,6 +72,7 @@ export function MakeupTimeline<Session extends MakeupSession>({
               of={session}
               only={['fee', 'depositPaid', session.returnedAt ? 'returnedAt' : 'expectedReturn', 'notes']}
             />
+            <Receipts of={session} />
             {footer?.(session)}
           </Column>
         </Row>

@@ -9,6 +9,8 @@ export interface Happening {
   day: PastDay | null;
   /** The day of its order, which it cannot come before. */
   ordered?: Day | null;
+  /** The day of its arrival, which it cannot come after. */
+  delivered?: PastDay | null;
 }
 
 /** What a form tells its schema. Without it, as in a restore, these rules are not checked. */
@@ -30,6 +32,7 @@ export const sessionHappenings = ({ returnedAt }: MakeupSession, at: string = ''
 export function purchaseHappenings({ orderDate: ordered, ...purchase }: Purchase): Happening[] {
   return [
     { path: 'purchase.orderDate', day: ordered },
+    { path: 'purchase.shippedAt', day: purchase.shippedAt, ordered, delivered: purchase.deliveredAt },
     { path: 'purchase.deliveredAt', day: purchase.deliveredAt, ordered },
     { path: 'purchase.cancelledAt', day: purchase.cancelledAt, ordered },
     ...purchase.instalments.flatMap((row, index) =>
@@ -46,11 +49,13 @@ export const itemHappenings = ({ purchase, makeup, sale, creation }: Item): Happ
 ];
 
 function problemsOf(happenings: Happening[], today: Day) {
-  return happenings.flatMap(({ path, day, ordered }) => {
+  return happenings.flatMap(({ path, day, ordered, delivered }) => {
     if (day === null || !isDay(day)) return [];
     // Without a row's place, which moves when another row is added.
     const key = `${path.replace(/\d+/, '')} ${day}`;
     if (day > today) return [{ path, key, message: t`This day has not come yet` }];
+    if (delivered && isDay(delivered) && day > delivered)
+      return [{ path, key: `${key} ${delivered}`, message: t`This is after the delivery` }];
     const isEarly = ordered && isDay(ordered) && day < ordered;
     return isEarly ? [{ path, key: `${key} ${ordered}`, message: t`This is before the order date` }] : [];
   });

@@ -1,4 +1,5 @@
 import { isParcel, purchaseOf, sharesOf } from './orders/shares';
+import { isForeign } from './payments/foreign';
 import { barePriceOf } from './payments/instalments';
 import { withPreset } from './payments/presets';
 import { newItem, newPurchase } from './records';
@@ -19,6 +20,7 @@ export function duplicateOf(item: Item, today: Day): Item {
   const { name, category, photoIds, focuses, tags, notes, details, wish, creation } = item;
   const bought = purchaseOf(item);
   const share = sharesOf(item).find(({ bill }) => !isParcel(bill));
+  const listed = share && !isForeign(share.bill.purchase) ? share.line.price : null;
   return newItem({
     name,
     category,
@@ -29,8 +31,7 @@ export function duplicateOf(item: Item, today: Day): Item {
     details: details && { ...details, edition: '', condition: '', flaws: '' },
     wish: wish && { ...wish, closesAt: null },
     purchase:
-      bought &&
-      purchaseLike(bought, item.purchase ? barePriceOf(bought) : (share!.line.price ?? share!.amount), today),
+      bought && purchaseLike(bought, item.purchase ? barePriceOf(bought) : (listed ?? share!.amount), today),
     creation: creation && { ...creation, startedAt: null, finishedAt: null },
   });
 }

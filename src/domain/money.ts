@@ -6,7 +6,7 @@ import type { Cents } from './types';
 
 export const MAX_AMOUNT: Cents = 999_999_999_99;
 
-export type AmountProblem = 'unreadable' | 'negative' | 'tooManyDecimals' | 'tooLarge';
+export type AmountProblem = 'unreadable' | 'negative' | 'tooManyDecimals' | 'tooLarge' | 'twoCurrencies';
 
 const CURRENCY_SIGN = /^[A-Z]{0,2}\p{Sc}|(\p{Sc}|[元円원块])$/u;
 const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
@@ -28,24 +28,32 @@ function decimalMarkAt(digits: string, groupMark: string): number {
   return groupsThousands ? digits.length : last;
 }
 
-/** Reads an amount as people type it. A lone mark before three digits groups only if it is `groupMark`. */
-export function readAmount(text: string, groupMark: string = localeGroupMark): Cents | AmountProblem {
-  const digits = withLatinDigits(text.normalize('NFKC'))
+/** The digits and marks of any script as the ones that are read here. */
+export const withPlainMarks = (text: string, groupMark: string = localeGroupMark): string =>
+  withLatinDigits(text.normalize('NFKC'))
     .replace(DIRECTION_MARKS, '')
     .replace(/[’٬]/g, "'")
     .replace(/،/g, ',')
     .replace(/٫/g, groupMark === '.' ? ',' : '.')
     .replace(/。/g, '.')
-    .trim()
-    .replace(CURRENCY_SIGN, '')
     .trim();
-  if (/^[-−]\D{0,3}\d/.test(digits)) return 'negative';
+
+/** The digits before and after the decimal mark. A lone mark before three digits groups only if it is `groupMark`. */
+export function readDecimal(digits: string, groupMark: string = localeGroupMark): [string, string] | null {
   const mark = decimalMarkAt(digits, groupMark);
-  const whole = digits.slice(0, mark);
-  const fraction = digits.slice(mark + 1);
-  if (!/\d/.test(digits) || !WHOLE_PART.test(whole) || !/^\d*$/.test(fraction)) return 'unreadable';
+  const [whole, fraction] = [digits.slice(0, mark), digits.slice(mark + 1)];
+  const isNumber = /\d/.test(digits) && WHOLE_PART.test(whole) && /^\d*$/.test(fraction);
+  return isNumber ? [whole.replace(/\D/g, ''), fraction] : null;
+}
+
+/** Reads one amount as people write it. The caller answers for its currency. */
+export function readAmount(text: string, groupMark: string = localeGroupMark): Cents | AmountProblem {
+  const digits = withPlainMarks(text, groupMark).replace(CURRENCY_SIGN, '').trim();
+  if (/^[-−]\D{0,3}\d/.test(digits)) return 'negative';
+  const [whole, fraction] = readDecimal(digits, groupMark) ?? [];
+  if (fraction === undefined) return 'unreadable';
   if (fraction.length > 2) return 'tooManyDecimals';
-  const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  const cents = Number(whole + fraction.padEnd(2, '0'));
   return cents > MAX_AMOUNT ? 'tooLarge' : cents;
 }
 
@@ -57,6 +65,7 @@ export function describeAmountProblem(problem: AmountProblem): string {
     negative: t`An amount cannot be below 0`,
     tooManyDecimals: t`Use at most 2 decimal places`,
     tooLarge: t`An amount can be at most ${limit}`,
+    twoCurrencies: t`Use one currency in one amount`,
   }[problem];
 }
 

@@ -12,10 +12,10 @@ export function describeRateProblem(): string {
   return t`Enter a rate, such as ${example}`;
 }
 
-/** To six figures, or as many whole ones as it has. Empty where the number can be no rate. */
-export function rateOf(value: number): Rate {
+/** To so many figures, or all its whole ones. Empty where the number can be no rate. */
+export function rateOf(value: number, figures: number = 6): Rate {
   if (!(value > 0 && Number.isFinite(value))) return '';
-  const decimals = Math.min(DECIMALS, Math.max(1, 5 - Math.floor(Math.log10(value))));
+  const decimals = Math.min(DECIMALS, Math.max(1, figures - 1 - Math.floor(Math.log10(value))));
   const rate = value.toFixed(decimals).replace(/\.?0*$/, '');
   return isRate(rate) ? rate : '';
 }
@@ -39,3 +39,11 @@ export const converted = (amount: Cents | null, rate: Rate, to: string): Cents |
 /** The other way: the journal's amount in the foreign currency `to`. */
 export const convertedBack = (amount: Cents | null, rate: Rate, to: string): Cents | null =>
   Number.isInteger(amount) && isRate(rate) ? times(amount!, ONE, scaled(rate), to) : null;
+
+/** The shortest rate at which a foreign amount comes to exactly `amount`. */
+export function rateBetween(foreignAmount: Cents, amount: Cents, to: string): Rate {
+  const rates = [3, 4, 5, 6, 7, 8, 10, 12].map((figures) => rateOf(amount / foreignAmount, figures));
+  return (
+    rates.find((rate) => converted(foreignAmount, rate, to) === amount) ?? rateOf(amount / foreignAmount)
+  );
+}

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { dateFormat, dayOf, isDay } from './days';
 import { INSTALMENT_KIND_LABELS, type Label } from './labels';
 import { formatBareAmount } from './money';
+import { ABOUT, isEstimate } from './payments/foreign';
 import { instalmentTitle } from './payments/instalments';
 import { canRemind } from './records';
 import { reminderTime, type Reminder, type ReminderKind } from './reminders';
@@ -43,7 +44,8 @@ export function reminderText(
   const isDelivery = reminder.kind === 'delivery';
   if (reminder.amount === null)
     return isDelivery ? t`${subject}: expected ${when}` : t`${subject}: due ${when}, amount not known yet`;
-  const amount = mask ?? formatBareAmount(reminder.amount, currency);
+  const about = reminder.instalment && isEstimate(reminder.instalment) ? ABOUT : '';
+  const amount = mask ?? about + formatBareAmount(reminder.amount, currency);
   return isDelivery ? t`${subject} (${amount}): expected ${when}` : t`${subject}: ${amount} due ${when}`;
 }
 

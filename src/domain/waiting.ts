@@ -5,7 +5,7 @@ import { compareDays } from './finance/periods';
 import { awaitedOn } from './orders/arrival';
 import { isParcel } from './orders/shares';
 import { hasUnknownPayment, openPaymentsOf, type Bill } from './payments/bill';
-import { isFee, unplannedOf } from './payments/instalments';
+import { isFee, restOf, unplannedOf } from './payments/instalments';
 import { newInstalment } from './records';
 import { shelvesOf } from './shelves';
 import { paymentStatusOf, statusOf } from './status';
@@ -35,7 +35,7 @@ function unplannedDueOf(bill: Bill): Due | null {
   if (rest === null ? purchase.instalments.length > 0 || purchase.manualStatus === null : rest <= 0)
     return null;
   const amount = hasUnknownPayment(purchase) ? null : rest;
-  return { bill, instalment: newInstalment('final', { amount }) };
+  return { bill, instalment: newInstalment('final', restOf(purchase, amount)) };
 }
 
 const isComing = (item: Item): boolean =>

@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fold, matcher } from '@/domain/text';
 import { Chip, ChipGroup } from './chips';
 import { Labelled, useInputStyles, type LabelledProps } from './labelled';
 import { textWidth } from './text-scale';
 import { usePalette } from './theme';
+import { TARGET } from './tokens';
 
 const MOST_SUGGESTIONS = 8;
 
@@ -19,6 +20,8 @@ export interface TextFieldProps
   onSuggestion?: (text: string) => void;
   /** Stands in for the text until the field has had the focus. */
   mask?: string;
+  /** A button at the end of the box, once the field has had the focus. */
+  tool?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -41,6 +44,7 @@ export function TextField({
   suggest,
   onSuggestion = onChange,
   mask,
+  tool,
   ...input
 }: TextFieldProps): ReactElement {
   const box = useInputStyles();
@@ -50,17 +54,26 @@ export function TextField({
   const suggestions = offered && suggest ? matching(suggest(), input.value) : [];
   return (
     <Labelled label={label} hint={hint} error={error}>
-      <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        autoComplete="off"
-        placeholderTextColor={palette.muted}
-        {...input}
-        value={mask && input.value && !offered ? mask : input.value}
-        onChangeText={onChange}
-        onFocus={() => setOffered(true)}
-        style={[box.box, input.multiline && styles.multiline, Boolean(error) && box.invalid, input.style]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoComplete="off"
+          placeholderTextColor={palette.muted}
+          {...input}
+          value={mask && input.value && !offered ? mask : input.value}
+          onChangeText={onChange}
+          onFocus={() => setOffered(true)}
+          style={[
+            box.box,
+            input.multiline && styles.multiline,
+            Boolean(error) && box.invalid,
+            offered && Boolean(tool) && styles.besideTool,
+            input.style,
+          ]}
+        />
+        {offered && tool ? <View style={styles.tool}>{tool}</View> : null}
+      </View>
       {suggestions.length > 0 && (
         <ChipGroup label={t`Suggestions`} scrollInset={0}>
           {suggestions.map((suggestion) => (
@@ -72,4 +85,8 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: textWidth(96), textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  multiline: { minHeight: textWidth(96), textAlignVertical: 'top' },
+  besideTool: { paddingRight: TARGET },
+  tool: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+});

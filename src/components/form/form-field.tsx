@@ -12,10 +12,10 @@ import { TextField } from '@/ui/text-field';
 import { SwitchRow } from '@/ui/toggles';
 import { PhotoField } from '../photos/photo-field';
 import { useTextMask } from '../price-mask';
-import { AmountField } from './amount-field';
+import { AmountField, type AmountFieldProps } from './amount-field';
 import { useEarlier, type Earlier } from './suggestions';
 
-interface Props {
+interface Props extends Pick<AmountFieldProps, 'currency' | 'onCurrency' | 'tool'> {
   /** The value's path in the form, such as `purchase.store`. */
   name: string;
   field: Field;
@@ -43,6 +43,8 @@ export function FormField({
   usual = [],
   undated = t`Date unknown`,
   onChange: change,
+  currency,
+  onCurrency,
   ...typing
 }: Props): ReactElement {
   const {
@@ -56,7 +58,7 @@ export function FormField({
   const control = { ...labelled, value, onChange, ref };
   switch (field.kind) {
     case 'amount':
-      return <AmountField {...control} {...typing} />;
+      return <AmountField {...control} {...typing} currency={currency} onCurrency={onCurrency} />;
     case 'day':
       return <DateField {...control} />;
     case 'pastDay': {

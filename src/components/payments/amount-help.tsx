@@ -5,6 +5,7 @@ import {
   isAmount,
   isFee,
   remainderOf,
+  restOf,
   withInstalment,
   withoutInstalment,
 } from '@/domain/payments/instalments';
@@ -22,13 +23,18 @@ export function AmountHelp({ purchase }: { purchase: Purchase }): ReactElement |
 
   if (!isFee(row.kind)) {
     const remainder = remainderOf(others);
-    if (row.kind !== 'final' || !remainder || remainder === row.amount) return null;
-    const amount = money(remainder);
+    const rest = restOf(others, remainder);
+    const shown = rest.foreignAmount ?? rest.amount;
+    if (row.kind !== 'final' || !remainder || shown === (row.foreignAmount ?? row.amount)) return null;
+    const amount = money(shown!, rest.foreignAmount === null ? undefined : purchase.foreignCurrency);
     return (
       <Row>
         <Chip
           label={t`The rest: ${amount}`}
-          onPress={() => setValue('amount', remainder, { shouldDirty: true })}
+          onPress={() => {
+            setValue('amount', rest.amount, { shouldDirty: true });
+            setValue('foreignAmount', rest.foreignAmount, { shouldDirty: true });
+          }}
         />
       </Row>
     );

@@ -7,6 +7,7 @@ import type { Instalment, Purchase } from '@/domain/types';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { AmountHelp } from './amount-help';
+import { useAmounts } from './use-amounts';
 
 const schema = schemaOf(INSTALMENT_FIELDS, {
   amount: INSTALMENT_FIELDS.amount.schema.required(() => t`Enter what you paid`),
@@ -19,8 +20,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** Asks what a payment came to, when it is ticked before its amount is known. */
+/** Asks what a payment came to, when it is ticked before its amount is known or sure. */
 export function AmountSheet({ purchase, instalment, ...sheet }: Props): ReactElement {
+  const amounts = useAmounts(purchase);
+  const [foreign, estimate] = [amounts.foreignOf(instalment), amounts.of(instalment)];
   return (
     <FormSheet
       {...sheet}
@@ -29,8 +32,14 @@ export function AmountSheet({ purchase, instalment, ...sheet }: Props): ReactEle
       schema={schema}
       initial={instalment}
     >
-      <FormField name="amount" field={INSTALMENT_FIELDS.amount} label={t`Amount paid`} autoFocus />
-      <AmountHelp purchase={purchase} />
+      <FormField
+        name="amount"
+        field={INSTALMENT_FIELDS.amount}
+        label={foreign ? t`What your card was charged` : t`Amount paid`}
+        hint={foreign ? [foreign, estimate].filter(Boolean).join(' ') : undefined}
+        autoFocus={instalment.amount === null}
+      />
+      {!foreign && <AmountHelp purchase={purchase} />}
     </FormSheet>
   );
 }

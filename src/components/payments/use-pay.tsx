@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import type { Due } from '@/domain/finance/due';
+import { isAmountAsked } from '@/domain/payments/foreign';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import { withPaid } from '@/domain/payments/row-edits';
 import type { Instalment } from '@/domain/types';
@@ -10,7 +11,7 @@ import { AmountSheet } from './amount-sheet';
 import { usePurchaseEdit } from './use-purchase-edit';
 
 interface Paying {
-  /** Marks it paid today, with Undo. An amount that is not known is asked for first. */
+  /** Marks it paid today, with Undo. An amount that is not known, or rests on a rate, is asked for first. */
   pay: (due: Due) => Promise<unknown>;
   /** To be rendered by the caller. */
   sheet: ReactElement | null;
@@ -31,7 +32,7 @@ export function usePay(): Paying {
   }
 
   return {
-    pay: async (due) => (due.instalment.amount === null ? setAsked(due) : attempt(save(due))),
+    pay: async (due) => (isAmountAsked(due.instalment) ? setAsked(due) : attempt(save(due))),
     sheet: asked && (
       <AmountSheet
         purchase={asked.bill.purchase}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { attempt } from '../outcomes';
-import { nextKindOf, paymentsOf, remainderOf, unplannedOf } from '@/domain/payments/instalments';
+import { nextKindOf, paymentsOf, remainderOf, restOf, unplannedOf } from '@/domain/payments/instalments';
 import { newInstalment } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
@@ -48,7 +48,7 @@ export function PaymentList({
   const amount = money(Math.abs(unplanned));
 
   function addRemainder() {
-    const row = newInstalment('final', { amount: remainder });
+    const row = newInstalment('final', restOf(purchase, remainder));
     return attempt(onPut(row, row));
   }
 

@@ -2,9 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysBetween, formatDay, isDay } from '@/domain/days';
-import { instalmentTitle, isAmount } from '@/domain/payments/instalments';
+import { instalmentTitle } from '@/domain/payments/instalments';
 import type { Day, Instalment, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { useErrorMark } from '@/ui/error-scroll';
 import { Column, Row } from '@/ui/layout';
@@ -12,6 +11,7 @@ import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { useAmounts } from '../payments/use-amounts';
 
 function describeDate({ paidAt, dueDate }: Instalment, today: Day): { text: string; isLate?: boolean } {
   if (paidAt !== null) {
@@ -48,12 +48,13 @@ export function PaymentRow({
   onTick,
   onOpen,
 }: Props): ReactElement {
-  const money = useMoney();
+  const amounts = useAmounts(purchase);
   const today = useToday();
   const date = stopped ? { text: stopped } : describeDate(instalment, today);
   const tone = stopped ? 'muted' : 'text';
   const payment = instalmentTitle(purchase, instalment);
-  const { amount } = instalment;
+  const [own, foreign] = [amounts.of(instalment), amounts.foreignOf(instalment)];
+  const amount = own ?? foreign;
   const isPaid = instalment.paidAt !== null;
   const when = error ?? (date.text || (reminder ? '' : t`No date yet`));
   return (
@@ -79,21 +80,28 @@ export function PaymentRow({
             <Text variant="strong" tone={tone}>
               {payment}
             </Text>
-            {isAmount(amount) ? (
+            {amount ? (
               <Text variant="strong" tone={tone}>
-                {money(amount)}
+                {amount}
               </Text>
             ) : (
               <Text variant="small" tone="muted">{t`Not known yet`}</Text>
             )}
           </Row>
-          <Text variant="small" tone="muted">
-            <Text variant="small" tone={error || date.isLate ? 'red' : 'muted'}>
-              {when}
+          <Row spread style={styles.notes}>
+            <Text variant="small" tone="muted" style={styles.when}>
+              <Text variant="small" tone={error || date.isLate ? 'red' : 'muted'}>
+                {when}
+              </Text>
+              {when && reminder ? ' · ' : ''}
+              {reminder}
             </Text>
-            {when && reminder ? ' · ' : ''}
-            {reminder}
-          </Text>
+            {own && foreign && (
+              <Text variant="small" tone="muted">
+                {foreign}
+              </Text>
+            )}
+          </Row>
         </Column>
       </Touchable>
     </View>
@@ -120,4 +128,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.s,
   },
   line: { rowGap: 0 },
+  notes: { alignItems: 'flex-start' },
+  when: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
@@ -14,10 +14,26 @@ import { canRemind } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
-import { SideBySide } from '@/ui/layout';
+import { ChoiceChips } from '@/ui/chips';
+import { Column } from '@/ui/layout';
 import { SwitchRow } from '@/ui/toggles';
+import { PaymentAmount, paymentField as field } from './payment-amount';
 
-const field = (name: keyof Instalment) => ({ name, field: INSTALMENT_FIELDS[name] });
+function FeeLabel(): ReactElement {
+  const { setValue } = useFormContext<Instalment>();
+  const usual = [t`Customs`, t`Agent`, 'PayPal'];
+  return (
+    <Column gap="xs">
+      <FormField {...field('label')} />
+      <ChoiceChips
+        label={t`Usual fees`}
+        options={usual.map((label) => ({ value: label, label }))}
+        value={useWatch({ name: 'label' })}
+        onChange={(label) => setValue('label', label, { shouldDirty: true })}
+      />
+    </Column>
+  );
+}
 
 function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean }): ReactElement {
   const { setValue } = useFormContext<Instalment>();
@@ -25,13 +41,12 @@ function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean
   const today = useToday();
   const reminder = useReminderNote()(row);
   const isPaid = row.paidAt !== null;
+  const [hadLabel] = useState(row.label !== '');
   return (
     <>
       <FormField {...field('kind')} />
-      <SideBySide>
-        <FormField {...field('amount')} placeholder={t`Not known yet`} autoFocus={isNew} />
-        <FormField {...field('dueDate')} />
-      </SideBySide>
+      {(row.kind === 'other' || (isFee(row.kind) && hadLabel)) && <FeeLabel />}
+      <PaymentAmount purchase={purchase} isNew={isNew} />
       <AmountHelp purchase={purchase} />
       <SwitchRow
         label={t`Paid`}
@@ -68,6 +83,11 @@ export function PaymentSheet({ purchase, instalment, isSaved, onRemove, ...sheet
   const schema = schemaOf(INSTALMENT_FIELDS).test(
     inThePast((row: Instalment) => paymentHappenings(row, ordered)),
   );
+  const saved = (row: Instalment) => ({
+    ...row,
+    remind: row.remind && canRemind(row.kind),
+    label: row.kind === 'other' || row.kind === kind ? row.label : '',
+  });
   return (
     <FormSheet
       {...sheet}
@@ -75,7 +95,7 @@ export function PaymentSheet({ purchase, instalment, isSaved, onRemove, ...sheet
       title={isNew ? t`New payment` : instalmentTitle(purchase, instalment)}
       schema={schema}
       initial={initial}
-      onSave={(row) => sheet.onSave({ ...row, remind: row.remind && canRemind(row.kind) }, instalment)}
+      onSave={(row) => sheet.onSave(saved(row), instalment)}
     >
       <PaymentFields purchase={purchase} isNew={isNew} />
       {!isNew && <Button kind="danger" icon={Trash} label={t`Remove payment`} onPress={onRemove} />}

@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { FormField } from '../form/form-field';
 import { AmountSheet } from '../payments/amount-sheet';
 import { PURCHASE_FIELDS } from '@/domain/fields';
+import { isAmountAsked } from '@/domain/payments/foreign';
 import { putRow, removeRow } from '@/domain/payments/plan';
 import type { Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
@@ -19,7 +20,7 @@ export function PlanFields({ plan, setPlan }: Planning): ReactElement {
 
   function tick(row: Instalment) {
     if (row.paidAt !== null) void put({ ...row, paidAt: null });
-    else if (row.amount === null) ask(row);
+    else if (isAmountAsked(row)) ask(row);
     else void put({ ...row, paidAt: today });
   }
 
@@ -28,7 +29,12 @@ export function PlanFields({ plan, setPlan }: Planning): ReactElement {
       <PaymentList
         purchase={plan.purchase}
         errorAt={(index) =>
-          (errors?.[index]?.amount ?? errors?.[index]?.dueDate ?? errors?.[index]?.paidAt)?.message
+          (
+            errors?.[index]?.foreignAmount ??
+            errors?.[index]?.amount ??
+            errors?.[index]?.dueDate ??
+            errors?.[index]?.paidAt
+          )?.message
         }
         onTick={tick}
         onPut={put}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { AmountField } from '../form/amount-field';
+import { asTheShopSees, isForeign } from '@/domain/payments/foreign';
 import { priceRowsOf } from '@/domain/payments/instalments';
 import {
   choosePreset,
@@ -13,8 +14,10 @@ import {
   putRow,
   removeRow,
   setFirstPayment,
+  type Plan,
 } from '@/domain/payments/plan';
 import { LAYAWAY_PAYMENTS, PRESET_LABELS, type Preset } from '@/domain/payments/presets';
+import type { Cents, Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { IconButton } from '@/ui/button';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
@@ -38,21 +41,39 @@ const confirmDropping = (count: number) =>
 
 const useRowErrors = () => useFormState<WithPurchase>().errors.purchase?.instalments;
 
-function PreorderFields({ plan, setPlan }: Planning): ReactElement {
+function DepositField({ plan, setPlan, pricedIn, row }: Planning & { row: Instalment }): ReactElement {
+  const { purchase } = plan;
+  const errors = useRowErrors()?.[purchase.instalments.indexOf(row)];
+  const currency = purchase.foreignCurrency;
+  const put = (on: Plan, amount: Cents | null) =>
+    setPlan(
+      putRow(on, {
+        ...row,
+        ...(isForeign(on.purchase) ? { foreignAmount: amount, amount: null } : { amount }),
+      }),
+    );
+  const isFirstAmount = !isForeign(purchase) && purchase.totalPrice === null;
+  return (
+    <AmountField
+      label={currency ? t`Deposit in ${currency}` : t`Deposit`}
+      currency={currency}
+      error={(errors?.foreignAmount ?? errors?.amount)?.message}
+      value={asTheShopSees(purchase).instalments.find(({ id }) => id === row.id)!.amount}
+      onChange={(amount) => put(plan, amount)}
+      onCurrency={isFirstAmount ? (typed, amount) => put(pricedIn(typed), amount) : undefined}
+    />
+  );
+}
+
+function PreorderFields(planning: Planning): ReactElement {
+  const { plan, setPlan } = planning;
   const errors = useRowErrors();
   const rows = plan.purchase.instalments;
   const deposit = rows.find(({ kind }) => kind === 'deposit');
   const final = rows.find(({ kind }) => kind === 'final');
   return (
     <SideBySide>
-      {deposit && (
-        <AmountField
-          label={t`Deposit`}
-          error={errors?.[rows.indexOf(deposit)]?.amount?.message}
-          value={deposit.amount}
-          onChange={(amount) => setPlan(putRow(plan, { ...deposit, amount }))}
-        />
-      )}
+      {deposit && <DepositField {...planning} row={deposit} />}
       {final && (
         <DateField
           label={t`Final payment due`}

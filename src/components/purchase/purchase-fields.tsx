@@ -1,77 +1,52 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { FormField } from '../form/form-field';
 import { earlierStore } from '../form/suggestions';
-import { PURCHASE_FIELDS } from '@/domain/fields';
-import { addedBy } from '@/domain/payments/instalments';
+import { describeDelays, withExpected } from '@/domain/long-wait/promises';
 import { setDelivery, setOrderDate } from '@/domain/payments/plan';
-import type { Day, PastDay, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import type { Day, PastDay } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Row, SideBySide } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { MoreFields } from './more-fields';
 import { PlanFields } from './plan-fields';
 import { PresetFields } from './preset-fields';
-import { usePlan } from './use-plan';
+import { ExchangeFields, PriceField } from './price-fields';
+import { purchaseField as field, usePlan, type Planning } from './use-plan';
 
-const field = (key: keyof typeof PURCHASE_FIELDS) => ({
-  name: `purchase.${key}`,
-  field: PURCHASE_FIELDS[key],
-});
-
-function OrderNotes({ purchase }: { purchase: Purchase }): ReactElement {
-  const [isOpen, setOpen] = useState(false);
-  if (!isOpen && (purchase.orderNumber || purchase.trackingNumber || purchase.foreignPrice)) setOpen(true);
-  if (!isOpen) {
-    return (
-      <Row>
-        <Button
-          kind="plain"
-          icon={ChevronDown}
-          label={t`More about the order`}
-          onPress={() => setOpen(true)}
-        />
-      </Row>
-    );
-  }
+/** A date that was only mistyped is no delay, so the earlier ones can be forgotten. */
+function Delays({ plan, setPlan }: Planning): ReactElement | null {
+  const delays = describeDelays(plan.purchase, useToday());
+  if (!delays) return null;
   return (
-    <>
-      <SideBySide>
-        <FormField {...field('orderNumber')} />
-        <FormField {...field('trackingNumber')} />
-      </SideBySide>
-      <FormField
-        {...field('foreignPrice')}
-        placeholder={t`KRW 650,000`}
-        hint={t`A memo only: it is never added up.`}
+    <Row spread>
+      <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
+        {delays}
+      </Text>
+      <Button
+        snug
+        kind="plain"
+        label={t`Forget`}
+        aria-label={t`Forget the earlier dates`}
+        onPress={() => setPlan({ ...plan, purchase: { ...plan.purchase, earlierPromises: [] } })}
       />
-    </>
+    </Row>
   );
 }
 
 export function PurchaseFields(): ReactElement | null {
   const planning = usePlan();
   const today = useToday();
-  const money = useMoney();
   if (!planning) return null;
-  const { plan, setPlan, setPrice } = planning;
-  const { purchase } = plan;
-  const isCancelled = purchase.cancelledAt !== null;
-  const added = addedBy(purchase.instalments);
-  const fees = money(added);
+  const { plan, stored, setPlan } = planning;
+  const isCancelled = plan.purchase.cancelledAt !== null;
   return (
     <>
       <SideBySide>
         <FormField {...field('store')} earlier={earlierStore} />
-        {!isCancelled && (
-          <FormField
-            {...field('totalPrice')}
-            hint={added > 0 ? t`Includes ${fees} of fees` : undefined}
-            onChange={setPrice}
-          />
-        )}
+        {!isCancelled && <PriceField {...planning} />}
       </SideBySide>
       {isCancelled ? (
         <Banner
@@ -80,6 +55,7 @@ export function PurchaseFields(): ReactElement | null {
         />
       ) : (
         <>
+          <ExchangeFields {...planning} />
           <PresetFields {...planning} />
           <PlanFields {...planning} />
         </>
@@ -89,8 +65,16 @@ export function PurchaseFields(): ReactElement | null {
           {...field('orderDate')}
           onChange={(day: Day | null) => setPlan(setOrderDate(plan, day, today))}
         />
-        {!isCancelled && <FormField {...field('expectedDelivery')} />}
+        {!isCancelled && (
+          <FormField
+            {...field('expectedDelivery')}
+            onChange={(day: Day | null) =>
+              setPlan({ ...plan, purchase: withExpected(plan.purchase, day, stored) })
+            }
+          />
+        )}
       </SideBySide>
+      <Delays {...planning} />
       {!isCancelled && (
         <FormField
           {...field('deliveredAt')}
@@ -98,7 +82,7 @@ export function PurchaseFields(): ReactElement | null {
           onChange={(day: PastDay | null) => setPlan(setDelivery(plan, day))}
         />
       )}
-      <OrderNotes purchase={purchase} />
+      <MoreFields {...planning} />
     </>
   );
 }

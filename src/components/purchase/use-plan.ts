@@ -1,12 +1,15 @@
 import { dequal } from 'dequal';
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { Field } from '@/domain/field-kinds';
+import { PURCHASE_FIELDS } from '@/domain/fields';
 import { smallestUnit } from '@/domain/money';
-import { withPrice } from '@/domain/payments/instalments';
+import { dropCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
 import type { Cents, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/snapshot';
 import { useToday } from '@/state/today';
+import { useLastRate } from '../currencies/rate-field';
 
 /** The values of any form that holds a purchase. */
 export interface WithPurchase {
@@ -14,44 +17,79 @@ export interface WithPurchase {
   purchase: (Purchase & { guide?: Guide }) | null;
 }
 
+export const purchaseField = (key: keyof typeof PURCHASE_FIELDS): { name: string; field: Field } => ({
+  name: `purchase.${key}`,
+  field: PURCHASE_FIELDS[key],
+});
+
 export interface Planning {
   plan: Plan;
+  /** The purchase as the form found it. */
+  stored: Purchase | null;
   setPlan: (plan: Plan) => void;
-  setPrice: (totalPrice: Cents | null) => void;
+  /** In the currency that it is priced in. */
+  setPrice: (price: Cents | null) => void;
+  /** A price that was typed with a currency of its own. */
+  setPriceIn: (currency: string, price: Cents) => void;
+  /** The plan, priced in that currency. */
+  pricedIn: (currency: string) => Plan;
 }
 
-type Amounts = Pick<Purchase, 'totalPrice' | 'instalments'>;
+type Amounts = Pick<Purchase, 'totalPrice' | 'foreignTotal' | 'foreignCurrency' | 'rate' | 'instalments'>;
 
-const amountsOf = ({ totalPrice, instalments }: Purchase): Amounts => ({ totalPrice, instalments });
+const amountsOf = ({ totalPrice, foreignTotal, foreignCurrency, rate, instalments }: Purchase): Amounts => ({
+  totalPrice,
+  foreignTotal,
+  foreignCurrency,
+  rate,
+  instalments,
+});
 
 /** The editor's purchase with its preset. Null for the moment between the module's removal and its card's. */
 export function usePlan(): Planning | null {
   const { setValue, trigger, formState } = useFormContext<WithPurchase>();
-  const { isSubmitted } = formState;
+  const { isSubmitted, defaultValues } = formState;
   const values = useWatch<WithPurchase, 'purchase'>({ name: 'purchase' });
-  const unit = smallestUnit(useCurrency());
+  const homeCurrency = useCurrency();
+  const lastRate = useLastRate();
   const today = useToday();
   // A price is typed digit by digit, and only the last is the correction.
   const typing = useRef<Record<'over' | 'shown', Amounts>>(null);
   if (!values) return null;
   const { guide = guideFor(values, today), ...purchase } = values;
+  const stored = (defaultValues?.purchase ?? null) as Purchase | null;
 
   function setPlan(plan: Plan) {
-    const { purchase: next, ...nextGuide } = balanced(plan, unit);
+    const { purchase: next, ...nextGuide } = balanced(plan, smallestUnit(homeCurrency));
     setValue('purchase.guide', nextGuide);
     for (const key of Object.keys(next) as (keyof Purchase)[]) {
-      if (!Object.is(next[key], purchase[key])) setValue(`purchase.${key}`, next[key], { shouldDirty: true });
+      if (!dequal(next[key], purchase[key])) setValue(`purchase.${key}`, next[key], { shouldDirty: true });
     }
     if (isSubmitted) void trigger();
     return next;
   }
 
-  function setPrice(totalPrice: Cents | null) {
+  const inCurrency = (plan: Plan, foreignCurrency: string) =>
+    foreignCurrency === homeCurrency
+      ? dropCurrency(plan)
+      : setCurrency(plan, { foreignCurrency, homeCurrency, rate: lastRate(foreignCurrency) }, stored);
+
+  function typePrice(price: Cents | null, currency?: string) {
     const now = amountsOf(purchase);
     const over = typing.current && dequal(typing.current.shown, now) ? typing.current.over : now;
-    const shown = setPlan({ ...guide, purchase: withPrice({ ...purchase, ...over }, totalPrice) });
-    typing.current = { over, shown: amountsOf(shown) };
+    const before = { ...guide, purchase: { ...purchase, ...over } };
+    const priced = currency ? inCurrency(before, currency) : before;
+    const shown = setPlan(setPrice(priced, price));
+    typing.current = { over: amountsOf(priced.purchase), shown: amountsOf(shown) };
   }
 
-  return { plan: { ...guide, purchase }, setPlan, setPrice };
+  const plan = { ...guide, purchase };
+  return {
+    plan,
+    stored,
+    setPlan,
+    setPrice: (price) => typePrice(price),
+    setPriceIn: (currency, price) => typePrice(price, currency),
+    pricedIn: (currency) => inCurrency(plan, currency),
+  };
 }

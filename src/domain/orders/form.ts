@@ -6,6 +6,7 @@ import * as kind from '../field-kinds';
 import { ITEM_FIELDS, MAX_ITEM_NAME, MAX_ORDER_LINES, ORDER_FIELDS, ORDER_LINE_FIELDS } from '../fields';
 import { CATEGORY_LABELS, ORDER_LABEL } from '../labels';
 import { PURCHASE } from '../modules';
+import { asTheShopSees } from '../payments/foreign';
 import { barePriceOf } from '../payments/instalments';
 import { newPurchase } from '../records';
 import { describe, listOf, optional, type Shape } from '../shape';
@@ -104,7 +105,7 @@ export const formGrownFrom = (item: Item, purchase: Purchase): OrderForm => ({
   id: newId(),
   name: '',
   purchase,
-  lines: [{ ...lineFor(item), price: barePriceOf(purchase) }, newLine()],
+  lines: [{ ...lineFor(item), price: barePriceOf(asTheShopSees(purchase)) }, newLine()],
 });
 
 export const formOf = ({ id, name, lines, createdAt, updatedAt, ...purchase }: Order): OrderForm => ({

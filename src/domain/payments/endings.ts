@@ -1,8 +1,9 @@
 import { UNKNOWN_DAY } from '../days';
 import { newInstalment } from '../records';
-import type { Cents, PastDay, Purchase } from '../types';
+import type { Cents, Instalment, PastDay, Purchase } from '../types';
 import { hasUnknownPayment, isUnpaid, paidOn } from './bill';
 import { withoutUnquotedShipping } from './instalments';
+import { isForeign, repriced } from './foreign';
 
 /** A shipping fee that was never quoted is no longer waited for. */
 export const arrived = (purchase: Purchase, deliveredAt: PastDay): Purchase => ({
@@ -23,7 +24,15 @@ export function withPaidSoFar(purchase: Purchase, paid: Cents): Purchase {
   }
   const unknown = instalments.find((row) => !isUnpaid(row) && row.amount === null);
   const amount = Math.max(0, paid - paidOn(purchase));
-  return { ...purchase, instalments: instalments.map((row) => (row === unknown ? { ...row, amount } : row)) };
+  const answered = (row: Instalment) => ({
+    ...row,
+    amount,
+    followsPrice: row.followsPrice && !isForeign(purchase),
+  });
+  return repriced({
+    ...purchase,
+    instalments: instalments.map((row) => (row === unknown ? answered(row) : row)),
+  });
 }
 
 /** The total and the rows stay. `refund` is all that came back. Cancelling again corrects it. */

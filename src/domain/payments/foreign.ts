@@ -16,6 +16,19 @@ export const atRate = ({ rate, homeCurrency }: Exchange, foreignAmount: Cents | 
 export const isEstimate = ({ foreignAmount, paidAt, followsPrice }: Instalment): boolean =>
   foreignAmount !== null && (paidAt === null || followsPrice);
 
+/** Stands before an amount that rests on a rate. */
+export const ABOUT = '≈\u00a0';
+
+/** Some of its total rests on the rate. */
+export const isTotalEstimate = (purchase: Purchase): boolean =>
+  isForeign(purchase) &&
+  (purchase.instalments.some(isEstimate) ||
+    sumOf(purchase.instalments, (row) => row.amount) !== purchase.totalPrice);
+
+/** Ticking it asks what it came to. */
+export const isAmountAsked = ({ amount, foreignAmount }: Instalment): boolean =>
+  amount === null || foreignAmount !== null;
+
 export function withEstimate(exchange: Exchange, row: Instalment): Instalment {
   if (!isForeign(exchange) || row.foreignAmount === null) return row;
   const amount = isEstimate(row) || row.amount === null ? atRate(exchange, row.foreignAmount) : row.amount;

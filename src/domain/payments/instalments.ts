@@ -12,7 +12,14 @@ import {
   type Purchase,
 } from '../types';
 import { addedBy, isFee } from './fees';
-import { inShopCurrency, isForeign, repriced, withEstimate, withoutForeignPrice } from './foreign';
+import {
+  asTheShopSees,
+  inShopCurrency,
+  isForeign,
+  repriced,
+  withEstimate,
+  withoutForeignPrice,
+} from './foreign';
 
 export { addedBy, isFee };
 
@@ -134,6 +141,15 @@ export function remainderOf(purchase: Purchase): Cents | null {
   const isSure = unplanned !== null && priceRowsOf(purchase).every(({ amount }) => isAmount(amount));
   return isSure ? Math.max(0, unplanned) : null;
 }
+
+/** `amount`, which is all that the payments leave of the total, in both currencies. */
+export const restOf = (
+  purchase: Purchase,
+  amount: Cents | null,
+): Pick<Instalment, 'amount' | 'foreignAmount'> => ({
+  amount,
+  foreignAmount: amount !== null && isForeign(purchase) ? unplannedOf(asTheShopSees(purchase)) : null,
+});
 
 /** The total as the collector corrects it. Of the payments, only a preset's single one follows. */
 export function withPrice(purchase: Purchase, totalPrice: Cents | null): Purchase {

@@ -1,4 +1,5 @@
 import { isDay, UNKNOWN_DAY } from '../days';
+import { withOrderDate } from '../long-wait/promises';
 import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
 import { isUnpaid } from './bill';
@@ -13,6 +14,10 @@ export interface Guide {
   sharing: Id[];
   /** Rows that a preset made and the collector has not changed. Only these may go without a question. */
   untouched: Id[];
+  /** Rows that a preset made. In a foreign price they follow the rate though they are ticked, until a charge is typed. */
+  estimated?: Id[];
+  /** What a purchase had cost when it was made foreign. The rate is worked out from it, until one is typed. */
+  charged?: Cents;
   /** The dates as they were before "Already have it" or a layaway moved them. */
   datesBefore?: Pick<Purchase, 'orderDate' | 'deliveredAt'>;
   /** Shipping rows that went when a delivery was entered, and return if it is cleared. */
@@ -36,10 +41,12 @@ export function guideFor(purchase: Purchase, today: Day): Guide {
 }
 
 /** The last step of every change. */
-export const balanced = (plan: Plan, unit: Cents): Plan => ({
-  ...plan,
-  purchase: sharePrice(plan.purchase, plan.sharing, unit),
-});
+export function balanced(plan: Plan, unit: Cents): Plan {
+  const instalments = plan.purchase.instalments.map((row) =>
+    row.foreignAmount !== null && plan.estimated?.includes(row.id) ? { ...row, amount: null } : row,
+  );
+  return { ...plan, purchase: sharePrice({ ...plan.purchase, instalments }, plan.sharing, unit) };
+}
 
 /** The collector's own rows that a preset would replace. */
 export const ownPriceRows = ({ purchase, untouched }: Plan): Instalment[] =>
@@ -74,6 +81,7 @@ export function choosePreset(plan: Plan, preset: Preset, today: Day): Plan {
     preset,
     sharing: sharing.map(({ id }) => id),
     untouched: made.map(({ id }) => id),
+    estimated: made.map(({ id }) => id),
     datesBefore: preset === 'owned' || preset === 'layaway' ? { orderDate, deliveredAt } : undefined,
   };
 }
@@ -81,7 +89,8 @@ export function choosePreset(plan: Plan, preset: Preset, today: Day): Plan {
 export function putRow(plan: Plan, row: Instalment): Plan {
   const earlier = plan.purchase.instalments.find(({ id }) => id === row.id);
   const purchase = withInstalment(plan.purchase, row);
-  const keepsShare = earlier?.amount === row.amount && !isFee(row.kind);
+  const keepsShare =
+    earlier?.amount === row.amount && earlier.foreignAmount === row.foreignAmount && !isFee(row.kind);
   const sharing = keepsShare ? plan.sharing : without(plan.sharing, row.id);
   // Once she ticks one herself the plan is a record, and nothing that is ticked moves again.
   const isTicking = !isUnpaid(row) && (!earlier || isUnpaid(earlier));
@@ -90,11 +99,14 @@ export function putRow(plan: Plan, row: Instalment): Plan {
     purchase.instalments.some((other) => other.id === id && !isUnpaid(other) && other.amount !== null);
   const isAsItWas = (id: Id) =>
     purchase.instalments.some((other) => other.id === id && plan.purchase.instalments.includes(other));
+  const isCharged =
+    isTicking || (row.foreignAmount !== null && row.amount !== null && row.amount !== earlier?.amount);
   return {
     ...plan,
     purchase,
     sharing: sharing.filter((id) => !isFixed(id)),
     untouched: plan.untouched.filter(isAsItWas),
+    estimated: isCharged ? plan.estimated && without(plan.estimated, row.id) : plan.estimated,
   };
 }
 
@@ -130,7 +142,7 @@ export function setFirstPayment(plan: Plan, first: Day | null, today: Day): Plan
 export function setOrderDate(plan: Plan, orderDate: Day | null, today: Day): Plan {
   const { purchase, preset } = plan;
   const [first] = priceRowsOf(purchase);
-  const moved = { ...purchase, orderDate };
+  const moved = withOrderDate(purchase, orderDate, today);
   if (preset === 'layaway') {
     const follows = first?.dueDate === purchase.orderDate;
     const datesBefore = { orderDate, deliveredAt: purchase.deliveredAt };

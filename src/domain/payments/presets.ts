@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { isDay, monthsAfter, UNKNOWN_DAY } from '../days';
 import type { Label } from '../labels';
+import { smallestUnit } from '../money';
 import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
+import { inShopCurrency, isForeign } from './foreign';
 import { isFee, priceRowsOf, remainderOf } from './instalments';
 
 export const PRESET_LABELS = {
@@ -28,6 +30,10 @@ function split(amount: Cents, count: number, unit: Cents): Cents[] {
 
 /** Shares what the other instalments leave of the total among those named. */
 export function sharePrice(purchase: Purchase, ids: readonly Id[], unit: Cents): Purchase {
+  if (isForeign(purchase))
+    return inShopCurrency(purchase, (plain) =>
+      sharePrice(plain, ids, smallestUnit(purchase.foreignCurrency)),
+    );
   const { instalments } = purchase;
   const sharing = instalments.filter(({ id }) => ids.includes(id));
   const left = remainderOf({ ...purchase, instalments: instalments.filter((row) => !sharing.includes(row)) });
@@ -74,8 +80,8 @@ export function withPreset(purchase: Purchase, preset: Preset, today: Day): Purc
     instalments: [...rows, ...fees],
   });
   const inFull = (day: PastDay) => {
-    const amount = remainderOf({ ...purchase, instalments: fees });
-    return paying(newInstalment('final', { amount, paidAt: day, followsPrice: true }));
+    const row = newInstalment('final', { paidAt: day, followsPrice: true });
+    return sharePrice(paying(row), [row.id], 1);
   };
   switch (preset) {
     case 'owned':

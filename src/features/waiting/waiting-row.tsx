@@ -6,14 +6,15 @@ import { ArrivedButton } from '@/components/payments/arrived-button';
 import { BillRow } from '@/components/payments/bill-row';
 import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
 import { PayButton } from '@/components/payments/pay-button';
-import { daysBetween, formatDay } from '@/domain/days';
+import { useAmounts } from '@/components/payments/use-amounts';
+import { daysBetween, formatDay, isKnown } from '@/domain/days';
 import type { Due } from '@/domain/finance/due';
+import { describeDelays } from '@/domain/long-wait/promises';
 import type { Bill } from '@/domain/payments/bill';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import { purchaseWait } from '@/domain/status';
 import type { Day, Item, Purchase } from '@/domain/types';
 import { urgencyOf, type Visit } from '@/domain/waiting';
-import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Text, type Tone } from '@/ui/text';
 
@@ -80,6 +81,12 @@ function describeWait(purchase: Purchase, today: Day): string | null {
     : plural(days, { one: 'Waiting # day', other: 'Waiting # days' });
 }
 
+function describeShipping({ shippedAt }: Purchase, today: Day): string | null {
+  if (!isKnown(shippedAt)) return shippedAt && t`Shipped`;
+  const day = formatDay(shippedAt, today);
+  return t`Shipped ${day}`;
+}
+
 function expectation(expected: Day | null, today: Day): { words: string | null; tone: Tone } {
   if (expected === null) return { words: null, tone: 'muted' };
   const day = formatDay(expected, today);
@@ -91,17 +98,18 @@ function expectation(expected: Day | null, today: Day): { words: string | null; 
 const URGENCY_TONES = { overdue: 'red', thisWeek: 'amber', none: 'muted' } as const;
 
 function PaymentRow({ bill, instalment }: Due): ReactElement {
-  const money = useMoney();
   const today = useToday();
   const { purchase } = bill;
-  const { amount, dueDate } = instalment;
+  const amounts = useAmounts(purchase);
+  const foreign = amounts.foreignOf(instalment);
+  const { dueDate } = instalment;
   const title = purchase.instalments.includes(instalment)
     ? instalmentTitle(purchase, instalment)
     : t`Not yet scheduled`;
   return (
     <TwoLineRow
       of={bill}
-      what={[title, amount === null ? t`Not known yet` : money(amount)]}
+      what={[title, [foreign, amounts.of(instalment)].filter(Boolean).join(' ') || t`Not known yet`]}
       when={[describeDueDate(dueDate, today), dueDate ? null : describeWait(purchase, today)]}
       tone={URGENCY_TONES[urgencyOf(today)(dueDate)]}
       action={<PayButton bill={bill} instalment={instalment} />}
@@ -116,8 +124,8 @@ function OrderRow({ bill }: { bill: Bill }): ReactElement {
   return (
     <TwoLineRow
       of={bill}
-      what={[describeWait(purchase, today) ?? t`Order date not known`]}
-      when={[words ?? purchase.store]}
+      what={[describeWait(purchase, today) ?? t`Order date not known`, describeShipping(purchase, today)]}
+      when={[words ?? purchase.store, describeDelays(purchase, today)]}
       tone={tone}
       action={<ArrivedButton bill={bill} />}
     />

@@ -5,7 +5,7 @@ import type { Day } from '@/domain/types';
 import { doubtfulAmount, readSheetAmount, type LoneMark } from '../read/amounts';
 import { possibleOrders, readDay, type DayOrder } from '../read/days';
 import type { Cell } from '../read/table';
-import { currenciesOf } from '../words/currencies';
+import { currenciesOf } from '@/domain/currency-signs';
 import type { Interview } from './questions';
 
 const typedIn = (cells: Cell[]) => cells.filter(({ day }) => !day).map(({ text }) => text);

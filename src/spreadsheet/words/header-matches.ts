@@ -1,7 +1,7 @@
 import { onePerName } from '@/domain/memoize';
 import { fold } from '@/domain/text';
 import { isOfExports } from '../columns';
-import { splitSign } from './currencies';
+import { splitSign } from '@/domain/currency-signs';
 import { HEADERS, PAYMENT_PARTS, type ColumnKey } from './headers';
 import { wordKey } from './vocabulary';
 

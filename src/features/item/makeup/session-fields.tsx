@@ -26,6 +26,7 @@ export function SessionFields({ prefix = '' }: { prefix?: string }): ReactElemen
       <FormField {...field('beforePhotoIds')} />
       <FormField {...field('afterPhotoIds')} />
       <FormField {...field('notes')} />
+      <FormField {...field('receiptIds')} />
     </>
   );
 }

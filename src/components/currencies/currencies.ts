@@ -2,7 +2,7 @@ import { i18n } from '@lingui/core';
 import { onePerName } from '@/domain/memoize';
 import { fold, matcher } from '@/domain/text';
 import { CURRENCY_CODES } from '@/platform/currencies';
-import { currenciesOf } from '@/spreadsheet/words/currencies';
+import { currenciesOf } from '@/domain/currency-signs';
 
 export interface Currency {
   code: string;

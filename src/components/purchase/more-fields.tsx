@@ -1,0 +1,99 @@
+import { t } from '@lingui/core/macro';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { formatDay } from '@/domain/days';
+import { DISPUTE_DAYS, suggestedDisputeDay } from '@/domain/long-wait/disputes';
+import { readEstimate } from '@/domain/long-wait/estimates';
+import { withShopEstimate } from '@/domain/long-wait/promises';
+import { isForeign } from '@/domain/payments/foreign';
+import { useToday } from '@/state/today';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chips';
+import { Column, Row, SideBySide } from '@/ui/layout';
+import { FormField } from '../form/form-field';
+import { CurrencyButton } from './price-fields';
+import { purchaseField as field, type Planning } from './use-plan';
+
+const FOLDED = [
+  'orderNumber',
+  'trackingNumber',
+  'foreignPrice',
+  'estimate',
+  'shippedAt',
+  'disputeUntil',
+] as const;
+
+function EstimateField({ plan, stored, setPlan }: Planning): ReactElement {
+  const today = useToday();
+  const { estimate, orderDate } = plan.purchase;
+  const read = readEstimate(estimate, orderDate, today);
+  const day = read && formatDay(read, today);
+  return (
+    <FormField
+      {...field('estimate')}
+      placeholder={t`90 to 120 days`}
+      hint={day ? t`Expected by ${day}` : t`Days, working days, weeks or a month set the expected delivery.`}
+      onChange={(words: string) =>
+        setPlan({ ...plan, purchase: withShopEstimate(plan.purchase, words, stored, today) })
+      }
+    />
+  );
+}
+
+function DisputeField({ plan, setPlan }: Planning): ReactElement {
+  const today = useToday();
+  const { purchase } = plan;
+  const disputeUntil = suggestedDisputeDay(purchase, today);
+  const day = disputeUntil && formatDay(disputeUntil, today);
+  return (
+    <Column gap="xs">
+      <FormField
+        {...field('disputeUntil')}
+        hint={t`With PayPal or your card. Waiting warns you in its last three weeks.`}
+      />
+      {day && disputeUntil !== purchase.disputeUntil && (
+        <Row>
+          <Chip
+            label={t`${DISPUTE_DAYS} days from the payment: ${day}`}
+            onPress={() => setPlan({ ...plan, purchase: { ...purchase, disputeUntil } })}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** What most purchases do without. It is folded away until one of its fields holds something. */
+export function MoreFields(planning: Planning): ReactElement {
+  const { purchase } = planning.plan;
+  const [isOpen, setOpen] = useState(false);
+  const [hadMemo] = useState(purchase.foreignPrice !== '');
+  const isAwaited = purchase.deliveredAt === null && purchase.cancelledAt === null;
+  if (!isOpen && (FOLDED.some((key) => purchase[key]) || purchase.receiptIds.length > 0)) setOpen(true);
+  if (!isOpen) {
+    return (
+      <Row>
+        <Button
+          kind="plain"
+          icon={ChevronDown}
+          label={t`More about the order`}
+          onPress={() => setOpen(true)}
+        />
+      </Row>
+    );
+  }
+  return (
+    <>
+      {(isAwaited || purchase.estimate !== '') && <EstimateField {...planning} />}
+      <SideBySide>
+        <FormField {...field('orderNumber')} />
+        <FormField {...field('trackingNumber')} />
+      </SideBySide>
+      <FormField {...field('shippedAt')} undated={t`Shipped, date unknown`} />
+      {(isAwaited || purchase.disputeUntil !== null) && <DisputeField {...planning} />}
+      <FormField {...field('receiptIds')} />
+      {hadMemo && <FormField {...field('foreignPrice')} hint={t`A memo only: it is never added up.`} />}
+      {!isForeign(purchase) && purchase.cancelledAt === null && <CurrencyButton {...planning} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import type { Field } from '@/domain/field-kinds';
+import { INSTALMENT_FIELDS } from '@/domain/fields';
+import { atRate, isForeign, withEstimate } from '@/domain/payments/foreign';
+import type { Cents, Instalment, Purchase } from '@/domain/types';
+import { useCurrency } from '@/state/snapshot';
+import { ChoiceChips } from '@/ui/chips';
+import { SideBySide } from '@/ui/layout';
+import { FormField } from '../form/form-field';
+import { useAmounts } from '../payments/use-amounts';
+
+export const paymentField = (name: keyof Instalment): { name: string; field: Field } => ({
+  name,
+  field: INSTALMENT_FIELDS[name],
+});
+
+/** A payment's amount and due date. In a foreign purchase it may be in either currency: customs are paid at home. */
+export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: boolean }): ReactElement {
+  const own = useCurrency();
+  const amounts = useAmounts(purchase);
+  const { setValue } = useFormContext<Instalment>();
+  const row = useWatch() as Instalment;
+  const [chosen, choose] = useState<string | null>(
+    row.amount !== null && row.foreignAmount === null ? own : null,
+  );
+  const { foreignCurrency } = purchase;
+  const inForeign = isForeign(purchase) && (row.foreignAmount !== null || chosen !== own);
+  const isPaid = row.paidAt !== null;
+
+  function enter(currency: string, amount: Cents | null) {
+    const isOwn = currency !== foreignCurrency;
+    choose(currency);
+    setValue('foreignAmount', isOwn ? null : amount, { shouldDirty: true });
+    setValue('amount', isOwn ? amount : atRate(purchase, amount), { shouldDirty: true });
+  }
+
+  const typing = { placeholder: t`Not known yet`, autoFocus: isNew };
+  return (
+    <>
+      <SideBySide>
+        {inForeign ? (
+          <FormField
+            key="foreign"
+            {...paymentField('foreignAmount')}
+            {...typing}
+            label={t`Amount in ${foreignCurrency}`}
+            hint={isPaid ? undefined : (amounts.of(withEstimate(purchase, row)) ?? undefined)}
+            currency={foreignCurrency}
+            onChange={(amount: Cents | null) => enter(foreignCurrency, amount)}
+          />
+        ) : (
+          <FormField {...paymentField('amount')} {...typing} />
+        )}
+        <FormField {...paymentField('dueDate')} />
+      </SideBySide>
+      {isForeign(purchase) && (
+        <ChoiceChips
+          label={t`Currency`}
+          options={[foreignCurrency, own].map((value) => ({ value, label: value }))}
+          value={inForeign ? foreignCurrency : own}
+          onChange={(currency) => enter(currency, inForeign ? row.foreignAmount : row.amount)}
+        />
+      )}
+      {inForeign && isPaid && <FormField {...paymentField('amount')} label={t`What your card was charged`} />}
+    </>
+  );
+}
