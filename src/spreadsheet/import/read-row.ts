@@ -6,7 +6,7 @@ import { isPlaceholder } from '../layout/contents';
 import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
 import { splitAmount } from '../read/amounts';
 import { cellAt, type Cell, type Line } from '../read/table';
-import { splitSign } from '../words/currencies';
+import { splitSign } from '@/domain/currency-signs';
 import type { ColumnKey } from '../words/headers';
 import { readerOf, type CellReader, type ColumnContext } from './cells';
 import { isOfPurchase } from './purchase';
