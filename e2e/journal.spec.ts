@@ -51,6 +51,7 @@ test('an entry takes three taps, has the day of its photo, and survives a reload
     Array.from({ length: 10 }, () => doll),
   );
   await expect(text(page, 'Photos · 10/20')).toBeVisible();
+  await expect(field(page, 'Date')).toHaveValue('2024-12-01');
   await save(page, 'December 1, 2024');
 
   await button(page, 'Delete entry').click();

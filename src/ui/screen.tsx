@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { router, useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setPageTitle } from '@/platform/page';
 import { IconButton } from './button';
@@ -20,6 +20,9 @@ export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }
+
+/** A screen's own column, for the rows of a child that has its margins. */
+export const READABLE_COLUMN: ViewStyle = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
 
 export function BackButton(): ReactElement {
   return <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />;
@@ -47,6 +50,8 @@ interface Props {
   maxWidth?: number;
   /** False for a child that scrolls by itself, such as a long list. It then brings its own padding. */
   scroll?: boolean;
+  /** For such a child: it gets the margins too, so that a wheel turns it from there, and centres its own rows. */
+  withMargins?: boolean;
   children: ReactNode;
 }
 
@@ -57,6 +62,7 @@ export function Screen({
   actions,
   maxWidth = READABLE_WIDTH,
   scroll = true,
+  withMargins,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -86,7 +92,7 @@ export function Screen({
           {children}
         </ErrorScrollView>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <View style={[!withMargins && column, styles.fill]}>{children}</View>
       )}
     </Page>
   );

@@ -73,6 +73,7 @@ export function JournalScreen(): ReactElement {
         />
       }
       scroll={false}
+      withMargins
     >
       <NarrowingBar
         timeline={timeline}

@@ -16,6 +16,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Chip, ChipGroup, ChoiceChips, optionsOf } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
+import { READABLE_COLUMN } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
@@ -119,7 +120,7 @@ export function NarrowingBar(props: Props): ReactElement {
   }).flatMap(([key, label]) => (label ? { key, label } : []));
   const close = () => setSheet(null);
   return (
-    <Column gap="xs" style={styles.bar}>
+    <Column gap="xs" style={[READABLE_COLUMN, styles.bar]}>
       <Row gap="none">
         <Column grow style={styles.search}>
           <SearchField

@@ -6,7 +6,7 @@ import { focusOf } from '@/domain/focus';
 import type { Entry, Id } from '@/domain/types';
 import { radius, space } from '@/ui/tokens';
 
-const WIDEST = 2;
+const [TALLEST, WIDEST] = [9 / 16, 3];
 
 /** A photo never changes, so a row that is scrolled back to has its height at once. */
 const shapes = new Map<Id, number>();
@@ -19,13 +19,13 @@ interface Props {
   over?: (id: Id) => ReactNode;
 }
 
-/** Photos side by side at one height, each in its own shape. Only a very tall one is cropped, at its feet. */
+/** Photos side by side at one height, each in its own shape. Only an extreme one is cropped. */
 export function PhotoRow({ entry, photoIds, mostHeight, over }: Props): ReactElement {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   const drawn = new Map(photoIds.map((id) => [id, shapes.get(id)]));
   const shapeOf = (id: Id) => drawn.get(id) ?? PORTRAIT;
   function learn(id: Id, aspect: number) {
-    const shape = Math.min(WIDEST, Math.max(PORTRAIT, aspect));
+    const shape = Math.min(WIDEST, Math.max(TALLEST, aspect));
     if (!(Math.abs(shape - shapeOf(id)) > 0.01)) return;
     shapes.set(id, shape);
     redraw();

@@ -22,7 +22,7 @@ export function StoryScreen(): ReactElement {
   );
   if (!subject) return <NotFound />;
   return (
-    <Screen title={t`Story`} subtitle={subject.name} leading={<BackButton />} scroll={false}>
+    <Screen title={t`Story`} subtitle={subject.name} leading={<BackButton />} scroll={false} withMargins>
       <TimelineList timeline={timeline} empty={<EmptyState title={t`Nothing here now`} />} />
     </Screen>
   );

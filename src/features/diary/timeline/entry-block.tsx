@@ -18,7 +18,7 @@ import { formatLongDay } from '../dates';
 import { PhotoRow } from '../photo-row';
 
 const ROOM_FOR_ONE_ROW = 640;
-const MOST_HEIGHT = 460;
+const MOST_HEIGHT = 520;
 const MOST_WORN = 5;
 const MOST_NAMES = 6;
 const MOST_LINES = 8;

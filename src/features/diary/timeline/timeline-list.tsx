@@ -7,6 +7,7 @@ import { monthOf, type Month, type Timeline } from '@/domain/diary/timeline';
 import type { Day } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { READABLE_COLUMN } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
@@ -23,7 +24,7 @@ const describeRest = (count: number) => plural(count, { other: '# more on this d
 function MonthHeading({ month }: { month: Month }): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="m" style={styles.month}>
+    <Row gap="m" style={[READABLE_COLUMN, styles.month]}>
       <Text variant="heading" level={2} style={styles.monthName}>
         {formatMonth(month)}
       </Text>
@@ -44,7 +45,11 @@ function Dated({
   return (
     <Row
       gap="m"
-      style={[styles.row, startsDay && (type === 'entry' ? styles.startsWithEntry : styles.startsDay)]}
+      style={[
+        READABLE_COLUMN,
+        styles.row,
+        startsDay && (type === 'entry' ? styles.startsWithEntry : styles.startsDay),
+      ]}
     >
       <View style={styles.margin}>
         {startsDay && (
@@ -114,7 +119,7 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View style={READABLE_COLUMN}>{header}</View>}
       ListEmptyComponent={empty}
     />
   );
