@@ -9,3 +9,8 @@ export async function share(text: string, jpeg: Bytes | null, copyText: () => Pr
   await copyText();
   await handOver(photo, 'image/jpeg');
 }
+
+export const canSharePictures = (): boolean => true;
+
+export const sharePicture = (name: string, jpeg: Bytes): Promise<void> =>
+  handOver(cachedFile(name, jpeg), 'image/jpeg');

@@ -1,0 +1,115 @@
+import { t } from '@lingui/core/macro';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { attempt } from '@/components/outcomes';
+import { usePhotoIntake } from '@/components/photos/use-photo-intake';
+import { firstChoices, MOST_PHOTOS, MOST_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
+import { briefSource } from '@/domain/cards/sources';
+import type { Item } from '@/domain/types';
+import { keepBrief, readBrief, type Brief } from '@/journal/briefs';
+import { logged } from '@/platform/log';
+import { pickPictures } from '@/platform/photos/picker';
+import { useJournal } from '@/state/services';
+import { useSnapshot } from '@/state/snapshot';
+import { Button } from '@/ui/button';
+import { ChoiceChips } from '@/ui/chips';
+import { Text } from '@/ui/text';
+import { TextField } from '@/ui/text-field';
+import { CardComposer } from './card-composer';
+import { withPhoto } from './photo-choice';
+
+const PAUSE_MS = 400;
+
+/** Keeps a brief a moment after each change, and at once when its screen is left. */
+function useKeptBrief({ id }: Item, { wishes, photoIds, addedIds }: Brief): void {
+  const journal = useJournal();
+  const brief = useMemo(() => ({ wishes, photoIds, addedIds }), [wishes, photoIds, addedIds]);
+  const kept = useRef(brief);
+  const keep = useEffectEvent(() => {
+    if (kept.current !== brief) void attempt(keepBrief(journal, id, (kept.current = brief)));
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => keep(), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [brief]);
+  useEffect(() => () => keep(), []);
+}
+
+function BriefComposer({ item, earlier }: { item: Item; earlier: Brief | undefined }): ReactElement {
+  const snapshot = useSnapshot();
+  const intake = usePhotoIntake();
+  const characters = item.ocIds.flatMap((id) => snapshot.character(id) ?? []);
+  const [character, setCharacter] = useState(characters[0]);
+  const [addedIds, setAddedIds] = useState(earlier?.addedIds ?? []);
+  const source = useMemo(
+    () => briefSource(item, character, addedIds, snapshot),
+    [item, character, addedIds, snapshot],
+  );
+  const [choices, setChoices] = useState<CardChoices>({ ...firstChoices(source), ...earlier });
+  const change = (changed: Partial<CardChoices>) => setChoices({ ...choices, ...changed });
+  useKeptBrief(item, { ...choices, addedIds });
+
+  async function addReferences() {
+    const pictures = await pickPictures('library', MOST_PHOTOS.brief);
+    if (pictures === 'denied') return;
+    await intake.take(pictures, (id) => {
+      setAddedIds((ids) => [...ids, id]);
+      setChoices((latest) => ({ ...latest, photoIds: withPhoto(latest.photoIds, id, MOST_PHOTOS.brief) }));
+    });
+  }
+  function changeCharacter(id: string) {
+    const other = snapshot.character(id);
+    setCharacter(other);
+    change({ traits: firstChoices(briefSource(item, other, addedIds, snapshot)).traits });
+  }
+  const isTooLong = choices.wishes.length > MOST_WISHES_LENGTH;
+  return (
+    <CardComposer
+      source={source}
+      choices={{ ...choices, wishes: choices.wishes.slice(0, MOST_WISHES_LENGTH) }}
+      onChange={change}
+      isHeld={isTooLong || intake.waiting > 0}
+    >
+      {characters.length > 1 && (
+        <ChoiceChips
+          label={t`Character`}
+          options={characters.map(({ id, name }) => ({ value: id, label: name }))}
+          value={character?.id}
+          onChange={changeCharacter}
+        />
+      )}
+      <TextField
+        multiline
+        numberOfLines={4}
+        label={t`My wishes`}
+        hint={t`The mood, brows, lips and blush, and anything to avoid.`}
+        error={isTooLong ? t`A card has room for ${MOST_WISHES_LENGTH} characters.` : undefined}
+        value={choices.wishes}
+        onChange={(wishes) => change({ wishes })}
+      />
+      <Button
+        kind="dashed"
+        icon={ImagePlus}
+        label={t`Add reference photos`}
+        busy={intake.waiting > 0}
+        onPress={() => attempt(addReferences())}
+      />
+      {intake.refusals.length > 0 && (
+        <Text role="alert" variant="small" tone="red">
+          {intake.refusals.join(' ')}
+        </Text>
+      )}
+    </CardComposer>
+  );
+}
+
+export function BriefScreen({ item }: { item: Item }): ReactElement | undefined {
+  const journal = useJournal();
+  const [read, setRead] = useState<{ earlier: Brief | undefined }>();
+  useEffect(() => {
+    void readBrief(journal, item.id)
+      .catch(logged('reading a brief'))
+      .then((earlier) => setRead({ earlier: earlier ?? undefined }));
+  }, [journal, item.id]);
+  return read && <BriefComposer item={item} {...read} />;
+}

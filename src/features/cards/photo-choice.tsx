@@ -1,0 +1,86 @@
+import { t } from '@lingui/core/macro';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Photo } from '@/components/photos/photo';
+import { describePhoto } from '@/components/photos/photo-viewer';
+import type { CardPhoto } from '@/domain/cards/card';
+import type { Id } from '@/domain/types';
+import { Button } from '@/ui/button';
+import { toggled } from '@/ui/chips';
+import { Labelled } from '@/ui/labelled';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { makeStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+/** A list that may be long, shown a page at a time. */
+export function usePages<Value>(all: readonly Value[], page: number): [shown: Value[], more: ReactNode] {
+  const [count, setCount] = useState(page);
+  const more = all.length > count && (
+    <Button kind="plain" label={t`Show more`} onPress={() => setCount(count + 2 * page)} />
+  );
+  return [all.slice(0, count), more];
+}
+
+/** Where there is no room for it, a photo takes the place of the last one. */
+export const withPhoto = (chosen: readonly Id[], id: Id, most: number): Id[] => [
+  ...chosen.slice(0, most - 1),
+  id,
+];
+
+interface Props {
+  label: string;
+  photos: readonly CardPhoto[];
+  chosen: Id[];
+  most: number;
+  onChange: (chosen: Id[]) => void;
+}
+
+export function PhotoChoice({ label, photos, chosen, most, onChange }: Props): ReactElement {
+  const styles = useStyles();
+  const [shown, more] = usePages(photos, 15);
+  return (
+    <Labelled label={`${label} · ${chosen.length}/${most}`}>
+      <Row wrap role="group" aria-label={label}>
+        {shown.map(({ id, focus }, index) => {
+          const place = chosen.indexOf(id) + 1;
+          return (
+            <Touchable
+              key={id}
+              role="checkbox"
+              aria-checked={place > 0}
+              aria-label={describePhoto(label, index, photos.length)}
+              style={styles.tile}
+              onPress={() => onChange(place > 0 ? toggled(chosen, id) : withPhoto(chosen, id, most))}
+            >
+              <Photo id={id} focus={focus} />
+              {place > 0 && (
+                <View aria-hidden style={styles.place}>
+                  <Text variant="caption" tone="onAccent">
+                    {place}
+                  </Text>
+                </View>
+              )}
+            </Touchable>
+          );
+        })}
+        {more}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  tile: { width: 64, height: 84, borderRadius: radius.s, overflow: 'hidden' },
+  place: {
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs,
+    minWidth: 24,
+    padding: space.xs,
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: palette.accent,
+  },
+}));
