@@ -4,6 +4,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { CardRow } from '@/components/card-row';
 import { CharacterLinks } from '@/components/characters/character-links';
 import { ItemRow } from '@/components/item-row';
 import { offerUndo } from '@/components/outcomes';
@@ -77,6 +78,7 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
       )}
       <Card tight>
         {wearAgain && <ListRow title={t`Wear again`} icon={Shirt} trailing={null} onPress={wearAgain} />}
+        {kind === 'look' && <CardRow kind="look" of={id} />}
         <ListRow title={t`Delete entry`} icon={Trash} tone="red" trailing={null} onPress={remove} />
       </Card>
       {zoomed !== null && (

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CategoryDrawing } from '@/components/drawings/category-drawing';
@@ -57,7 +58,7 @@ export function JournalScreen(): ReactElement {
     () => (isWhole ? memoriesOf(timeline, entries, today) : []),
     [isWhole, timeline, entries, today],
   );
-  const AddButton = useIsWide() ? Button : IconButton;
+  const HeaderButton = useIsWide() ? Button : IconButton;
   useFocusEffect(useCallback(() => forwardDroppedPictures(writeEntry), []));
 
   if (isEmpty(whole)) return <EmptyJournal />;
@@ -65,12 +66,20 @@ export function JournalScreen(): ReactElement {
     <TabScreen
       title={t`Journal`}
       actions={
-        <AddButton
-          kind="primary"
-          icon={Plus}
-          label={t`New entry`}
-          onPress={() => writeEntry({ character: characterId ?? undefined })}
-        />
+        <>
+          <HeaderButton
+            kind="plain"
+            icon={Sparkles}
+            label={t`My year`}
+            onPress={() => router.push('/card/year')}
+          />
+          <HeaderButton
+            kind="primary"
+            icon={Plus}
+            label={t`New entry`}
+            onPress={() => writeEntry({ character: characterId ?? undefined })}
+          />
+        </>
       }
       scroll={false}
       withMargins

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { CardRow } from '@/components/card-row';
 import { Fact } from '@/components/facts';
 import { offerUndo } from '@/components/outcomes';
 import { ShowcaseScreen } from '@/components/showcase-screen';
@@ -93,6 +94,7 @@ function CharacterPage({ character, Diary }: Props & { character: Character }): 
       <ItemsCard title={t`Wishes`} items={parts.wished} />
       <ItemsCard title={t`Former parts`} items={parts.former} />
       <Card tight>
+        <CardRow kind="character" of={id} />
         <DeleteRow character={character} />
       </Card>
     </ShowcaseScreen>

@@ -7,6 +7,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { CardRow } from '@/components/card-row';
 import { confirmAndDelete } from '@/components/delete-items';
 import { isSculpted } from '@/domain/details';
 import { isKept } from '@/domain/shelves';
@@ -23,6 +24,9 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
   const close = () => setSheet(null);
+  // A name and a photo alone give an artist nothing to go by.
+  const isDescribed = item.details !== null || item.ocIds.length > 0 || item.makeup.length > 0;
+  const hasFace = item.category === 'head' || item.category === 'doll';
   return (
     <Card tight>
       {isKept(item) && isSculpted(item.category) && item.makeup.length === 0 && (
@@ -32,6 +36,9 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           trailing={null}
           onPress={() => openSessionEditor(item)}
         />
+      )}
+      {isKept(item) && isDescribed && (hasFace || item.makeup.length > 0) && (
+        <CardRow kind="brief" of={item.id} />
       )}
       {isKept(item) && (
         <ListRow title={t`Mark sold`} icon={HandCoins} trailing={null} onPress={() => setSheet('sell')} />
