@@ -74,7 +74,7 @@ export const MOST_WISHES_LENGTH = 2000;
 
 const FIRST_PHOTOS: Record<CardKind, number> = { character: 1, look: 1, brief: 1, year: 3 };
 const FIRST_TRAITS = 12;
-const FIRST_CREDITS = 8;
+const FIRST_CREDITS: Record<CardKind, number> = { character: 6, look: 9, brief: 0, year: 4 };
 
 const firstPlaces = (list: readonly unknown[], most: number) => [...list.slice(0, most).keys()];
 
@@ -82,7 +82,7 @@ export const firstChoices = ({ kind, photos, traits, credits }: CardSource): Car
   photoIds: photos.slice(0, FIRST_PHOTOS[kind]).map(({ id }) => id),
   // An artist needs every trait.
   traits: firstPlaces(traits, kind === 'brief' ? Infinity : FIRST_TRAITS),
-  credits: firstPlaces(credits, FIRST_CREDITS),
+  credits: firstPlaces(credits, FIRST_CREDITS[kind]),
   revealed: [],
   wishes: '',
 });

@@ -88,7 +88,7 @@ function artistsOf(parts: readonly Item[], day?: Day): string[] {
 
 const entriesOf = (id: Id, { entries }: Records) => [...entriesAbout(id, entries)].sort(newestFirst);
 
-/** Dressed as it is now, or with all that is linked to it if it wears no look. */
+/** What it wears now comes before the rest of its wardrobe. */
 export function characterSource(character: Character, records: Records): CardSource {
   const parts = partsOf(character, records);
   const sculpted = parts.filter(({ category }) => isSculpted(category));

@@ -60,7 +60,11 @@ export function yearSource(year: string, records: Records, today: Day): CardSour
     ]),
     drawing: { category: 'doll', seed: year },
     figures: counts.filter(([count]) => count > 0).map(([count, label]) => ({ label, value: String(count) })),
-    credits: arrivals.map(({ item, day }) => ({ ...privateCreditOf(item), label: formatDay(day, day) })),
+    credits: arrivals.map(({ item, day }) => ({
+      ...privateCreditOf(item),
+      label: formatDay(day, day),
+      detail: '',
+    })),
     longestWait: longest ? waitOf(longest) : null,
   };
 }

@@ -15,6 +15,7 @@ import { MultipleChips, toggled } from '@/ui/chips';
 import { Card } from '@/ui/card';
 import { Labelled } from '@/ui/labelled';
 import { BackButton, Screen } from '@/ui/screen';
+import { useIsWide } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
@@ -47,7 +48,7 @@ interface Props {
   onChange: (change: Partial<CardChoices>) => void;
   /** While the card is not fit to leave. */
   isHeld?: boolean;
-  /** The choices that only this kind of card has. */
+  /** The choices that only this kind of card has. On a phone they come first, so that they stay in place. */
   children?: ReactNode;
 }
 
@@ -58,6 +59,7 @@ export function CardComposer({ source, choices, onChange, isHeld, children }: Pr
   const arePricesHidden = usePricesHidden();
   const card = composeCard(source, choices, arePricesHidden ? null : money);
   const privateParts = privatePartsOf(source, arePricesHidden);
+  const isWide = useIsWide();
   const picture = useRef<View>(null);
   const [loading, countLoading] = useReducer((count: number, change: number) => count + change, 0);
 
@@ -92,7 +94,7 @@ export function CardComposer({ source, choices, onChange, isHeld, children }: Pr
   };
   const controls = (
     <>
-      {children}
+      {isWide && children}
       {photos.length > 0 && (
         <PhotoChoice
           label={kind === 'year' ? t`Favourite photos` : t`Photos`}
@@ -135,6 +137,7 @@ export function CardComposer({ source, choices, onChange, isHeld, children }: Pr
   );
   return (
     <Screen title={HEADINGS[kind]()} leading={<BackButton />} actions={actions} maxWidth={WIDE_PAGE}>
+      {!isWide && children}
       <TwoColumns first={preview} second={controls} />
     </Screen>
   );

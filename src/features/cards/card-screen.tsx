@@ -8,6 +8,8 @@ import { yearSource, yearsOf } from '@/domain/cards/year';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { ChoiceChips } from '@/ui/chips';
+import { EmptyState } from '@/ui/empty-state';
+import { BackButton, Screen } from '@/ui/screen';
 import { BriefScreen } from './brief-screen';
 import { CardComposer } from './card-composer';
 
@@ -33,6 +35,15 @@ function YearScreen(): ReactElement {
   const { years, first } = useMemo(() => yearsOf(snapshot, today), [snapshot, today]);
   const [year, setYear] = useState(first);
   const source = useMemo(() => yearSource(year, snapshot, today), [year, snapshot, today]);
+  if (years.length === 0)
+    return (
+      <Screen title={t`My year`} leading={<BackButton />}>
+        <EmptyState
+          title={t`Your year is still to come`}
+          message={t`Once something has arrived or you have written an entry, it is gathered here.`}
+        />
+      </Screen>
+    );
   const options = years.map((value) => ({ value, label: value }));
   return (
     <FreshCard source={source}>

@@ -96,7 +96,7 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactElement | null {
 export function CreditLine({ label, name, detail, photo, drawing }: Credit): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="m" style={styles.credit}>
+    <Row gap="m">
       <Framed photo={photo} drawing={drawing} isSmall style={styles.thumbnail} />
       <Column gap="none" grow>
         <Caption>{label}</Caption>
@@ -181,7 +181,6 @@ const useStyles = makeStyles((palette) => ({
   tile: { width: '100%', aspectRatio: PORTRAIT, backgroundColor: palette.tints.neutral.ground },
   creditTile: { marginBottom: space.xs },
   square: { aspectRatio: 1 },
-  credit: { alignItems: 'flex-start' },
   thumbnail: { width: 42, height: 56, borderRadius: radius.s },
   line: { flex: 1, height: 1, backgroundColor: palette.edge, opacity: 0.6 },
   panel: { padding: space.l, borderRadius: radius.l, backgroundColor: palette.tints.accent.ground },

@@ -22,7 +22,7 @@ interface Props {
   card: Card;
 }
 
-const BESIDE = { width: 264, height: 400 };
+const BESIDE = { width: 276, height: 368 };
 const ALONE = { width: 336, height: 448 };
 
 /** The first photo, with whatever stands beside it, and the other photos below. */
@@ -51,7 +51,7 @@ function Words({ card: { words } }: Props): ReactElement | null {
 
 const line = (credit: Credit, place: number) => <CreditLine key={place} {...credit} />;
 
-const LINES_BESIDE = 24;
+const LINES_BESIDE = 21;
 const LETTERS_BESIDE = 20;
 const CREDITS_BESIDE = 5;
 

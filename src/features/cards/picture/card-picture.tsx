@@ -17,7 +17,7 @@ const WIDTH = 540;
 const LEAST_HEIGHT = 720;
 
 export const HEADINGS: Record<CardKind, Label> = {
-  character: () => t`Character card`,
+  character: () => t`My character`,
   look: () => t`Look of the day`,
   brief: () => t`Face-up brief`,
   year: () => t`My year`,

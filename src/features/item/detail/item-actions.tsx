@@ -25,7 +25,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
   const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
   const close = () => setSheet(null);
   // A name and a photo alone give an artist nothing to go by.
-  const isDescribed = item.details !== null || item.ocIds.length > 0 || item.makeup.length > 0;
+  const isDescribed = item.details !== null || item.ocIds.length > 0;
   const hasFace = item.category === 'head' || item.category === 'doll';
   return (
     <Card tight>
@@ -37,7 +37,7 @@ export function ItemActions({ item }: { item: Item }): ReactElement {
           onPress={() => openSessionEditor(item)}
         />
       )}
-      {isKept(item) && isDescribed && (hasFace || item.makeup.length > 0) && (
+      {isKept(item) && hasFace && isDescribed && item.makeup.length === 0 && (
         <CardRow kind="brief" of={item.id} />
       )}
       {isKept(item) && (

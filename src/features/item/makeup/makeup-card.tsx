@@ -2,9 +2,11 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { CardRow } from '@/components/card-row';
 import { MakeupTimeline } from '@/components/makeup-timeline';
 import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
 import { MODULE_LABELS } from '@/domain/labels';
+import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -29,6 +31,7 @@ export function MakeupCard({ item }: { item: Item }): ReactElement {
         )}
         footer={(session) => <MakeupReturnButton item={item} session={session} />}
       />
+      {isKept(item) && <CardRow kind="brief" of={item.id} />}
     </Card>
   );
 }
