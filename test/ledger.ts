@@ -6,6 +6,7 @@ export type Start = (typeof STARTS)[number];
 export interface Line {
   kind: string;
   amount: number | null;
+  foreign?: number | null;
   isPaid: boolean;
   isOnTop?: boolean;
   follows?: boolean;
@@ -47,7 +48,9 @@ export class Ledger {
   }
 
   copy(): Ledger {
-    return Object.assign(new Ledger(), this, { rows: this.rows.map((row) => ({ ...row })) });
+    return Object.assign(Object.create(Object.getPrototypeOf(this)), this, {
+      rows: this.rows.map((row) => ({ ...row })),
+    });
   }
 
   feesOnTop(): number {
@@ -110,5 +113,41 @@ export class Ledger {
 
   arrive(): void {
     this.rows = this.rows.filter((row) => !isBlankShipping(row));
+  }
+}
+
+/** The same in another currency: `price` and each line's `foreign` are the shop's, and amounts are the collector's. */
+export class ForeignLedger extends Ledger {
+  /** What a thousand of the shop's cost. */
+  rate = 128;
+
+  static begin(start: Start, price: number): ForeignLedger {
+    const ledger = Object.assign(new ForeignLedger(), Ledger.begin(start, price));
+    for (const row of ledger.rows)
+      Object.assign(row, { foreign: row.amount, amount: ledger.atRate(row.amount) });
+    return ledger;
+  }
+
+  atRate(foreign: number | null): number | null {
+    return foreign && Math.sign(foreign) * Math.round((Math.abs(foreign) * this.rate) / 1000);
+  }
+
+  /** What a card was charged stands. Everything else is worked out again. */
+  convert(): void {
+    for (const row of this.rows)
+      if (typeof row.foreign === 'number' && (!row.isPaid || row.follows))
+        row.amount = this.atRate(row.foreign);
+  }
+
+  total(): number {
+    const parts = this.rows.filter(({ isOnTop }) => !isOnTop);
+    const left = parts.reduce((rest, { foreign }) => rest - foreign!, this.price);
+    return Math.max(0, sum(parts) + this.atRate(left)!) + this.feesOnTop();
+  }
+
+  correctPrice(price: number): void {
+    for (const row of this.rows)
+      if (row.follows) row.foreign = Math.max(0, row.foreign! + price - this.price);
+    this.price = price;
   }
 }

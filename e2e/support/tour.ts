@@ -115,6 +115,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await item('Autumn head', async () => {
       await peek('payment', button(page, /^Final payment/));
       await peek('amount paid', page.getByRole('checkbox', { name: 'Shipping fee paid' }));
+      await peek('card charge', page.getByRole('checkbox', { name: 'Final payment paid' }));
       await peek('cancel order', button(page, 'Cancel order'));
     });
     await item('Winter sleeping head', async () => {
@@ -143,6 +144,23 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await button(page, 'New item').press('Enter');
     await stop('order editor');
     await peek('item picker', button(page, 'Existing item or wish'));
+  },
+
+  async 'foreign prices and the budget'({ page, stop, peek }) {
+    await openSample(page);
+    await openTab(page, 'Finance');
+    await peek('budget', button(page, 'Set a monthly budget'));
+    await button(page, 'Set a monthly budget').press('Enter');
+    await field(page, 'For each month').fill('300');
+    await button(page, 'Save').press('Enter');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await stop('months against the budget');
+    await page.goto('/order/new');
+    await field(page, 'Total price').fill('¥1280');
+    await stop('yen or yuan');
+    await button(page, 'Yuan').press('Enter');
+    await button(page, 'More about the order').press('Enter');
+    await stop('foreign price');
   },
 
   async 'the item editor'({ page, stop, peek }) {

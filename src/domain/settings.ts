@@ -1,4 +1,6 @@
 import { boolean, number, object, string, type Schema } from 'yup';
+import { MAX_AMOUNT } from './money';
+import type { Cents } from './types';
 
 export const VIEW_MODES = ['grid', 'list', 'table'] as const;
 export const SORT_KEYS = ['name', 'purchaseDate', 'price', 'updated', 'nextDue'] as const;
@@ -17,6 +19,7 @@ export interface Settings {
   leadDays: (typeof LEAD_DAYS)[number];
   /** "HH:mm", local time. */
   remindTime: string;
+  monthlyBudget: Cents | null;
   autoBackup: boolean;
   theme: (typeof THEMES)[number];
   language: (typeof LANGUAGES)[number];
@@ -29,6 +32,7 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'currency'> = {
   reminderFlags: { final: true, shipping: true, delivery: true },
   leadDays: 3,
   remindTime: '09:00',
+  monthlyBudget: null,
   autoBackup: true,
   theme: 'system',
   language: 'system',
@@ -49,6 +53,7 @@ export const settingsSchema: Schema<Settings> = object({
   remindTime: string()
     .required()
     .matches(/^([01]\d|2[0-3]):[0-5]\d$/),
+  monthlyBudget: number().integer().min(0).max(MAX_AMOUNT).nullable().defined(),
   autoBackup: flag,
   theme: oneOf(THEMES),
   language: oneOf(LANGUAGES),

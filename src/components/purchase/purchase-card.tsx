@@ -4,6 +4,7 @@ import { PURCHASE_FIELDS } from '@/domain/fields';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
+import { isForeign } from '@/domain/payments/foreign';
 import { paymentStatusOf, purchaseWait } from '@/domain/status';
 import type { Day, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
@@ -16,7 +17,10 @@ import { Text } from '@/ui/text';
 import { Fact, Facts } from '../facts';
 import { attempt } from '../outcomes';
 import { ArrivedButton } from '../payments/arrived-button';
+import { useAmounts } from '../payments/use-amounts';
 import { usePurchaseEdit } from '../payments/use-purchase-edit';
+import { Receipts } from '../photos/receipts';
+import { Delays, ForeignFacts } from './purchase-facts';
 import { RefundSheet } from './refund-sheet';
 import { SavedPayments } from './saved-payments';
 import { isSettled, SettledPurchase } from './settled-purchase';
@@ -26,6 +30,8 @@ interface Props {
   onRefund: (cancels: boolean) => void;
 }
 
+const WHILE_AWAITED = ['expectedDelivery', 'estimate', 'shippedAt', 'disputeUntil'] as const;
+const ONCE_DELIVERED = ['shippedAt', 'deliveredAt'] as const;
 const NOTES = ['foreignPrice', 'orderNumber', 'trackingNumber'] as const;
 
 const isSold = ({ item, order }: Bill) => !order && item.sale !== null;
@@ -48,7 +54,7 @@ function Progress({ purchase }: { purchase: Purchase }): ReactElement {
   const status = paymentStatusOf(purchase);
   const settled = settledOn(purchase);
   const paid = money(settled);
-  const total = money(totalPrice ?? 0);
+  const total = useAmounts(purchase).total ?? '';
   const isMeasured = Boolean(totalPrice) && !hasUnknownPayment(purchase);
   const price =
     totalPrice !== null
@@ -86,8 +92,12 @@ function OpenOrder({ bill, onRefund }: Props): ReactElement {
       <Facts
         fields={PURCHASE_FIELDS}
         of={purchase}
-        only={['orderDate', isAwaited ? 'expectedDelivery' : 'deliveredAt', 'refund', ...NOTES]}
-      />
+        only={['orderDate', ...(isAwaited ? WHILE_AWAITED : ONCE_DELIVERED), 'refund', ...NOTES]}
+      >
+        {isForeign(purchase) && <ForeignFacts purchase={purchase} />}
+      </Facts>
+      <Delays purchase={purchase} />
+      <Receipts of={purchase} />
       {isAwaited && (!isSold(bill) || purchase.expectedDelivery) && (
         <SideBySide>
           <ArrivedButton bill={bill} />
@@ -113,6 +123,7 @@ function CancelledOrder({ bill, onRefund }: Props): ReactElement {
       >
         <Fact label={t`Kept by the shop`} value={kept === null ? t`Not known yet` : money(kept)} />
       </Facts>
+      <Receipts of={purchase} />
       <SideBySide>
         <Button label={t`Change refund`} onPress={() => onRefund(true)} />
         <Button

@@ -9,22 +9,19 @@ import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Row, SideBySide } from '@/ui/layout';
-import { Text } from '@/ui/text';
 import { MoreFields } from './more-fields';
 import { PlanFields } from './plan-fields';
 import { PresetFields } from './preset-fields';
 import { ExchangeFields, PriceField } from './price-fields';
+import { Delays } from './purchase-facts';
 import { purchaseField as field, usePlan, type Planning } from './use-plan';
 
 /** A date that was only mistyped is no delay, so the earlier ones can be forgotten. */
-function Delays({ plan, setPlan }: Planning): ReactElement | null {
-  const delays = describeDelays(plan.purchase, useToday());
-  if (!delays) return null;
+function ForgettableDelays({ plan, setPlan }: Planning): ReactElement | null {
+  if (!describeDelays(plan.purchase, useToday())) return null;
   return (
     <Row spread>
-      <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
-        {delays}
-      </Text>
+      <Delays purchase={plan.purchase} />
       <Button
         snug
         kind="plain"
@@ -74,7 +71,7 @@ export function PurchaseFields(): ReactElement | null {
           />
         )}
       </SideBySide>
-      <Delays {...planning} />
+      <ForgettableDelays {...planning} />
       {!isCancelled && (
         <FormField
           {...field('deliveredAt')}

@@ -1,4 +1,5 @@
 import { groupKey } from '../filter';
+import { latenessOf } from '../long-wait/promises';
 import { sumOf } from '../money';
 import { spentOn } from '../payments/bill';
 import { makeupWait, purchaseWait } from '../status';
@@ -14,6 +15,8 @@ export interface Dealing extends Share {
   isPriced: boolean;
   /** In days, once the wait is over and both its ends are known. */
   wait: number | null;
+  /** Days after the day that was first promised, once it has come. */
+  lateness?: number | null;
 }
 
 export type Trade = 'store' | 'artist';
@@ -31,6 +34,7 @@ const DEALINGS: Record<Trade, (items: readonly Item[], today: Day) => Dealing[]>
         amount: spent ?? 0,
         isPriced: spent !== null,
         wait,
+        lateness: latenessOf(purchase),
       };
     }),
   artist: (items, today) =>
@@ -51,6 +55,7 @@ export interface Dealer {
   name: string;
   amount: Cents;
   typicalWait: number | null;
+  typicalLateness: number | null;
   dealings: Dealing[];
 }
 
@@ -75,6 +80,7 @@ export function dealersOf(items: readonly Item[], trade: Trade, today: Day): Dea
     name: byPopularity(dealings.map(({ name }) => name))[0] ?? '',
     amount: sumOf(dealings, ({ amount }) => amount),
     typicalWait: typicalOf(dealings.map(({ wait }) => wait).filter((wait) => wait !== null)),
+    typicalLateness: typicalOf(dealings.flatMap(({ lateness }) => lateness ?? [])),
     dealings,
   })).sort(largestFirst);
 }

@@ -16,9 +16,12 @@ export interface Share {
 /** "Other" holds the shares that deleted items leave in their orders. */
 export type SliceName = Category | 'other';
 
-interface Cost extends Share {
-  category: SliceName;
+export interface DatedShare extends Share {
   day: Day | null;
+}
+
+interface Cost extends DatedShare {
+  category: SliceName;
 }
 
 /** Every price, makeup fee and materials cost, on the day on which it counts. They sum to Total spent. */
@@ -95,7 +98,7 @@ export interface Bar {
   amount: Cents;
 }
 
-/** The ways to chart spending over time. `years` sums to Total spent, and so do all the months with `undated`. */
+/** The ways to chart spending over time. `years` sums to all the amounts, and so do all the months with `undated`. */
 export interface Timeline {
   lastTwelveMonths: Bar[];
   /** Those with spending, the earliest first, and then Undated. */
@@ -104,8 +107,12 @@ export interface Timeline {
   undated: Cents;
 }
 
-export function timelineOf(items: readonly Item[], today: Day): Timeline {
-  const byMonth = sumBy(costsOf(items), ({ day }) => monthOf(day));
+export function timelineOf(
+  items: readonly Item[],
+  today: Day,
+  amountsOf: (items: readonly Item[]) => readonly DatedShare[] = costsOf,
+): Timeline {
+  const byMonth = sumBy(amountsOf(items), ({ day }) => monthOf(day));
   const twelveFrom = (first: Day) =>
     monthsFrom(first, 12).map((period) => ({ period, amount: byMonth.get(period) ?? 0 }));
   const months = Array.from(byMonth, ([period, amount]) => ({ period, amount }));

@@ -6,7 +6,7 @@ import * as kind from '../field-kinds';
 import { ITEM_FIELDS, MAX_ITEM_NAME, MAX_ORDER_LINES, ORDER_FIELDS, ORDER_LINE_FIELDS } from '../fields';
 import { CATEGORY_LABELS, ORDER_LABEL } from '../labels';
 import { PURCHASE } from '../modules';
-import { asTheShopSees } from '../payments/foreign';
+import { asTheShopSees, isForeign } from '../payments/foreign';
 import { barePriceOf } from '../payments/instalments';
 import { newPurchase } from '../records';
 import { describe, listOf, optional, type Shape } from '../shape';
@@ -78,10 +78,11 @@ export const newLine = (category: Category = '' as Category): FormLine => ({
   category,
 });
 
-export const lineFor = ({ id, wish }: Item): FormLine => ({
+/** A wish's price is in the journal's currency, so a foreign order does not take it. */
+export const lineFor = ({ id, wish }: Item, order?: Purchase): FormLine => ({
   ...BLANK_LINE,
   id,
-  price: wish?.expectedPrice ?? null,
+  price: order && isForeign(order) ? null : (wish?.expectedPrice ?? null),
 });
 
 export const FULL_SET: readonly Category[] = ['doll', 'wig', 'eyeball', 'clothes', 'shoes'];

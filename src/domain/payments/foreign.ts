@@ -54,8 +54,13 @@ function totalOf(purchase: Purchase): Cents | null {
   if (foreignTotal === null) return null;
   const known = instalments.filter((row) => !isAdded(row) && Number.isFinite(row.amount));
   const planned = sumOf(asTheShopSees({ ...purchase, instalments: known }).instalments, (row) => row.amount);
-  const rest = foreignTotal === planned ? 0 : atRate(purchase, foreignTotal - planned);
-  return rest === null ? null : Math.max(0, sumOf(known, (row) => row.amount) + rest) + addedBy(instalments);
+  // Payments that meet the foreign total are the total, with no cent of rounding left over.
+  if (planned === foreignTotal) return sumOf(known, (row) => row.amount) + addedBy(instalments);
+  const foreign = known.filter((row) => row.foreignAmount !== null);
+  const rest = atRate(purchase, foreignTotal - sumOf(foreign, (row) => row.foreignAmount));
+  return rest === null
+    ? null
+    : Math.max(0, sumOf(foreign, (row) => row.amount) + rest) + addedBy(instalments);
 }
 
 /** Brings the journal's amounts in line with the foreign ones. A plain purchase is left as it is. */

@@ -21,6 +21,13 @@ export function DealerRow({ dealer, trade }: { dealer: Dealer; trade: Trade }): 
       : plural(count, { one: '# session', other: '# sessions' }),
   ];
   if (days !== null) facts.push(plural(days, { one: 'typical wait # day', other: 'typical wait # days' }));
+  const late = dealer.typicalLateness;
+  if (late !== null)
+    facts.push(
+      late > 0
+        ? plural(late, { one: 'usually # day late', other: 'usually # days late' })
+        : t`usually on time`,
+    );
   return (
     <AmountRow
       title={nameOf(dealer, trade)}

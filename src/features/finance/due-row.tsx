@@ -1,11 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { BillRow } from '@/components/payments/bill-row';
+import { useAmounts } from '@/components/payments/use-amounts';
 import { formatDay } from '@/domain/days';
 import { amountDue, type Due } from '@/domain/finance/due';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import type { Cents } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 
 export const keyOfDue = ({ bill, instalment }: Due): string => `${bill.id}.${instalment.id}`;
@@ -21,7 +21,7 @@ export function formatDues(dues: readonly Due[], money: (amount: Cents) => strin
 }
 
 export function DueRow({ bill, instalment }: Due): ReactElement {
-  const money = useMoney();
+  const amounts = useAmounts(bill.purchase);
   const today = useToday();
   const { dueDate } = instalment;
   const title = instalmentTitle(bill.purchase, instalment);
@@ -29,7 +29,7 @@ export function DueRow({ bill, instalment }: Due): ReactElement {
     <BillRow
       bill={bill}
       detail={dueDate ? `${title} · ${formatDay(dueDate, today)}` : title}
-      figure={formatDues([{ bill, instalment }], money)}
+      figure={amounts.of(instalment) ?? t`Not known yet`}
     />
   );
 }

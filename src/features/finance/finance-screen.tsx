@@ -10,10 +10,10 @@ import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
+import { BudgetCard } from './budget-card';
 import { CategoryCard } from './charts/category-card';
 import { MonthlyCard } from './charts/monthly-card';
 import { DealersCard } from './dealers-card';
-import { ForecastCard } from './forecast-card';
 import { SalesCard } from './sales-card';
 import { SummaryCard } from './summary-card';
 import { UpcomingCard } from './upcoming-card';
@@ -36,7 +36,7 @@ export function FinanceScreen(): ReactElement {
         lists: (
           <>
             <UpcomingCard items={detailed} today={today} />
-            <ForecastCard items={detailed} today={today} />
+            <BudgetCard items={detailed} today={today} />
             <SalesCard items={detailed} />
             <DealersCard items={detailed} trade="store" today={today} />
             <DealersCard items={detailed} trade="artist" today={today} />

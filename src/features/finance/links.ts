@@ -2,7 +2,18 @@ import { router, type Href } from 'expo-router';
 
 /** The lists behind the Finance tab. Most hold the items of one figure, bar, slice or row, named by `of`. */
 export type ListName =
-  'figure' | 'period' | 'category' | 'due' | 'month' | 'sales' | 'stores' | 'artists' | 'store' | 'artist';
+  | 'figure'
+  | 'period'
+  | 'paid'
+  | 'budget'
+  | 'category'
+  | 'due'
+  | 'month'
+  | 'sales'
+  | 'stores'
+  | 'artists'
+  | 'store'
+  | 'artist';
 
 export const listAddress = (list: ListName, of?: string): Href => ({
   pathname: '/finance/[list]',

@@ -5,9 +5,11 @@ import { ItemRow } from '@/components/item-row';
 import { BillRow } from '@/components/payments/bill-row';
 import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
+import { budgetMonthsOf } from '@/domain/finance/budget';
 import { dealersOf, type Trade } from '@/domain/finance/dealings';
 import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
 import { COUNTS } from '@/domain/finance/figures';
+import { paymentsMadeOf } from '@/domain/finance/payments-made';
 import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
 import { soldItemsOf } from '@/domain/finance/sales';
 import { costsOf, perItem, sharesIn, sharesInSlice, type Share } from '@/domain/finance/spending';
@@ -94,6 +96,16 @@ const LISTINGS: Record<ListName, Listing> = {
     isPeriod(of) && (
       <Shares title={formatPeriod(of)} shares={costsOf(items).filter(({ day }) => isIn(of, day))} />
     ),
+  paid({ of, items }) {
+    const period = formatPeriod(of);
+    const shares = paymentsMadeOf(items).filter(({ day }) => isIn(of, day));
+    return isPeriod(of) && <Shares title={t`Paid: ${period}`} shares={shares} />;
+  },
+  budget({ of, items, today }) {
+    const month = formatPeriod(of);
+    const shares = budgetMonthsOf(items, today).find((each) => each.month === of)?.shares;
+    return shares !== undefined && <Shares title={t`Paid and due in ${month}`} shares={shares} />;
+  },
   category: ({ of, items }) =>
     isKeyOf(SLICE_LABELS, of) && <Shares title={SLICE_LABELS[of]()} shares={sharesInSlice(of, items)} />,
   due: ({ of, items, today }) =>

@@ -23,11 +23,14 @@ import { Touchable } from '@/ui/touchable';
 
 interface Props {
   place: number;
+  /** The order's, if it is a foreign one. */
+  currency: string;
   onPrice: (price: Cents | null) => void;
+  onCurrency?: (currency: string, price: Cents) => void;
   onRemove?: () => void;
 }
 
-export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | null {
+export function LineFields({ place, currency, onPrice, onCurrency, onRemove }: Props): ReactElement | null {
   const styles = useStyles();
   const { snapshot } = useJournal();
   const [orderName, line] = useWatch<OrderForm, ['name', `lines.${number}`]>({
@@ -79,7 +82,15 @@ export function LineFields({ place, onPrice, onRemove }: Props): ReactElement | 
           )}
         </View>
         <View style={styles.price}>
-          <FormField {...field('price')} placeholder="" onChange={onPrice} />
+          <FormField
+            {...field('price')}
+            label={currency || undefined}
+            placeholder=""
+            tool={null}
+            currency={currency}
+            onChange={onPrice}
+            onCurrency={onCurrency}
+          />
         </View>
         <View style={styles.end}>
           {onRemove && <IconButton icon={X} label={t`Remove ${name} from the order`} onPress={onRemove} />}

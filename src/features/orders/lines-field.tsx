@@ -5,10 +5,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState, type ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { usePlan } from '@/components/purchase/use-plan';
+import { usePlan, type Planning } from '@/components/purchase/use-plan';
 import { ORDER_FIELDS } from '@/domain/fields';
 import { sumOf } from '@/domain/money';
 import { FULL_SET, lineFor, newLine, type FormLine, type OrderForm } from '@/domain/orders/form';
+import { asTheShopSees } from '@/domain/payments/foreign';
 import { addedBy, barePriceOf, isAmount } from '@/domain/payments/instalments';
 import type { Cents, Id } from '@/domain/types';
 import { Button } from '@/ui/button';
@@ -22,17 +23,20 @@ import { LineFields } from './line-fields';
 const sumOfPrices = (lines: readonly FormLine[]) => sumOf(lines, ({ price }) => price);
 
 /** Once every line has a price the total is their sum, unless the collector typed another. */
-function useFollowingTotal(): (before: readonly FormLine[], after: readonly FormLine[]) => void {
-  const planning = usePlan();
+function useFollowingTotal(
+  planning: Planning,
+): (before: readonly FormLine[], after: readonly FormLine[], currency?: string) => void {
   const followed = useRef<Cents>(null);
-  return (before, after) => {
-    const { purchase } = planning!.plan;
+  return (before, after, currency) => {
+    const purchase = asTheShopSees(planning.plan.purchase);
     const price = barePriceOf(purchase);
     followed.current ??= sumOfPrices(before);
     const isPriced = after.length > 0 && after.every((line) => isAmount(line.price));
-    if (!isPriced || (price !== null && price !== followed.current)) return;
+    if (!isPriced || (price !== null && price !== followed.current))
+      return currency && planning.setPlan(planning.pricedIn(currency));
     followed.current = sumOfPrices(after);
-    planning!.setPrice(followed.current + addedBy(purchase.instalments));
+    if (currency) planning.setPriceIn(currency, followed.current);
+    else planning.setPrice(followed.current + addedBy(purchase.instalments));
   };
 }
 
@@ -41,18 +45,30 @@ export function LinesField({ fixed }: { fixed?: Id }): ReactElement {
   const { getValues, setValue, trigger } = useFormContext<OrderForm>();
   const { errors, isSubmitted } = useFormState<OrderForm>({ name: 'lines' });
   const ids = useWatch({ compute: ({ lines }: OrderForm) => lines.map(({ id }) => id) });
-  const follow = useFollowingTotal();
+  const planning = usePlan()!;
+  const { purchase } = planning.plan;
+  const follow = useFollowingTotal(planning);
+  const pricedIds = useWatch({
+    compute: ({ lines }: OrderForm) => lines.flatMap(({ id, price }) => (price === null ? [] : id)),
+  });
   const [isPicking, setPicking] = useState(false);
   const error = errors.lines?.message ?? errors.lines?.root?.message;
   const errorMark = useErrorMark(error);
 
-  function change(edit: (lines: FormLine[]) => FormLine[]) {
+  function change(edit: (lines: FormLine[]) => FormLine[], currency?: string) {
     const before = getValues('lines');
     const after = edit(before);
-    follow(before, after);
+    follow(before, after, currency);
     setValue('lines', after, { shouldDirty: true });
     if (isSubmitted) void trigger('lines');
   }
+
+  const setPrice = (id: Id, price: Cents | null, currency?: string) =>
+    change((lines) => lines.map((line) => (line.id === id ? { ...line, price } : line)), currency);
+
+  // The first price may set the order's currency. A later one in another currency is converted.
+  const isFirstPrice = (id: Id) =>
+    pricedIds.every((other) => other === id) && (ids.length === 1 || !asTheShopSees(purchase).totalPrice);
 
   const add = (added: FormLine[]) => change((lines) => [...lines, ...added]);
 
@@ -63,9 +79,9 @@ export function LinesField({ fixed }: { fixed?: Id }): ReactElement {
           // A field that moves to another place in the form starts afresh there.
           key={`${id} ${place}`}
           place={place}
-          onPrice={(price) =>
-            change((lines) => lines.map((line) => (line.id === id ? { ...line, price } : line)))
-          }
+          currency={purchase.foreignCurrency}
+          onPrice={(price) => setPrice(id, price)}
+          onCurrency={isFirstPrice(id) ? (currency, price) => setPrice(id, price, currency) : undefined}
           onRemove={
             id === fixed ? undefined : () => change((lines) => lines.filter((line) => line.id !== id))
           }
@@ -99,7 +115,7 @@ export function LinesField({ fixed }: { fixed?: Id }): ReactElement {
       {isPicking && (
         <ItemPicker
           without={ids}
-          onPick={(items) => add(items.map(lineFor))}
+          onPick={(items) => add(items.map((item) => lineFor(item, purchase)))}
           onClose={() => setPicking(false)}
         />
       )}

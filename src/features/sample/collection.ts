@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { CLOTH, EYES, HAIR, SKIN, type Look } from '@/components/drawings/looks';
 import { newCreation, newDetails, newInstalment, newMakeupSession, newSale, newWish } from '@/domain/records';
-import type { Cents, Day } from '@/domain/types';
+import type { Day } from '@/domain/types';
 import { addDiary } from './diary';
 import { addFullSet } from './full-set';
 import { SampleKit } from './kit';
@@ -16,8 +16,8 @@ const SPRING: Partial<Look> = { hair: HAIR.chestnut, eyes: EYES.jade, style: 2 }
 const WINTER: Partial<Look> = { hair: HAIR.silver, skin: SKIN.white, eyes: EYES.violet, style: 1 };
 const AMBER: Partial<Look> = { hair: HAIR.ink, skin: SKIN.tan, eyes: EYES.amber, style: 0 };
 
-export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
-  const kit = new SampleKit(today, smallestUnit);
+export function sampleCollection(today: Day, currency: string): SampleKit {
+  const kit = new SampleKit(today, currency);
   const { item, character, picture, bought, order, paid, due, day, price } = kit;
 
   const traits = (age: string, likes: string) => [
@@ -157,11 +157,12 @@ export function sampleCollection(today: Day, smallestUnit: Cents): SampleKit {
     { hair: HAIR.copper, eyes: EYES.sky, style: 1 },
     {
       tags: [t`limited`],
-      purchase: order(
-        MOON,
-        -64,
-        [paid('deposit', 100, -64), due('final', 200, 5), newInstalment('shipping')],
-        { expectedDelivery: day(75) },
+      purchase: kit.abroad(
+        order(MOON, -64, [paid('deposit', 100, -64), due('final', 200, 5), newInstalment('shipping')], {
+          expectedDelivery: day(75),
+          earlierPromises: [day(30)],
+          disputeUntil: day(116),
+        }),
       ),
       details: newDetails({
         maker: MOON,

@@ -1,7 +1,9 @@
 import { CLOTH, EYES, GROUNDS, HAIR, nth, SKIN, type Look } from '@/components/drawings/looks';
 import { portraitSvg, svgAddress } from '@/components/drawings/shapes';
 import { daysAfter, momentOf } from '@/domain/days';
-import { sumOf } from '@/domain/money';
+import { smallestUnit, sumOf } from '@/domain/money';
+import { repriced } from '@/domain/payments/foreign';
+import { convertedBack } from '@/domain/rates';
 import { newCharacter, newEntry, newInstalment, newItem, newPurchase } from '@/domain/records';
 import type {
   Category,
@@ -39,13 +41,13 @@ export class SampleKit {
 
   constructor(
     private readonly today: Day,
-    private readonly smallestUnit: Cents,
+    private readonly currency: string,
   ) {}
 
   day = (offset: number): Day => daysAfter(this.today, offset);
 
   /** A hundred times as much in yen or won. */
-  price = (amount: number): Cents => amount * 100 * this.smallestUnit;
+  price = (amount: number): Cents => amount * 100 * smallestUnit(this.currency);
 
   private keep(svg: string): Id {
     const id = newId();
@@ -77,6 +79,23 @@ export class SampleKit {
       instalments,
       ...more,
     });
+
+  /** The same purchase, priced in yuan, or in yen for a journal in yuan. */
+  abroad = (purchase: Purchase): Purchase => {
+    const homeCurrency = this.currency;
+    const [foreignCurrency, rate] =
+      homeCurrency === 'CNY' ? ['JPY', '0.05'] : ['CNY', smallestUnit(homeCurrency) > 1 ? '20' : '0.125'];
+    const foreign = (amount: Cents | null) => convertedBack(amount, rate, foreignCurrency);
+    const instalments = purchase.instalments.map((row) => ({ ...row, foreignAmount: foreign(row.amount) }));
+    return repriced({
+      ...purchase,
+      foreignCurrency,
+      rate,
+      homeCurrency,
+      foreignTotal: foreign(purchase.totalPrice),
+      instalments,
+    });
+  };
 
   bought = (store: string, amount: number, ordered: number, wait: number): Purchase =>
     this.order(store, ordered, [this.paid('final', amount, ordered)], {

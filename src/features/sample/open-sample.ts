@@ -1,6 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { dayOf } from '@/domain/days';
-import { smallestUnit } from '@/domain/money';
 import type { Id } from '@/domain/types';
 import { byId } from '@/journal/change';
 import { Journal } from '@/journal/journal';
@@ -35,7 +34,7 @@ export async function openSample(own: Journal): Promise<Services> {
   const { settings } = own.snapshot;
   const { items, characters, orders, entries, pictures } = sampleCollection(
     dayOf(own.now()),
-    smallestUnit(settings.currency),
+    settings.currency,
   );
   const photos = memoryLibrary(pictures);
   const sqlite = await openDatabaseAsync(':memory:', { useNewConnection: true });

@@ -6,6 +6,7 @@ import { CappedRows } from '@/ui/long-lists';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { TabScreen } from '@/components/tab-screen';
 import { amountDue } from '@/domain/finance/due';
+import { disputesClosing } from '@/domain/long-wait/disputes';
 import type { Cents } from '@/domain/types';
 import { waitingOf, type Waiting } from '@/domain/waiting';
 import { useMoney, useSnapshot } from '@/state/snapshot';
@@ -16,6 +17,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import type { Tint } from '@/ui/tokens';
+import { DisputesCard } from './disputes-card';
 import { SECTION_LABELS, type Section } from './sections';
 import { keyOf, WaitingRow, type Entry } from './waiting-row';
 
@@ -64,7 +66,9 @@ export function WaitingScreen(): ReactElement {
     sections
       .filter((section) => waiting[section].length > 0)
       .map((section) => <SectionCard key={section} section={section} entries={waiting[section]} />);
+  const disputes = useMemo(() => disputesClosing(items, today), [items, today]);
   const payments = cards('overdue', 'toPay');
+  if (disputes.length > 0) payments.unshift(<DisputesCard key="disputes" bills={disputes} />);
   const parcels = cards('onItsWay', 'atArtist');
   return (
     <TabScreen title={t`Waiting`} subtitle={summarise(waiting, money)} maxWidth={WIDE_PAGE}>

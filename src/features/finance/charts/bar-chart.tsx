@@ -9,7 +9,7 @@ import { Text } from '@/ui/text';
 import { makeStyles, usePalette } from '@/ui/theme';
 import { radius, space, type Palette } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { openList } from '../links';
+import { openList, type ListName } from '../links';
 import { Chart } from './chart';
 
 const HEIGHT = 188;
@@ -68,7 +68,14 @@ function optionOf(
 }
 
 /** The whole height of each bar's column is a link, for a thumb, a keyboard and a screen reader alike. */
-export function BarChart({ bars, caption }: { bars: readonly Bar[]; caption: string }): ReactElement {
+interface Props {
+  bars: readonly Bar[];
+  caption: string;
+  /** What a bar opens. */
+  list: ListName;
+}
+
+export function BarChart({ bars, caption, list }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const money = useMoney();
@@ -101,7 +108,7 @@ export function BarChart({ bars, caption }: { bars: readonly Bar[]; caption: str
                 role="link"
                 aria-label={describe(bar)}
                 style={[styles.column, bar === pointed && styles.pointed]}
-                onPress={() => openList('period', bar.period)}
+                onPress={() => openList(list, bar.period)}
                 onPressIn={() => setPointed(bar)}
                 onHoverIn={() => setPointed(bar)}
                 onFocus={() => setPointed(bar)}

@@ -4,21 +4,22 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { paymentsMadeOf } from '@/domain/finance/payments-made';
 import { formatPeriod, UNDATED } from '@/domain/finance/periods';
-import { timelineOf, type Bar, type Timeline } from '@/domain/finance/spending';
+import { costsOf, timelineOf, type Bar, type Timeline } from '@/domain/finance/spending';
 import { sumOf } from '@/domain/money';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { DELIBERATE } from '@/ui/arrow-keys';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Chip } from '@/ui/chips';
+import { Chip, ChoiceChips } from '@/ui/chips';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { RadioRow } from '@/ui/toggles';
 import { space } from '@/ui/tokens';
 import { AmountRow } from '../amount-row';
-import { openList } from '../links';
+import { openList, type ListName } from '../links';
 import { BarChart } from './bar-chart';
 
 interface Span {
@@ -43,14 +44,10 @@ function spansOf({ lastTwelveMonths, years, monthsOf }: Timeline): Span[] {
   ].filter((span) => totalOf(span) > 0);
 }
 
-function PeriodRow({ period, amount }: Bar): ReactElement {
+function PeriodRow({ period, amount, list }: Bar & { list: ListName }): ReactElement {
   const money = useMoney();
   return (
-    <AmountRow
-      title={formatPeriod(period)}
-      figure={money(amount)}
-      onPress={() => openList('period', period)}
-    />
+    <AmountRow title={formatPeriod(period)} figure={money(amount)} onPress={() => openList(list, period)} />
   );
 }
 
@@ -59,7 +56,11 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
   const [chosenId, setChosenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const [asList, setAsList] = useState(false);
-  const timeline = useMemo(() => timelineOf(items, today), [items, today]);
+  const [chosenList, setList] = useState<'period' | 'paid'>('period');
+  const payments = paymentsMadeOf(items);
+  const list = payments.length > 0 ? chosenList : 'period';
+  const amountsOf = list === 'paid' ? paymentsMadeOf : costsOf;
+  const timeline = useMemo(() => timelineOf(items, today, amountsOf), [items, today, amountsOf]);
   const spans = useMemo(() => spansOf(timeline), [timeline]);
   const span = spans.find(({ id }) => id === chosenId) ?? spans[0];
   if (!span) return null;
@@ -79,12 +80,25 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
       }
     >
       <Column gap="none" style={styles.body}>
-        {asList ? (
-          bars.map((bar) => bar.amount > 0 && <PeriodRow key={bar.period} {...bar} />)
-        ) : (
-          <BarChart bars={bars} caption={t`${total} in all`} />
+        {payments.length > 0 && (
+          <ChoiceChips
+            label={t`Count money`}
+            options={[
+              { value: 'period' as const, label: t`When ordered` },
+              { value: 'paid' as const, label: t`When paid` },
+            ]}
+            value={list}
+            onChange={setList}
+          />
         )}
-        {!isByYear && timeline.undated > 0 && <PeriodRow period={UNDATED} amount={timeline.undated} />}
+        {asList ? (
+          bars.map((bar) => bar.amount > 0 && <PeriodRow key={bar.period} {...bar} list={list} />)
+        ) : (
+          <BarChart bars={bars} list={list} caption={t`${total} in all`} />
+        )}
+        {!isByYear && timeline.undated > 0 && (
+          <PeriodRow period={UNDATED} amount={timeline.undated} list={list} />
+        )}
         <Button
           kind="plain"
           label={asList ? t`Show as a chart` : t`Show as a list`}

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ArrivedButton } from '@/components/payments/arrived-button';
 import { openBill } from '@/components/payments/bill-row';
+import { Delays } from '@/components/purchase/purchase-facts';
 import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
 import { isParcel, type OrderShare } from '@/domain/orders/shares';
@@ -38,6 +39,7 @@ export function OrderShareCard({ share: { bill, item, amount } }: { share: Order
         detail={amount === null ? t`Price not known yet` : t`Its share is ${share} of ${total}`}
         onPress={() => openBill(bill)}
       />
+      <Delays purchase={order} />
       {canArrive && <ArrivedButton bill={bill} only={isParcel(bill) ? undefined : item!} />}
     </Card>
   );

@@ -1,1 +1,0 @@
-export { currenciesOf, splitSign } from '@/domain/currency-signs';
