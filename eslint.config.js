@@ -7,6 +7,7 @@ const { readdirSync } = require('node:fs');
 /** A folder of src may import only from those after it. */
 const LAYERS = [
   'app',
+  'screens',
   'features',
   'components',
   'ui',
@@ -33,7 +34,7 @@ const zones = [
     target: `src/features/${feature}`,
     from: 'src/features',
     except: [feature],
-    message: 'No feature imports another. Share it through components, or join them in a route.',
+    message: 'No feature imports another. Share it through components, or join them in screens.',
   })),
 ];
 

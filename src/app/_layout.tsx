@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { BackupUpkeep } from '@/features/backups/backup-upkeep';
-import { ReminderUpkeep } from '@/features/reminders/reminder-upkeep';
 import { SampleBanner } from '@/features/sample/sample-banner';
 import { Shell } from '@/features/shell/shell';
+import { later } from '@/screens/later';
 
 export { CrashNotice as ErrorBoundary } from '@/features/shell/notices';
+
+const Upkeep = later('Upkeep');
 
 export default function RootLayout(): ReactElement {
   return (
     <Shell>
       <SampleBanner />
-      <ReminderUpkeep />
-      <BackupUpkeep />
+      <Upkeep />
     </Shell>
   );
 }

@@ -1,1 +1,3 @@
-export { AddFromPhotosScreen as default } from '@/features/add-from-photos/add-from-photos-screen';
+import { later } from '@/screens/later';
+
+export default later('AddFromPhotosScreen');

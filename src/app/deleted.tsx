@@ -1,1 +1,3 @@
-export { DeletedScreen as default } from '@/features/settings/deleted-screen';
+import { later } from '@/screens/later';
+
+export default later('DeletedScreen');

@@ -1,1 +1,3 @@
-export { FeedbackScreen as default } from '@/features/settings/feedback-screen';
+import { later } from '@/screens/later';
+
+export default later('FeedbackScreen');

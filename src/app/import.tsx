@@ -1,1 +1,3 @@
-export { ImportRoute as default } from '@/features/spreadsheets/routes';
+import { later } from '@/screens/later';
+
+export default later('ImportScreen');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/features/reminders/reminders-screen';
+import { later } from '@/screens/later';
+
+export default later('RemindersScreen');

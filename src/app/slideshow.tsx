@@ -1,3 +1,3 @@
-import { lazily } from '@/ui/lazy';
+import { later } from '@/screens/later';
 
-export default lazily(async () => (await import('@/features/gallery/slideshow-screen')).SlideshowScreen);
+export default later('SlideshowScreen');

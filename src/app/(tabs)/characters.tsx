@@ -1,1 +1,3 @@
-export { AlbumScreen as default } from '@/features/characters/album-screen';
+import { later } from '@/screens/later';
+
+export default later('AlbumScreen');

@@ -1,1 +1,3 @@
-export { FinanceScreen as default } from '@/features/finance/finance-screen';
+import { later } from '@/screens/later';
+
+export default later('FinanceScreen');

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { BackupBanners } from '@/features/backups/backup-banners';
-import { RestoreButton } from '@/features/backups/restore-button';
 import { GalleryScreen } from '@/features/gallery/gallery-screen';
 import { TrySampleButton } from '@/features/sample/try-sample-button';
 import { UpdateBanner } from '@/features/shell/update-banner';
 import { DueStrip } from '@/features/waiting/due-strip';
+import { later } from '@/screens/later';
+
+const BackupBanners = later('BackupBanners');
+const RestoreButton = later('RestoreButton');
 
 const banners = (
   <>

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { BackupSettings } from '@/features/backups/backup-settings';
-import { SettingsScreen } from '@/features/settings/settings-screen';
+import { later } from '@/screens/later';
 
-export default function Settings(): ReactElement {
-  return <SettingsScreen backups={<BackupSettings />} />;
-}
+export default later('Settings');

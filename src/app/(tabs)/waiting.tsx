@@ -1,1 +1,3 @@
-export { WaitingScreen as default } from '@/features/waiting/waiting-screen';
+import { later } from '@/screens/later';
+
+export default later('WaitingScreen');

@@ -1,3 +1,3 @@
-import { lazily } from '@/ui/lazy';
+import { later } from '@/screens/later';
 
-export default lazily(async () => (await import('@/features/cards/card-screen')).CardScreen);
+export default later('CardScreen');

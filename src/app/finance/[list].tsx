@@ -1,1 +1,3 @@
-export { ListingScreen as default } from '@/features/finance/listing-screen';
+import { later } from '@/screens/later';
+
+export default later('ListingScreen');

@@ -1,1 +1,3 @@
-export { NewItemScreen as default } from '@/features/item/editor/item-editor';
+import { later } from '@/screens/later';
+
+export default later('NewItemScreen');

@@ -1,1 +1,3 @@
-export { StoryRoute as default } from '@/features/diary/routes';
+import { later } from '@/screens/later';
+
+export default later('StoryScreen');

@@ -1,1 +1,3 @@
-export { SectionScreen as default } from '@/features/waiting/section-screen';
+import { later } from '@/screens/later';
+
+export default later('SectionScreen');

@@ -1,1 +1,3 @@
-export { EditCharacterScreen as default } from '@/features/characters/editor/character-editor';
+import { later } from '@/screens/later';
+
+export default later('EditCharacterScreen');

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { CharacterScreen } from '@/features/characters/page/character-page';
-import { CharacterDiary } from '@/features/diary/routes';
+import { later } from '@/screens/later';
 
-export default function Character(): ReactElement {
-  return <CharacterScreen Diary={CharacterDiary} />;
-}
+export default later('Character');

@@ -1,1 +1,3 @@
-export { EditEntryRoute as default } from '@/features/diary/routes';
+import { later } from '@/screens/later';
+
+export default later('EditEntryScreen');

@@ -1,1 +1,3 @@
-export { EntryRoute as default } from '@/features/diary/routes';
+import { later } from '@/screens/later';
+
+export default later('EntryScreen');

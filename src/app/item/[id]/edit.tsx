@@ -1,1 +1,3 @@
-export { EditItemScreen as default } from '@/features/item/editor/item-editor';
+import { later } from '@/screens/later';
+
+export default later('EditItemScreen');

@@ -1,7 +1,3 @@
-import type { ReactElement } from 'react';
-import { ItemDiary } from '@/features/diary/routes';
-import { ItemDetailScreen } from '@/features/item/detail/item-detail';
+import { later } from '@/screens/later';
 
-export default function Item(): ReactElement {
-  return <ItemDetailScreen Diary={ItemDiary} />;
-}
+export default later('Item');

@@ -1,1 +1,3 @@
-export { SessionEditorScreen as default } from '@/features/item/makeup/session-editor';
+import { later } from '@/screens/later';
+
+export default later('SessionEditorScreen');

@@ -1,1 +1,3 @@
-export { OrderRoute as default } from '@/features/orders/routes';
+import { later } from '@/screens/later';
+
+export default later('OrderScreen');

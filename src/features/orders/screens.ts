@@ -1,2 +1,0 @@
-export { EditOrderScreen, NewOrderScreen } from './order-editor';
-export { OrderScreen } from './order-page';

@@ -1,0 +1,26 @@
+// All that the Gallery does not wait for. It is one bundle, since Expo loads what two bundles share at the start.
+export { AddFromPhotosScreen } from '@/features/add-from-photos/add-from-photos-screen';
+export { BackupBanners } from '@/features/backups/backup-banners';
+export { RestoreButton } from '@/features/backups/restore-button';
+export { CardScreen } from '@/features/cards/card-screen';
+export { AlbumScreen } from '@/features/characters/album-screen';
+export { EditCharacterScreen, NewCharacterScreen } from '@/features/characters/editor/character-editor';
+export { EditEntryScreen, NewEntryScreen } from '@/features/diary/editor/entry-editor';
+export { EntryScreen } from '@/features/diary/entry-screen';
+export { JournalScreen } from '@/features/diary/journal-screen';
+export { StoryScreen } from '@/features/diary/story-screen';
+export { FinanceScreen } from '@/features/finance/finance-screen';
+export { ListingScreen } from '@/features/finance/listing-screen';
+export { SlideshowScreen } from '@/features/gallery/slideshow-screen';
+export { EditItemScreen, NewItemScreen } from '@/features/item/editor/item-editor';
+export { SessionEditorScreen } from '@/features/item/makeup/session-editor';
+export { EditOrderScreen, NewOrderScreen } from '@/features/orders/order-editor';
+export { OrderScreen } from '@/features/orders/order-page';
+export { RemindersScreen } from '@/features/reminders/reminders-screen';
+export { DeletedScreen } from '@/features/settings/deleted-screen';
+export { FeedbackScreen } from '@/features/settings/feedback-screen';
+export { ExportScreen } from '@/features/spreadsheets/export-screen';
+export { ImportScreen } from '@/features/spreadsheets/import-screen';
+export { SectionScreen } from '@/features/waiting/section-screen';
+export { WaitingScreen } from '@/features/waiting/waiting-screen';
+export { Character, Item, Recovery, Settings, Upkeep } from './joined';

@@ -1,0 +1,29 @@
+// Where one feature shows inside another.
+import type { ReactElement } from 'react';
+import { BackupList } from '@/features/backups/backup-list';
+import { BackupSettings } from '@/features/backups/backup-settings';
+import { BackupUpkeep } from '@/features/backups/backup-upkeep';
+import { previewFile } from '@/features/backups/restoring';
+import { CharacterScreen } from '@/features/characters/page/character-page';
+import { CharacterDiary, ItemDiary } from '@/features/diary/pages/page-diary';
+import { ItemDetailScreen } from '@/features/item/detail/item-detail';
+import { RecoveryScreen } from '@/features/recovery/recovery-screen';
+import { ReminderUpkeep } from '@/features/reminders/reminder-upkeep';
+import { SettingsScreen } from '@/features/settings/settings-screen';
+
+export const Item = (): ReactElement => <ItemDetailScreen Diary={ItemDiary} />;
+
+export const Character = (): ReactElement => <CharacterScreen Diary={CharacterDiary} />;
+
+export const Settings = (): ReactElement => <SettingsScreen backups={<BackupSettings />} />;
+
+export const Recovery = (): ReactElement => (
+  <RecoveryScreen backups={<BackupList />} onRestoreFromFile={previewFile} />
+);
+
+export const Upkeep = (): ReactElement => (
+  <>
+    <ReminderUpkeep />
+    <BackupUpkeep />
+  </>
+);
