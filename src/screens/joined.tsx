@@ -6,6 +6,7 @@ import { BackupUpkeep } from '@/features/backups/backup-upkeep';
 import { previewFile } from '@/features/backups/restoring';
 import { CharacterScreen } from '@/features/characters/page/character-page';
 import { CharacterDiary, ItemDiary } from '@/features/diary/pages/page-diary';
+import { TimelineUpkeep } from '@/features/diary/timeline-upkeep';
 import { ItemDetailScreen } from '@/features/item/detail/item-detail';
 import { RecoveryScreen } from '@/features/recovery/recovery-screen';
 import { ReminderUpkeep } from '@/features/reminders/reminder-upkeep';
@@ -25,5 +26,6 @@ export const Upkeep = (): ReactElement => (
   <>
     <ReminderUpkeep />
     <BackupUpkeep />
+    <TimelineUpkeep />
   </>
 );

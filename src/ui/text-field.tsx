@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fold, matcher } from '@/domain/text';
 import { Chip, ChipGroup } from './chips';
 import { Labelled, useInputStyles, type LabelledProps } from './labelled';
@@ -85,8 +85,11 @@ export function TextField({
   );
 }
 
+// As a phone's field does by itself.
+const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: 'content' } });
+
 const styles = StyleSheet.create({
-  multiline: { minHeight: textWidth(96), textAlignVertical: 'top' },
+  multiline: { minHeight: textWidth(96), textAlignVertical: 'top', ...GROWS_WITH_TEXT },
   besideTool: { paddingRight: TARGET },
   tool: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { linkedTo } from '../characters';
+import { memoize, onePerName } from '../memoize';
 import type { Day, Entry, Id, Item } from '../types';
 import { entriesAbout, newestFirst } from './entries';
 import { EVENT_KINDS, eventsOf, type ItemEvent } from './events';
@@ -82,7 +83,8 @@ export class Timeline {
   private readonly entries: Map<Day, Entry[]>;
   private readonly events: Map<Day, ItemEvent[]>;
 
-  constructor({ entries, events }: Story) {
+  constructor(readonly story: Story) {
+    const { entries, events } = story;
     this.entries = groupBy(entries, ({ day }) => day);
     this.events = groupBy(events, ({ day }) => day);
     this.days = [...new Set([...this.entries.keys(), ...this.events.keys()])].sort().reverse();
@@ -100,3 +102,13 @@ export class Timeline {
     };
   }
 }
+
+const wholeTimelines = memoize((items: Records['items']) =>
+  memoize((entries: Records['entries']) =>
+    onePerName((today: Day) => new Timeline(wholeStory({ items, entries }, today))),
+  ),
+);
+
+/** The same one for as long as no item or entry changes. */
+export const wholeTimeline = ({ items, entries }: Records, today: Day): Timeline =>
+  wholeTimelines(items)(entries)(today);

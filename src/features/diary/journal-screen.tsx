@@ -9,7 +9,7 @@ import { writeEntry } from '@/components/entry-links';
 import { TabScreen } from '@/components/tab-screen';
 import { memoriesOf } from '@/domain/diary/memories';
 import { ofKind, searchStory } from '@/domain/diary/narrow';
-import { characterStory, isEmpty, Timeline, wholeStory } from '@/domain/diary/timeline';
+import { characterStory, isEmpty, Timeline, wholeTimeline } from '@/domain/diary/timeline';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -18,7 +18,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { useIsWide } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
 import { MemoryCards } from './memory-cards';
-import { NarrowingBar, WHOLE, type Narrowing } from './narrowing';
+import { NarrowingBar, WHOLE } from './narrowing';
 import { TimelineList } from './timeline/timeline-list';
 
 function EmptyJournal(): ReactElement {
@@ -47,13 +47,14 @@ export function JournalScreen(): ReactElement {
   const { kind, month } = shown;
   const query = shown.query.trim();
   const characterId = shown.characterId && character(shown.characterId)?.id;
-  const whole = useMemo(() => wholeStory({ items, entries }, today), [items, entries, today]);
+  const whole = wholeTimeline({ items, entries }, today);
   const timeline = useMemo(() => {
-    let story = characterId ? characterStory(characterId, { items, entries }, today) : whole;
+    if (!characterId && !kind && !query) return whole;
+    let story = characterId ? characterStory(characterId, { items, entries }, today) : whole.story;
     if (kind) story = ofKind(story, kind);
     return new Timeline(query ? searchStory(story, query, { item, character }) : story);
   }, [whole, items, entries, today, characterId, kind, query, item, character]);
-  const isWhole = !(query || kind || characterId || month);
+  const isWhole = timeline === whole && !month;
   const memories = useMemo(
     () => (isWhole ? memoriesOf(timeline, entries, today) : []),
     [isWhole, timeline, entries, today],
@@ -61,7 +62,7 @@ export function JournalScreen(): ReactElement {
   const HeaderButton = useIsWide() ? Button : IconButton;
   useFocusEffect(useCallback(() => forwardDroppedPictures(writeEntry), []));
 
-  if (isEmpty(whole)) return <EmptyJournal />;
+  if (isEmpty(whole.story)) return <EmptyJournal />;
   return (
     <TabScreen
       title={t`Journal`}
@@ -87,7 +88,7 @@ export function JournalScreen(): ReactElement {
       <NarrowingBar
         timeline={timeline}
         value={narrowing}
-        onChange={(change: Partial<Narrowing>) => setNarrowing({ ...narrowing, ...change })}
+        onChange={(change) => setNarrowing({ ...narrowing, ...change })}
       />
       <TimelineList
         // Another choice starts at the top.
