@@ -88,7 +88,7 @@ export function CardComposer({ source, choices, onChange, isHeld, children }: Pr
   );
 
   const privateLabels: Record<PrivatePart, string> = {
-    words: kind === 'character' ? t`Show the profile` : t`Show what you wrote`,
+    words: kind === 'character' ? t`Show its profile` : t`Show what you wrote`,
     stores: t`Show stores`,
     prices: t`Show prices`,
   };

@@ -18,7 +18,7 @@ const LEAST_HEIGHT = 720;
 
 export const HEADINGS: Record<CardKind, Label> = {
   character: () => t`My character`,
-  look: () => t`Look of the day`,
+  look: () => t`Outfit of the day`,
   brief: () => t`Face-up brief`,
   year: () => t`My year`,
 };
