@@ -19,7 +19,10 @@ import { jpegOf, storedPhotos } from './support/pictures';
 import { expect, test } from './support/test';
 
 test('acceptance check 12: items, modules and photos return from a manual backup', async ({ page }) => {
-  await page.goto('/');
+  // So that the manual backup is all that holds the photos.
+  await page.goto('/settings');
+  await page.getByRole('switch', { name: /^Automatic backup/ }).click();
+  await openTab(page, 'Gallery');
   async function addPhoto(group: string, colour: string) {
     await upload(
       page,
@@ -62,7 +65,7 @@ test('acceptance check 12: items, modules and photos return from a manual backup
   await openTab(page, 'Gallery');
   await expect(page.getByRole('main').locator('img')).toHaveJSProperty('naturalWidth', 300);
   await itemLinks(page).click();
-  await expect(text(page, 'Atelier Ren')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Makeup' }).getByText('Atelier Ren')).toBeVisible();
   expect(await storedPhotos(page)).toEqual(photos);
 
   await goBack(page);
@@ -70,6 +73,8 @@ test('acceptance check 12: items, modules and photos return from a manual backup
   const entries = unzipSync(readFileSync(await download(page, button(page, /^Save backup as file/))));
   for (const [id, bytes] of Object.entries(photos))
     expect(Buffer.from(entries[`photos/${id}.jpg`]!)).toEqual(bytes);
+  await expect(text(page, /^Backup saved as doll-journal-/)).toBeVisible();
+  await expect(text(page, 'Your journal is in the file that you saved')).toBeVisible();
 });
 
 test('a restore says what would be lost, and can be undone after a restart', async ({ page }) => {
@@ -120,11 +125,20 @@ test('a banner leads to a folder, which then gets every backup in the documented
   await button(page, 'Choose a folder').click();
   await expect(text(page, 'No backup has left this device yet')).toBeHidden();
   await openTab(page, 'Settings');
-  const listed = button(page, /3 items Automatic .* Saved to your backup folder$/);
-  await expect(listed).toBeEnabled();
-  expect(await namesInFolder()).toEqual(['id.json', 'id.zip', 'index.json']);
-  await listed.click();
-  await button(dialog(page), 'Delete').click();
-  await button(dialog(page), 'Delete').click();
-  await expect.poll(namesInFolder).toEqual(['index.json']);
+  await expect(text(page, 'Your journal is saved to your backup folder')).toBeVisible();
+  await button(page, 'Back up now').click();
+  await expect(button(page, /3 items Manual .* Saved to your backup folder$/)).toBeEnabled();
+  expect(new Set(await namesInFolder())).toEqual(new Set(['id.json', 'id.zip', 'index.json', 'photos']));
+
+  const listed = button(page, /^.* items .* Saved to your backup folder$/);
+  await page.getByRole('switch', { name: /^Automatic backup/ }).click();
+  await expect(text(page, '1 change is only on this device')).toBeVisible();
+  for (let left = await listed.count(); left > 0; left--) {
+    await listed.first().click();
+    await button(dialog(page), 'Delete').click();
+    await button(dialog(page), 'Delete').click();
+    await expect(listed).toHaveCount(left - 1);
+  }
+  await expect(text(page, 'No backup has left this device yet')).toBeVisible();
+  expect(await namesInFolder()).toEqual(['index.json', 'photos']);
 });

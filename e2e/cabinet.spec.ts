@@ -90,7 +90,8 @@ test('the focus is dragged or moved by keys, and comes back from a backup', asyn
 
   const other = await (await page.context().browser()!.newContext()).newPage();
   await other.goto('/');
-  await upload(other, button(other, 'Restore'), backup);
+  await button(other, 'Restore').click();
+  await upload(other, button(dialog(other), /^Restore from file/), backup);
   await button(dialog(other), 'Restore').click();
   await expectColour(itemLinks(other), FEET);
   await expectColour(itemLinks(other), FACE, false);

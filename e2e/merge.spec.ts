@@ -14,6 +14,7 @@ import {
   upload,
 } from './support/app';
 import { inspect, violationsOn } from './support/inspect';
+import { jpegOf } from './support/pictures';
 import { expect, test as base, watch } from './support/test';
 
 /** `tablet` is a second browser profile, with storage of its own. */
@@ -56,7 +57,7 @@ async function confirmMerge(page: Page) {
 }
 
 const COLLECTION = [
-  { name: 'Spring head' },
+  { name: 'Spring head', notes: 'First edition' },
   { name: 'Slim body', category: 'body', notes: 'From the spring fair' },
   {
     name: 'Garden cottage',
@@ -137,63 +138,108 @@ test('hundreds of conflicts can be decided at once, and the merge undone', async
 
 type Files = Record<string, number[]>;
 
-/** Adds files to the folder that stands in for a synced one, and answers with all that it holds. */
+/** Adds files to the folder that stands in for a synced one, and answers with all that it holds, by path. */
 const syncedFolder = (page: Page, arriving: Files = {}) =>
   page.evaluate(async (arriving) => {
-    const root = await navigator.storage.getDirectory();
-    const synced = await root.getDirectoryHandle('synced');
-    const folder = await synced.getDirectoryHandle('backups');
-    for (const [name, bytes] of Object.entries(arriving)) {
-      const writer = await (await folder.getFileHandle(name, { create: true })).createWritable();
+    const inside = (parent: FileSystemDirectoryHandle, name: string) =>
+      parent.getDirectoryHandle(name, { create: true });
+    const backups = await inside(await inside(await navigator.storage.getDirectory(), 'synced'), 'backups');
+    const folders = { '': backups, 'photos/': await inside(backups, 'photos') };
+    for (const [path, bytes] of Object.entries(arriving)) {
+      const folder = folders[path.includes('/') ? 'photos/' : ''];
+      const writer = await (
+        await folder.getFileHandle(path.split('/').at(-1)!, { create: true })
+      ).createWritable();
       await writer.write(new Uint8Array(bytes));
       await writer.close();
     }
     const files: Files = {};
-    for await (const [name, handle] of folder as unknown as AsyncIterable<[string, FileSystemFileHandle]>)
-      files[name] = [...new Uint8Array(await (await handle.getFile()).arrayBuffer())];
+    for (const [prefix, folder] of Object.entries(folders))
+      for await (const [name, handle] of folder as unknown as AsyncIterable<[string, FileSystemFileHandle]>)
+        if (handle.kind === 'file')
+          files[prefix + name] = [...new Uint8Array(await (await handle.getFile()).arrayBuffer())];
     return files;
   }, arriving);
 
-test('over a shared folder a banner tells of a new backup, and with nothing new nothing is written', async ({
+const returnTo = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+/** Waits until one device has saved all to its folder, and brings that to the other. */
+async function travel(from: Page, to: Page, arrives = (_path: string) => true) {
+  await openTab(from, 'Settings');
+  await expect(text(from, 'Your journal is saved to your backup folder')).toBeVisible();
+  await expect(async () => {
+    const files = Object.entries(await syncedFolder(from));
+    await syncedFolder(to, Object.fromEntries(files.filter(([path]) => arrives(path))));
+  }).toPass();
+  await openTab(from, 'Gallery');
+  await returnTo(to);
+}
+
+test('over a shared folder a new device restores, and after a yes the two keep in sync by themselves', async ({
   page: phone,
   tablet,
 }) => {
-  for (const [page, items] of [
-    [phone, COLLECTION.slice(0, 1)],
-    [tablet, COLLECTION],
-  ] as const) {
+  test.slow();
+  for (const page of [phone, tablet]) {
     await page.addInitScript(() =>
       Object.assign(window, {
         showDirectoryPicker: async () =>
           (await navigator.storage.getDirectory()).getDirectoryHandle('synced', { create: true }),
       }),
     );
-    await seed(page, [...items]);
-    await openTab(page, 'Settings');
-    await button(page, /^Choose a backup folder/).click();
-    await expect(button(page, 'Sync now')).toBeEnabled();
   }
-  const exchanged = Object.keys(await syncedFolder(phone, await syncedFolder(tablet))).sort();
+  await seed(phone, COLLECTION.slice(0, 2));
+  await addItem(phone, 'Blue wig', 'Wig', async () =>
+    upload(phone, button(phone, 'Add photos'), await jpegOf(phone, 'wig.jpg')),
+  );
+  await goBack(phone);
+  await button(phone, 'Choose a folder').click();
+  await tablet.goto('/');
+  await travel(phone, tablet, (path) => !path.startsWith('photos/'));
+  await button(tablet, 'Restore').click();
+  await button(dialog(tablet), /^Restore from folder/).click();
+  await button(dialog(tablet), 'Restore').click();
+  await expect(dialog(tablet)).toContainText('1 photo is not on this device');
+  await button(dialog(tablet), 'Restore the rest').click();
+  await expect(itemLinks(tablet)).toHaveCount(3);
+  await expect(item(tablet, 'Blue wig').getByTestId('missing-photo')).toBeVisible();
+  await travel(phone, tablet);
+  await expect(item(tablet, 'Blue wig').locator('img')).toHaveJSProperty('naturalWidth', 300);
 
-  await phone.goto('/');
+  await edit(tablet, 'Spring head', 'Name', 'Winter head');
+  await travel(tablet, phone);
   await expect(text(phone, /has a new backup$/)).toBeVisible();
   await inspect('merge banner', phone);
-  await button(phone, 'Bring in its changes').click();
+  await button(phone, 'Sync with it').click();
+  await expect(card(phone, 'To change')).toContainText('Winter head');
   await confirmMerge(phone);
-  await expect(itemLinks(phone)).toHaveCount(3);
-  await expect(text(phone, /has a new backup$/)).toHaveCount(0);
-  await openTab(phone, 'Settings');
-  await button(phone, 'Sync now').click();
-  await expect(text(phone, 'Everything is in sync')).toBeVisible();
-  expect(Object.keys(await syncedFolder(phone)).sort()).toEqual(exchanged);
 
-  await openTab(phone, 'Gallery');
-  await edit(phone, 'Spring head', 'Name', 'Winter head');
-  await openTab(phone, 'Settings');
-  await button(phone, 'Sync now').click();
-  await expect(text(phone, 'Your changes are ready for your other devices')).toBeVisible();
-  await syncedFolder(tablet, await syncedFolder(phone));
-  await button(tablet, 'Sync now').click();
-  await expect(card(tablet, 'To change')).toContainText('Winter head');
+  await edit(phone, 'Winter head', 'Notes', 'Chipped ear');
+  await edit(phone, 'Slim body', 'Notes', 'Restrung');
+  await edit(tablet, 'Winter head', 'Name', 'Snow head');
+  await edit(tablet, 'Slim body', 'Notes', 'Yellowed');
+  await travel(tablet, phone);
+  await expect(item(phone, 'Snow head')).toBeVisible();
+  await expect(button(phone, 'Undo')).toBeVisible();
+  await expect(text(phone, /^1 record was changed both here and on/)).toBeVisible();
+  await button(phone, 'Decide').click();
+  await button(phone, 'Decide 1').click();
+  await option(phone, 'Notes', /^Keep both/).click();
+  await button(phone, 'Next').click();
+  await button(dialog(phone), 'Merge').click();
+
+  await travel(phone, tablet);
+  await openTab(tablet, 'Settings');
+  const other = tablet.getByRole('switch', { name: /^Sync with/ });
+  await expect(other).toContainText('It has changes that are not here yet');
+  await other.click();
   await confirmMerge(tablet);
+  await expect(other).toContainText('In sync');
+  await expect(other).toBeChecked();
+  await inspect('other devices', tablet);
+  await expect(button(tablet, 'Sync now')).toBeEnabled();
+  const before = Object.keys(await syncedFolder(tablet)).sort();
+  await button(tablet, 'Sync now').click();
+  await expect(text(tablet, 'Everything is in sync')).toBeVisible();
+  expect(Object.keys(await syncedFolder(tablet)).sort()).toEqual(before);
 });

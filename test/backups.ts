@@ -1,13 +1,14 @@
+import { cpSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
 import { basename, join } from 'node:path';
-import { Backups } from '@/backup/backups';
-import { copyPhotos } from '@/backup/copy-photos';
-import type { Backup } from '@/backup/format/open-backup';
-import { checkBackup, restore } from '@/backup/restore';
-import { photoIdsIn } from '@/domain/collection';
+import { BackupService, type BackupParts } from '@/backup/service';
+import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
-import type { OwnFolder, StoredFile } from '@/platform/files/types';
+import type { Undo } from '@/journal/undo';
+import type { Folder, OwnFolder, StoredFile } from '@/platform/files/types';
 import { openDevice } from './device';
+import { databaseFolder } from './native-sqlite';
 import { temporaryFolder } from './temporary';
 
 export async function fileAt(path: string): Promise<StoredFile> {
@@ -35,8 +36,9 @@ export function plainFolder(path = temporaryFolder()): OwnFolder & { path: strin
     open: (name) => fileAt(at(name)),
     sizeOf: async (name) => (await fs.stat(at(name))).size,
     put: (file) => fs.copyFile(file.source as string, at(file.name)),
-    writeText: (name, text) => fs.writeFile(at(name), text),
+    write: (name, content) => fs.writeFile(at(name), content),
     remove: (name) => fs.rm(at(name), { force: true }),
+    subfolder: (name) => fs.mkdir(at(name), { recursive: true }).then(() => plainFolder(at(name))),
     async create(name, fill) {
       await fs.writeFile(at(name), '');
       await fill((pieces) => fs.appendFile(at(name), Buffer.concat(pieces)));
@@ -44,33 +46,80 @@ export function plainFolder(path = temporaryFolder()): OwnFolder & { path: strin
   };
 }
 
+const services = new WeakMap<Journal, BackupService>();
+
+/** The undo of each journal's latest merge, as its message would offer it. */
+export const mergeUndos = new WeakMap<Journal, Undo | null>();
+
+/** The app's own service for a journal. Without `parts`, on a device that shares no folder. */
+export function serviceOf(journal: Journal, parts?: Partial<BackupParts>): BackupService {
+  const service =
+    services.get(journal) ??
+    new BackupService({
+      journal,
+      ownFolder: parts?.ownFolder ?? plainFolder(),
+      place: { kind: 'folder', connect: async () => null },
+      deviceName: 'Phone',
+      freeBytes: async () => Infinity,
+      onMerged: (_, undo) => mergeUndos.set(journal, undo),
+      ...parts,
+    });
+  services.set(journal, service);
+  return service;
+}
+
+export type Device = Awaited<ReturnType<typeof openBackedUpDevice>>;
+
 /** A device whose backups go on to `shared`, for as long as `reach.isUp`. */
 export async function openBackedUpDevice(
   deviceName: string,
-  shared: OwnFolder | null,
-  options?: Parameters<typeof openDevice>[0],
+  shared: Folder | null,
+  { name = `${randomUUID()}.db`, ...options }: NonNullable<Parameters<typeof openDevice>[0]> = {},
 ) {
-  const device = await openDevice(options);
+  const device = await openDevice({ name, ...options });
   const ownFolder = plainFolder();
   const reach = { isUp: true };
   const place = {
     kind: 'folder' as const,
     connect: () => (reach.isUp ? Promise.resolve(shared) : Promise.reject(new Error('Unreachable'))),
   };
+  const backups = () => serviceOf(device.journal, { ownFolder, place, deviceName });
+  const { restart } = device;
+  backups();
   return Object.assign(device, {
+    name,
     ownFolder,
     reach,
-    backups: () => new Backups({ journal: device.journal, ownFolder, place, deviceName }),
+    backups,
+    restart: () => restart().then(() => void backups()),
+    /** As on opening the app. Answers with what is then listed. */
+    visit: () =>
+      backups()
+        .keepUp('visit')
+        .then(() => backups().state.getState().listing!),
   });
 }
 
-/** The steps that the restore screen takes. */
-export async function restoreFrom(journal: Journal, backup: Backup) {
-  const restorable = await checkBackup(backup);
-  const photos = await copyPhotos(journal, backup, photoIdsIn(restorable.records));
-  try {
-    return { missing: photos.missing, undo: await restore(journal, restorable, photos.rows) };
-  } finally {
-    photos.release();
-  }
+/** A new phone, set up from the system's backup of another. Android's holds the database alone. */
+export async function cloneOf(original: Device, shared: Folder | null, { hasFiles = true } = {}) {
+  const name = `${randomUUID()}.db`;
+  await original.restart();
+  cpSync(join(databaseFolder, original.name), join(databaseFolder, name));
+  const clone = await openBackedUpDevice('New phone', shared, {
+    name,
+    now: original.clock.now.toISOString(),
+  });
+  if (!hasFiles) return clone;
+  cpSync(original.ownFolder.path, clone.ownFolder.path, { recursive: true });
+  for (const id of await original.photos.list())
+    await clone.photos.write(new Map([[id, (await original.photos.read(id))!]]));
+  return clone;
+}
+
+/** Picks a backup, taps Restore, and goes on without the photos that are missing. */
+export async function restoreFrom(journal: Journal, source: Id | StoredFile) {
+  let missing = 0;
+  await serviceOf(journal).reviewRestore(source);
+  const undo = await serviceOf(journal).restore(async (count) => ((missing = count), true));
+  return { missing, undo: undo! };
 }

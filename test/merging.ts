@@ -1,44 +1,52 @@
-import type { Backup } from '@/backup/format/open-backup';
+import type { MergePreview } from '@/backup/merge/preview';
 import type { Choice, Difference } from '@/domain/merge/difference';
-import { merge } from '@/backup/merge/merge';
-import { newsOf, storeHoldsAll } from '@/backup/merge/news';
-import { previewMerge } from '@/backup/merge/preview';
+import type { Id } from '@/domain/types';
+import { TAKEN_IN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import type { openBackedUpDevice } from './backups';
+import type { StoredFile } from '@/platform/files/types';
+import { mergeUndos, plainFolder, serviceOf, type Device } from './backups';
 
-export type Device = Awaited<ReturnType<typeof openBackedUpDevice>>;
 type Choose = (difference: Difference) => Choice;
 
 const neverAsked: Choose = ({ key }) => {
   throw new Error(`Asked about ${key}`);
 };
 
-/** The steps that the merge sheet takes. */
-export async function mergeFrom(journal: Journal, backup: Backup, choose = neverAsked) {
-  const preview = await previewMerge(journal, backup);
-  const differences = preview.conflicts.flatMap((conflict) => conflict.differences);
-  try {
-    const choices = new Map(differences.map((difference) => [difference.key, choose(difference)]));
-    return { ...preview, undo: await merge(journal, preview, choices) };
-  } finally {
-    preview.photos.release();
-  }
+export function shownMerge(journal: Journal): MergePreview | undefined {
+  const { review } = serviceOf(journal).state.getState();
+  return review?.kind === 'merge' ? review.preview : undefined;
 }
 
-/** Makes a backup and opens it. */
-export async function backupOf(device: Device) {
-  const backups = device.backups();
-  const earlier = new Set((await backups.refresh()).backups.map(({ id }) => id));
-  return backups.open((await backups.backUp(false)).backups.find(({ id }) => !earlier.has(id))!.id);
+/** Answers the merge sheet, if one is up. */
+async function decide(journal: Journal, choose = neverAsked) {
+  const preview = shownMerge(journal);
+  const differences = preview?.conflicts.flatMap((conflict) => conflict.differences);
+  if (differences) await serviceOf(journal).merge(new Map(differences.map((one) => [one.key, choose(one)])));
+  return preview;
 }
 
-/** The steps of "Sync now". Answers how many backups it read and wrote. */
+/** Picks a backup and merges it. Answers with what the sheet showed, if it had anything to show, and the undo. */
+export async function mergeFrom(journal: Journal, source: Id | StoredFile, choose?: Choose) {
+  await serviceOf(journal).reviewMerge(source);
+  return { ...(await decide(journal, choose)), undo: mergeUndos.get(journal) };
+}
+
+/** "Save backup as file". */
+export async function backupOf({ journal }: { journal: Journal }): Promise<StoredFile> {
+  const folder = plainFolder();
+  await serviceOf(journal).saveAsFile((write) => folder.create('backup.zip', write).then(() => true));
+  return folder.open('backup.zip');
+}
+
+/** Taps "Sync now" until it asks no more. Answers from how many devices it read, and whether it wrote. */
 export async function sync(device: Device, choose?: Choose) {
   const { journal } = device;
-  const backups = device.backups();
-  const listed = (await backups.refresh()).backups;
-  const news = newsOf(journal.snapshot, listed);
-  for (const { id } of news) await mergeFrom(journal, await backups.open(id), choose);
-  const after = storeHoldsAll(journal.snapshot, listed) ? listed : (await backups.backUpChanges()).backups;
-  return { read: news.length, wrote: after.filter(({ id }) => !listed.some((old) => old.id === id)).length };
+  const [taken, files] = [journal.snapshot.device(TAKEN_IN), await device.ownFolder.list()];
+  do await device.backups().syncNow();
+  while (await decide(journal, choose));
+  return {
+    read: Object.entries(journal.snapshot.device(TAKEN_IN)).filter(([id, count]) => taken[id] !== count)
+      .length,
+    wrote: (await device.ownFolder.list()).some((name) => name.endsWith('.zip') && !files.includes(name)),
+  };
 }

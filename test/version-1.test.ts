@@ -1,4 +1,3 @@
-import { openBackup } from '@/backup/format/open-backup';
 import { figuresOf, totalsOf } from '@/domain/finance/figures';
 import { KINDS } from '@/domain/kinds';
 import { planReminders } from '@/domain/reminders';
@@ -8,6 +7,7 @@ import type { Item } from '@/domain/types';
 import { DRAFTS, resumeDraft } from '@/journal/drafts';
 import type { Journal } from '@/journal/journal';
 import { purgeExpired } from '@/journal/purge';
+import { CHANGE_COUNT } from '@/journal/device-state';
 import { undoablesOf, undoStored } from '@/journal/stored-undo';
 import { readLineages } from '@/storage/lineages';
 import { fileAt, restoreFrom } from './backups';
@@ -99,7 +99,7 @@ describe.each([
   ['backup.zip', ALL_PHOTOS.slice(0, -1)],
   ['export.json', []],
 ])('the %s of version 1', (name, photoIds) => {
-  const open = async () => openBackup(await fileAt(fixturePath(name)));
+  const open = () => fileAt(fixturePath(name));
 
   it('restores whole, to the very records that its database gives', async () => {
     const { journal } = await openDevice({ now: expected.now });
@@ -113,6 +113,11 @@ describe.each([
     const { journal } = await openDevice({ now: expected.now });
     await mergeFrom(journal, await open());
     expect(totalsOf(journal.snapshot.items)).toMatchObject(expected.totals);
-    expect((await mergeFrom((await openVersionOneDevice()).journal, await open())).steps).toEqual([]);
+    const own = (await openVersionOneDevice()).journal;
+    const before = own.snapshot.device(CHANGE_COUNT);
+    expect([await mergeFrom(own, await open()), own.snapshot.device(CHANGE_COUNT)]).toEqual([
+      { undo: null },
+      before,
+    ]);
   });
 });

@@ -1,17 +1,34 @@
 import { photoIdsIn, recordsIn } from '@/domain/collection';
+import { digestOf } from '@/domain/lineage';
 import { shelvesOf } from '@/domain/shelves';
+import type { Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
+import { checksumOf } from '@/journal/add-photo';
 import { CHANGE_COUNT, DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import { newId } from '@/platform/new-id';
 import { readLineages } from '@/storage/lineages';
 import { readPhotos } from '@/storage/records';
+import type { BackupRecord } from './format/record';
 import type { Contents } from './format/write-data';
+
+export type Origin = Pick<BackupRecord, 'deviceName' | 'automatic' | 'light'>;
+
+/** A light backup's photos are checked by their checksums, so those that lack one get it now. */
+async function withChecksums(journal: Journal, photos: readonly Photo[]): Promise<Photo[]> {
+  const completed = new Map<Photo, Photo>();
+  for (const photo of photos) {
+    const bytes = photo.crc32 === null && (await journal.photos.read(photo.id));
+    if (bytes) completed.set(photo, { ...photo, crc32: checksumOf(bytes) });
+  }
+  if (completed.size > 0) await journal.write({ photos: [...completed.values()] });
+  return photos.map((photo) => completed.get(photo) ?? photo);
+}
 
 /** Gives `work` the journal as it is at one moment, and keeps its photos meanwhile. Editing can go on. */
 export async function withContents<Result>(
   journal: Journal,
-  origin: { deviceName: string; automatic: boolean },
+  origin: Origin,
   work: (contents: Contents) => Promise<Result>,
 ): Promise<Result> {
   let release = () => {};
@@ -21,6 +38,7 @@ export async function withContents<Result>(
       const photoIds = photoIdsIn(recordsIn(snapshot));
       release = journal.photoKeeper.hold(photoIds);
       const described = new Map((await readPhotos(journal.database)).map((photo) => [photo.id, photo]));
+      const lineages = await readLineages(journal.database);
       return {
         record: {
           ...origin,
@@ -31,14 +49,17 @@ export async function withContents<Result>(
           schemaVersion: VERSION,
           deviceId: device(DEVICE_ID),
           changeCount: device(CHANGE_COUNT),
+          digest: digestOf(lineages),
         },
         settings,
         collection: snapshot,
         photos: photoIds.map((id) => described.get(id) ?? { id, width: 0, height: 0, crc32: null }),
-        lineages: await readLineages(journal.database),
+        lineages,
       };
     });
-    return await work(contents);
+    return await work(
+      origin.light ? { ...contents, photos: await withChecksums(journal, contents.photos) } : contents,
+    );
   } finally {
     release();
   }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
+import { photoIdsIn, recordsIn } from '@/domain/collection';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
@@ -10,6 +11,8 @@ import { batchesOf, report, type Watch } from '@/journal/progress';
 
 const PHOTOS_PER_BATCH = 16;
 const BATCHES_AT_ONCE = 3;
+
+type PhotoSource = Pick<Backup, 'photo' | 'photoFile'>;
 
 export interface CopiedPhotos {
   /** For the `photos` of the change that saves the records. */
@@ -23,7 +26,7 @@ export interface CopiedPhotos {
 /** Copies those of the photos that this device lacks. No file that is here is touched. */
 export async function copyPhotos(
   journal: Journal,
-  backup: Backup,
+  backup: PhotoSource,
   photoIds: readonly Id[],
   { freeBytes = Infinity, ...watch }: Watch & { freeBytes?: number } = {},
 ): Promise<CopiedPhotos> {
@@ -65,12 +68,34 @@ export async function copyPhotos(
     const described = new Set(
       named.length > 0 ? (await readPhotos(journal.database)).map((photo) => photo.id) : [],
     );
+    // Of a photo that is still to come, the backup's checksum will tell whether it came whole.
+    const checksumFor = ({ id, crc32 }: Photo) =>
+      copied.has(id) ? backup.photoFile(id)!.crc32 : here.has(id) ? null : crc32;
     const rows = named
       .flatMap((id) => (copied.has(id) || !described.has(id) ? (backup.photo(id) ?? []) : []))
-      .map((photo) => ({ ...photo, crc32: copied.has(photo.id) ? backup.photoFile(photo.id)!.crc32 : null }));
+      .map((photo) => ({ ...photo, crc32: checksumFor(photo) }));
     return { rows, missing: wanted.length - copied.size, release };
   } catch (error) {
     release();
     throw error;
+  }
+}
+
+/** Those that the records name, and that have no file on this device. */
+export async function missingPhotos(journal: Journal): Promise<Id[]> {
+  const named = photoIdsIn(recordsIn(journal.snapshot));
+  const here = new Set(await journal.photos.list());
+  return named.filter((id) => !here.has(id));
+}
+
+/** Makes missing photos good. Answers with those that are still missing. */
+export async function recoverPhotos(journal: Journal, source: PhotoSource, missing: Id[]): Promise<Id[]> {
+  const photos = await copyPhotos(journal, source, missing);
+  try {
+    if (photos.missing === missing.length) return missing;
+    await journal.write({ photos: photos.rows });
+    return await missingPhotos(journal);
+  } finally {
+    photos.release();
   }
 }

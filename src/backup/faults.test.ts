@@ -1,13 +1,11 @@
 // Fails each file and database operation in turn, then reopens: the journal is wholly the old or wholly the new.
-import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
+import { openBackedUpDevice, plainFolder, restoreFrom, type Device } from '@test/backups';
+import { backupOf } from '@test/merging';
 import { photoIdsIn, recordsIn } from '@/domain/collection';
 import { newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import { saveItem } from '@/journal/edits';
 import { purgeExpired } from '@/journal/purge';
 import { readLineages } from '@/storage/lineages';
-import { openBackup } from './format/open-backup';
-
-type Device = Awaited<ReturnType<typeof openBackedUpDevice>>;
 
 const photographed = (id: string, name: string) =>
   newItem({
@@ -28,19 +26,7 @@ async function saveWithPhoto({ photos, journal }: Device, id: string, name: stri
 function sabotage(targets: object[], failAt: number, isFatal: boolean) {
   let count = 0;
   const spies = targets.flatMap((target) =>
-    [
-      'execAsync',
-      'prepareAsync',
-      'write',
-      'read',
-      'list',
-      'remove',
-      'open',
-      'put',
-      'sizeOf',
-      'writeText',
-      'create',
-    ]
+    ['execAsync', 'prepareAsync', 'write', 'read', 'list', 'remove', 'open', 'put', 'sizeOf', 'create']
       .filter((method) => method in target)
       .map((method) => {
         const methods = target as Record<string, (...parameters: unknown[]) => Promise<unknown>>;
@@ -75,14 +61,17 @@ async function stateOf(device: Device) {
   };
 }
 
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+
 const OPERATIONS: Record<string, (device: Device) => Promise<() => Promise<unknown>>> = {
   save: async (device) => () => saveWithPhoto(device, 'head', 'renamed'),
-  backup: async (device) => () => device.backups().backUp(false),
+  backup: async (device) => () => device.backups().backUpNow(),
+  'light backup': async (device) => () => device.backups().keepUp('change'),
   async restore(device) {
     const other = await openBackedUpDevice('iPad', null);
     await saveWithPhoto(other, 'head', 'theirs');
     await saveWithPhoto(other, 'wig', 'wig');
-    const backup = await openBackup(await other.backups().asFile('x.zip', plainFolder(), {}));
+    const backup = await backupOf(other);
     return () => restoreFrom(device.journal, backup);
   },
 };
@@ -95,15 +84,21 @@ describe.each([false, true])('with the app ended at the fault: %s', (isFatal) =>
       await saveWithPhoto(device, 'head', 'head');
       await saveWithPhoto(device, 'body', 'body');
       const operation = await OPERATIONS[name]!(device);
-      const stop = sabotage([device.sqlite, device.photos, device.ownFolder, shared], failAt, isFatal);
+      const pool = await shared.subfolder('photos');
+      shared.subfolder = async () => pool;
+      const stop = sabotage([device.sqlite, device.photos, device.ownFolder, shared, pool], failAt, isFatal);
       const succeeded = await operation().then(
         () => true,
         () => false,
       );
       const wasHit = stop();
+      // As SQLite does with a transaction that an ended app left open.
+      await device.sqlite.execAsync('savepoint any; rollback');
       const state = await stateOf(device);
-      for (const { id } of (await device.backups().refresh()).backups) {
-        const backup = await device.backups().open(id);
+      await device.journal.write({ settings: { autoBackup: false } });
+      for (const { id } of (await device.visit()).backups) {
+        await device.backups().reviewRestore(id);
+        const { backup } = device.backups().state.getState().review!.preview;
         expect([backup.ids.items.length, await backup.photoFile('body')?.read()]).toEqual([
           2,
           new Uint8Array([1, 2, 3]),

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 import { anyCharacter, anyItem } from '@test/arbitraries';
-import { fileOf, openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
+import { fileOf, openBackedUpDevice, restoreFrom, serviceOf } from '@test/backups';
+import { purgeOnTwoDays } from '@test/device';
+import { backupOf } from '@test/merging';
 import { newCharacter, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import { byId } from '@/journal/change';
@@ -13,9 +15,8 @@ import { purgeExpired, purgeRecords } from '@/journal/purge';
 import { readLineages } from '@/storage/lineages';
 import { copyPhotos } from './copy-photos';
 import { openBackup } from './format/open-backup';
-import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import { countRemovedByUndo, undoablesOf, undoStored } from '@/journal/stored-undo';
 import { compareLineages } from '@/domain/lineage';
-import { checkBackup, lossesOf } from './restore';
 
 // A phone has none of these, so the archive code must do without.
 beforeAll(() => {
@@ -50,17 +51,17 @@ async function collector() {
   const device = await openBackedUpDevice('iPad', null);
   await device.photos.write(new Map(PHOTOS.map((id) => [id, jpegOf(id)])));
   await device.journal.write({ items: byId([head]), characters: byId([ren]) });
-  const file = await device.backups().asFile('backup.zip', plainFolder(), {});
+  const file = await backupOf(device);
   const zip = new Uint8Array(readFileSync(file.source as string));
   return { device, journal: device.journal, file, zip, entries: unzipSync(zip) };
 }
 
 const restoreBytes = async (journal: Journal, content: string | Uint8Array) =>
-  restoreFrom(journal, await openBackup(await fileOf(content)));
+  restoreFrom(journal, await fileOf(content));
 
 it('acceptance check 12: everything returns, each photo byte for byte', async () => {
   const { device, journal } = await collector();
-  const { backups } = await device.backups().backUp(false);
+  const backup = await device.backups().backUpNow();
   await deleteItems(journal, [head.id]);
   await journal.write({ characters: new Map([[ren.id, null]]) });
   await purgeRecords(journal, [head.id]);
@@ -68,7 +69,7 @@ it('acceptance check 12: everything returns, each photo byte for byte', async ()
   await purgeExpired(device.journal);
   expect(await device.photos.list()).toEqual([]);
 
-  await restoreFrom(device.journal, await device.backups().open(backups[0]!.id));
+  await restoreFrom(device.journal, backup!.id);
   await device.restart();
   expect(device.journal.snapshot).toMatchObject({ items: [head], characters: [ren] });
   for (const id of PHOTOS) expect(await device.photos.read(id)).toEqual(jpegOf(id));
@@ -87,10 +88,7 @@ it('gives back any journal unchanged', async () => {
         settings: { leadDays: 7 },
       });
       const deviceId = to.journal.snapshot.device(DEVICE_ID);
-      await restoreFrom(
-        to.journal,
-        await openBackup(await from.backups().asFile('x.zip', plainFolder(), {})),
-      );
+      await restoreFrom(to.journal, await backupOf(from));
       await to.restart();
       const { settings } = from.journal.snapshot;
       expect([
@@ -136,10 +134,20 @@ it('takes a backup that was unzipped and zipped again on a Mac', async () => {
 
 it('restores an exported JSON with the photos that are here', async () => {
   const { device, journal } = await collector();
-  const json = await device.backups().asJson();
+  const json = (await device.backups().exportJson())!;
   await saveItem(journal, { ...head, name: 'Renamed' });
   expect((await restoreBytes(journal, json)).missing).toBe(0);
   expect(journal.snapshot.items).toEqual([head]);
+});
+
+it('mends an item that a merge in version 1 left both wished for and purchased', async () => {
+  const data = JSON.parse(strFromU8((await collector()).entries['data.json']!));
+  const wishes = [{ itemId: head.id, link: 'https://example.com/head' }];
+  const { journal } = await openBackedUpDevice('Phone', null);
+  await restoreBytes(journal, JSON.stringify({ ...data, wishes, schemaVersion: 1 }));
+  expect(journal.snapshot.items).toMatchObject([
+    { wish: null, notes: wishes[0]!.link, purchase: { totalPrice: 300_00 } },
+  ]);
 });
 
 it("restores a file that has only the specification's fields", async () => {
@@ -274,17 +282,40 @@ describe('going back', () => {
     await saveItem(made.journal, { ...head, name: 'Renamed' });
     return {
       ...made,
-      backup: await openBackup(made.file),
+      backup: made.file,
       before: await readLineages(made.journal.database),
     };
   }
 
-  it('says what would be lost', async () => {
+  it.each([false, true])('says what would be lost, also from Recently deleted: %s', async (isDeleted) => {
     const { journal, backup } = await afterMoreWork();
-    expect(await lossesOf(journal, await checkBackup(backup))).toMatchObject({
+    if (isDeleted) await deleteItems(journal, ['wig', head.id]);
+    await serviceOf(journal).reviewRestore(backup);
+    expect(serviceOf(journal).state.getState().review!.preview).toMatchObject({
       removed: [{ record: { name: 'Wig' } }],
       reverted: [{ record: { name: 'Renamed' } }],
     });
+  });
+
+  it('asks again after an edit that was made while it was under way', async () => {
+    const { journal, backup } = await afterMoreWork();
+    await serviceOf(journal).reviewRestore(backup);
+    await saveItem(journal, newItem({ name: 'Boots' }));
+    expect(await serviceOf(journal).restore(async () => true)).toBeUndefined();
+    expect(serviceOf(journal).state.getState().review!.preview).toMatchObject({ removed: [{}, {}] });
+  });
+
+  it('on a new device, its undo counts what goes, leaves later settings, and makes no empty backup', async () => {
+    const { device } = await collector();
+    await device.journal.write({ settings: { currency: 'EUR', theme: 'dark', leadDays: 7 } });
+    const laptop = await openBackedUpDevice('Laptop', null);
+    const { journal } = laptop;
+    const { undo } = await restoreFrom(journal, await backupOf(device));
+    await journal.write({ settings: { currency: 'JPY', theme: 'light' } });
+    expect(await countRemovedByUndo(journal, undoablesOf(journal.snapshot, journal.now())[0]!.key)).toBe(2);
+    await undo();
+    expect(journal.snapshot.settings).toMatchObject({ currency: 'JPY', theme: 'light', leadDays: 3 });
+    expect((await laptop.visit()).backups).toEqual([]);
   });
 
   it('descends from both sides, and leaves no trace of what the backup lacks', async () => {
@@ -326,9 +357,8 @@ describe('going back', () => {
   it('lets the replaced photos go after 30 days', async () => {
     const { device, backup } = await afterMoreWork();
     await restoreFrom(device.journal, backup);
-    device.clock.now = new Date('2027-04-10');
     await device.restart();
-    await purgeExpired(device.journal);
+    await purgeOnTwoDays(device, '2027-04-10');
     expect([undoablesOf(device.journal.snapshot, device.clock.now), await device.photos.read('new')]).toEqual(
       [[], null],
     );

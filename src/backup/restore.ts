@@ -1,19 +1,28 @@
 import { dequal } from 'dequal';
-import { isAlive, KIND_NAMES, kindNamed, recordsIn, type KindedRecord } from '@/domain/collection';
+import {
+  isAlive,
+  KIND_NAMES,
+  kindNamed,
+  photoIdsIn,
+  recordsIn,
+  type KindedRecord,
+} from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
 import { compareLineages, contentOf, marksOf, revisionOf, unite } from '@/domain/lineage';
+import { Refusal } from '@/domain/refusal';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newRevision, writesOf, type Change } from '@/journal/change';
-import { PURGE_PAUSED_UNTIL, TAKEN_IN } from '@/journal/device-state';
+import { askingAgain, CHANGE_COUNT, PURGE_PAUSED_UNTIL, SYNCS_WITH, TAKEN_IN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import type { Edit, Snapshot } from '@/journal/snapshot';
 import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import { breathe } from '@/platform/breathe';
+import type { StoredFile } from '@/platform/files/types';
+import { logError } from '@/platform/log';
 import { readLineages } from '@/storage/lineages';
-import type { Backup } from './format/open-backup';
-import { countOf } from './merge/news';
+import { openBackup, type Backup } from './format/open-backup';
 import { batchesOf, report, type Watch } from '@/journal/progress';
 
 const DAYS_PURGE_PAUSES = 7;
@@ -36,14 +45,33 @@ export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Re
   return { backup, records };
 }
 
-export interface Losses {
+/** Reads a whole backup back: every record, and every photo but those that it is known to lack. */
+export async function isIntact(file: StoredFile, missingPhotos: number, watch: Watch): Promise<boolean> {
+  try {
+    const { backup, records } = await checkBackup(await openBackup(file), watch);
+    let unreadable = 0;
+    for (const id of photoIdsIn(records)) {
+      report({ signal: watch.signal }, 0);
+      if (!(await backup.photoFile(id)?.read())) unreadable++;
+    }
+    return unreadable <= missingPhotos;
+  } catch (error) {
+    if (watch.signal?.aborted || !(error instanceof Refusal)) throw error;
+    logError('checking a backup', error);
+    return false;
+  }
+}
+
+export interface RestorePreview extends Restorable {
+  /** Of the journal that the losses were worked out for. */
+  changeCount: number;
   /** Here, be it in "Recently deleted", and not in the backup. */
   removed: KindedRecord[];
   /** With changes that the backup does not have. */
   reverted: KindedRecord[];
 }
 
-export function lossesOf(journal: Journal, { backup, records }: Restorable): Promise<Losses> {
+export function previewRestore(journal: Journal, { backup, records }: Restorable): Promise<RestorePreview> {
   const theirs = new Map(records.map(({ record }) => [record.id, record]));
   return journal.withLock(async (snapshot) => {
     const lineages = await readLineages(journal.database);
@@ -56,7 +84,13 @@ export function lossesOf(journal: Journal, { backup, records }: Restorable): Pro
         compareLineages(backup.lineages.get(record.id)!, lineages.get(record.id)!),
       ) &&
       (isAlive(record) ? contentOf : asAlive)(theirs.get(record.id)!) !== asAlive(record);
-    return { removed: ours.filter(({ record }) => !theirs.has(record.id)), reverted: ours.filter(goesBack) };
+    return {
+      backup,
+      records,
+      changeCount: snapshot.device(CHANGE_COUNT),
+      removed: ours.filter(({ record }) => !theirs.has(record.id)),
+      reverted: ours.filter(goesBack),
+    };
   });
 }
 
@@ -103,23 +137,17 @@ function planRestore(
 }
 
 /** Replaces the journal in one transaction. `photos` are the rows that `copyPhotos` gave. */
-export function restore(
-  journal: Journal,
-  restorable: Restorable,
-  photos: Photo[],
-  onProgress?: (fraction: number) => void,
-): Promise<Undo> {
+export function restore(journal: Journal, restorable: Restorable, photos: Photo[]): Promise<Undo> {
   const { record, settings } = restorable.backup;
   const pausedUntil = new Date(journal.now().getTime() + DAYS_PURGE_PAUSES * DAY_MS).toISOString();
-  return writeUndoably(
-    journal,
-    { kind: 'restore', deviceName: record.deviceName },
-    (snapshot, lineages) => ({
-      ...planRestore(snapshot, lineages, restorable),
-      photos,
-      settings,
-      device: { ...PURGE_PAUSED_UNTIL.set(pausedUntil), ...TAKEN_IN.set(countOf(record)) },
-    }),
-    onProgress,
-  );
+  return writeUndoably(journal, { kind: 'restore', deviceName: record.deviceName }, (snapshot, lineages) => ({
+    ...planRestore(snapshot, lineages, restorable),
+    photos,
+    settings,
+    device: {
+      ...PURGE_PAUSED_UNTIL.set(pausedUntil),
+      ...askingAgain(snapshot.device(SYNCS_WITH)),
+      ...TAKEN_IN.set({ [record.deviceId]: record.changeCount }),
+    },
+  }));
 }

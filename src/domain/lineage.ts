@@ -5,7 +5,7 @@ import stringify from 'fast-json-stable-stringify';
 import type { StoredRecord } from './kinds';
 import { changedPaths } from './merge/changes';
 import type { Shape } from './shape';
-import type { Lineage } from './types';
+import type { Id, Lineage } from './types';
 
 export const REVISION: RegExp = /^[\w-]{1,64}(\.[\w-]*)?$/;
 
@@ -21,7 +21,7 @@ export function compareLineages(theirs: Lineage, ours: Lineage): LineageOrder {
 
 export const unite = (a: Lineage, b: Lineage): Lineage => [...new Set([...a, ...b])];
 
-export const checksumOfText = (text: string): number => str(text) >>> 0;
+const checksumOfText = (text: string): number => str(text) >>> 0;
 
 /** A revision id that every device works out alike from the same text. */
 export const derivedRevision = (text: string): string =>
@@ -70,4 +70,11 @@ export function contentOf(record: StoredRecord): string {
     updatedAt: null,
     deletedAt: Boolean(record.deletedAt),
   });
+}
+
+/** Equal for two journals that hold the same revisions. */
+export function digestOf(lineages: ReadonlyMap<Id, Lineage>): number {
+  let sum = 0;
+  for (const [id, lineage] of lineages) for (const revision of lineage) sum += checksumOfText(id + revision);
+  return sum % 2 ** 48;
 }

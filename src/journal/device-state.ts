@@ -24,3 +24,12 @@ export const FIRST_SCREEN: DeviceValue<Id[]> = deviceValue('firstScreen', []);
 
 /** For each other device, the count of changes up to which its backups have been merged here. */
 export const TAKEN_IN: DeviceValue<Record<Id, number>> = deviceValue('takenIn', {});
+
+/** The collector's yes or no to taking in each other device's changes automatically. */
+export const SYNCS_WITH: DeviceValue<Record<Id, boolean | undefined>> = deviceValue('syncsWith', {});
+
+/** After the journal went back, what other devices hold is looked over again, and does not return by itself. */
+export const askingAgain = (answers: Record<Id, boolean | undefined>): Record<string, unknown> => ({
+  ...TAKEN_IN.set({}),
+  ...SYNCS_WITH.set(Object.fromEntries(Object.entries(answers).filter(([, isYes]) => !isYes))),
+});

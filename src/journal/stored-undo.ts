@@ -13,7 +13,7 @@ import { newId } from '@/platform/new-id';
 import { readLineages } from '@/storage/lineages';
 import { readStashed } from '@/storage/stash';
 import { deltaOf, newRevision, writesOf, type Change } from './change';
-import { deviceValue, TAKEN_IN, type DeviceValue } from './device-state';
+import { askingAgain, deviceValue, SYNCS_WITH, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
 import type { Edit, Snapshot } from './snapshot';
 import { lastTrustedTime } from './trusted-time';
@@ -46,10 +46,7 @@ interface StoredUndo extends Partial<Record<KindName, StoredEdit[]>> {
   settingsAfter?: Partial<Settings>;
 }
 
-export type LineagePlan = (
-  snapshot: Snapshot,
-  lineages: ReadonlyMap<Id, Lineage>,
-) => Change | Promise<Change>;
+type LineagePlan = (snapshot: Snapshot, lineages: ReadonlyMap<Id, Lineage>) => Change | Promise<Change>;
 
 /** One write that can be undone for 30 days, photos included, also after a restart. */
 export async function writeUndoably(
@@ -169,8 +166,7 @@ export async function undoStored(journal: Journal, key: string): Promise<number>
     const device = UNDOABLES.set(undoables.filter((undoable) => undoable.key !== key));
     const change = { ...writesOf(edits), settings, device, stash: { [key]: null } };
     if (undoables.find((undoable) => undoable.key === key)?.kind === 'import') return change;
-    // Merges can be undone in any order, so every other device's backup is to be looked over again.
-    return { ...change, lineages, device: { ...device, ...TAKEN_IN.set({}) } };
+    return { ...change, lineages, device: { ...device, ...askingAgain(snapshot.device(SYNCS_WITH)) } };
   });
   return kept;
 }

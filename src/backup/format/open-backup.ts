@@ -119,7 +119,7 @@ async function openZip(file: StoredFile): Promise<Backup> {
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
   const nearby = withReadAhead(file);
   return {
-    ...readData(new TextDecoder().decode(bytes)),
+    ...(await readData(new TextDecoder().decode(bytes))),
     hasPhotos: true,
     photoFile(id) {
       const photo = files.get(root + photoPath(id));
@@ -140,5 +140,5 @@ export async function openBackup(file: StoredFile): Promise<Backup> {
   if (start.startsWith('PK')) return openZip(file);
   if (!start.trimStart().startsWith('{')) throw new Refusal(t`This file is not a Doll Journal backup.`);
   checkDataSize(file.size);
-  return { ...readData(await readText(file)), hasPhotos: false, photoFile: () => undefined };
+  return { ...(await readData(await readText(file))), hasPhotos: false, photoFile: () => undefined };
 }

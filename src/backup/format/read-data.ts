@@ -10,6 +10,8 @@ import type { Row } from '@/domain/shape';
 import { tablesOf } from '@/domain/tables';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
+import { breathe } from '@/platform/breathe';
+import { parseJson } from './json-lines';
 import { recordReader } from './read-records';
 import { invalidRow } from './read-rows';
 import { backupRecordSchema, type BackupRecord } from './record';
@@ -35,13 +37,10 @@ const isCount = (value: unknown): value is number => Number.isSafeInteger(value)
 const damaged = (part: string) =>
   new Refusal(t`This backup is damaged: its “${part}” is missing or not valid.`);
 
-function parse(text: string): Row {
-  let data: unknown;
-  try {
-    data = JSON.parse(text);
-  } catch {
+async function parse(text: string): Promise<Row> {
+  const data = await parseJson(text).catch(() => {
     throw new Refusal(t`This backup is damaged: its records are cut off or are not JSON.`);
-  }
+  });
   if (!isRow(data) || !isCount(data.schemaVersion) || data.schemaVersion < 1)
     throw new Refusal(t`This file is not a Doll Journal backup.`);
   if (data.schemaVersion > VERSION) throw new Refusal(t`Update the app to restore this backup`);
@@ -98,16 +97,16 @@ function readLineages(rows: Row[]): Map<Id, Lineage> {
 
 function readPhotos(rows: Row[]): Map<Id, Photo> {
   return new Map(
-    rows.map(({ id, width, height }, index) => {
+    rows.map(({ id, width, height, crc32 }, index) => {
       if (typeof id !== 'string' || !isCount(width) || !isCount(height))
         throw invalidRow('photos', index, '');
-      return [id, { id, width, height, crc32: null }];
+      return [id, { id, width, height, crc32: isCount(crc32) ? crc32 : null }];
     }),
   );
 }
 
-export function readData(text: string): BackupData {
-  const data = parse(text);
+export async function readData(text: string): Promise<BackupData> {
+  const data = await parse(text);
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
   const rowsOf = onePerName((table) => tableOf(data, table));
   const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
@@ -116,6 +115,7 @@ export function readData(text: string): BackupData {
   const readers = mapKinds((name) => recordReader(name, data.schemaVersion as number, rowsOf, keysOf));
   const kindOf = (id: Id) => KIND_NAMES.find((name) => readers[name].peek(id));
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];
+  await breathe();
   const photos = readPhotos(rowsOf('photos'));
   const lineages = readLineages(rowsOf('lineages'));
   for (const name of KIND_NAMES) {
@@ -125,6 +125,7 @@ export function readData(text: string): BackupData {
     }
   }
 
+  await breathe();
   return {
     record: backupRecordSchema.cast(data.record, { stripUnknown: true }),
     settings: readSettings(data.settings),

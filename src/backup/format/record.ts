@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type AnySchema, type StringSchema } from 'yup';
+import { boolean, mixed, number, object, string, type AnySchema, type StringSchema } from 'yup';
 import { timeOf } from '@/domain/days';
 import { idSchema } from '@/domain/field-kinds';
 import type { Id, Instant } from '@/domain/types';
@@ -15,6 +15,14 @@ export interface BackupRecord {
   automatic: boolean;
   /** The device's count of changes, which orders its backups with no trust in its clock. */
   changeCount: number;
+  /** Equal for backups that hold the same revisions. */
+  digest?: number;
+  /** It holds no photos: they lie in the pool. */
+  light?: boolean;
+  /** What a light one needs of the pool. Like `missingPhotos`, it stands only in the record beside the ZIP. */
+  photoIds?: Id[];
+  /** How many photos a whole one lacks, since they were missing on its device. */
+  missingPhotos?: number;
 }
 
 const count = number().integer().min(0);
@@ -32,7 +40,15 @@ export const backupRecordSchema: AnySchema<BackupRecord> = object({
   deviceId: string().default(''),
   automatic: boolean().default(false),
   changeCount: count.default(0),
+  digest: count,
+  light: boolean(),
+  // Not a list of `idSchema`, which would be slow for thousands.
+  photoIds: mixed((ids): ids is Id[] => Array.isArray(ids) && ids.every((id) => typeof id === 'string')),
+  missingPhotos: count,
 }).required();
 
+/** Of two that hold the same, the light one is first: it is the quicker to read. */
 export const newestFirst = (a: BackupRecord, b: BackupRecord): number =>
-  (a.deviceId === b.deviceId && b.changeCount - a.changeCount) || timeOf(b.createdAt) - timeOf(a.createdAt);
+  (a.deviceId === b.deviceId &&
+    (b.changeCount - a.changeCount || Number(b.light ?? false) - Number(a.light ?? false))) ||
+  timeOf(b.createdAt) - timeOf(a.createdAt);

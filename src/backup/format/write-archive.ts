@@ -7,21 +7,24 @@ import type { PhotoStore } from '@/platform/photos/store';
 import { batchesOf, report, type Watch } from '@/journal/progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
+import type { BackupRecord } from './record';
 import { writeData, type Contents } from './write-data';
 
 const PHOTOS_PER_BATCH = 16;
 // A wrong clock must not stop a backup.
 const DATES_A_ZIP_HOLDS = { start: new Date(1981, 0), end: new Date(2099, 0) };
 
-/** Streams the ZIP, holding a few photos at a time. A photo whose file is gone is left out. */
+/** Streams the ZIP, holding a few photos at a time. Answers with its record, which counts the photos that were missing. */
 export async function writeArchive(
   contents: Contents,
   store: PhotoStore,
   append: Append,
   watch: Watch,
-): Promise<void> {
-  checkEntryCount(contents.photos.length + 1);
-  const mtime = clamp(contents.record.createdAt, DATES_A_ZIP_HOLDS);
+): Promise<BackupRecord> {
+  const { record } = contents;
+  const included = record.light ? [] : contents.photos;
+  checkEntryCount(included.length + 1);
+  const mtime = clamp(record.createdAt, DATES_A_ZIP_HOLDS);
   const unwritten: Bytes[] = [];
   // Not zip.js, which copies each entry through a chain of streams and takes twice as long.
   const zip = new Zip((error, piece) => {
@@ -43,16 +46,22 @@ export async function writeArchive(
   }
 
   add(DATA_FILE, await writeData(contents), null);
-  const batches = batchesOf(contents.photos, PHOTOS_PER_BATCH);
+  const batches = batchesOf(included, PHOTOS_PER_BATCH);
+  let missingPhotos = 0;
   for (const [index, photos] of batches.entries()) {
     report(watch, index / batches.length);
     const reading = Promise.all(
       photos.map(async (photo) => ({ ...photo, bytes: await store.read(photo.id) })),
     );
     const [read] = await Promise.all([reading, append(unwritten.splice(0))]);
-    for (const { id, bytes, crc32 } of read) if (bytes) add(photoPath(id), bytes, crc32);
+    for (const { id, bytes, crc32 } of read)
+      if (bytes) add(photoPath(id), bytes, crc32);
+      else missingPhotos++;
   }
   report(watch, 1);
   zip.end();
   await append(unwritten);
+  return record.light
+    ? { ...record, photoIds: contents.photos.map(({ id }) => id) }
+    : { ...record, missingPhotos };
 }

@@ -1,4 +1,5 @@
 import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
+import type { Field } from '@/domain/field-kinds';
 import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
@@ -9,6 +10,7 @@ import { VERSION } from '@/domain/upgrades';
 import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import { batchesOf } from '@/journal/progress';
+import { joinLines, lineOf } from './json-lines';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
 import type { BackupRecord } from './record';
@@ -22,22 +24,24 @@ export interface Contents {
   lineages: ReadonlyMap<Id, Lineage>;
 }
 
-const RECORDS_PER_PAUSE = 1000;
+const RECORDS_PER_LINE = 500;
 
-/** With amounts as decimal strings, and the fields of a purchase that the app derives. */
-function exported(columns: Table['columns'], row: Row, currency: string): Row {
+const isBlank = ({ kind, blank }: Field, value: unknown) =>
+  kind !== 'choice' && (value === blank || (Array.isArray(value) && value.length === 0));
+
+/** With amounts as decimal strings. A light backup, which is written after every change, leaves blanks out. */
+function exported(columns: Table['columns'], row: Row, isLight?: boolean): Row {
   const written: Row = {};
   for (const name in columns) {
-    const value = row[name];
-    const { kind, entries } = columns[name]!;
-    if (entries) written[name] = (value as Row[]).map((entry) => exported(entries, entry, currency));
-    else written[name] = value !== null && kind === 'amount' ? toDecimal(value as number) : value;
+    const [field, value] = [columns[name]!, row[name]];
+    if (isLight && isBlank(field, value)) continue;
+    if (field.entries) written[name] = (value as Row[]).map((entry) => exported(field.entries!, entry));
+    else written[name] = value !== null && field.kind === 'amount' ? toDecimal(value as number) : value;
   }
-  if (!columns.manualStatus) return written;
-  return Object.assign(written, { currency, paymentStatus: paymentStatusOf(row as object as Purchase) });
+  return written;
 }
 
-/** The text of `data.json`, made a part at a time so that the screen keeps moving. */
+/** The text of `data.json`, made a line at a time so that the screen keeps moving. */
 export async function writeData({
   record,
   settings,
@@ -45,29 +49,49 @@ export async function writeData({
   photos,
   lineages,
 }: Contents): Promise<Bytes> {
-  const parts = new Map(
-    KIND_NAMES.map(kindNamed)
-      .flatMap(tablesOf)
-      .map(({ name }) => [name, [] as string[]]),
+  const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
+  const lines = new Map(
+    ['photos', 'lineages', ...tables.map(({ name }) => name)].map((name) => [name, [] as string[]]),
   );
-  for (const name of KIND_NAMES) {
-    for (const batch of batchesOf<object>(collection[name], RECORDS_PER_PAUSE)) {
-      for (const [table, rows] of toTables(kindNamed(name), batch)) {
-        const written = rows.map((row) => exported(table.columns, row, settings.currency));
-        if (written.length > 0) parts.get(table.name)!.push(JSON.stringify(written).slice(1, -1));
-      }
+  const add = (table: string, rows: object[]) => rows.length > 0 && lines.get(table)!.push(lineOf(rows));
+  function rowOf({ columns }: Table, row: Row): Row {
+    const written = exported(columns, row, record.light);
+    if (!columns.manualStatus || record.light) return written;
+    const paymentStatus = paymentStatusOf(row as object as Purchase);
+    return Object.assign(written, { currency: settings.currency, paymentStatus });
+  }
+  async function inBatches<Value>(values: readonly Value[], write: (batch: Value[]) => unknown) {
+    for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
+      write(batch);
       await breathe();
     }
   }
-  const rest = JSON.stringify({
-    schemaVersion: VERSION,
-    record,
-    settings: { ...settings, lastBackupAt: record.createdAt },
-    photos: photos.map((photo) => ({ ...photo, localPath: photoPath(photo.id) })),
-    lineages: Array.from(lineages, ([id, revisions]) => ({ id, revisions })),
-  });
-  const tables = Array.from(parts, ([table, rows]) => `"${table}":[${rows.join()}]`);
-  const bytes = new TextEncoder().encode(`${rest.slice(0, -1)},\n${tables.join(',\n')}}\n`);
+
+  for (const name of KIND_NAMES) {
+    await inBatches<object>(collection[name], (batch) =>
+      toTables(kindNamed(name), batch).forEach((rows, table) =>
+        add(
+          table.name,
+          rows.map((row) => rowOf(table, row)),
+        ),
+      ),
+    );
+  }
+  await inBatches(photos, (batch) =>
+    add(
+      'photos',
+      batch.map((photo) => ({ ...photo, localPath: photoPath(photo.id) })),
+    ),
+  );
+  await inBatches([...lineages], (batch) =>
+    add(
+      'lineages',
+      batch.map(([id, revisions]) => ({ id, revisions })),
+    ),
+  );
+  const head = { schemaVersion: VERSION, record, settings: { ...settings, lastBackupAt: record.createdAt } };
+  const bytes = new TextEncoder().encode(joinLines(head, lines));
   checkDataSize(bytes.length);
+  await breathe();
   return bytes;
 }

@@ -1,16 +1,28 @@
 import { DAY_MS } from '@/domain/days';
-import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
+import { newCharacter, newInstalment, newItem, newPurchase, newWish } from '@/domain/records';
 import { planReminders } from '@/domain/reminders';
 import type { Item } from '@/domain/types';
+import { byId } from '@/journal/change';
 import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
 import { deleteItems, editItem, saveItem } from '@/journal/edits';
-import { daysUntilPurge, purgeExpired, purgeRecords } from '@/journal/purge';
+import { daysUntilPurge, purgeRecords } from '@/journal/purge';
 import { readLineages } from '@/storage/lineages';
-import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
-import { backupOf, mergeFrom, sync, type Device } from '@test/merging';
-import { merge, Outdated } from './merge';
-import { newsOf } from './news';
-import { previewMerge, type MergePreview } from './preview';
+import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import {
+  cloneOf,
+  mergeUndos,
+  openBackedUpDevice,
+  plainFolder,
+  restoreFrom,
+  type Device,
+} from '@test/backups';
+import { purgeOnTwoDays } from '@test/device';
+import { backupOf, mergeFrom, shownMerge, sync } from '@test/merging';
+import { openBackup } from '../format/open-backup';
+import { planMerge } from './plan';
+import { otherDevices } from '../status';
+import { Outdated } from './merge';
+import type { MergePreview } from './preview';
 
 const mira = newCharacter({ name: 'Mira' });
 const final = newInstalment('final', { amount: 200_00, dueDate: '2027-06-01' });
@@ -32,6 +44,7 @@ async function twoDevices() {
   await saveItem(phone.journal, body);
   await sync(phone);
   await sync(tablet);
+  await sync(phone);
   return { phone, tablet, shared };
 }
 
@@ -40,8 +53,8 @@ const edit = (device: Device, { id }: Item, values: Partial<Item>) =>
 const itemOn = (device: Device, { id }: Item) => device.journal.snapshot.item(id);
 const pull = async (device: Device, from: Device, choose?: Parameters<typeof mergeFrom>[2]) =>
   mergeFrom(device.journal, await backupOf(from), choose);
-const summary = ({ effects }: MergePreview) =>
-  Object.entries(effects).flatMap(([effect, steps]) =>
+const summary = ({ effects }: Partial<MergePreview>) =>
+  Object.entries(effects!).flatMap(([effect, steps]) =>
     steps.map(({ before, after }) => `${effect} ${(after ?? before)!.name}`),
   );
 const stateOf = async ({ journal }: Device) => ({
@@ -71,11 +84,13 @@ describe('records', () => {
     await edit(tablet, head, { photoIds: ['old', 'new', 'lost'] });
     const backup = await backupOf(tablet);
     const write = jest.spyOn(phone.photos, 'write');
-    const item = jest.spyOn(backup, 'read');
-    expect((await mergeFrom(phone.journal, backup)).photos.missing).toBe(1);
+    expect((await mergeFrom(phone.journal, backup)).photos!.missing).toBe(1);
     expect(await phone.photos.read('new')).toEqual(await tablet.photos.read('new'));
     expect(write.mock.calls.flatMap(([jpegs]) => [...jpegs.keys()])).toEqual(['new']);
-    expect(item).not.toHaveBeenCalledWith(body.id);
+    const opened = await openBackup(backup);
+    const read = jest.spyOn(opened, 'read');
+    await planMerge(phone.journal.snapshot, await readLineages(phone.journal.database), opened, '');
+    expect(read).not.toHaveBeenCalledWith(body.id);
 
     await putPhoto(tablet, 'lost');
     await pull(phone, tablet);
@@ -95,6 +110,81 @@ describe('records', () => {
   });
 });
 
+describe('field by field', () => {
+  const paying = (paidAt: string) => ({
+    purchase: { ...head.purchase!, instalments: [{ ...final, paidAt }] },
+  });
+
+  test('edits to different fields, and photos added on both sides, are all kept without a question', async () => {
+    const { phone, tablet } = await twoDevices();
+    await Promise.all([putPhoto(phone, 'front'), putPhoto(tablet, 'back')]);
+    await edit(phone, head, { ...paying('2027-03-01'), photoIds: ['front'] });
+    await edit(tablet, head, { name: 'Winter head', photoIds: ['back'], ocIds: [] });
+    await pull(phone, tablet);
+    await pull(tablet, phone);
+    const merged = { ...paying('2027-03-01'), name: 'Winter head', photoIds: ['back', 'front'], ocIds: [] };
+    expect([itemOn(phone, head), itemOn(tablet, head)]).toMatchObject([merged, merged]);
+  });
+
+  test('one side’s choice decides only the true conflicts, such as more photos than there is room for', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(phone, head, { photoIds: [...'abcde'] });
+    await edit(tablet, head, { photoIds: [...'fghij'], ...paying('2027-03-01') });
+    const { conflicts } = await pull(phone, tablet, () => 'here');
+    expect(conflicts).toMatchObject([{ differences: [{ isPastLimit: true }] }]);
+    expect(itemOn(phone, head)).toMatchObject({ photoIds: [...'abcde'], ...paying('2027-03-01') });
+  });
+
+  test.each(['here', 'there'] as const)(
+    'a wish and a purchase of one item ask, and nothing else does (%s)',
+    async (side) => {
+      const { phone, tablet } = await twoDevices();
+      await edit(phone, body, { wish: newWish({ expectedPrice: 90_00 }), name: 'Tan body' });
+      await edit(tablet, body, { purchase: newPurchase({ totalPrice: 80_00 }), notes: 'Restrung' });
+      await pull(phone, tablet, () => side);
+      const kept = side === 'here' ? { wish: {}, purchase: null } : { wish: null, purchase: {} };
+      expect(itemOn(phone, body)).toMatchObject({ name: 'Tan body', notes: 'Restrung', ...kept });
+    },
+  );
+
+  test('a cancellation and a refund that were made apart are not mixed', async () => {
+    const { phone, tablet } = await twoDevices();
+    await edit(phone, head, { purchase: { ...head.purchase!, cancelledAt: '2027-03-01' } });
+    await edit(tablet, head, { purchase: { ...head.purchase!, refund: 20_00, store: 'Moon' } });
+    await pull(phone, tablet, () => 'here');
+    expect(itemOn(phone, head)!.purchase).toMatchObject({
+      cancelledAt: '2027-03-01',
+      refund: null,
+      store: 'Moon',
+    });
+  });
+
+  test('equal records that were made apart are one, and their later edits merge', async () => {
+    const { phone, tablet } = await twoDevices();
+    for (const device of [phone, tablet]) await saveItem(device.journal, wig);
+    expect([await pull(phone, tablet), await pull(tablet, phone)]).toEqual([{ undo: null }, { undo: null }]);
+    await edit(phone, wig, { notes: 'Frizzy' });
+    await edit(tablet, wig, { name: 'Teal wig' });
+    await pull(phone, tablet);
+    expect(itemOn(phone, wig)).toMatchObject({ notes: 'Frizzy', name: 'Teal wig' });
+  });
+
+  test('a revision of version 1 may have changed anything, so it asks', async () => {
+    const { phone, tablet } = await twoDevices();
+    const lineage = [...(await stateOf(tablet)).lineages.get(body.id)!, '0123456789abcdef'];
+    await tablet.journal.write({
+      items: byId([{ ...body, name: 'Tan body' }]),
+      lineages: new Map([[body.id, lineage]]),
+    });
+    await edit(phone, body, { notes: 'Restrung' });
+    const { conflicts } = await pull(phone, tablet, () => 'here');
+    expect([conflicts![0]!.differences.length, itemOn(phone, body)]).toMatchObject([
+      1,
+      { name: 'Tan body', notes: 'Restrung' },
+    ]);
+  });
+});
+
 describe('conflicts', () => {
   async function editedOnBoth() {
     const devices = await twoDevices();
@@ -107,10 +197,8 @@ describe('conflicts', () => {
     const { phone, tablet } = await editedOnBoth();
     await saveItem(tablet.journal, wig);
     const before = await stateOf(phone);
-    const preview = await previewMerge(phone.journal, await backupOf(tablet));
-    await expect(merge(phone.journal, preview, new Map())).rejects.toThrow(
-      'Choose what to keep of “Spring head”',
-    );
+    await phone.backups().reviewMerge(await backupOf(tablet));
+    await expect(phone.backups().merge(new Map())).rejects.toThrow('Choose what to keep of “Spring head”');
     expect(await stateOf(phone)).toEqual(before);
     await pull(phone, tablet, () => 'both');
     await pull(tablet, phone);
@@ -149,13 +237,13 @@ describe('conflicts', () => {
   test('an edit between the preview and the write is not overwritten, and other choices still hold', async () => {
     const { phone, tablet } = await editedOnBoth();
     await edit(tablet, body, { name: 'Tan body' });
-    const backup = await backupOf(tablet);
-    const preview = await previewMerge(phone.journal, backup);
+    await phone.backups().reviewMerge(await backupOf(tablet));
+    const preview = shownMerge(phone.journal)!;
     const choices = new Map([[preview.conflicts[0]!.differences[0]!.key, 'there' as const]]);
     await edit(phone, body, { name: 'Slim body' });
-    await expect(merge(phone.journal, preview, choices)).rejects.toThrow(Outdated);
+    await expect(phone.backups().merge(choices)).rejects.toThrow(Outdated);
     expect(itemOn(phone, body)).toMatchObject({ name: 'Slim body' });
-    const { conflicts } = await previewMerge(phone.journal, backup);
+    const { conflicts } = shownMerge(phone.journal)!;
     expect(conflicts.map(({ differences }) => choices.has(differences[0]!.key))).toEqual([false, true]);
   });
 });
@@ -167,8 +255,7 @@ describe('deletions', () => {
     if (how === 'purged') await purgeRecords(tablet.journal, [head.id]);
     expect(summary(await pull(phone, tablet))).toEqual(['deleted Spring head']);
     expect(daysUntilPurge(itemOn(phone, head)!, phone.clock.now)).toBe(30);
-    phone.clock.now = new Date(phone.clock.now.getTime() + 30 * DAY_MS);
-    await purgeExpired(phone.journal);
+    await purgeOnTwoDays(phone, phone.clock.now.getTime() + 30 * DAY_MS);
     await pull(phone, tablet);
     expect(itemOn(phone, head)).toBeUndefined();
   });
@@ -241,6 +328,19 @@ describe('currency', () => {
     expect(phone.journal.snapshot.settings.currency).toBe('USD');
   });
 
+  test('a difference is shown although no amount arrives, and nothing comes in by itself', async () => {
+    const { phone, tablet } = await twoDevices();
+    await tablet.journal.write({ settings: { currency: 'EUR' } });
+    expect(await pull(phone, tablet)).toMatchObject({ backup: { settings: { currency: 'EUR' } }, steps: [] });
+    await saveItem(tablet.journal, wig);
+    await tablet.visit();
+    await phone.visit();
+    expect([itemOn(phone, wig), Object.keys(phone.backups().state.getState().waiting).length]).toEqual([
+      undefined,
+      1,
+    ]);
+  });
+
   test('a journal without items takes the currency of the backup', async () => {
     const { phone, shared } = await twoDevices();
     const laptop = await openBackedUpDevice('Laptop', shared, { currency: 'JPY' });
@@ -253,7 +353,7 @@ describe('currency', () => {
 });
 
 describe('undo', () => {
-  test('puts the records back as a new edit on their earlier lineages, and the backup is news again', async () => {
+  test('puts the records back as a new edit on their earlier lineages, and the backup is new again', async () => {
     const { phone, tablet } = await twoDevices();
     await edit(phone, body, { notes: 'Restrung' });
     await edit(tablet, body, { notes: 'Yellowed' });
@@ -268,24 +368,38 @@ describe('undo', () => {
       records: before.records,
       lineages: new Map([...before.lineages].map(([id, lineage]) => [id, [...lineage, expect.any(String)]])),
     });
-    expect(newsOf(phone.journal.snapshot, (await phone.backups().refresh()).backups)).toHaveLength(1);
+    expect(otherDevices(phone.journal.snapshot, await phone.visit())).toMatchObject([{ isNew: true }]);
   });
 
-  test('after the result has reached the other device, the two still come to agree', async () => {
-    const { phone, tablet } = await twoDevices();
-    await edit(phone, head, { notes: 'Chipped ear' });
-    await edit(tablet, head, { notes: 'New lashes' });
-    const { undo } = await pull(phone, tablet, () => 'both');
-    await sync(phone);
-    await sync(tablet);
-    await undo!();
-    for (const device of [phone, tablet, phone]) await sync(device, () => 'here');
-    expect(itemOn(phone, head)).toEqual(itemOn(tablet, head));
-  });
+  test.each(['merge', 'restore'])(
+    'of a %s that has reached the other device loses no payment: both are asked',
+    async (kind) => {
+      const { phone, tablet } = await twoDevices();
+      const earlier = await backupOf(phone);
+      const paidOn = (paidAt: string) => ({
+        purchase: { ...head.purchase!, instalments: [{ ...final, paidAt }] },
+      });
+      await edit(phone, head, paidOn('2027-03-01'));
+      if (kind === 'restore') await restoreFrom(phone.journal, earlier);
+      else await edit(tablet, head, paidOn('2027-03-02'));
+      for (const device of [tablet, phone, tablet]) await sync(device, () => 'there');
+      const [undoable] = undoablesOf(phone.journal.snapshot, phone.clock.now);
+      await undoStored(phone.journal, undoable!.key);
+      for (const device of [phone, tablet, phone]) await device.visit();
+      expect(itemOn(phone, head)).toMatchObject(paidOn('2027-03-01'));
+      expect(Object.values(tablet.backups().state.getState().waiting)).toMatchObject([{ conflicts: 1 }]);
+      await sync(tablet, () => 'there');
+      await sync(phone);
+      expect([itemOn(phone, head), itemOn(tablet, head)]).toMatchObject([
+        paidOn('2027-03-01'),
+        paidOn('2027-03-01'),
+      ]);
+    },
+  );
 });
 
 describe('sync', () => {
-  const idle = { read: 0, wrote: 0 };
+  const idle = { read: 0, wrote: false };
 
   test('two devices with nothing new write nothing', async () => {
     const { phone, tablet } = await twoDevices();
@@ -293,22 +407,75 @@ describe('sync', () => {
     await edit(tablet, head, { notes: 'New lashes' });
     await edit(phone, body, { notes: 'Restrung' });
     expect([await sync(tablet), await sync(phone), await sync(tablet), await sync(phone)]).toEqual([
-      { read: 0, wrote: 1 },
-      { read: 1, wrote: 1 },
-      { read: 1, wrote: 0 },
-      idle,
+      { read: 0, wrote: true },
+      { read: 1, wrote: true },
+      { read: 1, wrote: true },
+      { read: 1, wrote: false },
+    ]);
+    expect([await sync(tablet), await sync(phone)]).toEqual([idle, idle]);
+  });
+
+  test('takes nothing from a device before her yes, and all that is clean after it', async () => {
+    const { phone, tablet, shared } = await twoDevices();
+    const laptop = await openBackedUpDevice('Laptop', shared);
+    await saveItem(laptop.journal, newItem({ name: 'Boots' }));
+    await edit(phone, head, { notes: 'Chipped ear' });
+    await edit(tablet, head, { notes: 'New lashes' });
+    await saveItem(tablet.journal, wig);
+    for (const device of [laptop, tablet, phone]) await device.visit();
+    expect(phone.journal.snapshot.items.map(({ name, notes }) => name + notes)).toEqual([
+      'Spring headChipped ear',
+      'Body',
+      'Blue wig',
+    ]);
+    expect(Object.values(phone.backups().state.getState().waiting)).toMatchObject([{ conflicts: 1 }]);
+    await mergeUndos.get(phone.journal)!();
+    await phone.visit();
+    expect(itemOn(phone, wig)).toBeUndefined();
+  });
+
+  test.each([
+    [10, 2],
+    [11, 13],
+  ])('deleting %i items there leaves %i here until she has looked', async (count, left) => {
+    const { phone, tablet } = await twoDevices();
+    const many = Array.from({ length: count }, () => newItem({ name: 'Eyes' }));
+    await tablet.journal.write({ items: byId(many) });
+    for (const device of [tablet, phone]) await device.visit();
+    await deleteItems(
+      tablet.journal,
+      many.map(({ id }) => id),
+    );
+    for (const device of [tablet, phone]) await device.visit();
+    expect(phone.journal.snapshot.items.filter(({ deletedAt }) => !deletedAt)).toHaveLength(left);
+  });
+
+  test('two devices are in sync only once each holds the other’s changes', async () => {
+    const { phone, tablet } = await twoDevices();
+    const isInSync = async (device: Device) => {
+      const listing = await device.visit();
+      return otherDevices(device.journal.snapshot, listing)[0]!.isInSync;
+    };
+    await edit(phone, body, { notes: 'Restrung' });
+    expect([await isInSync(phone), await isInSync(tablet), await isInSync(phone)]).toEqual([
+      false,
+      true,
+      true,
     ]);
   });
 
-  test('no backup is made of what two backups in the store hold between them', async () => {
-    const { phone, tablet } = await twoDevices();
-    await edit(tablet, head, { notes: 'New lashes' });
+  test('a phone that was set up from another takes an id of its own, syncs with it, and prunes none of its backups', async () => {
+    const { phone, shared } = await twoDevices();
+    const clone = await cloneOf(phone, shared);
     await edit(phone, body, { notes: 'Restrung' });
-    await Promise.all([backupOf(phone), backupOf(tablet)]);
-    expect([await sync(phone), await sync(tablet)]).toEqual([
-      { read: 1, wrote: 0 },
-      { read: 1, wrote: 0 },
-    ]);
+    const { id } = (await phone.visit()).backups.find(({ isOwn }) => isOwn)!;
+    for (const name of ['Tan', 'Tan body', 'Dark body']) {
+      await edit(clone, body, { name });
+      expect((await clone.visit()).backups).toContainEqual(expect.objectContaining({ id, isOwn: false }));
+    }
+    for (const device of [clone, phone]) await sync(device);
+    const merged = { name: 'Dark body', notes: 'Restrung' };
+    expect([itemOn(phone, body), itemOn(clone, body)]).toMatchObject([merged, merged]);
   });
 
   test('what a restore took from the store is sent again by a device that still has it', async () => {

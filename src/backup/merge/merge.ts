@@ -1,17 +1,18 @@
 import { t } from '@lingui/core/macro';
-import { kindNamed } from '@/domain/collection';
-import { compareLineages, marksOf, unite } from '@/domain/lineage';
+import { KIND_NAMES, kindNamed } from '@/domain/collection';
+import { compareLineages, marksOf } from '@/domain/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Instant } from '@/domain/types';
 import { writesOf, type Change } from '@/journal/change';
+import { CHANGE_COUNT, TAKEN_IN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { writeUndoably, type LineagePlan } from '@/journal/stored-undo';
+import type { Snapshot } from '@/journal/snapshot';
+import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import { readLineages } from '@/storage/lineages';
 import { nameOf, resolve, type Choices } from './conflict';
-import { notesOfMerge } from './news';
 import { planMerge, type Step } from './plan';
-import { hasAnythingToShow, type MergePreview } from './preview';
+import type { MergePreview } from './preview';
 import { settled } from './rule';
 
 /** The merge would no longer do what its preview showed. */
@@ -37,36 +38,50 @@ function changeOf(steps: readonly Step[]): Change {
   return { ...writesOf(edits), lineages: new Map(steps.map(({ id, lineage }) => [id, lineage])) };
 }
 
-/** Does what the preview showed, in one transaction. There is no undo where it had nothing to show. */
-export async function merge(journal: Journal, preview: MergePreview, choices: Choices): Promise<Undo | null> {
-  const { backup, currency, photos } = preview;
-  const plan: LineagePlan = (snapshot, lineages) => {
-    const now = journal.now().toISOString();
-    const { steps, backupHoldsAll } = planMerge(snapshot, lineages, backup, now);
-    const relabels = currency.after !== currency.before;
-    const isAsShown =
-      snapshot.settings.currency === currency.before &&
-      !(relabels && snapshot.items.length > 0) &&
-      steps.length === preview.steps.length &&
-      steps.every((step, index) => isSameStep(step, preview.steps[index]!));
-    if (!isAsShown) throw new Outdated(t`The journal changed meanwhile. Look over the merge once more.`);
+async function isAsShown(journal: Journal, snapshot: Snapshot, preview: MergePreview): Promise<boolean> {
+  const { backup, currency, snapshot: shown } = preview;
+  const isUnchanged = KIND_NAMES.every((kind) => snapshot[kind] === shown[kind]);
+  if (isUnchanged && snapshot.device(CHANGE_COUNT) === shown.device(CHANGE_COUNT)) return true;
+  const steps = await planMerge(
+    snapshot,
+    await readLineages(journal.database),
+    backup,
+    journal.now().toISOString(),
+  );
+  return (
+    snapshot.settings.currency === currency.before &&
+    (currency.after === currency.before || snapshot.items.length === 0) &&
+    steps.length === preview.steps.length &&
+    steps.every((step, index) => isSameStep(step, preview.steps[index]!))
+  );
+}
+
+/**
+ * Does what the preview showed, in one transaction. There is no undo where no record changes. With `isPartial`
+ * the backup stays new, since some of it is still to be decided.
+ */
+export async function merge(
+  journal: Journal,
+  preview: MergePreview,
+  choices: Choices,
+  isPartial: boolean = false,
+): Promise<Undo | null> {
+  const { backup, currency, photos, steps, effects, conflicts } = preview;
+  const { deviceId, deviceName, changeCount } = backup.record;
+  async function plan(snapshot: Snapshot): Promise<Change> {
+    if (!(await isAsShown(journal, snapshot, preview)))
+      throw new Outdated(t`The journal changed meanwhile. Look over the merge once more.`);
+    const takenIn = snapshot.device(TAKEN_IN);
+    const isLatest = !isPartial && changeCount > (takenIn[deviceId] ?? 0);
     return {
-      ...changeOf(steps.map((step) => decide(step, choices, now))),
+      ...changeOf(steps.map((step) => decide(step, choices, journal.now().toISOString()))),
       photos: photos.rows,
-      settings: relabels ? { currency: currency.after } : {},
-      device: notesOfMerge(snapshot, backup.record, {
-        changesAnything: steps.length > 0,
-        makesRevision: steps.some(
-          (step) =>
-            step.conflict ||
-            step.lineage.length > unite(backup.lineages.get(step.id)!, lineages.get(step.id) ?? []).length,
-        ),
-        backupHoldsAll,
-      }),
+      settings: currency.after === currency.before ? {} : { currency: currency.after },
+      device: isLatest ? TAKEN_IN.set({ ...takenIn, [deviceId]: changeCount }) : {},
     };
-  };
-  if (hasAnythingToShow(preview))
-    return writeUndoably(journal, { kind: 'merge', deviceName: backup.record.deviceName }, plan);
-  await journal.write(async (snapshot) => plan(snapshot, await readLineages(journal.database)));
+  }
+  if ([conflicts, ...Object.values(effects)].some((list) => list.length > 0))
+    return writeUndoably(journal, { kind: 'merge', deviceName }, plan);
+  await journal.write(plan);
   return null;
 }

@@ -7,6 +7,7 @@ import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
+import { breathe } from '@/platform/breathe';
 import type { BackupData } from '../format/read-data';
 import { conflictOf, differencesOf, type Conflict } from './conflict';
 import { settled, standingSide, withLinksMended } from './rule';
@@ -27,11 +28,7 @@ export interface Step {
   conflict?: Conflict;
 }
 
-export interface MergePlan {
-  steps: Step[];
-  /** Whether the backup holds all that this device will hold after the merge. */
-  backupHoldsAll: boolean;
-}
+const RECORDS_PER_PAUSE = 2000;
 
 /** A deletion starts its 30 days on arrival, even if it was purged there. What was purged here stays so. */
 function deleted({ here, there }: Pair<StoredRecord | null>, isKnownHere: boolean, now: Instant) {
@@ -40,12 +37,12 @@ function deleted({ here, there }: Pair<StoredRecord | null>, isKnownHere: boolea
 }
 
 /** Works out a merge and writes nothing. A record that the backup does not name is left alone. */
-export function planMerge(
+export async function planMerge(
   snapshot: Snapshot,
   lineages: ReadonlyMap<Id, Lineage>,
   backup: BackupData,
   now: Instant,
-): MergePlan {
+): Promise<Step[]> {
   const orderAt = (id: Id) => compareLineages(backup.lineages.get(id) ?? [], lineages.get(id) ?? []);
   const kindHere = (id: Id) => KIND_NAMES.find((kind) => snapshot.find(kind, id));
   const has = { here: (id: Id) => Boolean(kindHere(id)), there: (id: Id) => Boolean(backup.kindOf(id)) };
@@ -93,18 +90,16 @@ export function planMerge(
   }
 
   const steps: Step[] = [];
-  let backupHoldsAll = [...lineages.keys()].every((id) => backup.lineages.has(id));
+  let seen = 0;
   for (const id of backup.lineages.keys()) {
+    if (++seen % RECORDS_PER_PAUSE === 0) await breathe();
     const order = orderAt(id);
     const links = linksAt(id);
-    const hasMoreLinks =
-      order === 'same' && links.here.some((link) => !links.there.includes(link) && survives(link));
-    if (order === 'older' || order === 'diverged' || hasMoreLinks) backupHoldsAll = false;
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';
     if (isKnown && links.there.every((link) => links.here.includes(link))) continue;
     const step = stepFor(id);
     if (!isKnown || step.after !== step.before) steps.push(step);
   }
-  return { steps, backupHoldsAll };
+  return steps;
 }

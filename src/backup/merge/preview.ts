@@ -1,11 +1,12 @@
-import { isAlive, kindNamed, photoIdsIn, recordsIn, titleOf, type KindedRecord } from '@/domain/collection';
+import { isAlive, kindNamed, photoIdsIn, titleOf, type KindedRecord } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { valuesOf } from '@/domain/shape';
 import { compareText } from '@/domain/text';
 import type { Cents, Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
+import type { Snapshot } from '@/journal/snapshot';
 import { readLineages } from '@/storage/lineages';
-import { copyPhotos, type CopiedPhotos } from '../copy-photos';
+import { copyPhotos, missingPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
 import type { Watch } from '@/journal/progress';
 import { differencesOf, type Conflict } from './conflict';
@@ -16,6 +17,8 @@ type Effect = 'added' | 'changed' | 'deleted' | 'returned' | 'spared';
 
 export interface MergePreview {
   backup: Backup;
+  /** The journal that the steps were worked out for. */
+  snapshot: Snapshot;
   steps: Step[];
   /** These lists go by name. */
   effects: Record<Effect, Step[]>;
@@ -55,7 +58,12 @@ export async function previewMerge(
 ): Promise<MergePreview> {
   const { snapshot, steps } = await journal.withLock(async (snapshot) => ({
     snapshot,
-    ...planMerge(snapshot, await readLineages(journal.database), backup, journal.now().toISOString()),
+    steps: await planMerge(
+      snapshot,
+      await readLineages(journal.database),
+      backup,
+      journal.now().toISOString(),
+    ),
   }));
   const byName = [...steps].sort((a, b) => compareText(nameIn(a), nameIn(b)));
   const effects: MergePreview['effects'] = { added: [], changed: [], deleted: [], returned: [], spared: [] };
@@ -75,9 +83,10 @@ export async function previewMerge(
   });
 
   // A photo that an earlier backup lacked is made good too.
-  const lacking = photoIdsIn(recordsIn(snapshot)).filter((id) => backup.photoFile(id));
+  const lacking = (await missingPhotos(journal)).filter((id) => backup.photoFile(id));
   return {
     backup,
+    snapshot,
     steps,
     effects,
     conflicts: byName.flatMap((step) => step.conflict ?? []),
@@ -87,7 +96,17 @@ export async function previewMerge(
   };
 }
 
-/** False where a merge changes nothing that the collector can see. */
-export const hasAnythingToShow = ({ effects, conflicts, relabelled, currency }: MergePreview): boolean =>
-  currency.before !== currency.after ||
-  [conflicts, relabelled, ...Object.values(effects)].some((list) => list.length > 0);
+const hasOtherCurrency = ({ backup, currency }: MergePreview) => backup.settings.currency !== currency.before;
+
+/** False where a merge changes nothing that the collector can see, and there is nothing to warn of. */
+export const hasAnythingToShow = (preview: MergePreview): boolean =>
+  hasOtherCurrency(preview) ||
+  [preview.conflicts, ...Object.values(preview.effects)].some((list) => list.length > 0);
+
+const MOST_DELETIONS_UNASKED = 10;
+
+/** What automatic sync may apply: all but the conflicts. Null where the collector must see it first. */
+export function cleanPartOf(preview: MergePreview): MergePreview | null {
+  if (hasOtherCurrency(preview) || preview.effects.deleted.length > MOST_DELETIONS_UNASKED) return null;
+  return { ...preview, conflicts: [], steps: preview.steps.filter((step) => !step.conflict) };
+}

@@ -1,88 +1,115 @@
 // Each edit writes a mark that nobody else uses. The test follows the marks, and knows nothing of lineages.
 import fc from 'fast-check';
+import { isAlive, kindNamed, photoIdsIn, recordsIn, type KindedRecord } from '@/domain/collection';
 import { DAY_MS } from '@/domain/days';
-import { withInstalment } from '@/domain/payments/instalments';
-import { newCharacter, newInstalment, newItem, newPurchase } from '@/domain/records';
-import { Refusal } from '@/domain/refusal';
-import type { Item } from '@/domain/types';
-import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
-import { deleteItems, editItem, saveItem, undeleteItems } from '@/journal/edits';
-import { purgeExpired, purgeRecords } from '@/journal/purge';
-import type { Undo } from '@/journal/undo';
-import { openBackedUpDevice, plainFolder, restoreFrom } from '@test/backups';
-import { backupOf, mergeFrom, sync, type Device } from '@test/merging';
-import type { Backup } from '../format/open-backup';
-import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import type { KindName } from '@/domain/kinds';
 import { contentOf } from '@/domain/lineage';
 import type { Choice, Difference } from '@/domain/merge/difference';
+import { withInstalment } from '@/domain/payments/instalments';
+import { newCharacter, newEntry, newInstalment, newItem, newOrder, newPurchase } from '@/domain/records';
+import { Refusal } from '@/domain/refusal';
+import type { Purchase } from '@/domain/types';
+import { deleteRecords, saveRecord, undeleteRecords } from '@/journal/edits';
+import { purgeExpired, purgeRecords } from '@/journal/purge';
+import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import type { Undo } from '@/journal/undo';
+import type { StoredFile } from '@/platform/files/types';
+import { cloneOf, openBackedUpDevice, plainFolder, restoreFrom, type Device } from '@test/backups';
+import { laggingView } from '@test/lagging-folder';
+import { backupOf, mergeFrom, sync } from '@test/merging';
+import { otherDevices } from '../status';
 
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+
+const PEACEFUL = {
+  add: 3,
+  edit: 14,
+  link: 3,
+  setClock: 2,
+  restart: 1,
+  lag: 3,
+  visit: 8,
+  sync: 3,
+  saveFile: 2,
+  merge: 3,
+};
 const WEIGHTS = {
-  add: 1,
-  edit: 8,
-  link: 2,
-  delete: 2,
+  ...PEACEFUL,
+  delete: 3,
   undelete: 1,
   purge: 1,
-  addCharacter: 1,
-  editCharacter: 2,
-  deleteCharacter: 1,
   undoEdit: 1,
-  setClock: 1,
-  backUp: 4,
-  merge: 6,
-  sync: 3,
   restore: 1,
-  undoMergeOrRestore: 2,
+  undoMergeOrRestore: 3,
 };
 type Action = keyof typeof WEIGHTS;
 
-const anyStep = fc.record({
-  action: fc.oneof(
-    ...Object.entries(WEIGHTS).map(([action, weight]) => ({
-      weight,
-      arbitrary: fc.constant(action as Action),
-    })),
-  ),
-  device: fc.nat(2),
-  which: fc.nat(99),
-  how: fc.nat(99),
-});
-type Step = typeof anyStep extends fc.Arbitrary<infer Value> ? Value : never;
+interface Step {
+  action: Action;
+  device: number;
+  which: number;
+  how: number;
+}
+
+function anySteps(weights: Partial<typeof WEIGHTS>): fc.Arbitrary<Step[]> {
+  const actions = Object.entries(weights).flatMap(([action, weight]) =>
+    Array<Action>(weight).fill(action as Action),
+  );
+  const step = fc.record({
+    action: fc.constantFrom(...actions),
+    device: fc.nat(2),
+    which: fc.nat(99),
+    how: fc.nat(99),
+  });
+  return fc.array(fc.noBias(step), { maxLength: 70, size: 'max' });
+}
 
 const marksIn = (value: unknown): string[] => JSON.stringify(value).match(/mark\d+x/g) ?? [];
 const pick = <Value>(values: readonly Value[], which: number) => values[which % values.length];
+const shownOn = ({ journal }: Device) => recordsIn(journal.snapshot).filter(({ record }) => isAlive(record));
 
-function shownOn({ journal: { snapshot } }: Device) {
-  const items = snapshot.items.filter((item) => !item.deletedAt);
-  return [...items.map((item) => ({ ...item, ocIds: [...item.ocIds].sort() })), ...snapshot.characters];
+const price = { totalPrice: 100_00 };
+const MAKERS: Record<KindName, (id: string, mark: string) => object> = {
+  items: (id, name) => newItem({ id, name, purchase: newPurchase(price) }),
+  characters: (id, name) => newCharacter({ id, name }),
+  orders: (id, name) =>
+    newOrder({ id, name, ...price, lines: [{ itemId: 'record-1', price: null, deliveredAt: null }] }),
+  entries: (id, text) => newEntry({ id, text, day: '2020-01-01' }),
+};
+
+const withFee = (purchase: Purchase, id: string) =>
+  withInstalment(purchase, newInstalment('shipping', { id, amount: 5_00, addedToTotal: true }));
+
+/** All the edits that a record's description allows. `mayWrite` says which of its texts may be written over. */
+function editsOf({ kind, record }, mark: string, mayWrite: (index: number) => boolean): object[] {
+  const { fields } = kindNamed(kind);
+  const texts = ['name', 'notes', 'profile', 'text', 'store', 'orderNumber'].filter((key) => key in fields);
+  return [
+    ...texts.filter((_, index) => mayWrite(index)).map((key) => ({ [key]: mark })),
+    fields.tags && { tags: [...record.tags, mark] },
+    fields.photoIds && record.photoIds.length < 3 && { photoIds: [mark, ...record.photoIds] },
+    record.purchase && mayWrite(2) && { purchase: { ...record.purchase, store: mark } },
+    record.purchase && { purchase: withFee(record.purchase, mark) },
+    record.instalments && withFee(record, mark),
+  ].filter(Boolean);
 }
-
-const FIELD_EDITS: ((item: Item, mark: string) => Item)[] = [
-  (item, name) => ({ ...item, name }),
-  (item, notes) => ({ ...item, notes }),
-  (item, tag) => ({ ...item, tags: [...item.tags, tag] }),
-  (item, photoId) => ({ ...item, photoIds: [photoId, ...item.photoIds].slice(0, 3) }),
-  (item, store) => ({ ...item, purchase: { ...item.purchase!, store } }),
-  (item, id) => ({
-    ...item,
-    purchase: withInstalment(
-      item.purchase!,
-      newInstalment('shipping', { id, amount: 5_00, addedToTotal: true }),
-    ),
-  }),
-];
 
 class Story {
   /** Marks that must outlive the story, since nobody who saw one has removed it or decided against it. */
   readonly owed = new Set<string>();
-  private readonly backups: Backup[] = [];
+  readonly shared = plainFolder();
+  readonly views = [0, 1, 2].map(() => laggingView(this.shared));
+  readonly devices: Device[] = [];
+  private readonly files: StoredFile[] = [];
   private readonly undos = new Map<Device, Undo>();
   private marks = 0;
 
-  constructor(private readonly devices: Device[]) {}
+  /** In a peaceful story each device has fields of its own, though all add to the same lists. */
+  constructor(private readonly isPeaceful: boolean) {}
 
   chooser(how: number) {
     return ({ key, options }: Difference): Choice => {
+      if (this.isPeaceful) throw new Error(`Asked about ${key}`);
       const choice = pick(Object.keys(options) as Choice[], how++)!;
       const [, , values] = JSON.parse(key);
       if (choice !== 'both') {
@@ -93,7 +120,18 @@ class Story {
     };
   }
 
-  /** Something that the collector does with the journal before their eyes. */
+  /** The third device is set up when it is first used, often from the first one's system backup. */
+  async deviceAt(index: number, how: number): Promise<Device> {
+    const now = ['2027-03-10T12:00:00', '2021-01-01T00:00:00', '2031-07-07T07:00:00'][index]!;
+    const { folder } = this.views[index]!;
+    if (this.devices[index]) return this.devices[index];
+    if (index < 2 || how % 3 === 0)
+      return (this.devices[index] = await openBackedUpDevice(now, folder, { now }));
+    this.undos.delete(this.devices[0]!);
+    return (this.devices[index] = await cloneOf(this.devices[0]!, folder));
+  }
+
+  /** Something that the collector does with the journal before her eyes. */
   private async knowingly(device: Device, act: () => Promise<unknown> | undefined) {
     const before = marksIn(shownOn(device));
     await act();
@@ -112,108 +150,120 @@ class Story {
   }
 
   async play({ action, device: index, which, how }: Step) {
-    const device = this.devices[index]!;
+    const device = await this.deviceAt(index, how);
     const { journal } = device;
-    const { items, characters } = journal.snapshot;
-    const item = pick(
-      items.filter(({ deletedAt }) => !deletedAt),
-      which,
-    );
+    const shown = pick(shownOn(device), which);
     const deleted = pick(
-      items.filter(({ deletedAt }) => deletedAt),
+      recordsIn(journal.snapshot).filter(({ record }) => !isAlive(record)),
       which,
     );
-    const character = pick(characters, how);
-    // Any backup at all, so that they arrive late, twice and out of order.
-    const backup = pick([...this.backups].reverse(), how % 2 ? which : 0);
+    const character = pick(journal.snapshot.characters, how);
+    // Any file at all, so that they arrive late, twice and out of order.
+    const file = pick([...this.files].reverse(), how % 2 ? which : 0);
     const edit = (write: Parameters<Story['edit']>[1]) => this.edit(device, write);
-    const toggled = (ids: string[], id: string) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+    const save = ({ kind, record }: KindedRecord, values?: object) =>
+      saveRecord(journal, kind, { ...record, ...values });
+    const mayWrite = (field: number) => !this.isPeaceful || field % 3 === index;
+    const refused = (error: unknown) => expect(error).toBeInstanceOf(Refusal);
     const actions: Record<Action, () => unknown> = {
-      add: () =>
-        edit((name) =>
-          saveItem(
-            journal,
-            newItem({ id: `item-${this.marks}`, name, purchase: newPurchase({ totalPrice: 100_00 }) }),
-          ),
-        ),
-      edit: () =>
-        edit((mark) => item && editItem(journal, item.id, (old) => pick(FIELD_EDITS, how)!(old, mark))),
-      link: () =>
-        edit(
-          () => item && character && saveItem(journal, { ...item, ocIds: toggled(item.ocIds, character.id) }),
-        ),
-      delete: () => edit(() => item && deleteItems(journal, [item.id])),
-      undelete: () => edit(() => deleted && undeleteItems(journal, [deleted.id])),
-      purge: () => (deleted && how % 2 ? purgeRecords(journal, [deleted.id]) : purgeExpired(journal)),
-      addCharacter: () =>
-        edit((name) => saveCharacter(journal, newCharacter({ id: `oc-${this.marks}`, name }))),
-      editCharacter: () => edit((profile) => character && saveCharacter(journal, { ...character, profile })),
-      deleteCharacter: () => edit(() => character && deleteCharacter(journal, character.id)),
-      undoEdit: () =>
+      add: () => {
+        const [kind, make] = pick(Object.entries(MAKERS), how)!;
+        return edit((mark) => save({ kind, record: make(`record-${this.marks}`, mark) } as KindedRecord));
+      },
+      edit: () => edit((mark) => shown && save(shown, pick(editsOf(shown, mark, mayWrite), how))),
+      link() {
+        const links: string[] | undefined = shown?.record.ocIds;
+        if (!links || !character || !mayWrite(0)) return;
+        const ocIds = links.includes(character.id)
+          ? links.filter((id) => id !== character.id)
+          : [...links, character.id];
+        return edit(() => save(shown!, { ocIds }));
+      },
+      delete: () => edit(() => shown && deleteRecords(journal, shown.kind, [shown.record.id])),
+      undelete: () => edit(() => deleted && undeleteRecords(journal, deleted.kind, [deleted.record.id])),
+      purge: () =>
         this.knowingly(device, () =>
-          this.undos
-            .get(device)?.()
-            .catch((error) => expect(error).toBeInstanceOf(Refusal)),
+          deleted && how % 2 ? purgeRecords(journal, [deleted.record.id]) : purgeExpired(journal),
         ),
-      setClock: () => (device.clock.now = new Date(device.clock.now.getTime() + (how - 50) * DAY_MS)),
-      backUp: async () => this.backups.push(await backupOf(device)),
-      merge: () => backup && mergeFrom(journal, backup, this.chooser(how)),
-      sync: () => sync(device, this.chooser(how)),
-      restore: () => this.knowingly(device, () => backup && restoreFrom(journal, backup)),
+      undoEdit: () => this.knowingly(device, () => this.undos.get(device)?.().catch(refused)),
+      setClock: () => (device.clock.now = new Date(device.clock.now.getTime() + (how - 30) * DAY_MS)),
+      restart: () => Promise.all([this.undos.delete(device), device.restart()]),
+      lag: () => this.views[index]!.lag(how % 3 === 0 ? null : which),
+      visit: () => device.visit(),
+      sync: () =>
+        sync(device, this.chooser(how)).catch(
+          (error) => (this.views[index]!.isLagging() && error instanceof Refusal) || Promise.reject(error),
+        ),
+      saveFile: async () => this.files.push(await backupOf(device)),
+      merge: () => file && mergeFrom(journal, file, this.chooser(how)),
+      restore: () => this.knowingly(device, () => file && restoreFrom(journal, file)),
       undoMergeOrRestore() {
         const undoable = pick(undoablesOf(journal.snapshot, journal.now()).slice(0, 2), which);
-        return undoable && undoStored(journal, undoable.key);
+        return undoable && undoStored(journal, undoable.key).catch(refused);
       },
     };
     await actions[action]();
   }
 }
 
-const step = (action: Action, device: number): Step => ({ action, device, which: 0, how: 0 });
+const step = (action: Action, device: number, how = 0): Step => ({ action, device, which: 0, how });
 const OPENING = [
-  step('add', 0),
-  step('add', 0),
-  step('addCharacter', 0),
+  ...[0, 1, 2, 3].map((kind) => step('add', 0, kind)),
   step('link', 0),
-  step('sync', 0),
-  step('sync', 1),
-  step('sync', 2),
+  ...[0, 1, 0].map((device) => step('sync', device)),
 ];
-const MOST_ROUNDS = 5;
+const MOST_ROUNDS = 6;
 
-async function playOut(steps: Step[]) {
-  const shared = plainFolder();
-  const clocks = ['2027-03-10T12:00:00', '2021-01-01T00:00:00', '2031-07-07T07:00:00'];
-  const devices = await Promise.all(clocks.map((now) => openBackedUpDevice(now, shared, { now })));
-  const story = new Story(devices);
-  for (const next of [...OPENING, ...steps]) await story.play(next);
+const sortedLinks = (record) => ({ ...record, ocIds: record.ocIds && [...record.ocIds].sort() });
 
-  for (let round = 0, traffic = 1; traffic > 0; round++) {
+async function playOut(story: Story, steps: Step[]) {
+  for (const next of [...OPENING, ...steps, step('visit', 2, steps.length)]) await story.play(next);
+  const { devices } = story;
+  for (const view of story.views) await view.lag(null);
+  for (let round = 0, isQuiet = false; !isQuiet; round++) {
     expect(round).toBeLessThan(MOST_ROUNDS);
-    traffic = 0;
+    isQuiet = true;
     for (const device of devices) {
       const { read, wrote } = await sync(device, story.chooser(round));
-      traffic += read + wrote;
+      if (read || wrote) isQuiet = false;
     }
   }
 
-  const journals = devices.map((device) => shownOn(device).map(contentOf).sort());
+  const journals = devices.map((device) =>
+    shownOn(device)
+      .map(({ record }) => contentOf(sortedLinks(record)))
+      .sort(),
+  );
   expect(journals).toEqual([journals[0], journals[0], journals[0]]);
   const kept = marksIn(journals[0]);
   expect([...story.owed].filter((mark) => !kept.includes(mark))).toEqual([]);
-  for (const { journal, photos } of devices) {
-    for (const { photoIds, purchase } of journal.snapshot.items) {
-      expect(await photos.list()).toEqual(expect.arrayContaining(photoIds));
-      expect(purchase!.totalPrice).toBe(100_00 + 5_00 * purchase!.instalments.length);
+  for (const device of devices) {
+    const { journal, photos } = device;
+    const listing = await device.visit();
+    const { items, orders } = journal.snapshot;
+    expect(await photos.list()).toEqual(expect.arrayContaining(photoIdsIn(shownOn(device))));
+    for (const { totalPrice, instalments } of [...items.map((item) => item.purchase!), ...orders])
+      expect(totalPrice).toBe(100_00 + 5_00 * instalments.length);
+    expect(otherDevices(journal.snapshot, listing).filter(({ isInSync }) => isInSync)).toHaveLength(2);
+    for (const { id, missingPhotos = 0 } of listing.backups.filter(({ isOwn }) => isOwn)) {
+      await device.backups().reviewRestore(id);
+      const { backup, records } = device.backups().state.getState().review!.preview;
+      const read = await Promise.all(photoIdsIn(records).map((photo) => backup.photoFile(photo)?.read()));
+      expect(read.filter((bytes) => !bytes)).toHaveLength(missingPhotos);
     }
     await journal.close();
   }
 }
 
-test('three devices with wrong clocks end with the same journal, stop writing, and lose no edit', async () => {
-  await fc.assert(fc.asyncProperty(fc.array(fc.noBias(anyStep), { maxLength: 60, size: 'max' }), playOut), {
-    seed: Number(process.env.MERGE_SEED ?? 6),
-    numRuns: Number(process.env.MERGE_RUNS ?? 30),
-  });
-}, 600_000);
+const seed = Number(process.env.MERGE_SEED ?? 6);
+const runs = Number(process.env.MERGE_RUNS ?? 18);
+
+test('three devices with wrong clocks end with the same journal, stop writing, and lose no edit and no photo', async () => {
+  const property = fc.asyncProperty(anySteps(WEIGHTS), (steps) => playOut(new Story(false), steps));
+  await fc.assert(property, { seed, numRuns: runs, endOnFailure: !!process.env.NOSHRINK });
+}, 3_600_000);
+
+test('edits to different fields never ask', async () => {
+  const property = fc.asyncProperty(anySteps(PEACEFUL), (steps) => playOut(new Story(true), steps));
+  await fc.assert(property, { seed, numRuns: Math.ceil(runs / 2), endOnFailure: !!process.env.NOSHRINK });
+}, 3_600_000);

@@ -7,9 +7,14 @@ import { backupPlace as android } from '@/platform/backup-place/index.android';
 import { backupPlace as ios } from '@/platform/backup-place/index.ios';
 import { openOwnFolder } from '@/platform/files/folder';
 import { readText, type Folder } from '@/platform/files/types';
+import { openDevice } from '@test/device';
+import { checksumOf } from '@/journal/add-photo';
 import type { BackupRecord } from '../format/record';
 import { BackupStore } from './backup-store';
+import { interruptible } from './interruptible';
+import { PhotoPool } from './photo-pool';
 
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
 beforeEach(() => [phone.wipe(), icloud.wipe()]);
 
 const CONTENT = 'PK and the rest of an archive';
@@ -80,8 +85,8 @@ describe.each(Object.keys(PLACES))('%s', (place) => {
   });
 
   it('replaces the remains of an earlier try', async () => {
-    await folder.writeText('a.zip', 'PK');
-    await folder.writeText('a.json', '{"id":');
+    await folder.write('a.zip', 'PK');
+    await folder.write('a.json', '{"id":');
     await upload(recordOf('a'));
     expect([await store.list(), await readText(await store.download('a'))]).toEqual([
       [recordOf('a')],
@@ -90,15 +95,45 @@ describe.each(Object.keys(PLACES))('%s', (place) => {
   });
 
   it('lists no ZIP without its record, no record without its ZIP, and no damaged record', async () => {
-    for (const name of ['cut.zip', 'damaged.zip', 'damaged.json']) await folder.writeText(name, 'PK');
-    await folder.writeText('early.json', JSON.stringify(recordOf('early')));
+    for (const name of ['cut.zip', 'damaged.zip', 'damaged.json']) await folder.write(name, 'PK');
+    await folder.write('early.json', JSON.stringify(recordOf('early')));
     expect(await store.list()).toEqual([]);
+  });
+
+  it('keeps photos in a folder of their own, and writes again one that was cut short', async () => {
+    const { journal, photos } = await openDevice();
+    const jpeg = new TextEncoder().encode('a picture');
+    await photos.write(
+      new Map([
+        ['a', jpeg],
+        ['b', jpeg],
+      ]),
+    );
+    const pool = await folder.subfolder('photos');
+    const write = jest.spyOn(pool, 'write').mockRejectedValue(new Error('Ended'));
+    await expect(
+      (await PhotoPool.open({ ...folder, subfolder: async () => pool })).fill(journal, ['a', 'b'], {}),
+    ).rejects.toThrow('Ended');
+    write.mockRestore();
+    await pool.write('a.jpg', jpeg.slice(0, 2));
+    await (await PhotoPool.open(folder)).fill(journal, ['a', 'b', 'lost'], {});
+    const file = (await PhotoPool.open(folder)).fileOf({
+      id: 'a',
+      width: 1,
+      height: 1,
+      crc32: checksumOf(jpeg),
+    });
+    expect([(await pool.list()).sort(), [...(await file!.read())!], await store.list()]).toEqual([
+      ['a.jpg', 'b.jpg'],
+      [...jpeg],
+      [],
+    ]);
   });
 
   it('removes a backup, and does not mind one that is gone', async () => {
     await upload(recordOf('a'));
-    await store.remove('a');
-    await store.remove('a');
+    await store.remove(['a']);
+    await store.remove(['a']);
     expect(await folder.list()).toEqual(['index.json']);
     await expect(store.download('a')).rejects.toThrow('could not be fetched');
   });
@@ -119,15 +154,17 @@ describe('iCloud', () => {
       CONTENT,
     ]);
     icloud.evict();
-    await store.remove('a');
+    await store.remove(['a']);
     expect(await (await ios.connect())!.list()).toEqual(['index.json']);
   });
 
   it('stops waiting for a download when it is cancelled', async () => {
-    const store = await evictedBackup();
+    await evictedBackup();
     icloud.isOnline = false;
     const controller = new AbortController();
-    const download = store.download('a', controller.signal);
+    const download = new BackupStore((await interruptible(ios, () => controller.signal).connect())!).download(
+      'a',
+    );
     controller.abort();
     await expect(download).rejects.toThrow('could not be fetched');
   });

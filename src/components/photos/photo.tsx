@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,21 +8,29 @@ import type { PhotoSize } from '@/platform/photos/store';
 import { useServices } from '@/state/services';
 import { Icon } from '@/ui/icon';
 import { Picture, type PictureProps } from '@/ui/picture';
+import { Text } from '@/ui/text';
 import { usePalette } from '@/ui/theme';
+import { space } from '@/ui/tokens';
 
 /** Undefined while it is being found, and null if the photo has no file. */
 function usePhotoAddress(id: Id, size: PhotoSize): string | null | undefined {
-  const { photos } = useServices();
+  const { journal, photos } = useServices();
   const [found, setFound] = useState<{ id: Id; uri: string | null }>();
   const atHand = photos.peek(id, size);
+  const isMissing = found?.id === id && found.uri === null;
   useEffect(() => {
     if (atHand) return;
     const search = new AbortController();
     const settle = (uri: string | null) => search.signal.aborted || setFound({ id, uri });
-    photos.locate(id, size, search.signal).then(settle, () => settle(null));
-    return () => search.abort();
-  }, [photos, id, size, atHand]);
-  return atHand ?? (found?.id === id && found.uri === null ? null : undefined);
+    const look = () => photos.locate(id, size, search.signal).then(settle, () => settle(null));
+    // One that is missing may still come from a backup, and the journal is written to when it does.
+    const stopWaiting = isMissing ? journal.subscribe(look) : void look();
+    return () => {
+      search.abort();
+      stopWaiting?.();
+    };
+  }, [journal, photos, id, size, atHand, isMissing]);
+  return atHand ?? (isMissing ? null : undefined);
 }
 
 /** Finds a thumbnail before it is shown, so that its tile is drawn once and not twice. */
@@ -68,12 +77,19 @@ export function Photo({
       />
     );
   return (
-    missing ?? (
-      <View style={[StyleSheet.absoluteFill, styles.missing, { backgroundColor: ground }]}>
-        <Icon glyph={ImageOff} tone="muted" />
+    <View style={[StyleSheet.absoluteFill, styles.missing, { backgroundColor: ground }]}>
+      {missing && <View style={StyleSheet.absoluteFill}>{missing}</View>}
+      <View testID="missing-photo" style={missing && styles.corner}>
+        <Icon glyph={ImageOff} tone="muted" size={missing && 16} />
       </View>
-    )
+      {size === 'full' && !missing && (
+        <Text variant="small" tone="muted">{t`This photo has not arrived on this device`}</Text>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ missing: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  missing: { alignItems: 'center', justifyContent: 'center', gap: space.s },
+  corner: { position: 'absolute', right: space.s, bottom: space.s },
+});

@@ -1,41 +1,69 @@
 import { t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
-import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
-import type { Listing } from '@/backup/backups';
-import { Cancelled } from '@/journal/progress';
+import { BACKUP_FAILED, otherDevices, type OtherDevice } from '@/backup/status';
 import { attempt, describeFailure, isStorageFull } from '@/components/outcomes';
 import { dayOf } from '@/domain/days';
 import { Refusal } from '@/domain/refusal';
+import { CHANGE_COUNT } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import { backupPlace } from '@/platform/backup-place';
 import { handOver, saveFile } from '@/platform/files';
 import { openOwnFolder } from '@/platform/files/folder';
 import { saveElsewhere } from '@/platform/files/save-elsewhere';
-import { logged } from '@/platform/log';
+import type { Append } from '@/platform/files/types';
 import { confirm } from '@/ui/confirm';
 import { showToast } from '@/ui/toast';
-import { describeWhere } from './describe';
-import { backupsOf, updateListing } from './own-backups';
-import { runTask } from './task';
+import { describeLeftOut, describeWhere } from './describe';
+import { backupsOf, withBackups } from './service';
 
 const ZIP = 'application/zip';
 
 const fileName = (journal: Journal, extension: string) => `doll-journal-${dayOf(journal.now())}.${extension}`;
 
-function announce({ backups: [newest] }: Listing) {
-  const where = describeWhere(Boolean(newest?.isInPlace));
-  showToast({ message: t`Backup made. ${where}.` });
-}
-
-export function backUpNow(journal: Journal): Promise<void> {
-  return runTask(t`Backing up…`, (watch) =>
-    updateListing(journal, (backups) => backups.backUp(false, watch)).then(announce, (error: unknown) => {
-      throw error instanceof Cancelled
-        ? error
-        : new Refusal(`${t`Backup failed, will retry`}. ${describeFailure(error)}`);
-    }),
+const announce = (message: string, missingPhotos = 0) =>
+  showToast(
+    missingPhotos > 0
+      ? { message: `${message}\n${describeLeftOut(missingPhotos)}`, failure: true }
+      : { message },
   );
-}
+
+export const backUpNow = (journal: Journal): Promise<boolean> =>
+  withBackups(journal, async (backups) => {
+    const backup = await backups.backUpNow().catch((error: unknown) => {
+      throw new Refusal(`${t`Backup failed, will retry`}. ${describeFailure(error)}`);
+    });
+    if (!backup) return;
+    const where = describeWhere(backup.isInPlace);
+    announce(t`Backup made. ${where}.`, backup.missingPhotos);
+  });
+
+export const tryAgain = (journal: Journal): Promise<boolean> =>
+  journal.snapshot.device(BACKUP_FAILED)
+    ? backUpNow(journal)
+    : withBackups(journal, (backups) => backups.enterPlace());
+
+export const chooseFolder = (journal: Journal): Promise<boolean> =>
+  attempt(
+    backupPlace.choose!().then(async (isChosen) => isChosen && (await backupsOf(journal)).enterPlace()),
+  );
+
+export const syncNow = (journal: Journal): Promise<boolean> =>
+  withBackups(journal, async (backups) => {
+    const before = journal.snapshot.device(CHANGE_COUNT);
+    const listing = await backups.syncNow();
+    // A merge's own message offers Undo, so it is not covered up.
+    if (!listing || backups.state.getState().review || journal.snapshot.device(CHANGE_COUNT) !== before)
+      return;
+    const isInSync = otherDevices(journal.snapshot, listing).every((device) => device.isInSync);
+    announce(isInSync ? t`Everything is in sync` : t`Your changes are ready for your other devices`);
+  });
+
+/** She sees a device's changes before they first come in. */
+export const syncWith = (journal: Journal, { latest, isNew }: OtherDevice, isOn: boolean): Promise<boolean> =>
+  withBackups(journal, async (backups) => {
+    await backups.syncWith(latest.deviceId, isOn && isNew ? undefined : isOn);
+    if (isOn && isNew) await backups.reviewMerge(latest.id, true);
+  });
 
 /** Android's share sheet answers alike when it is cancelled, and the warning must then stay. */
 const wasSaved = async () =>
@@ -56,41 +84,29 @@ const agreesToOtherPlace = async () =>
     action: t`Choose a folder`,
   });
 
-export function saveBackupAsFile(journal: Journal): Promise<void> {
-  return runTask(t`Making the backup file…`, async (watch) => {
-    const backups = await backupsOf(journal);
+async function handOverArchive(name: string, write: (append: Append) => Promise<void>): Promise<boolean> {
+  const outbox = await openOwnFolder('outbox');
+  for (const earlier of await outbox.list()) await outbox.remove(earlier);
+  try {
+    await outbox.create(name, write);
+    await handOver(await outbox.open(name), ZIP);
+  } catch (error) {
+    await outbox.remove(name);
+    if (!isStorageFull(error)) throw error;
+    return (await agreesToOtherPlace()) && saveElsewhere(name, ZIP, write);
+  }
+  return wasSaved();
+}
+
+export const saveBackupAsFile = (journal: Journal): Promise<boolean> =>
+  withBackups(journal, async (backups) => {
     const name = fileName(journal, 'zip');
-    const isFirst = !journal.snapshot.device(HAS_LEFT_DEVICE);
-    let isSaved: boolean;
-    try {
-      await handOver(await backups.asFile(name, await openOwnFolder('outbox'), watch), ZIP);
-      isSaved = isFirst && (await wasSaved());
-    } catch (error) {
-      if (!isStorageFull(error)) throw error;
-      isSaved =
-        (await agreesToOtherPlace()) &&
-        (await saveElsewhere(name, ZIP, (append) => backups.stream(append, watch)));
-    }
-    // The file is out, so a full device that cannot note this has not failed.
-    if (isFirst && isSaved)
-      await journal.write({ device: HAS_LEFT_DEVICE.set(true) }).catch(logged('backup file'));
+    const record = await backups.saveAsFile((write) => handOverArchive(name, write));
+    if (record) announce(t`Backup saved as ${name}`, record.missingPhotos);
   });
-}
 
-export function exportJson(journal: Journal): Promise<void> {
-  return runTask(t`Exporting…`, async () => {
-    const content = await (await backupsOf(journal)).asJson();
-    await saveFile({ name: fileName(journal, 'json'), type: 'application/json', content });
+export const exportJson = (journal: Journal): Promise<boolean> =>
+  withBackups(journal, async (backups) => {
+    const content = await backups.exportJson();
+    if (content) await saveFile({ name: fileName(journal, 'json'), type: 'application/json', content });
   });
-}
-
-export function chooseFolder(journal: Journal): Promise<boolean> {
-  return attempt(
-    backupPlace.choose!().then(async (isChosen) => {
-      if (isChosen)
-        await runTask(t`Backing up…`, (watch) =>
-          updateListing(journal, (backups) => backups.backUpChanges(watch)),
-        );
-    }),
-  );
-}

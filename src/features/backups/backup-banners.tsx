@@ -1,25 +1,53 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { HAS_LEFT_DEVICE } from '@/backup/backup-state';
+import { needsPlace, otherDevices, safetyOf, type OtherDevice } from '@/backup/status';
 import { SlotBanner } from '@/components/banner-slot';
 import { CHANGE_COUNT } from '@/journal/device-state';
 import { backupPlace } from '@/platform/backup-place';
-import { useServices } from '@/state/services';
+import { useOwnJournal, useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
-import { chooseFolder, saveBackupAsFile } from './actions';
-import { MergeBanner } from './merge/merge-banner';
-import { useListing } from './own-backups';
+import { chooseFolder, saveBackupAsFile, tryAgain } from './actions';
+import { describeTrouble } from './describe';
 import { previewListed } from './restoring';
-import { TroubleBanner } from './trouble-banner';
+import { useBackupState, withBackups } from './service';
 
-const A_FEW_ITEMS = 3;
+/** For a device whose changes do not come in by themselves. */
+function DeviceBanner({ latest, isNew, isInSync, isAutomatic }: OtherDevice): ReactElement | null {
+  const journal = useOwnJournal();
+  const { id, deviceId, deviceName } = latest;
+  const waiting = useBackupState((state) => state.waiting[id]);
+  if (!isNew || (isAutomatic ? !waiting : isAutomatic === false && isInSync)) return null;
+  const conflicts = waiting?.conflicts;
+  const words = conflicts
+    ? {
+        title: plural(conflicts, {
+          one: `# record was changed both here and on ${deviceName}`,
+          other: `# records were changed both here and on ${deviceName}`,
+        }),
+        action: t`Decide`,
+      }
+    : {
+        title: t`${deviceName} has a new backup`,
+        action: isAutomatic === undefined ? t`Sync with it` : t`Look it over`,
+      };
+  return (
+    <SlotBanner
+      {...words}
+      id={`merge ${waiting ? id : deviceId}`}
+      tint="blue"
+      putOffDays={waiting ? 1 : undefined}
+      onPress={() => withBackups(journal, (backups) => backups.reviewMerge(id, true))}
+    />
+  );
+}
 
 export function BackupBanners(): ReactElement | null {
   const { journal, isSample } = useServices();
-  const { items, settings, device } = useSnapshot();
-  const newest = useListing((listing) => listing?.backups[0]);
-  if (isSample) return null;
-  if (device(CHANGE_COUNT) === 0) {
+  const snapshot = useSnapshot();
+  const listing = useBackupState((state) => state.listing);
+  if (isSample || !listing) return null;
+  if (snapshot.device(CHANGE_COUNT) === 0) {
+    const [newest] = listing.backups;
     return newest ? (
       <SlotBanner
         id={`restore ${newest.id}`}
@@ -30,15 +58,31 @@ export function BackupBanners(): ReactElement | null {
       />
     ) : null;
   }
+  const trouble = snapshot.settings.autoBackup && describeTrouble(snapshot, listing);
   return (
     <>
-      <MergeBanner />
-      {settings.autoBackup && <TroubleBanner inSlot />}
-      {backupPlace.kind === 'folder' && items.length >= A_FEW_ITEMS && !device(HAS_LEFT_DEVICE) && (
+      {otherDevices(snapshot, listing).map((device) => (
+        <DeviceBanner key={device.latest.deviceId} {...device} />
+      ))}
+      {trouble && (
+        <SlotBanner
+          id="backup trouble"
+          tint="amber"
+          title={trouble}
+          action={t`Try now`}
+          putOffDays={1}
+          onPress={() => tryAgain(journal)}
+        />
+      )}
+      {needsPlace(snapshot, listing, journal.now()) && (
         <SlotBanner
           id="backup advice"
           tint="neutral"
-          title={t`No backup has left this device yet`}
+          title={
+            safetyOf(snapshot, listing).elsewhere
+              ? t`Your latest changes are only on this device`
+              : t`No backup has left this device yet`
+          }
           action={backupPlace.choose ? t`Choose a folder` : t`Save a file`}
           onPress={() => (backupPlace.choose ? chooseFolder : saveBackupAsFile)(journal)}
         />

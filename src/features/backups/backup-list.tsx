@@ -3,8 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Merge from 'lucide-react-native/icons/merge';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import type { ListedBackup } from '@/backup/backups';
-import { attempt } from '@/components/outcomes';
+import type { ListedBackup } from '@/backup/state';
 import type { Journal } from '@/journal/journal';
 import { useOwnJournal } from '@/state/services';
 import { Button } from '@/ui/button';
@@ -13,17 +12,23 @@ import { confirm } from '@/ui/confirm';
 import { ListRow } from '@/ui/list-row';
 import { Menu } from '@/ui/menu';
 import { Text } from '@/ui/text';
-import { describeContent, describeOrigin, describeWhere, formatBytes } from './describe';
-import { mergeListed } from './merge/actions';
-import { updateListing, useListing } from './own-backups';
+import { describeContent, describeLeftOut, describeOrigin, describeWhere, formatBytes } from './describe';
 import { previewListed } from './restoring';
-import { useIsBusy } from './task';
+import { useBackupState, useIsBusy, withBackups } from './service';
 
 const SHOWN_AT_FIRST = 4;
 
-function detailOf({ automatic, deviceName, sizeBytes, isInPlace }: ListedBackup): string {
-  const kind = automatic ? t`Automatic` : t`Manual`;
-  return `${kind} · ${deviceName}\n${formatBytes(sizeBytes)} · ${describeWhere(isInPlace)}`;
+function detailOf({
+  automatic,
+  light,
+  deviceName,
+  sizeBytes,
+  isInPlace,
+  missingPhotos,
+}: ListedBackup): string {
+  const kind = light ? t`Light` : automatic ? t`Automatic` : t`Manual`;
+  const lines = [`${kind} · ${deviceName}`, `${formatBytes(sizeBytes)} · ${describeWhere(isInPlace)}`];
+  return [...lines, ...(missingPhotos ? [describeLeftOut(missingPhotos)] : [])].join('\n');
 }
 
 async function confirmAndRemove(journal: Journal, backup: ListedBackup) {
@@ -33,12 +38,12 @@ async function confirmAndRemove(journal: Journal, backup: ListedBackup) {
     action: t`Delete`,
     destructive: true,
   };
-  if (await confirm(question)) await attempt(updateListing(journal, (backups) => backups.remove(backup)));
+  if (await confirm(question)) await withBackups(journal, (backups) => backups.remove(backup));
 }
 
 export function BackupList(): ReactElement {
   const journal = useOwnJournal();
-  const backups = useListing((listing) => listing?.backups);
+  const backups = useBackupState(({ listing }) => listing?.backups);
   const isBusy = useIsBusy();
   const [chosen, setChosen] = useState<ListedBackup | null>(null);
   const [showsAll, setShowsAll] = useState(false);
@@ -65,7 +70,7 @@ export function BackupList(): ReactElement {
               title: t`Merge`,
               detail: t`Keep what is here, and add the changes in this backup`,
               icon: Merge,
-              onPress: () => mergeListed(journal, chosen.id),
+              onPress: () => withBackups(journal, (service) => service.reviewMerge(chosen.id)),
             },
             {
               title: t`Restore`,

@@ -1,13 +1,12 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Braces from 'lucide-react-native/icons/braces';
 import Download from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactElement } from 'react';
-import { changesSinceBackup, LAST_BACKUP } from '@/backup/backup-state';
+import { isEmpty, otherDevices } from '@/backup/status';
 import { useChangeSettings } from '@/components/change-settings';
-import { formatInstant } from '@/domain/days';
-import type { Snapshot } from '@/journal/snapshot';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal, useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
@@ -18,41 +17,29 @@ import { Column, SideBySide } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { SwitchRow } from '@/ui/toggles';
-import { backUpNow, chooseFolder, exportJson, saveBackupAsFile } from './actions';
+import { backUpNow, chooseFolder, exportJson, saveBackupAsFile, syncNow } from './actions';
 import { BackupList } from './backup-list';
-import { SyncButton } from './merge/sync-button';
-import { updateListing, useListing } from './own-backups';
-import { previewFile } from './restoring';
+import { OtherDevices } from './other-devices';
+import { previewFile, previewFolder } from './restoring';
+import { keepUp, useBackupState, useIsBusy } from './service';
+import { StatusLine } from './status-line';
 import { StorageNote } from './storage-note';
-import { useIsBusy } from './task';
-import { TroubleBanner } from './trouble-banner';
-
-function describeLastBackup(snapshot: Snapshot): string {
-  const last = snapshot.device(LAST_BACKUP);
-  if (!last) return t`No backup yet`;
-  const time = formatInstant(last.at);
-  const changes = plural(changesSinceBackup(snapshot), {
-    0: 'no changes since',
-    one: '# change since',
-    other: '# changes since',
-  });
-  return t`Last backup: ${time}, ${changes}`;
-}
 
 function OwnBackupSettings(): ReactElement {
   const journal = useOwnJournal();
   const snapshot = useSnapshot();
   const change = useChangeSettings();
-  const hasFolder = useListing((listing) => listing !== null && listing.place !== 'none');
+  const listing = useBackupState((state) => state.listing);
+  const hasFolder = listing !== null && listing.place !== 'none';
   const disabled = useIsBusy();
-  useEffect(() => void updateListing(journal).catch(() => {}), [journal]);
+  useEffect(() => void keepUp(journal, 'change'), [journal]);
   const row = { disabled, trailing: null };
   return (
     <>
       <Card title={t`Backup`}>
-        <TroubleBanner />
-        <UndoBanner kinds={['restore', 'merge']} />
-        <Text>{describeLastBackup(snapshot)}</Text>
+        {listing && <StatusLine listing={listing} />}
+        <UndoBanner kinds={['restore']} />
+        <UndoBanner kinds={['merge']} />
         <SideBySide>
           <Button
             kind="primary"
@@ -60,27 +47,45 @@ function OwnBackupSettings(): ReactElement {
             disabled={disabled}
             onPress={() => backUpNow(journal)}
           />
-          {hasFolder && <SyncButton />}
+          {listing && otherDevices(snapshot, listing).length > 0 && (
+            <Button
+              label={t`Sync now`}
+              icon={RefreshCw}
+              disabled={disabled}
+              onPress={() => syncNow(journal)}
+            />
+          )}
         </SideBySide>
         <Column gap="none">
           <SwitchRow
             label={t`Automatic backup`}
             detail={
               backupPlace.kind === 'icloud'
-                ? t`To iCloud Drive, once a day, if something has changed`
-                : t`Once a day, if something has changed`
+                ? t`To iCloud Drive, shortly after each change`
+                : t`Shortly after each change`
             }
             value={snapshot.settings.autoBackup}
             onChange={(autoBackup) => change({ autoBackup })}
           />
-          {backupPlace.choose && (
+          {listing && <OtherDevices listing={listing} />}
+          {backupPlace.choose && !hasFolder && isEmpty(snapshot) ? (
             <ListRow
               {...row}
               icon={Folder}
-              title={hasFolder ? t`Change the backup folder` : t`Choose a backup folder`}
-              detail={t`Best is one that is synced to another device`}
-              onPress={() => chooseFolder(journal)}
+              title={t`Restore from folder`}
+              detail={t`The backup folder of your other device`}
+              onPress={() => previewFolder(journal)}
             />
+          ) : (
+            backupPlace.choose && (
+              <ListRow
+                {...row}
+                icon={Folder}
+                title={hasFolder ? t`Change the backup folder` : t`Choose a backup folder`}
+                detail={t`Best is one that is synced to another device`}
+                onPress={() => chooseFolder(journal)}
+              />
+            )
           )}
           <ListRow
             {...row}

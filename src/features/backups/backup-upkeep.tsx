@@ -1,40 +1,43 @@
 import { useEffect, type ReactElement } from 'react';
 import { AppState } from 'react-native';
-import { isBackupDue } from '@/backup/backup-state';
 import { CHANGE_COUNT } from '@/journal/device-state';
-import type { Journal } from '@/journal/journal';
 import { askToKeepStorage } from '@/platform/files/folder';
 import { useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
-import { MergeHost } from './merge/merge-host';
-import { updateListing } from './own-backups';
-import { RestoreSheet } from './restore-sheet';
-import { TaskBar } from './task';
+import { lazily } from '@/ui/lazy';
+import { keepUp, useBackupState } from './service';
+import { TaskBar } from './task-bar';
 
 // After the first screen and its photos.
-const SETTLE_MS = 1500;
+const AFTER_LAUNCH_MS = 1500;
+// Long enough for a few edits in a row to make one backup.
+const AFTER_CHANGE_MS = 5000;
 
-function catchUp(journal: Journal) {
-  // A failure is recorded, shown on the Gallery, and tried again.
-  updateListing(journal, (backups) =>
-    isBackupDue(journal.snapshot, journal.now()) ? backups.backUpChanges() : backups.refresh(),
-  ).catch(() => {});
-}
+const ReviewSheet = lazily(() => import('./review-sheet').then((module) => module.ReviewSheet));
 
-/** Backs up on leaving the app, and also at launch and on return, since iOS allows a leaving app only seconds. */
+/** Backs up and syncs after changes and on leaving, and also at launch and on return: iOS allows a leaving app only seconds. */
 export function BackupUpkeep(): ReactElement {
   const journal = useOwnJournal();
   const isUsed = useSelected(journal, ({ device }) => device(CHANGE_COUNT) > 0);
+  const review = useBackupState((state) => state.review);
 
   useEffect(() => {
-    const timer = setTimeout(catchUp, SETTLE_MS, journal);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active' || (state === 'background' && isBackupDue(journal.snapshot, journal.now())))
-        catchUp(journal);
+    const launch = setTimeout(keepUp, AFTER_LAUNCH_MS, journal, 'visit');
+    const visits = AppState.addEventListener('change', (state) => {
+      if (state === 'active' || state === 'background') void keepUp(journal, 'visit');
+    });
+    let seen = journal.snapshot.device(CHANGE_COUNT);
+    let change: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = journal.subscribe(() => {
+      if (seen === journal.snapshot.device(CHANGE_COUNT)) return;
+      seen = journal.snapshot.device(CHANGE_COUNT);
+      clearTimeout(change);
+      change = setTimeout(keepUp, AFTER_CHANGE_MS, journal, 'change');
     });
     return () => {
-      clearTimeout(timer);
-      subscription.remove();
+      [launch, change].forEach(clearTimeout);
+      visits.remove();
+      unsubscribe();
     };
   }, [journal]);
 
@@ -45,8 +48,7 @@ export function BackupUpkeep(): ReactElement {
   return (
     <>
       <TaskBar />
-      <RestoreSheet />
-      <MergeHost />
+      {review && <ReviewSheet review={review} />}
     </>
   );
 }

@@ -1,6 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { BackupRecord } from '@/backup/format/record';
+import type { Listing } from '@/backup/state';
+import { BACKUP_FAILED } from '@/backup/status';
 import { formatInstant } from '@/domain/days';
+import type { Snapshot } from '@/journal/snapshot';
 import { backupPlace } from '@/platform/backup-place';
 import { deviceLocale } from '@/platform/region';
 
@@ -24,3 +27,18 @@ export function describeWhere(isInPlace: boolean): string {
   if (!isInPlace) return t`Only on this device`;
   return backupPlace.kind === 'icloud' ? t`Saved to iCloud Drive` : t`Saved to your backup folder`;
 }
+
+export function describeTrouble({ device }: Snapshot, { place }: Listing): string | null {
+  if (device(BACKUP_FAILED)) return t`Backup failed, will retry`;
+  if (place !== 'unavailable') return null;
+  return backupPlace.kind === 'icloud' ? t`iCloud unavailable` : t`Backup folder unavailable`;
+}
+
+export const describeMissing = (count: number): string =>
+  plural(count, {
+    one: '# photo is missing here. It is fetched once a backup has it.',
+    other: '# photos are missing here. They are fetched once a backup has them.',
+  });
+
+export const describeLeftOut = (count: number): string =>
+  plural(count, { one: 'Without # missing photo', other: 'Without # missing photos' });

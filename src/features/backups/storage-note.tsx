@@ -4,10 +4,10 @@ import { measureStorage } from '@/platform/files/folder';
 import type { StorageUse } from '@/platform/files/types';
 import { Text } from '@/ui/text';
 import { formatBytes } from './describe';
-import { useListing } from './own-backups';
+import { useBackupState } from './service';
 
 export function StorageNote(): ReactElement | null {
-  const listing = useListing();
+  const listing = useBackupState((state) => state.listing);
   const [storage, setStorage] = useState<StorageUse>();
   useEffect(() => void measureStorage().then(setStorage), [listing]);
   if (!storage) return null;

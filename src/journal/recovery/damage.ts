@@ -29,7 +29,7 @@ const photoListsIn = (names: string[]) => names.filter((name) => name.endsWith('
 export async function setDatabaseAside(folder: Folder, photos: PhotoStore): Promise<void> {
   const id = newId();
   // The list first: if the app ends in between, the damage is found again.
-  await folder.writeText(`${id}.photos`, (await photos.list()).join('\n'));
+  await folder.write(`${id}.photos`, (await photos.list()).join('\n'));
   await moveDatabaseAside(`${id}.db`);
 }
 

@@ -49,7 +49,7 @@ async function openChecked(
     await (checking ?? guard(journal));
     await noteDamage(journal, names);
     if (!names.includes(JOURNAL_MARKER))
-      folder.writeText(JOURNAL_MARKER, '').catch(logged('marking the journal'));
+      folder.write(JOURNAL_MARKER, '').catch(logged('marking the journal'));
     return journal;
   } catch (error) {
     // Damage can show as any error, such as a row whose item is gone.

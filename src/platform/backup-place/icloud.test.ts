@@ -14,7 +14,7 @@ describe.each(['3.1.0', '3.1.1'] as const)("with the library's %s, another devic
     icloud.wipe();
     icloud.version = version;
     const folder = (await backupPlace.connect())!;
-    for (const name of ['a.json', 'a.zip', 'b.zip']) await folder.writeText(name, name);
+    for (const name of ['a.json', 'a.zip', 'b.zip']) await folder.write(name, name);
     icloud.evict();
     return folder;
   }

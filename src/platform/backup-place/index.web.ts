@@ -37,9 +37,6 @@ export const backupPlace: BackupPlace = {
       picked.name === BACKUPS_FOLDER
         ? picked
         : await picked.getDirectoryHandle(BACKUPS_FOLDER, { create: true });
-    return folderOf(directory, async (name, content) => {
-      const file = await directory.getFileHandle(name, { create: true });
-      await content.stream().pipeTo(await file.createWritable());
-    });
+    return folderOf(directory);
   },
 };

@@ -67,6 +67,6 @@ it('lists a picked folder once to open all its files, and still sees later chang
   for (const name of await folder.list()) expect(await readText(await folder.open(name))).toBe(name);
   expect(phone.listings).toBe(1);
   await folder.remove('a.json');
-  await folder.writeText('c.json', 'new');
+  await folder.write('c.json', 'new');
   expect([await folder.sizeOf('a.json'), await folder.sizeOf('c.json')]).toEqual([0, 3]);
 });

@@ -7,7 +7,7 @@ import { readText } from './types';
 it('reads a file in a picked folder although Android closes a handle under it', async () => {
   phone.pickedFolder = temporaryFolder();
   const folder = folderAt(await Directory.pickDirectoryAsync());
-  await folder.writeText('a.json', 'whole');
+  await folder.write('a.json', 'whole');
   phone.losesNextHandle = true;
   expect(await readText(await folder.open('a.json'))).toBe('whole');
 });

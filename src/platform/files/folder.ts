@@ -28,6 +28,20 @@ export function storedFile(file: File, name: string = file.name): StoredFile {
   };
 }
 
+export function directoryIn(parent: Directory, name: string): Directory {
+  const folders = parent.list().filter((entry) => entry instanceof Directory);
+  // The phone's own storage ignores case: beside "Backups" it would name a new folder "backups (1)".
+  const existing =
+    folders.find((folder) => folder.name === name) ??
+    folders.find((folder) => folder.name.toLowerCase() === name);
+  if (existing) return existing;
+  const created = parent.createDirectory(name);
+  if (created.name === name) return created;
+  // Names come from addresses, and some providers' addresses are only numbers.
+  created.delete();
+  throw new Error('This storage does not show the names of its files');
+}
+
 /** Also for a folder that the collector picked on Android, whose files have no path and are found by listing it. */
 export function folderAt(directory: Directory): Folder {
   // A listing there asks the provider about every file, on the JavaScript thread, so the last one is kept.
@@ -46,11 +60,17 @@ export function folderAt(directory: Directory): Folder {
     },
     sizeOf: async (name) => find(name)?.size ?? 0,
     put: (file) => new File(file.source as string).copy(directory, { overwrite: true }),
-    async writeText(name, text) {
-      find(name)?.delete();
-      directory.createFile(name, 'application/json').write(text);
+    async write(name, content) {
+      const isText = typeof content === 'string';
+      // Photos come by the thousand, each after a listing that is not repeated for it.
+      const earlier = isText || listed.has(name) ? find(name) : undefined;
+      earlier?.delete();
+      const file = directory.createFile(name, isText ? 'application/json' : 'image/jpeg');
+      listed.set(name, file);
+      file.write(content);
     },
     remove: async (name) => find(name)?.delete(),
+    subfolder: async (name) => folderAt(directoryIn(directory, name)),
   };
 }
 

@@ -18,7 +18,11 @@ export const storedBlob = (file: File): StoredFile => ({
 
 export function folderOf(
   directory: FileSystemDirectoryHandle,
-  write: (name: string, content: Blob) => Promise<void>,
+  write = async (name: string, content: Blob): Promise<void> => {
+    const file = await (await directory.getFileHandle(name, { create: true })).createWritable();
+    await file.write(content);
+    await file.close();
+  },
 ): Folder {
   const list = () => Array.fromAsync(directory.keys());
   const open = async (name: string) => storedBlob(await (await directory.getFileHandle(name)).getFile());
@@ -27,10 +31,12 @@ export function folderOf(
     open,
     sizeOf: async (name) => (await open(name)).size,
     put: (file) => write(file.name, file.source as Blob),
-    writeText: (name, text) => write(name, new Blob([text])),
-    async remove(name) {
-      if ((await list()).includes(name)) await directory.removeEntry(name);
-    },
+    write: (name, content) => write(name, new Blob([content])),
+    remove: (name) =>
+      directory.removeEntry(name).catch((error: DOMException) => {
+        if (error.name !== 'NotFoundError') throw error;
+      }),
+    subfolder: async (name) => folderOf(await directory.getDirectoryHandle(name, { create: true })),
   };
 }
 

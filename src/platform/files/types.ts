@@ -16,15 +16,20 @@ export interface NewFile {
 }
 
 export interface Folder {
+  /** It is known to lie in the phone's own storage. */
+  isOnDevice?: boolean;
   list(): Promise<string[]>;
   /** May have to wait for a download, which `signal` cancels. */
   open(name: string, signal?: AbortSignal): Promise<StoredFile>;
   sizeOf(name: string): Promise<number>;
   /** Copies a file in under its own name, replacing any that is there. A failure may leave a part of it. */
   put(file: StoredFile): Promise<void>;
-  writeText(name: string, text: string): Promise<void>;
+  /** For a small file: a JSON as text, or a JPEG. A failure may leave a part of it. */
+  write(name: string, content: string | Bytes): Promise<void>;
   /** A file that is not there is ignored. */
   remove(name: string): Promise<void>;
+  /** Creates it if it is not there. */
+  subfolder(name: string): Promise<Folder>;
 }
 
 /** Appends to a file. It may take the pieces over, so they are not used again. */

@@ -36,6 +36,9 @@ export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose
   return (
     <Column gap="s" role="radiogroup" aria-label={title}>
       <Text variant="label">{title}</Text>
+      {difference.isPastLimit && (
+        <Text variant="small" tone="muted">{t`Together they are more than there is room for.`}</Text>
+      )}
       <Row style={styles.sides}>
         <View style={styles.side}>{option('here', owners.here, options.here)}</View>
         <View style={styles.side}>{option('there', owners.there, options.there)}</View>

@@ -57,6 +57,13 @@ export function Cautions({ preview }: { preview: MergePreview }): ReactElement {
       {currency !== before && (
         <Banner tint="amber" title={t`This journal will use ${currency}, as the backup does`} />
       )}
+      {currency !== backupCurrency && preview.relabelled.length === 0 && (
+        <Banner
+          tint="amber"
+          title={t`The backup is in ${backupCurrency}, and this journal in ${currency}`}
+          detail={t`Amounts are never converted. Choose the same currency on both devices.`}
+        />
+      )}
       <CappedCard
         title={t`To relabel as ${currency}`}
         hint={t`The backup is in ${backupCurrency}. Its amounts keep their figures: nothing is converted.`}

@@ -3,21 +3,16 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { nameOf, resolve, type Choices, type Conflict } from '@/backup/merge/conflict';
 import type { Choice, Difference } from '@/domain/merge/difference';
-import type { MergePreview } from '@/backup/merge/preview';
-import type { Journal } from '@/journal/journal';
+import type { Review } from '@/backup/state';
+import { SYNCS_WITH } from '@/journal/device-state';
+import { useOwnJournal } from '@/state/services';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import type { DialogProps } from '@/ui/dialog';
 import { Sheet } from '@/ui/sheet';
+import { useIsBusy, withBackups } from '../service';
 import { ConflictChoices } from './conflict-choices';
 import { Overview } from './overview';
-
-interface Props {
-  journal: Journal;
-  preview: MergePreview;
-  /** Null cancels. After choices the sheet is busy until it is given a new `onAnswer`. */
-  onAnswer: (choices: Choices | null) => void;
-}
 
 const agreesToLeave = () =>
   confirm({
@@ -28,13 +23,13 @@ const agreesToLeave = () =>
   });
 
 /** Shows what a merge will do, and leads through its conflicts one at a time. */
-export function MergeSheet({ journal, preview, onAnswer }: Props): ReactElement {
+export function MergeSheet({ preview, isSync }: Review & { kind: 'merge' }): ReactElement {
+  const journal = useOwnJournal();
   const [choices, setChoices] = useState<Choices>(new Map());
   const [shown, setShown] = useState<Conflict>();
-  const [answered, setAnswered] = useState<Props['onAnswer']>();
-  const busy = answered === onAnswer;
+  const busy = useIsBusy();
   const { conflicts } = preview;
-  const { deviceName } = preview.backup.record;
+  const { deviceId, deviceName } = preview.backup.record;
   const isOpen = (conflict: Conflict) => !resolve(conflict, choices).record;
   const choose = (differences: Difference[], choice: Choice) =>
     setChoices(new Map([...choices, ...differences.map(({ key }) => [key, choice] as const)]));
@@ -63,18 +58,17 @@ export function MergeSheet({ journal, preview, onAnswer }: Props): ReactElement 
     const count = open.length;
     const undecided = open.flatMap((conflict) => conflict.differences).filter(({ key }) => !choices.has(key));
     const cancel = async () => {
-      if (!busy && (choices.size === 0 || (await agreesToLeave()))) onAnswer(null);
+      if (!busy && (choices.size === 0 || (await agreesToLeave())))
+        await withBackups(journal, (backups) => backups.closeReview());
     };
-    const merge = () => {
-      setAnswered(() => onAnswer);
-      onAnswer(choices);
-    };
+    const merge = () => withBackups(journal, (backups) => backups.merge(choices));
     return {
       title: t`Changes from ${deviceName}`,
       onClose: cancel,
       children: (
         <Overview
           preview={preview}
+          startsSync={isSync && journal.snapshot.device(SYNCS_WITH)[deviceId] === undefined}
           open={open}
           onShow={(conflict) => busy || setShown(conflict)}
           onChooseRest={(side) => choose(undecided, side)}

@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { openBackedUpDevice } from '@test/backups';
-import { backupOf, mergeFrom } from '@test/merging';
+import { backupOf } from '@test/merging';
 import { press, startApp } from '@test/render-app';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
 import { editItem, saveItem } from '@/journal/edits';
-import { mergeOpened } from './actions';
+import { backupsOf } from '../service';
 
 const story = 'Once upon a time. '.repeat(50);
 const final = newInstalment('final', { amount: 200_00, dueDate: '2099-06-01' });
@@ -20,14 +20,17 @@ test('a merge keeps its choices through an edit made meanwhile, and ends the rem
   await saveItem(tablet.journal, head);
   await saveItem(tablet.journal, body);
   const journal = await startApp();
-  await act(async () => mergeFrom(journal, await backupOf(tablet)));
+  const review = () => act(async () => (await backupsOf(journal)).reviewMerge(await backupOf(tablet)));
+  await review();
+  await press('Merge');
+  await screen.findByText('Changes from iPad merged');
   await waitFor(async () => expect(await getAllScheduledNotificationsAsync()).toHaveLength(1));
 
   const paid = { ...head.purchase!, instalments: [{ ...final, paidAt: '2027-03-01' }] };
-  await saveItem(tablet.journal, { ...head, purchase: paid });
+  await saveItem(tablet.journal, { ...head, name: 'Summer head', purchase: paid });
   await saveItem(tablet.journal, { ...body, notes: `${story}\nYellowed` });
   await act(() => saveItem(journal, { ...body, notes: `${story}\nRestrung` }));
-  void mergeOpened(journal, await backupOf(tablet));
+  await review();
   await press('Decide 1');
   expect(screen.getByText(/^….{50,60}Yellowed$/)).toBeTruthy();
   await press(/^Keep both/, 'radio');
@@ -38,10 +41,9 @@ test('a merge keeps its choices through an edit made meanwhile, and ends the rem
   await screen.findByText(/^The journal changed meanwhile/);
   await press('Decide 1');
   await press('Winter head', 'radio');
-  await press(/2027/, 'radio');
   await press('Next');
   await press('Merge');
-  await screen.findByText('Changes from iPad merged');
+  await waitFor(() => expect(screen.queryByText('Changes from iPad')).toBeNull());
   expect(journal.snapshot.item(body.id)!.notes).toBe(`${story}\nRestrung\nYellowed`);
   expect(journal.snapshot.item(head.id)).toMatchObject({ name: 'Winter head', purchase: paid });
   await waitFor(async () => expect(await getAllScheduledNotificationsAsync()).toEqual([]));

@@ -17,13 +17,15 @@ import { SideButtons } from './side-buttons';
 
 interface Props {
   preview: MergePreview;
+  /** Whether merging is also her yes to automatic sync. */
+  startsSync: boolean;
   /** The conflicts that are not decided yet. */
   open: Conflict[];
   onShow: (conflict: Conflict) => void;
   onChooseRest: (side: Side) => void;
 }
 
-export function Overview({ preview, open, onShow, onChooseRest }: Props): ReactElement {
+export function Overview({ preview, startsSync, open, onShow, onChooseRest }: Props): ReactElement {
   const { deviceName, createdAt } = preview.backup.record;
   const date = formatInstant(createdAt);
   const count = open.length;
@@ -40,6 +42,7 @@ export function Overview({ preview, open, onShow, onChooseRest }: Props): ReactE
     <Column>
       <Text variant="small" tone="muted">
         {t`From its backup of ${date}. You can undo the merge afterwards.`}
+        {startsSync && ` ${t`From then on, its changes come in by themselves.`}`}
       </Text>
       <Cautions preview={preview} />
       <CappedCard title={t`Changed on both devices`} entries={preview.conflicts} row={conflictRow}>

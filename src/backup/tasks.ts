@@ -1,0 +1,69 @@
+import pLimit from 'p-limit';
+import { report, type Watch } from '@/journal/progress';
+import { logError } from '@/platform/log';
+import type { Task } from './state';
+
+type Work<Result> = (watch: Watch) => Promise<Result>;
+
+export const loggedUnlessCancelled =
+  (where: string, { signal }: Watch) =>
+  (error: unknown): void => {
+    if (signal?.aborted) throw error;
+    logError(where, error);
+  };
+
+/** One piece of work at a time. What the collector asks for goes first: background work gives way, and starts again. */
+export class Tasks {
+  /** Of the work that is running. */
+  signal: AbortSignal = new AbortController().signal;
+  private readonly queue = pLimit(1);
+  private background = new AbortController();
+  private isBusy = false;
+
+  constructor(private readonly show: (task: Task | null) => void) {}
+
+  async inBackground(work: Work<void>): Promise<void> {
+    const { signal } = this.background;
+    try {
+      await this.enqueue(work, { signal });
+    } catch (error) {
+      if (signal.aborted) return this.inBackground(work);
+      logError('backing up in the background', error);
+    }
+  }
+
+  /** Undefined if it is cancelled, or if another task is running: a tap happens once. */
+  async run<Result>(kind: Task['kind'], work: Work<Result>): Promise<Result | undefined> {
+    if (this.isBusy) return undefined;
+    const controller = new AbortController();
+    const { signal } = controller;
+    let shown = -1;
+    const onProgress = (fraction: number) => {
+      const percent = Math.round(fraction * 100);
+      if (percent !== shown)
+        this.show({ kind, percent: (shown = percent), cancel: () => controller.abort() });
+    };
+    this.isBusy = true;
+    onProgress(0);
+    const running = this.enqueue(work, { signal, onProgress });
+    this.background.abort();
+    this.background = new AbortController();
+    try {
+      return await running;
+    } catch (error) {
+      if (signal.aborted) return undefined;
+      throw error;
+    } finally {
+      this.isBusy = false;
+      this.show(null);
+    }
+  }
+
+  private enqueue<Result>(work: Work<Result>, watch: Watch & { signal: AbortSignal }): Promise<Result> {
+    return this.queue(() => {
+      report(watch, 0);
+      this.signal = watch.signal;
+      return work(watch);
+    });
+  }
+}
