@@ -13,6 +13,7 @@ import {
   text,
   upload,
 } from './support/app';
+import { jpegOf } from './support/pictures';
 import { expect, test } from './support/test';
 
 const group = (page: Page, name: string) =>
@@ -83,11 +84,11 @@ test('any other amount field converts a foreign amount, and is not saved without
   await link(page, /^Old head/).click();
   await button(page, 'Mark sold').click();
   await field(page, 'Sale price').pressSequentially('₩300,000');
-  await dialog(page).getByRole('button').last().click();
+  await button(dialog(page), 'Save').press('Enter');
   await expect(text(page, 'Enter the rate to convert it')).toBeVisible();
   await field(page, '1 KRW in USD').pressSequentially('0.0007');
   await expect(text(page, '= $210.00')).toBeVisible();
-  await dialog(page).getByRole('button').last().click();
+  await button(dialog(page), 'Save').click();
   await expect(group(page, 'Sale')).toContainText('$210.00');
 });
 
@@ -116,7 +117,7 @@ test('a long wait keeps its promises and receipts, and warns before a dispute is
   await expect(field(page, 'Expected delivery')).toHaveValue('2027-04-20');
   await field(page, 'Shipped on').fill('2027-03-08');
   await button(page, '180 days from the payment: Mar 19').click();
-  await upload(page, button(group(page, 'Receipts'), 'Add photos'), await PICTURE);
+  await upload(page, button(group(page, 'Receipts'), 'Add photos'), await jpegOf(page, 'receipt.jpg'));
   await save(page, 'Slow body');
   await expect(text(page, 'Delayed twice; first promised for Jan 12')).toBeVisible();
   await expect(button(page, /^Slow body: photo/)).toHaveCount(0);

@@ -4,6 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { Field } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { atRate, isForeign, withEstimate } from '@/domain/payments/foreign';
+import { convertedBack } from '@/domain/rates';
 import type { Cents, Instalment, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/snapshot';
 import { ChoiceChips } from '@/ui/chips';
@@ -31,11 +32,20 @@ export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: 
 
   function enter(currency: string, amount: Cents | null) {
     const isOwn = currency !== foreignCurrency;
+    const isCharged =
+      isPaid && inForeign && row.amount !== null && row.amount !== atRate(purchase, row.foreignAmount);
     choose(currency);
     setValue('foreignAmount', isOwn ? null : amount, { shouldDirty: true });
-    setValue('amount', isOwn ? amount : atRate(purchase, amount), { shouldDirty: true });
+    if (!isCharged) setValue('amount', isOwn ? amount : atRate(purchase, amount), { shouldDirty: true });
   }
 
+  // A new payment's number was meant in the currency that is chosen after it. An earlier one is converted.
+  function amountIn(currency: string) {
+    if (isNew) return inForeign ? row.foreignAmount : row.amount;
+    return currency === own ? row.amount : convertedBack(row.amount, purchase.rate, currency);
+  }
+
+  const shown = inForeign ? foreignCurrency : own;
   const typing = { placeholder: t`Not known yet`, autoFocus: isNew };
   return (
     <>
@@ -59,8 +69,8 @@ export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: 
         <ChoiceChips
           label={t`Currency`}
           options={[foreignCurrency, own].map((value) => ({ value, label: value }))}
-          value={inForeign ? foreignCurrency : own}
-          onChange={(currency) => enter(currency, inForeign ? row.foreignAmount : row.amount)}
+          value={shown}
+          onChange={(currency) => currency !== shown && enter(currency, amountIn(currency))}
         />
       )}
       {inForeign && isPaid && <FormField {...paymentField('amount')} label={t`What your card was charged`} />}

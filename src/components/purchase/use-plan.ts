@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import type { Field } from '@/domain/field-kinds';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { smallestUnit } from '@/domain/money';
-import { dropCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
+import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
 import type { Cents, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/snapshot';
@@ -69,10 +69,10 @@ export function usePlan(): Planning | null {
     return next;
   }
 
-  const inCurrency = (plan: Plan, foreignCurrency: string) =>
+  const inCurrency = (plan: Plan, foreignCurrency: string, start = setCurrency) =>
     foreignCurrency === homeCurrency
-      ? dropCurrency(plan)
-      : setCurrency(plan, { foreignCurrency, homeCurrency, rate: lastRate(foreignCurrency) }, stored);
+      ? dropCurrency(plan, stored)
+      : start(plan, { foreignCurrency, homeCurrency, rate: lastRate(foreignCurrency) }, stored);
 
   function typePrice(price: Cents | null, currency?: string) {
     const now = amountsOf(purchase);
@@ -90,6 +90,6 @@ export function usePlan(): Planning | null {
     setPlan,
     setPrice: (price) => typePrice(price),
     setPriceIn: (currency, price) => typePrice(price, currency),
-    pricedIn: (currency) => inCurrency(plan, currency),
+    pricedIn: (currency) => inCurrency(plan, currency, pickCurrency),
   };
 }

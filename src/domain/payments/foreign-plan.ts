@@ -3,8 +3,8 @@ import { rateBetween } from '../rates';
 import type { Cents, Purchase, Rate } from '../types';
 import { settledOn } from './bill';
 import { addedBy } from './fees';
-import { isForeign, readAsForeign, repriced, withoutForeignPrice, type Exchange } from './foreign';
-import { barePriceOf, isAmount, withPrice, withShopPrice } from './instalments';
+import { isForeign, repriced, withoutForeignPrice, type Exchange } from './foreign';
+import { barePriceOf, isAmount, withShopPrice } from './instalments';
 import type { Plan } from './plan';
 
 /** The price in the currency that the purchase is priced in. */
@@ -22,29 +22,36 @@ export const setRate = (plan: Plan, rate: Rate): Plan => ({
   purchase: repriced({ ...plan.purchase, rate }),
 });
 
-/**
- * Prices it in another currency. What was typed since the form opened was meant in that currency,
- * while what was `stored` stays in the journal's.
- */
+/** Prices it in another currency. Its payments keep their amounts, and the foreign price is still to be entered. */
 export function setCurrency(plan: Plan, exchange: Exchange, stored: Purchase | null): Plan {
   const { purchase } = plan;
-  if (isForeign(purchase))
-    return {
-      ...plan,
-      purchase: repriced({ ...purchase, ...exchange, rate: plan.charged ? purchase.rate : exchange.rate }),
-    };
+  if (isForeign(purchase)) {
+    const rate = plan.charged ? purchase.rate : exchange.rate;
+    return { ...plan, purchase: repriced({ ...purchase, ...exchange, rate }) };
+  }
   const price = stored && barePriceOf(stored);
-  if (price === null && !stored?.instalments.length)
-    return { ...plan, purchase: readAsForeign(purchase, exchange) };
-  const charged = price && settledOn(stored!) > 0 && !isForeign(stored!) ? price : undefined;
-  const started = { ...plan, charged, purchase: repriced({ ...purchase, ...exchange }) };
-  const typed = barePriceOf(purchase);
-  return typed === price ? started : setPrice(started, typed);
+  const charged = price && settledOn(stored) > 0 && !isForeign(stored) ? price : undefined;
+  // No form saves NaN, so a total that was known cannot be lost for want of the foreign one.
+  const foreignTotal = purchase.totalPrice === null ? null : NaN;
+  return { ...plan, charged, purchase: repriced({ ...purchase, ...exchange, foreignTotal }) };
 }
 
-/** What it came to in the journal's currency stays. */
-export function dropCurrency({ charged, ...plan }: Plan): Plan {
+/** The same from the list of currencies: a price that was typed since the form opened was meant in that currency. */
+export function pickCurrency(plan: Plan, exchange: Exchange, stored: Purchase | null): Plan {
+  const { purchase } = plan;
+  const typed = barePriceOf(purchase);
+  const started = setCurrency(plan, exchange, stored);
+  if (isForeign(purchase) || typed === (stored && barePriceOf(stored))) return started;
+  const instalments = purchase.instalments.map((row) =>
+    plan.estimated?.includes(row.id) ? { ...row, foreignAmount: row.amount } : row,
+  );
+  return setPrice({ ...started, purchase: { ...started.purchase, instalments } }, typed);
+}
+
+/** What it came to in the journal's currency stays, or else what was `stored`. */
+export function dropCurrency(plan: Plan, stored: Purchase | null): Plan {
   const plain = withoutForeignPrice(plan.purchase);
-  const isLost = plain.totalPrice === null && charged;
-  return { ...plan, purchase: isLost ? withPrice(plain, charged + addedBy(plain.instalments)) : plain };
+  const price = plain.totalPrice === null && stored ? barePriceOf(stored) : null;
+  const purchase = price === null ? plain : { ...plain, totalPrice: price + addedBy(plain.instalments) };
+  return { ...plan, charged: undefined, purchase };
 }

@@ -3,9 +3,10 @@ import { applyChanges } from '../merge/three-way';
 import { PURCHASE } from '../modules';
 import { weightsOf } from '../orders/apportion';
 import { newInstalment, newItem, newOrder, newPurchase } from '../records';
+import { schemaFor } from '../schemas';
 import type { Purchase } from '../types';
 import { isTotalEstimate, readAsForeign } from './foreign';
-import { dropCurrency, setCurrency, setPrice, setRate } from './foreign-plan';
+import { dropCurrency, pickCurrency, setCurrency, setPrice, setRate } from './foreign-plan';
 import { remainderOf, withInstalment } from './instalments';
 import { balanced, choosePreset, guideFor, putRow, type Plan } from './plan';
 import { withPaid } from './row-edits';
@@ -77,12 +78,25 @@ it.each(['paidInFull', 'layaway'] as const)(
       choosePreset(plan, preset, TODAY),
     );
     const start: Step = (plan) => setCurrency(plan, YUAN, stored);
+    const drop: Step = (plan) => dropCurrency(plan, stored);
+    expect(schemaFor(PURCHASE).isValidSync(edit(stored, start))).toBe(false);
     const foreign = edit(stored, start, (plan) => setPrice(plan, 1280_00));
     expect(amountsOf(foreign)).toEqual(amountsOf(stored));
-    expect(edit(stored, start, dropCurrency)).toEqual(stored);
-    expect(edit(foreign, dropCurrency)).toEqual(stored);
+    expect(edit(stored, start, drop)).toEqual(stored);
+    expect(edit(foreign, drop)).toEqual(stored);
   },
 );
+
+it('reads a price and a deposit in the currency that is picked after them, and leaves customs alone', () => {
+  const purchase = edit(
+    newPurchase({ totalPrice: 1280_00, orderDate: TODAY }),
+    (plan) => choosePreset(plan, 'preorder', TODAY),
+    (plan) => putRow(plan, { ...plan.purchase.instalments[0]!, amount: 380_00 }),
+    (plan) => putRow(plan, newInstalment('other', { amount: 20_00, addedToTotal: true })),
+    (plan) => pickCurrency(plan, YUAN, null),
+  );
+  expect(amountsOf(purchase)).toEqual([183_84, 48_64, 115_20, null, 20_00]);
+});
 
 it('merges a new rate with a payment that was made meanwhile', () => {
   const base = preorder();
