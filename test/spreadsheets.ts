@@ -6,6 +6,7 @@ import type { Journal } from '@/journal/journal';
 import { indexed, snapshotOf } from '@/journal/snapshot';
 import { NO_CHOICES, type Choices, type Destination } from '@/spreadsheet/import/choices';
 import { previewImport } from '@/spreadsheet/import/preview';
+import { isOpen } from '@/spreadsheet/import/questions';
 import { importPreview } from '@/spreadsheet/import/write';
 import { openSource, type Source } from '@/spreadsheet/read/source';
 
@@ -39,7 +40,7 @@ export function previewOf({ tables, refusal }: Source, options: Options = {}) {
     ...options,
   };
   const result = previewImport(tables, given, given);
-  const asked = result.questions.filter(({ answer }) => !answer).map(({ id }) => id);
+  const asked = result.questions.filter(isOpen).map(({ id }) => id);
   return { ...result, asked, items: result.added.map(({ item }) => item) };
 }
 

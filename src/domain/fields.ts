@@ -36,7 +36,7 @@ import type {
 export const MAX_ITEM_NAME = 80;
 export const MAX_ORDER_LINES = 200;
 export const MAX_CHARACTER_NAME = 60;
-const MAX_FEE_LABEL = 40;
+export const MAX_FEE_LABEL = 40;
 const MAX_ENTRY_PHOTOS = 20;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };

@@ -15,7 +15,7 @@ import {
 import type { Vocabulary } from './words/vocabulary';
 
 /** What a column can mean. A key such as `sale.price` is that field of that module, or of that kind of payment. */
-export type Column = Pick<Field, 'kind' | 'label'> & { words?: Vocabulary<string> };
+export type Column = Pick<Field, 'kind' | 'label'> & { schema?: Field['schema']; words?: Vocabulary<string> };
 
 const MODULE_FIELDS: Record<string, Record<string, Field>> = {
   // With the fields that version 1 exported.
@@ -50,6 +50,7 @@ const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
   owed: { kind: 'amount', label: () => t`Still owed` },
   paidAt: fields.INSTALMENT_FIELDS.paidAt,
   morePayments: { kind: 'notes', label: () => t`More payments` },
+  isInPrice: { kind: 'flag', label: () => t`Included in the price` },
   orderShare: { kind: 'amount', label: () => t`Share of orders` },
   orderId: { kind: 'line', label: () => t`Journal order id` },
   journalId: { kind: 'line', label: () => t`Journal id` },
@@ -62,10 +63,9 @@ const PARTICULAR: Partial<Record<ColumnKey, Partial<Column>>> = {
 function describe(key: ColumnKey): Column {
   const [group, name] = key.split('.') as [string, string?];
   if (!name) return PARTICULAR[key] as Column;
-  const { kind, label } = (MODULE_FIELDS[group] ?? (fields.INSTALMENT_FIELDS as Record<string, Field>))[
-    name
-  ]!;
-  return { kind, label: () => `${GROUP_LABELS[group]!()} · ${label()}`, ...PARTICULAR[key] };
+  const { kind, label, schema } = (MODULE_FIELDS[group] ??
+    (fields.INSTALMENT_FIELDS as Record<string, Field>))[name]!;
+  return { kind, schema, label: () => `${GROUP_LABELS[group]!()} · ${label()}`, ...PARTICULAR[key] };
 }
 
 export const COLUMNS = Object.fromEntries(HEADERS.meanings.map((key) => [key, describe(key)])) as Record<
@@ -73,8 +73,10 @@ export const COLUMNS = Object.fromEntries(HEADERS.meanings.map((key) => [key, de
   Column
 >;
 
-/** Only the journal's own exports have these, so they are matched by their exact header and never offered. */
-export const isOfExports = (key: ColumnKey): boolean =>
-  /Id$|^line\.|^orderShare|^morePayments|BeforeCancelling|earlierRefund/.test(key);
+const OF_EXPORTS =
+  /^(orderId|journalId|orderShare|morePayments|isInPrice)$|^line\.|\.(\w+BeforeCancelling|earlier\w+|foreign(Currency|Total|Amount)|rate|homeCurrency|label)$/;
+
+/** These count only in the journal's own exports, and are never offered. */
+export const isOfExports = (key: ColumnKey): boolean => OF_EXPORTS.test(key);
 
 export const isDayColumn = (key: ColumnKey): boolean => ['day', 'pastDay'].includes(COLUMNS[key].kind);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { Choices, RowChoice } from '@/spreadsheet/import/choices';
 import { previewImport } from '@/spreadsheet/import/preview';
 import type { Place } from '@/spreadsheet/import/row';
@@ -19,15 +19,17 @@ export function FilePreview({ source: { name, tables } }: { source: Source }): R
   const currency = useCurrency();
   const today = useToday();
   const [choices, setChoices] = useState(() => choicesFor(journal.snapshot, name));
+  // So that typing a rate is not held up by a long list.
+  const settled = useDeferredValue(choices);
   // It does not follow the journal's items, or the import itself would start it anew.
   const preview = useMemo(
-    () => previewImport(tables, choices, { ...journal.snapshot, currency, today }),
-    [tables, choices, journal, currency, today],
+    () => previewImport(tables, settled, { ...journal.snapshot, currency, today }),
+    [tables, settled, journal, currency, today],
   );
 
   function choose<Part extends Exclude<keyof Choices, 'withHiddenRows'>>(part: Part) {
     return (key: string, value: Choices[Part][string]) =>
-      setChoices({ ...choices, [part]: { ...choices[part], [key]: value } });
+      setChoices((now) => ({ ...now, [part]: { ...now[part], [key]: value } }));
   }
   const chooseRow = ({ key }: Place, choice: RowChoice) => choose('rows')(key, choice);
   const columns = <ColumnsCard columns={preview.columns} onMatch={choose('targets')} />;
@@ -39,6 +41,7 @@ export function FilePreview({ source: { name, tables } }: { source: Source }): R
         name={name}
         preview={preview}
         choices={choices}
+        isStale={settled !== choices}
         onHiddenRows={(withHiddenRows) => setChoices({ ...choices, withHiddenRows })}
       />
       <TabsCard tabs={preview.tabs} onChoose={choose('tabs')} />

@@ -1,8 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
-import type { Answers, Question } from '@/spreadsheet/import/questions';
-import { useSnapshot } from '@/state/snapshot';
+import { RateField, useLastRate } from '@/components/currencies/rate-field';
+import { isOpen, type Answers, type Question } from '@/spreadsheet/import/questions';
+import { useCurrency, useSnapshot } from '@/state/snapshot';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -13,8 +14,6 @@ import { Capped } from './capped';
 
 // From this many of one topic, a single answer for them all is offered first.
 const MANY = 3;
-// "$" could be any of a dozen, which is a choice for Settings.
-const MOST_CURRENCIES = 3;
 
 function withAllAtOnce(questions: readonly Question[], answers: Answers): Question[] {
   const texts = {
@@ -36,7 +35,7 @@ function AdoptCurrency({ currencies }: { currencies: string[] }): ReactElement |
   if (useSnapshot().items.length > 0) return null;
   return (
     <Row wrap>
-      {currencies.slice(0, MOST_CURRENCIES).map((currency) => (
+      {currencies.map((currency) => (
         <Button
           key={currency}
           label={t`Switch my journal to ${currency}`}
@@ -54,8 +53,10 @@ interface Props {
 }
 
 export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactElement | null {
+  const currency = useCurrency();
+  const lastRate = useLastRate();
   if (questions.length === 0) return null;
-  const open = questions.filter(({ answer }) => !answer).length;
+  const open = questions.filter(isOpen).length;
   return (
     <Card
       title={plural(questions.length, { one: 'One question', other: '# questions' })}
@@ -64,7 +65,7 @@ export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactEle
       }
     >
       <Capped entries={withAllAtOnce(questions, answers)} first={12}>
-        {({ id, text, options, answer, currencies }) => (
+        {({ id, text, options, answer, currencies, rate }) => (
           <Column gap="s">
             <Text variant="strong">{text}</Text>
             {currencies && <AdoptCurrency currencies={currencies} />}
@@ -72,8 +73,20 @@ export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactEle
               label={text}
               options={options}
               value={answer}
-              onChange={(value) => onAnswer(id, value)}
+              onChange={(value) => {
+                onAnswer(id, value);
+                if (currencies?.includes(value))
+                  onAnswer(`rate:${value}`, answers[`rate:${value}`] ?? lastRate(value));
+              }}
             />
+            {rate && (
+              <RateField
+                from={rate.from}
+                to={currency}
+                value={answers[rate.id] ?? ''}
+                onChange={(value) => onAnswer(rate.id, value)}
+              />
+            )}
           </Column>
         )}
       </Capped>

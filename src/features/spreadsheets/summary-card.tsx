@@ -8,6 +8,7 @@ import { isStopped } from '@/domain/payments/bill';
 import { addedBy } from '@/domain/payments/instalments';
 import type { Choices } from '@/spreadsheet/import/choices';
 import { entriesToWrite, type Preview } from '@/spreadsheet/import/preview';
+import { isOpen } from '@/spreadsheet/import/questions';
 import type { Problem } from '@/spreadsheet/import/row';
 import { importPreview } from '@/spreadsheet/import/write';
 import { useJournal } from '@/state/services';
@@ -102,10 +103,12 @@ interface Props {
   name: string;
   preview: Preview;
   choices: Choices;
+  /** The preview has yet to follow the latest choice. */
+  isStale: boolean;
   onHiddenRows: (areImported: boolean) => void;
 }
 
-export function SummaryCard({ name, preview, choices, onHiddenRows }: Props): ReactElement {
+export function SummaryCard({ name, preview, choices, isStale, onHiddenRows }: Props): ReactElement {
   const journal = useJournal();
   const task = useTask();
   const { added, unchanged, questions, hiddenRows } = preview;
@@ -113,7 +116,7 @@ export function SummaryCard({ name, preview, choices, onHiddenRows }: Props): Re
   const changed = [...preview.changed, ...preview.orders.filter(({ before }) => before)];
   const updates = changed.filter(({ isChosen }) => isChosen).length;
   const { action, done } = wordsFor(added.length, updates);
-  const isOpen = questions.some(({ answer }) => !answer);
+  const isWaiting = isStale || questions.some(isOpen);
 
   async function run() {
     const imported = await task.run((watch) => importPreview(journal, preview, { ...watch, name, choices }));
@@ -161,7 +164,7 @@ export function SummaryCard({ name, preview, choices, onHiddenRows }: Props): Re
         <Button
           kind="primary"
           label={action}
-          disabled={isOpen}
+          disabled={isWaiting}
           busy={task.progress !== null}
           onPress={() => attempt(run())}
         />
@@ -171,7 +174,7 @@ export function SummaryCard({ name, preview, choices, onHiddenRows }: Props): Re
         task={task}
         canCancel={entries.some(({ pictures }) => pictures.length > 0)}
       />
-      {isOpen && (
+      {questions.some(isOpen) && (
         <Text variant="small" tone="muted">{t`Answer the questions above first. The total may change.`}</Text>
       )}
     </Card>

@@ -33,16 +33,17 @@ function essentials(item: Item) {
     ...{ name, category, wish, creation, notes: notes.trim(), status: statusOf(item), shelf: shelfOf(item) },
     sale: sale && { ...sale, buyerNote: sale.buyerNote.trim() },
     ...(creation && { creation: { ...creation, notes: creation.notes.trim() } }),
-    makeup: item.makeup.map(({ id, beforePhotoIds, afterPhotoIds, ...session }) => ({
+    makeup: item.makeup.map(({ id, beforePhotoIds, afterPhotoIds, receiptIds, ...session }) => ({
       ...session,
       notes: session.notes.trim(),
     })),
     details: item.details ?? newDetails(),
     purchase: purchase && {
       ...purchase,
+      receiptIds: [],
       manualStatus: [paymentStatusOf(purchase), settledOn(purchase)],
       instalments: purchase.instalments
-        .map(({ kind, amount, dueDate, paidAt }) => [kind, amount, dueDate, paidAt].join())
+        .map(({ id, remind, addedToTotal, followsPrice, ...row }) => Object.values(row).join())
         .sort(),
     },
   };
@@ -75,7 +76,7 @@ describe.each([
           expect(previewOf(source, { items })).toMatchObject({ added: [], changed: [] });
         },
       ),
-      { seed: 7, numRuns: 30 },
+      { seed: 7, numRuns: 30, endOnFailure: true },
     );
   });
 
@@ -90,7 +91,7 @@ describe.each([
         expect(figuresOf(previewOf(source).items)).toEqual(figuresOf(items));
         expect(previewOf(source, snapshot)).toMatchObject({ added: [], changed: [], orders: [] });
       }),
-      { seed: 7, numRuns: 30 },
+      { seed: 7, numRuns: 30, endOnFailure: true },
     );
   });
 

@@ -1,9 +1,10 @@
 // What an export holds, whichever format it is written in.
 import { t } from '@lingui/core/macro';
 import { UNKNOWN_DAY } from '@/domain/days';
-import { knownSumOf, sumOf } from '@/domain/money';
+import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
 import { purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
 import { billOf, openPaymentsOf, settledOn, type Bill } from '@/domain/payments/bill';
+import { isFee } from '@/domain/payments/instalments';
 import { paymentStatusOf } from '@/domain/status';
 import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Item } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
@@ -38,6 +39,7 @@ function billValues(bill: Bill): Values {
       ...purchase,
       manualStatus: paymentStatusOf(purchase),
       cancelledAt: purchase.cancelledAt ?? undefined,
+      shippedAt: purchase.shippedAt ?? undefined,
     },
     paid: settledOn(purchase),
     owed: sumOf(openPaymentsOf(bill), ({ amount }) => amount),
@@ -116,6 +118,8 @@ function writerOf(key: ColumnKey): (values: Values) => ExportCell {
     if (value === null) return ifNull;
     if (typeof value === 'boolean') return value ? yes! : no!;
     if (isDay) return value === UNKNOWN_DAY ? yes! : { day: value as Day };
+    // Only a sum can be larger, and its parts are there.
+    if (typeof value === 'number' && value > MAX_AMOUNT) return '';
     if (typeof value === 'number') return kind === 'amount' ? { amount: value } : String(value);
     if (words) return words.wordFor(value as string);
     return (Array.isArray(value) ? writeList(value) : String(value)).replace(CONTROLS, '');
@@ -134,11 +138,21 @@ function tableOf(name: string, rows: readonly Values[]): ExportTable {
   };
 }
 
+const paymentRow = (identity: Values, payment: Instalment): Values => ({
+  ...identity,
+  payment,
+  isInPrice: isInPrice(payment),
+});
+
+const isInPrice = ({ kind, addedToTotal }: Instalment) => isFee(kind) && !addedToTotal;
+const isPlain = (payment: Instalment) =>
+  !payment.label && payment.foreignAmount === null && !isInPrice(payment);
+
 /** A tab each for items, orders, payments and makeup sessions. */
 export function tabsOf(exported: readonly Item[], snapshot: Snapshot): ExportTable[] {
   const [items, orders] = recordsOf(exported, snapshot);
   const payments = [...items, ...orders].flatMap(({ identity, payments }) =>
-    payments.map((payment) => ({ ...identity, payment })),
+    payments.map((payment) => paymentRow(identity, payment)),
   );
   const sessions = items.flatMap(({ identity, sessions }) =>
     sessions.map((makeup) => ({ ...identity, makeup })),
@@ -157,18 +171,20 @@ export function tabsOf(exported: readonly Item[], snapshot: Snapshot): ExportTab
   ].filter(({ rows }) => rows.length > 0);
 }
 
-/** A row has room for one payment of each kind and one makeup session. The others get rows below it. */
+/** A row has room for one plain payment of each kind and one makeup session. The others get rows below it. */
 export function oneTableOf(items: readonly Item[], snapshot: Snapshot): ExportTable {
   const rows = recordsOf(items, snapshot)
     .flat()
     .flatMap(({ own, identity, payments, sessions, lines }) => {
-      const firsts = INSTALMENT_KINDS.map((kind) => payments.find((payment) => payment.kind === kind));
+      const firsts = INSTALMENT_KINDS.map((kind) => payments.find((payment) => payment.kind === kind)).map(
+        (payment) => (payment && isPlain(payment) ? payment : undefined),
+      );
       const [deposit, final, shipping, other] = firsts;
       return [
         Object.assign(own, { deposit, final, shipping, other, makeup: sessions[0] }),
         ...payments
           .filter((payment) => !firsts.includes(payment))
-          .map((payment) => ({ ...identity, [payment.kind]: payment })),
+          .map((payment) => paymentRow(identity, payment)),
         ...sessions.slice(1).map((makeup) => ({ ...identity, makeup })),
         ...lines,
       ];

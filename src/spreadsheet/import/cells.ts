@@ -2,7 +2,7 @@ import { UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { countCharacters } from '@/domain/text';
 import type { Day } from '@/domain/types';
-import { COLUMNS, isDayColumn } from '../columns';
+import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { isPlaceholder, plainWordOf } from '../layout/contents';
 import { readShare, readSheetAmount } from '../read/amounts';
 import { readDay, readDayOfYear, yearOfPartialDay } from '../read/days';
@@ -116,10 +116,13 @@ function textReader(key: ColumnKey, { isExport }: ColumnContext): CellReader {
         : isLine
           ? MAX_LINE
           : MAX_NOTES;
+  // Any other line of text is valid if it is short enough, which is much quicker to see.
+  const schema = isLine && isOfExports(key) ? COLUMNS[key].schema : undefined;
   const isSize = /^details\.(scale|.*Size|.*Girth|.*Length)$/.test(key);
   return (cell) => {
     if (!isExport && (isPlaceholder(cell) || /^n\/a$/i.test(cell.text))) return undefined;
     const text = isSize ? sizeAsTyped(cell, key) : (key === 'wish.link' && cell.link) || cell.text;
+    if (schema && !schema.isValidSync(text)) return { value: null, fault: 'word' };
     return fitsIn(text, most) ? { value: text } : { value: null, fault: 'tooLong' };
   };
 }

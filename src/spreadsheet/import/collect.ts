@@ -10,11 +10,11 @@ import { groupOf, type Group } from '../words/groups';
 import { matchesOf } from '../words/header-matches';
 import type { ColumnKey } from '../words/headers';
 import type { Choices } from './choices';
+import { treatmentFinder } from './currencies';
 import { shiftAwareReader, withOnePrice } from './doubts';
 import type { Interview } from './questions';
 import { addAttachments, filledIn } from './read-row';
 import { labelled, type Place, type Row } from './row';
-import { memoTest } from './spelling';
 
 export type Reason = Exclude<Role, 'item' | 'more'> | 'beside' | 'hidden' | 'chosen';
 
@@ -135,7 +135,12 @@ export function collectRows(
   const tabs = tabsOf(tables, choices);
   const imported = tables.filter((_, at) => tabs[at]!.isImported);
   const lists = imported.flatMap((table) => listsOn(table).map((list) => withChoices(table, list, choices)));
-  const shared = { interview, today, cellsInFile: cellsOfKind(lists), isMemo: memoTest(currency, interview) };
+  const shared = {
+    interview,
+    today,
+    cellsInFile: cellsOfKind(lists),
+    treatmentOf: treatmentFinder(currency, interview),
+  };
   const found: Found = { rows: [], leftOut: [], tabs, columns: [], isGuessed: false, hiddenRows: 0 };
 
   for (const { table, list, sorted, lines, ...chosen } of lists) {

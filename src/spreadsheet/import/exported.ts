@@ -1,12 +1,14 @@
 // Reads the rows of the journal's own export.
-import { UNKNOWN_DAY } from '@/domain/days';
+import { isDay, UNKNOWN_DAY } from '@/domain/days';
 import { isUnpaid, settledOn } from '@/domain/payments/bill';
 import { MOST_PAYMENTS } from '@/domain/limits';
+import { isForeign } from '@/domain/payments/foreign';
 import { byKind, isFee } from '@/domain/payments/instalments';
 import { newMakeupSession, newPurchase } from '@/domain/records';
 import { purchaseFromVersion1 } from '@/domain/payments/version-1';
 import { fold } from '@/domain/text';
-import type { MakeupSession, Purchase } from '@/domain/types';
+import type { Instalment, MakeupSession, Purchase } from '@/domain/types';
+import { readList } from '../lists-in-cells';
 import { amountOf, listedPayments, statedPayments, withFullPayment } from './stated';
 import type { FoundRow } from './collect';
 import type { Row } from './row';
@@ -46,15 +48,21 @@ export function recordsIn(found: readonly FoundRow[]): { items: RecordRows[]; or
   return { items, orders: records.filter(({ row }) => isOrderRow(row)) };
 }
 
+function paymentsIn(row: Row): Instalment[] {
+  const isInPrice = row.take<boolean>('isInPrice');
+  const payments = [...statedPayments(row).values(), ...listedPayments(row)];
+  return payments.map((payment) =>
+    Object.assign(payment, { addedToTotal: isFee(payment.kind) && !isInPrice }),
+  );
+}
+
 export function statedPurchase(row: Row, further: readonly Row[]): Purchase | null {
   if (!row.has('purchase.deliveredAt') && !row.mentions('purchase')) return null;
-  const instalments = [row, ...further].flatMap((each) => [
-    ...statedPayments(each).values(),
-    ...listedPayments(each),
-  ]);
+  const instalments = [row, ...further].flatMap(paymentsIn);
   if (instalments.splice(MOST_PAYMENTS).length > 0) row.report('tooMany');
   const purchase = newPurchase({
     ...row.fields<Purchase>('purchase'),
+    earlierPromises: [...new Set(readList(row.take('purchase.earlierPromises') ?? '').filter(isDay))],
     instalments: instalments.sort(byKind),
   });
   if (instalments.length > 0) purchase.manualStatus = null;
@@ -63,8 +71,10 @@ export function statedPurchase(row: Row, further: readonly Row[]): Purchase | nu
   if (purchase.cancelledAt || row.peek('sale.buyerTakesOver')) sums.owed = 0;
   for (const key of ['paid', 'owed'] as const)
     if ((row.amount(key) ?? sums[key]) !== sums[key]) row.keep(key, 'disagrees');
-  const fees = instalments.filter(({ kind }) => isFee(kind));
-  for (const fee of fees) fee.addedToTotal = (purchase.totalPrice ?? -1) >= amountOf(fees);
+  // Version 1 did not say which fees were added to the price.
+  const fees = amountOf(instalments.filter(({ addedToTotal }) => addedToTotal));
+  if (fees > (purchase.totalPrice ?? 0) && !isForeign(purchase))
+    for (const payment of instalments) payment.addedToTotal = false;
   const isOfVersion1 = row.has('purchase.paidBeforeCancelling') || row.has('purchase.totalBeforeCancelling');
   return isOfVersion1 ? purchaseFromVersion1(purchase) : withFullPayment(purchase);
 }

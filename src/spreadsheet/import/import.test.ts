@@ -62,6 +62,8 @@ test.each<[string, string, string, number, number, number]>([
   ['Price,Deposit,Status', '300,100,Cancelled', 'cancelled', 100, 100, 0],
   ['Price,Deposit,Status,Refund', '300,100,Cancelled,60', 'cancelled', 40, 40, 0],
   ['Price,Deposit,Status', '300,100,Refunded', 'cancelled', 0, 0, 0],
+  ['Price,Deposit,Shipped,Arrived', '300,100,2027-03-01,no', 'awaiting_delivery', 300, 300, 0],
+  ['Price,Deposit,Paid,Status', '300,100,200,Layaway', 'awaiting_payment', 300, 200, 100],
   ['Price,Refund', '300,25', 'owned', 275, 275, 0],
   ['Price,Status', '300,At makeup', 'at_makeup', 300, 300, 0],
   ['价格,状态,妆师', '300,送妆中,Kiki', 'at_makeup', 300, 300, 0],
@@ -89,6 +91,50 @@ test('a foreign price can stay a memo, with the payments beside it', async () =>
   const { items } = await preview(file, { answers: { 'currency:KRW': 'memo' } });
   expect(items[0]).toMatchObject({ purchase: { totalPrice: null, foreignPrice: 'KRW 650,000' } });
   expect(totalsOf(items)).toMatchObject({ spent: 20_00, paid: 20_00 });
+});
+
+describe('a foreign price', () => {
+  const answers = { 'currency:¥': 'CNY', 'rate:CNY': '0.14' };
+  const rowOf = (header: string, cells: string) => `Name,Type,${header}\nLuna,head,${cells}`;
+
+  test('waits for its rate', async () =>
+    expect((await preview(rowOf('Price', '¥1000'), { answers: { 'currency:¥': 'CNY' } })).asked).toEqual([
+      'currency:¥',
+    ]));
+
+  test.each([
+    ['Price', '¥1000', { foreignTotal: 1000_00, totalPrice: 140_00, rate: '0.14' }],
+    [
+      'Price (¥),Deposit',
+      '1000,30%',
+      { instalments: [{ foreignAmount: 300_00, amount: 42_00 }, { amount: 98_00 }] },
+    ],
+    ['Price,Shipping', '¥1000,$12.34', { foreignTotal: 1000_00, totalPrice: 152_34 }],
+    ['Price,Shipping', '$100,¥50', { foreignCurrency: '', totalPrice: 107_00 }],
+    [
+      'Price,Amount paid',
+      '¥1000,$143.20',
+      { foreignPrice: '¥1000', totalPrice: 143_20, deliveredAt: 'unknown' },
+    ],
+  ])('%s: %s', async (header, cells, purchase) => {
+    const { items, asked, problems } = await preview(rowOf(header, cells), { answers });
+    expect([itemSchema.validateSync(items[0]), asked, problems]).toMatchObject([{ purchase }, [], []]);
+  });
+
+  test('of a wish is converted', async () =>
+    expect((await preview(rowOf('Price,Status', '¥1000,Wish'), { answers })).items).toMatchObject([
+      { wish: { expectedPrice: 140_00 }, notes: 'Price: ¥1000' },
+    ]));
+});
+
+test('each fee keeps its header as its label', async () => {
+  const { items } = await preview(
+    'Name,Price,Customs,Agent fee,Domestic shipping,International shipping\nLuna head,100,9,5,2,20',
+  );
+  expect(items[0]!.purchase).toMatchObject({
+    totalPrice: 136_00,
+    instalments: [{}, {}, {}, { label: 'Customs' }, { label: 'Agent fee' }],
+  });
 });
 
 test('matches can be changed, and unknown statuses are the collector’s to explain', async () => {
@@ -135,7 +181,9 @@ test('whatever a sheet holds, its items are valid and its words are kept', () =>
         ['Name', ...keys.map((key) => HEADERS.wordFor(key))],
         ['Luna', ...cells],
       ];
-      const { items, characters } = previewOf(pastedSource(Papa.unparse(rows)));
+      const { items, characters } = previewOf(pastedSource(Papa.unparse(rows)), {
+        answers: { 'currency:€': 'EUR', 'rate:EUR': '1.1' },
+      });
       expect(items).toHaveLength(1);
       expect(itemSchema.validateSync(items[0])).toEqual(items[0]);
       for (const character of characters) schemaFor(KINDS.characters).validateSync(character);

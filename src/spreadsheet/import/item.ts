@@ -3,6 +3,7 @@ import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_CHARACTER_NAME, MAX_ITEM_NAME } from '@/domain/fields';
 import { MOST_TAGS } from '@/domain/limits';
+import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
 import { distinct } from '@/domain/text';
 import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
@@ -92,6 +93,10 @@ function wishOf(row: Row): Wish {
   const wish = newWish(row.fields('wish'));
   if (row.isExported) return wish;
   wish.expectedPrice ??= row.amount('price') || row.amount('purchase.totalPrice') || null;
+  if (row.exchange && wish.expectedPrice && !row.peek('wish.expectedPrice')) {
+    wish.expectedPrice = atRate(row.exchange, wish.expectedPrice);
+    for (const key of ['price', 'purchase.totalPrice'] as const) row.keep(key);
+  }
   if (!wish.link && row.links[0] && row.links[0].length <= MAX_LINK) wish.link = row.links.shift()!;
   return wish;
 }

@@ -9,9 +9,9 @@ import type { Cents, Day, OrderLine, PastDay, Purchase } from '@/domain/types';
 import type { Standing } from '../words/values';
 import type { Value } from './cells';
 import type { Destination } from './choices';
-import { impliedPurchase, isOfPurchase } from './purchase';
+import { impliedPurchase } from './purchase';
 import type { Interview } from './questions';
-import { Row, type Entry, type RowKey } from './row';
+import { isOfPurchase, Row, type Entry, type RowKey } from './row';
 
 export interface Member {
   row: Row;
@@ -39,8 +39,11 @@ function entriesByKey(members: readonly Member[]): Map<RowKey, Entry[]> {
 
 /** An order has one plan, so its rows must not say different things of it. They may arrive apart. */
 function agree(members: readonly Member[]): boolean {
-  const stages = members.map(({ standing }) =>
-    standing === 'ordered' || standing === 'cancelled' ? standing : '',
+  const stages = members.map(({ standing, row }) =>
+    [
+      standing === 'ordered' || standing === 'cancelled' ? standing : '',
+      row.exchange?.foreignCurrency,
+    ].join(),
   );
   const isAlike = (key: RowKey, entries: Entry[]) =>
     entries[0]!.slot.isAmount ||
@@ -119,8 +122,11 @@ function arrivalOf(member: Member, today: Day): PastDay | null {
 
 /** One row that says what they say together: their amounts summed, and of the rest the first. */
 function rowOfAll(members: readonly Member[], today: Day): Row {
-  const { place, columns, foreignPrice } = members[0]!.row;
-  const all = Object.assign(new Row({ ...place, key: `${place.key}:order` }, columns), { foreignPrice });
+  const { place, columns, foreignPrice, exchange } = members[0]!.row;
+  const all = Object.assign(new Row({ ...place, key: `${place.key}:order` }, columns), {
+    foreignPrice,
+    exchange,
+  });
   const isRepeated = repeatsTotal(members);
   const arrivals = members.map((member) => arrivalOf(member, today));
   for (const [key, entries] of entriesByKey(members)) {
@@ -135,7 +141,13 @@ function rowOfAll(members: readonly Member[], today: Day): Row {
     const isSaid = (entry: Entry) =>
       first.slot.isAmount || entry.value === first.value || /deliveredAt|store|orderNumber/.test(key);
     for (const entry of entries) entry.isUsed = isSaid(entry);
-    all.add({ ...first, value, isUsed: false, isKept: false });
+    all.add({
+      ...first,
+      value,
+      inHome: entries.length === 1 ? first.inHome : undefined,
+      isUsed: false,
+      isKept: false,
+    });
   }
   return all;
 }

@@ -2,7 +2,6 @@ import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { byKind, isFee } from '@/domain/payments/instalments';
 import { newPurchase } from '@/domain/records';
 import {
-  INSTALMENT_KINDS,
   type Cents,
   type Day,
   type Instalment,
@@ -10,10 +9,10 @@ import {
   type PaymentStatus,
   type Purchase,
 } from '@/domain/types';
-import type { ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
 import { amountOf, paymentOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
-import type { Row, Slot } from './row';
+import { asForeign } from './currencies';
+import { isOfPurchase, type Row } from './row';
 
 /** What a row says, in the terms that decide its payments. */
 interface Said extends Stated {
@@ -21,6 +20,7 @@ interface Said extends Stated {
   /** Its "Paid on" cell: a day, or false for "no". */
   paidDay: PastDay | false | null | undefined;
   isHere: boolean;
+  isShipped: boolean;
   isAwaited: boolean;
   standing: Standing | undefined;
   today: Day;
@@ -59,7 +59,7 @@ function asFarAsPaid(said: Said): Instalment[] {
 const OUTCOMES: [what: string, fits: (said: Said) => unknown, Outcome][] = [
   [
     'paid, shipped, arrived or sold',
-    (said) => said.status === 'paid' || ((said.isHere || said.standing === 'shipped') && !isDenied(said)),
+    (said) => said.status === 'paid' || ((said.isHere || said.isShipped) && !isDenied(said)),
     { ticks: allButFeesToCome, rest: 'paid' },
   ],
   ['an amount paid or still owed', (said) => paidInAll(said) !== null, { ticks: asFarAsPaid, rest: 'owed' }],
@@ -93,33 +93,41 @@ function addRest(said: Said, paidAt: PastDay | null): void {
     payments.push(paymentOf('final', { amount, paidAt }));
 }
 
-const SUMMARIES: ColumnKey[] = ['price', 'purchase.totalPrice', 'paid', 'owed', 'paidAt'];
-const PARTS = new RegExp(`^(purchase|payment\\d+|${INSTALMENT_KINDS.join('|')})$`);
-
-export const isOfPurchase = ({ key, module = '' }: Slot): boolean =>
-  SUMMARIES.includes(key as ColumnKey) || PARTS.test(module);
-
 const speaksOfBuying = (row: Row) =>
-  SUMMARIES.some((key) => row.has(key)) ||
   row.peek('purchase.deliveredAt') === false ||
-  row.entries.some(({ slot, value }) => value && PARTS.test(slot.module ?? ''));
+  row.entries.some(({ slot, value }) => isOfPurchase(slot) && (value || !slot.module));
+
+/** What is dated in the future has not happened. */
+function withoutFutureDays(purchase: Purchase, row: Row, today: Day): Purchase {
+  const isFuture = (day: PastDay | null) => isKnown(day) && day > today;
+  if (isFuture(purchase.deliveredAt) && !purchase.expectedDelivery)
+    [purchase.expectedDelivery, purchase.deliveredAt] = [purchase.deliveredAt, null];
+  if (isFuture(purchase.shippedAt)) {
+    purchase.shippedAt = null;
+    row.keep('purchase.shippedAt');
+  }
+  return purchase;
+}
+
+const isOnItsWay = ({ expectedDelivery, shippedAt }: Purchase, row: Row) =>
+  expectedDelivery !== null ||
+  row.has('purchase.deliveredAt') ||
+  (shippedAt ? row.columns.has('purchase.deliveredAt') : row.has('purchase.shippedAt'));
 
 /** The purchase that a collector's own row stands for, with what the row leaves unsaid filled in. */
 export function impliedPurchase(row: Row, standing: Standing | undefined, today: Day): Purchase | null {
   const isOnOrder = standing === 'ordered' || standing === 'shipped' || standing === 'cancelled';
   if (!isOnOrder && !speaksOfBuying(row)) return null;
 
-  const purchase = newPurchase(row.fields<Purchase>('purchase'));
+  const purchase = withoutFutureDays(newPurchase(row.fields<Purchase>('purchase')), row, today);
   purchase.foreignPrice ||= row.foreignPrice;
-  if (isKnown(purchase.deliveredAt) && purchase.deliveredAt > today && !purchase.expectedDelivery)
-    [purchase.expectedDelivery, purchase.deliveredAt] = [purchase.deliveredAt, null];
   const isHere =
     purchase.deliveredAt !== null || standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
   const said: Said = Object.assign(statedIn(row, today), {
     status: purchase.manualStatus,
     paidDay: row.take<PastDay | false>('paidAt'),
-    isAwaited:
-      !isHere && (isOnOrder || purchase.expectedDelivery !== null || row.has('purchase.deliveredAt')),
+    isShipped: standing === 'shipped' || purchase.shippedAt !== null,
+    isAwaited: !isHere && (isOnOrder || isOnItsWay(purchase, row)),
     isHere,
     standing,
     today,
@@ -145,11 +153,12 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   if (isHere || (isPaidUp && !said.isAwaited && !lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
   if (standing === 'cancelled') purchase.cancelledAt ??= UNKNOWN_DAY;
   if (/refund|退款|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
-  return withFullPayment(
+  withFullPayment(
     Object.assign(purchase, {
       totalPrice: total,
       instalments: payments.sort(byKind),
       manualStatus: payments.length > 0 ? null : said.status,
     }),
   );
+  return row.exchange ? asForeign(purchase, row, row.exchange) : purchase;
 }

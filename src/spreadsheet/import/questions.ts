@@ -1,3 +1,5 @@
+import { isRate } from '@/domain/rates';
+
 /** Something that the file cannot settle. */
 export interface Question {
   id: string;
@@ -8,7 +10,12 @@ export interface Question {
   answer: string | undefined;
   /** The currencies that the sheet may be in, where it is not the journal's. */
   currencies?: string[];
+  /** Once she has chosen to convert: the rate is a second answer, under its own id. */
+  rate?: { id: string; from: string; value: string };
 }
+
+export const isOpen = ({ answer, rate }: Question): boolean =>
+  !answer || (rate !== undefined && !isRate(rate.value));
 
 export type Answers = Readonly<Record<string, string>>;
 
@@ -30,5 +37,13 @@ export class Interview {
       this.questions.set(id, { ...question, id, answer });
     }
     return this.questions.get(id)!.answer as Answer | undefined;
+  }
+
+  /** Adds the rate to a question that has been asked, and gives what is typed so far. */
+  askRate(questionId: string, from: string): string {
+    const id = `rate:${from}`;
+    const value = this.answers[id] ?? '';
+    this.questions.get(questionId)!.rate = { id, from, value };
+    return value;
   }
 }

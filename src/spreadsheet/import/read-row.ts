@@ -1,7 +1,7 @@
 import { monthsAfter } from '@/domain/days';
 import { MAX_AMOUNT } from '@/domain/money';
 import type { Cents, Day } from '@/domain/types';
-import { COLUMNS } from '../columns';
+import { COLUMNS, isOfExports } from '../columns';
 import { isPlaceholder } from '../layout/contents';
 import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
 import { splitAmount } from '../read/amounts';
@@ -9,14 +9,13 @@ import { cellAt, type Cell, type Line } from '../read/table';
 import { splitSign } from '@/domain/currency-signs';
 import type { ColumnKey } from '../words/headers';
 import { readerOf, type CellReader, type ColumnContext } from './cells';
-import { isOfPurchase } from './purchase';
-import { labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
+import { settleCurrencies, type Treatment } from './currencies';
+import { isOfPurchase, labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
 
 /** What is the same for all the columns of a list. */
 export interface ListContext extends Omit<ColumnContext, 'header' | 'cells'> {
   lines: readonly Line[];
-  /** Whether amounts with this sign are kept as a memo only. */
-  isMemo(sign: string): boolean;
+  treatmentOf(sign: string): Treatment;
 }
 
 export const filledIn = (lines: readonly Line[], index: number): Cell[] =>
@@ -38,7 +37,11 @@ function prepare(columns: readonly SheetColumn[], context: ListContext): ReadCol
     const common = { index, header, title: columnTitle(column), sign: splitSign(header).sign };
     if (target === 'toNotes') return { ...common, read: asNote, isAmount: false };
     const number = columns.slice(0, at + 1).filter((other) => other.target === target).length;
-    const key = target.replace(/^payment\./, `payment${number}.`) as RowKey;
+    const key = (
+      number > 1 || target.startsWith('payment.')
+        ? target.replace(/^(payment|other|shipping)\./, `$1${number}.`)
+        : target
+    ) as RowKey;
     const [module, field] = key.includes('.') ? key.split('.') : [];
     const read = readerOf(target as ColumnKey, {
       ...context,
@@ -77,12 +80,18 @@ function settleRelativeCells(row: Row): void {
   }
 }
 
+const withoutExportMeaning = (column: SheetColumn): SheetColumn =>
+  isOfExports(column.target as ColumnKey) ? { ...column, target: 'toNotes' } : column;
+
 /** Decides how each column is spelled, and gives the reader of the list's rows. */
 export function rowReader(
   all: readonly SheetColumn[],
   context: ListContext,
 ): (line: Line, place: Place) => Row {
-  const columns = prepare(all, context);
+  const ofExport = prepare(all, context);
+  // A row that was added to an export by hand is read like any other.
+  const ofOthers = context.isExport ? prepare(all.map(withoutExportMeaning), context) : ofExport;
+  const idAt = all.filter(({ target }) => target.endsWith('Id')).map(({ index }) => index);
   const keys = new Set(all.map(({ target }) => target));
   const currencyAt = all.find(({ target }) => target === 'currency')?.index ?? -1;
   const priceAt = all.find(({ target }) => isPrice(target))?.index ?? -1;
@@ -96,8 +105,9 @@ export function rowReader(
 
   return (line, place) => {
     const row = new Row(place, keys);
+    const signs = new Map<Entry, string>();
     const rowSign = signOfRow(line);
-    for (const slot of columns) {
+    for (const slot of idAt.some((index) => cellAt(line, index).text) ? ofExport : ofOthers) {
       const cell = cellAt(line, slot.index);
       addAttachments(row, slot, cell);
       const isShared = cell.isRepeat && slot.isAmount;
@@ -116,16 +126,10 @@ export function rowReader(
         isKept: Boolean(fault),
       };
       if (fault ?? reading.isRounded) row.report(fault ?? 'rounded', entry);
-      if (slot.isAmount && entry.value) {
-        const own = splitAmount(text).sign;
-        const written = own || slot.sign || rowSign;
-        if (context.isMemo(written)) {
-          Object.assign(entry, { value: null, isKept: true, text: own ? text : `${written} ${text}` });
-          if (slot.index === priceAt) row.foreignPrice = entry.text.slice(0, 80);
-        }
-      }
+      if (slot.isAmount && value) signs.set(entry, splitAmount(text).sign || slot.sign || rowSign);
       row.add(entry);
     }
+    settleCurrencies(row, signs, context.treatmentOf);
     settleRelativeCells(row);
     return row;
   };

@@ -1,4 +1,5 @@
 import { isKnown } from '@/domain/days';
+import type { Exchange } from '@/domain/payments/foreign';
 import type { Cents, Day, PastDay } from '@/domain/types';
 import type { Picture } from '../read/table';
 import type { ColumnKey } from '../words/headers';
@@ -21,8 +22,8 @@ export interface Problem extends Place {
   kind: ProblemKind;
 }
 
-/** Numbered payments are modules of their own: `payment2.amount`. */
-export type RowKey = ColumnKey | `payment${number}.${string}`;
+/** Numbered payments and further fees are modules of their own: `payment2.amount`. */
+export type RowKey = ColumnKey | `${'payment' | 'other' | 'shipping'}${number}.${string}`;
 
 /** What all the cells of a column have in common. */
 export interface Slot {
@@ -35,9 +36,15 @@ export interface Slot {
   isAmount: boolean;
 }
 
+const OF_PURCHASE = /^(price|paid|owed|paidAt)$|^(purchase|deposit|final|(payment|other|shipping)\d*)\./;
+
+export const isOfPurchase = ({ key = '' }: { key?: string }): boolean => OF_PURCHASE.test(key);
+
 export interface Entry extends Reading {
   slot: Slot;
   text: string;
+  /** Of an amount that was brought into the currency of the row's foreign price, what it is in the journal's. */
+  inHome?: Cents;
   /** The item holds what the cell says. Whatever is not used goes to the notes, so no cell is lost. */
   isUsed: boolean;
   /** It goes to the notes even when it is used. */
@@ -55,6 +62,8 @@ export class Row {
   readonly remarks: string[] = [];
   /** The price as written, where it is in another currency and is not counted. */
   foreignPrice = '';
+  /** Where the amounts of its purchase are in another currency. */
+  exchange: Exchange | undefined;
   /** Its price or a payment is merged with the row above, and is counted there. */
   sharesAmount = false;
   private readonly byKey = new Map<RowKey, Entry>();

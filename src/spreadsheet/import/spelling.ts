@@ -5,7 +5,6 @@ import type { Day } from '@/domain/types';
 import { doubtfulAmount, readSheetAmount, type LoneMark } from '../read/amounts';
 import { possibleOrders, readDay, type DayOrder } from '../read/days';
 import type { Cell } from '../read/table';
-import { currenciesOf } from '@/domain/currency-signs';
 import type { Interview } from './questions';
 
 const typedIn = (cells: Cell[]) => cells.filter(({ day }) => !day).map(({ text }) => text);
@@ -61,28 +60,4 @@ export function loneMarkOf(column: Cell[], file: () => Cell[], interview: Interv
     };
   });
   return answer ?? 'thousands';
-}
-
-/** Gives a test of whether amounts with a sign are kept as a memo only. Signs for one currency share a question. */
-export function memoTest(currency: string, interview: Interview): (sign: string) => boolean {
-  const asked: string[] = [];
-  const verdicts = new Map([['', false]]);
-
-  function decide(own: string): boolean {
-    if (currenciesOf(own).includes(currency)) return false;
-    const sign =
-      asked.find((other) => currenciesOf(other).some((code) => currenciesOf(own).includes(code))) ?? own;
-    asked.push(sign);
-    const answer = interview.ask(`currency:${sign}`, () => ({
-      text: t`The sheet has amounts in ${sign}, and your journal is in ${currency}. Nothing is converted. What should happen to them?`,
-      options: [
-        { value: 'keep', label: t`Count the same figures as ${currency}` },
-        { value: 'memo', label: t`Note them, and leave the price unknown` },
-      ],
-      currencies: currenciesOf(sign),
-    }));
-    return answer === 'memo';
-  }
-
-  return (sign) => verdicts.get(sign) ?? verdicts.set(sign, decide(sign)).get(sign)!;
 }

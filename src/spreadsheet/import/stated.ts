@@ -1,7 +1,9 @@
 // The payments and the total that a row's cells state, before anything is concluded from them.
 import { isKnown } from '@/domain/days';
+import { MAX_FEE_LABEL } from '@/domain/fields';
 import { MAX_AMOUNT, sumOf } from '@/domain/money';
 import { addedBy, isFee, isFullPayment } from '@/domain/payments/instalments';
+import { atRate } from '@/domain/payments/foreign';
 import { newInstalment } from '@/domain/records';
 import type { Cents, Day, Instalment, InstalmentKind, Purchase } from '@/domain/types';
 import type { Row, RowKey } from './row';
@@ -33,13 +35,23 @@ export function statedPayments(row: Row): Map<string, Instalment> {
   const payments = new Map<string, Instalment>();
   for (const { slot } of row.entries) {
     const { module = '' } = slot;
-    if (payments.has(module) || !/^(deposit|final|shipping|other|payment\d+)$/.test(module)) continue;
+    if (payments.has(module) || !/^(deposit|final|shipping|other|payment)\d*$/.test(module)) continue;
     const amount = row.peek(`${module}.amount` as RowKey);
     // In a collector's own sheet a lone 0 means that there is no such payment.
     const isStated = row.mentions(module) || amount === null || (amount === 0 && row.isExported);
     const values = row.fields<Instalment>(module);
     const numbered = module === 'payment1' && !row.mentions('deposit') ? 'deposit' : 'final';
-    const kind = values.kind ?? (module.startsWith('payment') ? numbered : (module as InstalmentKind));
+    const kind =
+      values.kind ??
+      (module.startsWith('payment') ? numbered : (module.replace(/\d+/, '') as InstalmentKind));
+    // "Customs" or "Agent fee" says what the fee is for.
+    if (
+      kind === 'other' &&
+      !row.isExported &&
+      slot.field === 'amount' &&
+      !/other|其他|その他|^fees$/i.test(slot.header)
+    )
+      values.label = slot.header.slice(0, MAX_FEE_LABEL).trim();
     if (isStated) payments.set(module, paymentOf(kind, values));
   }
   return payments;
@@ -47,12 +59,13 @@ export function statedPayments(row: Row): Map<string, Instalment> {
 
 /** The single payment of something paid in full follows a later correction of the price. */
 export function withFullPayment(purchase: Purchase): Purchase {
-  const price = (purchase.totalPrice ?? NaN) - addedBy(purchase.instalments);
-  for (const row of purchase.instalments)
-    row.followsPrice =
-      (row.amount ?? NaN) === price || (row.amount ?? purchase.totalPrice) === null
-        ? isFullPayment(purchase, row)
-        : false;
+  const { totalPrice, instalments } = purchase;
+  const price = totalPrice === null ? null : totalPrice - addedBy(instalments);
+  // What a card was charged for a foreign price follows nothing.
+  const isAtRate = ({ amount, foreignAmount }: Instalment) =>
+    foreignAmount === null || amount === atRate(purchase, foreignAmount);
+  for (const row of instalments)
+    row.followsPrice = row.amount === price && isFullPayment(purchase, row) && isAtRate(row);
   return purchase;
 }
 

@@ -109,13 +109,14 @@ test.each([
     'Luna head wish, Bob wig wish, Ash wig 1/4, 7',
   ],
   ['headings with their sums', 'Name,Price\nHEADS,30\nLuna,10\nSol,20', 'Luna head, Sol head, 30'],
+  ['a row of units, and a rule', 'Name,Type,Price\n,,$\nLuna,head,10\n=====', 'Luna head, 10'],
   ['a name and nothing else', 'Name,Type,Price\nLuna,head,10\nBlue wig', 'Luna head, Blue wig wig, 10'],
   [
     'a header of two rows',
     'Name,Type,Deposit,,Final,\n,,Amount,Paid on,Amount,Due\nLuna,head,4,2026-01-05,6,2035-01-05',
     'Luna head, 10',
   ],
-  ['groups over the header', 'Basics,,Money,\nName,Type,Price,Shipping\nLuna,head,10,2', 'Luna head, 12'],
+  ['groups over the header', 'Details,,Values,\nName,Type,Price,Shipping\nLuna,head,10,2', 'Luna head, 12'],
 ])('%s', async (_, file, result) => expect(await told(file)).toBe(result));
 
 test('tabs may be characters, and those that hold no list are left out', async () => {

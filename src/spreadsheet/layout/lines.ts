@@ -1,6 +1,7 @@
 // Tells a list's items from its headings, totals and footnotes.
 import { fold } from '@/domain/text';
 import { cellAt, isFilled, writtenIn, type Cell, type Line } from '../read/table';
+import { splitSign } from '../words/currencies';
 import { groupOf, type Group } from '../words/groups';
 import { FOOTNOTE } from '../words/values';
 import {
@@ -25,7 +26,9 @@ export interface SortedLine {
   group: Group;
 }
 
-const saysNothing = (cell: Cell) => isAmount(cell) || isPlaceholder(cell) || plainWordOf(cell) === 'no';
+const isOnlyMarks = ({ text }: Cell) => !/[\p{L}\p{N}\p{So}]/u.test(splitSign(text.slice(0, 40)).rest);
+const saysNothing = (cell: Cell) =>
+  isAmount(cell) || isPlaceholder(cell) || isOnlyMarks(cell) || plainWordOf(cell) === 'no';
 const isShouted = (text: string) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
 const isDecorated = (text: string) => /[:：]$|^([-=~—–#★☆■◆●▼【[])/.test(text);
 const SENTENCE_WORDS = 8;
@@ -53,6 +56,7 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
   };
 
   function roleOfLoneCell(cell: Cell, isName: boolean, at: number): Role {
+    if (isOnlyMarks(cell)) return 'empty';
     if (isSummaryLabel(cell.text)) return 'total';
     if (FOOTNOTE.test(fold(cell.text.slice(0, 40))) && !/^\*.*\*$/.test(cell.text)) return 'note';
     if (columns.length === 1 && !standsOut(cell)) return 'item';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { fold } from '@/domain/text';
-import { COLUMNS, isDayColumn } from '../columns';
+import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { splitAmount } from '../read/amounts';
 import { cellAt, columnLetter, isFilled, type Cell, type Line } from '../read/table';
 import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '../words/header-matches';
@@ -60,23 +60,34 @@ function partOf(owner: string, text: string): HeaderMatch[] | undefined {
     : undefined;
 }
 
+const OF_AN_EVENT = /^(deposit|final|shipping|other|payment|sale|makeup|creation)\.|deliver|shipped/i;
+
+/** "Sold" over "Price" makes it a sale's, while "Money" or "Details" over it changes nothing. */
+function matchesUnder(group: string, text: string): readonly HeaderMatch[] {
+  const alone = matchesOf(text);
+  const isTyped = alone[0] && (COLUMNS[alone[0].key].kind === 'amount' || isDayColumn(alone[0].key));
+  if (isTyped && isAboutTheProduct(group)) return [];
+  const joined = matchesOf(`${group} ${text}`).filter(
+    ({ key, score }) =>
+      score >= CLOSE && (score > EXACT - 0.5 || OF_AN_EVENT.test(key) || alone.length === 0),
+  );
+  return partOf(group, text) ?? (joined.length > 0 ? joined : alone);
+}
+
 function wordMatches(headers: readonly Header[]): (readonly HeaderMatch[])[] {
-  const partAt = headers.map(({ text }) => PAYMENT_PARTS.meaningOf(text));
-  const isRepeated = (at: number) => partAt[at] && partAt.filter((part) => part === partAt[at]).length > 1;
+  const isRepeated = (text: string) => headers.filter((other) => fold(other.text) === fold(text)).length > 1;
   const isNumbered = (text: string) => matchesOf(text)[0]?.key.startsWith('payment.');
+  const isExport = headers.some(({ text }) => matchesOf(text)[0]?.key.endsWith('Id'));
   let owner = '';
-  return headers.map(({ group, text }, at) => {
-    if (group) {
-      const joined = matchesOf(`${group} ${text}`).filter(({ score }) => score >= CLOSE);
-      return partOf(group, text) ?? (joined.length > 0 ? joined : matchesOf(text));
-    }
+  function matchesFor({ group, text }: Header): readonly HeaderMatch[] {
+    if (group) return matchesUnder(group, text);
+    const part = PAYMENT_PARTS.meaningOf(text);
+    if (!part || part === 'amount') owner = text;
     // A lone "Due" beside a deposit is the rest's. Where there are several, each is its neighbour's.
-    const beside = isRepeated(at) || isNumbered(owner) ? partOf(owner, text) : undefined;
-    if (!partAt[at] || partAt[at] === 'amount') owner = text;
-    return beside && (partAt[at] !== 'amount' || isRepeated(at))
-      ? [...beside, ...matchesOf(text)]
-      : matchesOf(text);
-  });
+    const isNeighbours = owner !== text && (isRepeated(text) || isNumbered(owner));
+    return [...((isNeighbours && partOf(owner, text)?.slice(0, 1)) || []), ...matchesOf(text)];
+  }
+  return headers.map((header) => matchesFor(header).filter(({ key }) => isExport || !isOfExports(key)));
 }
 
 /** The header's score, raised by cells that fit. 0 where they rule the meaning out. */
@@ -105,6 +116,8 @@ function scoreOf({ key, score }: HeaderMatch, { header, examples }: SheetColumn)
 
 const MAY_REPEAT = /^(notes$|payment\.)/;
 
+const isLeg = ({ header }: SheetColumn) => /domestic|international|int'?l|国内|国际|国際/i.test(header);
+
 function matchByHeaders(columns: SheetColumn[], headers: readonly Header[]): void {
   const matches = wordMatches(headers);
   const claims = columns
@@ -116,7 +129,11 @@ function matchByHeaders(columns: SheetColumn[], headers: readonly Header[]): voi
   const best = new Map<ColumnKey, number>();
   for (const { column, key, score } of claims) {
     const isRival = isPrice(key) && best.get(key)! - score < 0.5;
-    if (column.target !== 'toNotes' || (best.has(key) && !isRival && !MAY_REPEAT.test(key))) continue;
+    const isOneMore =
+      MAY_REPEAT.test(key) ||
+      (key === 'other.amount' && score > EXACT) ||
+      (key === 'shipping.amount' && isLeg(column));
+    if (column.target !== 'toNotes' || (best.has(key) && !isRival && !isOneMore)) continue;
     column.target = key;
     if (!best.has(key)) best.set(key, score);
   }

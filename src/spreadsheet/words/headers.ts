@@ -28,6 +28,8 @@ const WORDS = {
     'Order date, date, ordered, ordered on, date ordered, purchase date, purchased, purchased on, date purchased, date of purchase, bought, bought on, date bought, acquired, date acquired, acquisition date, preorder date, when, datum, kaufdatum | 下单日期, 下单时间, 日期, 购买日期, 购买时间, 购入日期, 购入时间, 入手日期, 入手时间, 订单日期, 下單日期, 購買日期 | 注文日, 購入日, 日付, 予約日, 購入年月日',
   'purchase.expectedDelivery':
     'Expected delivery, expected, eta, estimated delivery, expected arrival, estimated arrival, expected date, expected delivery date, due to arrive | 预计到货, 预计到货日期, 预计到货时间, 预计到家, 预计发货 | 到着予定日, 到着予定, お届け予定, お届け予定日, 発送予定, お迎え予定日',
+  'purchase.shippedAt':
+    'Shipped on, shipped, ship date, shipping date, date shipped, dispatched | 发货日期, 发货时间, 是否发货, 已发货 | 発送日, 出荷日',
   'purchase.deliveredAt':
     'Delivered on, delivered, delivery date, date delivered, arrived, arrived on, arrival, arrival date, date arrived, received, received on, received date, date received, collecting date, came home, home date | 到货日期, 到货时间, 到货, 到家日期, 到家时间, 到家, 已到家, 是否到家, 是否到货, 收货日期, 到貨日期 | 到着日, お迎え日, お迎え, 受取日, 到着',
   'deposit.amount':
@@ -42,21 +44,31 @@ const WORDS = {
   'final.paidAt':
     'Final paid, final paid on, final paid date, final payment paid, final payment paid on, balance paid | 尾款支付日期, 尾款已付, 已付尾款, 已补款 | 残金支払日',
   'shipping.amount':
-    'Shipping fee, shipping, shipping cost, shipping price, postage, delivery fee, s&h, p&p, shipping paid | 邮费, 运费, 快递费, 补邮, 郵費, 運費 | 送料, 配送料',
+    'Shipping fee, shipping, shipping cost, shipping price, postage, delivery fee, s&h, p&p, shipping paid, domestic shipping, international shipping | 邮费, 运费, 国内运费, 国际运费, 快递费, 补邮, 郵費, 運費 | 送料, 配送料, 国内送料, 国際送料',
   'shipping.dueDate':
     'Shipping due, shipping due date, shipping fee due | 邮费截止日期, 运费截止日期, 邮费日期, 补邮日期, 补邮时间 | 送料期限',
   'shipping.paidAt':
     'Shipping paid, shipping paid on, shipping paid date, shipping fee paid | 邮费支付日期, 运费支付日期, 邮费已付 | 送料支払日',
   'other.amount':
-    'Other fee, other fees, fees, tax, customs, duty, import tax | 其他费用, 关税, 税费 | その他の費用, 関税',
+    'Other fee, other fees, fees, tax, customs, duty, import tax, vat, agent fee, proxy fee, paypal fee, service fee, handling | 其他费用, 关税, 税费, 代购费, 手续费 | その他の費用, 関税, 手数料, 代行手数料',
   'other.dueDate': 'Other fee due | 其他费用截止日期 | その他の費用の期限',
   'other.paidAt': 'Other fee paid | 其他费用支付日期 | その他の費用の支払日',
   'payment.kind': 'Kind of payment | 付款类型 | 支払いの種類',
+  'payment.label': 'What it is for | 费用名目 | 費用の内容',
   'payment.amount': 'Payment amount, instalment, installment | 付款金额 | 支払い額',
+  'payment.foreignAmount': 'Foreign amount | 外币金额 | 外貨の金額',
+  isInPrice: 'Included in the price | 已含在价格中 | 価格に含む',
   'payment.dueDate': 'Payment due on | 付款截止日期 | 支払い期日',
   'payment.paidAt': 'Payment made on | 付款完成日期 | 支払い完了日',
   morePayments: 'More payments | 更多付款 | その他の支払い',
   'purchase.foreignPrice': 'Price in another currency, foreign price | 外币价格 | 外貨価格',
+  'purchase.foreignCurrency': 'Priced in | 计价币种 | 表示通貨',
+  'purchase.foreignTotal': 'Foreign total | 外币总价 | 外貨の合計',
+  'purchase.rate': 'Exchange rate | 汇率 | 為替レート',
+  'purchase.homeCurrency': 'Converted to | 换算币种 | 換算先の通貨',
+  'purchase.estimate': 'Shop’s estimate, production time, lead time | 工期, 预计工期 | 納期, 納期の目安',
+  'purchase.earlierPromises': 'Promised earlier | 此前承诺日期 | 以前の予定日',
+  'purchase.disputeUntil': 'Last day to dispute, dispute deadline | 申诉截止日期 | 異議申し立て期限',
   'purchase.orderNumber': 'Order number, order no, order id | 订单号, 订单编号 | 注文番号',
   'purchase.trackingNumber': 'Tracking number, tracking, tracking no | 快递单号, 运单号, 物流单号 | 追跡番号',
   'purchase.cancelledAt': 'Cancelled on, cancelled, canceled | 取消日期 | キャンセル日',
