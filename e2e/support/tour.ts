@@ -110,6 +110,7 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
       await peek('mark sold', button(page, 'Mark sold'));
       await peek('share', button(page, 'Share'));
       await peek('what fits', page.getByRole('group', { name: 'What fits' }).getByRole('button').first());
+      await enter('face-up brief', button(page, 'Face-up brief'));
       await enter('makeup session', button(page, 'Add session'));
     });
     await item('Autumn head', async () => {
@@ -214,8 +215,10 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await enter('entry', page.getByRole('link', { name: 'Everyone stayed up' }), () =>
       enter('entry editor', button(page, 'Edit')),
     );
+    await enter('my year', button(page, 'My year'));
     await openTab(page, 'OC Album');
     await enter('character with looks', itemLinks(page).filter({ hasText: 'Pip' }), async () => {
+      await enter('character card', button(page, 'Make a card'));
       await enter('look editor', button(page, 'New look'));
       await enter('story', page.getByRole('link', { name: 'Read the whole story' }));
       await button(page, /^Wear again/).press('Enter');

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { PORTRAIT } from '@/components/photos/cover';
-import type { Card, CardPhoto, Credit, Fact } from '@/domain/cards/card';
+import type { CardPhoto, Credit, Drawing, Fact } from '@/domain/cards/card';
+import { USUAL_FOCUS } from '@/domain/focus';
 import { Column, Row } from '@/ui/layout';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { Framed } from './card-photo';
+import { Framed, type Shapes } from './card-photo';
 import { Caption, CardText } from './card-text';
 
 /** Roughly, in Latin letters: a Chinese or Japanese character takes the room of two. */
@@ -35,35 +35,30 @@ export function Grid({
   );
 }
 
-/** A photo in a window with a round top, as in a display cabinet. */
-export function Arch({ card, width, height }: { card: Card; width: number; height: number }): ReactElement {
-  // Less than a half circle, which would cut a face that is near a corner.
-  const round = width * 0.4;
-  return (
-    <Framed
-      photo={card.photos[0]}
-      drawing={card.drawing}
-      style={{ width, height, borderTopLeftRadius: round, borderTopRightRadius: round }}
-    />
-  );
+interface PhotoProps {
+  drawing: Drawing;
+  shapes?: Shapes;
+}
+
+/** A photo in a window with a round top, as in a display cabinet, unless that would cut a face in its corner. */
+export function Arch({
+  width,
+  ...framed
+}: PhotoProps & { photo: CardPhoto | undefined; width: number }): ReactElement {
+  const { x, y } = framed.photo?.focus ?? USUAL_FOCUS;
+  const round = y < 25 && Math.abs(x - 50) > 20 ? radius.m : width * 0.4;
+  return <Framed {...framed} style={{ width, borderTopLeftRadius: round, borderTopRightRadius: round }} />;
 }
 
 export function PhotoGrid({
   photos,
-  card,
   columns = 3,
-  isWhole,
-}: {
-  photos: CardPhoto[];
-  card: Card;
-  columns?: number;
-  isWhole?: boolean;
-}): ReactElement {
-  const styles = useStyles();
+  ...framed
+}: PhotoProps & { photos: CardPhoto[]; columns?: number }): ReactElement {
   return (
     <Grid columns={columns} centred>
       {photos.map((photo) => (
-        <Framed key={photo.id} photo={photo} drawing={card.drawing} isWhole={isWhole} style={styles.tile} />
+        <Framed key={photo.id} {...framed} photo={photo} />
       ))}
     </Grid>
   );
@@ -126,7 +121,7 @@ export function CreditTile({
         photo={photo}
         drawing={drawing}
         isSmall={isSmall}
-        style={[styles.tile, styles.creditTile, isSmall && styles.square]}
+        style={[styles.creditTile, isSmall && styles.square]}
       />
       <Caption centred>{label}</Caption>
       <CardText size={isSmall ? 12 : 14} variant="strong" centred numberOfLines={2}>
@@ -178,10 +173,9 @@ const useStyles = makeStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   centred: { justifyContent: 'center' },
   cell: { padding: HALF_GAP },
-  tile: { width: '100%', aspectRatio: PORTRAIT, backgroundColor: palette.tints.neutral.ground },
   creditTile: { marginBottom: space.xs },
   square: { aspectRatio: 1 },
-  thumbnail: { width: 42, height: 56, borderRadius: radius.s },
+  thumbnail: { width: 42, alignSelf: 'flex-start', borderRadius: radius.s },
   line: { flex: 1, height: 1, backgroundColor: palette.edge, opacity: 0.6 },
   panel: { padding: space.l, borderRadius: radius.l, backgroundColor: palette.tints.accent.ground },
 }));

@@ -15,25 +15,25 @@ import {
   Section,
   widthOf,
 } from './blocks';
-import { Framed } from './card-photo';
+import { Framed, FULL_LENGTH, UPRIGHT, WHOLE, type Shapes } from './card-photo';
 import { Caption, CardText } from './card-text';
 
 interface Props {
   card: Card;
 }
 
-const BESIDE = { width: 276, height: 368 };
-const ALONE = { width: 336, height: 448 };
-
 /** The first photo, with whatever stands beside it, and the other photos below. */
 function Portrait({ card, children }: Props & { children: ReactElement[] }): ReactElement {
+  const [first, ...others] = card.photos;
+  // A look is shown down to its shoes.
+  const shapes = card.kind === 'look' ? FULL_LENGTH : UPRIGHT;
   return (
     <Column>
       <Row gap="xl" style={styles.centred}>
-        <Arch card={card} {...(children.length > 0 ? BESIDE : ALONE)} />
+        <Arch photo={first} drawing={card.drawing} width={children.length > 0 ? 276 : 336} shapes={shapes} />
         {children.length > 0 && <Column grow>{children}</Column>}
       </Row>
-      <PhotoGrid card={card} photos={card.photos.slice(1)} />
+      <PhotoGrid photos={others} drawing={card.drawing} />
     </Column>
   );
 }
@@ -49,6 +49,7 @@ function Words({ card: { words } }: Props): ReactElement | null {
   );
 }
 
+const fact = (one: Fact, place: number) => <FactBlock key={place} {...one} />;
 const line = (credit: Credit, place: number) => <CreditLine key={place} {...credit} />;
 
 const LINES_BESIDE = 21;
@@ -74,9 +75,7 @@ function CharacterBody({ card }: Props): ReactElement {
   const areCreditsBeside = beside.length === 0 && credits.length <= CREDITS_BESIDE;
   return (
     <>
-      <Portrait card={card}>
-        {areCreditsBeside ? credits : beside.map((trait, place) => <FactBlock key={place} {...trait} />)}
-      </Portrait>
+      <Portrait card={card}>{areCreditsBeside ? credits : beside.map(fact)}</Portrait>
       <FactGrid facts={below} />
       <Words card={card} />
       {!areCreditsBeside && credits.length > 0 && (
@@ -111,22 +110,20 @@ function LookBody({ card }: Props): ReactElement {
   );
 }
 
-/** An artist is shown each photo whole and each wish in full. */
+/** An artist is shown each photo whole and each wish in full, and no drawing that could be taken for a wish. */
 function BriefBody({ card }: Props): ReactElement {
   const { photos, figures, traits, words } = card;
   const [first, ...others] = photos;
   return (
     <>
-      <Row gap="xl" style={styles.centred}>
-        <Framed photo={first} drawing={card.drawing} isWhole style={styles.reference} />
-        {figures.length > 0 && (
-          <Column grow>
-            {figures.map((figure) => (
-              <FactBlock key={figure.label} {...figure} />
-            ))}
-          </Column>
-        )}
-      </Row>
+      {first ? (
+        <Row gap="xl" style={styles.centred}>
+          <Framed photo={first} drawing={card.drawing} shapes={WHOLE} style={styles.reference} />
+          {figures.length > 0 && <Column grow>{figures.map(fact)}</Column>}
+        </Row>
+      ) : (
+        <FactGrid facts={figures} />
+      )}
       {words !== '' && (
         <Panel>
           <Caption>{t`My wishes`}</Caption>
@@ -141,10 +138,10 @@ function BriefBody({ card }: Props): ReactElement {
       {others.length > 0 && (
         <Section title={t`Reference photos`}>
           <PhotoGrid
-            card={card}
+            drawing={card.drawing}
             photos={others}
             columns={others.length % 3 === 0 || others.length > 4 ? 3 : 2}
-            isWhole
+            shapes={WHOLE}
           />
         </Section>
       )}
@@ -152,26 +149,23 @@ function BriefBody({ card }: Props): ReactElement {
   );
 }
 
+const NARROW: Shapes = [0.58, 0.58];
+const TALL: Shapes = [0.68, 0.68];
+
 /** The first photo stands between the next two, and any more go below. */
 function YearBody({ card }: Props): ReactElement {
-  const { photos, figures, credits, longestWait } = card;
-  const sides = photos.length >= 3 ? photos.slice(1, 3) : [];
-  const [left, right] = sides.map((photo) => (
-    <Arch key={photo.id} card={{ ...card, photos: [photo] }} width={124} height={216} />
-  ));
+  const { photos, drawing, figures, credits, longestWait } = card;
+  const [first, left, right, ...others] = photos;
   return (
     <>
       <Column>
-        {photos.length === 2 ? (
-          <PhotoGrid card={card} photos={photos} columns={2} />
-        ) : (
-          <Row style={[styles.centred, styles.shelf]}>
-            {left}
-            <Arch card={card} width={left ? 204 : 240} height={left ? 300 : 320} />
-            {right}
-          </Row>
-        )}
-        <PhotoGrid card={card} photos={photos.slice(3)} />
+        <Row style={[styles.centred, styles.shelf]}>
+          {right && <Arch photo={left} drawing={drawing} width={124} shapes={NARROW} />}
+          <Arch photo={first} drawing={drawing} width={204} shapes={TALL} />
+          {right && <Arch photo={right} drawing={drawing} width={124} shapes={NARROW} />}
+          {left && !right && <Arch photo={left} drawing={drawing} width={204} shapes={TALL} />}
+        </Row>
+        <PhotoGrid photos={others} drawing={drawing} />
       </Column>
       <Grid columns={3} centred>
         {figures.map(({ label, value }) => (
@@ -220,5 +214,5 @@ export const BODIES: Record<CardKind, ComponentType<Props>> = {
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
   shelf: { alignItems: 'flex-end' },
-  reference: { width: 264, height: 352 },
+  reference: { width: 264 },
 });

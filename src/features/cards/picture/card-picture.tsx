@@ -48,7 +48,9 @@ function Layout({ card }: { card: Card }): ReactElement {
           {artists && t`Makeup by ${artists}`}
         </CardText>
       </Column>
-      <Body card={card} />
+      <Column gap="xl" style={styles.body}>
+        <Body card={card} />
+      </Column>
       <Rule>
         <Icon glyph={Sparkle} tone="accent" size={12} />
         <CardText size={13} variant="heading" tone="accent">{t`Doll Journal`}</CardText>
@@ -92,11 +94,11 @@ const useStyles = makeStyles((palette) => ({
   mount: { minHeight: LEAST_HEIGHT, padding: space.m, backgroundColor: palette.tints.accent.ground },
   paper: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     padding: space.xl,
     paddingBottom: space.l,
     borderRadius: radius.xl,
     backgroundColor: palette.page,
   },
+  body: { flexGrow: 1, justifyContent: 'center' },
   heading: { letterSpacing: 2, textTransform: 'uppercase' },
 }));
