@@ -6,7 +6,7 @@ import { isFee } from '@/domain/payments/instalments';
 import { atRate, readAsForeign, repriced, type Exchange } from '@/domain/payments/foreign';
 import { convertedBack, isRate } from '@/domain/rates';
 import type { Cents, Purchase } from '@/domain/types';
-import { currenciesOf } from '../words/currencies';
+import { currenciesOf } from '@/domain/currency-signs';
 import type { Interview } from './questions';
 import { isOfPurchase, type Entry, type Row } from './row';
 

@@ -1,7 +1,7 @@
 // Tells a list's items from its headings, totals and footnotes.
 import { fold } from '@/domain/text';
 import { cellAt, isFilled, writtenIn, type Cell, type Line } from '../read/table';
-import { splitSign } from '../words/currencies';
+import { splitSign } from '@/domain/currency-signs';
 import { groupOf, type Group } from '../words/groups';
 import { FOOTNOTE } from '../words/values';
 import {
