@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
@@ -13,6 +13,9 @@ import { ThemeProvider } from './theme';
 import { showToast } from './toast';
 
 jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('@test/native-modal'));
+
+// On iOS a dialog is drawn while the test waits, and the first one loads its code then.
+configure({ asyncUtilTimeout: 15_000 });
 
 const NAVIGATION_BAR = 48;
 
