@@ -80,6 +80,18 @@ describe('the write path', () => {
     ]);
   });
 
+  it.each([
+    ['an item', { items: byId([newItem({ name: 'New' })]) }],
+    ['the sort', { settings: { sortKey: 'name' as const } }],
+  ])('shows no first screen that a change of %s has outdated', async (_, change) => {
+    const { journal, sqlite, photos } = await openDevice();
+    await journal.write({ items: byId([newItem({ id: 'a', name: 'a' })]), device: FIRST_SCREEN.set(['a']) });
+    await journal.write(change);
+    const onFirstScreen = jest.fn();
+    await Journal.open({ sqlite, photos, now: journal.now, currency: 'USD' }, onFirstScreen);
+    expect(onFirstScreen).not.toHaveBeenCalled();
+  });
+
   it('refuses an invalid item', async () => {
     const { journal } = await openDevice();
     await expect(saveItem(journal, newItem({ name: '  ' }))).rejects.toThrow('Enter a name');

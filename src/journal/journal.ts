@@ -69,8 +69,7 @@ export class Journal {
     const ids = this.snapshot.device(FIRST_SCREEN);
     if (onFirstScreen && ids.length > 0) {
       const items = indexed(await readRecords(this.database, KINDS.items, { ids }));
-      // An item's status may lie in an order.
-      const orders = indexed(await readRecords(this.database, KINDS.orders));
+      const orders = indexed(await readRecords(this.database, KINDS.orders, { ids }));
       this.publish({ ...this.memory, records: { ...this.memory.records, items, orders } });
       onFirstScreen(this);
     }

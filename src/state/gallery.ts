@@ -5,7 +5,7 @@ import { shelvesOf, type Shelf } from '@/domain/shelves';
 import { inNameOrder, sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
 import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
-import { useArrangement } from './arrangement';
+import { useArrangement, type Arrangement } from './arrangement';
 import { journalStore, type JournalStore } from './journal-store';
 import { useSearch } from './search';
 import { useServices, useSession } from './services';
@@ -45,17 +45,29 @@ function useGalleryUpkeep(): void {
 let lastNameOrder: readonly Item[] = [];
 const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));
 
-/** The items that the Gallery shows, in its order. Those that sort alike go by name. */
+const sortingsOf = memoize((_shelved: readonly Item[]) => new Map<string, readonly Item[]>());
+
+/** Items that sort alike go by name. Each order is worked out once for the same items. */
+export function sortedShelf(
+  items: readonly Item[],
+  shelf: Shelf,
+  key: Arrangement['sortKey'],
+  direction: Arrangement['sortDir'],
+): readonly Item[] {
+  const shelved = shelvesOf(nameOrderOf(items))[shelf];
+  const [sortings, name] = [sortingsOf(shelved), `${key} ${direction}`];
+  if (!sortings.has(name)) sortings.set(name, sortItems(shelved, key, direction));
+  return sortings.get(name)!;
+}
+
+/** The items that the Gallery shows, in its order. */
 export function useShownItems(): readonly Item[] {
   const snapshot = useSnapshot();
   const { items } = snapshot;
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const { shelf, query, filter } = useGallery();
-  const sorted = useMemo(
-    () => sortItems(shelvesOf(nameOrderOf(items))[shelf], sortKey, sortDir),
-    [items, shelf, sortKey, sortDir],
-  );
+  const sorted = sortedShelf(items, shelf, sortKey, sortDir);
   const filtered = useMemo(() => filterItems(sorted, filter, snapshot), [sorted, filter, snapshot]);
   useGalleryUpkeep();
   return useSearch(filtered, query, snapshot);

@@ -13,7 +13,6 @@ import { useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { addItem } from './add-item';
 import { EmptyGallery } from './empty-gallery';
-import { useFirstScreen } from './first-screen';
 import { GalleryHeader } from './gallery-header';
 import { ItemList } from './item-list';
 import { useSelection } from './selection/selection';
@@ -39,7 +38,6 @@ export function GalleryScreen({ banners, starters }: Props): ReactElement {
     ),
     [starters],
   );
-  useFirstScreen(items);
   useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
   useFocusEffect(useCallback(() => forwardDroppedPictures(addItem), []));
   return (
