@@ -12,7 +12,8 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { run } from './run.mjs';
 
 const SOURCES = [
@@ -26,6 +27,7 @@ const SOURCES = [
   'metro.config.js',
 ];
 const STAMP = '.cache/built-from';
+const MOST_KB_BEFORE_GALLERY = 701;
 
 const filesIn = (path) =>
   statSync(path).isDirectory()
@@ -47,6 +49,19 @@ function renameLibraryAssets() {
   for (const file of filesIn('dist/_expo')) {
     writeFileSync(file, readFileSync(file, 'utf8').replaceAll('/assets/node_modules/', '/assets/libraries/'));
   }
+}
+
+/** The page's own scripts, and the workers of the database and the photos. */
+function checkSizeBeforeGallery() {
+  const page = readFileSync('dist/index.html', 'utf8');
+  const scripts = filesIn('dist/_expo').filter(
+    (file) => page.includes(basename(file)) || /^(library-)?worker-.*\.js$/.test(basename(file)),
+  );
+  const size = Math.ceil(scripts.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0) / 1000);
+  const finding = `${size} kB of gzipped JavaScript load before the Gallery shows`;
+  if (size > MOST_KB_BEFORE_GALLERY)
+    throw new Error(`${finding}, and ${MOST_KB_BEFORE_GALLERY} are allowed. See src/screens/all.ts.`);
+  console.log(`${finding}.`);
 }
 
 async function addServiceWorker() {
@@ -71,6 +86,7 @@ if (!existsSync('dist/service-worker.js') || !existsSync(STAMP) || readFileSync(
   run('npx expo export --platform web --output-dir dist');
   rmSync('dist/metadata.json');
   renameLibraryAssets();
+  checkSizeBeforeGallery();
   await addServiceWorker();
   // A static host answers an address such as /item/1 with its 404 page, which is then the app too.
   copyFileSync('dist/index.html', 'dist/404.html');

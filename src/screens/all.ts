@@ -11,6 +11,7 @@ export { JournalScreen } from '@/features/diary/journal-screen';
 export { StoryScreen } from '@/features/diary/story-screen';
 export { FinanceScreen } from '@/features/finance/finance-screen';
 export { ListingScreen } from '@/features/finance/listing-screen';
+export { SelectionBar } from '@/features/gallery/selection/selection-bar';
 export { SlideshowScreen } from '@/features/gallery/slideshow-screen';
 export { EditItemScreen, NewItemScreen } from '@/features/item/editor/item-editor';
 export { SessionEditorScreen } from '@/features/item/makeup/session-editor';

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ComponentType } from 'react';
 import { useLoaded } from '@/ui/lazy';
-import type * as Screens from './all';
+import type * as All from './all';
+
+type Screens = typeof All;
 
 const loadScreens = () => import('./all');
 
-/** A screen that the Gallery does not wait for. */
-export function later(name: keyof typeof Screens): () => ReactElement | undefined {
-  return function Later() {
-    const Screen = useLoaded(loadScreens)?.[name];
-    return Screen && <Screen />;
-  };
+/** A screen, or a part of one, that the Gallery does not wait for. */
+export function later<Name extends keyof Screens>(name: Name): Screens[Name] {
+  return function Later(props: object) {
+    const Screen = useLoaded(loadScreens)?.[name] as ComponentType<object> | undefined;
+    return Screen && <Screen {...props} />;
+  } as Screens[Name];
 }

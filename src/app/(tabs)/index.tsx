@@ -7,6 +7,7 @@ import { later } from '@/screens/later';
 
 const BackupBanners = later('BackupBanners');
 const RestoreButton = later('RestoreButton');
+const SelectionBar = later('SelectionBar');
 
 const banners = (
   <>
@@ -24,5 +25,5 @@ const starters = (
 );
 
 export default function Gallery(): ReactElement {
-  return <GalleryScreen banners={banners} starters={starters} />;
+  return <GalleryScreen banners={banners} starters={starters} SelectionBar={SelectionBar} />;
 }

@@ -20,7 +20,6 @@ import { Banner } from '@/ui/banner';
 import { Button, IconButton } from '@/ui/button';
 import { Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
-import { lazily } from '@/ui/lazy';
 import { makeStyles, usePalette } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { radius } from '@/ui/tokens';
@@ -28,6 +27,7 @@ import { Touchable } from '@/ui/touchable';
 import { useHoldSave } from '../form/record-form';
 import { useKeepDraft } from '../form/use-draft';
 import { attempt } from '../outcomes';
+import { FocusSheet } from './focus-sheet';
 import { Photo } from './photo';
 import { PhotoMenu } from './photo-menu';
 import { describePhoto } from './photo-viewer';
@@ -35,8 +35,6 @@ import { usePhotoIntake } from './use-photo-intake';
 
 /** The field that last opened a picker, which gets the result if Android ended the app meanwhile. */
 const PICKING_FOR = deviceValue('pickingFor', '');
-
-const FocusSheet = lazily(async () => (await import('./focus-sheet')).FocusSheet);
 
 const ORIGINS = {
   library: { icon: ImagePlus, label: () => t`Add photos` },

@@ -13,21 +13,19 @@ import { onShortcut } from '@/platform/page';
 import { useGallery } from '@/state/gallery';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { lazily } from '@/ui/lazy';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { useIsWide, useRoom } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { addItem } from './add-item';
 import { CategoryChips } from './category-chips';
+import { FilterSheet } from './filter-sheet';
+import { MoreSheet } from './more-sheet';
 import { ShelfTabs } from './shelf-tabs';
 import { SortSheet } from './sort-sheet';
 import { ViewToggle } from './view-toggle';
 
-const FilterSheet = lazily(async () => (await import('./filter-sheet')).FilterSheet);
 const ROOM_FOR_ONE_ROW = 1200;
-
-const MoreSheet = lazily(async () => (await import('./more-sheet')).MoreSheet);
 
 function Search(): ReactElement {
   const query = useGallery((gallery) => gallery.query);

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WhenWhole } from '@/components/when-whole';
+import type { Item } from '@/domain/types';
 import { onShortcut } from '@/platform/page';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { useShownItems } from '@/state/gallery';
@@ -16,7 +17,6 @@ import { EmptyGallery } from './empty-gallery';
 import { GalleryHeader } from './gallery-header';
 import { ItemList } from './item-list';
 import { useSelection } from './selection/selection';
-import { SelectionBar } from './selection/selection-bar';
 import { SlidingBar } from './sliding-bar';
 
 interface Props {
@@ -24,9 +24,11 @@ interface Props {
   banners: ReactNode;
   /** More ways to begin, in an empty journal. */
   starters: ReactNode;
+  /** Handed in, since its forms load after the Gallery. */
+  SelectionBar: ComponentType<{ shown: readonly Item[] }>;
 }
 
-export function GalleryScreen({ banners, starters }: Props): ReactElement {
+export function GalleryScreen({ banners, starters, SelectionBar }: Props): ReactElement {
   const items = useShownItems();
   const isSelecting = useSelection((selection) => selection !== null);
   const isWide = useIsWide();

@@ -23,6 +23,7 @@ import { ListRow } from '@/ui/list-row';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SwitchRow } from '@/ui/toggles';
+import { calendarOf } from './calendar';
 import { PermissionBanner } from './permission-banner';
 
 function Timing(): ReactElement {
@@ -70,7 +71,6 @@ export function RemindersScreen(): ReactElement {
   const later = plan.length - MOST_SCHEDULED;
 
   async function addToCalendar() {
-    const { calendarOf } = await import('./calendar');
     await openFile({
       name: 'doll-journal-reminders.ics',
       type: 'text/calendar',

@@ -12,13 +12,11 @@ import { useSnapshot } from '@/state/snapshot';
 import { useAndroidBack } from '@/ui/android-back';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { lazily } from '@/ui/lazy';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { BulkEditSheets } from './bulk-edit-sheets';
 import { select, stopSelecting, useSelection } from './selection';
-
-const BulkEditSheets = lazily(async () => (await import('./bulk-edit-sheets')).BulkEditSheets);
 
 /** A tick stays through other searches, and the bar says how many of the ticked items are out of sight. */
 export function SelectionBar({ shown }: { shown: readonly Item[] }): ReactElement {
