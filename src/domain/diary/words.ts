@@ -29,3 +29,8 @@ export function describeKind({ kind, care }: Entry): string {
   if (kind === 'note') return '';
   return care.map((done) => CARE_LABELS[done]()).join(' · ') || ENTRY_KIND_LABELS[kind]();
 }
+
+const MOST_LETTERS = 300;
+
+/** The start of her words as one paragraph, for a line or a small card. */
+export const excerptOf = ({ text }: Entry): string => text.trim().slice(0, MOST_LETTERS).replace(/\s+/g, ' ');

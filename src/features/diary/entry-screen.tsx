@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CardRow } from '@/components/card-row';
 import { CharacterLinks } from '@/components/characters/character-links';
 import { ItemRow } from '@/components/item-row';
@@ -28,9 +28,6 @@ import { PhotoRow } from './photo-row';
 import { RouteEntry } from './route-entry';
 import { wearingAgain } from './wear-again';
 
-/** Of the window's height, so that her words show under the first photo. */
-const MOST_PHOTO = 0.66;
-
 /** In pairs, and the last three together, so that none is left over. */
 const inRows = (ids: Id[]): Id[][] => (ids.length <= 3 ? [ids] : [ids.slice(0, 2), ...inRows(ids.slice(2))]);
 
@@ -39,7 +36,6 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
   const { id, photoIds, text, kind } = entry;
   const title = formatLongDay(entry.day);
   const [zoomed, setZoomed] = useState<number | null>(null);
-  const mostHeight = useWindowDimensions().height * MOST_PHOTO;
   const items = itemsIn(entry, journal.snapshot);
   const wearAgain = wearingAgain(journal, entry);
   const zoomButton = (photoId: Id) => (
@@ -49,9 +45,7 @@ function EntryPage({ entry }: { entry: Entry }): ReactElement {
       onPress={() => setZoomed(photoIds.indexOf(photoId))}
     />
   );
-  const row = (ids: Id[]) => (
-    <PhotoRow key={ids[0]} entry={entry} photoIds={ids} mostHeight={mostHeight} over={zoomButton} />
-  );
+  const row = (ids: Id[]) => <PhotoRow key={ids[0]} entry={entry} photoIds={ids} over={zoomButton} />;
   const remove = async () =>
     (await offerUndo(t`Entry deleted`, deleteRecords(journal, 'entries', [id]))) && goBack();
   return (

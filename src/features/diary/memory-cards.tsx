@@ -1,12 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { openEntry, writeEntry } from '@/components/entry-links';
 import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { describeWait, waitBefore } from '@/domain/diary/events';
 import type { Memory } from '@/domain/diary/memories';
-import { describeKind, EVENT_SENTENCES, nameOfLine } from '@/domain/diary/words';
+import { describeKind, EVENT_SENTENCES, excerptOf, nameOfLine } from '@/domain/diary/words';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
@@ -28,7 +28,7 @@ const yearsAgo = (years: number) => plural(years, { 1: 'A year ago today', other
 function wordingOf(memory: Memory): Wording {
   if (memory.kind === 'entry') {
     const { entry, years } = memory;
-    const title = entry.text.trim() || describeKind(entry) || formatLongDay(entry.day);
+    const title = excerptOf(entry) || describeKind(entry) || formatLongDay(entry.day);
     return { when: yearsAgo(years), title, onPress: () => openEntry(entry) };
   }
   const { line } = memory;
@@ -53,11 +53,13 @@ function wordingOf(memory: Memory): Wording {
 
 function MemoryCard({ memory, isAlone }: { memory: Memory; isAlone: boolean }): ReactElement {
   const styles = useStyles();
+  // The next card always shows its edge.
+  const maxWidth = useWindowDimensions().width - 3 * space.l;
   const { when, title, detail, onPress } = wordingOf(memory);
   return (
     <Touchable
       role="link"
-      style={[styles.card, isAlone ? styles.alone : styles.amongOthers]}
+      style={[styles.card, isAlone ? styles.alone : [styles.amongOthers, { maxWidth }]]}
       onPress={onPress}
     >
       <View style={styles.picture}>

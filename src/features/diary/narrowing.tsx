@@ -126,6 +126,7 @@ export function NarrowingBar(props: Props): ReactElement {
           <SearchField
             ref={search}
             label={t`Search the journal`}
+            placeholder={t`Search`}
             value={value.query}
             onChange={(query) => onChange({ query })}
           />

@@ -1,5 +1,5 @@
 import { useReducer, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PORTRAIT } from '@/components/photos/cover';
 import { Photo } from '@/components/photos/photo';
 import { focusOf } from '@/domain/focus';
@@ -8,20 +8,25 @@ import { radius, space } from '@/ui/tokens';
 
 const [TALLEST, WIDEST] = [9 / 16, 3];
 
+const MOST_HEIGHT = 540;
+
+/** Whether the column is so wide that an upright photo could not fill it and still be seen whole. */
+export const useIsRoomy = (): boolean => useWindowDimensions().width >= 520;
+
 /** A photo never changes, so a row that is scrolled back to has its height at once. */
 const shapes = new Map<Id, number>();
 
 interface Props {
   entry: Entry;
   photoIds: readonly Id[];
-  mostHeight: number;
   /** Drawn over each photo. */
   over?: (id: Id) => ReactNode;
 }
 
 /** Photos side by side at one height, each in its own shape. Only an extreme one is cropped. */
-export function PhotoRow({ entry, photoIds, mostHeight, over }: Props): ReactElement {
+export function PhotoRow({ entry, photoIds, over }: Props): ReactElement {
   const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const isRoomy = useIsRoomy();
   const drawn = new Map(photoIds.map((id) => [id, shapes.get(id)]));
   const shapeOf = (id: Id) => drawn.get(id) ?? PORTRAIT;
   function learn(id: Id, aspect: number) {
@@ -32,7 +37,7 @@ export function PhotoRow({ entry, photoIds, mostHeight, over }: Props): ReactEle
   }
   const width = photoIds.reduce((sum, id) => sum + shapeOf(id), 0);
   return (
-    <View style={[styles.row, { maxWidth: width * mostHeight }]}>
+    <View style={[styles.row, isRoomy && { maxWidth: width * MOST_HEIGHT }]}>
       {photoIds.map((id) => (
         <View key={id} style={[styles.photo, { flex: shapeOf(id) / width, aspectRatio: shapeOf(id) }]}>
           <Photo

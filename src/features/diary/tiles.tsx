@@ -55,7 +55,7 @@ export function TileStrip({ label, children }: { label: string; children: ReactN
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.l },
   tiles: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.xs },
-  tile: { width: textWidth(96), justifyContent: 'space-between', gap: space.xs },
+  tile: { width: textWidth(108), justifyContent: 'space-between', gap: space.xs },
   link: { borderRadius: radius.s },
   picture: { aspectRatio: PORTRAIT, marginBottom: space.xs, borderRadius: radius.m, overflow: 'hidden' },
 });

@@ -8,7 +8,7 @@ import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';
 import { lastCare } from '@/domain/diary/entries';
 import { Timeline, type Story } from '@/domain/diary/timeline';
-import { describeKind } from '@/domain/diary/words';
+import { describeKind, excerptOf } from '@/domain/diary/words';
 import type { Label } from '@/domain/labels';
 import type { CareKind, Id } from '@/domain/types';
 import { useToday } from '@/state/today';
@@ -64,8 +64,8 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
               ) : (
                 <QuietLine
                   picture={<EntryCover entry={row.entry} />}
-                  title={row.entry.text.trim() || describeKind(row.entry) || t`Photos`}
-                  detail={row.entry.text.trim() && describeKind(row.entry)}
+                  title={excerptOf(row.entry) || describeKind(row.entry) || t`Photos`}
+                  detail={excerptOf(row.entry) && describeKind(row.entry)}
                   onPress={() => openEntry(row.entry)}
                 />
               )}

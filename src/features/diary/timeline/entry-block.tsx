@@ -11,14 +11,11 @@ import { useJournal } from '@/state/services';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { Text, textSize } from '@/ui/text';
-import { useRoom } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { formatLongDay } from '../dates';
-import { PhotoRow } from '../photo-row';
+import { PhotoRow, useIsRoomy } from '../photo-row';
 
-const ROOM_FOR_ONE_ROW = 640;
-const MOST_HEIGHT = 520;
 const MOST_WORN = 5;
 const MOST_NAMES = 6;
 const MOST_LINES = 8;
@@ -30,7 +27,7 @@ const rowsOf = (ids: Id[], isRoomy: boolean): Id[][] =>
 
 function Photos({ entry }: { entry: Entry }): ReactElement {
   const count = entry.photoIds.length;
-  const rows = rowsOf(entry.photoIds, useRoom() >= ROOM_FOR_ONE_ROW);
+  const rows = rowsOf(entry.photoIds, useIsRoomy());
   const shown = rows.flat();
   const more = (id: Id) =>
     id === shown.at(-1) &&
@@ -42,7 +39,7 @@ function Photos({ entry }: { entry: Entry }): ReactElement {
   return (
     <View role="img" aria-label={plural(count, { one: '# photo', other: '# photos' })} style={styles.photos}>
       {rows.map((photoIds, place) => (
-        <PhotoRow key={place} entry={entry} photoIds={photoIds} mostHeight={MOST_HEIGHT} over={more} />
+        <PhotoRow key={place} entry={entry} photoIds={photoIds} over={more} />
       ))}
     </View>
   );

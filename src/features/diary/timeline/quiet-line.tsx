@@ -26,7 +26,7 @@ export function QuietLine({ picture, title, detail, onPress }: Props): ReactElem
           {title}
         </Text>
         {detail !== '' && (
-          <Text variant="caption" tone="muted" numberOfLines={1} style={styles.detail}>
+          <Text variant="caption" tone="muted" numberOfLines={2} style={styles.detail}>
             {detail}
           </Text>
         )}
