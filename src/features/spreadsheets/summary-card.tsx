@@ -75,8 +75,8 @@ function Rounding({ problems }: { problems: readonly Problem[] }): ReactElement 
   return (
     <Text variant="small" tone="muted">
       {plural(rounded.length, {
-        one: `One amount has more decimals than it can keep or shows, and is rounded (${place}).`,
-        other: `# amounts have more decimals than they can keep or show, and are rounded (first: ${place}).`,
+        one: `One amount is rounded, to what its cell shows or to two decimals (${place}).`,
+        other: `# amounts are rounded, to what their cells show or to two decimals (first: ${place}).`,
       })}
     </Text>
   );

@@ -90,7 +90,9 @@ export function rowReader(
 ): (line: Line, place: Place) => Row {
   const ofExport = prepare(all, context);
   // A row that was added to an export by hand is read like any other.
-  const ofOthers = context.isExport ? prepare(all.map(withoutExportMeaning), context) : ofExport;
+  const ofOthers = all.some(({ target }) => isOfExports(target as ColumnKey))
+    ? prepare(all.map(withoutExportMeaning), context)
+    : ofExport;
   const idAt = all.filter(({ target }) => target.endsWith('Id')).map(({ index }) => index);
   const keys = new Set(all.map(({ target }) => target));
   const currencyAt = all.find(({ target }) => target === 'currency')?.index ?? -1;

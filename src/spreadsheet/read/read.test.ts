@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { momentOf } from '@/domain/days';
 import { anyAmount, anyDay } from '@test/arbitraries';
 import { open, preview, workbook } from '@test/spreadsheets';
@@ -148,6 +148,14 @@ describe('amounts', () => {
 
 describe('refusals name the file', () => {
   const refusalOf = (content: string | Uint8Array) => preview(content).catch((error: Error) => error.message);
+  const sheetOf = (xml: string, level: 0 | 9) =>
+    zipSync(
+      {
+        ...unzipSync(workbook({ A: [] })),
+        'xl/worksheets/sheet0.xml': strToU8(`<worksheet>${xml}</worksheet>`),
+      },
+      { level },
+    );
   const huge = zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') }, { level: 0 });
   // The size that the archive's directory declares for its one part.
   new DataView(huge.buffer).setUint32(Buffer.from(huge).indexOf('PK\x01\x02') + 24, 201 * 2 ** 20, true);
@@ -162,6 +170,13 @@ describe('refusals name the file', () => {
     ['too large once it is unpacked', huge],
     ['more than 200 columns', 'a,'.repeat(201)],
     ['more than 100,000 rows', `Name\n${'a\n'.repeat(100_001)}`],
+    ['more than 200 columns', `a${','.repeat(5_000_001)}a`],
+    ['cells', `${`${','.repeat(99)}\n`.repeat(50_001)}a`],
+    ['is empty', ','.repeat(5_000_001)],
+    ['too large once it is unpacked', sheetOf(' '.repeat(12_000_000), 9)],
+    ['too large once it is unpacked', sheetOf(' '.repeat(2_000_000), 0)],
+    ['more than 200 columns', sheetOf('<row><c r="GS1"><v>1</v></c></row>', 0)],
+    ['cells', sheetOf('<row><c r="A1"><v>1</v></c></row><mergeCell ref="A1:A9999999"/>', 0)],
     ['Row 2', 'Name,Price\n"Open,1\nNext,2'],
   ])('%s', async (words, content) => {
     const message = await refusalOf(content);
