@@ -26,7 +26,7 @@ function detailOf({
   isInPlace,
   missingPhotos,
 }: ListedBackup): string {
-  const kind = light ? t`Light` : automatic ? t`Automatic` : t`Manual`;
+  const kind = light ? t`Light backup` : automatic ? t`Automatic` : t`Manual`;
   const lines = [`${kind} · ${deviceName}`, `${formatBytes(sizeBytes)} · ${describeWhere(isInPlace)}`];
   return [...lines, ...(missingPhotos ? [describeLeftOut(missingPhotos)] : [])].join('\n');
 }

@@ -13,7 +13,7 @@ const AFTER_LAUNCH_MS = 1500;
 // Long enough for a few edits in a row to make one backup.
 const AFTER_CHANGE_MS = 5000;
 
-const ReviewSheet = lazily(() => import('./review-sheet').then((module) => module.ReviewSheet));
+const ReviewSheet = lazily(() => import('./engine').then((module) => module.ReviewSheet));
 
 /** Backs up and syncs after changes and on leaving, and also at launch and on return: iOS allows a leaving app only seconds. */
 export function BackupUpkeep(): ReactElement {

@@ -23,7 +23,7 @@ const freeBytes = async () => (await measureStorage()).free;
 /** The service on this device's folders. Its code loads on demand. */
 export const backupsOf: (journal: Journal) => Promise<BackupService> = memoize(async (journal) => {
   const [{ BackupService }, ownFolder, outbox] = await Promise.all([
-    import('@/backup/service'),
+    import('./engine'),
     openOwnFolder('backups'),
     openOwnFolder('outbox'),
   ]);
