@@ -84,6 +84,7 @@ export function MoreFields(planning: Planning): ReactElement {
   }
   return (
     <>
+      {!isForeign(purchase) && purchase.cancelledAt === null && <CurrencyButton {...planning} />}
       {(isAwaited || purchase.estimate !== '') && <EstimateField {...planning} />}
       <SideBySide>
         <FormField {...field('orderNumber')} />
@@ -92,8 +93,13 @@ export function MoreFields(planning: Planning): ReactElement {
       <FormField {...field('shippedAt')} undated={t`Shipped, date unknown`} />
       {(isAwaited || purchase.disputeUntil !== null) && <DisputeField {...planning} />}
       <FormField {...field('receiptIds')} />
-      {hadMemo && <FormField {...field('foreignPrice')} hint={t`A memo only: it is never added up.`} />}
-      {!isForeign(purchase) && purchase.cancelledAt === null && <CurrencyButton {...planning} />}
+      {(hadMemo || !isForeign(purchase)) && (
+        <FormField
+          {...field('foreignPrice')}
+          placeholder={t`KRW 650,000`}
+          hint={t`A memo only: it is never added up.`}
+        />
+      )}
     </>
   );
 }

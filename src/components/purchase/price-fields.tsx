@@ -61,7 +61,7 @@ export function CurrencyButton({ plan, setPlan, pricedIn }: Planning): ReactElem
         label: currency,
         'aria-label': t`Priced in ${currency}`,
       } as const)
-    : ({ kind: 'plain', icon: Coins, label: t`Priced in another currency` } as const);
+    : ({ kind: 'plain', icon: Coins, label: t`Convert from another currency` } as const);
   return (
     <Row>
       <Button {...button} onPress={() => setPicking(true)} />
