@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { Bytes } from '../bytes';
 import { toJpeg } from './convert';
 import { embed } from './embed';
-import { PHOTO_SIDES, type PhotoLibrary, type PhotoSize } from './store';
+import { PHOTO_SIDES, PRINTED_SIDE, type PhotoLibrary, type PhotoSize } from './store';
 
 /** Paths are worked out at each start, since iOS moves the app's folder with every update. */
 export function openPhotoLibrary(): PhotoLibrary {
@@ -44,8 +44,8 @@ export function openPhotoLibrary(): PhotoLibrary {
     locate,
     read: (id) => bytesAt(peek(id, 'full')),
     async embedThumbnail(id) {
-      const jpeg = await bytesAt(await locate(id, 'thumbnail'));
-      return jpeg && embed(jpeg);
+      const source = peek(id, 'thumbnail') ?? peek(id, 'full');
+      return source ? embed((await inTurn(toJpeg, source, PRINTED_SIDE)).bytes) : null;
     },
     list: async () =>
       folders.full.exists ? folders.full.list().map((file) => Paths.basename(file.name, '.jpg')) : [],

@@ -6,7 +6,7 @@ import { toJpeg } from './convert';
 import { embed } from './embed';
 import type * as Library from './library';
 import type { PhotoFiles } from './library-worker.web';
-import { PHOTO_SIDES, type PhotoSize } from './store';
+import { PHOTO_SIDES, PRINTED_SIDE, type PhotoSize } from './store';
 
 const MOST_ADDRESSES = 600;
 
@@ -53,8 +53,9 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
       size === 'full' ? addressOf(id, size) : withThumbnail(id, () => addressOf(id, size), signal),
     read: async (id) => (await files()).read(id, 'full'),
     async embedThumbnail(id) {
-      const jpeg = await withThumbnail(id, async () => (await files()).read(id, 'thumbnail'));
-      return jpeg && embed(jpeg);
+      const { blobOf } = await files();
+      const source = (await blobOf(id, 'thumbnail')) ?? (await blobOf(id, 'full'));
+      return source ? embed((await toJpeg(source, PRINTED_SIDE)).bytes) : null;
     },
     list: async () => (await files()).list(),
     async write(jpegs) {

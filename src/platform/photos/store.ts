@@ -15,6 +15,9 @@ export type PhotoSize = 'thumbnail' | 'full';
 /** The longest side, in pixels. */
 export const PHOTO_SIDES: Record<PhotoSize, number> = { thumbnail: 560, full: 2048 };
 
+/** Sharp at the size of a stamp. A page may hold thousands of them. */
+export const PRINTED_SIDE = 320;
+
 /** What screens need besides. A thumbnail is made when it is first asked for, so no backup holds one. */
 export interface PhotoLibrary extends PhotoStore {
   /** An address that an image can show at once, if one is at hand. */

@@ -18,7 +18,7 @@ import { settledOn } from '@/domain/payments/bill';
 import type { Item } from '@/domain/types';
 import { loadLanguage } from '@/locales/languages';
 import { anyCollection, anyItem } from '@test/arbitraries';
-import { open, preview, previewOf, snapshotWith, TODAY } from '@test/spreadsheets';
+import { open, preview, previewOf, sample, snapshotWith, TODAY } from '@test/spreadsheets';
 import { expected, fixturePath } from '@test/version-1';
 import { HEADERS } from '../words/headers';
 import { writeCsv } from './csv';
@@ -130,6 +130,21 @@ test('in a CSV, an invisible character keeps formulas and sizes as text', () => 
     expect(firstCellOf(name)).toBe(`\u200b${name}`);
   expect(['Luna', '14 mm eyes', 'a;=b'].map(firstCellOf)).toEqual(['Luna', '14 mm eyes', '"a;=b"']);
 });
+
+test.each(['resaved-export.xlsx', 'resaved-export.csv'])(
+  '%s, which LibreOffice saved, has the figures of its journal',
+  async (name) => {
+    const { items, orders, asked, problems, leftOut } = await preview(sample(name));
+    expect([items.length, orders.length, asked, problems, leftOut]).toEqual([30, 2, [], [], []]);
+    expect(totalsOf(items)).toMatchObject({
+      spent: 6774_62,
+      paid: 5974_62,
+      outstanding: 800_00,
+      income: 80_40,
+    });
+    expect(items.find((item) => item.name === 'Mohair bob wig')!.details!.scale).toBe('7-8');
+  },
+);
 
 describe('an export of version 1', () => {
   const file = readFileSync(fixturePath('export.csv'));

@@ -41,6 +41,7 @@ test.each<[string, string | Uint8Array, number[]]>([
   ['with rows added', `${LIST}\n${WIG}\nBob,wig,Etsy,40,,Arrived,`, [2, 0, 3]],
   ['with a column added', `${HEADER},Maker\n${WIG},\n${WIG},\n${HEAD},Moon`, [0, 1, 2]],
   ['with fewer columns', 'Name,Type,Shop\nBob,wig,Fern\nWillow,head,Lantern', [0, 0, 2]],
+  ['with only its prices', 'Name,Type,Price\nBob,wig,25\nWillow,head,300', [0, 0, 2]],
   ['with a price corrected', LIST.replace('300', '320'), [0, 1, 2]],
   ['as another thing of one name', `${HEADER}\nWillow,wig,Lantern,300,100,Ordered,`, [1, 0, 0]],
 ])('the list again, %s', async (_, content, newChangedAndUnchanged) =>
@@ -70,6 +71,17 @@ test('an update brings what the row changed, and keeps what the collector change
     purchase: { store: 'Lantern Co', deliveredAt: 'unknown', instalments: [{}, { paidAt: '2026-05-05' }] },
   });
   expect(await counts(journal, later)).toEqual([0, 0, 1]);
+});
+
+test('a row that names no payments erases none', async () => {
+  const { journal } = await openDevice();
+  await importInto(journal, 'Name,Price,Deposit,Deposit paid,Shipping\nMoss head,300,100,2026-01-05,20');
+  await importInto(journal, 'Name,Price,Status\nMoss head,330,Arrived');
+  const { totalPrice, instalments } = named(journal, 'Moss head').purchase!;
+  expect([totalPrice, instalments.map(({ amount, paidAt }) => `${amount! / 100} ${paidAt}`)]).toEqual([
+    350_00,
+    ['100 2026-01-05', '200 unknown', '30 unknown', '20 unknown'],
+  ]);
 });
 
 test('a wish is ordered, paid off and sold in the list', async () => {

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import type { Field } from '@/domain/field-kinds';
-import { rowsIn, type Row, type Shape } from '@/domain/shape';
+import { blankValue, rowsIn, type Row, type Shape } from '@/domain/shape';
 
 /** A field with its two values, or with no field a whole part that comes or goes. */
 export type Difference = { part: string } & (
@@ -22,6 +22,8 @@ export function differencesOf(shape: Shape, before: object, after: object, part:
         .map((row) => ({ part: inner.titleOf(row, before), isAdded: false })),
       ...later.flatMap((row): Difference[] => {
         const [twin, title] = [twinIn(earlier, row), inner.titleOf(row, after)];
+        // Of new details it says more to list them.
+        if (key === 'details') return differencesOf(inner, twin ?? blankValue(inner), row);
         return twin ? differencesOf(inner, twin, row, isList ? title : '') : [{ part: title, isAdded: true }];
       }),
     ];

@@ -135,7 +135,7 @@ export function itemOf(row: Row, verdicts: Verdicts): Item {
     sale: saleOf(row, standing, purchase ?? verdicts.order ?? null),
     creation,
     details: Object.keys(details).length > 0 ? newDetails(details) : null,
-    wish: standing === 'wished' ? wishOf(row) : null,
+    wish: standing === 'wished' && !purchase ? wishOf(row) : null,
   });
   item.notes = notesOf(row, further);
   return item;

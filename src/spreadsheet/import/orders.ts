@@ -36,7 +36,7 @@ function entryOf(row: Row, said: Order, before: Order | undefined, choices: Choi
       order: withRowIds(KINDS.orders, marked, null, said.id),
       isChosen: true,
     };
-  const order = marked.importKey === before.importKey ? before : updatedOrder(marked, before, isExported);
+  const order = marked.importKey === before.importKey ? before : updatedOrder(row, marked, before);
   const choice = choices.rows[place.key];
   const isChosen = choice ? choice === 'in' : !isExported && canTellChanges(before);
   return order === before ? [] : { place, order, before, isChosen };

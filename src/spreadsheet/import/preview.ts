@@ -77,7 +77,7 @@ function updateOf({ row, item }: Draft, { held, isSame }: Match, choices: Choice
   return {
     place: row.place,
     before: held,
-    item: isSame ? held : updatedItem(item, held, row.isExported),
+    item: isSame ? held : updatedItem(row, item, held),
     pictures: held.photoIds.length === 0 ? picturesOf(row) : [],
     isChosen: choice ? choice === 'in' : isSame || (!row.isExported && canTellChanges(held)),
   };

@@ -133,7 +133,9 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
     today,
   });
 
-  const [, , { ticks, rest }] = OUTCOMES.find(([, fits]) => fits(said))!;
+  const outcome = OUTCOMES.find(([, fits]) => fits(said))!;
+  const [, , { ticks, rest }] = outcome;
+  row.saysOnlyPrice = outcome === OUTCOMES.at(-1);
   const paidAt = said.paidDay || UNKNOWN_DAY;
   for (const payment of ticks(said)) payment.paidAt = paidAt;
   if (rest === 'owed') addUnlistedPayment(said, paidAt);

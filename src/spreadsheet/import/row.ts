@@ -64,6 +64,8 @@ export class Row {
   foreignPrice = '';
   /** Where the amounts of its purchase are in another currency. */
   exchange: Exchange | undefined;
+  /** It says nothing of payment or arrival, and is taken as paid and here. */
+  saysOnlyPrice = false;
   /** Its price or a payment is merged with the row above, and is counted there. */
   sharesAmount = false;
   private readonly byKey = new Map<RowKey, Entry>();

@@ -1,14 +1,18 @@
 import { dequal } from 'dequal';
-import { isKnown } from '@/domain/days';
+import { UNKNOWN_DAY } from '@/domain/days';
 import { MAX_NOTES } from '@/domain/field-kinds';
 import { KINDS } from '@/domain/kinds';
 import { purchaseOf } from '@/domain/orders/shares';
+import { isForeign } from '@/domain/payments/foreign';
+import { addedBy, byKind, isFee, priceRowsOf } from '@/domain/payments/instalments';
 import { schemaFor } from '@/domain/schemas';
 import type { Shape } from '@/domain/shape';
 import { paymentStatusOf } from '@/domain/status';
 import type { Item, Order, Purchase } from '@/domain/types';
 import { importKeyOf, markAt, marksIn } from './marks';
+import type { Row } from './row';
 import { withRowChanges } from './row-changes';
+import { amountOf, paymentOf } from './stated';
 
 /** The collector's own notes stay, and the row's new lines go below them. */
 function notesAfter(row: Item, held: Item, marks: readonly string[]): string {
@@ -18,15 +22,39 @@ function notesAfter(row: Item, held: Item, marks: readonly string[]): string {
   return [held.notes, ...added].filter(Boolean).join('\n').slice(0, Math.max(MAX_NOTES, held.notes.length));
 }
 
+/** Payments that were written down one by one, and not one that stands for the whole price. */
+const hasPlan = (purchase: Purchase) => priceRowsOf(purchase).some(({ followsPrice }) => !followsPrice);
+
+/** A row that names no payments erases none. If it says that all is paid, the open ones are ticked. */
+function withPlanKept<Value extends Purchase>(said: Value, held: Purchase, isPaidUp: boolean): Value {
+  const feesOf = ({ instalments }: Purchase) => instalments.filter(({ kind }) => isFee(kind));
+  const keptFees = feesOf(said).length > 0 ? [] : feesOf(held);
+  const kept = [...priceRowsOf(held), ...keptFees].map((row) => ({
+    ...row,
+    paidAt: row.paidAt ?? (isPaidUp ? UNKNOWN_DAY : null),
+  }));
+  const instalments = [...kept, ...feesOf(said)];
+  const totalPrice =
+    said.totalPrice === held.totalPrice ? said.totalPrice : said.totalPrice! + addedBy(keptFees);
+  const rest = isPaidUp && !isForeign(said) ? (totalPrice ?? 0) - amountOf(instalments) : 0;
+  if (rest > 0) instalments.push(paymentOf('final', { amount: rest, paidAt: UNKNOWN_DAY }));
+  return { ...said, totalPrice, instalments: instalments.sort(byKind), manualStatus: null };
+}
+
 /** The row's purchase, less what was only concluded from its silence. */
-function asFarAsSaid<Value extends Purchase>(said: Value, held: Purchase): Value {
+function asFarAsSaid<Value extends Purchase>(said: Value, held: Purchase, row: Row): Value {
   const { totalPrice, instalments, manualStatus } = held;
-  const deliveredAt = isKnown(said.deliveredAt) ? said.deliveredAt : held.deliveredAt;
-  if (said.totalPrice === null && totalPrice !== null)
+  const deliveredAt = row.saysOnlyPrice ? held.deliveredAt : said.deliveredAt;
+  if (said.totalPrice === null && totalPrice !== null && !isForeign(said))
     return { ...said, totalPrice, instalments, manualStatus, deliveredAt };
-  return paymentStatusOf({ ...said, manualStatus }) === paymentStatusOf(said)
-    ? { ...said, manualStatus }
-    : said;
+  if (!row.isExported && hasPlan(held) && !hasPlan(said))
+    return withPlanKept(
+      { ...said, deliveredAt },
+      held,
+      !row.saysOnlyPrice && paymentStatusOf(said) === 'paid',
+    );
+  const isAlike = paymentStatusOf({ ...said, manualStatus }) === paymentStatusOf(said);
+  return isAlike ? { ...said, manualStatus } : said;
 }
 
 type Imported = Item | Order;
@@ -53,17 +81,14 @@ function updated<Value extends Imported>(
 }
 
 /** The item with what its row has changed. */
-export function updatedItem(row: Item, held: Item, isExported: boolean): Item {
+export function updatedItem(row: Row, said: Item, held: Item): Item {
   // What was bought in an order is not paid for a second time.
-  const isOnOrder = !held.purchase && !isExported && purchaseOf(held) !== null;
-  const purchase = isOnOrder
-    ? null
-    : row.purchase && held.purchase
-      ? asFarAsSaid(row.purchase, held.purchase)
-      : row.purchase;
-  const notes = notesAfter(row, held, marksOf(KINDS.items, held, isExported));
-  return updated(KINDS.items, { ...row, purchase }, held, isExported, { notes });
+  const isOnOrder = !held.purchase && !row.isExported && purchaseOf(held) !== null;
+  const own = isOnOrder ? null : said.purchase;
+  const purchase = own && held.purchase ? asFarAsSaid(own, held.purchase, row) : own;
+  const notes = notesAfter(said, held, marksOf(KINDS.items, held, row.isExported));
+  return updated(KINDS.items, { ...said, purchase }, held, row.isExported, { notes });
 }
 
-export const updatedOrder = (rows: Order, held: Order, isExported: boolean): Order =>
-  updated(KINDS.orders, asFarAsSaid(rows, held), held, isExported);
+export const updatedOrder = (row: Row, said: Order, held: Order): Order =>
+  updated(KINDS.orders, asFarAsSaid(said, held, row), held, row.isExported);

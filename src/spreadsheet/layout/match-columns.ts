@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { fold } from '@/domain/text';
 import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { splitAmount } from '../read/amounts';
-import { cellAt, columnLetter, isFilled, type Cell, type Line } from '../read/table';
+import { cellAt, columnLetter, isFilled, writtenIn, type Cell, type Line } from '../read/table';
 import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '../words/header-matches';
 import { PAYMENT_PARTS, type ColumnKey } from '../words/headers';
 import {
@@ -12,6 +12,7 @@ import {
   isDate,
   isFigure,
   isLink,
+  isTotalLabel,
   looksLikePrices,
   shareOf,
   varietyOf,
@@ -183,6 +184,11 @@ const numbersRows = ({ header, examples }: SheetColumn) =>
   examples.filter(({ text }) => /^\d+$/.test(text)).every(({ text }, at) => Number(text) === at + 1) &&
   examples.some(isAmount);
 
+function isFullRow(line: Line): boolean {
+  const [first, second] = writtenIn(line);
+  return second !== undefined && !isTotalLabel(first!);
+}
+
 /** The columns that hold anything, each with what it seems to be. `place` tells apart those with no header. */
 export function matchColumns(
   headers: readonly Header[],
@@ -193,9 +199,12 @@ export function matchColumns(
   const width = lines.reduce((most, { cells }) => Math.max(most, cells.length), headers.length);
   const all = Array.from({ length: width }, (_, index) => headers[index] ?? { group: '', text: '' });
   const titles = all.map(({ group, text }) => `${group} ${text}`.trim());
+  // Headings and totals are not what a column holds.
+  const full = lines.filter(isFullRow);
+  const telling = full.length > 0 ? full : lines;
   const columns = titles.map((header, index): SheetColumn => {
     const examples: Cell[] = [];
-    for (const line of lines)
+    for (const line of telling)
       if (cellAt(line, index).text && examples.push(cellAt(line, index)) === EXAMPLES) break;
     const earlier = titles.slice(0, index).filter((other) => other === header).length;
     return {
