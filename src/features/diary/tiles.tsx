@@ -11,7 +11,7 @@ export const MOST_TILES = 12;
 
 interface Props extends TouchableProps {
   picture: ReactNode;
-  title: string;
+  title?: string;
   /** Captions. */
   children?: ReactNode;
   /** A control of its own, under the tile. */
@@ -23,9 +23,11 @@ export function Tile({ picture, title, children, action, ...touchable }: Props):
     <View style={styles.tile}>
       <Touchable role="link" {...touchable} style={styles.link}>
         <View style={styles.picture}>{picture}</View>
-        <Text variant="small" numberOfLines={2}>
-          {title}
-        </Text>
+        {title && (
+          <Text variant="small" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
         {children}
       </Touchable>
       {action}
@@ -55,7 +57,7 @@ export function TileStrip({ label, children }: { label: string; children: ReactN
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.l },
   tiles: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.xs },
-  tile: { width: textWidth(108), justifyContent: 'space-between', gap: space.xs },
+  tile: { width: textWidth(96), justifyContent: 'space-between', gap: space.xs },
   link: { borderRadius: radius.s },
   picture: { aspectRatio: PORTRAIT, marginBottom: space.xs, borderRadius: radius.m, overflow: 'hidden' },
 });

@@ -16,17 +16,19 @@ import { Text } from '@/ui/text';
 import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
 import { wearingAgain } from '../wear-again';
 
-function LookTile({
-  look,
-  ...more
-}: {
+interface LookProps {
   look: Entry;
-  children?: ReactNode;
+  wearer?: string;
   action?: ReactNode;
-}): ReactElement {
-  const title = formatDay(look.day, useToday());
+}
+
+function LookTile({ look, wearer, action }: LookProps): ReactElement {
+  const day = formatDay(look.day, useToday());
   return (
-    <Tile {...more} picture={<EntryCover entry={look} />} title={title} onPress={() => openEntry(look)} />
+    <Tile picture={<EntryCover entry={look} />} action={action} onPress={() => openEntry(look)}>
+      <Caption text={day} tone="text" />
+      <Caption text={wearer} />
+    </Tile>
   );
 }
 
@@ -108,11 +110,7 @@ export function WornCard({ item, looks }: { item: Item; looks: Entry[] }): React
   return (
     <Card title={t`Looks`} aside={wearer && <Text variant="label" tone="muted">{t`Worn by ${wearer}`}</Text>}>
       <PastLooks looks={withoutRepeats(looks)}>
-        {(look) => (
-          <LookTile key={look.id} look={look}>
-            <Caption text={nameOf(look.ocIds[0])} />
-          </LookTile>
-        )}
+        {(look) => <LookTile key={look.id} look={look} wearer={nameOf(look.ocIds[0])} />}
       </PastLooks>
     </Card>
   );
