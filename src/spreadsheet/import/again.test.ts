@@ -1,3 +1,4 @@
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { totalsOf } from '@/domain/finance/figures';
 import { newItem } from '@/domain/records';
 import { statusOf } from '@/domain/status';
@@ -141,8 +142,9 @@ test('what version 1 imported is recognised, though it was renamed or the list h
 test('an import is written once, and can be undone after a restart', async () => {
   const device = await openDevice();
   const first = await preview(LIST);
-  for (const _ of [1, 2])
-    await importPreview(device.journal, first, { name: 'list.csv', choices: NO_CHOICES });
+  const write = () => importPreview(device.journal, first, { name: 'list.csv', choices: NO_CHOICES });
+  await write();
+  await write();
   await device.restart();
   const { journal } = device;
   const { items, characters } = journal.snapshot;
@@ -163,6 +165,17 @@ test('one list imported on two devices merges to one of each item, with no quest
   await mergeFrom(phone.journal, await backupOf(tablet));
   const { items, characters } = phone.journal.snapshot;
   expect([items.length, characters.length, totalsOf(items)]).toEqual([3, 1, before]);
+});
+
+test('a picture becomes a photo, and one that cannot be read is told of and offered again', async () => {
+  const { journal } = await openDevice();
+  // The phone's stand-in reads a picture's size from its text.
+  const media = { 'xl/media/image1.png': strToU8('60x80'), 'xl/media/image2.png': strToU8('damaged') };
+  const file = zipSync({ ...unzipSync(new Uint8Array(sample('tabs.xlsx'))), ...media });
+  expect((await importInto(journal, file)).withoutPicture).toMatchObject([{ item: { name: 'Moss' } }]);
+  const photoIds = journal.snapshot.items.flatMap((item) => item.photoIds);
+  expect([photoIds.length, await journal.photos.list()]).toEqual([1, photoIds]);
+  expect(await counts(journal, file)).toEqual([0, 1, 4]);
 });
 
 test('a cancelled import writes nothing', async () => {

@@ -9,7 +9,7 @@ import { readDay, readDayOfYear, yearOfPartialDay } from '../read/days';
 import type { Cell } from '../read/table';
 import type { ColumnKey } from '../words/headers';
 import type { Interview } from './questions';
-import { dayOrderOf, loneMarkOf, yearOf } from './spelling';
+import { dayOrderOf, loneMarkOf } from './spelling';
 
 /** Null is "not known", and false is a plain "no", also in place of a date. */
 export type Value = string | number | boolean | null;
@@ -22,8 +22,8 @@ export interface Reading {
   isRounded?: boolean;
   /** A part of the price, in place of an amount. */
   share?: number;
-  /** The cell shows no year, and has the one that the collector chose. */
-  isYearless?: boolean;
+  /** "03-15", of a date that shows no year. The rest of the reading holds only if none is found for it. */
+  dayOfYear?: string;
 }
 
 /** Gives nothing where the cell only marks an empty place, as "-" and "0000-00-00" do. */
@@ -80,10 +80,7 @@ function dayReader(
     const dayOfYear = orders
       .map((each) => readDayOfYear(cell.text, each))
       .find((day) => day && day === (stored ?? day));
-    if (dayOfYear) {
-      const day = readDay(`${yearOf(cell, today, interview)}-${dayOfYear}`, 'ymd');
-      return day ? { value: day, isYearless: !cell.day } : withoutDay('');
-    }
+    if (dayOfYear) return { ...withoutDay(''), dayOfYear };
     const year = cell.day?.slice(0, 4) ?? yearOfPartialDay(cell.text);
     return year ? withoutDay(year) : inWords(cell, said, 'day');
   };

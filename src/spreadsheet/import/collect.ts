@@ -177,7 +177,11 @@ export function collectRows(
       else if (choice === 'out') leaveOut(line, 'chosen');
       else if (line.isHidden && !choices.withHiddenRows && !choice) leaveOut(line, 'hidden');
       else
-        found.rows.push({ row: (above = readRow(line, placeOf(line))), line, group: { ...ofTab, ...group } });
+        found.rows.push({
+          row: (above = readRow(line, placeOf(line), group.year ?? ofTab.year)),
+          line,
+          group: { ...ofTab, ...group },
+        });
     }
     for (const line of [...list.header.map((each) => restOfHeader(each, columns)), ...list.beside])
       if (line.cells.some(textOf)) leaveOut(line, 'beside');

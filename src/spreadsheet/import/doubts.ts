@@ -5,8 +5,8 @@ import { fold } from '@/domain/text';
 import { isPrice, type SheetColumn } from '../layout/match-columns';
 import { cellAt, columnLetter, type Line } from '../read/table';
 import type { Interview } from './questions';
-import { rowReader, type ListContext } from './read-row';
-import type { Place, Row } from './row';
+import { rowReader, type ListContext, type RowReader } from './read-row';
+import type { Row } from './row';
 
 /** Gives a test for rows whose cells stand under the wrong headers, as after a typed `1,200` without quotation marks. */
 function shiftTest({ lines, interview }: ListContext, header: Line | undefined): (line: Line) => boolean {
@@ -31,11 +31,11 @@ export function shiftAwareReader(
   columns: readonly SheetColumn[],
   header: Line | undefined,
   context: ListContext,
-): (line: Line, place: Place) => Row {
+): RowReader {
   const readRow = rowReader(columns, context);
   const readShiftedRow = rowReader(columns.map(whenShifted), context);
   const isShifted = shiftTest(context, header);
-  return (line, place) => (isShifted(line) ? readShiftedRow : readRow)(line, place);
+  return (line, ...rest) => (isShifted(line) ? readShiftedRow : readRow)(line, ...rest);
 }
 
 /** Of columns that claim the same price and differ, the collector says which was paid. The rest go to the notes. */

@@ -1,4 +1,4 @@
-// Rows of one store and order number, or under one merged price, become one order.
+// Rows of one store and order number, or under one merged price or total, become one order.
 import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_ORDER_LINES } from '@/domain/fields';
@@ -54,6 +54,16 @@ function agree(members: readonly Member[]): boolean {
   );
 }
 
+/** In a shop's export an order's further lines have only a price, and its first has what was paid for all. */
+function continues(run: readonly Member[], row: Row): boolean {
+  const lead = run[0]!.row;
+  const total = lead.peek<Cents>('purchase.totalPrice') ?? lead.peek<Cents>('paid');
+  if (!total || !lead.has('purchase.orderNumber') || !row.peek('price')) return false;
+  const listed =
+    sumOf(run, (member) => member.row.peek<Cents>('price') ?? 0) + (lead.peek<Cents>('shipping.amount') ?? 0);
+  return listed < total && row.entries.every(({ slot }) => slot.key === 'price' || !isOfPurchase(slot));
+}
+
 function groupsOf(
   members: readonly Member[],
   { items, orders }: Destination,
@@ -61,7 +71,8 @@ function groupsOf(
 ): Member[][] {
   const runs: Member[][] = [];
   for (const member of members) {
-    if (member.row.sharesAmount && runs.length > 0) runs.at(-1)!.push(member);
+    const run = runs.at(-1);
+    if (run && (member.row.sharesAmount || continues(run, member.row))) run.push(member);
     else runs.push([member]);
   }
   const byNumber = new Map<string, Member[]>();
@@ -155,7 +166,7 @@ function rowOfAll(members: readonly Member[], today: Day): Row {
 function orderOf(members: readonly Member[], today: Day): OrderOfRows {
   const lead = members[0]!.row;
   const row = rowOfAll(members, today);
-  const { standing } = members.find((member) => !isHere(member)) ?? members[0]!;
+  const { standing } = members.find((member) => member.standing && !isHere(member)) ?? members[0]!;
   const purchase = impliedPurchase(row, standing, today) ?? newPurchase({ deliveredAt: UNKNOWN_DAY });
   lead.remarks.push(...row.leftovers());
   lead.problems.push(...row.problems);

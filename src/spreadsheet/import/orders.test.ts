@@ -25,6 +25,18 @@ test.each<[string, string, string, number[]]>([
   expect([spent, outstanding, ...items.map(priceOf)].map((cents) => cents! / 100)).toEqual(figures);
 });
 
+test('a shop’s export names an order on its first line only', async () => {
+  const { items, asked, problems } = await preview(
+    '订单号,订单状态,商品名称,商品金额,实付金额,运费\n330,交易成功,BJD 假发 四分,68,158,10\n,,BJD 眼珠,80,,\n331,交易关闭,汉服,300,300,0',
+  );
+  expect([asked, problems, totalsOf(items).spent, items.slice(0, 2).map(statusOf)]).toEqual([
+    [],
+    [],
+    158_00,
+    ['owned', 'owned'],
+  ]);
+});
+
 const listOf = (head: string, wig: string) =>
   `Name,Shop,Order no,Price,Deposit,Status\nLuna head,Lantern,A1,200,50,${head}\nBob wig,Lantern,A1,100,25,${wig}`;
 

@@ -80,7 +80,7 @@ function addUnlistedPayment(said: Said, paidAt: PastDay): void {
   const amount = (paidInAll(said) ?? 0) - paidOf(payments);
   const isFirst =
     paidOf(payments) + amount < (total ?? 0) && !payments.some(({ kind }) => kind === 'deposit');
-  if (amount > 0) payments.push(paymentOf(isFirst ? 'deposit' : 'final', { amount, paidAt }));
+  if (amount > 0) payments.unshift(paymentOf(isFirst ? 'deposit' : 'final', { amount, paidAt }));
 }
 
 /** A final payment that the row dates and does not price is the rest. */
@@ -154,7 +154,7 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   const lacksArrival = row.columns.has('purchase.deliveredAt') && priceParts(payments).length > 1;
   if (isHere || (isPaidUp && !said.isAwaited && !lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
   if (standing === 'cancelled') purchase.cancelledAt ??= UNKNOWN_DAY;
-  if (/refund|退款|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
+  if (/refund|退款|交易关闭|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
   withFullPayment(
     Object.assign(purchase, {
       totalPrice: total,

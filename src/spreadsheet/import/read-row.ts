@@ -1,6 +1,6 @@
-import { monthsAfter } from '@/domain/days';
+import { isDay, isKnown, monthsAfter } from '@/domain/days';
 import { MAX_AMOUNT } from '@/domain/money';
-import type { Cents, Day } from '@/domain/types';
+import type { Cents, Day, PastDay } from '@/domain/types';
 import { COLUMNS, isOfExports } from '../columns';
 import { isPlaceholder } from '../layout/contents';
 import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
@@ -8,9 +8,10 @@ import { splitAmount } from '../read/amounts';
 import { cellAt, type Cell, type Line } from '../read/table';
 import { splitSign } from '@/domain/currency-signs';
 import type { ColumnKey } from '../words/headers';
-import { readerOf, type CellReader, type ColumnContext } from './cells';
+import { readerOf, type CellReader, type ColumnContext, type Reading } from './cells';
 import { settleCurrencies, type Treatment } from './currencies';
 import { isOfPurchase, labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
+import { yearOf } from './spelling';
 
 /** What is the same for all the columns of a list. */
 export interface ListContext extends Omit<ColumnContext, 'header' | 'cells'> {
@@ -66,7 +67,7 @@ export function addAttachments(row: Row, { header, key }: Pick<Slot, 'header' | 
 /** "30%" is of the price, and "10 Feb" after an order of "20 Nov" is in the year after. */
 function settleRelativeCells(row: Row): void {
   for (const entry of row.entries) {
-    const { share, isYearless, slot } = entry;
+    const { share, dayOfYear, slot } = entry;
     if (share !== undefined) {
       const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice') ?? NaN;
       const isOfPrice =
@@ -74,7 +75,8 @@ function settleRelativeCells(row: Row): void {
       if (isOfPrice) entry.value = Math.round(price * share);
       else row.keep(slot.key!, 'amount');
     }
-    const ordered = isYearless && row.peek<Day>('purchase.orderDate');
+    const ordered =
+      dayOfYear && isKnown(entry.value as PastDay | null) && row.peek<Day>('purchase.orderDate');
     if (ordered && (entry.value as Day) < ordered && (entry.value as Day).slice(0, 4) === ordered.slice(0, 4))
       entry.value = monthsAfter(entry.value as Day, 12);
   }
@@ -83,11 +85,16 @@ function settleRelativeCells(row: Row): void {
 const withoutExportMeaning = (column: SheetColumn): SheetColumn =>
   isOfExports(column.target as ColumnKey) ? { ...column, target: 'toNotes' } : column;
 
+function inYear(reading: Reading, year: string): Reading {
+  const value = `${year}-${reading.dayOfYear}`;
+  return isDay(value) ? { value, dayOfYear: reading.dayOfYear } : reading;
+}
+
+/** `year` is that of the tab or heading that the line stands under. */
+export type RowReader = (line: Line, place: Place, year: string | undefined) => Row;
+
 /** Decides how each column is spelled, and gives the reader of the list's rows. */
-export function rowReader(
-  all: readonly SheetColumn[],
-  context: ListContext,
-): (line: Line, place: Place) => Row {
+export function rowReader(all: readonly SheetColumn[], context: ListContext): RowReader {
   const ofExport = prepare(all, context);
   // A row that was added to an export by hand is read like any other.
   const ofOthers = all.some(({ target }) => isOfExports(target as ColumnKey))
@@ -105,7 +112,7 @@ export function rowReader(
       : splitSign(named.text).sign || named.text.toUpperCase();
   }
 
-  return (line, place) => {
+  return (line, place, year) => {
     const row = new Row(place, keys);
     const signs = new Map<Entry, string>();
     const rowSign = signOfRow(line);
@@ -114,16 +121,19 @@ export function rowReader(
       addAttachments(row, slot, cell);
       const isShared = cell.isRepeat && slot.isAmount;
       if (isShared && isOfPurchase(slot)) row.sharesAmount = true;
-      const reading = cell.text === '' || isShared ? undefined : slot.read(cell);
-      if (!reading) continue;
+      const read = cell.text === '' || isShared ? undefined : slot.read(cell);
+      if (!read) continue;
+      const reading = read.dayOfYear
+        ? inYear(read, year ?? yearOf(cell, context.today, context.interview))
+        : read;
       const text = (slot.key === 'wish.link' && cell.link) || cell.text;
-      const { value, fault, share, isYearless } = reading;
+      const { value, fault, share, dayOfYear } = reading;
       const entry: Entry = {
         slot,
         text,
         value,
         share,
-        isYearless,
+        dayOfYear,
         isUsed: slot.key === 'currency',
         isKept: Boolean(fault),
       };

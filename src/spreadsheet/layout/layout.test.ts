@@ -110,6 +110,16 @@ test.each([
   ],
   ['headings with their sums', 'Name,Price\nHEADS,30\nLuna,10\nSol,20', 'Luna head, Sol head, 30'],
   ['a row of units, and a rule', 'Name,Type,Price\n,,$\nLuna,head,10\n=====', 'Luna head, 10'],
+  [
+    'its headers down the side',
+    'Name,Luna,Bob\nType,head,wig\nShop,Fern,\nPrice,10,5',
+    'Luna head, Bob wig, 15',
+  ],
+  [
+    'months as headings',
+    'Name,Price\nMarch 2024\nLuna head,10\nHoliday 1998 dress',
+    'Luna head head, Holiday 1998 dress clothes, 10',
+  ],
   ['a name and nothing else', 'Name,Type,Price\nLuna,head,10\nBlue wig', 'Luna head, Blue wig wig, 10'],
   [
     'a header of two rows',
@@ -118,6 +128,14 @@ test.each([
   ],
   ['groups over the header', 'Details,,Values,\nName,Type,Price,Shipping\nLuna,head,10,2', 'Luna head, 12'],
 ])('%s', async (_, file, result) => expect(await told(file)).toBe(result));
+
+test('a year over the rows is that of their dates', async () => {
+  const { items, asked } = await preview('Item,Date\n2024\nBob wig,3/15\n2025\nAsh wig,1/20');
+  expect([asked, items.map(({ purchase }) => purchase!.orderDate)]).toEqual([
+    [],
+    ['2024-03-15', '2025-01-20'],
+  ]);
+});
 
 test('tabs may be characters, and those that hold no list are left out', async () => {
   const list = (name: string) => [

@@ -1,5 +1,6 @@
 // Tells a list's items from its headings, totals and footnotes.
 import { fold } from '@/domain/text';
+import { yearOfPartialDay } from '../read/days';
 import { cellAt, isFilled, writtenIn, type Cell, type Line } from '../read/table';
 import { splitSign } from '@/domain/currency-signs';
 import { groupOf, type Group } from '../words/groups';
@@ -52,7 +53,7 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
     Boolean(span) || (isBold && isBoldRare) || (isShouted(text) && isShoutingRare) || isDecorated(text);
   const isKnownGroup = ({ text }: Cell) => {
     const group = text.length < 40 ? groupOf(text) : {};
-    return !group.name && Object.keys(group).length > 0;
+    return !group.name && Boolean(group.category ?? group.standing ?? group.scale);
   };
 
   function roleOfLoneCell(cell: Cell, isName: boolean, at: number): Role {
@@ -64,7 +65,7 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
     const isAfterGap = lines[at]!.number - 1 !== lines[at - 1]?.number;
     if (isSentence && (isAfterGap || !isName || cell.span)) return 'note';
     if (isKnownGroup(cell) || standsOut(cell) || repeats.has(lines[at + 1]?.number ?? 0)) return 'heading';
-    if (/^(19|20)\d\d年?$/.test(cell.text) && !usual.some(isFigure)) return 'heading';
+    if (yearOfPartialDay(cell.text) && !usual.some(isFigure)) return 'heading';
     return isName ? 'item' : saysNothing(cell) ? 'empty' : 'note';
   }
 

@@ -7,6 +7,7 @@ import { splitAcross, within, type Block } from './blocks';
 import { isSummaryLabel } from './contents';
 import { findHeaders, headersOf, isNaming, type HeaderRows } from './headers';
 import { matchColumns, type SheetColumn } from './match-columns';
+import { upright } from './upright';
 
 export interface List {
   /** Unique on its tab. */
@@ -69,9 +70,12 @@ function listsOf(stretch: Stretch, id: string): List[] {
   });
 }
 
-export const listsOn: (table: Table) => List[] = memoize(({ name, lines }) =>
-  stretchesOf(lines, findHeaders(lines)).flatMap((stretch, at) => listsOf(stretch, `${name}:${at}`)),
-);
+export const listsOn: (table: Table) => List[] = memoize((table) => {
+  const lines = upright(table.lines);
+  return stretchesOf(lines, findHeaders(lines)).flatMap((stretch, at) =>
+    listsOf(stretch, `${table.name}:${at}`),
+  );
+});
 
 /** A cover, a summary, the choices of a drop-down list, or a log whose rows would be items a second time. */
 export function holdsNoList(table: Table): boolean {

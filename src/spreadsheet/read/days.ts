@@ -95,14 +95,18 @@ export function readDayOfYear(written: string, order: DayOrder): string | null {
   return day && day.slice(5);
 }
 
+const PART_OF_A_YEAR = /^(spring|summer|autumn|fall|winter|early|mid|late|q[1-4]|about|around|ca?)$/;
+
 /** The year of a date without a day, such as "2019", "Jun-19" or "2019年6月": something happened, on an unknown day. */
 export function yearOfPartialDay(written: string): string | undefined {
   const text = bare(written).replace(/(頃|ごろ|左右|初|底|末)$/, '');
   const [, month = '', year] = /^([a-z]+)\.? ?[-'/](\d\d)$/.exec(text) ?? [];
   if (year && monthOf(month)) return dayFrom(year, '1', '1')!.slice(0, 4);
-  return /^(?:[a-z]+\d?[.,]?[ -]|\d\d?[/.-])?((?:19|20)\d\d)(?:年|[/.年-]\d\d?月?(?:-00|[上中下]旬)?)?$/.exec(
-    text,
-  )?.[1];
+  const [, word, whole] =
+    /^(?:([a-z]+\d?)[.,]?[ -]|\d\d?[/.-])?((?:19|20)\d\d)(?:年|[/.年-]\d\d?月?(?:-00|[上中下]旬)?)?$/.exec(
+      text,
+    ) ?? [];
+  return !word || monthOf(word) || PART_OF_A_YEAR.test(word) ? whole : undefined;
 }
 
 /**

@@ -198,6 +198,25 @@ test('a workbook offers each sheet that holds anything', async () => {
   expect(tables.map(({ name }) => name)).toEqual(['Dolls', 'Wigs']);
 });
 
+test('what other programs write into a workbook', async () => {
+  const cells = [
+    '<x:c t="inlineStr"><x:is><x:r><x:t>&#127886; 桜</x:t></x:r><x:rPh><x:t>サクラ</x:t></x:rPh></x:is></x:c>',
+    '<x:c t="str"><x:f>HYPERLINK("https://example.com/a","shop")</x:f><x:v>shop</x:v></x:c>',
+    '<x:c t="str"><x:f>_xlfn.DISPIMG("ID_1",1)</x:f><x:v>=DISPIMG("ID_1",1)</x:v></x:c>',
+  ];
+  const parts = {
+    'xl/worksheets/sheet0.xml': `<x:worksheet><x:row>${cells.join('')}</x:row></x:worksheet>`,
+    'xl/cellimages.xml': '<images><cNvPr name="ID_1"/><a:blip r:embed="r1"/></images>',
+    'xl/_rels/cellimages.xml.rels': '<list><Relationship Id="r1" Type="image" Target="media/a.png"/></list>',
+    'xl/media/a.png': 'pixels',
+  };
+  const files = Object.entries(parts).map(([path, content]) => [path, strToU8(content)]);
+  const { tables } = await open(zipSync({ ...unzipSync(workbook({ A: [] })), ...Object.fromEntries(files) }));
+  const [name, link, picture] = tables[0]!.lines[0]!.cells;
+  expect([name, link]).toEqual([{ text: '🎎 桜' }, { text: 'shop', link: 'https://example.com/a' }]);
+  expect(Buffer.from(await picture!.pictures![0]!.read()).toString()).toBe('pixels');
+});
+
 test('pasted cells keep their quotation marks and commas', () => {
   const cellsOf = (text: string) =>
     pastedSource(text).tables[0]!.lines.map(({ cells }) => cells.map(({ text }) => text));

@@ -3,8 +3,19 @@ import Papa from 'papaparse';
 import { Refusal } from '@/domain/refusal';
 import { unguard } from '../guard';
 import { HEADERS } from '../words/headers';
-import { HEADER_ROOM, MAX_CELL_LENGTH, MAX_CELLS, MAX_COLUMNS, MAX_ROWS, MB } from './limits';
-import { notASpreadsheet, Tally, tooManyCells, tooManyColumns, tooManyRows } from './limits';
+import {
+  HEADER_ROOM,
+  MAX_CELL_LENGTH,
+  MAX_CELLS,
+  MAX_COLUMNS,
+  MAX_ROWS,
+  MB,
+  notASpreadsheet,
+  Tally,
+  tooManyCells,
+  tooManyColumns,
+  tooManyRows,
+} from './limits';
 import { EMPTY, tidy, type Line, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|', '，'];

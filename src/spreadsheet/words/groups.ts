@@ -1,5 +1,6 @@
 import { fold } from '@/domain/text';
 import type { Category } from '@/domain/types';
+import { yearOfPartialDay } from '../read/days';
 import { CATEGORY_WORDS, STANDING_WORDS, type Standing } from './values';
 
 /** What a tab's name or a heading says of the rows under it. */
@@ -7,6 +8,7 @@ export interface Group {
   category?: Category;
   standing?: Standing;
   scale?: string;
+  year?: string;
   /** Its words, where they are none of the above: perhaps a character's name. */
   name?: string;
 }
@@ -19,7 +21,9 @@ const DECORATION = /^[^\p{L}\p{N}]+|[^\p{L}\p{N})]+$/gu;
 /** "Sold heads", "— WIGS (4) —" and "1/4 娃衣" are understood whole. */
 export function groupOf(text: string): Group {
   const scale = SCALE.exec(text)?.[0];
-  const group: Group = scale ? { scale } : {};
+  const year = /\b(19|20)\d\d\b/.exec(text)?.[0];
+  if (year && yearOfPartialDay(text)) return { year };
+  const group: Group = { ...(scale && { scale }), ...(year && { year }) };
   let rest = fold(text.replace(SCALE, ''));
   for (let turn = 0; turn < 3; turn += 1) {
     const standing = STANDING_WORDS.endOf(rest);
@@ -37,9 +41,17 @@ export function groupOf(text: string): Group {
   return { ...group, name: (owner ?? text).replace(DECORATION, '') };
 }
 
+const AFTER_THE_NOUN = /( ?\d[\d./:-]* ?(mm|cm|in|")?| x\d+|(?<!full) set|(?<!フル)セット)$/i;
+
 /** Of "Aster body", "Wig, blue" or "Boots for Willow": the noun that ends the first phrase. */
 export function categoryIn(text: string): Category | undefined {
   const [phrase = ''] = text.slice(0, 100).split(/[,(（[]| [-–—] | (?:for|with|in|by|from) /i, 1);
   if (/[&+]| (and|or|\/) /i.test(phrase)) return undefined;
-  return CATEGORY_WORDS.endOf(phrase.replace(/( ?\d[\d./:-]* ?(mm|cm|in|")?)+$/i, ''))?.meaning;
+  // Chinese and Japanese shops put their keywords one after the other.
+  const parts = /[\u3040-\u9fff]/.test(phrase) ? phrase.split(' ') : [phrase];
+  const found = new Set(
+    parts.flatMap((part) => CATEGORY_WORDS.endOf(part.replace(AFTER_THE_NOUN, ''))?.meaning ?? []),
+  );
+  if (found.size > 1) found.delete('doll');
+  return found.size === 1 ? [...found][0] : undefined;
 }

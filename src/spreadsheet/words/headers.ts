@@ -25,7 +25,7 @@ const WORDS = {
   paidAt:
     'Paid on, payment date, date paid, paid date, paid | 付款日期, 付款时间, 支付日期, 支付时间 | 支払日, 支払い日, 入金日',
   'purchase.orderDate':
-    'Order date, date, ordered, ordered on, date ordered, purchase date, purchased, purchased on, date purchased, date of purchase, bought, bought on, date bought, acquired, date acquired, acquisition date, preorder date, when, datum, kaufdatum | 下单日期, 下单时间, 日期, 购买日期, 购买时间, 购入日期, 购入时间, 入手日期, 入手时间, 订单日期, 下單日期, 購買日期 | 注文日, 購入日, 日付, 予約日, 購入年月日',
+    'Order date, date, ordered, ordered on, date ordered, purchase date, purchased, purchased on, date purchased, date of purchase, bought, bought on, date bought, acquired, date acquired, acquisition date, preorder date, when, datum, kaufdatum | 下单日期, 下单时间, 日期, 购买日期, 购买时间, 购入日期, 购入时间, 入手日期, 入手时间, 订单日期, 订单提交时间, 订单创建时间, 下單日期, 購買日期 | 注文日, 購入日, 日付, 予約日, 購入年月日',
   'purchase.expectedDelivery':
     'Expected delivery, expected, eta, estimated delivery, expected arrival, estimated arrival, expected date, expected delivery date, due to arrive | 预计到货, 预计到货日期, 预计到货时间, 预计到家, 预计发货 | 到着予定日, 到着予定, お届け予定, お届け予定日, 発送予定, お迎え予定日',
   'purchase.shippedAt':
