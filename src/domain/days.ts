@@ -40,7 +40,10 @@ export const daysAfter = (day: Day, days: number): Day => dayOf(addDays(momentOf
 
 export const monthsAfter = (day: Day, months: number): Day => dayOf(addMonths(momentOf(day), months));
 
-export const daysBetween = (from: Day, to: Day): number => (timeOf(to) - timeOf(from)) / DAY_MS;
+// A journal names the same few thousand days again and again.
+const startOf = onePerName(timeOf);
+
+export const daysBetween = (from: Day, to: Day): number => (startOf(to) - startOf(from)) / DAY_MS;
 
 /** A formatter in the app's language and the device's region. */
 export function dateFormat(options: Intl.DateTimeFormatOptions): (moment: Date | number) => string {

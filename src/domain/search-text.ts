@@ -114,9 +114,17 @@ const ownTextOf = memoize((item: Item) => foldPassages(ownPassages(item)));
 export const itemTextOf = (item: Item): string =>
   categoryTextIn(i18n.locale)(item.category) + ownTextOf(item);
 
-/** With that of the records linked to it. */
-export const wholeTextOf = (item: Item, journal: Surroundings): string =>
-  [itemTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n');
+const wholeTextsAmong = memoize((_characters: Surroundings['characters']) =>
+  memoize((_entries: Surroundings['entries']) => onePerName((_language) => new WeakMap<Item, string>())),
+);
+
+/** With that of the records linked to it. It is remembered, so that a new sort or filter reads no text again. */
+export function wholeTextOf(item: Item, journal: Surroundings): string {
+  const texts = wholeTextsAmong(journal.characters)(journal.entries)(i18n.locale);
+  if (!texts.has(item))
+    texts.set(item, [itemTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n'));
+  return texts.get(item)!;
+}
 
 /** The same text field by field. */
 export const passagesOf = (item: Item, journal: Surroundings): Passage[] => [

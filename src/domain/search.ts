@@ -67,6 +67,7 @@ function excerptOf(text: string, pattern: RegExp): string {
 
 /** Where the words that are not in an item's name were found, such as "Store: Moon Garden". */
 export function describeMatch(item: Item, query: string, journal: Surroundings): string {
+  if (!query) return '';
   const outsideName = patternsOf(query).filter((pattern) => !pattern.test(fold(item.name)));
   if (outsideName.length === 0) return '';
   const passages = passagesOf(item, journal);

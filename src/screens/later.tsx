@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { useLoaded } from '@/ui/lazy';
 import type * as All from './all';
 
@@ -8,8 +8,9 @@ const loadScreens = () => import('./all');
 
 /** A screen, or a part of one, that the Gallery does not wait for. */
 export function later<Name extends keyof Screens>(name: Name): Screens[Name] {
-  return function Later(props: object) {
+  // The router draws a route again whenever it is covered or shown.
+  return memo(function Later(props: object) {
     const Screen = useLoaded(loadScreens)?.[name] as ComponentType<object> | undefined;
     return Screen && <Screen {...props} />;
-  } as Screens[Name];
+  }) as unknown as Screens[Name];
 }

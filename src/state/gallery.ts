@@ -3,7 +3,7 @@ import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/doma
 import { memoize } from '@/domain/memoize';
 import { shelvesOf, type Shelf } from '@/domain/shelves';
 import { inNameOrder, sortItems } from '@/domain/sort';
-import type { Item } from '@/domain/types';
+import type { Id, Item } from '@/domain/types';
 import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
 import { useArrangement, type Arrangement } from './arrangement';
 import { journalStore, type JournalStore } from './journal-store';
@@ -62,13 +62,17 @@ export function sortedShelf(
 
 /** The items that the Gallery shows, in its order. */
 export function useShownItems(): readonly Item[] {
-  const snapshot = useSnapshot();
-  const { items } = snapshot;
+  const { items, characters, entries } = useSnapshot();
+  // Not the snapshot itself, which is another after each write of a setting.
+  const around = useMemo(() => {
+    const byId = new Map(characters.map((character) => [character.id, character]));
+    return { items, characters, entries, character: (id: Id) => byId.get(id) };
+  }, [items, characters, entries]);
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const { shelf, query, filter } = useGallery();
   const sorted = sortedShelf(items, shelf, sortKey, sortDir);
-  const filtered = useMemo(() => filterItems(sorted, filter, snapshot), [sorted, filter, snapshot]);
+  const filtered = useMemo(() => filterItems(sorted, filter, around), [sorted, filter, around]);
   useGalleryUpkeep();
-  return useSearch(filtered, query, snapshot);
+  return useSearch(filtered, query, around);
 }

@@ -4,7 +4,7 @@ import { CHANGE_COUNT } from '@/journal/device-state';
 import { askToKeepStorage } from '@/platform/files/folder';
 import { useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
-import { lazily } from '@/ui/lazy';
+import { ReviewSheet } from './review-sheet';
 import { keepUp, useBackupState } from './service';
 import { TaskBar } from './task-bar';
 
@@ -12,8 +12,6 @@ import { TaskBar } from './task-bar';
 const AFTER_LAUNCH_MS = 1500;
 // Long enough for a few edits in a row to make one backup.
 const AFTER_CHANGE_MS = 5000;
-
-const ReviewSheet = lazily(() => import('./engine').then((module) => module.ReviewSheet));
 
 /** Backs up and syncs after changes and on leaving, and also at launch and on return: iOS allows a leaving app only seconds. */
 export function BackupUpkeep(): ReactElement {

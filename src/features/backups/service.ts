@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useStore } from 'zustand';
-import type { BackupService } from '@/backup/service';
+import { BackupService } from '@/backup/service';
 import { backupStateOf, type BackupState } from '@/backup/state';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { memoize } from '@/domain/memoize';
@@ -20,13 +20,9 @@ function onMerged(deviceName: string, undo: Undo | null) {
 
 const freeBytes = async () => (await measureStorage()).free;
 
-/** The service on this device's folders. Its code loads on demand. */
+/** The service on this device's folders. */
 export const backupsOf: (journal: Journal) => Promise<BackupService> = memoize(async (journal) => {
-  const [{ BackupService }, ownFolder, outbox] = await Promise.all([
-    import('./engine'),
-    openOwnFolder('backups'),
-    openOwnFolder('outbox'),
-  ]);
+  const [ownFolder, outbox] = await Promise.all([openOwnFolder('backups'), openOwnFolder('outbox')]);
   // A file that was handed over before this launch has been saved by now.
   for (const name of await outbox.list()) await outbox.remove(name);
   return new BackupService({ journal, ownFolder, place: backupPlace, deviceName, freeBytes, onMerged });

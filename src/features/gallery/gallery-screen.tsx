@@ -1,7 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useMemo,
+  type ComponentType,
+  type FunctionComponent,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { WhenWhole } from '@/components/when-whole';
 import type { Item } from '@/domain/types';
@@ -28,7 +35,11 @@ interface Props {
   SelectionBar: ComponentType<{ shown: readonly Item[] }>;
 }
 
-export function GalleryScreen({ banners, starters, SelectionBar }: Props): ReactElement {
+export const GalleryScreen: FunctionComponent<Props> = memo(function GalleryScreen({
+  banners,
+  starters,
+  SelectionBar,
+}) {
   const items = useShownItems();
   const isSelecting = useSelection((selection) => selection !== null);
   const isWide = useIsWide();
@@ -57,7 +68,7 @@ export function GalleryScreen({ banners, starters, SelectionBar }: Props): React
       )}
     </Page>
   );
-}
+});
 
 const styles = StyleSheet.create({
   add: {

@@ -1,6 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BannerSlot } from '@/components/banner-slot';
 import { useDeviceValue } from '@/components/device-value';
@@ -96,6 +105,21 @@ function GroupHeading({ title, items }: Group): ReactElement {
   );
 }
 
+const FIRST_ENTRIES = 200;
+const SETTLE_MS = 300;
+
+/** A list works out a place for every entry before it draws any. So a new `view` begins with its first entries. */
+function useFirstEntriesFirst(entries: readonly Entry[], view: object): readonly Entry[] {
+  const [settled, setSettled] = useState<object>();
+  const isCut = view !== settled && entries.length > FIRST_ENTRIES;
+  useEffect(() => {
+    if (!isCut) return;
+    const timer = setTimeout(setSettled, SETTLE_MS, view);
+    return () => clearTimeout(timer);
+  }, [isCut, view]);
+  return useMemo(() => (isCut ? entries.slice(0, FIRST_ENTRIES) : entries), [entries, isCut]);
+}
+
 interface Props {
   items: readonly Item[];
   banners: ReactNode;
@@ -111,11 +135,14 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const { characters, items: all, isWhole } = useSnapshot();
   const [grouping] = useDeviceValue(GROUPING);
   const [isSmall] = useDeviceValue(SMALL_TILES);
-  const entries = useMemo<readonly Entry[]>(() => {
+  const allEntries = useMemo<readonly Entry[]>(() => {
     if (grouping === 'none') return items;
     // The first items of a large journal would make groups that then jump.
     return isWhole ? groupItems(items, grouping, characters).flatMap((group) => [group, ...group.items]) : [];
   }, [items, grouping, characters, isWhole]);
+  const layout = `${viewMode} ${grouping} ${isSmall}`;
+  const view = useMemo(() => ({ asked, sortKey, sortDir, layout }), [asked, sortKey, sortDir, layout]);
+  const entries = useFirstEntriesFirst(allEntries, view);
   const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
   const rowsAcross = useColumnCount(384, 1);
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
@@ -134,11 +161,11 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       ),
     [entries, viewMode, columns],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked, sortKey, sortDir]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   return (
     <FlashList
       // A list that was kept would leave gaps where the other layout's rows were taller.
-      key={`${viewMode} ${grouping} ${isSmall}`}
+      key={layout}
       ref={list}
       data={entries}
       getItemType={typeOf}

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
-import { lazily } from '@/ui/lazy';
+import { lazily, preload } from '@/ui/lazy';
 import { Text } from '@/ui/text';
 import type { ChartProps } from './echart';
 
@@ -9,12 +9,16 @@ function Unavailable(): ReactElement {
   return <Text variant="small" tone="muted">{t`The chart could not be loaded. Reload to try again.`}</Text>;
 }
 
-const EChart = lazily<ChartProps>(() =>
+const load = (): Promise<ComponentType<ChartProps>> =>
   import('./echart').then(
     (loaded) => loaded.EChart,
     () => Unavailable,
-  ),
-);
+  );
+
+const EChart = lazily(load);
+
+/** So that ECharts arrives while the figures are worked out. */
+export const preloadCharts = (): void => void preload(load);
 
 /** Holds its room while ECharts loads. It is only a picture: its card gives the same figures as text. */
 export function Chart(props: ChartProps): ReactElement {
