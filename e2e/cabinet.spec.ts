@@ -172,10 +172,10 @@ test('"Hide prices" leaves no amount on any screen', async ({ page }) => {
   }
   await page.getByRole('link', { name: /^Autumn head/ }).click();
   await button(page, 'Edit').click();
-  await expect(field(page, 'Total price')).toHaveValue('•••');
+  await expect(field(page, 'Price in CNY')).toHaveValue('•••');
   await expectMasked();
-  await field(page, 'Total price').focus();
-  await expect(field(page, 'Total price')).toHaveValue('300');
+  await field(page, 'Price in CNY').focus();
+  await expect(field(page, 'Price in CNY')).toHaveValue('2400');
   await button(page, 'Cancel').click();
   for (const tab of ['Waiting', 'Finance']) {
     await openTab(page, tab);

@@ -8,6 +8,7 @@ import { useToday } from '@/state/today';
 import { useErrorMark } from '@/ui/error-scroll';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { textWidth } from '@/ui/text-scale';
 import { Tick } from '@/ui/toggles';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -88,7 +89,7 @@ export function PaymentRow({
               <Text variant="small" tone="muted">{t`Not known yet`}</Text>
             )}
           </Row>
-          <Row spread style={styles.notes}>
+          <Row wrap style={styles.notes}>
             <Text variant="small" tone="muted" style={styles.when}>
               <Text variant="small" tone={error || date.isLate ? 'red' : 'muted'}>
                 {when}
@@ -128,6 +129,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.s,
   },
   line: { rowGap: 0 },
-  notes: { alignItems: 'flex-start' },
-  when: { flexShrink: 1 },
+  notes: { alignItems: 'flex-start', rowGap: 0 },
+  when: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
 });
