@@ -89,7 +89,7 @@ test('a restore says what would be lost, and can be undone after a restart', asy
   await button(dialog(page), 'Restore').click();
   await expect(page.getByText('Backup restored')).toBeVisible();
   await page.reload();
-  await button(page, 'Undo restore').click();
+  await button(page, /^Undo restore/).click();
   await button(dialog(page), 'Undo').click();
   await openTab(page, 'Gallery');
   await expect(itemLinks(page)).toHaveCount(2);
@@ -133,11 +133,14 @@ test('a banner leads to a folder, which then gets every backup in the documented
   const listed = button(page, /^.* items .* Saved to your backup folder$/);
   await page.getByRole('switch', { name: /^Automatic backup/ }).click();
   await expect(text(page, '1 change is only on this device')).toBeVisible();
-  for (let left = await listed.count(); left > 0; left--) {
+  for (let left = (await namesInFolder()).filter((name) => name === 'id.zip').length; left > 0; left--) {
     await listed.first().click();
     await button(dialog(page), 'Delete').click();
     await button(dialog(page), 'Delete').click();
-    await expect(listed).toHaveCount(left - 1);
+    await expect
+      .poll(async () => (await namesInFolder()).filter((name) => name === 'id.zip'))
+      .toHaveLength(left - 1);
+    await expect(button(page, 'Back up now')).toBeEnabled();
   }
   await expect(text(page, 'No backup has left this device yet')).toBeVisible();
   expect(await namesInFolder()).toEqual(['index.json', 'photos']);

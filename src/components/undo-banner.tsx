@@ -8,6 +8,7 @@ import { useSnapshot } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
+import { ListRow } from '@/ui/list-row';
 import { showToast } from '@/ui/toast';
 import { attempt } from './outcomes';
 
@@ -17,8 +18,14 @@ const WORDS: Record<Undoable['kind'], (deviceName: string) => { title: string; a
   import: (name) => ({ title: t`Imported “${name}”`, action: t`Undo import` }),
 };
 
+interface Props {
+  kinds: readonly Undoable['kind'][];
+  /** For a place where it is nearly always shown. */
+  asRow?: boolean;
+}
+
 /** The latest write of these kinds, for as long as it can be undone. */
-export function UndoBanner({ kinds }: { kinds: readonly Undoable['kind'][] }): ReactElement | null {
+export function UndoBanner({ kinds, asRow }: Props): ReactElement | null {
   const journal = useJournal();
   const latest = undoablesOf(useSnapshot(), journal.now()).find(({ kind }) => kinds.includes(kind));
   if (!latest) return null;
@@ -44,6 +51,16 @@ export function UndoBanner({ kinds }: { kinds: readonly Undoable['kind'][] }): R
     });
   }
 
+  if (asRow)
+    return (
+      <ListRow
+        icon={Undo}
+        title={action}
+        detail={`${title}\n${formatInstant(at)}`}
+        trailing={null}
+        onPress={() => attempt(undo())}
+      />
+    );
   return (
     <Banner icon={Undo} title={title} detail={formatInstant(at)}>
       <Button kind="plain" label={action} onPress={() => attempt(undo())} />

@@ -18,6 +18,10 @@ import { useBackupState, useIsBusy, withBackups } from './service';
 
 const SHOWN_AT_FIRST = 4;
 
+/** Of a device's light backups, only the newest shows at first. */
+const isNotable = (backup: ListedBackup, _: number, all: ListedBackup[]) =>
+  !backup.light || backup === all.find(({ light, deviceId }) => light && deviceId === backup.deviceId);
+
 function detailOf({
   automatic,
   light,
@@ -47,10 +51,11 @@ export function BackupList(): ReactElement {
   const isBusy = useIsBusy();
   const [chosen, setChosen] = useState<ListedBackup | null>(null);
   const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? backups : backups?.filter(isNotable).slice(0, SHOWN_AT_FIRST);
   return (
     <Card tight={Boolean(backups?.length)} title={t`Your backups`}>
       {!backups?.length && <Text tone="muted">{backups ? t`None yet` : t`Looking for backups…`}</Text>}
-      {backups?.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map((backup) => (
+      {shown?.map((backup) => (
         <ListRow
           key={backup.id}
           title={describeContent(backup)}
@@ -59,7 +64,7 @@ export function BackupList(): ReactElement {
           onPress={() => setChosen(backup)}
         />
       ))}
-      {backups && backups.length > SHOWN_AT_FIRST && !showsAll && (
+      {shown?.length !== backups?.length && (
         <Button kind="plain" label={t`Show all`} onPress={() => setShowsAll(true)} />
       )}
       {chosen && (

@@ -38,8 +38,6 @@ function OwnBackupSettings(): ReactElement {
     <>
       <Card title={t`Backup`}>
         {listing && <StatusLine listing={listing} />}
-        <UndoBanner kinds={['restore']} />
-        <UndoBanner kinds={['merge']} />
         <SideBySide>
           <Button
             kind="primary"
@@ -108,6 +106,8 @@ function OwnBackupSettings(): ReactElement {
             detail={t`All records, but no photos`}
             onPress={() => exportJson(journal)}
           />
+          <UndoBanner asRow kinds={['merge']} />
+          <UndoBanner asRow kinds={['restore']} />
         </Column>
         <StorageNote />
       </Card>
