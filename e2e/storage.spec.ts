@@ -232,7 +232,7 @@ test('opening once with the clock five years ahead removes nothing', async ({ pr
   await launchAt('2032-01-06T12:00:00Z');
   const page = await launchAt('2027-01-08T12:00:00Z');
   await expect(button(page, 'Recently deleted 1 item')).toBeVisible();
-  await expect(button(page, 'Undo restore')).toBeVisible();
+  await expect(button(page, /^Undo restore/)).toBeVisible();
   expect(await photoIds(page)).toHaveLength(6);
 
   await launchAt('2027-02-10T12:00:00Z');

@@ -115,10 +115,14 @@ export class Backups {
     const store = (!isHere && (await this.connect())) || this.local;
     const backup = await openBackup(typeof source === 'string' ? await store.download(source) : source);
     if (!backup.record.light) return backup;
-    const pool = await this.place
-      .connect()
-      .then((folder) => folder && PhotoPool.open(folder))
-      .catch(logged('opening the photos of the backup folder'));
+    const named = typeof source === 'string' && this.recordsInPlace.get(source)?.photoIds;
+    const pool =
+      named && this.pool?.holds(named)
+        ? this.pool
+        : await this.place
+            .connect()
+            .then((folder) => folder && PhotoPool.open(folder))
+            .catch(logged('opening the photos of the backup folder'));
     return { ...backup, photoFile: (id) => pool?.fileOf(backup.photo(id)) };
   }
 
@@ -185,7 +189,6 @@ export class Backups {
   /** A photo is in the pool before the backup that names it. */
   private async sendOn(store: BackupStore, watch: Watch, isQuick: boolean): Promise<PhotoPool> {
     const { journal, local } = this;
-    if (!isQuick) this.recordsInPlace.clear();
     await store.clearRemains((id) => isOwnId(journal, id));
     const [here, there] = [await local.list(), await store.list()];
     const own = there.filter((record) => isOwn(journal, record));

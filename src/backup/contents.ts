@@ -1,4 +1,4 @@
-import { photoIdsIn, recordsIn } from '@/domain/collection';
+import { allPhotoIds } from '@/domain/collection';
 import { digestOf } from '@/domain/lineage';
 import { shelvesOf } from '@/domain/shelves';
 import type { Photo } from '@/domain/types';
@@ -35,7 +35,7 @@ export async function withContents<Result>(
   try {
     const contents = await journal.withLock(async (snapshot): Promise<Contents> => {
       const { items, settings, device } = snapshot;
-      const photoIds = photoIdsIn(recordsIn(snapshot));
+      const photoIds = allPhotoIds(snapshot);
       release = journal.photoKeeper.hold(photoIds);
       const described = new Map((await readPhotos(journal.database)).map((photo) => [photo.id, photo]));
       const lineages = await readLineages(journal.database);

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
-import { photoIdsIn, recordsIn } from '@/domain/collection';
+import { allPhotoIds } from '@/domain/collection';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
@@ -83,7 +83,7 @@ export async function copyPhotos(
 
 /** Those that the records name, and that have no file on this device. */
 export async function missingPhotos(journal: Journal): Promise<Id[]> {
-  const named = photoIdsIn(recordsIn(journal.snapshot));
+  const named = allPhotoIds(journal.snapshot);
   const here = new Set(await journal.photos.list());
   return named.filter((id) => !here.has(id));
 }

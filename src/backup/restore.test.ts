@@ -103,6 +103,28 @@ it('gives back any journal unchanged', async () => {
   );
 });
 
+it('a light backup, put together from pieces, reads as the same records in any unzipper, also after an edit', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyItem, { minLength: 1 }), async (some) => {
+      const [from, to] = [await openBackedUpDevice('a', null), await openBackedUpDevice('b', null)];
+      const many = Array.from({ length: 300 }, (_, index) => newItem({ name: `ウィッグ ${index}` }));
+      for (const items of [[...many, ...some], [{ ...some[0]!, name: 'Edited' }]]) {
+        await from.journal.write({ items: byId(items) });
+        await from.backups().keepUp('change');
+      }
+      const file = await from.ownFolder.open(
+        `${from.backups().state.getState().listing!.backups[0]!.id}.zip`,
+      );
+      expect(
+        JSON.parse(strFromU8(unzipSync(await file.read(0, file.size))['data.json']!)).items,
+      ).toHaveLength(300 + some.length);
+      await restoreFrom(to.journal, file);
+      expect(to.journal.snapshot.items).toEqual(from.journal.snapshot.items);
+    }),
+    { seed: 3, numRuns: 5 },
+  );
+});
+
 it('writes the documented layout, with photos uncompressed', async () => {
   const { zip, entries } = await collector();
   expect(Object.keys(entries).sort()).toEqual(

@@ -1,5 +1,5 @@
 // What is safe and what is in sync. It is derived from what the store lists now, so a deleted backup never counts.
-import { KIND_NAMES, photoIdsIn, recordsIn } from '@/domain/collection';
+import { KIND_NAMES, allPhotoIds } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import { CHANGE_COUNT, deviceValue, SYNCS_WITH, TAKEN_IN, type DeviceValue } from '@/journal/device-state';
 import type { Snapshot } from '@/journal/snapshot';
@@ -52,7 +52,7 @@ export function safetyOf({ device }: Snapshot, { place, backups }: Listing): Saf
 export function needsPlace(snapshot: Snapshot, listing: Listing, now: Date): boolean {
   if (listing.place === 'ready' || listing.place === 'unavailable') return false;
   const { elsewhere } = safetyOf(snapshot, listing);
-  if (!elsewhere) return snapshot.items.length >= A_FEW_ITEMS || photoIdsIn(recordsIn(snapshot)).length > 0;
+  if (!elsewhere) return snapshot.items.length >= A_FEW_ITEMS || allPhotoIds(snapshot).length > 0;
   const age = now.getTime() - timeOf(elsewhere.createdAt);
   return elsewhere.changesSince > 0 && Math.abs(age) > DAYS_A_FILE_IS_FRESH * DAY_MS;
 }

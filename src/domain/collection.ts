@@ -1,6 +1,6 @@
 // Records of any kind, for the code that treats all kinds alike.
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
-import { onePerName } from './memoize';
+import { memoize, onePerName } from './memoize';
 import { photoIdsOf } from './shape';
 import type { Id } from './types';
 
@@ -30,6 +30,15 @@ export const titleOf = ({ kind, record }: KindedRecord): string => kindNamed(kin
 /** Each once. */
 export const photoIdsIn = (records: readonly KindedRecord[]): Id[] => [
   ...new Set(records.flatMap(({ kind, record }) => photoIdsOf(KINDS[kind], record))),
+];
+
+const photoIdsOfKind = onePerName((kind: KindName) =>
+  memoize((records: readonly StoredRecord[]) => records.flatMap((record) => photoIdsOf(KINDS[kind], record))),
+);
+
+/** Each once. Only the lists that have changed are walked again. */
+export const allPhotoIds = (collection: Collection): Id[] => [
+  ...new Set(KIND_NAMES.flatMap((kind) => photoIdsOfKind(kind)(collection[kind]))),
 ];
 
 export const isAlive = (record: StoredRecord | null): record is StoredRecord =>

@@ -13,6 +13,7 @@ export const REVISION: RegExp = /^[\w-]{1,64}(\.[\w-]*)?$/;
 export type LineageOrder = 'same' | 'newer' | 'older' | 'diverged';
 
 export function compareLineages(theirs: Lineage, ours: Lineage): LineageOrder {
+  if (theirs.length === ours.length && theirs.every((revision, at) => revision === ours[at])) return 'same';
   const known = new Set(ours);
   const shared = theirs.filter((revision) => known.has(revision)).length;
   if (shared === theirs.length) return shared === ours.length ? 'same' : 'older';

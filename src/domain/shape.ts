@@ -1,6 +1,7 @@
 import type { Happening } from './chronology';
 import { blankOf, type Field, type Fields } from './field-kinds';
 import type { Label } from './labels';
+import { memoize, onePerName } from './memoize';
 import type { Id } from './types';
 
 export type Row = Record<string, unknown>;
@@ -81,11 +82,15 @@ export function walk(shape: Shape, value: object, visit: (shape: Shape, value: R
     for (const row of rowsIn(value, key)) walk(shape.parts[key]!.shape, row, visit);
 }
 
+const keysOf = memoize(({ fields }: Shape) =>
+  onePerName((kind: Field['kind']) => Object.keys(fields).filter((key) => fields[key]!.kind === kind)),
+);
+
 /** What all the fields of one kind hold, in a value and its parts. */
 export function valuesOf(shape: Shape, value: object, kind: Field['kind']): unknown[] {
   const values: unknown[] = [];
-  walk(shape, value, ({ fields }, row) => {
-    for (const key in fields) if (fields[key]!.kind === kind) values.push(row[key]);
+  walk(shape, value, (part, row) => {
+    for (const key of keysOf(part)(kind)) values.push(row[key]);
   });
   return values;
 }

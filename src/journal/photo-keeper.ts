@@ -1,4 +1,4 @@
-import { photoIdsIn, recordsIn } from '@/domain/collection';
+import { allPhotoIds, photoIdsIn } from '@/domain/collection';
 import type { Id } from '@/domain/types';
 import type { Edit, Snapshot } from './snapshot';
 
@@ -31,6 +31,6 @@ export class PhotoKeeper {
 
   inUse(snapshot: Snapshot): Set<Id> {
     const held = [...this.holds].flatMap((hold) => hold.ids);
-    return new Set([...photoIdsIn(recordsIn(snapshot)), ...this.loose, ...held]);
+    return new Set([...allPhotoIds(snapshot), ...this.loose, ...held]);
   }
 }

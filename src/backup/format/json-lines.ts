@@ -1,33 +1,44 @@
-// `data.json` is plain JSON, laid out so that it can be parsed a line at a time while the screen keeps moving.
+// `data.json` is plain JSON, laid out so that it is written and parsed a line at a time while the screen keeps moving.
 import type { Row } from '@/domain/shape';
 import { breathe } from '@/platform/breathe';
+import type { Bytes } from '@/platform/bytes';
 
 const TABLE_START = /^,"(\w+)":\[$/;
+const END = '\n]\n}\n';
+const NEWLINE = 10;
 
 export const lineOf = (rows: readonly object[]): string => JSON.stringify(rows).slice(1, -1);
 
-export function joinLines(head: object, tables: ReadonlyMap<string, string[]>): string {
-  const lines = Array.from(tables, ([name, rows]) => `,"${name}":[\n${rows.join('\n,')}\n]`);
-  return [JSON.stringify(head).slice(0, -1), ...lines, '}\n'].join('\n');
+/** The whole text in order: the tables' lines, and what stands between them. */
+export function layOut<Line>(head: object, tables: ReadonlyMap<string, Line[]>): (Line | string)[] {
+  const inTables = [...tables].flatMap(([name, lines], index) => [
+    `${index > 0 ? '\n]' : ''}\n,"${name}":[\n`,
+    ...lines.flatMap((line, at) => (at > 0 ? ['\n,', line] : [line])),
+  ]);
+  return [JSON.stringify(head).slice(0, -1), ...inTables, END];
 }
 
-async function parseLines([head, ...lines]: string[]): Promise<Row> {
-  const data = JSON.parse(`${head}}`) as Row;
-  let rows: unknown[] = [];
-  for (const line of lines) {
+const decode = (bytes: Bytes) => new TextDecoder().decode(bytes);
+
+async function parseLines(bytes: Bytes): Promise<Row> {
+  let start = bytes.indexOf(NEWLINE) + 1;
+  const data = JSON.parse(`${decode(bytes.subarray(0, start))}}`) as Row;
+  let rows: unknown[] | undefined;
+  while (start <= bytes.length - END.length) {
+    const end = bytes.indexOf(NEWLINE, start);
+    const line = decode(bytes.subarray(start, end));
+    start = end + 1;
     const [, table] = TABLE_START.exec(line) ?? [];
     if (table) data[table] = rows = [];
     if (table || line === ']') continue;
-    for (const row of JSON.parse(`[${line.replace(/^,/, '')}]`)) rows.push(row);
+    for (const row of JSON.parse(`[${line.replace(/^,/, '')}]`)) rows!.push(row);
     await breathe();
   }
   return data;
 }
 
 /** Text in any other layout, such as a file that was edited by hand, is parsed in one go. */
-export async function parseJson(text: string): Promise<unknown> {
-  const isLaidOut = TABLE_START.test(text.split('\n', 2)[1] ?? '') && text.endsWith('\n]\n}\n');
-  return isLaidOut
-    ? parseLines(text.split('\n').slice(0, -2)).catch(() => JSON.parse(text))
-    : JSON.parse(text);
+export async function parseJson(bytes: Bytes): Promise<unknown> {
+  const inOneGo = () => JSON.parse(decode(bytes));
+  return decode(bytes.subarray(-END.length)) === END ? parseLines(bytes).catch(inOneGo) : inOneGo();
 }

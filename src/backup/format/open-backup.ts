@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
 import type { Id } from '@/domain/types';
-import { checksumOf, MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
-import { readText, type StoredFile } from '@/platform/files/types';
+import type { StoredFile } from '@/platform/files/types';
 import { checkDataSize, checkEntryCount, checkListSize } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
@@ -89,6 +91,7 @@ function rootOf(files: Map<string, FileEntry>): string {
 }
 
 const LOCAL_HEADER_BYTES = 30;
+const BYTES_PER_PAUSE = 4 * 1024 * 1024;
 
 /** An entry that is not compressed is a plain stretch of the file, after its header, name and extra field. */
 async function readStored(file: StoredFile, { offset, uncompressedSize }: FileEntry): Promise<Bytes> {
@@ -106,7 +109,12 @@ async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | nu
       ? readStored(file, entry)
       : entry.getData(new Uint8ArrayWriter(entry.uncompressedSize));
   const bytes = await reading.catch(() => null);
-  return bytes && checksumOf(bytes) === entry.crc32 ? bytes : null;
+  let crc32 = 0;
+  for (let at = 0; bytes && at < bytes.length; at += BYTES_PER_PAUSE) {
+    if (at > 0) await breathe();
+    crc32 = buf(bytes.subarray(at, at + BYTES_PER_PAUSE), crc32);
+  }
+  return crc32 >>> 0 === entry.crc32 ? bytes : null;
 }
 
 async function openZip(file: StoredFile): Promise<Backup> {
@@ -119,7 +127,7 @@ async function openZip(file: StoredFile): Promise<Backup> {
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
   const nearby = withReadAhead(file);
   return {
-    ...(await readData(new TextDecoder().decode(bytes))),
+    ...(await readData(bytes)),
     hasPhotos: true,
     photoFile(id) {
       const photo = files.get(root + photoPath(id));
@@ -140,5 +148,5 @@ export async function openBackup(file: StoredFile): Promise<Backup> {
   if (start.startsWith('PK')) return openZip(file);
   if (!start.trimStart().startsWith('{')) throw new Refusal(t`This file is not a Doll Journal backup.`);
   checkDataSize(file.size);
-  return { ...(await readData(await readText(file))), hasPhotos: false, photoFile: () => undefined };
+  return { ...(await readData(await file.read(0, file.size))), hasPhotos: false, photoFile: () => undefined };
 }

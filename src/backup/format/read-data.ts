@@ -11,6 +11,7 @@ import { tablesOf } from '@/domain/tables';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import { breathe } from '@/platform/breathe';
+import type { Bytes } from '@/platform/bytes';
 import { parseJson } from './json-lines';
 import { recordReader } from './read-records';
 import { invalidRow } from './read-rows';
@@ -37,8 +38,8 @@ const isCount = (value: unknown): value is number => Number.isSafeInteger(value)
 const damaged = (part: string) =>
   new Refusal(t`This backup is damaged: its “${part}” is missing or not valid.`);
 
-async function parse(text: string): Promise<Row> {
-  const data = await parseJson(text).catch(() => {
+async function parse(bytes: Bytes): Promise<Row> {
+  const data = await parseJson(bytes).catch(() => {
     throw new Refusal(t`This backup is damaged: its records are cut off or are not JSON.`);
   });
   if (!isRow(data) || !isCount(data.schemaVersion) || data.schemaVersion < 1)
@@ -105,9 +106,10 @@ function readPhotos(rows: Row[]): Map<Id, Photo> {
   );
 }
 
-export async function readData(text: string): Promise<BackupData> {
-  const data = await parse(text);
+export async function readData(bytes: Bytes): Promise<BackupData> {
+  const data = await parse(bytes);
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
+  await breathe();
   const rowsOf = onePerName((table) => tableOf(data, table));
   const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
   const keysOf = (table: string) =>

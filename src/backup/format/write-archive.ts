@@ -8,7 +8,7 @@ import { batchesOf, report, type Watch } from '@/journal/progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import type { BackupRecord } from './record';
-import { writeData, type Contents } from './write-data';
+import { writeData, writeDeflatedData, type Contents } from './write-data';
 
 const PHOTOS_PER_BATCH = 16;
 // A wrong clock must not stop a backup.
@@ -33,11 +33,11 @@ export async function writeArchive(
   });
 
   // With its checksum given, an entry is a plain copy.
-  function add(filename: string, bytes: Bytes, crc32: number | null) {
+  function add(filename: string, bytes: Bytes, crc32: number | null, deflatedFrom?: number) {
     const entry: ZipInputFile = {
       filename,
-      compression: 0,
-      size: bytes.length,
+      compression: deflatedFrom ? 8 : 0,
+      size: deflatedFrom ?? bytes.length,
       crc: crc32 ?? checksumOf(bytes),
       mtime,
     };
@@ -45,7 +45,10 @@ export async function writeArchive(
     entry.ondata!(null, bytes, true);
   }
 
-  add(DATA_FILE, await writeData(contents), null);
+  if (record.light) {
+    const { bytes, crc32, size } = await writeDeflatedData(contents);
+    add(DATA_FILE, bytes, crc32, size);
+  } else add(DATA_FILE, await writeData(contents), null);
   const batches = batchesOf(included, PHOTOS_PER_BATCH);
   let missingPhotos = 0;
   for (const [index, photos] of batches.entries()) {

@@ -1,5 +1,7 @@
 import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import type { Field } from '@/domain/field-kinds';
+import type { KindName } from '@/domain/kinds';
+import { onePerName } from '@/domain/memoize';
 import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
@@ -10,7 +12,8 @@ import { VERSION } from '@/domain/upgrades';
 import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import { batchesOf } from '@/journal/progress';
-import { joinLines, lineOf } from './json-lines';
+import { deflated, joinDeflated, type Deflated } from './deflated';
+import { layOut, lineOf } from './json-lines';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
 import type { BackupRecord } from './record';
@@ -24,12 +27,12 @@ export interface Contents {
   lineages: ReadonlyMap<Id, Lineage>;
 }
 
-const RECORDS_PER_LINE = 500;
+const RECORDS_PER_LINE = 250;
 
 const isBlank = ({ kind, blank }: Field, value: unknown) =>
   kind !== 'choice' && (value === blank || (Array.isArray(value) && value.length === 0));
 
-/** With amounts as decimal strings. A light backup, which is written after every change, leaves blanks out. */
+/** With amounts as decimal strings. A light backup leaves blanks out. */
 function exported(columns: Table['columns'], row: Row, isLight?: boolean): Row {
   const written: Row = {};
   for (const name in columns) {
@@ -41,57 +44,77 @@ function exported(columns: Table['columns'], row: Row, isLight?: boolean): Row {
   return written;
 }
 
-/** The text of `data.json`, made a line at a time so that the screen keeps moving. */
-export async function writeData({
-  record,
-  settings,
-  collection,
-  photos,
-  lineages,
-}: Contents): Promise<Bytes> {
-  const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
-  const lines = new Map(
-    ['photos', 'lineages', ...tables.map(({ name }) => name)].map((name) => [name, [] as string[]]),
-  );
-  const add = (table: string, rows: object[]) => rows.length > 0 && lines.get(table)!.push(lineOf(rows));
+type Lines<Line> = [table: string, line: Line][];
+
+function linesOf(name: KindName, batch: object[], { record, settings }: Contents): Lines<string> {
   function rowOf({ columns }: Table, row: Row): Row {
     const written = exported(columns, row, record.light);
     if (!columns.manualStatus || record.light) return written;
     const paymentStatus = paymentStatusOf(row as object as Purchase);
     return Object.assign(written, { currency: settings.currency, paymentStatus });
   }
-  async function inBatches<Value>(values: readonly Value[], write: (batch: Value[]) => unknown) {
+  const tables = [...toTables(kindNamed(name), batch)].filter(([, rows]) => rows.length > 0);
+  return tables.map(([table, rows]) => [table.name, lineOf(rows.map((row) => rowOf(table, row)))]);
+}
+
+async function partsOf<Line>(
+  contents: Contents,
+  encode: (text: string) => Line,
+  encodeRecords: (name: KindName, batch: object[]) => Lines<Line>,
+): Promise<(Line | string)[]> {
+  const { record, settings, collection, photos, lineages } = contents;
+  const names = [
+    'photos',
+    'lineages',
+    ...KIND_NAMES.map(kindNamed)
+      .flatMap(tablesOf)
+      .map(({ name }) => name),
+  ];
+  const tables = new Map(names.map((name) => [name, [] as Line[]]));
+  async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines<Line>) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
-      write(batch);
+      for (const [table, line] of write(batch)) tables.get(table)!.push(line);
       await breathe();
     }
   }
+  for (const name of KIND_NAMES) await add<object>(collection[name], (batch) => encodeRecords(name, batch));
+  const located = photos.map((photo) => ({ ...photo, localPath: photoPath(photo.id) }));
+  await add(located, (batch) => [['photos', encode(lineOf(batch))]]);
+  await add(
+    Array.from(lineages, ([id, revisions]) => ({ id, revisions })),
+    (batch) => [['lineages', encode(lineOf(batch))]],
+  );
+  return layOut(
+    { schemaVersion: VERSION, record, settings: { ...settings, lastBackupAt: record.createdAt } },
+    tables,
+  );
+}
 
-  for (const name of KIND_NAMES) {
-    await inBatches<object>(collection[name], (batch) =>
-      toTables(kindNamed(name), batch).forEach((rows, table) =>
-        add(
-          table.name,
-          rows.map((row) => rowOf(table, row)),
-        ),
-      ),
-    );
-  }
-  await inBatches(photos, (batch) =>
-    add(
-      'photos',
-      batch.map((photo) => ({ ...photo, localPath: photoPath(photo.id) })),
-    ),
-  );
-  await inBatches([...lineages], (batch) =>
-    add(
-      'lineages',
-      batch.map(([id, revisions]) => ({ id, revisions })),
-    ),
-  );
-  const head = { schemaVersion: VERSION, record, settings: { ...settings, lastBackupAt: record.createdAt } };
-  const bytes = new TextEncoder().encode(joinLines(head, lines));
+export async function writeData(contents: Contents): Promise<Bytes> {
+  const parts = await partsOf(contents, String, (name, batch) => linesOf(name, batch, contents));
+  const bytes = new TextEncoder().encode(parts.join(''));
   checkDataSize(bytes.length);
-  await breathe();
   return bytes;
+}
+
+/** By a batch's first record. Records never change in place, so only the batch with the edit is written anew. */
+const written = new WeakMap<object, { batch: object[]; lines: Lines<Deflated> }>();
+
+/** For a light backup, which is made after every change. */
+export async function writeDeflatedData(contents: Contents): Promise<ReturnType<typeof joinDeflated>> {
+  const parts = await partsOf(contents, deflated, (name, batch) => {
+    const earlier = written.get(batch[0]!);
+    if (earlier?.batch.length === batch.length && batch.every((record, at) => record === earlier.batch[at]))
+      return earlier.lines;
+    const lines: Lines<Deflated> = linesOf(name, batch, contents).map(([table, line]) => [
+      table,
+      deflated(line),
+    ]);
+    written.set(batch[0]!, { batch, lines });
+    return lines;
+  });
+  const between = onePerName(deflated);
+  const data = joinDeflated(parts.map((part) => (typeof part === 'string' ? between(part) : part)));
+  checkDataSize(data.size);
+  return data;
 }

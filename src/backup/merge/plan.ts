@@ -82,11 +82,13 @@ export async function planMerge(
     return { ...step, after, isRescued: true, lineage: settled(lineage, after!, overruled) };
   });
 
-  function linksAt(id: Id): Pair<Id[]> {
-    const kind = kindHere(id) ?? backup.kindOf(id);
-    const idsIn = (row: object | undefined) => (link: Link) => (row ? (linkedIds(row, link) ?? []) : []);
-    const rows: Pair<object | undefined> = { here: kind && snapshot.find(kind, id), there: backup.peek(id) };
-    return mapPair(rows, (row) => (kind ? linksOf(kind).flatMap(idsIn(row)) : []));
+  function hasLostLink(id: Id): boolean {
+    const kind = backup.kindOf(id);
+    const isLost = (link: Link) => {
+      const [here, there] = [snapshot.find(kind!, id), linkedIds(backup.peek(id)!, link) ?? []];
+      return there.some((linked) => !here || !linkedIds(here, link).includes(linked));
+    };
+    return kind !== undefined && linksOf(kind).some(isLost);
   }
 
   const steps: Step[] = [];
@@ -94,10 +96,9 @@ export async function planMerge(
   for (const id of backup.lineages.keys()) {
     if (++seen % RECORDS_PER_PAUSE === 0) await breathe();
     const order = orderAt(id);
-    const links = linksAt(id);
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';
-    if (isKnown && links.there.every((link) => links.here.includes(link))) continue;
+    if (isKnown && !hasLostLink(id)) continue;
     const step = stepFor(id);
     if (!isKnown || step.after !== step.before) steps.push(step);
   }

@@ -16,7 +16,7 @@ const archivesIn = (names: string[]) => names.flatMap((name) => /^(.+)\.zip$/.ex
 
 /** Backups in a folder. One counts only once its record stands beside its ZIP, and the record is written last. */
 export class BackupStore {
-  /** `known` spares reading a record again: none ever changes. */
+  /** `known` spares reading a record again: none ever changes, and one counts only while its files are listed. */
   constructor(
     readonly folder: Folder,
     private readonly known = new Map<Id, BackupRecord>(),

@@ -40,6 +40,10 @@ export class PhotoPool {
     return new PhotoPool(folder, new Set(ids));
   }
 
+  holds(photoIds: readonly Id[]): boolean {
+    return photoIds.every((id) => this.ids.has(id));
+  }
+
   /** A file that is still arriving fails its checksum, so none is read without one. */
   fileOf(photo: Photo | undefined): PhotoFile | undefined {
     if (!photo || photo.crc32 === null || !this.ids.has(photo.id)) return undefined;
