@@ -6,6 +6,7 @@ import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
+import { logged } from '@/platform/log';
 import { checkDataSize, checkEntryCount, checkListSize } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
@@ -91,7 +92,7 @@ function rootOf(files: Map<string, FileEntry>): string {
 }
 
 const LOCAL_HEADER_BYTES = 30;
-const BYTES_PER_PAUSE = 4 * 1024 * 1024;
+const BYTES_PER_PAUSE = 2 * 1024 * 1024;
 
 /** An entry that is not compressed is a plain stretch of the file, after its header, name and extra field. */
 async function readStored(file: StoredFile, { offset, uncompressedSize }: FileEntry): Promise<Bytes> {
@@ -107,8 +108,9 @@ async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | nu
   const reading =
     entry.compressionMethod === 0
       ? readStored(file, entry)
-      : entry.getData(new Uint8ArrayWriter(entry.uncompressedSize));
-  const bytes = await reading.catch(() => null);
+      : // The two headers that fflate writes for an entry differ in one flag. The checksum is tested below.
+        entry.getData(new Uint8ArrayWriter(entry.uncompressedSize), { checkLocalDirectory: false });
+  const bytes = (await reading.catch(logged('reading from a backup'))) ?? null;
   let crc32 = 0;
   for (let at = 0; bytes && at < bytes.length; at += BYTES_PER_PAUSE) {
     if (at > 0) await breathe();

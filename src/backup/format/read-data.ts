@@ -121,13 +121,13 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   const photos = readPhotos(rowsOf('photos'));
   const lineages = readLineages(rowsOf('lineages'));
   for (const name of KIND_NAMES) {
+    await breathe();
     for (const [index, id] of readers[name].ids.entries()) {
       if (kindOf(id) !== name) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
       if (!lineages.has(id)) lineages.set(id, [derivedRevision(contentOf(readers[name].read(id)!))]);
     }
   }
 
-  await breathe();
   return {
     record: backupRecordSchema.cast(data.record, { stripUnknown: true }),
     settings: readSettings(data.settings),

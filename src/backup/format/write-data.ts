@@ -1,7 +1,6 @@
 import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import type { Field } from '@/domain/field-kinds';
 import type { KindName } from '@/domain/kinds';
-import { onePerName } from '@/domain/memoize';
 import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
@@ -100,9 +99,17 @@ export async function writeData(contents: Contents): Promise<Bytes> {
 /** By a batch's first record. Records never change in place, so only the batch with the edit is written anew. */
 const written = new WeakMap<object, { batch: object[]; lines: Lines<Deflated> }>();
 
+/** All else that the last light backup held, by its text. */
+let lastTexts = new Map<string, Deflated>();
+
 /** For a light backup, which is made after every change. */
 export async function writeDeflatedData(contents: Contents): Promise<ReturnType<typeof joinDeflated>> {
-  const parts = await partsOf(contents, deflated, (name, batch) => {
+  const [earlierTexts, texts] = [lastTexts, (lastTexts = new Map())];
+  const encode = (text: string) => {
+    if (!texts.has(text)) texts.set(text, earlierTexts.get(text) ?? deflated(text));
+    return texts.get(text)!;
+  };
+  const parts = await partsOf(contents, encode, (name, batch) => {
     const earlier = written.get(batch[0]!);
     if (earlier?.batch.length === batch.length && batch.every((record, at) => record === earlier.batch[at]))
       return earlier.lines;
@@ -113,8 +120,7 @@ export async function writeDeflatedData(contents: Contents): Promise<ReturnType<
     written.set(batch[0]!, { batch, lines });
     return lines;
   });
-  const between = onePerName(deflated);
-  const data = joinDeflated(parts.map((part) => (typeof part === 'string' ? between(part) : part)));
+  const data = joinDeflated(parts.map((part) => (typeof part === 'string' ? encode(part) : part)));
   checkDataSize(data.size);
   return data;
 }

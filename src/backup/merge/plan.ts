@@ -28,7 +28,7 @@ export interface Step {
   conflict?: Conflict;
 }
 
-const RECORDS_PER_PAUSE = 2000;
+const RECORDS_PER_PAUSE = 1000;
 
 /** A deletion starts its 30 days on arrival, even if it was purged there. What was purged here stays so. */
 function deleted({ here, there }: Pair<StoredRecord | null>, isKnownHere: boolean, now: Instant) {
@@ -94,7 +94,7 @@ export async function planMerge(
   const steps: Step[] = [];
   let seen = 0;
   for (const id of backup.lineages.keys()) {
-    if (++seen % RECORDS_PER_PAUSE === 0) await breathe();
+    if (seen++ % RECORDS_PER_PAUSE === 0) await breathe();
     const order = orderAt(id);
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';

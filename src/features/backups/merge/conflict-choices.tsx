@@ -8,7 +8,7 @@ import { KIND_NAMES, titleOf } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { unplannedOf } from '@/domain/payments/instalments';
 import { settledOn } from '@/domain/payments/bill';
-import type { Id, Item } from '@/domain/types';
+import type { Id, Item, Order } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -27,7 +27,9 @@ interface Props {
   onChoose: (differences: Difference[], choice: Choice) => void;
 }
 
-const purchaseOf = (record: StoredRecord) => (record as Partial<Item>).purchase;
+/** An order is a purchase itself. */
+const purchaseOf = (record: StoredRecord | Order) =>
+  'instalments' in record ? record : (record as Partial<Item>).purchase;
 
 const touchesPayments = ({ copies: { here, there } }: Conflict) =>
   !dequal(purchaseOf(here), purchaseOf(there));
