@@ -3,6 +3,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState, type ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
+import { onePerName } from '@/domain/memoize';
 import { shelvesOf } from '@/domain/shelves';
 import { sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
@@ -68,10 +69,11 @@ function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
   const today = useToday();
   const [hidesPrices, setHidesPrices] = useState(false);
   const task = useTask();
+  // So that a second print, as without prices, does not make the pictures again.
+  const [embedThumbnail] = useState(() => onePerName((id) => photos.embedThumbnail(id)));
   const owned = items.filter(isStillOwned);
 
   async function print(watch: Watch) {
-    const embedThumbnail = (id: string) => photos.embedThumbnail(id);
     const page = await writeInventory(owned, {
       ...watch,
       currency,

@@ -1,12 +1,4 @@
-import {
-  dateFromSerial,
-  format,
-  getFormatDateInfo,
-  getFormatFromId,
-  getFormatInfo,
-  isValidFormat,
-  round,
-} from 'numfmt';
+import type * as Numfmt from 'numfmt';
 import { onePerName } from '@/domain/memoize';
 import { dayOfSerial } from '../days';
 import { tidy, type Cell } from '../table';
@@ -31,12 +23,20 @@ const WITHOUT_SIGN: Record<number, number> = { 5: 37, 6: 38, 7: 39, 8: 40, 42: 4
 const JAPANESE_CHARSET = '128';
 const DAYS_TO_1904 = 1462;
 
-function builtInFormat(id: number, country: keyof typeof EAST_ASIAN): string {
+function builtInFormat(
+  { getFormatFromId }: typeof Numfmt,
+  id: number,
+  country: keyof typeof EAST_ASIAN,
+): string {
   const local = Object.entries(EAST_ASIAN[country]).find(([, ids]) => ids.includes(id));
   return local?.[0] ?? (id < 59 ? getFormatFromId(WITHOUT_SIGN[id] ?? id) : 'General');
 }
 
-function dateShower(pattern: string, from1904: boolean): Style['show'] {
+function dateShower(
+  { dateFromSerial, format, getFormatDateInfo }: typeof Numfmt,
+  pattern: string,
+  from1904: boolean,
+): Style['show'] {
   const { year, month, day, hours } = getFormatDateInfo(pattern);
   return (value) => {
     const serial = value + (from1904 ? DAYS_TO_1904 : 0);
@@ -47,12 +47,13 @@ function dateShower(pattern: string, from1904: boolean): Style['show'] {
   };
 }
 
-function showerOf(pattern: string, from1904: boolean): Style['show'] {
+function showerOf(numfmt: typeof Numfmt, pattern: string, from1904: boolean): Style['show'] {
+  const { format, getFormatInfo, isValidFormat, round } = numfmt;
   // In full, where a narrow column would show a tracking number as 1.23E+11.
   if (/^(general|@)?$/i.test(pattern) || !isValidFormat(pattern))
     return (value) => ({ text: String(Number(value.toPrecision(15))), number: value });
   const { isDate, type, scale, maxDecimals } = getFormatInfo(pattern);
-  if (isDate) return dateShower(pattern, from1904);
+  if (isDate) return dateShower(numfmt, pattern, from1904);
   const isPlain =
     scale === 1 && ['number', 'grouped', 'currency'].includes(type) && !/general/i.test(pattern);
   return (value) => {
@@ -67,6 +68,7 @@ export async function readStyles(
   path: string | undefined,
   from1904: boolean,
 ): Promise<(index: number) => Style> {
+  const numfmt = await import('numfmt');
   const patterns = new Map<number, string>();
   const boldFonts: boolean[] = [];
   const styles: { format: number; font: number }[] = [];
@@ -87,7 +89,7 @@ export async function readStyles(
   });
   return onePerName((index: number) => {
     const { format: id = 0, font = 0 } = styles[index] ?? {};
-    const show = showerOf(patterns.get(id) ?? builtInFormat(id, country), from1904);
+    const show = showerOf(numfmt, patterns.get(id) ?? builtInFormat(numfmt, id, country), from1904);
     return { isBold: boldFonts[font] ?? false, show: onePerName(show) };
   });
 }
