@@ -6,8 +6,8 @@ import { VERSION } from '@/domain/upgrades';
 import { checksumOf } from '@/journal/add-photo';
 import { CHANGE_COUNT, DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { breathe } from '@/platform/breathe';
 import { newId } from '@/platform/new-id';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { readLineages } from '@/storage/lineages';
 import { readPhotos } from '@/storage/records';
 import type { BackupRecord } from './format/record';
@@ -40,7 +40,7 @@ export async function withContents<Result>(
       release = journal.photoKeeper.hold(photoIds);
       const described = new Map((await readPhotos(journal.database)).map((photo) => [photo.id, photo]));
       const lineages = await readLineages(journal.database);
-      await breathe();
+      await yieldToUi();
       return {
         record: {
           ...origin,

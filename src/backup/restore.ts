@@ -18,9 +18,9 @@ import type { Journal } from '@/journal/journal';
 import type { Edit, Snapshot } from '@/journal/snapshot';
 import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
-import { breathe } from '@/platform/breathe';
 import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { readLineages } from '@/storage/lineages';
 import { openBackup, type Backup } from './format/open-backup';
 import { batchesOf, report, type Watch } from '@/journal/progress';
@@ -40,7 +40,7 @@ export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Re
   for (const batch of batchesOf(all, RECORDS_PER_PAUSE)) {
     report(watch, records.length / all.length);
     records.push(...batch.map(({ kind, id }) => ({ kind, record: backup.read(id)! })));
-    await breathe();
+    await yieldToUi();
   }
   return { backup, records };
 }

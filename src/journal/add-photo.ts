@@ -3,6 +3,7 @@ import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Bytes } from '@/platform/bytes';
+import { logError } from '@/platform/log';
 import { newId } from '@/platform/new-id';
 import { toJpeg } from '@/platform/photos/convert';
 import { PHOTO_SIDES, type PickedPicture } from '@/platform/photos/store';
@@ -20,7 +21,8 @@ export async function storePicture(
   idOf: (jpeg: Bytes) => Id = newId,
 ): Promise<Photo> {
   if (size > MAX_PHOTO_BYTES) throw new Refusal(t`“${name}” is larger than ${MOST_MEGABYTES} MB.`);
-  const { bytes, width, height } = await toJpeg(source, PHOTO_SIDES.full).catch(() => {
+  const { bytes, width, height } = await toJpeg(source, PHOTO_SIDES.full).catch((error: unknown) => {
+    logError('converting a picture', error);
     throw new Refusal(t`“${name}” is not a picture that can be read here.`);
   });
   const id = idOf(bytes);

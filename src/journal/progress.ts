@@ -1,4 +1,4 @@
-import { breathe } from '@/platform/breathe';
+import { yieldToUi } from '@/platform/yield-to-ui';
 
 /** Lets long work be watched and cancelled. */
 export interface Watch {
@@ -20,7 +20,7 @@ let lastDraw = 0;
 export async function checkpoint(watch: Watch, fraction: number): Promise<void> {
   if (!watch.onProgress || Math.abs(Date.now() - lastDraw) < BETWEEN_DRAWS_MS) return;
   report(watch, fraction);
-  await breathe();
+  await yieldToUi();
   lastDraw = Date.now();
 }
 

@@ -7,6 +7,7 @@ function isFormattable({ languageTag }: { languageTag: string }): boolean {
   try {
     return Intl.getCanonicalLocales(languageTag).length > 0;
   } catch {
+    // Throwing is how it says no.
     return false;
   }
 }

@@ -7,7 +7,7 @@ export const rememberInTab: typeof TabMemory.rememberInTab = (key, value) => {
   try {
     sessionStorage.setItem(key, JSON.stringify(value));
   } catch (error) {
-    logError('remember in tab', error);
+    logError('writing the tab’s memory', error);
   }
 };
 
@@ -15,7 +15,7 @@ export const recallFromTab: typeof TabMemory.recallFromTab = (key) => {
   try {
     return JSON.parse(sessionStorage.getItem(key) ?? 'null');
   } catch (error) {
-    logError('recall from tab', error);
+    logError('reading the tab’s memory', error);
     return null;
   }
 };

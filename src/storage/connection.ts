@@ -1,4 +1,4 @@
-import type { SQLiteBindValue, SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteBindValue, SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 import {
   type CompiledQuery,
   Kysely,
@@ -9,6 +9,7 @@ import {
   type Driver,
 } from 'kysely';
 import pLimit from 'p-limit';
+import { logged } from '@/platform/log';
 
 interface Value {
   key: string;
@@ -39,20 +40,23 @@ const PRAGMAS = [
   'journal_size_limit = 1048576',
 ];
 
+export async function withStatement<Result>(
+  sqlite: Sqlite,
+  sql: string,
+  run: (statement: SQLiteStatement) => Promise<Result>,
+): Promise<Result> {
+  const statement = await sqlite.prepareAsync(sql);
+  // After a failure this fails too, and in a browser its message would hide the cause.
+  return run(statement).finally(() => statement.finalizeAsync().catch(logged('ending a query')));
+}
+
 /** Callers queue for the one connection, so that no query slips into another's transaction. */
 function queuedDriver(sqlite: Sqlite): Driver {
   const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const statement = await sqlite.prepareAsync(sql);
-      try {
-        return {
-          rows: await (await statement.executeAsync<Row>(parameters as SQLiteBindValue[])).getAllAsync(),
-        };
-      } finally {
-        // After a failure this fails too, and in a browser its message would hide the cause.
-        await statement.finalizeAsync().catch(() => {});
-      }
-    },
+    executeQuery: <Row>({ sql, parameters }: CompiledQuery) =>
+      withStatement(sqlite, sql, async (statement) => ({
+        rows: await (await statement.executeAsync<Row>(parameters as SQLiteBindValue[])).getAllAsync(),
+      })),
     streamQuery: () => {
       throw new Error('The journal does not stream queries');
     },
@@ -69,7 +73,7 @@ function queuedDriver(sqlite: Sqlite): Driver {
     beginTransaction: () => sqlite.execAsync('begin immediate'),
     commitTransaction: () => sqlite.execAsync('commit'),
     // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
-    rollbackTransaction: () => sqlite.execAsync('rollback').catch(() => {}),
+    rollbackTransaction: () => sqlite.execAsync('rollback').catch(logged('rolling back')),
     destroy: () => sqlite.closeAsync(),
   };
 }

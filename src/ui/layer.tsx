@@ -15,18 +15,18 @@ const Turns = createContext(pLimit(1));
 
 /** On iOS the window, and each layer, presents one layer at a time. A second would never show, so it waits. */
 function useTurn(): boolean {
-  const inTurn = use(Turns);
+  const queue = use(Turns);
   const [hasTurn, setHasTurn] = useState(Platform.OS !== 'ios');
   useEffect(() => {
     if (Platform.OS !== 'ios') return;
     let passOn: () => void;
     const gone = new Promise<void>((resolve) => (passOn = resolve));
-    void inTurn(() => {
+    void queue(() => {
       setHasTurn(true);
       return gone;
     });
     return () => afterDialog(passOn);
-  }, [inTurn]);
+  }, [queue]);
   return hasTurn;
 }
 

@@ -3,10 +3,10 @@ import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
 import type { Id } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
-import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 import { logged } from '@/platform/log';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { checkDataSize, checkEntryCount, checkListSize } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
@@ -113,7 +113,7 @@ async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | nu
   const bytes = (await reading.catch(logged('reading from a backup'))) ?? null;
   let crc32 = 0;
   for (let at = 0; bytes && at < bytes.length; at += BYTES_PER_PAUSE) {
-    if (at > 0) await breathe();
+    if (at > 0) await yieldToUi();
     crc32 = buf(bytes.subarray(at, at + BYTES_PER_PAUSE), crc32);
   }
   return crc32 >>> 0 === entry.crc32 ? bytes : null;

@@ -10,8 +10,8 @@ import type { Row } from '@/domain/shape';
 import { tablesOf } from '@/domain/tables';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
-import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { parseJson } from './json-lines';
 import { recordReader } from './read-records';
 import { invalidRow } from './read-rows';
@@ -109,7 +109,7 @@ function readPhotos(rows: Row[]): Map<Id, Photo> {
 export async function readData(bytes: Bytes): Promise<BackupData> {
   const data = await parse(bytes);
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
-  await breathe();
+  await yieldToUi();
   const rowsOf = onePerName((table) => tableOf(data, table));
   const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
   const keysOf = (table: string) =>
@@ -117,11 +117,11 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   const readers = mapKinds((name) => recordReader(name, data.schemaVersion as number, rowsOf, keysOf));
   const kindOf = (id: Id) => KIND_NAMES.find((name) => readers[name].peek(id));
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];
-  await breathe();
+  await yieldToUi();
   const photos = readPhotos(rowsOf('photos'));
   const lineages = readLineages(rowsOf('lineages'));
   for (const name of KIND_NAMES) {
-    await breathe();
+    await yieldToUi();
     for (const [index, id] of readers[name].ids.entries()) {
       if (kindOf(id) !== name) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
       if (!lineages.has(id)) lineages.set(id, [derivedRevision(contentOf(readers[name].read(id)!))]);

@@ -8,9 +8,9 @@ import { paymentStatusOf } from '@/domain/status';
 import { tablesOf, toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
-import { breathe } from '@/platform/breathe';
 import type { Bytes } from '@/platform/bytes';
 import { batchesOf } from '@/journal/progress';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { deflated, joinDeflated, type Deflated } from './deflated';
 import { layOut, lineOf } from './json-lines';
 import { checkDataSize } from './limits';
@@ -73,7 +73,7 @@ async function partsOf<Line>(
   async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines<Line>) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
       for (const [table, line] of write(batch)) tables.get(table)!.push(line);
-      await breathe();
+      await yieldToUi();
     }
   }
   for (const name of KIND_NAMES) await add<object>(collection[name], (batch) => encodeRecords(name, batch));

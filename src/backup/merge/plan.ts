@@ -7,7 +7,7 @@ import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
-import { breathe } from '@/platform/breathe';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import type { BackupData } from '../format/read-data';
 import { conflictOf, differencesOf, type Conflict } from './conflict';
 import { settled, standingSide, withLinksMended } from './rule';
@@ -94,7 +94,7 @@ export async function planMerge(
   const steps: Step[] = [];
   let seen = 0;
   for (const id of backup.lineages.keys()) {
-    if (seen++ % RECORDS_PER_PAUSE === 0) await breathe();
+    if (seen++ % RECORDS_PER_PAUSE === 0) await yieldToUi();
     const order = orderAt(id);
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cropAround, USUAL_FOCUS, type Point } from '@/domain/focus';
 import type { Id } from '@/domain/types';
+import { logged } from '@/platform/log';
 import type { PhotoSize } from '@/platform/photos/store';
 import { useServices } from '@/state/services';
 import { Icon } from '@/ui/icon';
@@ -22,7 +23,11 @@ function usePhotoAddress(id: Id, size: PhotoSize): string | null | undefined {
     if (atHand) return;
     const search = new AbortController();
     const settle = (uri: string | null) => search.signal.aborted || setFound({ id, uri });
-    const look = () => photos.locate(id, size, search.signal).then(settle, () => settle(null));
+    const look = () =>
+      photos
+        .locate(id, size, search.signal)
+        .catch(logged('finding a photo'))
+        .then((uri) => settle(uri ?? null));
     // One that is missing may still come from a backup, and the journal is written to when it does.
     const stopWaiting = isMissing ? journal.subscribe(look) : void look();
     return () => {
@@ -39,7 +44,7 @@ export function useThumbnailAhead(id: Id | undefined): void {
   useEffect(() => {
     if (!id || photos.peek(id, 'thumbnail')) return;
     const search = new AbortController();
-    photos.locate(id, 'thumbnail', search.signal).catch(() => {});
+    photos.locate(id, 'thumbnail', search.signal).catch(logged('finding a photo'));
     return () => search.abort();
   }, [photos, id]);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Id } from '@/domain/types';
 import { addPhoto } from '@/journal/add-photo';
+import { logError } from '@/platform/log';
 import type { PickedPicture } from '@/platform/photos/store';
 import { useJournal } from '@/state/services';
 import { describeFailure } from '../outcomes';
@@ -31,6 +32,7 @@ export function usePhotoIntake(): Intake {
         try {
           await onStored(await addPhoto(journal, picture), picture);
         } catch (error) {
+          logError('adding a photo', error);
           setRefusals((earlier) => [...earlier, describeFailure(error)]);
         }
         setWaiting((count) => count - 1);

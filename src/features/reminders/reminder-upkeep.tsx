@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { reminderKeeper } from '@/journal/reminder-keeper';
 import { memoize } from '@/domain/memoize';
 import type { Journal } from '@/journal/journal';
+import { logError } from '@/platform/log';
 import { notifier } from '@/platform/notifier';
 import { leaveSample, useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
@@ -13,12 +14,13 @@ import { showToast } from '@/ui/toast';
 const keeperOf = memoize((journal: Journal) => reminderKeeper(journal, notifier));
 
 export function updateReminders(journal: Journal): void {
-  keeperOf(journal)().catch(() =>
+  keeperOf(journal)().catch((error: unknown) => {
+    logError('scheduling reminders', error);
     showToast({
       message: t`Reminders could not be scheduled. The app tries again the next time you open it.`,
       failure: true,
-    }),
-  );
+    });
+  });
 }
 
 function openOwnItem(itemId: string) {

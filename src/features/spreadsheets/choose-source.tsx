@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeFailure } from '@/components/outcomes';
 import { UndoBanner } from '@/components/undo-banner';
-import { breathe } from '@/platform/breathe';
 import { pickFile } from '@/platform/files';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { openSource, pastedSource, type Source } from '@/spreadsheet/read/source';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -32,7 +32,7 @@ export function ChooseSource({ onOpen }: { onOpen: (source: Source) => void }): 
 
   async function readFile() {
     const file = await pickFile();
-    return file && reading.run((watch) => breathe().then(() => openSource(file, watch)));
+    return file && reading.run((watch) => yieldToUi().then(() => openSource(file, watch)));
   }
 
   return (

@@ -8,9 +8,9 @@ import { shelvesOf } from '@/domain/shelves';
 import { sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
 import type { Watch } from '@/journal/progress';
-import { breathe } from '@/platform/breathe';
 import { saveFile } from '@/platform/files';
 import { printPage } from '@/platform/print';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { writeCsv } from '@/spreadsheet/export/csv';
 import { isStillOwned, writeInventory } from '@/spreadsheet/export/inventory';
 import { writeXlsx, XLSX_TYPE } from '@/spreadsheet/export/xlsx';
@@ -42,7 +42,7 @@ function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
     const { type, write } = FORMATS[format];
     setBusy(true);
     const name = `doll-journal-${today}.${format}`;
-    await attempt(breathe().then(() => saveFile({ name, type, content: write(items, snapshot) })));
+    await attempt(yieldToUi().then(() => saveFile({ name, type, content: write(items, snapshot) })));
     setBusy(false);
   }
 

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { logged } from '@/platform/log';
+import { withStatement } from '@/storage/connection';
 
 /** The database is at fault, not the device or the app, so trying again cannot help. */
 export class DatabaseDamaged extends Error {
@@ -12,16 +12,11 @@ export const isDamage = (error: unknown): boolean =>
   error instanceof SyntaxError ||
   /malformed|not a database|unsupported file format/.test(String(error));
 
-async function readPragma<Value>(sqlite: SQLiteDatabase, pragma: string): Promise<Value> {
-  const statement = await sqlite.prepareAsync(`pragma ${pragma}`);
-  try {
+const readPragma = <Value>(sqlite: SQLiteDatabase, pragma: string): Promise<Value> =>
+  withStatement(sqlite, `pragma ${pragma}`, async (statement) => {
     const [row] = await (await statement.executeForRawResultAsync()).getAllAsync();
     return row![0] as Value;
-  } finally {
-    // After a failure this fails too, and in a browser its message would hide the cause.
-    await statement.finalizeAsync().catch(logged('ending a query'));
-  }
-}
+  });
 
 /** 0 for an empty database. */
 export const versionOf = (sqlite: SQLiteDatabase): Promise<number> => readPragma(sqlite, 'user_version');

@@ -61,7 +61,7 @@ export async function openFile({ name, type, content }: NewFile): Promise<void> 
   const data = new File(file.source).contentUri;
   await startActivityAsync('android.intent.action.VIEW', { data, type, flags: GRANT_READING }).catch(
     (error) => {
-      logError('No app opens the file', error);
+      logError('opening a file in another app', error);
       return handOver(file, type);
     },
   );

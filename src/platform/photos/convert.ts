@@ -56,7 +56,7 @@ async function convert(uri: string, side: number): Promise<Jpeg> {
     for (const native of held) native.release();
     removeIfPicked(uri);
     // Decoding leaves a copy there too.
-    await Image.clearDiskCache().catch(logged('Clearing the cache of pictures'));
+    await Image.clearDiskCache().catch(logged('clearing the cache of pictures'));
   }
 }
 

@@ -8,7 +8,7 @@ import type { HeicDecoder } from './heic-worker.web';
 const idle = Array.from({ length: 2 }, () =>
   workerOnDemand<Converter>(() => new Worker(new URL('./convert-worker.web', window.location.href))),
 );
-const inTurn = pLimit(idle.length);
+const queue = pLimit(idle.length);
 
 const heicDecoder = workerOnDemand<HeicDecoder>(
   () => new Worker(new URL('./heic-worker.web', window.location.href)),
@@ -17,7 +17,7 @@ const heicDecoder = workerOnDemand<HeicDecoder>(
 const isHeic = async (file: Blob) => /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/.test(await file.slice(4, 12).text());
 
 export const toJpeg: typeof Convert.toJpeg = (source, side) =>
-  inTurn(async () => {
+  queue(async () => {
     const file = source as Blob;
     const worker = idle.pop()!;
     try {

@@ -36,6 +36,7 @@ const files = {
   },
   async keepThumbnail(id: string, bytes: Bytes) {
     const thumbnail = asBlob(bytes);
+    // No loss: the thumbnail is shown from memory instead.
     await (await opening).put('thumbnail', thumbnail, id).catch(() => unstored.set(id, thumbnail));
   },
   async remove(ids: readonly string[]) {

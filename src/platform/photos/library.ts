@@ -12,7 +12,7 @@ export function openPhotoLibrary(): PhotoLibrary {
     thumbnail: new Directory(Paths.cache, 'thumbnails'),
   };
   const fileOf = (id: string, size: PhotoSize) => new File(folders[size], `${id}.jpg`);
-  const inTurn = pLimit(1);
+  const queue = pLimit(1);
 
   async function store(id: string, size: PhotoSize, bytes: Bytes) {
     folders[size].create({ intermediates: true, idempotent: true });
@@ -30,7 +30,7 @@ export function openPhotoLibrary(): PhotoLibrary {
   async function locate(id: string, size: PhotoSize, signal?: AbortSignal) {
     const full = peek(id, 'full');
     if (!full || size === 'full') return full ?? null;
-    return inTurn(async () => {
+    return queue(async () => {
       if (!peek(id, size) && !signal?.aborted)
         await store(id, size, (await toJpeg(full, PHOTO_SIDES[size])).bytes);
       return peek(id, size) ?? null;
@@ -45,7 +45,7 @@ export function openPhotoLibrary(): PhotoLibrary {
     read: (id) => bytesAt(peek(id, 'full')),
     async embedThumbnail(id) {
       const source = peek(id, 'thumbnail') ?? peek(id, 'full');
-      return source ? embed((await inTurn(toJpeg, source, PRINTED_SIDE)).bytes) : null;
+      return source ? embed((await queue(toJpeg, source, PRINTED_SIDE)).bytes) : null;
     },
     list: async () =>
       folders.full.exists ? folders.full.list().map((file) => Paths.basename(file.name, '.jpg')) : [],

@@ -13,7 +13,7 @@ const MOST_ADDRESSES = 600;
 const files = workerOnDemand<PhotoFiles>(
   () => new Worker(new URL('./library-worker.web', window.location.href)),
 );
-const inTurn = pLimit(2);
+const queue = pLimit(2);
 
 async function makeThumbnail(id: string, signal?: AbortSignal): Promise<void> {
   const { blobOf, keepThumbnail } = await files();
@@ -24,7 +24,7 @@ async function makeThumbnail(id: string, signal?: AbortSignal): Promise<void> {
 
 /** Asks for a thumbnail. Where there is none, it is made and asked for again. */
 async function withThumbnail<Form>(id: string, ask: () => Promise<Form | null>, signal?: AbortSignal) {
-  return (await ask()) ?? inTurn(makeThumbnail, id, signal).then(ask);
+  return (await ask()) ?? queue(makeThumbnail, id, signal).then(ask);
 }
 
 export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {

@@ -75,12 +75,12 @@ async function photosOf(
 ): Promise<Map<Item, string | null>> {
   const pictured = items.filter(({ photoIds }) => photoIds.length > 0);
   const photos = new Map<Item, string | null>();
-  const inTurn = pLimit(4);
+  const queue = pLimit(4);
   async function embed(item: Item) {
     report(watch, photos.size / pictured.length);
     photos.set(item, await embedThumbnail(item.photoIds[0]!));
   }
-  await Promise.all(pictured.map((item) => inTurn(embed, item))).finally(inTurn.clearQueue);
+  await Promise.all(pictured.map((item) => queue(embed, item))).finally(queue.clearQueue);
   return photos;
 }
 

@@ -48,7 +48,7 @@ async function storePictures(
 ): Promise<Map<string, Photo>> {
   const pictures = new Map(all.map((picture) => [keyOf(picture), picture]));
   const photos = new Map<string, Photo>();
-  const inTurn = pLimit(2);
+  const queue = pLimit(2);
   let done = 0;
   async function store(key: string, picture: Picture) {
     report(watch, done / pictures.size);
@@ -61,8 +61,8 @@ async function storePictures(
     }
     done += 1;
   }
-  await Promise.all([...pictures].map(([key, picture]) => inTurn(store, key, picture))).finally(
-    inTurn.clearQueue,
+  await Promise.all([...pictures].map(([key, picture]) => queue(store, key, picture))).finally(
+    queue.clearQueue,
   );
   return photos;
 }

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
+import { logError } from '@/platform/log';
 import { lazily, preload } from '@/ui/lazy';
 import { Text } from '@/ui/text';
 import type { ChartProps } from './echart';
@@ -12,7 +13,10 @@ function Unavailable(): ReactElement {
 const load = (): Promise<ComponentType<ChartProps>> =>
   import('./echart').then(
     (loaded) => loaded.EChart,
-    () => Unavailable,
+    (error: unknown) => {
+      logError('loading the charts', error);
+      return Unavailable;
+    },
   );
 
 const EChart = lazily(load);
