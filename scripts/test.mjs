@@ -1,8 +1,8 @@
 import './install.mjs';
-import { browserInstaller, findBrowser } from './browser.mjs';
+import { browserInstallers } from './browser.mjs';
 import { run, runSideBySide } from './run.mjs';
 
-if (!findBrowser()) run(browserInstaller());
+browserInstallers().forEach(run);
 
 // None of these keeps every core busy by itself. The tests do.
 await runSideBySide(

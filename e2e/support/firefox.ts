@@ -1,0 +1,61 @@
+// Playwright drives only its own patched Firefox. Puppeteer drives the one that people have.
+import { launch, type Browser, type Page } from 'puppeteer-core';
+import { findFirefox } from '../../scripts/browser.mjs';
+
+/** Beyond what Puppeteer turns off itself, which includes the browser's and the add-ons' updates. */
+const NO_BACKGROUND_TRAFFIC = {
+  'app.normandy.enabled': false,
+  'browser.region.network.url': '',
+  'datareporting.usage.uploadEnabled': false,
+  'dom.push.connection.enabled': false,
+  'extensions.systemAddon.update.enabled': false,
+  'network.captive-portal-service.enabled': false,
+  'network.connectivity-service.enabled': false,
+  'toolkit.telemetry.enabled': false,
+  'toolkit.telemetry.unified': false,
+  // Whatever is left finds no host but localhost.
+  'network.dns.disabled': true,
+  'network.proxy.type': 0,
+  'network.trr.mode': 5,
+};
+
+export function startFirefox(profile: string, downloads: string): Promise<Browser> {
+  const executablePath = findFirefox();
+  if (!executablePath)
+    throw new Error('Install Firefox (on Debian: apt-get install firefox-esr), or set FIREFOX_PATH.');
+  return launch({
+    browser: 'firefox',
+    executablePath,
+    userDataDir: profile,
+    defaultViewport: { width: 390, height: 844 },
+    extraPrefsFirefox: {
+      ...NO_BACKGROUND_TRAFFIC,
+      'intl.accept_languages': 'en-US',
+      'browser.download.folderList': 2,
+      'browser.download.dir': downloads,
+      'browser.download.alwaysOpenPanel': false,
+    },
+  });
+}
+
+/** A control on the screen that is shown, by its label or its words. */
+export const control = (page: Page, name: string) =>
+  page
+    .locator(
+      `::-p-xpath(//*[self::button or self::input or @role="link" or @role="radio"][@aria-label="${name}" or .//text()="${name}"][not(ancestor::*[@aria-hidden="true"])])`,
+    )
+    .setVisibility('visible');
+
+export const waitForText = (page: Page, words: string) =>
+  page.waitForFunction((wanted) => document.body.innerText.includes(wanted), {}, words);
+
+export async function upload(page: Page, opener: string, path: string) {
+  // Under Puppeteer the system's dialog is cancelled as soon as it opens, so it is kept from opening.
+  await page.evaluate(() =>
+    document.addEventListener('click', (event) => {
+      if ((event.target as Element).matches('input[type=file]')) event.preventDefault();
+    }),
+  );
+  await control(page, opener).click();
+  await (await page.waitForSelector('input[type=file]'))!.uploadFile(path);
+}
