@@ -1,9 +1,12 @@
+import { dequal } from 'dequal';
 import { applyChanges } from '@/domain/merge/three-way';
 import type { Row, Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
 import { upgraded, VERSION } from '@/domain/upgrades';
+import type { Change } from './change';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
+import type { Snapshot } from './snapshot';
 
 export interface Draft {
   version: number;
@@ -42,12 +45,23 @@ export async function keepDraft(
   }));
 }
 
+function dropping({ device }: Snapshot, isDropped: (address: string, draft: Draft) => boolean): Change {
+  const drafts = Object.entries(device(DRAFTS));
+  const dropped = drafts.filter((entry) => isDropped(...entry));
+  if (dropped.length === 0) return {};
+  return {
+    device: DRAFTS.set(Object.fromEntries(drafts.filter((entry) => !dropped.includes(entry)))),
+    stash: Object.fromEntries(dropped.map(([address]) => [`draft ${address}`, null])),
+  };
+}
+
+/** Part of a save: a draft that holds just what is saved goes in the same transaction. */
+export const droppingDraftOf = (snapshot: Snapshot, saved: object): Change =>
+  dropping(snapshot, (_, { values }) => dequal(values, encoded(saved)));
+
 export async function dropDraft(journal: Journal, address: string): Promise<void> {
   if (!(await journal.withLock(({ device }) => device(DRAFTS)[address]))) return;
-  await journal.write((snapshot) => {
-    const others = Object.entries(snapshot.device(DRAFTS)).filter(([other]) => other !== address);
-    return { device: DRAFTS.set(Object.fromEntries(others)), stash: { [`draft ${address}`]: null } };
-  });
+  await journal.write((snapshot) => dropping(snapshot, (other) => other === address));
 }
 
 /** What was typed into a draft, written onto the value as it is now. */

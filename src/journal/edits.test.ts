@@ -163,6 +163,16 @@ it('drops no photo where both sides together pass the limit', async () => {
   );
 });
 
+it('a save takes its own draft along, and leaves one that holds anything else', async () => {
+  const { journal } = await openDevice();
+  const values = { ...head, notes: 'Typed' };
+  await keepDraft(journal, '/edit', { base: head, values }, []);
+  await saveItem(journal, head);
+  expect(Object.keys(journal.snapshot.device(DRAFTS))).toEqual(['/edit']);
+  await saveItem(journal, values, head);
+  expect(journal.snapshot.device(DRAFTS)).toEqual({});
+});
+
 it('a snapshot stays as it was', async () => {
   const { journal } = await openDevice();
   await saveItem(journal, head);

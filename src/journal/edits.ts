@@ -6,6 +6,7 @@ import { Refusal } from '@/domain/refusal';
 import { itemSchema, schemaFor } from '@/domain/schemas';
 import type { Id, Item } from '@/domain/types';
 import { byId, removing } from './change';
+import { droppingDraftOf } from './drafts';
 import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
 import type { Undo } from './undo';
@@ -45,6 +46,7 @@ export function saveRecord<Name extends KindName>(
 ): Promise<Undo> {
   return journal.write((snapshot) => ({
     [kind]: byId([toSave(snapshot, journal.now(), kind, edited, base)]),
+    ...droppingDraftOf(snapshot, edited),
   }));
 }
 
