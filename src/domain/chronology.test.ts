@@ -1,6 +1,8 @@
 import type { ValidationError } from 'yup';
-import { newInstalment, newItem, newMakeupSession, newPurchase, newSale } from './records';
-import { itemSchema } from './schemas';
+import { newInstalment, newItem, newMakeupSession, newOrder, newPurchase, newSale } from './records';
+import { formOf, ORDER_FORM } from './orders/form';
+import { withOrders } from './orders/shares';
+import { itemSchema, schemaFor } from './schemas';
 import type { Item, Purchase } from './types';
 
 const today = '2027-03-10';
@@ -8,9 +10,9 @@ const ordered = (values: Partial<Purchase>) => ({
   purchase: newPurchase({ orderDate: '2027-02-01', ...values }),
 });
 
-function problemsOf(item: Item, initial: Item) {
+function problemsOf(item: Item, initial: Item, stored = initial) {
   try {
-    itemSchema.validateSync(item, { abortEarly: false, context: { today, initial } });
+    itemSchema.validateSync(item, { abortEarly: false, context: { today, initial, findItem: () => stored } });
     return [];
   } catch (error) {
     return (error as ValidationError).inner.map(({ path, message }) => `${path}: ${message}`);
@@ -36,6 +38,24 @@ test.each<[string, Partial<Item>]>([
   expect(problemsOf(item, newItem())).toEqual([problem]);
   expect(problemsOf({ ...item, name: 'Renamed' }, item)).toEqual([]);
   expect(itemSchema.isValidSync(item)).toBe(true);
+});
+
+test('a sale does not come before the item’s order, whichever of the two is edited', () => {
+  const head = newItem({ name: 'Head', sale: newSale({ soldAt: '2027-02-10' }) });
+  const order = newOrder({
+    orderDate: '2027-02-01',
+    totalPrice: 80_00,
+    lines: [{ itemId: head.id, price: null, deliveredAt: null }],
+  });
+  const [stored] = withOrders([head], [order], 1);
+  const soldOn = (soldAt: string) => problemsOf({ ...head, sale: newSale({ soldAt }) }, head, stored);
+  expect(soldOn('2027-01-31')).toEqual(['sale.soldAt: This is before the order date']);
+  expect(soldOn('2027-02-01')).toEqual([]);
+  const context = { today, initial: formOf(order), findItem: () => stored };
+  const orderedOn = (orderDate: string) => () =>
+    schemaFor(ORDER_FORM).validateSync(formOf({ ...order, orderDate }), { context });
+  expect(orderedOn('2027-02-11')).toThrow('It cannot be sold before it was ordered');
+  expect(orderedOn('2027-02-10')).not.toThrow();
 });
 
 test('today, an unknown day, and what is only booked or expected are accepted', () => {

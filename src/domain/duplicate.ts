@@ -1,4 +1,4 @@
-import { isParcel, purchaseOf, sharesOf } from './orders/shares';
+import { boughtShareOf, purchaseOf } from './orders/shares';
 import { isForeign } from './payments/foreign';
 import { barePriceOf } from './payments/instalments';
 import { withPreset } from './payments/presets';
@@ -19,7 +19,7 @@ function purchaseLike(original: Purchase, price: Cents | null, today: Day): Purc
 export function duplicateOf(item: Item, today: Day): Item {
   const { name, category, photoIds, focuses, tags, notes, details, wish, creation } = item;
   const bought = purchaseOf(item);
-  const share = sharesOf(item).find(({ bill }) => !isParcel(bill));
+  const share = boughtShareOf(item);
   const listed = share && !isForeign(share.bill.purchase) ? share.line.price : null;
   return newItem({
     name,

@@ -53,7 +53,7 @@ export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
 export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
   table: 'makeupSessions',
   fields: fields.MAKEUP_FIELDS,
-  happenings: sessionHappenings,
+  happenings: (session) => sessionHappenings(session),
   titleOf: ({ artist, sentAt }) =>
     [MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)].filter(Boolean).join(' · '),
   rules: [

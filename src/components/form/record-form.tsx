@@ -12,6 +12,8 @@ import {
 import { Platform } from 'react-native';
 import type { AnyObjectSchema, AnySchema } from 'yup';
 import type { FormContext } from '@/domain/chronology';
+import type { Id } from '@/domain/types';
+import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { confirm } from '@/ui/confirm';
 import { useShowFirstError } from '@/ui/error-scroll';
@@ -45,9 +47,11 @@ export function useRecordForm<Values extends FieldValues>(
   schema: AnySchema,
   initial: Values,
 ): RecordForm<Values> {
+  const journal = useJournal();
+  const findItem = (id: Id) => journal.snapshot.item(id);
   const form = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
-    context: { today: useToday(), initial } satisfies FormContext<Values>,
+    context: { today: useToday(), initial, findItem } satisfies FormContext<Values>,
     resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values>,
     // It brings up a phone's keyboard. In a browser `Form` focuses any kind of control.
     shouldFocusError: Platform.OS !== 'web',

@@ -53,8 +53,14 @@ export const ORDER_FORM: Shape<OrderForm> = describe<OrderForm, 'purchase' | 'li
         isBrokenBy: ({ lines }) => lines.length > MAX_ORDER_LINES,
       },
     ],
-    happenings: ({ purchase, lines }) => [
+    happenings: ({ purchase, lines }, findItem) => [
       ...purchaseHappenings(purchase),
+      ...lines.flatMap(({ id }) => {
+        const item = findItem(id);
+        return item?.sale && !item.purchase
+          ? { path: 'purchase.orderDate', day: purchase.orderDate, sold: item.sale.soldAt }
+          : [];
+      }),
       ...lines.map(({ deliveredAt }, place) => ({
         path: `lines[${place}].deliveredAt`,
         day: deliveredAt,

@@ -45,9 +45,13 @@ export const isParcel = ({ order }: Bill): boolean =>
 export const asPurchase = ({ bill: { order }, line }: OrderShare): Purchase =>
   line.deliveredAt ? { ...order, deliveredAt: line.deliveredAt } : order;
 
+/** Its share of the order that it was bought on, as against shipped with. */
+export const boughtShareOf = (item: Item): OrderShare | undefined =>
+  sharesOf(item).find(({ bill }) => !isParcel(bill));
+
 /** How the item was bought: its own purchase, or else its order. */
 export function purchaseOf(item: Item): Purchase | null {
-  const share = item.purchase ? undefined : sharesOf(item).find(({ bill }) => !isParcel(bill));
+  const share = item.purchase ? undefined : boughtShareOf(item);
   return share ? asPurchase(share) : item.purchase;
 }
 

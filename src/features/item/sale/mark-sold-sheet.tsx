@@ -2,8 +2,6 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { announceUndo } from '@/components/outcomes';
-import { inThePast } from '@/domain/chronology';
-import { purchaseOf } from '@/domain/orders/shares';
 import { newSale } from '@/domain/records';
 import { itemSchema } from '@/domain/schemas';
 import type { Item } from '@/domain/types';
@@ -16,11 +14,6 @@ export function MarkSoldSheet({ item, onClose }: { item: Item; onClose: () => vo
   const journal = useJournal();
   const soldAt = useToday();
   const { name } = item;
-  const ordered = item.purchase ? null : purchaseOf(item)?.orderDate;
-  // The item's own rules know only its own purchase, not its order.
-  const schema = itemSchema.test(
-    inThePast(({ sale }: Item) => [{ path: 'sale.soldAt', day: sale!.soldAt, ordered }]),
-  );
 
   async function sell(sold: Item, base: Item) {
     const undo = await saveItem(journal, sold, { ...base, sale: null });
@@ -30,7 +23,7 @@ export function MarkSoldSheet({ item, onClose }: { item: Item; onClose: () => vo
   return (
     <FormSheet<Item>
       title={t`Mark sold`}
-      schema={schema}
+      schema={itemSchema}
       initial={{ ...item, sale: newSale({ soldAt }) }}
       onSave={sell}
       onClose={onClose}
