@@ -5,23 +5,24 @@ import { FormField } from '../form/form-field';
 import { AmountSheet } from '../payments/amount-sheet';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { isAmountAsked } from '@/domain/payments/foreign';
-import { putRow, removeRow } from '@/domain/payments/plan';
+import { putRow, removeRow, tickedOn } from '@/domain/payments/plan';
 import type { Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { PaymentList } from './payment-list';
 import type { Planning, WithPurchase } from './use-plan';
 
 /** The payment rows in the editor. Nothing here is saved before the item is. */
-export function PlanFields({ plan, setPlan }: Planning): ReactElement {
+export function PlanFields({ plan, stored, setPlan }: Planning): ReactElement {
   const today = useToday();
   const errors = useFormState<WithPurchase>().errors.purchase?.instalments;
   const [asked, ask] = useState<Instalment | null>(null);
   const put = async (row: Instalment) => setPlan(putRow(plan, row));
+  const pay = (row: Instalment) => put({ ...row, paidAt: tickedOn(row, stored, today) });
 
   function tick(row: Instalment) {
     if (row.paidAt !== null) void put({ ...row, paidAt: null });
     else if (isAmountAsked(row)) ask(row);
-    else void put({ ...row, paidAt: today });
+    else void pay(row);
   }
 
   return (
@@ -48,12 +49,7 @@ export function PlanFields({ plan, setPlan }: Planning): ReactElement {
         />
       )}
       {asked && (
-        <AmountSheet
-          purchase={plan.purchase}
-          instalment={asked}
-          onSave={(row) => put({ ...row, paidAt: today })}
-          onClose={() => ask(null)}
-        />
+        <AmountSheet purchase={plan.purchase} instalment={asked} onSave={pay} onClose={() => ask(null)} />
       )}
     </>
   );

@@ -20,6 +20,7 @@ import {
   setDelivery,
   setFirstPayment,
   setOrderDate,
+  tickedOn,
   type Plan,
 } from './plan';
 import { datedFrom, PRESET_LABELS, type Preset } from './presets';
@@ -139,6 +140,29 @@ test('once a payment is ticked, a new total moves only the open ones', () => {
   expect(amounts(edit([price(300_00), preset('layaway'), tick, price(360_00)]))).toEqual([
     100_00, 100_00, 160_00,
   ]);
+});
+
+test('a layaway’s deposit follows the total and the dates only until she has said when, or whether, she paid it', () => {
+  const deposit =
+    (paidAt: string | null): Step =>
+    (plan) =>
+      putRow(plan, { ...plan.purchase.instalments[0]!, paidAt });
+  const backDate: Step = (plan) => setOrderDate(plan, '2027-01-05', TODAY);
+  const after = (...steps: Step[]) =>
+    edit([price(300_00), preset('layaway'), ...steps, backDate, price(360_00)]).purchase.instalments[0];
+  expect(after()).toMatchObject({ amount: 120_00, paidAt: '2027-01-05' });
+  expect(after(deposit('2027-01-20'))).toMatchObject({ amount: 100_00, paidAt: '2027-01-20' });
+  expect(after(deposit(null))).toMatchObject({ amount: 120_00, paidAt: null });
+  const { purchase } = edit([price(300_00), preset('layaway')]);
+  expect(amounts(edit([price(360_00)], { purchase }))).toEqual([100_00, 100_00, 100_00]);
+});
+
+test('a back-dated payment is ticked on its due day while it is entered, and today once it is saved', () => {
+  const { purchase } = edit([preset('layaway'), (plan) => setOrderDate(plan, '2026-12-05', TODAY)]);
+  const days = (stored: Purchase | null) =>
+    purchase.instalments.slice(1).map((row) => tickedOn(row, stored, TODAY));
+  expect(days(null)).toEqual(['2027-01-05', TODAY]);
+  expect(days(purchase)).toEqual([TODAY, TODAY]);
 });
 
 test('a preorder with a blank deposit has its deposit paid, and its blank shipping row goes with a delivery', () => {

@@ -92,8 +92,8 @@ export function putRow(plan: Plan, row: Instalment): Plan {
   const keepsShare =
     earlier?.amount === row.amount && earlier.foreignAmount === row.foreignAmount && !isFee(row.kind);
   const sharing = keepsShare ? plan.sharing : without(plan.sharing, row.id);
-  // Once she ticks one herself the plan is a record, and nothing that is ticked moves again.
-  const isTicking = !isUnpaid(row) && (!earlier || isUnpaid(earlier));
+  // Once she ticks one herself, or says when she paid it, the plan is a record, and nothing that is ticked moves again.
+  const isTicking = !isUnpaid(row) && row.paidAt !== earlier?.paidAt;
   const isFixed = (id: Id) =>
     isTicking &&
     purchase.instalments.some((other) => other.id === id && !isUnpaid(other) && other.amount !== null);
@@ -108,6 +108,12 @@ export function putRow(plan: Plan, row: Instalment): Plan {
     untouched: plan.untouched.filter(isAsItWas),
     estimated: isCharged ? plan.estimated && without(plan.estimated, row.id) : plan.estimated,
   };
+}
+
+/** A payment of the past that is entered only now, as in a back-dated layaway, was paid when it fell due. */
+export function tickedOn({ id, dueDate }: Instalment, stored: Purchase | null, today: Day): Day {
+  const isPast = dueDate !== null && isDay(dueDate) && dueDate < today;
+  return isPast && !stored?.instalments.some((row) => row.id === id) ? dueDate : today;
 }
 
 export function removeRow(plan: Plan, id: Id): Plan {

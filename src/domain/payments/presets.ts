@@ -56,12 +56,14 @@ export const layawayDate = (first: Day | null, index: number): Day | null =>
  */
 export function datedFrom(purchase: Purchase, first: Day | null, today: Day): Purchase {
   const rows = priceRowsOf(purchase);
-  const start = layawayDate(first, 0);
+  const paidIfDue = (day: Day | null) => (day !== null && isDay(day) && day <= today ? day : null);
   function dated(row: Instalment, index: number): Instalment {
     if (index > 0) return { ...row, dueDate: layawayDate(first, index) };
-    const isToCome = start !== null && start > today;
+    // A tick that she set, cleared or dated herself stays.
+    const paidAt = row.paidAt === paidIfDue(row.dueDate) ? paidIfDue(first) : row.paidAt;
+    const isToCome = paidAt === null && first !== null && isDay(first) && first > today;
     const kind = isToCome ? 'final' : 'deposit';
-    return { ...row, kind, remind: isToCome, dueDate: first, paidAt: isToCome ? null : start };
+    return { ...row, kind, remind: isToCome, dueDate: first, paidAt };
   }
   return {
     ...purchase,
