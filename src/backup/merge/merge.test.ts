@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/domain/days';
+import { focusOf, withFocus } from '@/domain/focus';
 import { newCharacter, newInstalment, newItem, newPurchase, newWish } from '@/domain/records';
 import { planReminders } from '@/domain/reminders';
 import type { Item } from '@/domain/types';
@@ -124,6 +125,36 @@ describe('field by field', () => {
     await pull(tablet, phone);
     const merged = { ...paying('2027-03-01'), name: 'Winter head', photoIds: ['back', 'front'], ocIds: [] };
     expect([itemOn(phone, head), itemOn(tablet, head)]).toMatchObject([merged, merged]);
+  });
+
+  test('the focuses of different photos are both kept, and one photo’s is taken whole', async () => {
+    const { phone, tablet } = await twoDevices();
+    await Promise.all([putPhoto(phone, 'front'), putPhoto(phone, 'back')]);
+    await edit(phone, head, { photoIds: ['front', 'back'] });
+    await pull(tablet, phone);
+    const drag = (device: Device, photoId: string, x: number, y: number) =>
+      edit(device, head, { focuses: withFocus(itemOn(device, head)!, photoId, { x, y }) });
+    const pointsOn = (device: Device) =>
+      ['front', 'back'].map((id) => focusOf(itemOn(device, head)!.focuses, id));
+    await drag(phone, 'front', 10, 20);
+    await drag(tablet, 'back', 30, 40);
+    await pull(phone, tablet);
+    await pull(tablet, phone);
+    for (const device of [phone, tablet])
+      expect(pointsOn(device)).toMatchObject([
+        { x: 10, y: 20 },
+        { x: 30, y: 40 },
+      ]);
+
+    await drag(phone, 'front', 90, 20);
+    await drag(tablet, 'front', 10, 80);
+    await drag(phone, 'back', 50, 60);
+    const { conflicts } = await pull(phone, tablet, () => 'there');
+    expect(conflicts).toMatchObject([{ differences: [{}] }]);
+    expect(pointsOn(phone)).toMatchObject([
+      { x: 10, y: 80 },
+      { x: 50, y: 60 },
+    ]);
   });
 
   test('one side’s choice decides only the true conflicts, such as more photos than there is room for', async () => {
