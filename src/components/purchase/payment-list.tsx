@@ -3,7 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { attempt } from '../outcomes';
-import { nextKindOf, paymentsOf, remainderOf, restOf, unplannedOf } from '@/domain/payments/instalments';
+import {
+  isShippingNeverQuoted,
+  nextKindOf,
+  paymentsOf,
+  remainderOf,
+  restOf,
+  unplannedOf,
+} from '@/domain/payments/instalments';
 import { newInstalment } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
@@ -44,6 +51,7 @@ export function PaymentList({
   const [opened, open] = useState<Instalment | null>(null);
   const { instalments } = purchase;
   const remainder = instalments.length > 0 && !stopped ? remainderOf(purchase) : null;
+  const unquoted = !stopped && instalments.find((row) => isShippingNeverQuoted(purchase, row));
   const unplanned = unplannedOf(purchase) ?? 0;
   const amount = money(Math.abs(unplanned));
 
@@ -80,6 +88,13 @@ export function PaymentList({
       {remainder ? (
         <Button kind="dashed" label={t`Add the remaining ${amount}`} onPress={addRemainder} />
       ) : null}
+      {unquoted && (
+        <Button
+          kind="dashed"
+          label={t`It came with no shipping fee`}
+          onPress={() => attempt(onRemove(unquoted))}
+        />
+      )}
       {!stopped && (
         <Row wrap spread gap="none">
           <Button

@@ -42,6 +42,10 @@ export const priceRowsOf = (purchase: Purchase): Instalment[] =>
 export const isShippingToBeQuoted = ({ kind, amount, foreignAmount, paidAt }: Instalment): boolean =>
   kind === 'shipping' && amount === null && foreignAmount === null && paidAt === null;
 
+/** It has come, so it will hardly be quoted now. Version 1 left such rows behind. */
+export const isShippingNeverQuoted = (purchase: Purchase, row: Instalment): boolean =>
+  purchase.deliveredAt !== null && isShippingToBeQuoted(row);
+
 export const withoutUnquotedShipping = (purchase: Purchase): Purchase => ({
   ...purchase,
   instalments: purchase.instalments.filter((row) => !isShippingToBeQuoted(row)),

@@ -1,7 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 import { press, startApp } from '@test/render-app';
 import { dayOf, daysAfter } from '@/domain/days';
+import { totalsOf } from '@/domain/finance/figures';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
+import { statusOf } from '@/domain/status';
 import { saveItem } from '@/journal/edits';
 
 test('an overdue payment leads from the Gallery to Waiting, where the order is seen home', async () => {
@@ -24,4 +26,24 @@ test('an overdue payment leads from the Gallery to Waiting, where the order is s
     deliveredAt: today,
     instalments: [{ paidAt: today }],
   });
+});
+
+test('a blank shipping fee that outlived the delivery goes in one tap, in Waiting or on the item', async () => {
+  const journal = await startApp('/waiting');
+  const purchase = newPurchase({
+    totalPrice: 200_00,
+    deliveredAt: '2025-05-01',
+    instalments: [
+      newInstalment('final', { amount: 200_00, paidAt: '2025-04-01' }),
+      newInstalment('shipping', { addedToTotal: true }),
+    ],
+  });
+  for (const name of ['Head', 'Body']) await act(() => saveItem(journal, newItem({ name, purchase })));
+  expect(journal.snapshot.items.map(statusOf)).toEqual(['awaiting_payment', 'awaiting_payment']);
+  await press('No fee for shipping Head');
+  await press(/^Body/, 'link');
+  await press('It came with no shipping fee');
+  await screen.findByText('Payment removed');
+  expect(journal.snapshot.items.map(statusOf)).toEqual(['owned', 'owned']);
+  expect(totalsOf(journal.snapshot.items)).toMatchObject({ spent: 400_00, paid: 400_00, unknownCosts: 0 });
 });
