@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
 import {
   addModule,
+  backupOf,
   button,
   dialog,
+  download,
   field,
   goBack,
   heading,
@@ -10,6 +13,7 @@ import {
   itemLinks,
   openTab,
   radio,
+  save,
   seed,
   text,
   upload,
@@ -126,6 +130,61 @@ for (const [hand, handOn] of Object.entries(HANDS)) {
       await openTab(page, 'Settings');
       const backups = button(page, /2 items Manual/);
       await twice(button(page, 'Back up now'), backups);
+    });
+
+    test('orders, pays and receives once, and writes one entry and one look', async ({ page }) => {
+      const twice = doubleTapper(page, await handOn(page));
+      await seed(page, [{ name: 'Old head' }]);
+      await button(page, 'More').click();
+      await twice(button(page, 'Add order'), heading(page, 'New order'));
+      await field(page, 'Name of the order').fill('Luna');
+      await twice(button(page, 'Full set'), button(page, 'Remove Luna · Wig from the order'));
+      await field(page, 'Total price').fill('900');
+      await radio(page, 'Layaway').click();
+      await twice(button(page, 'Save'), heading(page, 'Luna'));
+      await twice(button(page, 'Arrived: Luna · Wig'), text(page, '“Luna · Wig” has arrived'));
+      await expect(button(page, /^Arrived: Luna · /)).toHaveCount(3);
+      await page.goto('/waiting');
+      await twice(
+        button(page, 'Paid: Payment 2 of 3 for Luna'),
+        text(page, 'Payment 2 of 3 for “Luna” paid'),
+      );
+      await button(page, 'Paid: Payment 3 of 3 for Luna').click();
+      await twice(button(page, 'Arrived: Luna'), text(page, '“Luna” has arrived'));
+      await button(page, 'Add the first photos').click();
+      await field(page, 'Words').fill('Home at last');
+      await twice(button(page, 'Save'), button(page, 'Delete entry'));
+
+      await page.goto('/character/new');
+      await field(page, 'Name').fill('Pip');
+      await save(page, 'Pip');
+      for (const piece of ['Luna · Wig', 'Luna · Shoes']) {
+        await button(page, 'New look').click();
+        await page.getByRole('checkbox', { name: piece }).click();
+        await twice(button(page, 'Save'), heading(page, 'Pip'));
+      }
+      await twice(button(page, /^Wear again/), text(page, 'Pip wears this look again'));
+      await page.goto('/settings');
+      const { items, orders, entries } = JSON.parse(
+        readFileSync(await download(page, button(page, /^Export JSON/)), 'utf8'),
+      );
+      expect([items.length, orders.length, entries.length]).toEqual([6, 1, 4]);
+    });
+
+    test('imports and merges once', async ({ page }) => {
+      const twice = doubleTapper(page, await handOn(page));
+      await page.goto('/import');
+      await field(page, 'Cells').fill('Name\tType\nMoss\thead\nJade\teyes');
+      await twice(button(page, 'Preview'), button(page, 'Import 2 items'));
+      await twice(button(page, 'Import 2 items'), heading(page, 'Gallery'));
+      await expect(itemLinks(page)).toHaveCount(2);
+      await openTab(page, 'Settings');
+      await upload(page, button(page, /^Restore from file/), backupOf([{ name: 'Fern' }]));
+      await twice(button(dialog(page), 'Merge'), page.getByRole('heading', { name: /^Changes from/ }));
+      await twice(button(dialog(page), 'Merge'), text(page, /^Changes from .+ merged$/));
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await openTab(page, 'Gallery');
+      await expect(itemLinks(page)).toHaveCount(3);
     });
 
     test('skips no photo, while a stepper counts both taps', async ({ page }) => {
