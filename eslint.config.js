@@ -29,7 +29,17 @@ const zones = [
     message: 'Imports run down the layers, never up.',
   })),
   { target: 'src', from: 'test', message: 'Only tests use the helpers of tests.' },
-  { target: 'src/ui', from: ['src/state', 'src/journal'], message: 'The kit knows nothing about dolls.' },
+  {
+    target: 'src/ui',
+    from: LAYERS.slice(LAYERS.indexOf('state'), LAYERS.indexOf('domain')).map((below) => `src/${below}`),
+    message: 'The kit knows nothing about dolls.',
+  },
+  {
+    target: 'src/ui',
+    from: 'src/domain',
+    except: ['days.ts', 'memoize.ts', 'text.ts'],
+    message: 'The kit knows nothing about dolls.',
+  },
   ...readdirSync(`${__dirname}/src/features`).map((feature) => ({
     target: `src/features/${feature}`,
     from: 'src/features',
@@ -84,6 +94,11 @@ const LIST_THAT_TAKES_A_TAP = {
     'JSXOpeningElement[name.name=/^(FlashList|FlatList|ScrollView)$/]:not(:has(> JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
   message: 'Add keyboardShouldPersistTaps="handled", or the first tap only closes the keyboard.',
 };
+const SPACE_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal[value=" "]',
+  message: 'A phone cannot draw text outside a Text, not even a space.',
+};
 const TESTS = ['**/*.test.*'];
 
 module.exports = defineConfig(
@@ -116,6 +131,7 @@ module.exports = defineConfig(
         'error',
         ...PARSED_BY_ENGINE,
         LIST_THAT_TAKES_A_TAP,
+        SPACE_OUTSIDE_TEXT,
         ...['JSXText', 'JSXAttribute[name.name=/label|title|message|detail|hint|placeholder/] > Literal'].map(
           (node) => ({
             selector: `${node}[value=/[A-Za-z]/]`,

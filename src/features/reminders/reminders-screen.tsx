@@ -80,7 +80,6 @@ export function RemindersScreen(): ReactElement {
 
   const calendarButton = (
     <>
-      {' '}
       <Button
         icon={CalendarPlus}
         label={t`Add to calendar`}
