@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { daysBetween, formatDay, isKnown } from '@/domain/days';
 import { MAKEUP_FIELDS } from '@/domain/fields';
+import { bySentDay } from '@/domain/makeup';
 import { makeupWait } from '@/domain/status';
 import type { Day, MakeupSession } from '@/domain/types';
 import { useToday } from '@/state/today';
@@ -45,7 +46,7 @@ export function MakeupTimeline<Session extends MakeupSession>({
 }: Props<Session>): ReactElement {
   const styles = useStyles();
   const today = useToday();
-  const ordered = [...sessions].sort((a, b) => (a.sentAt ?? '').localeCompare(b.sentAt ?? ''));
+  const ordered = [...sessions].sort(bySentDay);
   return (
     <Column gap="none" role="list">
       {ordered.map((session, index) => (

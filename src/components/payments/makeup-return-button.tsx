@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { balanceOf } from '@/domain/payments/makeup';
+import { balanceOf } from '@/domain/makeup';
 import type { Item, MakeupSession } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';

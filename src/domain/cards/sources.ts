@@ -1,17 +1,18 @@
 // Each names the fields that it takes, so receipts, notes and places are never among them.
 import { faceOf, linkedTo } from '../characters';
-import { formatDay, isKnown } from '../days';
+import { formatDay } from '../days';
 import { isSculpted } from '../details';
 import { entriesAbout, newestFirst } from '../diary/entries';
 import { itemsIn, WEARABLE, wornBy, type Wardrobe } from '../diary/looks';
 import { DETAILS_FIELDS } from '../fields';
 import { focusOf } from '../focus';
 import { CATEGORY_LABELS } from '../labels';
+import { artistOf } from '../makeup';
 import { purchaseOf } from '../orders/shares';
 import { isKept } from '../shelves';
 import { priceOf } from '../status';
 import { byName } from '../text';
-import type { Category, Character, Day, Entry, Id, Item, MakeupSession } from '../types';
+import type { Category, Character, Day, Entry, Id, Item } from '../types';
 import { dotted } from './card';
 import type { CardPhoto, CardSource, Credit, Drawing, Fact, PrivateCredit } from './card';
 
@@ -71,20 +72,9 @@ const partsOf = ({ id }: Character, { items }: Records) =>
     .filter((item) => isKept(item) && HEAD_TO_FOOT.includes(item.category))
     .sort((a, b) => HEAD_TO_FOOT.indexOf(a.category) - HEAD_TO_FOOT.indexOf(b.category) || byName(a, b));
 
-const dayOfMakeup = ({ returnedAt, sentAt }: MakeupSession) =>
-  isKnown(returnedAt) ? returnedAt : (sentAt ?? '');
-
-/** Of the makeup that each part has now, or had on a day. */
-function artistsOf(parts: readonly Item[], day?: Day): string[] {
-  const artists = parts.map(
-    ({ makeup }) =>
-      makeup
-        .filter((session) => session.returnedAt && (!day || dayOfMakeup(session) <= day))
-        .sort((a, b) => dayOfMakeup(a).localeCompare(dayOfMakeup(b)))
-        .at(-1)?.artist ?? '',
-  );
-  return [...new Set(artists.filter(Boolean))];
-}
+const artistsOf = (parts: readonly Item[], day?: Day) => [
+  ...new Set(parts.flatMap((part) => artistOf(part, day) || [])),
+];
 
 const entriesOf = (id: Id, { entries }: Records) => [...entriesAbout(id, entries)].sort(newestFirst);
 

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { openItem } from '@/components/item-tile';
 import { MakeupTimeline } from '@/components/makeup-timeline';
+import { bySentDay } from '@/domain/makeup';
 import type { Item } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -15,7 +16,7 @@ export function MakeupHistory({ linked }: { linked: readonly Item[] }): ReactEle
   const [shown, setShown] = useState(STEP);
   const sessions = linked
     .flatMap((item) => item.makeup.map((session) => ({ ...session, id: `${item.id} ${session.id}`, item })))
-    .sort((a, b) => (a.sentAt ?? '').localeCompare(b.sentAt ?? ''));
+    .sort(bySentDay);
   if (sessions.length === 0) return null;
   return (
     <Card

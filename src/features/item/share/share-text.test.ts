@@ -39,3 +39,8 @@ it('says nothing of a box that nobody was asked about', () => {
 it('is only the name where nothing more is known', () => {
   expect(shareText(newItem({ name: 'Blue wig' }), 'show')).toBe('Blue wig');
 });
+
+it('credits the makeup that came back last, also where nobody knows when it was sent', () => {
+  const makeup = [...head.makeup, newMakeupSession({ artist: 'Latest', returnedAt: '2026-06-01' })];
+  expect(shareText({ ...head, makeup }, 'sale')).toContain('Makeup: Latest');
+});

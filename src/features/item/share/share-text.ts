@@ -1,15 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { DETAILS_FIELDS } from '@/domain/fields';
+import { artistOf } from '@/domain/makeup';
 import type { Item } from '@/domain/types';
 
 export type Occasion = 'show' | 'sale';
 
 /** Built from a list of what may be told, so that prices, stores and notes cannot slip in. */
-export function shareText({ name, details, makeup, creation }: Item, occasion: Occasion): string {
+export function shareText(item: Item, occasion: Occasion): string {
+  const { name, details, creation } = item;
   const fact = (label: string, value: string | undefined) => value && t`${label}: ${value}`;
-  const [lastMakeup] = makeup
-    .filter((session) => session.returnedAt)
-    .sort((a, b) => (b.sentAt ?? '').localeCompare(a.sentAt ?? ''));
   const told = (
     ['maker', 'sculpt', 'scale', 'resin', 'colour', 'wigSize', 'eyeSize', 'edition'] as const
   ).map((key) => fact(DETAILS_FIELDS[key].label(), details?.[key]));
@@ -25,7 +24,7 @@ export function shareText({ name, details, makeup, creation }: Item, occasion: O
     occasion === 'sale' ? t`For sale: ${name}` : name,
     ...told,
     fact(t`Made by`, creation?.maker),
-    fact(t`Makeup`, lastMakeup?.artist),
+    fact(t`Makeup`, artistOf(item)),
     ...(occasion === 'sale' ? wear : []),
     ...papers,
   ];
