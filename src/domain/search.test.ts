@@ -21,7 +21,9 @@ import type { Item } from './types';
 const namesOf = (items: readonly Item[]) => items.map((item) => item.name);
 
 const ren = newCharacter({ id: 'ren', name: 'Ren', traits: [{ key: 'Birthday', value: 'May' }] });
+const NO_ENTRIES = [];
 const journalOf = (items: readonly Item[], characters = [ren]) => ({
+  entries: NO_ENTRIES,
   items,
   characters,
   character: (id: string) => characters.find((character) => character.id === id),

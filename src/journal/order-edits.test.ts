@@ -115,9 +115,10 @@ test('any order comes back from the database and from data.json as it was, its p
         photos: [],
         lineages: new Map(),
       };
-      const text = new TextDecoder().decode(await writeData(contents));
-      expect(orders.map(({ id }) => readData(text).read(id))).toEqual(orders);
-      expect(text).not.toMatch(/"price":\d/);
+      const bytes = await writeData(contents);
+      const { read } = await readData(bytes);
+      expect(orders.map(({ id }) => read(id))).toEqual(orders);
+      expect(new TextDecoder().decode(bytes)).not.toMatch(/"price":\d/);
     }),
     { seed: 3, numRuns: 15 },
   );
