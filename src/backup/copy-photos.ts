@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
 import { allPhotoIds } from '@/domain/collection';
+import { batchesOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
-import { batchesOf, report, type Watch } from '@/journal/progress';
+import { report, type Watch } from '@/journal/progress';
 
 const PHOTOS_PER_BATCH = 16;
 const BATCHES_AT_ONCE = 3;

@@ -7,9 +7,10 @@ import {
   recordsIn,
   type KindedRecord,
 } from '@/domain/collection';
-import { DAY_MS } from '@/domain/days';
+import { instantAfter } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
 import { compareLineages, contentOf, marksOf, revisionOf, unite } from '@/domain/lineage';
+import { batchesOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newRevision, writesOf, type Change } from '@/journal/change';
@@ -23,7 +24,7 @@ import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { readLineages } from '@/storage/lineages';
 import { openBackup, type Backup } from './format/open-backup';
-import { batchesOf, report, type Watch } from '@/journal/progress';
+import { report, type Watch } from '@/journal/progress';
 
 const DAYS_PURGE_PAUSES = 7;
 const RECORDS_PER_PAUSE = 500;
@@ -139,7 +140,7 @@ function planRestore(
 /** Replaces the journal in one transaction. `photos` are the rows that `copyPhotos` gave. */
 export function restore(journal: Journal, restorable: Restorable, photos: Photo[]): Promise<Undo> {
   const { record, settings } = restorable.backup;
-  const pausedUntil = new Date(journal.now().getTime() + DAYS_PURGE_PAUSES * DAY_MS).toISOString();
+  const pausedUntil = instantAfter(journal.now(), DAYS_PURGE_PAUSES);
   return writeUndoably(journal, { kind: 'restore', deviceName: record.deviceName }, (snapshot, lineages) => ({
     ...planRestore(snapshot, lineages, restorable),
     photos,

@@ -5,6 +5,7 @@ import { daysBetween, formatDay, isKnown } from '@/domain/days';
 import { MAKEUP_FIELDS } from '@/domain/fields';
 import { bySentDay } from '@/domain/makeup';
 import { makeupWait } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import type { Day, MakeupSession } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Column, Row } from '@/ui/layout';
@@ -60,9 +61,7 @@ export function MakeupTimeline<Session extends MakeupSession>({
               <Column grow gap="none">
                 <Text variant="strong">{session.artist || t`Artist not named`}</Text>
                 <Text variant="small" tone="muted">
-                  {[session.sentAt && formatDay(session.sentAt), describeMakeupWait(session, today)]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  {dotted(session.sentAt && formatDay(session.sentAt), describeMakeupWait(session, today))}
                 </Text>
               </Column>
               {aside?.(session)}

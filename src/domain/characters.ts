@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Label } from './labels';
+import { groupBy } from './lists';
 import { memoize } from './memoize';
 import { awaitedBillsFor } from './orders/arrival';
 import { isKept } from './shelves';
@@ -42,17 +43,9 @@ export const PART_GROUP_OF: Record<Category, PartGroup> = {
   diy_kit: 'belongings',
 };
 
-const linkedByCharacter = memoize((items: readonly Item[]) => {
-  const linked = new Map<Id, Item[]>();
-  for (const item of items) {
-    if (item.deletedAt) continue;
-    for (const id of new Set(item.ocIds)) {
-      if (!linked.has(id)) linked.set(id, []);
-      linked.get(id)!.push(item);
-    }
-  }
-  return linked;
-});
+const linkedByCharacter = memoize((items: readonly Item[]) =>
+  groupBy(items, ({ deletedAt, ocIds }) => (deletedAt ? [] : new Set(ocIds))),
+);
 
 /** The items that link to a character, but for deleted ones, in no particular order. */
 export const linkedTo = (characterId: Id, items: readonly Item[]): readonly Item[] =>

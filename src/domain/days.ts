@@ -38,6 +38,9 @@ export const momentOf = (day: Day, time: string = '12:00'): Date => parseISO(`${
 
 export const daysAfter = (day: Day, days: number): Day => dayOf(addDays(momentOf(day), days));
 
+export const instantAfter = (moment: Date, days: number): Instant =>
+  new Date(moment.getTime() + days * DAY_MS).toISOString();
+
 export const monthsAfter = (day: Day, months: number): Day => dayOf(addMonths(momentOf(day), months));
 
 // A journal names the same few thousand days again and again.

@@ -45,3 +45,7 @@ export const usualDetails = (): Partial<Record<DetailKey, string[]>> => ({
   eyeSize: ['14 mm', '16 mm', '12 mm', '18 mm', '10 mm', '8 mm', '6 mm', '4 mm'],
   footLength: ['5.5 cm', '6.5 cm', '3.5 cm', '8.2 cm', '3 cm', '1.5 cm'],
 });
+
+/** "Moon Atelier Primrose". */
+export const sculptOf = (details?: Details | null): string =>
+  [details?.maker, details?.sculpt].filter(Boolean).join(' ');

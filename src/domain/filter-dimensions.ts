@@ -9,14 +9,11 @@ import { formatSize, type SizeField } from './fit/sizes';
 import { CATEGORY_GROUP_LABELS, PAYMENT_STATUS_LABELS, STATUS_LABELS, type Label } from './labels';
 import { memoize, onePerName } from './memoize';
 import { billsFor } from './orders/shares';
-import type { Surroundings } from './search-text';
+import type { SearchContext } from './search-text';
 import { shelfOf } from './shelves';
 import { itemPaymentStatus, statusOf } from './status';
-import { byPopularity, fold } from './text';
+import { byPopularity, groupKey } from './text';
 import type { Category, Item } from './types';
-
-/** Names group regardless of case, accents and width. */
-export const groupKey: (name: string) => string = onePerName(fold);
 
 export interface FilterOption {
   value: string;
@@ -24,17 +21,17 @@ export interface FilterOption {
 }
 
 type Values = string | readonly string[] | null | undefined;
-type ValuesOf = (item: Item, journal: Surroundings) => Values;
+type ValuesOf = (item: Item, journal: SearchContext) => Values;
 
 /** One group of choices in the filter. */
 export interface DimensionRule {
   label: Label;
   /** Whether the item has one of the values. */
-  has(item: Item, values: readonly string[], journal: Surroundings): boolean;
+  has(item: Item, values: readonly string[], journal: SearchContext): boolean;
   /** What there is to choose among these items, and whatever is chosen already. */
-  options(items: readonly Item[], journal: Surroundings, chosen: readonly string[]): FilterOption[];
+  options(items: readonly Item[], journal: SearchContext, chosen: readonly string[]): FilterOption[];
   /** Whether a value that was chosen still stands for anything. */
-  knows(value: string, journal: Surroundings): boolean;
+  knows(value: string, journal: SearchContext): boolean;
 }
 
 const hasAny = (own: Values, test: (value: string) => boolean) =>
@@ -51,14 +48,18 @@ const fixed = (label: Label, labels: Readonly<Record<string, Label>>, valuesOf: 
   knows: (value) => value in labels,
 });
 
-const yesOrNo = (label: Label, yes: Label, no: Label, test: (item: Item, journal: Surroundings) => boolean) =>
-  fixed(label, { true: yes, false: no }, (item, journal) => String(test(item, journal)));
+const yesOrNo = (
+  label: Label,
+  yes: Label,
+  no: Label,
+  test: (item: Item, journal: SearchContext) => boolean,
+) => fixed(label, { true: yes, false: no }, (item, journal) => String(test(item, journal)));
 
 /** What the collector typed, the most used first. */
 function typed(label: Label, valuesOf: ValuesOf): DimensionRule {
   const has: DimensionRule['has'] = (item, values, journal) =>
     hasAny(valuesOf(item, journal), (own) => values.includes(groupKey(own)));
-  const holderOf = (value: string, journal: Surroundings) =>
+  const holderOf = (value: string, journal: SearchContext) =>
     journal.items.find((item) => !item.deletedAt && has(item, [value], journal));
   return {
     label,

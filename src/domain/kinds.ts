@@ -7,7 +7,7 @@ import { CATEGORY_LABELS, ENTRY_KIND_LABELS, ORDER_LABEL } from './labels';
 import * as modules from './modules';
 import { dayOrder } from './rules';
 import { describe, listOf, optional, type Shape } from './shape';
-import { openingOf } from './text';
+import { dotted, openingOf } from './text';
 import type { Character, Entry, Id, Instant, Item, ItemCore, Order } from './types';
 
 export interface StoredRecord {
@@ -84,7 +84,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     ...describe<Entry>({
       table: 'entries',
       fields: fields.ENTRY_FIELDS,
-      titleOf: ({ day, text }) => [formatDay(day), openingOf(text)].filter(Boolean).join(' · '),
+      titleOf: ({ day, text }) => dotted(formatDay(day), openingOf(text)),
       happenings: ({ day }) => [{ path: 'day', day }],
     }),
     ownerKey: 'entryId',

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type {
   CareKind,
   Category,
@@ -87,3 +87,6 @@ export const MODULE_LABELS = {
 export type ModuleName = keyof typeof MODULE_LABELS;
 
 export const ORDER_LABEL: Label = () => t({ message: 'Order', context: 'several items bought together' });
+
+export const countItems = (count: number): string => plural(count, { one: '# item', other: '# items' });
+export const countPhotos = (count: number): string => plural(count, { one: '# photo', other: '# photos' });

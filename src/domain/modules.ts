@@ -8,6 +8,7 @@ import { asEntered, isForeign, repriced } from './payments/foreign';
 import { addedBy, byKind, instalmentTitle } from './payments/instalments';
 import { dayOrder } from './rules';
 import { describe, listOf, type Shape } from './shape';
+import { dotted } from './text';
 import type { Creation, Details, Instalment, MakeupSession, Purchase, Sale, Wish } from './types';
 
 export const INSTALMENT: Shape<Instalment> = describe<Instalment>({
@@ -54,8 +55,7 @@ export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
   table: 'makeupSessions',
   fields: fields.MAKEUP_FIELDS,
   happenings: (session) => sessionHappenings(session),
-  titleOf: ({ artist, sentAt }) =>
-    [MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)].filter(Boolean).join(' · '),
+  titleOf: ({ artist, sentAt }) => dotted(MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)),
   rules: [
     dayOrder(
       'returnedAt',

@@ -15,7 +15,7 @@ import { fold } from './text';
 import type { Category, Character, Entry, Id, Item } from './types';
 
 /** The rest of the journal, as far as searching and filtering an item needs it. */
-export interface Surroundings {
+export interface SearchContext {
   items: readonly Item[];
   characters: readonly Character[];
   entries: readonly Entry[];
@@ -71,13 +71,13 @@ export const foldPassages = (passages: readonly Passage[]): string =>
   fold(passages.map(({ text, meaning }) => (meaning ? `${text}\n${meaning}` : text)).join('\n'));
 
 function linked<Linked extends object>(
-  recordsOf: (item: Item, journal: Surroundings) => readonly Linked[],
+  recordsOf: (item: Item, journal: SearchContext) => readonly Linked[],
   passagesOf: (record: Linked) => Passage[],
 ) {
   const textOf = memoize((record: Linked) => foldPassages(passagesOf(record)));
   return {
-    passages: (item: Item, journal: Surroundings) => recordsOf(item, journal).flatMap(passagesOf),
-    text: (item: Item, journal: Surroundings) => recordsOf(item, journal).map(textOf).join('\n'),
+    passages: (item: Item, journal: SearchContext) => recordsOf(item, journal).flatMap(passagesOf),
+    text: (item: Item, journal: SearchContext) => recordsOf(item, journal).map(textOf).join('\n'),
   };
 }
 
@@ -111,23 +111,23 @@ const categoryTextIn = onePerName((_language) =>
 const ownTextOf = memoize((item: Item) => foldPassages(ownPassages(item)));
 
 /** All the text of an item itself and the name of its category, folded. */
-export const itemTextOf = (item: Item): string =>
+export const searchTextOf = (item: Item): string =>
   categoryTextIn(i18n.locale)(item.category) + ownTextOf(item);
 
-const wholeTextsAmong = memoize((_characters: Surroundings['characters']) =>
-  memoize((_entries: Surroundings['entries']) => onePerName((_language) => new WeakMap<Item, string>())),
+const wholeTextsAmong = memoize((_characters: SearchContext['characters']) =>
+  memoize((_entries: SearchContext['entries']) => onePerName((_language) => new WeakMap<Item, string>())),
 );
 
 /** With that of the records linked to it. It is remembered, so that a new sort or filter reads no text again. */
-export function wholeTextOf(item: Item, journal: Surroundings): string {
+export function wholeTextOf(item: Item, journal: SearchContext): string {
   const texts = wholeTextsAmong(journal.characters)(journal.entries)(i18n.locale);
   if (!texts.has(item))
-    texts.set(item, [itemTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n'));
+    texts.set(item, [searchTextOf(item), ...LINKED.map(({ text }) => text(item, journal))].join('\n'));
   return texts.get(item)!;
 }
 
 /** The same text field by field. */
-export const passagesOf = (item: Item, journal: Surroundings): Passage[] => [
+export const passagesOf = (item: Item, journal: SearchContext): Passage[] => [
   ...ownPassages(item),
   ...LINKED.flatMap(({ passages }) => passages(item, journal)),
   categoryPassage(item.category),

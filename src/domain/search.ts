@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { namesOfScale } from './fit/scales';
 import { CATEGORY_LABELS } from './labels';
-import { foldPassages, passagesOf, wholeTextOf, type Passage, type Surroundings } from './search-text';
+import { foldPassages, passagesOf, wholeTextOf, type Passage, type SearchContext } from './search-text';
 import { fold, spellingsOf, wordsOf } from './text';
 import type { Item } from './types';
-
-export { itemTextOf as searchTextOf } from './search-text';
 
 /** Chinese and Japanese put no space before a category's name: 金色假发 is "blonde wig". */
 function splitOffCategory(word: string): string[] {
@@ -32,7 +30,7 @@ export class SearchIndex {
 
   constructor(
     private readonly items: readonly Item[],
-    private readonly journal: Surroundings,
+    private readonly journal: SearchContext,
   ) {}
 
   /** Reads some more items ahead of the first search. Answers whether all have been read. */
@@ -66,7 +64,7 @@ function excerptOf(text: string, pattern: RegExp): string {
 }
 
 /** Where the words that are not in an item's name were found, such as "Store: Moon Garden". */
-export function describeMatch(item: Item, query: string, journal: Surroundings): string {
+export function describeMatch(item: Item, query: string, journal: SearchContext): string {
   if (!query) return '';
   const outsideName = patternsOf(query).filter((pattern) => !pattern.test(fold(item.name)));
   if (outsideName.length === 0) return '';

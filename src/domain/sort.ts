@@ -1,3 +1,4 @@
+import { ascending } from './lists';
 import { purchaseOf } from './orders/shares';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { nextDueDate, priceOf } from './status';
@@ -14,8 +15,6 @@ const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
   nextDue: (item) => item.wish?.closesAt ?? nextDueDate(item),
 };
 
-const comparePlainly = (a: NonNullable<Value>, b: NonNullable<Value>) => (a < b ? -1 : a > b ? 1 : 0);
-
 /** Comparing names is slow, and a list that is nearly in order needs few comparisons: so it starts from `earlier`. */
 export function inNameOrder(items: readonly Item[], earlier: readonly Item[]): Item[] {
   const fresh = new Set(items);
@@ -30,7 +29,7 @@ export function sortItems(
   direction: Settings['sortDir'],
 ): Item[] {
   const sign = direction === 'asc' ? 1 : -1;
-  const compare = (key === 'name' ? compareText : comparePlainly) as typeof comparePlainly;
+  const compare = (key === 'name' ? compareText : ascending) as typeof ascending;
   const compareValues = (a: Value, b: Value) =>
     a === null || b === null ? Number(a === null) - Number(b === null) : sign * compare(a, b);
   const putsSoldLast = key === DEFAULT_SETTINGS.sortKey && direction === DEFAULT_SETTINGS.sortDir;

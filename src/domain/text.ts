@@ -1,4 +1,5 @@
 import { deviceLocale } from '@/platform/region';
+import { onePerName } from './memoize';
 
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points.
 const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
@@ -29,6 +30,9 @@ export function fold(text: string): string {
     .replace(WHOLE_LETTERS, (letter) => PLAIN_LETTERS[letter]!)
     .normalize('NFC');
 }
+
+/** Names group regardless of case, accents and width. */
+export const groupKey: (name: string) => string = onePerName(fold);
 
 /** What people write between the ends of a range, for use inside a pattern's brackets. */
 export const DASHES = '\\-‐–—−~〜';
@@ -98,3 +102,7 @@ export function openingOf(text: string): string {
   );
   return letters.slice(0, OPENING).join('') + (letters.length > OPENING ? '…' : '');
 }
+
+/** Those that say something, on one line. */
+export const dotted = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');

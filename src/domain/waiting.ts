@@ -1,11 +1,11 @@
 import { daysAfter } from './days';
 import { duesOf, type Due } from './finance/due';
 import { billsOf } from './finance/figures';
-import { compareDays } from './finance/periods';
 import { awaitedOn } from './orders/arrival';
 import { isParcel } from './orders/shares';
 import { hasUnknownPayment, openPaymentsOf, type Bill } from './payments/bill';
 import { isFee, restOf, unplannedOf } from './payments/instalments';
+import { compareDays } from './periods';
 import { newInstalment } from './records';
 import { shelvesOf } from './shelves';
 import { paymentStatusOf, statusOf } from './status';

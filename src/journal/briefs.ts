@@ -1,5 +1,5 @@
 // What was typed and chosen for an artist stays on this device for a while, so that it can be sent again.
-import { DAY_MS } from '@/domain/days';
+import { instantAfter } from '@/domain/days';
 import type { Id } from '@/domain/types';
 import { readStashed } from '@/storage/stash';
 import type { Journal } from './journal';
@@ -20,7 +20,7 @@ export const readBrief = async (journal: Journal, itemId: Id): Promise<Brief | u
   (await journal.withLock(() => readStashed<Brief>(journal.database, keyOf(itemId))))?.value;
 
 export async function keepBrief(journal: Journal, itemId: Id, brief: Brief): Promise<void> {
-  const expiresAt = new Date(journal.now().getTime() + KEPT_DAYS * DAY_MS).toISOString();
+  const expiresAt = instantAfter(journal.now(), KEPT_DAYS);
   const value = { ...brief, addedIds: brief.addedIds.filter((id) => brief.photoIds.includes(id)) };
   await journal.write({ stash: { [keyOf(itemId)]: { value, photoIds: value.addedIds, expiresAt } } });
 }

@@ -2,7 +2,7 @@ import { allPhotoIds, photoIdsIn } from '@/domain/collection';
 import type { Id } from '@/domain/types';
 import type { Edit, Snapshot } from './snapshot';
 
-const photosOn = (edits: readonly Edit[], side: 'before' | 'after'): Id[] =>
+export const photosOn = (edits: readonly Edit[], side: 'before' | 'after'): Id[] =>
   photoIdsIn(edits.flatMap(({ kind, [side]: record }) => (record ? { kind, record } : [])));
 
 /** Knows the users of a photo that are not on disk: open forms, pending undos and running backups. */

@@ -23,9 +23,3 @@ export async function checkpoint(watch: Watch, fraction: number): Promise<void> 
   await yieldToUi();
   lastDraw = Date.now();
 }
-
-export function batchesOf<Value>(values: readonly Value[], size: number): Value[][] {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
-}

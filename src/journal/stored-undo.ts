@@ -1,8 +1,8 @@
 // The undo of a restore, a merge or an import, which is kept on disk for 30 days.
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
-import { KIND_NAMES, kindNamed, mapKinds, photoIdsIn } from '@/domain/collection';
-import { DAY_MS } from '@/domain/days';
+import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { instantAfter } from '@/domain/days';
 import type { KindName } from '@/domain/kinds';
 import { compareLineages, marksOf, revisionOf } from '@/domain/lineage';
 import { Refusal } from '@/domain/refusal';
@@ -15,6 +15,7 @@ import { readStashed } from '@/storage/stash';
 import { deltaOf, newRevision, writesOf, type Change } from './change';
 import { askingAgain, deviceValue, SYNCS_WITH, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
+import { photosOn } from './photo-keeper';
 import type { Edit, Snapshot } from './snapshot';
 import { lastTrustedTime } from './trusted-time';
 import { withoutEdit, type Undo } from './undo';
@@ -78,10 +79,8 @@ export async function writeUndoably(
       ),
       settingsAfter: settings,
     };
-    const photoIds = photoIdsIn(
-      edits.flatMap(({ kind, before }) => (before ? { kind, record: before } : [])),
-    );
-    const expiresAt = new Date(now.getTime() + DAYS_TO_UNDO * DAY_MS).toISOString();
+
+    const expiresAt = instantAfter(now, DAYS_TO_UNDO);
     const undoable = { ...origin, key, at: now.toISOString(), expiresAt };
     return {
       ...change,
@@ -90,7 +89,7 @@ export async function writeUndoably(
         ...change.device,
         ...UNDOABLES.set([undoable, ...undoablesOf(snapshot, lastTrustedTime(snapshot))]),
       },
-      stash: { [key]: { value, photoIds, expiresAt } },
+      stash: { [key]: { value, photoIds: photosOn(edits, 'before'), expiresAt } },
     };
   }, onProgress);
   return async () => void (await undoStored(journal, key));

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { SearchIndex } from '@/domain/search';
-import type { Surroundings } from '@/domain/search-text';
+import type { SearchContext } from '@/domain/search-text';
 import type { Item } from '@/domain/types';
 
 const IDLE_MS = 300;
@@ -8,7 +8,7 @@ const STEP_MS = 10;
 const ITEMS_AT_ONCE = 50;
 
 /** The items that match. Their text is read a little at a time beforehand, so that the first keystroke need not. */
-export function useSearch(items: readonly Item[], query: string, journal: Surroundings): readonly Item[] {
+export function useSearch(items: readonly Item[], query: string, journal: SearchContext): readonly Item[] {
   const index = useMemo(() => new SearchIndex(items, journal), [items, journal]);
   useEffect(() => {
     function step() {

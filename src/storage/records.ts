@@ -16,7 +16,7 @@ export async function removeRows(database: Database, table: string, ids: readonl
   if (ids.length > 0) await sql`delete from ${sql.id(table)} where id in ${eachOf(ids)}`.execute(database);
 }
 
-interface Narrowing {
+interface ReadOptions {
   ids?: readonly Id[];
   /** For the database of an earlier version, which lacks some tables and columns. */
   hasColumn?: (table: string, column: string) => boolean;
@@ -25,7 +25,7 @@ interface Narrowing {
 export async function readRecords<Value extends StoredRecord>(
   database: Database,
   kind: RecordKind<Value>,
-  { ids, hasColumn = () => true }: Narrowing = {},
+  { ids, hasColumn = () => true }: ReadOptions = {},
 ): Promise<Value[]> {
   const rows = new Map<Table, Row[]>();
   for (const table of tablesOf(kind)) {

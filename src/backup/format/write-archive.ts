@@ -1,10 +1,11 @@
 import { clamp } from 'date-fns/clamp';
 import { Zip, type ZipInputFile } from 'fflate';
+import { batchesOf } from '@/domain/lists';
 import { checksumOf } from '@/journal/add-photo';
 import type { Bytes } from '@/platform/bytes';
 import type { Append } from '@/platform/files/types';
 import type { PhotoStore } from '@/platform/photos/store';
-import { batchesOf, report, type Watch } from '@/journal/progress';
+import { report, type Watch } from '@/journal/progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import type { BackupRecord } from './record';

@@ -1,6 +1,7 @@
 import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import type { Field } from '@/domain/field-kinds';
 import type { KindName } from '@/domain/kinds';
+import { batchesOf } from '@/domain/lists';
 import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
@@ -9,7 +10,6 @@ import { tablesOf, toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import type { Bytes } from '@/platform/bytes';
-import { batchesOf } from '@/journal/progress';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { deflated, joinDeflated, type Deflated } from './deflated';
 import { layOut, lineOf } from './json-lines';

@@ -5,7 +5,7 @@ import { kindNamed } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { changedPaths, touching } from '@/domain/merge/changes';
 import { mapPair, type Choice, type Choose, type Difference, type Pair } from '@/domain/merge/difference';
-import { mergeCopies, type Judge } from '@/domain/merge/three-way';
+import { mergeCopies, type MergePolicy } from '@/domain/merge/three-way';
 import { schemaFor } from '@/domain/schemas';
 
 export interface Copies {
@@ -13,7 +13,7 @@ export interface Copies {
   copies: Pair<StoredRecord>;
 }
 
-type HasChanged = Judge['hasChanged'];
+type HasChanged = MergePolicy['hasChanged'];
 
 /** Two copies that were both changed. Without differences, nothing is left to ask. */
 export interface Conflict extends Copies {

@@ -2,7 +2,7 @@ import { linkedIds, type Link } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { contentOf, derivedRevision, revisionOf, type LineageOrder, type Marks } from '@/domain/lineage';
 import { mapPair, type Pair, type Side } from '@/domain/merge/difference';
-import type { Judge } from '@/domain/merge/three-way';
+import type { MergePolicy } from '@/domain/merge/three-way';
 import type { Id, Lineage } from '@/domain/types';
 
 /**
@@ -23,7 +23,7 @@ export function standingSide(order: LineageOrder, alive: Pair<boolean>): Side | 
 export function withLinksMended(
   links: Link[],
   copies: Pair<StoredRecord>,
-  hasChanged: Judge['hasChanged'],
+  hasChanged: MergePolicy['hasChanged'],
   has: Pair<(id: Id) => boolean>,
   survives: (id: Id) => boolean,
 ): Pair<StoredRecord> {

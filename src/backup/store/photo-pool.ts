@@ -1,10 +1,11 @@
 import { dequal } from 'dequal';
 import { DAY_MS } from '@/domain/days';
+import { batchesOf } from '@/domain/lists';
 import type { Id, Photo } from '@/domain/types';
 import { checksumOf, MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import { deviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { batchesOf, report, type Watch } from '@/journal/progress';
+import { report, type Watch } from '@/journal/progress';
 import { trustedTime } from '@/journal/trusted-time';
 import type { Folder } from '@/platform/files/types';
 import { logError } from '@/platform/log';

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
 import { PART_GROUP_LABELS, PART_GROUP_OF, type PartGroup } from '@/domain/characters';
-import { searchTextOf } from '@/domain/search';
-import { byName } from '@/domain/text';
+import { searchTextOf } from '@/domain/search-text';
+import { byName, dotted } from '@/domain/text';
 import type { Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
@@ -37,7 +37,7 @@ export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement
   );
   function ownerAndResin({ ocIds, details }: Item) {
     const owner = ocIds.flatMap((id) => snapshot.character(id)?.name ?? []).join(', ');
-    return [owner && t`Belongs to ${owner}`, details?.resin].filter(Boolean).join(' · ');
+    return dotted(owner && t`Belongs to ${owner}`, details?.resin);
   }
   return (
     <SearchSheet

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { use, useState, type ReactElement } from 'react';
 import { amountAsTyped, describeAmountProblem } from '@/domain/money';
 import { converted } from '@/domain/rates';
+import { dotted } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typed-amount';
 import type { Cents, Rate } from '@/domain/types';
 import { PRICE_MASK, useCurrency, useMoney, usePricesHidden } from '@/state/snapshot';
@@ -89,7 +90,7 @@ export function AmountField({
         placeholder={currency}
         mask={usePricesHidden() ? PRICE_MASK : undefined}
         {...rest}
-        hint={asked ? questionFor(asked) : [result, hint].filter(Boolean).join(' · ')}
+        hint={asked ? questionFor(asked) : dotted(result, hint)}
         error={error && !lacksRate ? problem || error : undefined}
         value={text}
         onChange={type}

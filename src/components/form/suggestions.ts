@@ -13,12 +13,10 @@ const finderFor = memoize((earlier: Earlier) =>
   ),
 );
 
-/** The values in use, the most used first. */
-export const valuesInUse = (items: readonly Item[], earlier: Earlier): string[] => finderFor(earlier)(items);
-
+/** Gives the values in use, the most used first. */
 export function useEarlier(earlier: Earlier | undefined): () => string[] {
   const journal = useJournal();
-  return () => (earlier ? valuesInUse(journal.snapshot.items, earlier) : []);
+  return () => (earlier ? finderFor(earlier)(journal.snapshot.items) : []);
 }
 
 export const earlierStore: Earlier = (item) => purchaseOf(item)?.store;

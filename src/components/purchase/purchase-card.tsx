@@ -6,6 +6,7 @@ import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@
 import { reopened } from '@/domain/payments/endings';
 import { isForeign } from '@/domain/payments/foreign';
 import { paymentStatusOf, purchaseWait } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import type { Day, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -138,7 +139,7 @@ function CancelledOrder({ bill, onRefund }: Props): ReactElement {
 
 export function PurchaseCard({ bill }: { bill: Bill }): ReactElement {
   const [refund, setRefund] = useState<{ cancels: boolean } | null>(null);
-  const summary = [bill.purchase.store, describeWait(bill, useToday())].filter(Boolean).join(' · ');
+  const summary = dotted(bill.purchase.store, describeWait(bill, useToday()));
   const Body = bill.purchase.cancelledAt ? CancelledOrder : OpenOrder;
   // Decided when the page opens, so that the last tick does not fold the card under the finger.
   const [isFolded] = useState(!bill.order && isSettled(bill));

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { isUnpaid, spentOn, type Bill } from '@/domain/payments/bill';
 import { paymentStatusOf } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -44,7 +45,7 @@ export function SettledPurchase({ bill, children }: { bill: Bill; children: Reac
         <Touchable aria-expanded={isOpen} style={styles.line} onPress={() => setOpen(!isOpen)}>
           <Text variant="heading">{title}</Text>
           <Text variant="small" tone="muted" style={styles.summary}>
-            {!isOpen && summary.filter(Boolean).join(' · ')}
+            {!isOpen && dotted(...summary)}
           </Text>
           <Icon glyph={isOpen ? ChevronUp : ChevronDown} tone="muted" size={18} />
         </Touchable>

@@ -1,5 +1,6 @@
 // A card is a picture made for sharing. It holds words and photos, never a record, so nothing can slip in.
 import type { Point } from '../focus';
+import { dotted } from '../text';
 import type { Category, Cents, Id } from '../types';
 
 export type CardKind = 'character' | 'look' | 'brief' | 'year';
@@ -107,7 +108,7 @@ export function composeCard(
 ): Card {
   const told = ({ store, price, ...credit }: PrivateCredit): Credit => ({
     ...credit,
-    detail: dotted(
+    detail: dottedOnce(
       credit.detail,
       revealed.includes('stores') && store,
       revealed.includes('prices') && price !== null && money?.(price),
@@ -122,6 +123,5 @@ export function composeCard(
   };
 }
 
-/** Those that say something, each once. */
-export const dotted = (...parts: (string | false | undefined)[]): string =>
-  [...new Set(parts.filter(Boolean))].join(' · ');
+/** A maker may be the store too, and is named once. */
+export const dottedOnce = (...parts: Parameters<typeof dotted>): string => dotted(...new Set(parts));

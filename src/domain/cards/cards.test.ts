@@ -12,7 +12,7 @@ import {
 } from '../records';
 import type { Entry, Item } from '../types';
 import { composeCard, firstChoices, privatePartsOf, type CardSource, type PrivatePart } from './card';
-import { briefSource, characterSource, lookSource, type Records } from './sources';
+import { briefSource, characterSource, lookSource, type CardRecords } from './sources';
 import { yearSource, yearsOf } from './year';
 
 const TODAY = '2027-01-10';
@@ -91,7 +91,7 @@ const deleted = newEntry({
   deletedAt: '2026-06-03T00:00:00Z',
 });
 
-function recordsOf(own: Item[], entries: Entry[]): Records {
+function recordsOf(own: Item[], entries: Entry[]): CardRecords {
   const items = withOrders(own, [order], 1);
   return {
     items,

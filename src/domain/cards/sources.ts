@@ -1,7 +1,7 @@
 // Each names the fields that it takes, so receipts, notes and places are never among them.
 import { faceOf, linkedTo } from '../characters';
 import { formatDay } from '../days';
-import { isSculpted } from '../details';
+import { isSculpted, sculptOf } from '../details';
 import { entriesAbout, newestFirst } from '../diary/entries';
 import { itemsIn, WEARABLE, wornBy, type Wardrobe } from '../diary/looks';
 import { DETAILS_FIELDS } from '../fields';
@@ -13,10 +13,10 @@ import { isKept } from '../shelves';
 import { priceOf } from '../status';
 import { byName } from '../text';
 import type { Category, Character, Day, Entry, Id, Item } from '../types';
-import { dotted } from './card';
+import { dottedOnce } from './card';
 import type { CardPhoto, CardSource, Credit, Drawing, Fact, PrivateCredit } from './card';
 
-export interface Records extends Wardrobe {
+export interface CardRecords extends Wardrobe {
   items: readonly Item[];
   character(id: Id): Character | undefined;
 }
@@ -48,12 +48,10 @@ const drawingOf = (record: Item | Character): Drawing => ({
   seed: record.id,
 });
 
-const sculptOf = ({ details }: Item) => [details?.maker, details?.sculpt].filter(Boolean).join(' ');
-
 export const creditOf = (item: Item): Credit => ({
   label: CATEGORY_LABELS[item.category](),
   name: item.name,
-  detail: dotted(sculptOf(item), item.creation?.maker, item.details?.resin),
+  detail: dottedOnce(sculptOf(item.details), item.creation?.maker, item.details?.resin),
   photo: photosOf([item])[0],
   drawing: drawingOf(item),
 });
@@ -67,7 +65,7 @@ export const privateCreditOf = (item: Item): PrivateCredit => ({
 const traitsOf = (character: Character | undefined): Fact[] =>
   (character?.traits ?? []).map(({ key, value }) => ({ label: key, value })).filter(({ value }) => value);
 
-const partsOf = ({ id }: Character, { items }: Records) =>
+const partsOf = ({ id }: Character, { items }: CardRecords) =>
   linkedTo(id, items)
     .filter((item) => isKept(item) && HEAD_TO_FOOT.includes(item.category))
     .sort((a, b) => HEAD_TO_FOOT.indexOf(a.category) - HEAD_TO_FOOT.indexOf(b.category) || byName(a, b));
@@ -76,10 +74,10 @@ const artistsOf = (parts: readonly Item[], day?: Day) => [
   ...new Set(parts.flatMap((part) => artistOf(part, day) || [])),
 ];
 
-const entriesOf = (id: Id, { entries }: Records) => [...entriesAbout(id, entries)].sort(newestFirst);
+const entriesOf = (id: Id, { entries }: CardRecords) => [...entriesAbout(id, entries)].sort(newestFirst);
 
 /** What it wears now comes before the rest of its wardrobe. */
-export function characterSource(character: Character, records: Records): CardSource {
+export function characterSource(character: Character, records: CardRecords): CardSource {
   const parts = partsOf(character, records);
   const sculpted = parts.filter(({ category }) => isSculpted(category));
   const worn = wornBy(character.id, records);
@@ -89,7 +87,7 @@ export function characterSource(character: Character, records: Records): CardSou
     ...BLANK,
     kind: 'character',
     title: character.name,
-    subtitle: head ? dotted(sculptOf(head), head.details?.scale) : '',
+    subtitle: head ? dottedOnce(sculptOf(head.details), head.details?.scale) : '',
     artists: artistsOf(sculpted),
     photos: photosOf([face, ...entriesOf(character.id, records), ...sculpted]),
     drawing: drawingOf(face),
@@ -99,7 +97,7 @@ export function characterSource(character: Character, records: Records): CardSou
   };
 }
 
-export function lookSource(look: Entry, records: Records): CardSource {
+export function lookSource(look: Entry, records: CardRecords): CardSource {
   const [character] = look.ocIds.map((id) => records.character(id));
   const sculpted = character
     ? partsOf(character, records).filter(({ category }) => isSculpted(category))
@@ -109,7 +107,7 @@ export function lookSource(look: Entry, records: Records): CardSource {
     ...BLANK,
     kind: 'look',
     title: character?.name ?? formatDay(look.day),
-    subtitle: dotted(character && formatDay(look.day), head && sculptOf(head)),
+    subtitle: dottedOnce(character && formatDay(look.day), head && sculptOf(head.details)),
     artists: artistsOf(sculpted, look.day),
     photos: photosOf([look]),
     drawing: { category: 'clothes', seed: look.id },
@@ -123,7 +121,7 @@ export function briefSource(
   item: Item,
   character: Character | undefined,
   addedIds: Id[],
-  records: Records,
+  records: CardRecords,
 ): CardSource {
   const makeupIds = item.makeup.flatMap((session) => [...session.afterPhotoIds, ...session.beforePhotoIds]);
   const own = [{ photoIds: addedIds, focuses: [] }, item, { photoIds: makeupIds, focuses: [] }];

@@ -3,13 +3,12 @@ import { formatDay, monthsAfter } from '../days';
 import { isSculpted } from '../details';
 import { newestFirst } from '../diary/entries';
 import { eventsOf, waitBefore, type ItemEvent } from '../diary/events';
+import { yearOf } from '../periods';
 import type { Day, Entry } from '../types';
 import type { CardSource, Credit } from './card';
-import { BLANK, creditOf, photosOf, privateCreditOf, type Records } from './sources';
+import { BLANK, creditOf, photosOf, privateCreditOf, type CardRecords } from './sources';
 
-const yearOf = (day: Day) => day.slice(0, 4);
-
-function happenings({ items, entries }: Records, today: Day): { arrivals: ItemEvent[]; pages: Entry[] } {
+function happenings({ items, entries }: CardRecords, today: Day): { arrivals: ItemEvent[]; pages: Entry[] } {
   return {
     arrivals: items
       .flatMap((item) => eventsOf(item))
@@ -19,7 +18,7 @@ function happenings({ items, entries }: Records, today: Day): { arrivals: ItemEv
 }
 
 /** Those in which something arrived or was written, the latest first, and the one to begin with. */
-export function yearsOf(records: Records, today: Day): { years: string[]; first: string } {
+export function yearsOf(records: CardRecords, today: Day): { years: string[]; first: string } {
   const { arrivals, pages } = happenings(records, today);
   const years = [...new Set([...arrivals, ...pages].map(({ day }) => yearOf(day)))].sort().reverse();
   // In January one looks back.
@@ -27,7 +26,7 @@ export function yearsOf(records: Records, today: Day): { years: string[]; first:
   return { years, first: years.includes(wanted) ? wanted : (years[0] ?? yearOf(today)) };
 }
 
-export function yearSource(year: string, records: Records, today: Day): CardSource {
+export function yearSource(year: string, records: CardRecords, today: Day): CardSource {
   const all = happenings(records, today);
   const isInYear = ({ day }: { day: Day }) => yearOf(day) === year;
   const dollsFirst = ({ item }: ItemEvent) => Number(!isSculpted(item.category));

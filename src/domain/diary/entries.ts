@@ -1,25 +1,15 @@
 import { isDay } from '../days';
+import { ascending, groupBy } from '../lists';
 import { memoize } from '../memoize';
 import type { CareKind, Day, Entry, Id } from '../types';
 
-const descending = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
-
 /** Within a day, the one that was written later is the newer. */
 export const newestFirst = (a: Entry, b: Entry): number =>
-  descending(a.day, b.day) || descending(a.createdAt, b.createdAt) || descending(a.id, b.id);
+  ascending(b.day, a.day) || ascending(b.createdAt, a.createdAt) || ascending(b.id, a.id);
 
-const entriesBySubject = memoize((entries: readonly Entry[]) => {
-  const about = new Map<Id, Entry[]>();
-  for (const entry of entries) {
-    if (entry.deletedAt) continue;
-    for (const id of entry.itemIds.concat(entry.ocIds)) {
-      const known = about.get(id);
-      if (known) known.push(entry);
-      else about.set(id, [entry]);
-    }
-  }
-  return about;
-});
+const entriesBySubject = memoize((entries: readonly Entry[]) =>
+  groupBy(entries, ({ deletedAt, itemIds, ocIds }) => (deletedAt ? [] : itemIds.concat(ocIds))),
+);
 
 const NONE: readonly Entry[] = [];
 

@@ -33,25 +33,25 @@ function welcomes(timeline: Timeline, entries: readonly Entry[], today: Day): Me
     .map((line) => ({ kind: 'welcome', line }));
 }
 
-const yearOf = (day: Day) => Number(day.slice(0, 4));
+const yearNumber = (day: Day) => Number(day.slice(0, 4));
 
 /** The days of earlier years whose anniversary is `day`. 29 February is kept on the 28th. */
 function sameDayBefore(day: Day, firstYear: number): Day[] {
   const date = day.slice(4);
-  const keepsLeapDay = monthsAfter('2000-02-29', 12 * (yearOf(day) - 2000)) === day && date === '-02-28';
+  const keepsLeapDay = monthsAfter('2000-02-29', 12 * (yearNumber(day) - 2000)) === day && date === '-02-28';
   const dates = keepsLeapDay ? [date, '-02-29'] : [date];
-  const years = Array.from({ length: yearOf(day) - firstYear }, (_, back) => yearOf(day) - 1 - back);
+  const years = Array.from({ length: yearNumber(day) - firstYear }, (_, back) => yearNumber(day) - 1 - back);
   return years.flatMap((year) => dates.map((each) => year + each));
 }
 
 /** The nearest first. */
 export function memoriesOf(timeline: Timeline, entries: readonly Entry[], today: Day): Memory[] {
   const memories = welcomes(timeline, entries, today);
-  const firstYear = yearOf(timeline.days.at(-1) ?? today);
+  const firstYear = yearNumber(timeline.days.at(-1) ?? today);
   for (let ahead = 0; ahead <= DAYS_AHEAD && memories.length < MOST; ahead++) {
     const day = daysAfter(today, ahead);
     for (const then of sameDayBefore(day, firstYear)) {
-      const years = yearOf(day) - yearOf(then);
+      const years = yearNumber(day) - yearNumber(then);
       if (ahead === 0)
         for (const entry of timeline.on(then).entries) memories.push({ kind: 'entry', entry, years });
       for (const line of arrivalsOn(timeline, then))

@@ -1,5 +1,7 @@
 import { linkedTo } from '../characters';
+import { groupBy } from '../lists';
 import { memoize, onePerName } from '../memoize';
+import { monthOf, type Period } from '../periods';
 import type { Day, Entry, Id, Item } from '../types';
 import { entriesAbout, newestFirst } from './entries';
 import { EVENT_KINDS, eventsOf, type ItemEvent } from './events';
@@ -12,7 +14,7 @@ export interface Story {
 
 export const isEmpty = ({ entries, events }: Story): boolean => entries.length + events.length === 0;
 
-interface Records {
+interface StoryRecords {
   items: readonly Item[];
   entries: readonly Entry[];
 }
@@ -26,29 +28,24 @@ export interface TimelineDay {
   lines: EventLine[];
 }
 
-/** `YYYY-MM`. */
-export type Month = string;
-
-export const monthOf = (day: Day): Month => day.slice(0, 7);
-
 function eventsUntil(items: readonly Item[], today: Day): ItemEvent[] {
   const events: ItemEvent[] = [];
   for (const item of items) for (const event of eventsOf(item)) if (event.day <= today) events.push(event);
   return events;
 }
 
-export const wholeStory = ({ items, entries }: Records, today: Day): Story => ({
+export const wholeStory = ({ items, entries }: StoryRecords, today: Day): Story => ({
   entries: entries.filter(({ deletedAt }) => !deletedAt),
   events: eventsUntil(items, today),
 });
 
-export const itemStory = (item: Item, { entries }: Records, today: Day): Story => ({
+export const itemStory = (item: Item, { entries }: StoryRecords, today: Day): Story => ({
   entries: entriesAbout(item.id, entries),
   events: eventsUntil([item], today),
 });
 
 /** With what happened to its items, but for their looks on other characters. */
-export function characterStory(id: Id, { items, entries }: Records, today: Day): Story {
+export function characterStory(id: Id, { items, entries }: StoryRecords, today: Day): Story {
   const parts = linkedTo(id, items);
   const ofParts = parts.flatMap((part) =>
     entriesAbout(part.id, entries).filter(({ kind }) => kind !== 'look'),
@@ -57,17 +54,6 @@ export function characterStory(id: Id, { items, entries }: Records, today: Day):
     entries: [...new Set([...entriesAbout(id, entries), ...ofParts])],
     events: eventsUntil(parts, today),
   };
-}
-
-function groupBy<Value>(values: readonly Value[], keyOf: (value: Value) => string): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return groups;
 }
 
 function linesOf(events: readonly ItemEvent[]): EventLine[] {
@@ -90,7 +76,7 @@ export class Timeline {
     this.days = [...new Set([...this.entries.keys(), ...this.events.keys()])].sort().reverse();
   }
 
-  get months(): Month[] {
+  get months(): Period[] {
     return [...new Set(this.days.map(monthOf))];
   }
 
@@ -103,12 +89,12 @@ export class Timeline {
   }
 }
 
-const wholeTimelines = memoize((items: Records['items']) =>
-  memoize((entries: Records['entries']) =>
+const wholeTimelines = memoize((items: StoryRecords['items']) =>
+  memoize((entries: StoryRecords['entries']) =>
     onePerName((today: Day) => new Timeline(wholeStory({ items, entries }, today))),
   ),
 );
 
 /** The same one for as long as no item or entry changes. */
-export const wholeTimeline = ({ items, entries }: Records, today: Day): Timeline =>
+export const wholeTimeline = ({ items, entries }: StoryRecords, today: Day): Timeline =>
   wholeTimelines(items)(entries)(today);

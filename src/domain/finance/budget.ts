@@ -1,9 +1,9 @@
 import { sumOf } from '../money';
+import { isIn, monthsFrom, type Period } from '../periods';
 import type { Cents, Day, Item } from '../types';
 import { duesOf } from './due';
 import { outlaysOf } from './payments-made';
-import { isIn, monthsFrom, type Period } from './periods';
-import type { Share } from './spending';
+import { billShare, type Share } from './spending';
 
 const MONTHS_AHEAD = 6;
 
@@ -24,11 +24,7 @@ export function budgetMonthsOf(items: readonly Item[], today: Day): BudgetMonth[
     const dues = duesOf(items).filter(
       ({ instalment: { dueDate } }) => dueDate !== null && isIn(month, dueDate < today ? today : dueDate),
     );
-    const due = dues.map(({ bill, instalment }) => ({
-      item: bill.item,
-      order: bill.order ? bill : undefined,
-      amount: instalment.amount ?? 0,
-    }));
+    const due = dues.map(({ bill, instalment }) => billShare(bill, instalment.amount ?? 0));
     return {
       month,
       paid: sumOf(paid, ({ amount }) => amount),

@@ -1,12 +1,12 @@
-import { groupKey } from '../filter';
+import { groupBy } from '../lists';
 import { latenessOf } from '../long-wait/promises';
 import { sumOf } from '../money';
 import { spentOn } from '../payments/bill';
 import { makeupWait, purchaseWait } from '../status';
-import { byPopularity } from '../text';
+import { byPopularity, groupKey } from '../text';
 import type { Cents, Day, Item } from '../types';
 import { billsOf, isCounted } from './figures';
-import { largestFirst, type Share } from './spending';
+import { billShare, largestFirst, type Share } from './spending';
 
 /** One order from a store, or one session with an artist. */
 export interface Dealing extends Share {
@@ -24,14 +24,12 @@ export type Trade = 'store' | 'artist';
 const DEALINGS: Record<Trade, (items: readonly Item[], today: Day) => Dealing[]> = {
   store: (items, today) =>
     billsOf(items).map((bill) => {
-      const { item, purchase } = bill;
+      const { purchase } = bill;
       const spent = spentOn(bill);
       const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
       return {
-        item,
-        order: bill.order ? bill : undefined,
+        ...billShare(bill, spent ?? 0),
         name: purchase.store,
-        amount: spent ?? 0,
         isPriced: spent !== null,
         wait,
         lateness: latenessOf(purchase),
@@ -69,12 +67,7 @@ function typicalOf(waits: number[]): number | null {
 
 /** The one that got the most money first. */
 export function dealersOf(items: readonly Item[], trade: Trade, today: Day): Dealer[] {
-  const groups = new Map<string, Dealing[]>();
-  for (const dealing of DEALINGS[trade](items, today)) {
-    const key = groupKey(dealing.name);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(dealing);
-  }
+  const groups = groupBy(DEALINGS[trade](items, today), ({ name }) => groupKey(name));
   return Array.from(groups, ([key, dealings]) => ({
     key,
     name: byPopularity(dealings.map(({ name }) => name))[0] ?? '',

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { anyDay, anyItem } from '@test/arbitraries';
 import { sumOf } from '../money';
+import { monthsFrom } from '../periods';
 import { newInstalment, newItem, newPurchase } from '../records';
 import { amountDue, dueGroupsOf, duesIn, duesOf } from './due';
 import { totalsOf } from './figures';
-import { monthsFrom } from './periods';
 
 const owing = (name: string, ...dueDates: (string | null)[]) =>
   newItem({

@@ -2,10 +2,10 @@ import { daysAfter } from '../days';
 import { memoize } from '../memoize';
 import { sumOf } from '../money';
 import { openPaymentsOf, type Bill } from '../payments/bill';
+import { compareDays, isIn, type Period } from '../periods';
 import { compareText } from '../text';
 import type { Cents, Day, Instalment, Item } from '../types';
 import { billsOf } from './figures';
-import { compareDays, isIn, type Period } from './periods';
 
 /** A payment that is still to be made. */
 export interface Due {

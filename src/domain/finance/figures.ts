@@ -4,6 +4,7 @@ import {
   billOf,
   isCostKnown,
   isStopped,
+  isTrackedByHand,
   netPaidOn,
   openPaymentsOf,
   spentOn,
@@ -73,10 +74,10 @@ function addBill(figures: Figures, bill: Bill): void {
   const paid = netPaidOn(bill.purchase);
   const outstanding = sumOf(openPaymentsOf(bill), ({ amount }) => amount);
   const uncovered = spent - paid - outstanding;
-  const isByHand = bill.purchase.instalments.length === 0 && !isStopped(bill);
+
   figures.spent += spent;
   figures.unknownCosts += unknownAmountsOf(bill);
-  figures[isByHand ? 'markedPaid' : 'paid'] += paid;
+  figures[isTrackedByHand(bill) ? 'markedPaid' : 'paid'] += paid;
   figures.outstanding += outstanding;
   figures[uncovered > 0 ? 'notScheduled' : 'aboveTotal'] += Math.abs(uncovered);
 }

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { anyCollection, anyDay } from '@test/arbitraries';
 import { sumOf } from '../money';
 import { withOrders } from '../orders/shares';
+import { UNDATED } from '../periods';
 import { newInstalment, newItem, newPurchase } from '../records';
 import { budgetMonthsOf } from './budget';
 import { billsOf, totalsOf } from './figures';
 import { outlaysOf, paymentsMadeOf } from './payments-made';
-import { UNDATED } from './periods';
-import { costsOf, spendByCategory, timelineOf } from './spending';
+import { costsOf, spendByCategory, spendOverTime } from './spending';
 
 const total = (parts: readonly { amount: number }[]) => sumOf(parts, ({ amount }) => amount);
 
@@ -27,7 +27,7 @@ test('the reconciliation and the charts sum with orders, refunds and foreign pri
         [costsOf, spent],
         [paymentsMadeOf, paid],
       ] as const) {
-        const { years, monthsOf, undated } = timelineOf(items, today, amountsOf);
+        const { years, monthsOf, undated } = spendOverTime(items, today, amountsOf);
         const months = years.flatMap(({ period }) => (period === UNDATED ? [] : monthsOf(period)));
         expect([total(years), total(months) + undated]).toEqual([sum, sum]);
         expect(months.filter(({ amount }) => amount < 0)).toEqual([]);
@@ -59,7 +59,7 @@ const layaway = newItem({
 });
 
 test('a payment counts on the day it was paid, and a refund comes off the latest', () => {
-  const { lastTwelveMonths, undated } = timelineOf([layaway], '2027-03-10', paymentsMadeOf);
+  const { lastTwelveMonths, undated } = spendOverTime([layaway], '2027-03-10', paymentsMadeOf);
   expect([...lastTwelveMonths.slice(-3).map(({ amount }) => amount), undated]).toEqual([
     100_00, 0, 70_00, 50_00,
   ]);

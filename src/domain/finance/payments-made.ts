@@ -1,15 +1,15 @@
 import { isKnown } from '../days';
 import { memoize } from '../memoize';
-import { isStopped, isUnpaid, refundOn, settledOn, type Bill } from '../payments/bill';
+import { isTrackedByHand, isUnpaid, refundOn, settledOn, type Bill } from '../payments/bill';
 import type { Cents, Day, Item, PastDay } from '../types';
 import { billsOf, isCounted } from './figures';
-import type { DatedShare } from './spending';
+import { billShare, type DatedShare } from './spending';
 
 const dayIfKnown = (day: PastDay | null): Day | null => (isKnown(day) ? day : null);
 
 /** A refund comes off the latest payments, so that no month falls below 0. */
 function paymentsOn(bill: Bill): DatedShare[] {
-  const { item, purchase } = bill;
+  const { purchase } = bill;
   const made: { amount: Cents; day: Day | null }[] =
     purchase.instalments.length === 0
       ? [{ amount: settledOn(purchase), day: purchase.orderDate }]
@@ -22,18 +22,16 @@ function paymentsOn(bill: Bill): DatedShare[] {
     .map(({ amount, day }) => {
       const back = Math.min(refund, amount);
       refund -= back;
-      return { item, order: bill.order ? bill : undefined, amount: amount - back, day };
+      return { ...billShare(bill, amount - back), day };
     });
 }
-
-const isByHand = (bill: Bill) => bill.purchase.instalments.length === 0 && !isStopped(bill);
 
 const hasAmount = ({ amount }: DatedShare) => amount > 0;
 
 /** They sum to Total paid. What is paid for makeup has no day of its own, and counts when it was sent. */
 export const paymentsMadeOf: (items: readonly Item[]) => readonly DatedShare[] = memoize((items) =>
   [
-    ...billsOf(items).flatMap((bill) => (isByHand(bill) ? [] : paymentsOn(bill))),
+    ...billsOf(items).flatMap((bill) => (isTrackedByHand(bill) ? [] : paymentsOn(bill))),
     ...items
       .filter(isCounted)
       .flatMap((item) =>
@@ -46,7 +44,7 @@ export const paymentsMadeOf: (items: readonly Item[]) => readonly DatedShare[] =
 export const outlaysOf: (items: readonly Item[]) => readonly DatedShare[] = memoize((items) =>
   [
     ...paymentsMadeOf(items),
-    ...billsOf(items).filter(isByHand).flatMap(paymentsOn),
+    ...billsOf(items).filter(isTrackedByHand).flatMap(paymentsOn),
     ...items
       .filter(isCounted)
       .flatMap((item) =>

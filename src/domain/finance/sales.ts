@@ -1,9 +1,9 @@
 import { billsFor, purchaseOf } from '../orders/shares';
 import { isCostKnown } from '../payments/bill';
+import { compareDays } from '../periods';
 import { compareText } from '../text';
 import type { Cents, Item } from '../types';
 import { figuresOf, isCounted } from './figures';
-import { compareDays } from './periods';
 
 export interface SoldItem {
   item: Item;

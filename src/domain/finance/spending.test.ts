@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { anyDay, anyItem } from '@test/arbitraries';
 import { sumOf } from '../money';
+import { isIn, isPeriod, UNDATED } from '../periods';
 import { newCreation, newItem, newMakeupSession, newPurchase } from '../records';
 import { totalsOf } from './figures';
-import { isIn, isPeriod, UNDATED } from './periods';
-import { costsOf, perItem, spendByCategory, timelineOf } from './spending';
+import { costsOf, perItem, spendByCategory, spendOverTime } from './spending';
 
 const total = (parts: readonly { amount: number }[]) => sumOf(parts, ({ amount }) => amount);
 
@@ -12,7 +12,7 @@ test('each chart sums to Total spent, and each bar to the items that it opens', 
   fc.assert(
     fc.property(fc.array(anyItem, { maxLength: 6 }), anyDay, (items, today) => {
       const { spent } = totalsOf(items);
-      const { years, monthsOf, undated } = timelineOf(items, today);
+      const { years, monthsOf, undated } = spendOverTime(items, today);
       const months = years.flatMap(({ period }) => (period === UNDATED ? [] : monthsOf(period)));
       expect(total(spendByCategory(items))).toBe(spent);
       expect(total(years)).toBe(spent);
@@ -31,7 +31,7 @@ test('a price counts when ordered, makeup when sent, materials when started, and
     makeup: [newMakeupSession({ fee: 80_00, sentAt: '2027-01-01' }), newMakeupSession({ fee: 7_00 })],
     creation: newCreation({ materialsCost: 12_00, startedAt: '2027-03-31' }),
   });
-  const { lastTwelveMonths, years } = timelineOf([head], '2027-03-31');
+  const { lastTwelveMonths, years } = spendOverTime([head], '2027-03-31');
   expect(lastTwelveMonths.map(({ amount }) => amount / 100)).toEqual([
     300, 0, 0, 0, 0, 0, 0, 0, 0, 80, 0, 12,
   ]);

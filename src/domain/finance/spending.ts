@@ -2,9 +2,9 @@ import { monthsAfter } from '../days';
 import { memoize } from '../memoize';
 import { isOrder } from '../orders/shares';
 import { spentOn, type Bill } from '../payments/bill';
+import { monthOf, monthsFrom, UNDATED, yearOf, type Period } from '../periods';
 import type { Category, Cents, Day, Item } from '../types';
 import { billsOf, isCounted, sumFigures, type Figures } from './figures';
-import { monthOf, monthsFrom, UNDATED, yearOf, type Period } from './periods';
 
 /** An item's part in some sum, or a whole order's. */
 export interface Share {
@@ -12,6 +12,12 @@ export interface Share {
   order?: Bill;
   amount: Cents;
 }
+
+export const billShare = (bill: Bill, amount: Cents): Share => ({
+  item: bill.item,
+  order: bill.order ? bill : undefined,
+  amount,
+});
 
 /** "Other" holds the shares that deleted items leave in their orders. */
 export type SliceName = Category | 'other';
@@ -99,7 +105,7 @@ export interface Bar {
 }
 
 /** The ways to chart spending over time. `years` sums to all the amounts, and so do all the months with `undated`. */
-export interface Timeline {
+export interface SpendOverTime {
   lastTwelveMonths: Bar[];
   /** Those with spending, the earliest first, and then Undated. */
   years: Bar[];
@@ -107,11 +113,11 @@ export interface Timeline {
   undated: Cents;
 }
 
-export function timelineOf(
+export function spendOverTime(
   items: readonly Item[],
   today: Day,
   amountsOf: (items: readonly Item[]) => readonly DatedShare[] = costsOf,
-): Timeline {
+): SpendOverTime {
   const byMonth = sumBy(amountsOf(items), ({ day }) => monthOf(day));
   const twelveFrom = (first: Day) =>
     monthsFrom(first, 12).map((period) => ({ period, amount: byMonth.get(period) ?? 0 }));

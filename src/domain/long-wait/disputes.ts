@@ -1,8 +1,8 @@
 import { daysAfter, isDay } from '../days';
 import { billsOf } from '../finance/figures';
-import { compareDays } from '../finance/periods';
 import { awaitedOn } from '../orders/arrival';
 import type { Bill } from '../payments/bill';
+import { compareDays } from '../periods';
 import type { Day, Item, Purchase } from '../types';
 
 export const DISPUTE_DAYS = 180;

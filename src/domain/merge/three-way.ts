@@ -14,14 +14,14 @@ import {
 } from './difference';
 import { keepBoth, uniteInOrder } from './keep-both';
 
-export interface Judge {
+export interface MergePolicy {
   /** Whether a side changed anything at a path, or inside it, since the two copies parted. */
   hasChanged: Pair<(path: string) => boolean>;
   /** Decides what both changed. */
   choose: Choose;
 }
 
-interface Place extends Judge {
+interface Place extends MergePolicy {
   recordId: unknown;
   path: string;
   part: string;
@@ -149,10 +149,10 @@ function mergeValue(place: Place, shape: Shape, whole: Pair<Row | null>): Row | 
 export function mergeCopies<Value extends object | null>(
   shape: Shape<NonNullable<Value>>,
   copies: Pair<Value>,
-  judge: Judge,
+  policy: MergePolicy,
 ): Value {
   const rows = copies as Pair<Row | null>;
-  return mergeValue({ ...judge, recordId: rows.here?.id, path: '', part: '' }, shape, rows) as Value;
+  return mergeValue({ ...policy, recordId: rows.here?.id, path: '', part: '' }, shape, rows) as Value;
 }
 
 /** The same, where the value that both copies came from is at hand. */

@@ -3,7 +3,7 @@ import { anyAmount, anyCollection } from '@test/arbitraries';
 import { costOf } from '../character-cost';
 import { billsOf, figuresOf, totalsOf, type Figures } from '../finance/figures';
 import { soldItemOf } from '../finance/sales';
-import { sharesIn, spendByCategory, timelineOf } from '../finance/spending';
+import { sharesIn, spendByCategory, spendOverTime } from '../finance/spending';
 import { sumOf } from '../money';
 import { spentOn } from '../payments/bill';
 import { newInstalment, newItem, newOrder, newPurchase, newSale } from '../records';
@@ -127,7 +127,7 @@ test('with any orders and refunds, the shares, the reconciliation, the lists and
       const { spent, aboveTotal, income, net, unknownCosts, unknownSales, ...parts } = totals;
       expect(sumOf(Object.values(parts), (part) => part) - aboveTotal).toBe(spent);
       expect(Math.min(aboveTotal, ...Object.values(parts))).toBeGreaterThanOrEqual(0);
-      for (const chart of [spendByCategory(items), timelineOf(items, TODAY).years])
+      for (const chart of [spendByCategory(items), spendOverTime(items, TODAY).years])
         expect(sumOf<{ amount: number }>(chart, ({ amount }) => amount)).toBe(spent);
       for (const [figure, total] of Object.entries(totals))
         expect(sumOf(sharesIn(figure as keyof Figures, items), ({ amount }) => amount)).toBe(total);

@@ -24,6 +24,10 @@ export const isUnpaid = ({ paidAt }: Instalment): boolean => paidAt === null;
 export const isStopped = ({ purchase, isTakenOver }: Bill): boolean =>
   isTakenOver || purchase.cancelledAt !== null;
 
+/** It has no payments of its own, so what is paid is only said by its status. */
+export const isTrackedByHand = (bill: Bill): boolean =>
+  bill.purchase.instalments.length === 0 && !isStopped(bill);
+
 export const openPaymentsOf = (bill: Bill): Instalment[] =>
   isStopped(bill) ? [] : bill.purchase.instalments.filter(isUnpaid);
 

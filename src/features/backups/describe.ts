@@ -3,6 +3,7 @@ import type { BackupRecord } from '@/backup/format/record';
 import type { Listing } from '@/backup/state';
 import { BACKUP_FAILED } from '@/backup/status';
 import { formatInstant } from '@/domain/days';
+import { countItems } from '@/domain/labels';
 import type { Snapshot } from '@/journal/snapshot';
 import { backupPlace } from '@/platform/backup-place';
 import { deviceLocale } from '@/platform/region';
@@ -13,7 +14,7 @@ export function formatBytes(bytes: number): string {
 }
 
 export const describeContent = ({ createdAt, itemCount }: BackupRecord): string =>
-  [formatInstant(createdAt), plural(itemCount, { one: '# item', other: '# items' })].join(' · ');
+  [formatInstant(createdAt), countItems(itemCount)].join(' · ');
 
 export const describeOrigin = (backup: BackupRecord): string =>
   `${backup.deviceName} · ${describeContent(backup)}`;

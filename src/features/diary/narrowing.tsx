@@ -7,8 +7,9 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { charactersByName } from '@/domain/characters';
 import type { StoryKind } from '@/domain/diary/narrow';
-import type { Month, Timeline } from '@/domain/diary/timeline';
+import type { Timeline } from '@/domain/diary/timeline';
 import type { Label } from '@/domain/labels';
+import { formatPeriod, yearOf, type Period } from '@/domain/periods';
 import type { Id } from '@/domain/types';
 import { onShortcut } from '@/platform/page';
 import { useJournal } from '@/state/services';
@@ -20,13 +21,12 @@ import { READABLE_COLUMN } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
-import { formatMonth, formatMonthAlone } from './dates';
 
 export interface Narrowing {
   query: string;
   kind: StoryKind | null;
   characterId: Id | null;
-  month: Month | null;
+  month: Period | null;
 }
 
 export const WHOLE: Narrowing = { query: '', kind: null, characterId: null, month: null };
@@ -78,13 +78,13 @@ function FilterSheet({ value, onChange, onClose }: SheetProps): ReactElement {
 }
 
 function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): ReactElement {
-  function jump(month: Month) {
+  function jump(month: Period) {
     onChange({ month: month === months[0] ? null : month });
     onClose();
   }
   return (
     <Sheet title={t`Go to a month`} onClose={onClose}>
-      {[...new Set(months.map((month) => month.slice(0, 4)))].map((year) => (
+      {[...new Set(months.map(yearOf))].map((year) => (
         <Labelled key={year} label={year}>
           <ChipGroup label={year}>
             {months
@@ -93,8 +93,8 @@ function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): Re
               .map((month) => (
                 <Chip
                   key={month}
-                  label={formatMonthAlone(month)}
-                  aria-label={formatMonth(month)}
+                  label={formatPeriod(month, 'short')}
+                  aria-label={formatPeriod(month)}
                   onPress={() => jump(month)}
                 />
               ))}
@@ -112,7 +112,7 @@ export function NarrowingBar(props: Props): ReactElement {
   const search = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
   const { snapshot } = useJournal();
-  const month = value.month && formatMonth(value.month);
+  const month = value.month && formatPeriod(value.month);
   const chosen = Object.entries({
     kind: value.kind && KIND_LABELS[value.kind](),
     characterId: value.characterId && snapshot.character(value.characterId)?.name,

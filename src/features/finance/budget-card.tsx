@@ -5,6 +5,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { amount, schemaOf } from '@/domain/field-kinds';
 import { budgetMonthsOf, type BudgetMonth } from '@/domain/finance/budget';
 import type { Settings } from '@/domain/settings';
+import { dotted } from '@/domain/text';
 import type { Cents, Day, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { useMoney, useSettings } from '@/state/snapshot';
@@ -38,7 +39,7 @@ function BudgetRow({ budget, ...month }: BudgetMonth & { budget: Cents }): React
       month={month.month}
       figure={used > budget ? t`${rest} over` : t`${rest} left`}
       tone={used > budget ? 'red' : used > 0 ? 'text' : 'muted'}
-      detail={parts.filter(Boolean).join(' · ')}
+      detail={dotted(...parts)}
       solid={month.paid / whole}
       pale={month.due / whole}
       onPress={() => openList('budget', month.month)}

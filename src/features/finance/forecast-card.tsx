@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { amountDue, duesIn } from '@/domain/finance/due';
-import { monthsFrom } from '@/domain/finance/periods';
+import { monthsFrom } from '@/domain/periods';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
 import { BillRow } from '@/components/payments/bill-row';
+import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/periods';
 import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
 import { budgetMonthsOf } from '@/domain/finance/budget';
@@ -10,10 +11,9 @@ import { dealersOf, type Trade } from '@/domain/finance/dealings';
 import { dueGroupsOf, duesIn, type Due } from '@/domain/finance/due';
 import { COUNTS } from '@/domain/finance/figures';
 import { paymentsMadeOf } from '@/domain/finance/payments-made';
-import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/finance/periods';
 import { soldItemsOf } from '@/domain/finance/sales';
 import { costsOf, perItem, sharesIn, sharesInSlice, type Share } from '@/domain/finance/spending';
-import { ORDER_LABEL } from '@/domain/labels';
+import { countItems, ORDER_LABEL } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
 import type { Day, Item } from '@/domain/types';
 import { useMoney, useSnapshot } from '@/state/snapshot';
@@ -40,7 +40,7 @@ function Shares({ title, shares, counted }: SharesProps): ReactElement {
   const rows = perItem(shares);
   const count = rows.length;
   const total = format(sumOf(rows, ({ amount }) => amount));
-  const subtitle = `${total} · ${plural(count, { one: '# item', other: '# items' })}`;
+  const subtitle = `${total} · ${countItems(count)}`;
   return (
     <ListScreen title={title} subtitle={subtitle} rows={rows} keyOf={({ item, order }) => (order ?? item).id}>
       {({ item, order, amount }) =>

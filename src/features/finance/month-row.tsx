@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatPeriod, type Period } from '@/domain/finance/periods';
+import { formatPeriod, type Period } from '@/domain/periods';
 import { Row } from '@/ui/layout';
 import { Text, type Tone } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';

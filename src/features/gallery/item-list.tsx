@@ -82,13 +82,13 @@ const DRAWING = {
   maintainVisibleContentPosition: { disabled: true },
 };
 
-type Entry = Item | Group;
+type ListEntry = Item | Group;
 
-const isGroup = (entry: Entry | undefined): entry is Group => entry !== undefined && 'items' in entry;
-const typeOf = (entry: Entry) => (isGroup(entry) ? 'group' : 'item');
-const coverOf = (entry: Entry | undefined) => (isGroup(entry) ? undefined : entry?.photoIds[0]);
+const isGroup = (entry: ListEntry | undefined): entry is Group => entry !== undefined && 'items' in entry;
+const typeOf = (entry: ListEntry) => (isGroup(entry) ? 'group' : 'item');
+const coverOf = (entry: ListEntry | undefined) => (isGroup(entry) ? undefined : entry?.photoIds[0]);
 
-function spanGroups(layout: { span?: number }, entry: Entry, _index: number, columns: number) {
+function spanGroups(layout: { span?: number }, entry: ListEntry, _index: number, columns: number) {
   layout.span = isGroup(entry) ? columns : 1;
 }
 
@@ -109,7 +109,7 @@ const FIRST_ENTRIES = 200;
 const SETTLE_MS = 300;
 
 /** A list works out a place for every entry before it draws any. So a new `view` begins with its first entries. */
-function useFirstEntriesFirst(entries: readonly Entry[], view: object): readonly Entry[] {
+function useFirstEntriesFirst(entries: readonly ListEntry[], view: object): readonly ListEntry[] {
   const [settled, setSettled] = useState<object>();
   const isCut = view !== settled && entries.length > FIRST_ENTRIES;
   useEffect(() => {
@@ -135,7 +135,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const { characters, items: all, isWhole } = useSnapshot();
   const [grouping] = useDeviceValue(GROUPING);
   const [isSmall] = useDeviceValue(SMALL_TILES);
-  const allEntries = useMemo<readonly Entry[]>(() => {
+  const allEntries = useMemo<readonly ListEntry[]>(() => {
     if (grouping === 'none') return items;
     // The first items of a large journal would make groups that then jump.
     return isWhole ? groupItems(items, grouping, characters).flatMap((group) => [group, ...group.items]) : [];
@@ -146,9 +146,9 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
   const rowsAcross = useColumnCount(384, 1);
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
-  const list = useRef<FlashListRef<Entry>>(null);
+  const list = useRef<FlashListRef<ListEntry>>(null);
   const renderItem = useCallback(
-    ({ item, index }: { item: Entry; index: number }) =>
+    ({ item, index }: { item: ListEntry; index: number }) =>
       isGroup(item) ? (
         <GroupHeading {...item} />
       ) : (

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { countItems } from '@/domain/labels';
 import { shelvesOf } from '@/domain/shelves';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
@@ -13,7 +14,7 @@ import { Touchable } from '@/ui/touchable';
 import { stopSelecting } from './selection/selection';
 
 const LABELS = {
-  collection: (count: number) => plural(count, { one: '# item', other: '# items' }),
+  collection: countItems,
   wishlist: (count: number) => plural(count, { 0: 'Wishlist', one: '# wish', other: '# wishes' }),
   cancelled: (count: number) => plural(count, { other: '# cancelled' }),
 };

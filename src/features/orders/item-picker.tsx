@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useChoosing } from '@/components/form/use-choosing';
 import { ItemRow } from '@/components/item-row';
 import { SearchSheet } from '@/components/search-sheet';
-import { searchTextOf } from '@/domain/search';
+import { searchTextOf } from '@/domain/search-text';
 import { shelvesOf } from '@/domain/shelves';
 import { byName } from '@/domain/text';
 import type { Id, Item } from '@/domain/types';

@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -9,9 +9,10 @@ import { ArrivedButton } from '@/components/payments/arrived-button';
 import { PurchaseCard } from '@/components/purchase/purchase-card';
 import { formatDay } from '@/domain/days';
 import { ORDER_FIELDS } from '@/domain/fields';
-import { ORDER_LABEL } from '@/domain/labels';
+import { countItems, ORDER_LABEL } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
 import { isParcel, sharesOf, type OrderBill, type OrderShare } from '@/domain/orders/shares';
+import { dotted } from '@/domain/text';
 import { deleteRecords } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useMoney, useSnapshot } from '@/state/snapshot';
@@ -45,7 +46,7 @@ function LineRow({ share, canArrive }: { share: OrderShare; canArrive: boolean }
   return (
     <ItemRow
       item={item}
-      detail={[cost, day && t`Arrived ${day}`, item.sale && t`Sold`].filter(Boolean).join(' · ')}
+      detail={dotted(cost, day && t`Arrived ${day}`, item.sale && t`Sold`)}
       action={canArrive && <ArrivedButton bill={bill} only={item} kind="outline" />}
     />
   );
@@ -66,7 +67,7 @@ function OrderPage({ bill }: { bill: OrderBill }): ReactElement {
     if (agreed && (await offerUndo(t`Order deleted`, deleteRecords(journal, 'orders', [id])))) goBack();
   }
 
-  const count = plural(shares.length, { one: '# item', other: '# items' });
+  const count = countItems(shares.length);
   return (
     <Screen
       title={name}

@@ -9,6 +9,7 @@ import { ItemRow } from '@/components/item-row';
 import { attempt, offerUndo } from '@/components/outcomes';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { recordsIn, titleOf } from '@/domain/collection';
+import { ascending } from '@/domain/lists';
 import type { Entry, Item } from '@/domain/types';
 import { undeleteRecords } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';
@@ -89,10 +90,7 @@ export function DeletedScreen(): ReactElement {
   const journal = useJournal();
   const deleted = recordsIn(useSnapshot())
     .filter((each): each is Deleted => Boolean(each.record.deletedAt))
-    .sort(
-      (a, b) =>
-        Number(a.record.deletedAt! < b.record.deletedAt!) - Number(a.record.deletedAt! > b.record.deletedAt!),
-    );
+    .sort((a, b) => ascending(b.record.deletedAt!, a.record.deletedAt!));
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
   return (
     <Screen

@@ -9,6 +9,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
+import { countItems } from '@/domain/labels';
+import { dotted } from '@/domain/text';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { shelvesOf } from '@/domain/shelves';
 import { DAMAGE } from '@/journal/recovery/damage';
@@ -35,7 +37,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
   const count = shelvesOf(items).deleted.length;
   const entryCount = entries.filter(({ deletedAt }) => deletedAt).length;
   const deleted = [
-    count > 0 && plural(count, { one: '# item', other: '# items' }),
+    count > 0 && countItems(count),
     entryCount > 0 && plural(entryCount, { one: '# entry', other: '# entries' }),
   ];
   const general = (
@@ -70,7 +72,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
         <ListRow title={t`Export or print`} icon={FileDown} onPress={() => router.push('/export')} />
         <ListRow
           title={t`Recently deleted`}
-          detail={deleted.filter(Boolean).join(' · ')}
+          detail={dotted(...deleted)}
           icon={Trash}
           onPress={() => router.push('/deleted')}
         />

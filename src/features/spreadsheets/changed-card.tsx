@@ -1,8 +1,10 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { fieldText } from '@/domain/field-text';
 import type { Field } from '@/domain/field-kinds';
 import { kindNamed } from '@/domain/collection';
+import { countPhotos } from '@/domain/labels';
+import { dotted } from '@/domain/text';
 import type { Id, OrderLine } from '@/domain/types';
 import { differencesOf, type Difference } from '@/spreadsheet/import/differences';
 import type { Preview } from '@/spreadsheet/import/preview';
@@ -49,11 +51,11 @@ export function ChangedCard({
   function describe(difference: Difference): string {
     const { part, field } = difference;
     if (!field) return difference.isAdded ? t`Added: ${part}` : t`Removed: ${part}`;
-    return `${[part, field.label()].filter(Boolean).join(' · ')}: ${textOf(field, difference.before)} → ${textOf(field, difference.after)}`;
+    return `${dotted(part, field.label())}: ${textOf(field, difference.before)} → ${textOf(field, difference.after)}`;
   }
   const linesOf = ({ kind, before, after, pictures }: (typeof updates)[number]) => [
     ...differencesOf(kindNamed(kind), before, after).map(describe),
-    ...(pictures.length > 0 ? [plural(pictures.length, { one: '# photo', other: '# photos' })] : []),
+    ...(pictures.length > 0 ? [countPhotos(pictures.length)] : []),
   ];
 
   return (

@@ -1,8 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState, type ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
+import { countItems } from '@/domain/labels';
 import { onePerName } from '@/domain/memoize';
 import { shelvesOf } from '@/domain/shelves';
 import { sortItems } from '@/domain/sort';
@@ -28,8 +29,6 @@ import { SwitchRow } from '@/ui/toggles';
 import { TaskProgress } from './task-progress';
 import { useTask } from './use-task';
 
-const countOf = ({ length }: readonly Item[]) => plural(length, { one: '# item', other: '# items' });
-
 const FORMATS = { xlsx: { type: XLSX_TYPE, write: writeXlsx }, csv: { type: 'text/csv', write: writeCsv } };
 
 function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
@@ -47,7 +46,7 @@ function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
   }
 
   return (
-    <Card title={t`Spreadsheet`} aside={<Text tone="muted">{countOf(items)}</Text>}>
+    <Card title={t`Spreadsheet`} aside={<Text tone="muted">{countItems(items.length)}</Text>}>
       <Text tone="muted">{t`For Excel, Numbers or LibreOffice, and it can be imported again. It has no photos: only a backup is a complete copy.`}</Text>
       <ChoiceChips
         label={t`Format`}
@@ -85,7 +84,7 @@ function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
   }
 
   return (
-    <Card title={t`Inventory`} aside={<Text tone="muted">{countOf(owned)}</Text>}>
+    <Card title={t`Inventory`} aside={<Text tone="muted">{countItems(owned.length)}</Text>}>
       <Text tone="muted">{t`For your insurance: what you still own, with photos, details, the price paid and the estimated value. Print it, or save it as a PDF.`}</Text>
       <SwitchRow label={t`Hide prices`} value={hidesPrices} onChange={setHidesPrices} />
       <TaskProgress label={t`Preparing the inventory`} task={task} />

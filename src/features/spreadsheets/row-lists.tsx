@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,9 +6,10 @@ import { StyleSheet } from 'react-native';
 import { StatusBadges } from '@/components/status-badges';
 import { formatDay } from '@/domain/days';
 import { MAX_NOTES } from '@/domain/field-kinds';
-import { CATEGORY_LABELS, type Label } from '@/domain/labels';
+import { CATEGORY_LABELS, countPhotos, type Label } from '@/domain/labels';
 import { purchaseOf } from '@/domain/orders/shares';
 import { priceOf } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import type { RowChoice } from '@/spreadsheet/import/choices';
 import type { LeftOut, Reason } from '@/spreadsheet/import/collect';
 import { MOST_PICTURES, type Entry } from '@/spreadsheet/import/preview';
@@ -129,12 +130,12 @@ function ItemLine({ entry: { item, pictures } }: { entry: Entry }): ReactElement
   const money = useMoney();
   const price = priceOf(item);
   const { store, orderDate } = purchaseOf(item) ?? {};
-  const photos = pictures.length > 0 && plural(pictures.length, { one: '# photo', other: '# photos' });
+  const photos = pictures.length > 0 && countPhotos(pictures.length);
   const facts = [CATEGORY_LABELS[item.category](), store, orderDate && formatDay(orderDate), photos];
   return (
     <Row wrap gap="m" style={styles.item}>
       <Column style={styles.words}>
-        <Lines title={item.name} detail={facts.filter(Boolean).join(' · ')} />
+        <Lines title={item.name} detail={dotted(...facts)} />
       </Column>
       <Column gap="xs" style={styles.figures}>
         {price !== null && <Text variant="label">{money(price)}</Text>}

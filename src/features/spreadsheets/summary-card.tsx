@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { billsOf, totalsOf } from '@/domain/finance/figures';
+import { countItems, countPhotos } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
 import { isStopped } from '@/domain/payments/bill';
 import { addedBy } from '@/domain/payments/instalments';
@@ -49,10 +50,10 @@ function Figures({ preview }: { preview: Preview }): ReactElement {
         )}
       </Column>
       <Row wrap gap="xs">
-        <Badge tint="green" label={plural(items.length - wishes, { one: '# item', other: '# items' })} />
+        <Badge tint="green" label={countItems(items.length - wishes)} />
         {wishes > 0 && <Badge tint="violet" label={plural(wishes, { one: '# wish', other: '# wishes' })} />}
         {orders > 0 && <Badge tint="neutral" label={plural(orders, { one: '# order', other: '# orders' })} />}
-        {photos > 0 && <Badge tint="blue" label={plural(photos, { one: '# photo', other: '# photos' })} />}
+        {photos > 0 && <Badge tint="blue" label={countPhotos(photos)} />}
         {totals.outstanding > 0 && <Badge tint="amber" label={t`${owed} to pay`} />}
         {totals.unknownCosts > 0 && (
           <Badge

@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { dotted } from '@/domain/text';
 import type { Tab } from '@/spreadsheet/import/collect';
 import { Card } from '@/ui/card';
 import { SwitchRow } from '@/ui/toggles';
@@ -18,13 +19,11 @@ export function TabsCard({ tabs, onChoose }: Props): ReactElement | null {
         {({ name, rows, isHidden, isImported }) => (
           <SwitchRow
             label={name}
-            detail={[
+            detail={dotted(
               plural(rows, { one: '# row', other: '# rows' }),
               isHidden && t`Hidden`,
               !isImported && t`Left out`,
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             value={isImported}
             onChange={(value) => onChoose(name, value)}
           />

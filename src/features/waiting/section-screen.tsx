@@ -6,7 +6,7 @@ import { waitingOf } from '@/domain/waiting';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { isSection, SECTION_LABELS } from './sections';
-import { keyOf, WaitingRow, type Entry } from './waiting-row';
+import { keyOf, WaitingRow, type WaitingEntry } from './waiting-row';
 
 /** The whole of one part of Waiting. */
 export function SectionScreen(): ReactElement {
@@ -16,7 +16,7 @@ export function SectionScreen(): ReactElement {
   const waiting = useMemo(() => waitingOf(items, today), [items, today]);
   if (!isSection(section)) return <NotFound />;
   return (
-    <ListScreen<Entry> title={SECTION_LABELS[section]()} rows={waiting[section]} keyOf={keyOf}>
+    <ListScreen<WaitingEntry> title={SECTION_LABELS[section]()} rows={waiting[section]} keyOf={keyOf}>
       {(entry) => <WaitingRow entry={entry} />}
     </ListScreen>
   );

@@ -13,19 +13,20 @@ import { describeDelays } from '@/domain/long-wait/promises';
 import type { Bill } from '@/domain/payments/bill';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import { purchaseWait } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import type { Day, Item, Purchase } from '@/domain/types';
 import { urgencyOf, type Visit } from '@/domain/waiting';
 import { useToday } from '@/state/today';
 import { Text, type Tone } from '@/ui/text';
 
-export type Entry = Due | Bill | Visit;
+export type WaitingEntry = Due | Bill | Visit;
 
-export function keyOf(entry: Entry): string {
+export function keyOf(entry: WaitingEntry): string {
   if ('session' in entry) return `${entry.item.id}.${entry.session.id}`;
   return 'instalment' in entry ? `${entry.bill.id}.${entry.instalment.id}` : entry.id;
 }
 
-export function WaitingRow({ entry }: { entry: Entry }): ReactElement {
+export function WaitingRow({ entry }: { entry: WaitingEntry }): ReactElement {
   if ('instalment' in entry) return <PaymentRow {...entry} />;
   return 'session' in entry ? <VisitRow {...entry} /> : <OrderRow bill={entry} />;
 }
@@ -41,7 +42,7 @@ interface LinesProps {
 }
 
 function Line({ words, tone }: { words: Words; tone: Tone }): ReactElement | null {
-  const text = words.filter(Boolean).join(' · ');
+  const text = dotted(...words);
   if (!text) return null;
   return (
     <Text variant="small" tone={tone}>

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
 import { useMemo, type ReactElement } from 'react';
+import { dotted } from '@/domain/text';
 import { CappedRows } from '@/ui/long-lists';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { TabScreen } from '@/components/tab-screen';
@@ -19,7 +20,7 @@ import { Icon } from '@/ui/icon';
 import type { Tint } from '@/ui/tokens';
 import { DisputesCard } from './disputes-card';
 import { SECTION_LABELS, type Section } from './sections';
-import { keyOf, WaitingRow, type Entry } from './waiting-row';
+import { keyOf, WaitingRow, type WaitingEntry } from './waiting-row';
 
 const ROWS_SHOWN = 6;
 
@@ -33,16 +34,14 @@ function summarise(
   const amount = money(owed);
   const coming = onItsWay.length;
   const away = atArtist.length;
-  return [
+  return dotted(
     owed > 0 && t`${amount} to pay`,
     coming > 0 && plural(coming, { one: '# on its way', other: '# on their way' }),
     away > 0 && plural(away, { other: '# at the artist' }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
-function SectionCard({ section, entries }: { section: Section; entries: Entry[] }): ReactElement {
+function SectionCard({ section, entries }: { section: Section; entries: WaitingEntry[] }): ReactElement {
   const count = entries.length;
   return (
     <Card

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Bytes } from '../bytes';
-import type { Folder, OwnFolder, StorageUse, StoredFile } from './types';
+import type { Fill, Folder, OwnFolder, StorageUse, StoredFile } from './types';
 
 function readPart(file: File, offset: number, length: number): Bytes {
   const handle = file.open(FileMode.ReadOnly);
@@ -74,6 +74,13 @@ export function folderAt(directory: Directory): Folder {
   };
 }
 
+export async function fillFile(file: File, fill: Fill): Promise<void> {
+  const handle = file.open();
+  await fill(async (pieces) => pieces.forEach((piece) => handle.writeBytes(piece))).finally(() =>
+    handle.close(),
+  );
+}
+
 export async function openOwnFolder(name: string): Promise<OwnFolder> {
   const directory = new Directory(Paths.document, name);
   directory.create({ idempotent: true });
@@ -82,10 +89,7 @@ export async function openOwnFolder(name: string): Promise<OwnFolder> {
     async create(fileName, fill) {
       const file = new File(directory, fileName);
       file.create({ overwrite: true });
-      const handle = file.open();
-      await fill(async (pieces) => pieces.forEach((piece) => handle.writeBytes(piece))).finally(() =>
-        handle.close(),
-      );
+      await fillFile(file, fill);
     },
   };
 }

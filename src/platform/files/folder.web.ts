@@ -1,7 +1,7 @@
 import { transfer } from 'comlink';
 import { workerOnDemand } from '../workers.web';
 import type * as Folders from './folder';
-import type { Append, Folder, StoredFile } from './types';
+import type { Fill, Folder, StoredFile } from './types';
 import type { FileWriter } from './write-worker.web';
 
 // Only in a worker can every browser write such a file in place.
@@ -45,7 +45,7 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
     await navigator.storage.getDirectory()
   ).getDirectoryHandle(folder, { create: true });
 
-  async function create(name: string, fill: (append: Append) => Promise<void>) {
+  async function create(name: string, fill: Fill) {
     const { append, close } = await (await writer()).create(folder, name);
     await fill((pieces) => {
       const buffers = pieces.map(({ buffer }) => buffer);

@@ -1,18 +1,14 @@
 import type { File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { fillFile } from './folder';
 import { pickDirectory } from './pick-directory';
-import type { Append } from './types';
-
-type Fill = (append: Append) => Promise<void>;
+import type { Fill } from './types';
 
 async function writeInto(file: File, fill: Fill): Promise<void> {
   // In a picked folder Android may close a handle early. On iOS, appending to a full drive ends the app.
   if (Platform.OS === 'android')
     return fill(async (pieces) => pieces.forEach((piece) => file.write(piece, { append: true })));
-  const handle = file.open();
-  await fill(async (pieces) => pieces.forEach((piece) => handle.writeBytes(piece))).finally(() =>
-    handle.close(),
-  );
+  return fillFile(file, fill);
 }
 
 /** Saves a file without using the app's own storage: on a phone, into a picked folder. False if cancelled. */

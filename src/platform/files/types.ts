@@ -35,9 +35,11 @@ export interface Folder {
 /** Appends to a file. It may take the pieces over, so they are not used again. */
 export type Append = (pieces: Bytes[]) => Promise<void>;
 
+export type Fill = (append: Append) => Promise<void>;
+
 /** A folder in the app's own storage, where a file can be built piece by piece. */
 export interface OwnFolder extends Folder {
-  create(name: string, fill: (append: Append) => Promise<void>): Promise<void>;
+  create(name: string, fill: Fill): Promise<void>;
 }
 
 /** In bytes. */

@@ -1,11 +1,11 @@
 import { i18n } from '@lingui/core';
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
 import { formatDay } from '@/domain/days';
 import { detailLabel, filledDetails } from '@/domain/details';
 import { fieldText } from '@/domain/field-text';
 import { DETAILS_FIELDS, MAKEUP_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
-import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { CATEGORY_GROUP_LABELS, countItems } from '@/domain/labels';
 import { formatAmount, knownSumOf, sumOf } from '@/domain/money';
 import { purchaseOf } from '@/domain/orders/shares';
 import { Refusal } from '@/domain/refusal';
@@ -123,9 +123,7 @@ export async function writeInventory(all: readonly Item[], options: InventoryOpt
 
   const photoWidth = items.some(({ photoIds }) => photoIds.length > 0) ? 26 : 0;
   const title = escapeMarkup(t`Collection inventory`);
-  const summary = escapeMarkup(
-    `${formatDay(today)} · ${plural(items.length, { one: '# item', other: '# items' })}`,
-  );
+  const summary = escapeMarkup(`${formatDay(today)} · ${countItems(items.length)}`);
   const note = escapeMarkup(
     t`The price paid includes shipping, makeup and materials. A dash is an amount that is not known, and adds nothing to the totals.`,
   );

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Choice, Difference, Fact, Pair } from '@/domain/merge/difference';
+import { dotted } from '@/domain/text';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { excerpter } from './excerpt';
@@ -15,8 +16,7 @@ interface Props {
   onChoose: (choice: Choice) => void;
 }
 
-export const titleOf = ({ part, field }: Difference): string =>
-  [part, field?.label()].filter(Boolean).join(' · ');
+export const titleOf = ({ part, field }: Difference): string => dotted(part, field?.label());
 
 export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose }: Props): ReactElement {
   const { field, options } = difference;

@@ -1,9 +1,11 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { formatDay } from '@/domain/days';
 import { describeFocus } from '@/domain/focus';
+import { countPhotos } from '@/domain/labels';
 import type { Fact } from '@/domain/merge/difference';
 import { fieldText } from '@/domain/field-text';
 import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS, ORDER_FIELDS } from '@/domain/fields';
+import { dotted } from '@/domain/text';
 import type { Cents, FitMark, Id, OrderLine, PhotoFocus, Trait } from '@/domain/types';
 import { listOf } from '../describe';
 
@@ -22,9 +24,7 @@ export function factWords(
   if (field === ORDER_FIELDS.lines)
     return (value as OrderLine[])
       .map(({ itemId, price, deliveredAt }) =>
-        [nameOf(itemId), price !== null && money(price), deliveredAt && formatDay(deliveredAt)]
-          .filter(Boolean)
-          .join(' · '),
+        dotted(nameOf(itemId), price !== null && money(price), deliveredAt && formatDay(deliveredAt)),
       )
       .join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
@@ -32,8 +32,7 @@ export function factWords(
     return listOf((value as string[]).map((each) => field.options?.[each]?.() ?? each));
   if (value === false) return t`No`;
   if (field.kind !== 'photos') return fieldText(field, value, money);
-  const count = (value as Id[]).length;
-  return plural(count, { one: '# photo', other: '# photos' });
+  return countPhotos((value as Id[]).length);
 }
 
 function fitWords({ itemId, fits }: FitMark, nameOf: (id: Id) => string): string {

@@ -9,8 +9,10 @@ import { offerUndo } from '@/components/outcomes';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { faceOf, linkedTo, partsOf } from '@/domain/characters';
 import { formatDay } from '@/domain/days';
+import { sculptOf } from '@/domain/details';
 import { CHARACTER_FIELDS } from '@/domain/fields';
 import { awaitedBillsFor } from '@/domain/orders/arrival';
+import { dotted } from '@/domain/text';
 import type { Character, Day, Item } from '@/domain/types';
 import { deleteCharacter } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
@@ -34,7 +36,7 @@ import { PartsCard } from './parts-card';
 function describeArrival(item: Item, today: Day): string {
   const purchase = awaitedBillsFor(item).at(-1)?.purchase;
   const day = purchase?.expectedDelivery && formatDay(purchase.expectedDelivery, today);
-  return [purchase?.store, day ? t`Expected ${day}` : t`No delivery date yet`].filter(Boolean).join(' · ');
+  return dotted(purchase?.store, day ? t`Expected ${day}` : t`No delivery date yet`);
 }
 
 function DeleteRow({ character: { id, name } }: { character: Character }): ReactElement {
@@ -63,12 +65,12 @@ function CharacterPage({ character, Diary }: Props & { character: Character }): 
   const face = faceOf(character, linked);
   const today = useToday();
   const head = (parts.current.doll[0] ?? parts.current.head[0])?.details;
-  const sculpt = [head?.maker, head?.sculpt].filter(Boolean).join(' ');
+
   return (
     <ShowcaseScreen title={name} pictured={face} onEdit={() => router.push(`/character/${id}/edit`)}>
       <Column gap="s">
         <Text variant="small" tone="muted">
-          {[sculpt, head?.scale, describePartCount(linked)].filter(Boolean).join(' · ')}
+          {dotted(sculptOf(head), head?.scale, describePartCount(linked))}
         </Text>
         {profile !== '' && <Text selectable>{profile}</Text>}
       </Column>

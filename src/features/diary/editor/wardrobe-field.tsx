@@ -8,7 +8,8 @@ import { SearchSheet } from '@/components/search-sheet';
 import { WEARABLE, wearerOf } from '@/domain/diary/looks';
 import { garmentsFor, withToggled, type Garment } from '@/domain/diary/wardrobe';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { searchTextOf } from '@/domain/search';
+import { searchTextOf } from '@/domain/search-text';
+import { dotted } from '@/domain/text';
 import type { Category, Entry, Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
@@ -97,7 +98,7 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
           row={(garment) => (
             <ItemRow
               item={garment.item}
-              detail={[describeFit(garment), describeWearer(garment)].filter(Boolean).join(' · ')}
+              detail={dotted(describeFit(garment), describeWearer(garment))}
               selected={worn.includes(garment.id)}
               onPress={onToggle}
             />

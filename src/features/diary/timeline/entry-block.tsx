@@ -1,4 +1,3 @@
-import { plural } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/characters/portrait';
@@ -6,6 +5,7 @@ import { openEntry } from '@/components/entry-links';
 import { Cover, PORTRAIT } from '@/components/photos/cover';
 import { itemsIn } from '@/domain/diary/looks';
 import { describeKind } from '@/domain/diary/words';
+import { countPhotos } from '@/domain/labels';
 import type { Entry, Id } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { Badge } from '@/ui/badge';
@@ -37,7 +37,7 @@ function Photos({ entry }: { entry: Entry }): ReactElement {
       </View>
     );
   return (
-    <View role="img" aria-label={plural(count, { one: '# photo', other: '# photos' })} style={styles.photos}>
+    <View role="img" aria-label={countPhotos(count)} style={styles.photos}>
       {rows.map((photoIds, place) => (
         <PhotoRow key={place} entry={entry} photoIds={photoIds} over={more} />
       ))}

@@ -1,4 +1,5 @@
-import { monthOf, type EventLine, type Month, type Timeline } from '@/domain/diary/timeline';
+import type { EventLine, Timeline } from '@/domain/diary/timeline';
+import { monthOf, type Period } from '@/domain/periods';
 import type { Day, Entry } from '@/domain/types';
 
 /** A day of more events, such as that of a whole list's orders, shows the first few. */
@@ -8,7 +9,7 @@ type Content =
   { type: 'entry'; entry: Entry } | { type: 'event'; line: EventLine } | { type: 'more'; count: number };
 
 export type DayRow = Content & { key: string; day: Day; startsDay: boolean };
-export type TimelineRow = DayRow | { type: 'month'; key: Month };
+export type TimelineRow = DayRow | { type: 'month'; key: Period };
 
 function contentsOf(timeline: Timeline, day: Day, isUnfolded: boolean): Content[] {
   const { entries, lines } = timeline.on(day);

@@ -3,7 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { monthOf, type Month, type Timeline } from '@/domain/diary/timeline';
+import type { Timeline } from '@/domain/diary/timeline';
+import { formatPeriod, monthOf, type Period } from '@/domain/periods';
 import type { Day } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -12,7 +13,7 @@ import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { formatLongDay, formatMonth, formatWeekday } from '../dates';
+import { formatLongDay, formatWeekday } from '../dates';
 import { EntryBlock } from './entry-block';
 import { EventRow } from './quiet-line';
 import { rowsOf, type DayRow, type TimelineRow } from './rows';
@@ -21,12 +22,12 @@ const DAYS_AT_ONCE = 40;
 
 const describeRest = (count: number) => plural(count, { other: '# more on this day' });
 
-function MonthHeading({ month }: { month: Month }): ReactElement {
+function MonthHeading({ month }: { month: Period }): ReactElement {
   const styles = useStyles();
   return (
     <Row gap="m" style={[READABLE_COLUMN, styles.month]}>
       <Text variant="heading" level={2} style={styles.monthName}>
-        {formatMonth(month)}
+        {formatPeriod(month)}
       </Text>
       <View style={styles.rule} />
     </Row>
@@ -71,7 +72,7 @@ function Dated({
 interface Props {
   timeline: Timeline;
   /** The month to begin with, if not the latest. */
-  from?: Month | null;
+  from?: Period | null;
   header?: ReactElement | null;
   empty: ReactElement;
 }

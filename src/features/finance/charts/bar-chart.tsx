@@ -1,8 +1,8 @@
 import type { EChartsOption } from 'echarts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { formatPeriod, UNDATED } from '@/domain/finance/periods';
 import type { Bar } from '@/domain/finance/spending';
+import { formatPeriod, UNDATED } from '@/domain/periods';
 import { deviceLocale } from '@/platform/region';
 import { useMoney, usePricesHidden } from '@/state/snapshot';
 import { Text } from '@/ui/text';

@@ -5,9 +5,9 @@ import List from 'lucide-react-native/icons/list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { paymentsMadeOf } from '@/domain/finance/payments-made';
-import { formatPeriod, UNDATED } from '@/domain/finance/periods';
-import { costsOf, timelineOf, type Bar, type Timeline } from '@/domain/finance/spending';
+import { costsOf, spendOverTime, type Bar, type SpendOverTime } from '@/domain/finance/spending';
 import { sumOf } from '@/domain/money';
+import { formatPeriod, UNDATED } from '@/domain/periods';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/snapshot';
 import { DELIBERATE } from '@/ui/arrow-keys';
@@ -33,7 +33,7 @@ const ALL_YEARS = 'all';
 const totalOf = ({ bars }: Span) => sumOf(bars, ({ amount }) => amount);
 
 /** Those with any spending. The first is the one to open with. */
-function spansOf({ lastTwelveMonths, years, monthsOf }: Timeline): Span[] {
+function spansOf({ lastTwelveMonths, years, monthsOf }: SpendOverTime): Span[] {
   const eachYear = years
     .filter(({ period }) => period !== UNDATED)
     .map(({ period }) => ({ id: period, label: period, bars: monthsOf(period) }));
@@ -60,8 +60,8 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
   const payments = paymentsMadeOf(items);
   const list = payments.length > 0 ? chosenList : 'period';
   const amountsOf = list === 'paid' ? paymentsMadeOf : costsOf;
-  const timeline = useMemo(() => timelineOf(items, today, amountsOf), [items, today, amountsOf]);
-  const spans = useMemo(() => spansOf(timeline), [timeline]);
+  const spend = useMemo(() => spendOverTime(items, today, amountsOf), [items, today, amountsOf]);
+  const spans = useMemo(() => spansOf(spend), [spend]);
   const span = spans.find(({ id }) => id === chosenId) ?? spans[0];
   if (!span) return null;
   const { label, bars } = span;
@@ -96,9 +96,7 @@ export function MonthlyCard({ items, today }: { items: readonly Item[]; today: D
         ) : (
           <BarChart bars={bars} list={list} caption={t`${total} in all`} />
         )}
-        {!isByYear && timeline.undated > 0 && (
-          <PeriodRow period={UNDATED} amount={timeline.undated} list={list} />
-        )}
+        {!isByYear && spend.undated > 0 && <PeriodRow period={UNDATED} amount={spend.undated} list={list} />}
         <Button
           kind="plain"
           label={asList ? t`Show as a chart` : t`Show as a list`}

@@ -10,6 +10,7 @@ import { StatusBadges } from '@/components/status-badges';
 import { CATEGORY_LABELS } from '@/domain/labels';
 import { sharesOf } from '@/domain/orders/shares';
 import { billOf } from '@/domain/payments/bill';
+import { dotted } from '@/domain/text';
 import type { Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
@@ -37,7 +38,7 @@ function ItemDetail({ item, Diary }: Props & { item: Item }): ReactElement {
         <Row wrap>
           <StatusBadges item={item} />
           <Text variant="small" tone="muted">
-            {[CATEGORY_LABELS[category](), details?.scale, details?.resin].filter(Boolean).join(' · ')}
+            {dotted(CATEGORY_LABELS[category](), details?.scale, details?.resin)}
           </Text>
           {tags.length > 0 && (
             <Row wrap gap="xs" role="group" aria-label={t`Tags`} style={styles.tags}>

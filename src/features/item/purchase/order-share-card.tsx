@@ -9,6 +9,7 @@ import { isParcel, type OrderShare } from '@/domain/orders/shares';
 import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
 import { isFee } from '@/domain/payments/instalments';
 import { paymentStatusOf } from '@/domain/status';
+import { dotted } from '@/domain/text';
 import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -29,7 +30,7 @@ export function OrderShareCard({ share: { bill, item, amount } }: { share: Order
       title={isParcel(bill) ? t`Shipped together` : ORDER_LABEL()}
       aside={
         <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
-          {[order.store, status].filter(Boolean).join(' · ')}
+          {dotted(order.store, status)}
         </Text>
       }
     >

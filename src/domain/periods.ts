@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { dateFormat, isDay, monthsAfter, timeOf } from '../days';
-import type { Day } from '../types';
+import { dateFormat, isDay, monthsAfter, timeOf } from './days';
+import type { Day } from './types';
 
 /** A month (`2027-03`), a year (`2027`) or `UNDATED`. */
 export type Period = string;
@@ -9,7 +9,7 @@ export const UNDATED: Period = 'undated';
 
 export const monthOf = (day: Day | null): Period => day?.slice(0, 7) ?? UNDATED;
 
-export const yearOf = (month: Period): Period => (month === UNDATED ? UNDATED : month.slice(0, 4));
+export const yearOf = (time: Day | Period): Period => (time === UNDATED ? UNDATED : time.slice(0, 4));
 
 export const isMonth = (text: string): boolean => isDay(`${text}-01`);
 
