@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Field, Fields } from '@/domain/field-kinds';
 import { fieldText } from '@/domain/field-text';
@@ -27,6 +27,15 @@ export function Fact({ label, value, long }: FactProps): ReactElement {
   );
 }
 
+/** Lays `Fact`s out, two abreast where they fit. */
+export function FactRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="none" style={styles.facts}>
+      {children}
+    </Row>
+  );
+}
+
 interface Props<Shape> {
   fields: Fields<Shape>;
   of: Shape;
@@ -50,10 +59,10 @@ export function Facts<Shape>({ fields, of, only, children }: Props<Shape>): Reac
   });
   if (facts.length === 0 && !children) return null;
   return (
-    <Row wrap gap="none" style={styles.facts}>
+    <FactRow>
       {facts}
       {children}
-    </Row>
+    </FactRow>
   );
 }
 

@@ -3,12 +3,11 @@ import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Character, Item } from '@/domain/types';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { goBack, Page } from '@/ui/screen';
+import { goBack, Page, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, useRoom } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -43,7 +42,7 @@ export function ShowcaseScreen({ title, pictured, onEdit, children }: Props): Re
   const [isScrolled, setScrolled] = useState(false);
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useBottomPadding();
   useFocusEffect(useCallback(() => forwardDroppedPictures(onEdit), [onEdit]));
   return (
     <Page title={title}>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { addedBy } from '@/domain/payments/fees';
 import { openDevice } from '@test/device';
 import { KINDS } from '@/domain/kinds';
-import { addedBy } from '@/domain/payments/instalments';
 import { newDetails, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import type { Instalment, Item } from '@/domain/types';
 import { DRAFTS, keepDraft, resumeDraft } from './drafts';

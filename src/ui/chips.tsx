@@ -82,7 +82,7 @@ export function ChipGroup({
   );
 }
 
-interface ChoiceProps<Value> extends Pick<GroupProps, 'label' | 'scrollInset' | 'deliberate'> {
+export interface ChoiceProps<Value> extends Pick<GroupProps, 'label' | 'scrollInset' | 'deliberate'> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange: (value: Value) => void;

@@ -1,11 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
-import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactElement } from 'react';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
-import { BackButton, goBack, Screen } from './screen';
+import { BackButton, goBack, Screen, useBottomPadding } from './screen';
 import { space } from './tokens';
 
 interface Rows<Row> {
@@ -37,6 +36,23 @@ export function CappedRows<Row>({ rows, most, all, children }: CappedProps<Row>)
   );
 }
 
+/** The start of a list, and a button that shows `step` more of it in place. `labelOf` is told how many would come. */
+export function useShowMore<Row>(
+  rows: readonly Row[],
+  first: number,
+  step: number,
+  labelOf: (coming: number) => string = () => t`Show more`,
+): [shown: Row[], button: ReactElement | false] {
+  const [count, setCount] = useState(first);
+  const coming = Math.min(step, rows.length - count);
+  return [
+    rows.slice(0, count),
+    coming > 0 && (
+      <Button key="more" kind="plain" label={labelOf(coming)} onPress={() => setCount(count + step)} />
+    ),
+  ];
+}
+
 interface ScreenProps<Row> extends Rows<Row> {
   title: string;
   subtitle?: string;
@@ -44,7 +60,7 @@ interface ScreenProps<Row> extends Rows<Row> {
 }
 
 export function ListScreen<Row>({ rows, keyOf, children, ...heading }: ScreenProps<Row>): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useBottomPadding();
   return (
     <Screen {...heading} leading={<BackButton />} scroll={false}>
       <FlashList

@@ -24,6 +24,9 @@ export function goBack(): void {
 /** A screen's own column, for the rows of a child that has its margins. */
 export const READABLE_COLUMN: ViewStyle = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
 
+/** For the end of whatever scrolls to the window's foot. */
+export const useBottomPadding = (): number => useSafeAreaInsets().bottom + space.xxl;
+
 export function BackButton(): ReactElement {
   return <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />;
 }
@@ -66,7 +69,7 @@ export function Screen({
   children,
 }: Props): ReactElement {
   const styles = useStyles();
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useBottomPadding();
   const column = [styles.column, { maxWidth }];
   return (
     <Page title={title}>

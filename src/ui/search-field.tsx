@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
+import { useFocusEffect } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, Ref } from 'react';
+import { useCallback, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { onShortcut } from '@/platform/page';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { useInputStyles } from './labelled';
@@ -44,6 +46,13 @@ export function SearchField({ label, placeholder = label, value, onChange, ref }
       )}
     </View>
   );
+}
+
+/** A screen's own search, which the key "/" leads to. */
+export function ScreenSearch(props: Omit<Props, 'ref'>): ReactElement {
+  const input = useRef<TextInput>(null);
+  useFocusEffect(useCallback(() => onShortcut('/', () => input.current?.focus()), []));
+  return <SearchField {...props} ref={input} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,9 +4,9 @@ import { useController } from 'react-hook-form';
 import { UNKNOWN_DAY } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { distinct } from '@/domain/text';
-import { Chip, ChoiceChips, optionsOf } from '@/ui/chips';
+import { Chip, optionsOf } from '@/ui/chips';
+import { ChoiceField } from '@/ui/choice-field';
 import { DateField } from '@/ui/date-field';
-import { Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 import { SwitchRow } from '@/ui/toggles';
@@ -81,23 +81,19 @@ export function FormField({
       if (field.blank === false)
         return <SwitchRow label={label} detail={hint} value={value} onChange={onChange} />;
       return (
-        <Labelled {...labelled}>
-          <ChoiceChips
-            label={label}
-            options={[
-              { value: true, label: t`Yes` },
-              { value: false, label: t`No` },
-            ]}
-            value={value}
-            onChange={(answer) => onChange(answer === value ? null : answer)}
-          />
-        </Labelled>
+        <ChoiceField
+          {...labelled}
+          options={[
+            { value: true, label: t`Yes` },
+            { value: false, label: t`No` },
+          ]}
+          value={value}
+          onChange={(answer) => onChange(answer === value ? null : answer)}
+        />
       );
     case 'choice':
       return (
-        <Labelled {...labelled}>
-          <ChoiceChips label={label} options={optionsOf(field.options!)} value={value} onChange={onChange} />
-        </Labelled>
+        <ChoiceField {...labelled} options={optionsOf(field.options!)} value={value} onChange={onChange} />
       );
     case 'photos':
       return <PhotoField name={name} label={label} most={field.most!} />;

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { isFee } from '@/domain/payments/fees';
 import {
   isAmount,
-  isFee,
   remainderOf,
   restOf,
   withInstalment,

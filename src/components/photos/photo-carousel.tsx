@@ -1,15 +1,12 @@
-import { t } from '@lingui/core/macro';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import type { Character, Id, Item } from '@/domain/types';
-import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { makeStyles, useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { StandIn } from './cover';
+import { TurnButton } from './paging';
 import { Photo } from './photo';
 import { describePhoto } from './photo-viewer';
 
@@ -78,31 +75,13 @@ export function PhotoCarousel({ of, name, onZoom }: Props): ReactElement {
       </ScrollView>
       {count > 1 && (
         <Row spread={isWide} pointerEvents="box-none" style={[styles.controls, !isWide && styles.centred]}>
-          {isWide && (
-            <IconButton
-              kind="outline"
-              label={t`Previous photo`}
-              icon={ChevronLeft}
-              repeats
-              onPress={() => turn(-1)}
-              style={styles.round}
-            />
-          )}
+          {isWide && <TurnButton kind="outline" step={-1} onTurn={turn} style={styles.round} />}
           <Row gap="xs" style={styles.dots}>
             {photoIds.map((id, index) => (
               <View key={id} style={[styles.dot, index === page && styles.here]} />
             ))}
           </Row>
-          {isWide && (
-            <IconButton
-              kind="outline"
-              label={t`Next photo`}
-              icon={ChevronRight}
-              repeats
-              onPress={() => turn(1)}
-              style={styles.round}
-            />
-          )}
+          {isWide && <TurnButton kind="outline" step={1} onTurn={turn} style={styles.round} />}
         </Row>
       )}
     </View>

@@ -1,6 +1,4 @@
 import { t } from '@lingui/core/macro';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -14,6 +12,7 @@ import { useFocusReturn } from '@/ui/focus';
 import { Layer } from '@/ui/layer';
 import { Row } from '@/ui/layout';
 import { DARK, space } from '@/ui/tokens';
+import { KEY_STEPS, TurnButton } from './paging';
 import { Photo } from './photo';
 import { NO_ZOOM, toggledZoom, Zoomable } from './zoomable';
 
@@ -21,8 +20,6 @@ export function describePhoto(label: string, index: number, count: number): stri
   const number = index + 1;
   return t`${label}: photo ${number} of ${count}`;
 }
-
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface Props {
   label: string;
@@ -72,21 +69,9 @@ export function PhotoViewer({ label, photoIds, first, onClose }: Props): ReactEl
         </Row>
         {count > 1 && (
           <Row spread pointerEvents="box-none">
-            <IconButton
-              kind="outline"
-              label={t`Previous photo`}
-              icon={ChevronLeft}
-              repeats
-              onPress={() => turn(-1)}
-            />
+            <TurnButton kind="outline" step={-1} onTurn={turn} />
             <Badge tint="neutral" label={`${index + 1} / ${count}`} />
-            <IconButton
-              kind="outline"
-              label={t`Next photo`}
-              icon={ChevronRight}
-              repeats
-              onPress={() => turn(1)}
-            />
+            <TurnButton kind="outline" step={1} onTurn={turn} />
           </Row>
         )}
       </View>

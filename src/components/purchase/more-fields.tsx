@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { formatDay } from '@/domain/days';
 import { DISPUTE_DAYS, suggestedDisputeDay } from '@/domain/long-wait/disputes';
@@ -7,9 +6,9 @@ import { readEstimate } from '@/domain/long-wait/estimates';
 import { withShopEstimate } from '@/domain/long-wait/promises';
 import { isForeign } from '@/domain/payments/foreign';
 import { useToday } from '@/state/today';
-import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chips';
 import { Column, Row, SideBySide } from '@/ui/layout';
+import { FoldedFields } from '../form/folded-fields';
 import { FormField } from '../form/form-field';
 import { CurrencyButton } from './price-fields';
 import { purchaseField as field, type Planning } from './use-plan';
@@ -66,24 +65,12 @@ function DisputeField({ plan, setPlan }: Planning): ReactElement {
 /** What most purchases do without. It is folded away until one of its fields holds something. */
 export function MoreFields(planning: Planning): ReactElement {
   const { purchase } = planning.plan;
-  const [isOpen, setOpen] = useState(false);
+
   const [hadMemo] = useState(purchase.foreignPrice !== '');
   const isAwaited = purchase.deliveredAt === null && purchase.cancelledAt === null;
-  if (!isOpen && (FOLDED.some((key) => purchase[key]) || purchase.receiptIds.length > 0)) setOpen(true);
-  if (!isOpen) {
-    return (
-      <Row>
-        <Button
-          kind="plain"
-          icon={ChevronDown}
-          label={t`More about the order`}
-          onPress={() => setOpen(true)}
-        />
-      </Row>
-    );
-  }
+  const isFilled = FOLDED.some((key) => purchase[key]) || purchase.receiptIds.length > 0;
   return (
-    <>
+    <FoldedFields label={t`More about the order`} isFilled={isFilled}>
       {!isForeign(purchase) && purchase.cancelledAt === null && <CurrencyButton {...planning} />}
       {(isAwaited || purchase.estimate !== '') && <EstimateField {...planning} />}
       <SideBySide>
@@ -100,6 +87,6 @@ export function MoreFields(planning: Planning): ReactElement {
           hint={t`A memo only: it is never added up.`}
         />
       )}
-    </>
+    </FoldedFields>
   );
 }

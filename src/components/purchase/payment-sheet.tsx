@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { isFee } from '@/domain/payments/fees';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { AmountHelp } from '../payments/amount-help';
@@ -9,14 +10,13 @@ import { useReminderNote } from '../reminder-note';
 import { inThePast, paymentHappenings } from '@/domain/chronology';
 import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
-import { instalmentTitle, isFee } from '@/domain/payments/instalments';
+import { instalmentTitle } from '@/domain/payments/instalments';
 import { canRemind } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
-import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { ChoiceChips } from '@/ui/chips';
 import { Column } from '@/ui/layout';
-import { SwitchRow } from '@/ui/toggles';
+import { PaidSwitch } from './paid-switch';
 import { PaymentAmount, paymentField as field } from './payment-amount';
 
 function FeeLabel(): ReactElement {
@@ -36,9 +36,7 @@ function FeeLabel(): ReactElement {
 }
 
 function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean }): ReactElement {
-  const { setValue } = useFormContext<Instalment>();
   const row = useWatch() as Instalment;
-  const today = useToday();
   const reminder = useReminderNote()(row);
   const isPaid = row.paidAt !== null;
   const [hadLabel] = useState(row.label !== '');
@@ -48,11 +46,7 @@ function PaymentFields({ purchase, isNew }: { purchase: Purchase; isNew: boolean
       {(row.kind === 'other' || (isFee(row.kind) && hadLabel)) && <FeeLabel />}
       <PaymentAmount purchase={purchase} isNew={isNew} />
       <AmountHelp purchase={purchase} />
-      <SwitchRow
-        label={t`Paid`}
-        value={isPaid}
-        onChange={(paid) => setValue('paidAt', paid ? today : null, { shouldDirty: true })}
-      />
+      <PaidSwitch />
       {isPaid && <FormField {...field('paidAt')} />}
       {!isPaid && canRemind(row.kind) && <FormField {...field('remind')} hint={reminder ?? undefined} />}
     </>

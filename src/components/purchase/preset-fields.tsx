@@ -3,6 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { ChoiceField } from '@/ui/choice-field';
 import { AmountField } from '../form/amount-field';
 import { asTheShopSees, isForeign } from '@/domain/payments/foreign';
 import { priceRowsOf } from '@/domain/payments/instalments';
@@ -20,7 +21,7 @@ import { LAYAWAY_PAYMENTS, PRESET_LABELS, type Preset } from '@/domain/payments/
 import type { Cents, Instalment } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { IconButton } from '@/ui/button';
-import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { optionsOf } from '@/ui/chips';
 import { confirm } from '@/ui/confirm';
 import { DateField } from '@/ui/date-field';
 import { Labelled } from '@/ui/labelled';
@@ -144,18 +145,15 @@ export function PresetFields(planning: Planning): ReactElement | null {
     } else if (ownRows === 0 || (await confirmDropping(ownRows))) setPlan(choosePreset(plan, preset, today));
   }
 
-  const label = t`How is it paid?`;
   return (
     <>
-      <Labelled label={label}>
-        <ChoiceChips
-          deliberate
-          label={label}
-          options={optionsOf(PRESET_LABELS)}
-          value={plan.preset ?? undefined}
-          onChange={choose}
-        />
-      </Labelled>
+      <ChoiceField
+        label={t`How is it paid?`}
+        deliberate
+        options={optionsOf(PRESET_LABELS)}
+        value={plan.preset ?? undefined}
+        onChange={choose}
+      />
       {plan.preset === 'preorder' && <PreorderFields {...planning} />}
       {plan.preset === 'layaway' && <LayawayFields {...planning} />}
     </>

@@ -1,6 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { INSTALMENT_KIND_LABELS } from '@/domain/labels';
@@ -10,26 +9,14 @@ import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { SideBySide } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { SwitchRow } from '@/ui/toggles';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { announceUndo } from '../outcomes';
+import { PaidSwitch } from './paid-switch';
 
 const { amount, dueDate, paidAt } = INSTALMENT_FIELDS;
 const { trackingNumber } = PURCHASE_FIELDS;
 const schema = schemaOf({ amount, dueDate, paidAt, trackingNumber });
-
-function PaidSwitch(): ReactElement {
-  const today = useToday();
-  const { setValue } = useFormContext<Shipment>();
-  return (
-    <SwitchRow
-      label={t`Paid`}
-      value={useWatch({ name: 'paidAt' }) !== null}
-      onChange={(isPaid) => setValue('paidAt', isPaid ? today : null, { shouldDirty: true })}
-    />
-  );
-}
 
 interface Props {
   items: readonly Item[];

@@ -2,7 +2,8 @@
 // its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
 import { plural } from '@lingui/core/macro';
 import { billOf, spentOn, type Bill } from '../payments/bill';
-import { isFee, unplannedOf } from '../payments/instalments';
+import { isFee } from '../payments/fees';
+import { unplannedOf } from '../payments/instalments';
 import type { Cents, Id, Item, Order, OrderLine, Purchase } from '../types';
 import { apportion, weightsOf } from './apportion';
 

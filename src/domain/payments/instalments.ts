@@ -21,8 +21,6 @@ import {
   withoutForeignPrice,
 } from './foreign';
 
-export { addedBy, isFee };
-
 export const byKind = (a: Instalment, b: Instalment): number =>
   INSTALMENT_KINDS.indexOf(a.kind) - INSTALMENT_KINDS.indexOf(b.kind);
 

@@ -7,7 +7,8 @@ import { itemSchema } from '../schemas';
 import { paymentStatusOf, statusOf } from '../status';
 import { INSTALMENT_KINDS, type Purchase } from '../types';
 import { paidOn } from './bill';
-import { instalmentTitle, isFee, withPrice } from './instalments';
+import { isFee } from './fees';
+import { instalmentTitle, withPrice } from './instalments';
 import {
   balanced,
   choosePreset,

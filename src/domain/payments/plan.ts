@@ -4,7 +4,8 @@ import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
 import { isUnpaid } from './bill';
 import { arrived } from './endings';
-import { isFee, isShippingToBeQuoted, priceRowsOf, withInstalment, withoutInstalment } from './instalments';
+import { isFee } from './fees';
+import { isShippingToBeQuoted, priceRowsOf, withInstalment, withoutInstalment } from './instalments';
 import { datedFrom, layawayDate, paidWithOrder, sharePrice, withPreset, type Preset } from './presets';
 
 /** What the editor remembers of a preset, so that its rows can follow what is typed after it. Only a draft stores it. */

@@ -4,8 +4,9 @@ import type { Label } from '../labels';
 import { smallestUnit } from '../money';
 import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
+import { isFee } from './fees';
 import { inShopCurrency, isForeign } from './foreign';
-import { isFee, priceRowsOf, remainderOf } from './instalments';
+import { priceRowsOf, remainderOf } from './instalments';
 
 export const PRESET_LABELS = {
   owned: () => t`Already have it`,

@@ -3,7 +3,8 @@ import { MAX_AMOUNT } from '../money';
 import { newInstalment } from '../records';
 import type { Cents, Purchase } from '../types';
 import { isUnpaid, paidOn } from './bill';
-import { addedBy, isFullPayment } from './instalments';
+import { addedBy } from './fees';
+import { isFullPayment } from './instalments';
 
 export type PurchaseOfVersion1 = Omit<Purchase, 'earlierRefund'> & {
   totalBeforeCancelling?: Cents | null;

@@ -9,8 +9,8 @@ import { acceptDroppedPictures } from '@/platform/photos/picker';
 import { useJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { ChoiceChips, optionsOf } from '@/ui/chips';
-import { Labelled } from '@/ui/labelled';
+import { optionsOf } from '@/ui/chips';
+import { ChoiceField } from '@/ui/choice-field';
 import { Column } from '@/ui/layout';
 import { BackButton, goBack, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -36,7 +36,7 @@ export function AddFromPhotosScreen(): ReactElement {
   }
 
   const item = journal.snapshot.item(itemIds[step] ?? '');
-  const categoryLabel = ITEM_FIELDS.category.label();
+
   return (
     <Screen
       title={t`Add from photos`}
@@ -60,14 +60,13 @@ export function AddFromPhotosScreen(): ReactElement {
           {!item && waiting === 0 && (
             <>
               <Text>{t`Each photo becomes an item. Then you name them, one after the other.`}</Text>
-              <Labelled label={categoryLabel} hint={t`You can change it for each one.`}>
-                <ChoiceChips
-                  label={categoryLabel}
-                  options={optionsOf(CATEGORY_LABELS)}
-                  value={batch.category}
-                  onChange={(category) => batch.change({ category })}
-                />
-              </Labelled>
+              <ChoiceField
+                label={ITEM_FIELDS.category.label()}
+                hint={t`You can change it for each one.`}
+                options={optionsOf(CATEGORY_LABELS)}
+                value={batch.category}
+                onChange={(category) => batch.change({ category })}
+              />
               <Button
                 kind="primary"
                 icon={Images}

@@ -14,12 +14,13 @@ import { Button, IconButton } from '@/ui/button';
 import { MultipleChips, toggled } from '@/ui/chips';
 import { Card } from '@/ui/card';
 import { Labelled } from '@/ui/labelled';
+import { useShowMore } from '@/ui/long-lists';
 import { BackButton, Screen } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
-import { PhotoChoice, usePages } from './photo-choice';
+import { PhotoChoice } from './photo-choice';
 import { LoadingContext } from './picture/card-photo';
 import { CardPicture, HEADINGS } from './picture/card-picture';
 
@@ -31,7 +32,7 @@ interface LinesProps {
 }
 
 function LineChoice({ label, names, chosen, onChange }: LinesProps): ReactElement | null {
-  const [shown, more] = usePages(names, 16);
+  const [shown, more] = useShowMore(names, 16, 32);
   if (names.length === 0) return null;
   const options = shown.map((name, value) => ({ value, label: name }));
   return (

@@ -1,27 +1,17 @@
-import { t } from '@lingui/core/macro';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Photo } from '@/components/photos/photo';
 import { describePhoto } from '@/components/photos/photo-viewer';
 import type { CardPhoto } from '@/domain/cards/card';
 import type { Id } from '@/domain/types';
-import { Button } from '@/ui/button';
 import { toggled } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
+import { useShowMore } from '@/ui/long-lists';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-
-/** A list that may be long, shown a page at a time. */
-export function usePages<Value>(all: readonly Value[], page: number): [shown: Value[], more: ReactNode] {
-  const [count, setCount] = useState(page);
-  const more = all.length > count && (
-    <Button kind="plain" label={t`Show more`} onPress={() => setCount(count + 2 * page)} />
-  );
-  return [all.slice(0, count), more];
-}
 
 /** Where there is no room for it, a photo takes the place of the last one. */
 export const withPhoto = (chosen: readonly Id[], id: Id, most: number): Id[] => [
@@ -39,7 +29,7 @@ interface Props {
 
 export function PhotoChoice({ label, photos, chosen, most, onChange }: Props): ReactElement {
   const styles = useStyles();
-  const [shown, more] = usePages(photos, 15);
+  const [shown, more] = useShowMore(photos, 15, 30);
   return (
     <Labelled label={`${label} · ${chosen.length}/${most}`}>
       <Row wrap role="group" aria-label={label}>

@@ -1,20 +1,19 @@
 import { plural, t } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { CategoryDrawing } from '@/components/drawings/category-drawing';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Cameo } from '@/components/drawings/category-drawing';
 import { TabScreen } from '@/components/tab-screen';
 import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
 import { matcher } from '@/domain/text';
-import { onShortcut } from '@/platform/page';
 import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { SearchField } from '@/ui/search-field';
+import { ScreenSearch } from '@/ui/search-field';
 import { useColumnCount, useIsWide } from '@/ui/theme';
-import { radius, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 import { CharacterCard } from './character-card';
 
 /** Fewer than this are seen at a glance. */
@@ -25,11 +24,7 @@ const addCharacter = () => router.push('/character/new');
 function EmptyAlbum(): ReactElement {
   return (
     <EmptyState
-      picture={
-        <View style={styles.cameo}>
-          <CategoryDrawing category="head" seed="album" />
-        </View>
-      }
+      picture={<Cameo category="head" seed="album" />}
       title={t`Create your first character`}
       message={t`A character brings a head, a body, eyes, a wig and a wardrobe together, with a story of its own.`}
     >
@@ -41,8 +36,7 @@ function EmptyAlbum(): ReactElement {
 export function AlbumScreen(): ReactElement {
   const { characters, items } = useSnapshot();
   const [query, setQuery] = useState('');
-  const search = useRef<TextInput>(null);
-  useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
+
   const columns = useColumnCount(220);
   const AddButton = useIsWide() ? Button : IconButton;
   const count = characters.length;
@@ -65,7 +59,7 @@ export function AlbumScreen(): ReactElement {
     >
       {(count >= SEARCH_FROM || query !== '') && (
         <View style={styles.search}>
-          <SearchField ref={search} label={t`Search characters`} value={query} onChange={setQuery} />
+          <ScreenSearch label={t`Search characters`} value={query} onChange={setQuery} />
         </View>
       )}
       <FlashList
@@ -94,7 +88,6 @@ const FULL_WIDTH = 4000;
 const GUTTER = 6;
 
 const styles = StyleSheet.create({
-  cameo: { width: 144, height: 176, borderRadius: radius.round, overflow: 'hidden' },
   search: { paddingHorizontal: space.l, paddingBottom: space.xs },
   list: { paddingHorizontal: space.l - GUTTER, paddingBottom: space.xl },
   cell: { padding: GUTTER },

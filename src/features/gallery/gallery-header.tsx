@@ -1,19 +1,17 @@
 import { t } from '@lingui/core/macro';
-import { useFocusEffect } from 'expo-router';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { SettingsGear } from '@/components/tab-screen';
 import { testsOf } from '@/domain/filter';
 import type { Item } from '@/domain/types';
-import { onShortcut } from '@/platform/page';
 import { useGallery } from '@/state/gallery';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { SearchField } from '@/ui/search-field';
+import { ScreenSearch } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { useIsWide, useRoom } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -29,15 +27,9 @@ const ROOM_FOR_ONE_ROW = 1200;
 
 function Search(): ReactElement {
   const query = useGallery((gallery) => gallery.query);
-  const input = useRef<TextInput>(null);
-  useFocusEffect(useCallback(() => onShortcut('/', () => input.current?.focus()), []));
+
   return (
-    <SearchField
-      ref={input}
-      label={t`Search`}
-      value={query}
-      onChange={(text) => useGallery.setState({ query: text })}
-    />
+    <ScreenSearch label={t`Search`} value={query} onChange={(text) => useGallery.setState({ query: text })} />
   );
 }
 

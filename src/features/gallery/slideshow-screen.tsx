@@ -2,8 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
@@ -11,6 +9,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StandIn } from '@/components/photos/cover';
+import { KEY_STEPS, TurnButton } from '@/components/photos/paging';
 import { Photo } from '@/components/photos/photo';
 import type { Id, Item } from '@/domain/types';
 import { fillScreen } from '@/platform/page';
@@ -26,7 +25,6 @@ import { DARK, space } from '@/ui/tokens';
 
 const SLIDE_MS = 5000;
 const FADE_MS = 600;
-const KEY_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
 interface Slide {
   item: Item;
@@ -75,7 +73,8 @@ function Slideshow({ slides }: { slides: Slide[] }): ReactElement {
     const timer = setTimeout(() => setTurn(turn + 1), SLIDE_MS);
     return () => clearTimeout(timer);
   }, [turn, isPlaying]);
-  const keys = { onKeyDown: ({ key }: KeyboardEvent) => setTurn(turn + (KEY_STEPS[key] ?? 0)) };
+  const advance = (step: number) => setTurn(turn + step);
+  const keys = { onKeyDown: ({ key }: KeyboardEvent) => advance(KEY_STEPS[key] ?? 0) };
   return (
     <View
       {...keys}
@@ -104,13 +103,13 @@ function Slideshow({ slides }: { slides: Slide[] }): ReactElement {
         ))}
       </View>
       <Row gap="l" style={styles.controls}>
-        <IconButton repeats label={t`Previous photo`} icon={ChevronLeft} onPress={() => setTurn(turn - 1)} />
+        <TurnButton step={-1} onTurn={advance} />
         <IconButton
           label={isPlaying ? t`Pause` : t`Play`}
           icon={isPlaying ? Pause : Play}
           onPress={() => setPlaying(!isPlaying)}
         />
-        <IconButton repeats label={t`Next photo`} icon={ChevronRight} onPress={() => setTurn(turn + 1)} />
+        <TurnButton step={1} onTurn={advance} />
       </Row>
     </View>
   );

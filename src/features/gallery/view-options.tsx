@@ -5,8 +5,8 @@ import type { Grouping } from '@/domain/groups';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import { useArrangement } from '@/state/arrangement';
 import { PRICES_HIDDEN } from '@/state/snapshot';
-import { ChoiceChips, optionsOf } from '@/ui/chips';
-import { Labelled } from '@/ui/labelled';
+import { optionsOf } from '@/ui/chips';
+import { ChoiceField } from '@/ui/choice-field';
 import { Column } from '@/ui/layout';
 import { SwitchRow } from '@/ui/toggles';
 
@@ -30,14 +30,12 @@ export function ViewOptions(): ReactElement {
     <Column gap="s">
       <SwitchRow label={t`Hide prices`} value={hidesPrices} onChange={setHidesPrices} />
       {isGrid && <SwitchRow label={t`Small tiles`} value={isSmall} onChange={setSmall} />}
-      <Labelled label={t`Group by`}>
-        <ChoiceChips
-          label={t`Group by`}
-          options={optionsOf(GROUPING_LABELS)}
-          value={grouping}
-          onChange={setGrouping}
-        />
-      </Labelled>
+      <ChoiceField
+        label={t`Group by`}
+        options={optionsOf(GROUPING_LABELS)}
+        value={grouping}
+        onChange={setGrouping}
+      />
     </Column>
   );
 }

@@ -16,9 +16,9 @@ import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { ChoiceChips, optionsOf } from '@/ui/chips';
+import { optionsOf } from '@/ui/chips';
+import { ChoiceField } from '@/ui/choice-field';
 import { DateField } from '@/ui/date-field';
-import { Labelled } from '@/ui/labelled';
 import { ListRow } from '@/ui/list-row';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -38,14 +38,12 @@ function Timing(): ReactElement {
   }));
   return (
     <Card title={t`When`}>
-      <Labelled label={t`Lead time`}>
-        <ChoiceChips
-          label={t`Lead time`}
-          options={leads}
-          value={settings.leadDays}
-          onChange={(leadDays) => change({ leadDays })}
-        />
-      </Labelled>
+      <ChoiceField
+        label={t`Lead time`}
+        options={leads}
+        value={settings.leadDays}
+        onChange={(leadDays) => change({ leadDays })}
+      />
       <DateField
         mode="time"
         label={t`Time of day`}

@@ -4,7 +4,6 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ItemRow } from '@/components/item-row';
 import { attempt, offerUndo } from '@/components/outcomes';
 import { EntryCover } from '@/components/photos/entry-cover';
@@ -20,7 +19,7 @@ import { Button, IconButton } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { BackButton, Screen } from '@/ui/screen';
+import { BackButton, Screen, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/tokens';
 
@@ -91,7 +90,7 @@ export function DeletedScreen(): ReactElement {
   const deleted = recordsIn(useSnapshot())
     .filter((each): each is Deleted => Boolean(each.record.deletedAt))
     .sort((a, b) => ascending(b.record.deletedAt!, a.record.deletedAt!));
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useBottomPadding();
   return (
     <Screen
       title={t`Recently deleted`}

@@ -11,14 +11,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
 import { countItems } from '@/domain/labels';
 import { dotted } from '@/domain/text';
+import { ChoiceField } from '@/ui/choice-field';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { shelvesOf } from '@/domain/shelves';
 import { DAMAGE } from '@/journal/recovery/damage';
 import { appVersion } from '@/platform/about';
 import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';
-import { ChoiceChips, optionsOf } from '@/ui/chips';
-import { Labelled } from '@/ui/labelled';
+import { optionsOf } from '@/ui/chips';
 import { ListRow } from '@/ui/list-row';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -57,14 +57,12 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
         />
       </Card>
       <Card title={t`Appearance`}>
-        <Labelled label={t`Theme`}>
-          <ChoiceChips
-            label={t`Theme`}
-            options={optionsOf(THEME_LABELS)}
-            value={settings.theme}
-            onChange={(theme) => change({ theme })}
-          />
-        </Labelled>
+        <ChoiceField
+          label={t`Theme`}
+          options={optionsOf(THEME_LABELS)}
+          value={settings.theme}
+          onChange={(theme) => change({ theme })}
+        />
         <LanguageChoice />
       </Card>
       <Card tight title={t`Your collection`}>

@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useShowMore } from '@/ui/long-lists';
 
 const STEP = 50;
 
@@ -12,20 +12,13 @@ interface Props<Entry> {
 
 /** The start of a list of any length, and more of it on request. */
 export function Capped<Entry>({ entries, first = 5, children }: Props<Entry>): ReactElement {
-  const [shown, setShown] = useState(first);
-  const more = Math.min(STEP, entries.length - shown);
+  const [shown, button] = useShowMore(entries, first, STEP, (more) => plural(more, { other: 'Show # more' }));
   return (
     <>
-      {entries.slice(0, shown).map((entry, index) => (
+      {shown.map((entry, index) => (
         <Fragment key={index}>{children(entry)}</Fragment>
       ))}
-      {more > 0 && (
-        <Button
-          kind="plain"
-          label={plural(more, { other: 'Show # more' })}
-          onPress={() => setShown(shown + STEP)}
-        />
-      )}
+      {button}
     </>
   );
 }

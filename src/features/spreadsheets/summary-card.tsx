@@ -6,7 +6,7 @@ import { billsOf, totalsOf } from '@/domain/finance/figures';
 import { countItems, countPhotos } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
 import { isStopped } from '@/domain/payments/bill';
-import { addedBy } from '@/domain/payments/instalments';
+import { addedBy } from '@/domain/payments/fees';
 import type { Choices } from '@/spreadsheet/import/choices';
 import { entriesToWrite, type Preview } from '@/spreadsheet/import/preview';
 import { isOpen } from '@/spreadsheet/import/questions';

@@ -4,7 +4,7 @@ import { UNKNOWN_DAY } from '@/domain/days';
 import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
 import { purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
 import { billOf, openPaymentsOf, settledOn, type Bill } from '@/domain/payments/bill';
-import { isFee } from '@/domain/payments/instalments';
+import { isFee } from '@/domain/payments/fees';
 import { paymentStatusOf } from '@/domain/status';
 import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Item } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';

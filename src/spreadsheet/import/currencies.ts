@@ -2,7 +2,7 @@
 import { t } from '@lingui/core/macro';
 import { onePerName } from '@/domain/memoize';
 import { MAX_AMOUNT } from '@/domain/money';
-import { isFee } from '@/domain/payments/instalments';
+import { isFee } from '@/domain/payments/fees';
 import { atRate, readAsForeign, repriced, type Exchange } from '@/domain/payments/foreign';
 import { convertedBack, isRate } from '@/domain/rates';
 import type { Cents, Purchase } from '@/domain/types';

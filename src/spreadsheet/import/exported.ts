@@ -2,8 +2,9 @@
 import { isDay, UNKNOWN_DAY } from '@/domain/days';
 import { isUnpaid, settledOn } from '@/domain/payments/bill';
 import { MOST_PAYMENTS } from '@/domain/limits';
+import { isFee } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
-import { byKind, isFee } from '@/domain/payments/instalments';
+import { byKind } from '@/domain/payments/instalments';
 import { newMakeupSession, newPurchase } from '@/domain/records';
 import { purchaseFromVersion1 } from '@/domain/payments/version-1';
 import { fold } from '@/domain/text';

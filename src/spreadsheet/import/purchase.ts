@@ -1,5 +1,6 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
-import { byKind, isFee } from '@/domain/payments/instalments';
+import { isFee } from '@/domain/payments/fees';
+import { byKind } from '@/domain/payments/instalments';
 import { newPurchase } from '@/domain/records';
 import {
   type Cents,

@@ -2,7 +2,8 @@
 import { isKnown } from '@/domain/days';
 import { MAX_FEE_LABEL } from '@/domain/fields';
 import { MAX_AMOUNT, sumOf } from '@/domain/money';
-import { addedBy, isFee, isFullPayment } from '@/domain/payments/instalments';
+import { addedBy, isFee } from '@/domain/payments/fees';
+import { isFullPayment } from '@/domain/payments/instalments';
 import { atRate } from '@/domain/payments/foreign';
 import { newInstalment } from '@/domain/records';
 import type { Cents, Day, Instalment, InstalmentKind, Purchase } from '@/domain/types';

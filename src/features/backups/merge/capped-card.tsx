@@ -1,7 +1,6 @@
-import { t } from '@lingui/core/macro';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button } from '@/ui/button';
+import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/ui/card';
+import { useShowMore } from '@/ui/long-lists';
 import { Text } from '@/ui/text';
 
 const FIRST_SHOWN = 5;
@@ -23,7 +22,7 @@ export function CappedCard<Entry>({
   row,
   children,
 }: Props<Entry>): ReactElement | null {
-  const [shown, setShown] = useState(FIRST_SHOWN);
+  const [shown, more] = useShowMore(entries, FIRST_SHOWN, MORE_SHOWN);
   if (entries.length === 0) return null;
   return (
     <Card
@@ -39,10 +38,8 @@ export function CappedCard<Entry>({
           {hint}
         </Text>
       )}
-      {entries.slice(0, shown).map(row)}
-      {entries.length > shown && (
-        <Button kind="plain" label={t`Show more`} onPress={() => setShown(shown + MORE_SHOWN)} />
-      )}
+      {shown.map(row)}
+      {more}
       {children}
     </Card>
   );

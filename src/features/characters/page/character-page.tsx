@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { CardRow } from '@/components/card-row';
-import { Fact } from '@/components/facts';
+import { Fact, FactRow } from '@/components/facts';
 import { offerUndo } from '@/components/outcomes';
 import { ShowcaseScreen } from '@/components/showcase-screen';
 import { faceOf, linkedTo, partsOf } from '@/domain/characters';
@@ -20,11 +19,10 @@ import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { goBack } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
 import { describePartCount } from '../character-card';
 import { RouteCharacter } from '../route-character';
 import { CostCard } from './cost-card';
@@ -76,11 +74,11 @@ function CharacterPage({ character, Diary }: Props & { character: Character }): 
       </Column>
       {traits.length > 0 && (
         <Card title={CHARACTER_FIELDS.traits.label()}>
-          <Row wrap gap="none" style={styles.traits}>
+          <FactRow>
             {traits.map(({ key, value }, place) => (
               <Fact key={place} label={key} value={value} long={value.length > LONG_TRAIT} />
             ))}
-          </Row>
+          </FactRow>
         </Card>
       )}
       <Diary character={character} />
@@ -108,5 +106,3 @@ export function CharacterScreen(props: Props): ReactElement {
 }
 
 const LONG_TRAIT = 40;
-
-const styles = StyleSheet.create({ traits: { alignItems: 'flex-start', rowGap: space.m } });

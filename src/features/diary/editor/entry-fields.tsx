@@ -1,11 +1,10 @@
 import { t } from '@lingui/core/macro';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { CharacterLinksField } from '@/components/characters/character-links-field';
 import { PartPicker } from '@/components/characters/part-picker';
 import { FormField } from '@/components/form/form-field';
+import { LinksField } from '@/components/form/links-field';
 import { PhotoField } from '@/components/photos/photo-field';
 import { dayInCameraTime } from '@/domain/diary/entries';
 import { itemsIn, latestLook } from '@/domain/diary/looks';
@@ -17,7 +16,7 @@ import type { PickedPicture } from '@/platform/photos/store';
 import { timeTaken } from '@/platform/photos/time-taken';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { Chip, ChipGroup, MultipleChips, optionsOf, toggled } from '@/ui/chips';
+import { MultipleChips, optionsOf } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
 import { WardrobeField } from './wardrobe-field';
 
@@ -32,30 +31,6 @@ function CareField(): ReactElement {
   return (
     <Labelled label={label}>
       <MultipleChips label={label} options={optionsOf(CARE_LABELS)} values={value} onChange={onChange} />
-    </Labelled>
-  );
-}
-
-function ItemLinksField(): ReactElement {
-  const { value, onChange } = useController<Entry, 'itemIds'>({ name: 'itemIds' }).field;
-  const { snapshot } = useJournal();
-  const [isPicking, setPicking] = useState(false);
-  const label = ENTRY_FIELDS.itemIds.label();
-  return (
-    <Labelled label={label}>
-      <ChipGroup label={label}>
-        {itemsIn({ itemIds: value }, snapshot).map(({ id, name }) => (
-          <Chip
-            key={id}
-            label={name}
-            aria-label={t`Unlink ${name}`}
-            icon={X}
-            onPress={() => onChange(toggled(value, id))}
-          />
-        ))}
-        <Chip label={t`Link items`} icon={Plus} onPress={() => setPicking(true)} />
-      </ChipGroup>
-      {isPicking && <PartPicker value={value} onChange={onChange} onClose={() => setPicking(false)} />}
     </Labelled>
   );
 }
@@ -104,7 +79,13 @@ export function EntryFields({ isNew }: { isNew: boolean }): ReactElement {
           <FormField name="kind" field={NOTE_OR_CARE} />
           {kind === 'care' && <CareField />}
           <CharacterLinksField />
-          <ItemLinksField />
+          <LinksField
+            name="itemIds"
+            label={ENTRY_FIELDS.itemIds.label()}
+            action={t`Link items`}
+            recordsOf={(itemIds) => itemsIn({ itemIds }, snapshot)}
+            Picker={PartPicker}
+          />
         </>
       )}
     </>

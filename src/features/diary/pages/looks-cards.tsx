@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { openEntry, writeEntry } from '@/components/entry-links';
 import { openItem } from '@/components/item-tile';
 import { Cover } from '@/components/photos/cover';
@@ -12,6 +12,7 @@ import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { useShowMore } from '@/ui/long-lists';
 import { Text } from '@/ui/text';
 import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
 import { wearingAgain } from '../wear-again';
@@ -48,13 +49,11 @@ function PastLooks({
   looks: Entry[];
   children: (look: Entry) => ReactElement;
 }): ReactElement {
-  const [count, setCount] = useState(MOST_TILES);
+  const [shown, more] = useShowMore(looks, MOST_TILES, MOST_TILES, () => t`Earlier looks`);
   return (
     <TileStrip label={t`Past looks`}>
-      {looks.slice(0, count).map(children)}
-      {looks.length > count && (
-        <Button kind="plain" label={t`Earlier looks`} onPress={() => setCount(count + MOST_TILES)} />
-      )}
+      {shown.map(children)}
+      {more}
     </TileStrip>
   );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { openEntry } from '@/components/entry-links';
-import { Fact } from '@/components/facts';
+import { Fact, FactRow } from '@/components/facts';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';
 import { lastCare } from '@/domain/diary/entries';
@@ -16,7 +16,6 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/tokens';
 import { EventRow, QuietLine } from '../timeline/quiet-line';
 import { rowsOf } from '../timeline/rows';
 
@@ -49,11 +48,11 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
   return (
     <Card title={t`Story`} aside={<Button kind="plain" label={t`New entry`} onPress={onWrite} />}>
       {care.length > 0 && (
-        <Row wrap gap="none" style={styles.care}>
+        <FactRow>
           {care.map(([done, day]) => (
             <Fact key={done} label={LAST_DONE[done]()} value={formatDay(day, today)} />
           ))}
-        </Row>
+        </FactRow>
       )}
       <Column gap="xs">
         {rows.slice(0, MOST_ROWS).map((row) => (
@@ -89,6 +88,5 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  care: { alignItems: 'flex-start', rowGap: space.m },
   day: { maxWidth: '35%', textAlign: 'right' },
 });

@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { CharacterLinksField } from '@/components/characters/character-links-field';
 import { EditorScreen } from '@/components/form/editor-screen';
+import { FoldedFields } from '@/components/form/folded-fields';
 import { FormField } from '@/components/form/form-field';
 import { TagsField } from '@/components/form/tags-field';
 import { NotFound } from '@/components/notice';
@@ -19,7 +21,6 @@ import { showToast } from '@/ui/toast';
 import { backToItem } from '../route-item';
 import { LastUsedChips } from './last-used-chips';
 import { Modules } from './modules';
-import { MoreFields } from './more-fields';
 
 interface Props {
   title: string;
@@ -31,6 +32,19 @@ interface Props {
   onAnother?: (saved: Item) => void;
 }
 
+function MoreFields(): ReactElement {
+  const isFilled = useWatch({
+    compute: ({ tags, notes, ocIds }: Item) => tags.length + notes.length + ocIds.length > 0,
+  });
+  return (
+    <FoldedFields label={t`Tags, notes and characters`} isFilled={isFilled}>
+      <TagsField />
+      <FormField name="notes" field={ITEM_FIELDS.notes} />
+      <CharacterLinksField />
+    </FoldedFields>
+  );
+}
+
 function ItemEditor({ isNew, ...props }: Props): ReactElement {
   return (
     <EditorScreen {...props} shape={KINDS.items}>
@@ -38,11 +52,7 @@ function ItemEditor({ isNew, ...props }: Props): ReactElement {
       <FormField name="name" field={ITEM_FIELDS.name} autoFocus={props.initial.name === ''} />
       <FormField name="category" field={ITEM_FIELDS.category} />
       {isNew && <LastUsedChips />}
-      <MoreFields>
-        <TagsField />
-        <FormField name="notes" field={ITEM_FIELDS.notes} />
-        <CharacterLinksField />
-      </MoreFields>
+      <MoreFields />
       <Modules />
     </EditorScreen>
   );

@@ -7,7 +7,7 @@ import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
 import { isParcel, type OrderShare } from '@/domain/orders/shares';
 import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
-import { isFee } from '@/domain/payments/instalments';
+import { isFee } from '@/domain/payments/fees';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import { useMoney } from '@/state/snapshot';
