@@ -12,8 +12,9 @@ import {
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, join, relative, sep } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { licencesOf } from './licences.mjs';
 import { run } from './run.mjs';
 
 const SOURCES = [
@@ -21,6 +22,7 @@ const SOURCES = [
   'public',
   'assets',
   'scripts/build.mjs',
+  'scripts/licences.mjs',
   'package-lock.json',
   'app.config.ts',
   'babel.config.js',
@@ -41,6 +43,22 @@ function fingerprint() {
   for (const file of SOURCES.flatMap(filesIn))
     if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
   return hash.digest('hex');
+}
+
+/** The maps are made only to learn which libraries the app contains. */
+function replaceSourceMapsWithLicences() {
+  const maps = filesIn('dist/_expo').filter((file) => file.endsWith('.map'));
+  const modules = maps.flatMap((map) => JSON.parse(readFileSync(map)).sources);
+  const assets = filesIn('dist/assets').map((file) => relative('dist/assets', file).replaceAll(sep, '/'));
+  writeFileSync('dist/licences.txt', licencesOf([...modules, ...assets]));
+  for (const map of maps) {
+    const script = map.slice(0, -'.map'.length);
+    writeFileSync(
+      script,
+      readFileSync(script, 'utf8').replace(/^\/\/# (sourceMappingURL|debugId)=.*\n?/gm, ''),
+    );
+    rmSync(map);
+  }
 }
 
 /** Several static hosts refuse to publish a folder called node_modules. */
@@ -83,8 +101,9 @@ const sources = fingerprint();
 if (!existsSync('dist/service-worker.js') || !existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.log('Building the browser app. The first build takes a minute or two.');
   rmSync(STAMP, { force: true });
-  run('npx expo export --platform web --output-dir dist');
+  run('npx expo export --platform web --source-maps --output-dir dist');
   rmSync('dist/metadata.json');
+  replaceSourceMapsWithLicences();
   renameLibraryAssets();
   checkSizeBeforeGallery();
   await addServiceWorker();
