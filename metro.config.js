@@ -17,6 +17,8 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.resolveRequest = (context, name, platform) => {
   // ECharts pins a tslib whose entry Metro cannot load.
   if (name === 'tslib') return inModules('tslib/tslib.es6.js');
+  // Metro would take its CommonJS file, which brings a second copy of react-hook-form.
+  if (name === '@hookform/resolvers/yup') return inModules('@hookform/resolvers/yup/dist/yup.mjs');
   // The package's exports name only the native file.
   if (name === '@wuba/react-native-echarts/svgChart' && platform === 'web') {
     return inModules('@wuba/react-native-echarts/lib/module/svg/svgChart.web.js');
