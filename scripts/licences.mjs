@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const INTRODUCTION = `Doll Journal contains the libraries below, unchanged, each under its own licence.
-The source of each is in the npm package of that name and version, and at the address given.`;
+const INTRODUCTION = `Doll Journal contains the libraries below, each under its own licence.
+The source of each is in the npm package of that name and version, and at the address given.
+
+libheif-js contains libheif and libde265 (LGPL-3.0, https://github.com/strukturag).
+expo-sqlite contains SQLite (public domain) and wa-sqlite (MIT, copyright 2021 Roy T. Hashimoto).`;
 const NOTICE_FILE = /^(licen[cs]e|copying|notice)/i;
 const PACKAGE = /^\/?(.*node_modules\/(?:@[^/]+\/)?[^/]+)\/(.*)$/;
 
