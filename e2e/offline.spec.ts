@@ -60,6 +60,18 @@ test('the command explains itself, and never takes another port', async () => {
   });
 });
 
+test('the package carries the licences that its libraries ask for', async ({ request }) => {
+  const licences = await (await request.get('/licences.txt')).text();
+  for (const title of [
+    'GNU LESSER GENERAL',
+    'GNU GENERAL',
+    'Mozilla Public License',
+    'SIL OPEN FONT',
+    'Apache ECharts',
+  ])
+    expect(licences).toContain(title);
+});
+
 test('after one visit every screen works with the server stopped', async ({ page }, { outputDir }) => {
   const { start, address } = await install(outputDir);
   const stop = await start();
@@ -106,6 +118,36 @@ test('a new version is offered on the Gallery, and leaves an open form alone', a
     await inspect('update banner', page);
     await Promise.all([page.waitForEvent('load'), button(page, 'Restart').click()]);
     await expect(text(page, 'Blue wig')).toBeVisible();
+    await expect(text(page, 'A new version is ready')).toBeHidden();
+  } finally {
+    await stop();
+  }
+});
+
+test('a version that a forced reload brought is the one that stays', async ({ page, context }, {
+  outputDir,
+}) => {
+  const { start, address } = await install(outputDir);
+  let stop = await start();
+  try {
+    await page.goto(address);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    const oldTab = await context.newPage();
+    await oldTab.goto(address);
+    await expect(button(oldTab, 'Use it here')).toBeVisible();
+    await stop();
+    appendFileSync(`${outputDir}/dist/service-worker.js`, '\n// A later version.');
+    stop = await start();
+    await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+    const isWaiting = () => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null);
+    await expect.poll(isWaiting).toBe(true);
+
+    const session = await context.newCDPSession(page);
+    await Promise.all([page.waitForEvent('load'), session.send('Page.reload', { ignoreCache: true })]);
+    // The journal went to the tab that waited for it.
+    await button(page, 'Use it here').click();
+    await expect(heading(page, 'Gallery')).toBeVisible();
+    await expect.poll(isWaiting).toBe(false);
     await expect(text(page, 'A new version is ready')).toBeHidden();
   } finally {
     await stop();

@@ -5,12 +5,14 @@ import { logged } from './log';
 export const watchForUpdate: typeof AppUpdate.watchForUpdate = (offer) => {
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const worker = new Workbox('/service-worker.js');
-  worker.addEventListener('waiting', () =>
+  worker.addEventListener('waiting', () => {
+    // After a forced reload the page is the new version already, and the old one could not open its journal again.
+    if (!navigator.serviceWorker.controller) return worker.messageSkipWaiting();
     offer(() => {
       worker.addEventListener('controlling', () => location.reload());
       worker.messageSkipWaiting();
-    }),
-  );
+    });
+  });
   // Where it cannot be registered the app still works, for as long as its server does.
   worker.register().catch(logged('registering the service worker'));
 };
