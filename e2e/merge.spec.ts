@@ -196,6 +196,17 @@ test('over a shared folder a new device restores, and after a yes the two keep i
   await button(phone, 'Choose a folder').click();
   await tablet.goto('/');
   await travel(phone, tablet, (path) => !path.startsWith('photos/'));
+  const [, light] = Object.entries(await syncedFolder(tablet))
+    .sort(([, a], [, b]) => a.length - b.length)
+    .find(([name]) => name.endsWith('.zip'))!;
+  await button(tablet, 'Restore').click();
+  await upload(tablet, button(dialog(tablet), /^Restore from file/), {
+    name: 'light.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(light),
+  });
+  await expect(dialog(tablet)).toContainText('Its photos are not in the file. They lie beside it');
+  await tablet.keyboard.press('Escape');
   await button(tablet, 'Restore').click();
   await button(dialog(tablet), /^Restore from folder/).click();
   await button(dialog(tablet), 'Restore').click();

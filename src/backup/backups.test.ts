@@ -110,6 +110,7 @@ describe('automatic backups', () => {
     await phone.journal.write({ settings: { autoBackup: false } });
     jest.spyOn(phone.ownFolder, 'create').mockRejectedValueOnce(new Error('ENOSPC'));
     await expect(phone.backups().backUpNow()).rejects.toThrow('ENOSPC');
+    await phone.backups().keepUp('change');
     await phone.restart();
     expect(phone.journal.snapshot.device(BACKUP_FAILED)).toBe(true);
     await phone.visit();

@@ -76,12 +76,13 @@ export class Backups {
       // One from the future means that the clock was wrong.
       changeCount === snapshot.device(CHANGE_COUNT) ||
       Math.abs(now().getTime() - timeOf(createdAt)) <= DAY_MS;
-    return !wholes.some(isEnough) && this.isUsed();
+    return (snapshot.device(BACKUP_FAILED) === true || !wholes.some(isEnough)) && this.isUsed();
   }
 
   /** Builds a backup in the app's own storage. `tidy` sends it on. */
   async make(origin: Origin, watch: Watch): Promise<BackupRecord> {
     const { journal, ownFolder } = this;
+    const wholeStillFails = origin.light === true && journal.snapshot.device(BACKUP_FAILED) === true;
     try {
       return await withContents(journal, origin, async (contents) => {
         const { id, createdAt, changeCount } = contents.record;
@@ -93,7 +94,7 @@ export class Backups {
         await journal.write({
           device: {
             ...noteAsOwn(journal, id),
-            ...BACKUP_FAILED.set(false),
+            ...BACKUP_FAILED.set(wholeStillFails),
             ...(!origin.light && LAST_WHOLE.set({ createdAt, changeCount })),
           },
         });
@@ -104,7 +105,9 @@ export class Backups {
     } catch (error) {
       await this.local.clearRemains(() => true).catch(logged('clearing a failed backup'));
       if (!(error instanceof Cancelled))
-        await journal.write({ device: BACKUP_FAILED.set(true) }).catch(logged('noting a failed backup'));
+        await journal
+          .write({ device: BACKUP_FAILED.set(wholeStillFails || !origin.light || 'light') })
+          .catch(logged('noting a failed backup'));
       throw error;
     }
   }

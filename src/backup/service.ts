@@ -62,7 +62,7 @@ export class BackupService {
   keepUp(occasion: Occasion): Promise<void> {
     return this.tasks.inBackground(async (watch) => {
       const { settings, device } = this.journal.snapshot;
-      const backsUp = settings.autoBackup || device(BACKUP_FAILED);
+      const backsUp = settings.autoBackup || device(BACKUP_FAILED) !== false;
       const listing = await this.sync(watch, { backsUp, isQuick: occasion === 'change' });
       if (occasion === 'visit' && backsUp && (await this.backups.isWholeDue(listing)))
         await this.makeWhole(true, watch);

@@ -1,4 +1,4 @@
-// What the screens see of the backups. It is small, so that it can load before the service that fills it.
+// What the screens see of the backups.
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { memoize } from '@/domain/memoize';
 import type { Id } from '@/domain/types';

@@ -9,7 +9,11 @@ import type { ListedBackup, Listing } from './state';
 const A_FEW_ITEMS = 3;
 const DAYS_A_FILE_IS_FRESH = 7;
 
-export const BACKUP_FAILED: DeviceValue<boolean> = deviceValue('backupFailed', false);
+/** True for a whole one, which a light one does not make good. */
+export const BACKUP_FAILED: DeviceValue<boolean | 'light'> = deviceValue<boolean | 'light'>(
+  'backupFailed',
+  false,
+);
 
 type Moment = Pick<BackupRecord, 'createdAt' | 'changeCount'>;
 

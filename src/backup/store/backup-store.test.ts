@@ -1,4 +1,6 @@
 // One contract for every place that holds backups.
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileAt, plainFolder } from '@test/backups';
 import { temporaryFolder } from '@test/temporary';
 import { phone } from '@test/doubles/expo-file-system';
@@ -190,6 +192,16 @@ describe('a folder on Android', () => {
     await pickedFolder();
     phone.grantWithdrawn = true;
     await expect(android.connect()).rejects.toThrow('Missing permission');
+  });
+
+  it.each([
+    ['com.android.externalstorage.documents/tree/primary:Dolls', true],
+    ['com.android.externalstorage.documents/tree/1A2B-3C4D:Dolls', false],
+    ['org.nextcloud.documents/tree/Dolls', false],
+  ])('at %s lies on the phone itself: %s', async (address, isOnDevice) => {
+    mkdirSync((phone.pickedFolder = join(temporaryFolder(), address)), { recursive: true });
+    await android.choose!();
+    expect((await android.connect())!.isOnDevice).toBe(isOnDevice);
   });
 
   it('does not list a copy that came out short', async () => {
