@@ -12,6 +12,7 @@ import { readLineages } from '@/storage/lineages';
 import { readPhotos } from '@/storage/records';
 import type { BackupRecord } from './format/record';
 import type { Contents } from './format/write-data';
+import { SUPERSEDED } from './store/ownership';
 
 export type Origin = Pick<BackupRecord, 'deviceName' | 'automatic' | 'light'>;
 
@@ -51,6 +52,7 @@ export async function withContents<Result>(
           schemaVersion: VERSION,
           deviceId: device(DEVICE_ID),
           changeCount: device(CHANGE_COUNT),
+          supersedes: device(SUPERSEDED),
           digest: digestOf(lineages),
         },
         settings,

@@ -74,8 +74,12 @@ export interface OtherDevice {
 /** A device's backups are told apart by its count of changes, never by a date. */
 export function otherDevices({ device }: Snapshot, { backups }: Listing): OtherDevice[] {
   const ours = backups.find(({ isOwn, changeCount }) => isOwn && changeCount === device(CHANGE_COUNT));
+  const superseded = backups.flatMap(({ supersedes = [] }) => supersedes);
   const others = backups
-    .filter(({ isOwn, isInPlace, changeCount }) => !isOwn && isInPlace && changeCount > 0)
+    .filter(
+      ({ id, isOwn, isInPlace, changeCount }) =>
+        !isOwn && isInPlace && changeCount > 0 && !superseded.includes(id),
+    )
     .sort((a, b) => a.changeCount - b.changeCount || Number(a.light ?? false) - Number(b.light ?? false));
   return [...new Map(others.map((backup) => [backup.deviceId, backup])).values()].map((latest) => ({
     latest,

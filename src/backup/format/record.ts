@@ -17,6 +17,8 @@ export interface BackupRecord {
   changeCount: number;
   /** Equal for backups that hold the same revisions. */
   digest?: number;
+  /** The backups that its device made under an id that it shared with another. */
+  supersedes?: Id[];
   /** It holds no photos: they lie in the pool. */
   light?: boolean;
   /** What a light one needs of the pool. Like `missingPhotos`, it stands only in the record beside the ZIP. */
@@ -25,6 +27,8 @@ export interface BackupRecord {
   missingPhotos?: number;
 }
 
+// Not a list of `idSchema`, which would be slow for thousands.
+const ids = mixed((list): list is Id[] => Array.isArray(list) && list.every((id) => typeof id === 'string'));
 const count = number().integer().min(0);
 
 export const backupRecordSchema: AnySchema<BackupRecord> = object({
@@ -41,9 +45,9 @@ export const backupRecordSchema: AnySchema<BackupRecord> = object({
   automatic: boolean().default(false),
   changeCount: count.default(0),
   digest: count,
+  supersedes: ids,
   light: boolean(),
-  // Not a list of `idSchema`, which would be slow for thousands.
-  photoIds: mixed((ids): ids is Id[] => Array.isArray(ids) && ids.every((id) => typeof id === 'string')),
+  photoIds: ids,
   missingPhotos: count,
 }).required();
 

@@ -506,6 +506,8 @@ describe('sync', () => {
     }
     for (const device of [clone, phone]) await sync(device);
     const merged = { name: 'Dark body', notes: 'Restrung' };
+    const others = otherDevices(phone.journal.snapshot, await phone.visit());
+    expect(others.map(({ latest }) => latest.deviceName).sort()).toEqual(['New phone', 'iPad']);
     expect([itemOn(phone, body), itemOn(clone, body)]).toMatchObject([merged, merged]);
   });
 

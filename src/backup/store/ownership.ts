@@ -18,6 +18,12 @@ const LAST_OF_VERSION_1: DeviceValue<{ at: Instant; changeCount: number } | null
 );
 const ID_IN_VERSION_1: DeviceValue<Id | null> = deviceValue('idInVersion1', null);
 
+/** Its backups under its former id, so that no device takes those for a third one's. */
+export const SUPERSEDED: DeviceValue<Id[] | undefined> = deviceValue<Id[] | undefined>(
+  'supersededBackups',
+  undefined,
+);
+
 export function isOwn({ snapshot: { device } }: Journal, record: BackupRecord): boolean {
   if (record.schemaVersion > 1) return device(OWN_BACKUPS).includes(record.id);
   const last = device(LAST_OF_VERSION_1);
@@ -38,8 +44,11 @@ export const noteAsOwn = ({ snapshot }: Journal, id: Id): Record<string, unknown
 export async function checkIdentity(journal: Journal, listed: readonly BackupRecord[]): Promise<void> {
   const { device } = journal.snapshot;
   if (listed.some((record) => record.deviceId === device(DEVICE_ID) && !isOwn(journal, record))) {
+    const earlier = listed.filter((record) => isOwn(journal, record)).map(({ id }) => id);
     const first = device(ID_IN_VERSION_1) ?? device(DEVICE_ID);
-    await journal.write({ device: { ...DEVICE_ID.set(newId()), ...ID_IN_VERSION_1.set(first) } });
+    await journal.write({
+      device: { ...DEVICE_ID.set(newId()), ...ID_IN_VERSION_1.set(first), ...SUPERSEDED.set(earlier) },
+    });
   }
   const own = device(OWN_BACKUPS);
   if (own.length < listed.length + 2 * UNLISTED_IDS_KEPT) return;
