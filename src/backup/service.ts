@@ -63,9 +63,12 @@ export class BackupService {
     return this.tasks.inBackground(async (watch) => {
       const { settings, device } = this.journal.snapshot;
       const backsUp = settings.autoBackup || device(BACKUP_FAILED) !== false;
-      const listing = await this.sync(watch, { backsUp, isQuick: occasion === 'change' });
-      if (occasion === 'visit' && backsUp && (await this.backups.isWholeDue(listing)))
-        await this.makeWhole(true, watch);
+      // What is urgent comes first, and the look over all the pool's photos after it.
+      const isQuick = this.state.getState().listing !== null;
+      const listed = await this.sync(watch, { backsUp, isQuick });
+      if (occasion === 'change') return;
+      const listing = isQuick ? await this.backups.tidy(watch) : listed;
+      if (backsUp && (await this.backups.isWholeDue(listing))) await this.makeWhole(true, watch);
     });
   }
 

@@ -9,6 +9,7 @@ import { withInstalment } from '@/domain/payments/instalments';
 import { newCharacter, newEntry, newInstalment, newItem, newOrder, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import type { Purchase } from '@/domain/types';
+import { DEVICE_ID } from '@/journal/device-state';
 import { deleteRecords, saveRecord, undeleteRecords } from '@/journal/edits';
 import { purgeExpired, purgeRecords } from '@/journal/purge';
 import { undoablesOf, undoStored } from '@/journal/stored-undo';
@@ -237,6 +238,8 @@ async function playOut(story: Story, steps: Step[]) {
   expect(journals).toEqual([journals[0], journals[0], journals[0]]);
   const kept = marksIn(journals[0]);
   expect([...story.owed].filter((mark) => !kept.includes(mark))).toEqual([]);
+  // A clone keeps its original's id for as long as neither has written anything.
+  const ids = new Set(devices.map(({ journal }) => journal.snapshot.device(DEVICE_ID)));
   for (const device of devices) {
     const { journal, photos } = device;
     const listing = await device.visit();
@@ -244,7 +247,8 @@ async function playOut(story: Story, steps: Step[]) {
     expect(await photos.list()).toEqual(expect.arrayContaining(photoIdsIn(shownOn(device))));
     for (const { totalPrice, instalments } of [...items.map((item) => item.purchase!), ...orders])
       expect(totalPrice).toBe(100_00 + 5_00 * instalments.length);
-    expect(otherDevices(journal.snapshot, listing).filter(({ isInSync }) => isInSync)).toHaveLength(2);
+    const others = otherDevices(journal.snapshot, listing).map(({ isInSync }) => isInSync);
+    expect(others).toEqual(Array(ids.size - 1).fill(true));
     for (const { id, missingPhotos = 0 } of listing.backups.filter(({ isOwn }) => isOwn)) {
       await device.backups().reviewRestore(id);
       const { backup, records } = device.backups().state.getState().review!.preview;
