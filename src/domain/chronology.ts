@@ -5,7 +5,7 @@ import { boughtShareOf } from './orders/shares';
 import type { Day, Id, Instalment, Item, MakeupSession, PastDay, Purchase } from './types';
 
 /** A day on which something is said to have happened. */
-export interface Happening {
+export interface EventDate {
   path: string;
   day: PastDay | null;
   /** The day of its order, which it cannot come before. */
@@ -26,37 +26,37 @@ export interface FormContext<Value> {
   findItem: FindItem;
 }
 
-export const paymentHappenings = (
+export const paymentEventDates = (
   { paidAt }: Instalment,
   ordered: Day | null,
   at: string = '',
-): Happening[] => [{ path: `${at}paidAt`, day: paidAt, ordered }];
+): EventDate[] => [{ path: `${at}paidAt`, day: paidAt, ordered }];
 
-export const sessionHappenings = ({ returnedAt }: MakeupSession, at: string = ''): Happening[] => [
+export const sessionEventDates = ({ returnedAt }: MakeupSession, at: string = ''): EventDate[] => [
   { path: `${at}returnedAt`, day: returnedAt },
 ];
 
-export function purchaseHappenings({ orderDate: ordered, ...purchase }: Purchase): Happening[] {
+export function purchaseEventDates({ orderDate: ordered, ...purchase }: Purchase): EventDate[] {
   return [
     { path: 'purchase.orderDate', day: ordered },
     { path: 'purchase.shippedAt', day: purchase.shippedAt, ordered, delivered: purchase.deliveredAt },
     { path: 'purchase.deliveredAt', day: purchase.deliveredAt, ordered },
     { path: 'purchase.cancelledAt', day: purchase.cancelledAt, ordered },
     ...purchase.instalments.flatMap((row, index) =>
-      paymentHappenings(row, ordered, `purchase.instalments[${index}].`),
+      paymentEventDates(row, ordered, `purchase.instalments[${index}].`),
     ),
   ];
 }
 
-export function itemHappenings(
+export function itemEventDates(
   { id, purchase, makeup, sale, creation }: Item,
   findItem: FindItem,
-): Happening[] {
+): EventDate[] {
   // Against its own purchase a sale is checked by a rule, which a restore obeys too.
   const stored = purchase ? undefined : findItem(id);
   return [
-    ...(purchase ? purchaseHappenings(purchase) : []),
-    ...makeup.flatMap((session, index) => sessionHappenings(session, `makeup[${index}].`)),
+    ...(purchase ? purchaseEventDates(purchase) : []),
+    ...makeup.flatMap((session, index) => sessionEventDates(session, `makeup[${index}].`)),
     {
       path: 'sale.soldAt',
       day: sale?.soldAt ?? null,
@@ -66,8 +66,8 @@ export function itemHappenings(
   ];
 }
 
-function problemsOf(happenings: Happening[], today: Day) {
-  return happenings.flatMap(({ path, day, ordered, delivered, sold }) => {
+function problemsOf(eventDates: EventDate[], today: Day) {
+  return eventDates.flatMap(({ path, day, ordered, delivered, sold }) => {
     if (day === null || !isDay(day)) return [];
     // Without a row's place, which moves when another row is added.
     const key = `${path.replace(/\d+/, '')} ${day}`;
@@ -83,14 +83,14 @@ function problemsOf(happenings: Happening[], today: Day) {
 
 /** What has happened is not in the future, nor before its order. What was already stored so may stay. */
 export const inThePast = <Value>(
-  happeningsOf: (value: Value, findItem: FindItem) => Happening[],
+  eventDatesOf: (value: Value, findItem: FindItem) => EventDate[],
 ): TestConfig<Value> => ({
   test(value, { path: within, options, createError }) {
     const { today, initial, findItem } = (options.context ?? {}) as FormContext<Value>;
     // Inside another record, that record's own test covers it.
     if (!today || within) return true;
-    const stored = new Set(problemsOf(happeningsOf(initial, findItem), today).map(({ key }) => key));
-    const errors = problemsOf(happeningsOf(value, findItem), today)
+    const stored = new Set(problemsOf(eventDatesOf(initial, findItem), today).map(({ key }) => key));
+    const errors = problemsOf(eventDatesOf(value, findItem), today)
       .filter(({ key }) => !stored.has(key))
       .map(({ path, message }) => createError({ path, message }));
     return errors.length === 0 || new ValidationError(errors);

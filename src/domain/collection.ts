@@ -2,11 +2,14 @@
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
 import { memoize, onePerName } from './memoize';
 import { photoIdsOf } from './shape';
+import { tablesOf, type Table } from './tables';
 import type { Id } from './types';
 
 export const KIND_NAMES = Object.keys(KINDS) as KindName[];
 
 export const kindNamed = (name: KindName): RecordKind => KINDS[name];
+
+export const ALL_TABLES: Table[] = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
 
 /** Every record of a journal or a backup, by kind. */
 export type Collection = { readonly [Name in KindName]: readonly Records[Name][] };

@@ -5,7 +5,7 @@ import type { KindName } from './kinds';
 import type { Label } from './labels';
 import { describeAmountProblem, MAX_AMOUNT } from './money';
 import { describeRateProblem, isRate } from './rates';
-import { countCharacters, withoutNul } from './text';
+import { fitsIn, withoutNul } from './text';
 import type { Cents, Day, Id, Instant, PastDay, Rate } from './types';
 
 const MAX_PHOTOS = 9;
@@ -44,7 +44,7 @@ const textSchema = (max: number): AnySchema =>
     .transform((text: unknown) => (typeof text === 'string' ? withoutNul(text) : text))
     .test({
       message: () => t`Use at most ${max} characters`,
-      test: (text) => text.length <= max || countCharacters(text) <= max,
+      test: (text) => fitsIn(text, max),
       skipAbsent: true,
     });
 

@@ -37,6 +37,7 @@ export const MAX_ITEM_NAME = 80;
 export const MAX_ORDER_LINES = 200;
 export const MAX_CHARACTER_NAME = 60;
 export const MAX_FEE_LABEL = 40;
+export const MAX_LINK = 2000;
 const MAX_ENTRY_PHOTOS = 20;
 
 const TIMESTAMPS = { createdAt: kind.instant(() => t`Added`), updatedAt: kind.instant(() => t`Updated`) };
@@ -190,7 +191,7 @@ export const DETAILS_FIELDS: Fields<Details> = {
 export const WISH_FIELDS: Fields<Wish> = {
   expectedPrice: kind.amount(() => t`Expected price`),
   closesAt: kind.day(() => t`Orders close`),
-  link: kind.line(() => t`Link`, kind.lineSchema(2000)),
+  link: kind.line(() => t`Link`, kind.lineSchema(MAX_LINK)),
 };
 
 export const CHARACTER_FIELDS: Fields<Character> = {

@@ -1,6 +1,6 @@
 // The one list of record kinds. Storage, the write path, undo, backup, merge and photo upkeep loop over it.
 import { t } from '@lingui/core/macro';
-import { itemHappenings } from './chronology';
+import { itemEventDates } from './chronology';
 import { formatDay } from './days';
 import * as fields from './fields';
 import { CATEGORY_LABELS, ENTRY_KIND_LABELS, ORDER_LABEL } from './labels';
@@ -41,7 +41,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
         table: 'items',
         fields: fields.ITEM_FIELDS,
         titleOf: ({ name }) => name,
-        happenings: itemHappenings,
+        eventDates: itemEventDates,
         rules: [
           dayOrder(
             'sale.soldAt',
@@ -85,7 +85,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
       table: 'entries',
       fields: fields.ENTRY_FIELDS,
       titleOf: ({ day, text }) => dotted(formatDay(day), openingOf(text)),
-      happenings: ({ day }) => [{ path: 'day', day }],
+      eventDates: ({ day }) => [{ path: 'day', day }],
     }),
     ownerKey: 'entryId',
     labelOf: ({ kind }) => ENTRY_KIND_LABELS[kind](),

@@ -88,5 +88,8 @@ export type ModuleName = keyof typeof MODULE_LABELS;
 
 export const ORDER_LABEL: Label = () => t({ message: 'Order', context: 'several items bought together' });
 
+export const firstAndMore = (first: string, more: number): string =>
+  more === 0 ? first : plural(more, { other: `${first} and # more` });
+
 export const countItems = (count: number): string => plural(count, { one: '# item', other: '# items' });
 export const countPhotos = (count: number): string => plural(count, { one: '# photo', other: '# photos' });

@@ -1,10 +1,10 @@
 /** A value with several keys stands in the group of each. Hermes lacks `Map.groupBy`. */
-export function groupBy<Value>(
+export function groupBy<Value, Key extends string>(
   values: Iterable<Value>,
-  keysOf: (value: Value) => string | Iterable<string>,
-): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  function add(key: string, value: Value) {
+  keysOf: (value: Value) => Key | readonly Key[] | ReadonlySet<Key>,
+): Map<Key, Value[]> {
+  const groups = new Map<Key, Value[]>();
+  function add(key: Key, value: Value) {
     const group = groups.get(key);
     if (group) group.push(value);
     else groups.set(key, [value]);

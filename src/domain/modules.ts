@@ -1,6 +1,6 @@
 // The shapes of the modules and rows that a record can hold.
 import { t } from '@lingui/core/macro';
-import { sessionHappenings } from './chronology';
+import { sessionEventDates } from './chronology';
 import { formatDay } from './days';
 import * as fields from './fields';
 import { MODULE_LABELS } from './labels';
@@ -55,7 +55,7 @@ export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
 export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
   table: 'makeupSessions',
   fields: fields.MAKEUP_FIELDS,
-  happenings: (session) => sessionHappenings(session),
+  eventDates: (session) => sessionEventDates(session),
   titleOf: ({ artist, sentAt }) => dotted(MODULE_LABELS.makeup(), artist, sentAt && formatDay(sentAt)),
   rules: [
     dayOrder(

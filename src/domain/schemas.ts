@@ -6,7 +6,7 @@ import { memoize } from './memoize';
 import { walk, type Shape } from './shape';
 import type { Item } from './types';
 
-const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [], happenings }: Shape) => {
+const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [], eventDates }: Shape) => {
   const partSchemas = Object.entries(parts).map(([key, { shape, isList }]) => [
     key,
     isList ? array(built(shape)).defined() : built(shape).nullable().default(null),
@@ -20,7 +20,7 @@ const built: (shape: Shape) => AnySchema = memoize(({ fields, parts, rules = [],
           !rule.isBrokenBy(value) ||
           createError({ path: path ? `${path}.${rule.path}` : rule.path, message: rule.message }),
       ),
-    happenings ? described.test(inThePast(happenings)) : described,
+    eventDates ? described.test(inThePast(eventDates)) : described,
   );
 });
 

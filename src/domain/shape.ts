@@ -1,4 +1,4 @@
-import type { FindItem, Happening } from './chronology';
+import type { FindItem, EventDate } from './chronology';
 import { blankOf, type Field, type Fields } from './field-kinds';
 import type { Label } from './labels';
 import { memoize, onePerName } from './memoize';
@@ -21,7 +21,7 @@ export interface Shape<Value extends object = object> {
   parts: Readonly<Record<string, Part>>;
   rules?: Rule<Value>[];
   /** Days that a form keeps out of the future. Unlike `rules`, they never refuse what is stored already. */
-  happenings?(value: Value, findItem: FindItem): Happening[];
+  eventDates?(value: Value, findItem: FindItem): EventDate[];
   /** What the collector calls it. `owner` is the value that holds it. */
   titleOf(value: Value, owner?: object): string;
   /** Groups of fields that a merge takes from one side or the other, never from both. */

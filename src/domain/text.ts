@@ -72,6 +72,10 @@ export const compareText: (a: string, b: string) => number = new Intl.Collator(d
 /** Counts as people and SQLite do: an emoji is one character, not two. */
 export const countCharacters = (text: string): number => Array.from(text).length;
 
+/** Counts only where it must, since no text has more characters than its length. */
+export const fitsIn = (text: string, most: number): boolean =>
+  text.length <= most || countCharacters(text) <= most;
+
 /** Each value once, in its most used spelling, the most used first. */
 export function byPopularity(values: readonly string[]): string[] {
   const uses = new Map<string, number>();

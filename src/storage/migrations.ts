@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { collectionOf, KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
+import { ALL_TABLES, collectionOf, KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { tablesOf } from '@/domain/tables';
 import { shapeAt, upgraded, VERSION } from '@/domain/upgrades';
 import type { Database } from './connection';
 import { insertRecords, readRecords } from './records';
@@ -37,8 +36,7 @@ async function readUpgraded(database: Database, version: number): Promise<Collec
 }
 
 async function replaceRecords(database: Database, collection: Collection): Promise<void> {
-  for (const { name } of KIND_NAMES.flatMap((kind) => tablesOf(kindNamed(kind))))
-    await sql`delete from ${sql.id(name)}`.execute(database);
+  for (const { name } of ALL_TABLES) await sql`delete from ${sql.id(name)}`.execute(database);
   for (const name of KIND_NAMES) await insertRecords(database, kindNamed(name), collection[name]);
 }
 

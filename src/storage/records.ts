@@ -72,10 +72,7 @@ export const readPhotos = (database: Database): Promise<Photo[]> =>
   readRows(database, 'photos', PHOTO_COLUMNS);
 
 export async function writePhotos(database: Database, photos: readonly Photo[]): Promise<void> {
-  await removeRows(
-    database,
-    'photos',
-    photos.map((photo) => photo.id),
-  );
+  const ids = photos.map(({ id }) => id);
+  await removeRows(database, 'photos', ids);
   await insertRows(database, 'photos', PHOTO_COLUMNS, photos);
 }

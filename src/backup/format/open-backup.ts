@@ -5,7 +5,7 @@ import type { Id } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
-import { logged } from '@/platform/log';
+import { logError, logged } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { checkDataSize, checkEntryCount, checkListSize } from './limits';
 import { DATA_FILE, photoPath } from './names';
@@ -69,9 +69,9 @@ async function listFiles(file: StoredFile): Promise<Map<string, FileEntry>> {
       if (!entry.directory && !name.endsWith('/') && !isLitter(name)) files.set(name, entry);
     }
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Refusal(t`This backup is cut off or damaged: its list of files cannot be read.`);
+    if (error instanceof Refusal) throw error;
+    logError('listing a backup’s files', error);
+    throw new Refusal(t`This backup is cut off or damaged: its list of files cannot be read.`);
   }
   return files;
 }

@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { reach, type AnySchema } from 'yup';
-import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { ALL_TABLES, KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { contentOf, derivedRevision, REVISION } from '@/domain/lineage';
 import { onePerName } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
-import { tablesOf } from '@/domain/tables';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import type { Bytes } from '@/platform/bytes';
+import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { parseJson } from './json-lines';
 import { recordReader } from './read-records';
@@ -39,7 +39,8 @@ const damaged = (part: string) =>
   new Refusal(t`This backup is damaged: its “${part}” is missing or not valid.`);
 
 async function parse(bytes: Bytes): Promise<Row> {
-  const data = await parseJson(bytes).catch(() => {
+  const data = await parseJson(bytes).catch((error: unknown) => {
+    logError('parsing a backup', error);
     throw new Refusal(t`This backup is damaged: its records are cut off or are not JSON.`);
   });
   if (!isRow(data) || !isCount(data.schemaVersion) || data.schemaVersion < 1)
@@ -111,9 +112,9 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
   await yieldToUi();
   const rowsOf = onePerName((table) => tableOf(data, table));
-  const tables = KIND_NAMES.map(kindNamed).flatMap(tablesOf);
+
   const keysOf = (table: string) =>
-    tables.filter(({ name }) => name === table).map(({ recordKey }) => recordKey);
+    ALL_TABLES.filter(({ name }) => name === table).map(({ recordKey }) => recordKey);
   const readers = mapKinds((name) => recordReader(name, data.schemaVersion as number, rowsOf, keysOf));
   const kindOf = (id: Id) => KIND_NAMES.find((name) => readers[name].peek(id));
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];

@@ -1,4 +1,4 @@
-import { KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
+import { ALL_TABLES, KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
 import type { Field } from '@/domain/field-kinds';
 import type { KindName } from '@/domain/kinds';
 import { batchesOf } from '@/domain/lists';
@@ -6,7 +6,7 @@ import { toDecimal } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
 import { paymentStatusOf } from '@/domain/status';
-import { tablesOf, toTables, type Table } from '@/domain/tables';
+import { toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import type { Bytes } from '@/platform/bytes';
@@ -62,13 +62,7 @@ async function partsOf<Line>(
   encodeRecords: (name: KindName, batch: object[]) => Lines<Line>,
 ): Promise<(Line | string)[]> {
   const { record, settings, collection, photos, lineages } = contents;
-  const names = [
-    'photos',
-    'lineages',
-    ...KIND_NAMES.map(kindNamed)
-      .flatMap(tablesOf)
-      .map(({ name }) => name),
-  ];
+  const names = ['photos', 'lineages', ...ALL_TABLES.map(({ name }) => name)];
   const tables = new Map(names.map((name) => [name, [] as Line[]]));
   async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines<Line>) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {

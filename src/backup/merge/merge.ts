@@ -9,10 +9,9 @@ import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
-import { readLineages } from '@/storage/lineages';
 import { nameOf, resolve, type Choices } from './conflict';
-import { planMerge, type Step } from './plan';
-import type { MergePreview } from './preview';
+import type { Step } from './plan';
+import { changesRecords, stepsFor, type MergePreview } from './preview';
 import { settled } from './rule';
 
 /** The merge would no longer do what its preview showed. */
@@ -42,12 +41,7 @@ async function isAsShown(journal: Journal, snapshot: Snapshot, preview: MergePre
   const { backup, currency, snapshot: shown } = preview;
   const isUnchanged = KIND_NAMES.every((kind) => snapshot[kind] === shown[kind]);
   if (isUnchanged && snapshot.device(CHANGE_COUNT) === shown.device(CHANGE_COUNT)) return true;
-  const steps = await planMerge(
-    snapshot,
-    await readLineages(journal.database),
-    backup,
-    journal.now().toISOString(),
-  );
+  const steps = await stepsFor(journal, snapshot, backup);
   return (
     snapshot.settings.currency === currency.before &&
     (currency.after === currency.before || snapshot.items.length === 0) &&
@@ -66,7 +60,7 @@ export async function merge(
   choices: Choices,
   isPartial: boolean = false,
 ): Promise<Undo | null> {
-  const { backup, currency, photos, steps, effects, conflicts } = preview;
+  const { backup, currency, photos, steps } = preview;
   const { deviceId, deviceName, changeCount } = backup.record;
   async function plan(snapshot: Snapshot): Promise<Change> {
     if (!(await isAsShown(journal, snapshot, preview)))
@@ -80,8 +74,7 @@ export async function merge(
       device: isLatest ? TAKEN_IN.set({ ...takenIn, [deviceId]: changeCount }) : {},
     };
   }
-  if ([conflicts, ...Object.values(effects)].some((list) => list.length > 0))
-    return writeUndoably(journal, { kind: 'merge', deviceName }, plan);
+  if (changesRecords(preview)) return writeUndoably(journal, { kind: 'merge', deviceName }, plan);
   await journal.write(plan);
   return null;
 }

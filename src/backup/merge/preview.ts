@@ -50,6 +50,12 @@ export function nameIn({ kind, before, after }: Step): string {
   return record ? titleOf({ kind: kind!, record }) : '';
 }
 
+export const stepsFor = async (
+  { database, now }: Journal,
+  snapshot: Snapshot,
+  backup: Backup,
+): Promise<Step[]> => planMerge(snapshot, await readLineages(database), backup, now().toISOString());
+
 /** Works out what merging a backup would do, and changes no record. */
 export async function previewMerge(
   journal: Journal,
@@ -58,12 +64,7 @@ export async function previewMerge(
 ): Promise<MergePreview> {
   const { snapshot, steps } = await journal.withLock(async (snapshot) => ({
     snapshot,
-    steps: await planMerge(
-      snapshot,
-      await readLineages(journal.database),
-      backup,
-      journal.now().toISOString(),
-    ),
+    steps: await stepsFor(journal, snapshot, backup),
   }));
   const byName = [...steps].sort((a, b) => compareText(nameIn(a), nameIn(b)));
   const effects: MergePreview['effects'] = { added: [], changed: [], deleted: [], returned: [], spared: [] };
@@ -98,10 +99,12 @@ export async function previewMerge(
 
 const hasOtherCurrency = ({ backup, currency }: MergePreview) => backup.settings.currency !== currency.before;
 
+export const changesRecords = ({ conflicts, effects }: MergePreview): boolean =>
+  [conflicts, ...Object.values(effects)].some((list) => list.length > 0);
+
 /** False where a merge changes nothing that the collector can see, and there is nothing to warn of. */
 export const hasAnythingToShow = (preview: MergePreview): boolean =>
-  hasOtherCurrency(preview) ||
-  [preview.conflicts, ...Object.values(preview.effects)].some((list) => list.length > 0);
+  hasOtherCurrency(preview) || changesRecords(preview);
 
 const MOST_DELETIONS_UNASKED = 10;
 

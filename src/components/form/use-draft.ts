@@ -28,7 +28,7 @@ export function useKeepDraft(): () => Promise<void> {
 }
 
 // A draft is a safety net: if it cannot be written, the form is still there and Save will say why.
-const quietly = (write: Promise<void>) => write.catch(logged('draft'));
+const quietly = (write: Promise<void>) => write.catch(logged('writing a draft'));
 
 /** Fills a form from the draft at `address`, keeps that draft up to date, and drops it when the form is left. */
 export function useDraft<Values extends { id: Id }>(

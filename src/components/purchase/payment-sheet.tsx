@@ -7,7 +7,7 @@ import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { AmountHelp } from '../payments/amount-help';
 import { useReminderNote } from '../reminder-note';
-import { inThePast, paymentHappenings } from '@/domain/chronology';
+import { inThePast, paymentEventDates } from '@/domain/chronology';
 import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { instalmentTitle } from '@/domain/payments/instalments';
@@ -75,7 +75,7 @@ export function PaymentSheet({ purchase, instalment, isSaved, onRemove, ...sheet
   // In an editor the order date can still be corrected, so Save checks against it.
   const ordered = isSaved ? purchase.orderDate : null;
   const schema = schemaOf(INSTALMENT_FIELDS).test(
-    inThePast((row: Instalment) => paymentHappenings(row, ordered)),
+    inThePast((row: Instalment) => paymentEventDates(row, ordered)),
   );
   const saved = (row: Instalment) => ({
     ...row,

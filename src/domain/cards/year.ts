@@ -8,7 +8,10 @@ import type { Day, Entry } from '../types';
 import type { CardSource, Credit } from './card';
 import { BLANK, creditOf, photosOf, privateCreditOf, type CardRecords } from './sources';
 
-function happenings({ items, entries }: CardRecords, today: Day): { arrivals: ItemEvent[]; pages: Entry[] } {
+function arrivalsAndPages(
+  { items, entries }: CardRecords,
+  today: Day,
+): { arrivals: ItemEvent[]; pages: Entry[] } {
   return {
     arrivals: items
       .flatMap((item) => eventsOf(item))
@@ -19,7 +22,7 @@ function happenings({ items, entries }: CardRecords, today: Day): { arrivals: It
 
 /** Those in which something arrived or was written, the latest first, and the one to begin with. */
 export function yearsOf(records: CardRecords, today: Day): { years: string[]; first: string } {
-  const { arrivals, pages } = happenings(records, today);
+  const { arrivals, pages } = arrivalsAndPages(records, today);
   const years = [...new Set([...arrivals, ...pages].map(({ day }) => yearOf(day)))].sort().reverse();
   // In January one looks back.
   const wanted = yearOf(monthsAfter(today, -1));
@@ -27,7 +30,7 @@ export function yearsOf(records: CardRecords, today: Day): { years: string[]; fi
 }
 
 export function yearSource(year: string, records: CardRecords, today: Day): CardSource {
-  const all = happenings(records, today);
+  const all = arrivalsAndPages(records, today);
   const isInYear = ({ day }: { day: Day }) => yearOf(day) === year;
   const dollsFirst = ({ item }: ItemEvent) => Number(!isSculpted(item.category));
   const arrivals = all.arrivals

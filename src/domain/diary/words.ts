@@ -1,5 +1,5 @@
-import { plural, t } from '@lingui/core/macro';
-import { CARE_LABELS, ENTRY_KIND_LABELS } from '../labels';
+import { t } from '@lingui/core/macro';
+import { CARE_LABELS, ENTRY_KIND_LABELS, firstAndMore } from '../labels';
 import type { Entry } from '../types';
 import { describeWait, waitBefore, type EventKind } from './events';
 import type { EventLine } from './timeline';
@@ -15,10 +15,9 @@ export const EVENT_SENTENCES: Record<EventKind, (name: string) => string> = {
 
 /** A whole order goes by its own name. */
 export function nameOfLine([{ item, bill }, ...others]: EventLine): string {
-  const [first, more] = [item.name, others.length];
-  if (more === 0) return first;
-  const isWhole = bill?.shares.filter((share) => share.item).length === more + 1;
-  return isWhole ? bill.name : plural(more, { other: `${first} and # more` });
+  const more = others.length;
+  const isWhole = more > 0 && bill?.shares.filter((share) => share.item).length === more + 1;
+  return isWhole ? bill.name : firstAndMore(item.name, more);
 }
 
 /** How long it took, or else the store or the artist. */

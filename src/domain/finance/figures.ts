@@ -10,7 +10,7 @@ import {
   spentOn,
   type Bill,
 } from '../payments/bill';
-import { sharesOf } from '../orders/shares';
+import { ordersOf, sharesOf } from '../orders/shares';
 import { shelfOf } from '../shelves';
 import type { Cents, Item, MakeupSession } from '../types';
 
@@ -46,11 +46,6 @@ export function isCounted(item: Item): boolean {
   const shelf = shelfOf(item);
   return shelf === 'collection' || shelf === 'cancelled';
 }
-
-/** Each order once, however many of the items are on it. */
-const ordersOf = (items: readonly Item[]): Bill[] => [
-  ...new Set(items.flatMap((item) => sharesOf(item).map(({ bill }) => bill))),
-];
 
 export const billsOf: (items: readonly Item[]) => readonly Bill[] = memoize((items) => [
   ...items.filter(isCounted).flatMap((item) => billOf(item) ?? []),

@@ -1,7 +1,7 @@
 // An order while it is edited. Its lines may be items that do not exist yet.
 import { t } from '@lingui/core/macro';
 import { newId } from '@/platform/new-id';
-import { purchaseHappenings } from '../chronology';
+import { purchaseEventDates } from '../chronology';
 import * as kind from '../field-kinds';
 import { ITEM_FIELDS, MAX_ITEM_NAME, MAX_ORDER_LINES, ORDER_FIELDS, ORDER_LINE_FIELDS } from '../fields';
 import { CATEGORY_LABELS, ORDER_LABEL } from '../labels';
@@ -53,8 +53,8 @@ export const ORDER_FORM: Shape<OrderForm> = describe<OrderForm, 'purchase' | 'li
         isBrokenBy: ({ lines }) => lines.length > MAX_ORDER_LINES,
       },
     ],
-    happenings: ({ purchase, lines }, findItem) => [
-      ...purchaseHappenings(purchase),
+    eventDates: ({ purchase, lines }, findItem) => [
+      ...purchaseEventDates(purchase),
       ...lines.flatMap(({ id }) => {
         const item = findItem(id);
         return item?.sale && !item.purchase

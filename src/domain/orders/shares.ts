@@ -1,6 +1,6 @@
 // An order is stored beside its items, and a snapshot joins the two. An item gets a new identity whenever one of
 // its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
-import { plural } from '@lingui/core/macro';
+import { firstAndMore } from '../labels';
 import { billOf, spentOn, type Bill } from '../payments/bill';
 import { isFee } from '../payments/fees';
 import { unplannedOf } from '../payments/instalments';
@@ -36,6 +36,11 @@ export function billsFor(item: Item): Bill[] {
   return own ? [own, ...orders] : orders;
 }
 
+/** Each order once, however many of the items are on it. */
+export const ordersOf = (items: readonly Item[]): OrderBill[] => [
+  ...new Set(items.flatMap((item) => sharesOf(item).map(({ bill }) => bill))),
+];
+
 export const isOrder = (bill: Bill): bill is OrderBill => bill.order !== null;
 
 /** An order that is only a shared fee: its items were bought elsewhere. */
@@ -64,8 +69,7 @@ function billFor(order: Order, found: readonly (Item | undefined)[], unit: Cents
   const bill: OrderBill = {
     id: order.id,
     get name() {
-      const [first, more] = [item.name, others.length];
-      return order.name || (more === 0 ? first : plural(more, { other: `${first} and # more` }));
+      return order.name || firstAndMore(item.name, others.length);
     },
     item,
     order,
@@ -90,7 +94,7 @@ const isSame = (a: readonly unknown[], b: readonly unknown[]) =>
   a.length === b.length && a.every((value, place) => value === b[place]);
 
 /** Builds again only when one of `inputs` is another than the last time. */
-function remembering<Key extends object, Value>() {
+function memoizeByInputs<Key extends object, Value>() {
   const built = new WeakMap<Key, { inputs: readonly unknown[]; value: Value }>();
   return (key: Key, inputs: readonly unknown[], build: () => Value): Value => {
     const last = built.get(key);
@@ -101,9 +105,9 @@ function remembering<Key extends object, Value>() {
   };
 }
 
-const lastBill = remembering<Order, OrderBill | null>();
-const lastItem = remembering<Item, Item>();
-const lastList = remembering<readonly Item[], readonly Item[]>();
+const lastBill = memoizeByInputs<Order, OrderBill | null>();
+const lastItem = memoizeByInputs<Item, Item>();
+const lastList = memoizeByInputs<readonly Item[], readonly Item[]>();
 
 function joined(item: Item, shares: readonly OrderShare[]): Item {
   const copy = { ...item };

@@ -79,10 +79,10 @@ export function useBatch(): Batch {
   const hasBegun = progress.itemIds.length > 0;
   useEffect(() => {
     if (hasBegun)
-      keepDraft(journal, ADDRESS, { values: { ...progress, waiting } }, []).catch(logged('keep draft'));
+      keepDraft(journal, ADDRESS, { values: { ...progress, waiting } }, []).catch(logged('writing a draft'));
   }, [journal, hasBegun, progress, waiting]);
   useEffect(() => {
-    if (hasBegun) return () => void dropDraft(journal, ADDRESS).catch(logged('drop draft'));
+    if (hasBegun) return () => void dropDraft(journal, ADDRESS).catch(logged('dropping a draft'));
   }, [journal, hasBegun]);
 
   return {

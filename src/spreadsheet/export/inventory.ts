@@ -9,9 +9,9 @@ import { CATEGORY_GROUP_LABELS, countItems } from '@/domain/labels';
 import { formatAmount, knownSumOf, sumOf } from '@/domain/money';
 import { purchaseOf } from '@/domain/orders/shares';
 import { Refusal } from '@/domain/refusal';
-import { shelfOf } from '@/domain/shelves';
+import { isKept } from '@/domain/shelves';
 import { paidFor, priceOf } from '@/domain/status';
-import { compareText, distinct } from '@/domain/text';
+import { byName, distinct } from '@/domain/text';
 import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
 import { report, type Watch } from '@/journal/progress';
 import { escapeMarkup } from './markup';
@@ -40,8 +40,7 @@ img { display: block; width: 22mm; height: 29mm; object-fit: cover; object-posit
 .sum > * { font-weight: 600; border-bottom: 0 } .total > * { font-size: 11pt; border-top: 0.5mm solid #2b2226 }`;
 
 /** What is in the collector's hands, or at an artist's: not sold, wished for or still on order. */
-export const isStillOwned = (item: Item): boolean =>
-  shelfOf(item) === 'collection' && !item.sale && purchaseOf(item)?.deliveredAt !== null;
+export const isStillOwned = (item: Item): boolean => isKept(item) && purchaseOf(item)?.deliveredAt !== null;
 
 /** With its makeup and materials. Null where its own price is not known: a makeup fee must not pass for it. */
 function pricePaidFor(item: Item): Cents | null {
@@ -87,7 +86,7 @@ async function photosOf(
 /** A page to print, of those of the items that are still owned. It holds its own photos and loads nothing. */
 export async function writeInventory(all: readonly Item[], options: InventoryOptions): Promise<string> {
   const { currency, today, showPrices } = options;
-  const items = all.filter(isStillOwned).sort((a, b) => compareText(a.name, b.name));
+  const items = all.filter(isStillOwned).sort(byName);
   if (items.length > MAX_INVENTORY)
     throw new Refusal(
       t`An inventory holds at most ${MAX_INVENTORY} items. Filter the Gallery and print it in parts.`,

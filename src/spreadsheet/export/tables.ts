@@ -2,7 +2,7 @@
 import { t } from '@lingui/core/macro';
 import { UNKNOWN_DAY } from '@/domain/days';
 import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
-import { purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
+import { ordersOf, purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
 import { billOf, openPaymentsOf, settledOn, type Bill } from '@/domain/payments/bill';
 import { isFee } from '@/domain/payments/fees';
 import { paymentStatusOf } from '@/domain/status';
@@ -95,10 +95,9 @@ function orderRecord(bill: OrderBill, snapshot: Snapshot): ExportRecord {
 
 /** The items, and the orders that any of them is on. */
 function recordsOf(items: readonly Item[], snapshot: Snapshot): [ExportRecord[], ExportRecord[]] {
-  const bills = new Set(items.flatMap((item) => sharesOf(item).map(({ bill }) => bill)));
   return [
     items.map((item) => itemRecord(item, snapshot)),
-    [...bills].map((bill) => orderRecord(bill, snapshot)),
+    ordersOf(items).map((bill) => orderRecord(bill, snapshot)),
   ];
 }
 

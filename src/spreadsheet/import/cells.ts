@@ -1,6 +1,7 @@
 import { UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
-import { countCharacters } from '@/domain/text';
+import { MAX_LINK } from '@/domain/fields';
+import { fitsIn } from '@/domain/text';
 import type { Day } from '@/domain/types';
 import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { isPlaceholder, plainWordOf } from '../layout/contents';
@@ -99,9 +100,6 @@ function sizeAsTyped({ text, day }: Cell, key: ColumnKey): string {
     .sort((a, b) => a - b);
   return `${small}${small === 1 ? '/' : '-'}${large}`;
 }
-
-const fitsIn = (text: string, most: number) => text.length <= most || countCharacters(text) <= most;
-export const MAX_LINK = 2000;
 
 function textReader(key: ColumnKey, { isExport }: ColumnContext): CellReader {
   const isLine = COLUMNS[key].kind === 'line';

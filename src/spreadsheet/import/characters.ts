@@ -5,7 +5,7 @@ import type { Character, Id, Item } from '@/domain/types';
 import { derivedId } from './ids';
 
 /** The journal's characters, and those that a list names for the first time. */
-export class Cast {
+export class CharacterIds {
   private readonly ids: Map<string, Id>;
   private readonly made = new Map<Id, Character>();
 

@@ -1,11 +1,11 @@
 // Each row as an item, before it is known whether the journal has that item already.
 import { KINDS } from '@/domain/kinds';
-import type { Cast } from './characters';
+import type { CharacterIds } from './characters';
 import type { Choices, Destination } from './choices';
 import { leftOutOf, type LeftOut } from './collect';
 import { priceAllPieces } from './doubts';
 import type { RecordRows } from './exported';
-import { itemOf, type Verdicts } from './item';
+import { itemOf, type ItemContext } from './item';
 import { importKeyOf } from './marks';
 import { askAboutGroups, standingOf, statedCategory } from './meanings';
 import { ordersAmong, type OrderOfRows } from './order-rows';
@@ -13,7 +13,7 @@ import type { Interview } from './questions';
 import type { Candidate } from './recognise';
 import type { Row } from './row';
 
-export interface Draft extends Candidate {
+export interface ItemDraft extends Candidate {
   row: Row;
   further: readonly Row[];
 }
@@ -21,16 +21,16 @@ export interface Draft extends Candidate {
 interface Context {
   journal: Destination;
   choices: Choices;
-  cast: Cast;
+  characterIds: CharacterIds;
   interview: Interview;
 }
 
 function inheritedBy(
   { row, group: { name, scale } }: RecordRows,
-  { cast, interview }: Context,
-): Verdicts['inherited'] {
+  { characterIds, interview }: Context,
+): ItemContext['inherited'] {
   if (row.isExported) return {};
-  const meaning = name && (cast.knows(name) ? 'characters' : askAboutGroups(name, interview));
+  const meaning = name && (characterIds.knows(name) ? 'characters' : askAboutGroups(name, interview));
   return {
     scale,
     character: meaning === 'characters' ? name : undefined,
@@ -41,8 +41,8 @@ function inheritedBy(
 export function draftsOf(
   records: readonly RecordRows[],
   context: Context,
-): { drafts: Draft[]; orders: OrderOfRows[]; leftOut: LeftOut[] } {
-  const { journal, choices, cast, interview } = context;
+): { drafts: ItemDraft[]; orders: OrderOfRows[]; leftOut: LeftOut[] } {
+  const { journal, choices, characterIds, interview } = context;
   const leftOut: LeftOut[] = [];
   const members = records.flatMap((record) => {
     const { row, line, group } = record;
@@ -56,7 +56,7 @@ export function draftsOf(
   });
   const orders = ordersAmong(members, journal, interview);
 
-  const drafts = members.map(({ record, row, standing }): Draft => {
+  const drafts = members.map(({ record, row, standing }): ItemDraft => {
     const { line, group, further } = record;
     const order = orders.get(row)?.purchase;
     const category = statedCategory(row, group);
@@ -68,7 +68,7 @@ export function draftsOf(
       further,
       order,
       today: journal.today,
-      characterId: cast.idOf,
+      characterId: characterIds.idOf,
     });
     item.importKey = importKeyOf(KINDS.items, item);
     return {

@@ -24,7 +24,7 @@ const isOrderRow = (row: Row) =>
   row.has('orderId') && !row.has('journalId') && row.has('purchase.deliveredAt');
 
 /** Gives each further row to the item or order of its id. One added by hand to such a tab goes by its name. */
-export function recordsIn(found: readonly FoundRow[]): { items: RecordRows[]; orders: RecordRows[] } {
+export function rowsByRecord(found: readonly FoundRow[]): { items: RecordRows[]; orders: RecordRows[] } {
   const records = found.map((each): RecordRows => ({ ...each, further: [] }));
   const owners = new Map<string, RecordRows>();
   for (const record of records) {

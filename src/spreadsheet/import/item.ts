@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
-import { MAX_CHARACTER_NAME, MAX_ITEM_NAME } from '@/domain/fields';
+import { MAX_CHARACTER_NAME, MAX_ITEM_NAME, MAX_LINK } from '@/domain/fields';
 import { MOST_TAGS } from '@/domain/limits';
 import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
@@ -10,12 +10,11 @@ import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, W
 import type { ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
 import { readList } from '../lists-in-cells';
-import { MAX_LINK } from './cells';
 import { statedMakeup, statedPurchase } from './exported';
 import { impliedPurchase } from './purchase';
 import type { Row } from './row';
 
-export interface Verdicts {
+export interface ItemContext {
   category: Category | undefined;
   standing: Standing | undefined;
   today: Day;
@@ -101,7 +100,7 @@ function wishOf(row: Row): Wish {
   return wish;
 }
 
-function purchaseOf(row: Row, { standing, today, further, order }: Verdicts): Purchase | null {
+function purchaseOf(row: Row, { standing, today, further, order }: ItemContext): Purchase | null {
   if (row.isExported) return statedPurchase(row, further);
   return standing === 'wished' || order ? null : impliedPurchase(row, standing, today);
 }
@@ -116,9 +115,9 @@ function notesOf(row: Row, further: readonly Row[]): string {
 }
 
 /** Valid by construction, since checking each item against its schema would take longer than all the rest. */
-export function itemOf(row: Row, verdicts: Verdicts): Item {
-  const { category, standing, characterId, inherited, further } = verdicts;
-  const purchase = purchaseOf(row, verdicts);
+export function itemOf(row: Row, context: ItemContext): Item {
+  const { category, standing, characterId, inherited, further } = context;
+  const purchase = purchaseOf(row, context);
   const details = { ...(inherited.scale && { scale: inherited.scale }), ...row.fields<Details>('details') };
   const creation = row.mentions('creation') ? newCreation(row.fields('creation')) : null;
   if (creation)
@@ -132,7 +131,7 @@ export function itemOf(row: Row, verdicts: Verdicts): Item {
     ocIds: listOf(row, 'characters', MAX_CHARACTER_NAME, inherited.character).map(characterId),
     purchase,
     makeup: row.isExported ? [row, ...further].flatMap(statedMakeup) : makeupOf(row, standing),
-    sale: saleOf(row, standing, purchase ?? verdicts.order ?? null),
+    sale: saleOf(row, standing, purchase ?? context.order ?? null),
     creation,
     details: Object.keys(details).length > 0 ? newDetails(details) : null,
     wish: standing === 'wished' && !purchase ? wishOf(row) : null,

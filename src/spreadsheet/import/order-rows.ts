@@ -2,6 +2,7 @@
 import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_ORDER_LINES } from '@/domain/fields';
+import { batchesOf, groupBy } from '@/domain/lists';
 import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
 import { newPurchase } from '@/domain/records';
 import { fold } from '@/domain/text';
@@ -24,18 +25,17 @@ export interface OrderOfRows {
   lines: Map<Row, Omit<OrderLine, 'itemId'>>;
 }
 
-export const orderKeyOf = ({ store, orderNumber }: Pick<Purchase, 'store' | 'orderNumber'>): string =>
+const orderKeyOf = ({ store, orderNumber }: Pick<Purchase, 'store' | 'orderNumber'>): string =>
   orderNumber && fold(`${store}\n${orderNumber}`);
 
 const isHere = ({ standing }: Member) =>
   standing === 'owned' || standing === 'sold' || standing === 'atMakeup';
 
-function entriesByKey(members: readonly Member[]): Map<RowKey, Entry[]> {
-  const byKey = new Map<RowKey, Entry[]>();
-  for (const entry of members.flatMap(({ row }) => row.entries))
-    if (isOfPurchase(entry.slot)) byKey.set(entry.slot.key!, [...(byKey.get(entry.slot.key!) ?? []), entry]);
-  return byKey;
-}
+const entriesByKey = (members: readonly Member[]) =>
+  groupBy(
+    members.flatMap(({ row }) => row.entries),
+    ({ slot }) => (isOfPurchase(slot) ? slot.key! : []),
+  );
 
 /** An order has one plan, so its rows must not say different things of it. They may arrive apart. */
 function agree(members: readonly Member[]): boolean {
@@ -108,11 +108,7 @@ function groupsOf(
       }));
     if (answer !== 'apart') groups.push(group);
   }
-  return groups.flatMap((group) =>
-    Array.from({ length: Math.ceil(group.length / MAX_ORDER_LINES) }, (_, at) =>
-      group.slice(at * MAX_ORDER_LINES, (at + 1) * MAX_ORDER_LINES),
-    ),
-  );
+  return groups.flatMap((group) => batchesOf(group, MAX_ORDER_LINES));
 }
 
 /** A shop's export repeats the whole order's total, and its shipping, beside each line's price. */

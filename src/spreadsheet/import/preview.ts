@@ -6,11 +6,11 @@ import { withOrders } from '@/domain/orders/shares';
 import { fold } from '@/domain/text';
 import type { Character, Id, Item } from '@/domain/types';
 import type { Picture, Table } from '../read/table';
-import { Cast } from './characters';
+import { CharacterIds } from './characters';
 import type { Choices, Destination } from './choices';
 import { collectRows, type Found } from './collect';
-import { draftsOf, type Draft } from './drafts';
-import { recordsIn } from './exported';
+import { draftsOf, type ItemDraft } from './drafts';
+import { rowsByRecord } from './exported';
 import { idMaker } from './ids';
 import { askCategory } from './meanings';
 import { entryOfExport, entryOfRows, type OrderEntry, type Outcome } from './orders';
@@ -54,7 +54,7 @@ function picturesOf(row: Row): Picture[] {
   return row.pictures.slice(0, MOST_PICTURES);
 }
 
-function additionOf(draft: Draft, idOf: (description: string) => Id, interview: Interview): Entry {
+function additionOf(draft: ItemDraft, idOf: (description: string) => Id, interview: Interview): Entry {
   const { row, item, purchase, journalId } = draft;
   const facts = [
     fold(item.name),
@@ -72,7 +72,7 @@ function additionOf(draft: Draft, idOf: (description: string) => Id, interview: 
   };
 }
 
-function updateOf({ row, item }: Draft, { held, isSame }: Match, choices: Choices): Update {
+function updateOf({ row, item }: ItemDraft, { held, isSame }: Match, choices: Choices): Update {
   const choice = choices.rows[row.place.key];
   return {
     place: row.place,
@@ -93,10 +93,15 @@ function withShares(added: Entry[], orders: readonly OrderEntry[], currency: str
 
 export function previewImport(tables: readonly Table[], choices: Choices, journal: Destination): Preview {
   const interview = new Interview(choices.answers);
-  const cast = new Cast(journal.characters);
+  const characterIds = new CharacterIds(journal.characters);
   const { rows, ...found } = collectRows(tables, choices, { ...journal, interview });
-  const records = recordsIn(rows);
-  const { drafts, leftOut, ...ofRows } = draftsOf(records.items, { journal, choices, cast, interview });
+  const records = rowsByRecord(rows);
+  const { drafts, leftOut, ...ofRows } = draftsOf(records.items, {
+    journal,
+    choices,
+    characterIds,
+    interview,
+  });
   const matches = recognise(
     drafts.filter(({ row }) => choices.rows[row.place.key] !== 'apart'),
     journal.items,
@@ -141,7 +146,7 @@ export function previewImport(tables: readonly Table[], choices: Choices, journa
     added: withShares(added, orders, journal.currency),
     leftOut: found.leftOut.concat(leftOut),
     questions: isAllKnown ? [] : [...interview.questions.values()],
-    characters: cast.newFor([...added, ...changed].map(({ item }) => item)),
+    characters: characterIds.newFor([...added, ...changed].map(({ item }) => item)),
     problems: reported.flatMap(({ problems }) => problems),
   };
 }

@@ -11,7 +11,7 @@ import type { ColumnKey } from '../words/headers';
 import { readerOf, type CellReader, type ColumnContext, type Reading } from './cells';
 import { settleCurrencies, type Treatment } from './currencies';
 import { isOfPurchase, labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
-import { yearOf } from './spelling';
+import { askYear } from './spelling';
 
 /** What is the same for all the columns of a list. */
 export interface ListContext extends Omit<ColumnContext, 'header' | 'cells'> {
@@ -124,7 +124,7 @@ export function rowReader(all: readonly SheetColumn[], context: ListContext): Ro
       const read = cell.text === '' || isShared ? undefined : slot.read(cell);
       if (!read) continue;
       const reading = read.dayOfYear
-        ? inYear(read, year ?? yearOf(cell, context.today, context.interview))
+        ? inYear(read, year ?? askYear(cell, context.today, context.interview))
         : read;
       const text = (slot.key === 'wish.link' && cell.link) || cell.text;
       const { value, fault, share, dayOfYear } = reading;

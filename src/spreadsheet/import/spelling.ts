@@ -29,7 +29,7 @@ export function dayOrderOf(column: Cell[], file: () => Cell[], interview: Interv
 const YEARS_BACK = 6;
 
 /** For dates such as "15-Mar". It gives no year where the collector does not know one. */
-export function yearOf({ text: example, day }: Cell, today: Day, interview: Interview): string {
+export function askYear({ text: example, day }: Cell, today: Day, interview: Interview): string {
   const stored = day ? formatDay(day) : '';
   const answer = interview.ask('year', () => ({
     text: t`Which year are dates such as “${example}” in?`,

@@ -57,6 +57,7 @@ async function storePictures(
       const idOf = (jpeg: Uint8Array) => derivedId(`${key} ${jpeg.length} ${checksumOf(jpeg)}`);
       photos.set(key, await storePicture(journal, { ...picture, source }, idOf));
     } catch (error) {
+      // A picture that is refused is told of by its absence.
       if (!(error instanceof Refusal)) throw error;
     }
     done += 1;

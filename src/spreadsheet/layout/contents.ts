@@ -13,14 +13,15 @@ export const isPlaceholder = ({ text }: Cell): boolean =>
 
 export const plainWordOf = ({ text }: Cell): string | undefined => PLAIN_WORDS.meaningOf(text);
 
-export const isAmount = (cell: Cell): boolean =>
+export const holdsAmount = (cell: Cell): boolean =>
   /\d/.test(cell.text) && readSheetAmount(cell, 'thousands') !== null;
 
-export const isDate = ({ text, day }: Cell): boolean =>
+export const holdsDate = ({ text, day }: Cell): boolean =>
   day !== undefined ||
   (/\d/.test(text) && DAY_ORDERS.some((order) => readDay(text, order) ?? readDayOfYear(text, order)));
 
-export const isFigure = (cell: Cell): boolean => isAmount(cell) || isDate(cell) || readShare(cell) !== null;
+export const isFigure = (cell: Cell): boolean =>
+  holdsAmount(cell) || holdsDate(cell) || readShare(cell) !== null;
 
 const isYesOrNo = (cell: Cell) => ['yes', 'no'].includes(plainWordOf(cell) ?? '');
 
@@ -41,11 +42,11 @@ export const isSummaryLabel = (text: string): boolean => text.length < 40 && SUM
 export function fits(key: ColumnKey, cell: Cell): boolean {
   const { kind, words } = COLUMNS[key];
   if (words) return Boolean(words.meaningOf(cell.text));
-  if (kind === 'amount') return isAmount(cell) || readShare(cell) !== null || plainWordOf(cell) === 'free';
+  if (kind === 'amount') return holdsAmount(cell) || readShare(cell) !== null || plainWordOf(cell) === 'free';
   if (kind === 'flag') return isYesOrNo(cell) || /^[01]$/.test(cell.text);
   if (isDayColumn(key))
     return (
-      isDate(cell) || yearOfPartialDay(cell.text) !== undefined || (kind === 'pastDay' && isYesOrNo(cell))
+      holdsDate(cell) || yearOfPartialDay(cell.text) !== undefined || (kind === 'pastDay' && isYesOrNo(cell))
     );
   if (key === 'wish.link') return isLink(cell);
   if (key === 'quantity') return /\d/.test(cell.text.normalize('NFKC'));
@@ -66,7 +67,7 @@ export const varietyOf = (cells: readonly Cell[]): number =>
 
 /** Amounts, and not row numbers, quantities, years or order numbers. */
 export function looksLikePrices(cells: readonly Cell[]): boolean {
-  if (shareOf(cells, isAmount) <= 0.5) return false;
+  if (shareOf(cells, holdsAmount) <= 0.5) return false;
   if (cells.some(({ text }) => splitAmount(text).sign || /[.,]\d\d?$/.test(text))) return true;
   const all = (pattern: RegExp) => cells.every(({ text }) => pattern.test(text));
   const isCounter =

@@ -7,7 +7,7 @@ import { groupOf, type Group } from '../words/groups';
 import { FOOTNOTE } from '../words/values';
 import {
   fits,
-  isAmount,
+  holdsAmount,
   isFigure,
   isPlaceholder,
   isSummaryLabel,
@@ -29,7 +29,7 @@ export interface SortedLine {
 
 const isOnlyMarks = ({ text }: Cell) => !/[\p{L}\p{N}\p{So}]/u.test(splitSign(text.slice(0, 40)).rest);
 const saysNothing = (cell: Cell) =>
-  isAmount(cell) || isPlaceholder(cell) || isOnlyMarks(cell) || plainWordOf(cell) === 'no';
+  holdsAmount(cell) || isPlaceholder(cell) || isOnlyMarks(cell) || plainWordOf(cell) === 'no';
 const isShouted = (text: string) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
 const isDecorated = (text: string) => /[:：]$|^([-=~—–#★☆■◆●▼【[])/.test(text);
 const SENTENCE_WORDS = 8;
@@ -82,11 +82,11 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
     if (labels.some(isTotalLabel) && !(name && fits('category', cellAt(line, categoryAt)))) return 'total';
     if (hasPicture) return 'item';
     const isLone = line.cells.filter(isFilled).length === 1;
-    if (isLone && !(hasOwn(priceAt) && isAmount(written[0]!)))
+    if (isLone && !(hasOwn(priceAt) && holdsAmount(written[0]!)))
       return roleOfLoneCell(written[0]!, Boolean(name), at);
     if (!name && written.every(saysNothing)) return hasOwn(priceAt) ? 'total' : 'empty';
     // "HEADS" with the sum of the heads beside it.
-    return name && standsOut(name) && written.slice(1).every(isAmount) && isKnownGroup(name)
+    return name && standsOut(name) && written.slice(1).every(holdsAmount) && isKnownGroup(name)
       ? 'heading'
       : 'item';
   };

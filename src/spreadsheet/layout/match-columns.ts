@@ -7,9 +7,9 @@ import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '..
 import { PAYMENT_PARTS, type ColumnKey } from '../words/headers';
 import {
   fits,
-  isAmount,
+  holdsAmount,
   isCode,
-  isDate,
+  holdsDate,
   isFigure,
   isLink,
   isTotalLabel,
@@ -151,7 +151,7 @@ function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
     claim(key, (cells) => shareOf(cells, (cell) => fits(key, cell)) > 0.8);
   const isHers = ({ header }: SheetColumn) => !isAboutTheProduct(header);
   const hasAmounts = columns.some(({ target }) => COLUMNS[target as ColumnKey]?.kind === 'amount');
-  const isMoney = (cell: Cell) => isAmount(cell) && splitAmount(cell.text).sign !== '';
+  const isMoney = (cell: Cell) => holdsAmount(cell) && splitAmount(cell.text).sign !== '';
   if (!hasAmounts)
     claim(
       'price',
@@ -160,7 +160,7 @@ function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
   if (isGuessed) {
     claim(
       'purchase.orderDate',
-      (cells, column) => isHers(column) && cells.some((cell) => isDate(cell) && !isAmount(cell)),
+      (cells, column) => isHers(column) && cells.some((cell) => holdsDate(cell) && !holdsAmount(cell)),
     );
     claim('price', (cells, column) => isHers(column) && looksLikePrices(cells));
   }
@@ -182,7 +182,7 @@ function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
 const numbersRows = ({ header, examples }: SheetColumn) =>
   /^(no\.?|nr\.?|#|序号|番号)$/i.test(header) &&
   examples.filter(({ text }) => /^\d+$/.test(text)).every(({ text }, at) => Number(text) === at + 1) &&
-  examples.some(isAmount);
+  examples.some(holdsAmount);
 
 function isFullRow(line: Line): boolean {
   const [first, second] = writtenIn(line);

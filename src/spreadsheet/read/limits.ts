@@ -37,7 +37,7 @@ export const notASpreadsheet = (name: string): Refusal =>
   new Refusal(t`“${name}” is not a spreadsheet that can be read. Save it as CSV or XLSX and try again.`);
 
 /** Counts a file's rows and cells while they are read, and refuses at the first that is too many. */
-export class Tally {
+export class CellCounter {
   private rows = 0;
   private cells = 0;
 

@@ -4,10 +4,11 @@ import chardet from 'chardet';
 import { Refusal } from '@/domain/refusal';
 import type { Watch } from '@/journal/progress';
 import type { StoredFile } from '@/platform/files/types';
+import { logError } from '@/platform/log';
 import { listsOn } from '../layout/lists';
 import { MAX_ROWS, MAX_TEXT_MB, MAX_WORKBOOK_MB, MB, notASpreadsheet, tooLarge, tooManyRows } from './limits';
 import type { Table } from './table';
-import { readText } from './text';
+import { readCsv } from './text';
 import { readWorkbook } from './xlsx/workbook';
 
 /** What the collector handed over. */
@@ -46,8 +47,9 @@ export function decodeSource(name: string, bytes: Uint8Array, encoding: string):
   try {
     const text = legacyHookDecode(bytes, encoding);
     sample = sampleOf(text);
-    return { ...sourceOf(name, [readText(name, text)]), text: { bytes, encoding, sample } };
+    return { ...sourceOf(name, [readCsv(name, text)]), text: { bytes, encoding, sample } };
   } catch (error) {
+    if (!(error instanceof Refusal)) logError('reading a text file', error);
     const { message } = error instanceof Refusal ? error : notASpreadsheet(name);
     return { name, tables: [], text: { bytes, encoding, sample }, refusal: message };
   }
@@ -56,7 +58,7 @@ export function decodeSource(name: string, bytes: Uint8Array, encoding: string):
 export function pastedSource(text: string): Source {
   const name = t`Pasted cells`;
   checkSize(name, text.length, MAX_TEXT_MB);
-  return sourceOf(name, [readText(name, text)]);
+  return sourceOf(name, [readCsv(name, text)]);
 }
 
 // PDF, PNG, JPEG, GIF, WebP, HEIC and video, gzip.

@@ -11,7 +11,7 @@ import {
   MAX_ROWS,
   MB,
   notASpreadsheet,
-  Tally,
+  CellCounter,
   tooManyCells,
   tooManyColumns,
   tooManyRows,
@@ -67,7 +67,7 @@ function checkCellCount(name: string, text: string, delimiter: string): void {
 const NOT_CELLS = /([\0-\x08][^\0-\x08]*){30}|^[^\n]*\0[^\n]*\0|^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[{[])/i;
 
 /** Reads CSV, TSV or pasted cells. */
-export function readText(name: string, written: string): Table {
+export function readCsv(name: string, written: string): Table {
   const start = written.slice(0, 2000);
   if (NOT_CELLS.test(start)) throw notASpreadsheet(name);
   const whole = withoutEmptyEnd(written);
@@ -76,7 +76,7 @@ export function readText(name: string, written: string): Table {
   const text = whole
     .replace(/\r\n?/g, '\n')
     .replace(new RegExp(`([${delimiter}]) +(?="[^"\n]*" *([${delimiter}]|$))`, 'gm'), '$1');
-  const tally = new Tally(name);
+  const counter = new CellCounter(name);
   const lines: Line[] = [];
   let row = 0;
   Papa.parse<string[]>(text, {
@@ -97,7 +97,7 @@ export function readText(name: string, written: string): Table {
       const width = data.length;
       while (data.length > 0 && tidy(data.at(-1)!) === '') data.pop();
       if (data.length === 0) return;
-      tally.addRow(data.length);
+      counter.addRow(data.length);
       if (data.some(({ length }) => length > MAX_CELL_LENGTH)) throw notASpreadsheet(name);
       const cells = data.map((cell) => (cell ? { text: tidy(unguard(cell.trim())) } : EMPTY));
       lines.push({ number: row, cells, width });

@@ -1,4 +1,4 @@
-import { MAX_COLUMNS, tooManyColumns, type Tally } from '../limits';
+import { MAX_COLUMNS, tooManyColumns, type CellCounter } from '../limits';
 import { cellAt, EMPTY, isFilled, tidy, type Cell, type Line } from '../table';
 import { shownCell, type Shared, type StoredCell } from './cells';
 import {
@@ -21,7 +21,7 @@ class Grid {
 
   constructor(
     private readonly name: string,
-    private readonly tally: Tally,
+    private readonly counter: CellCounter,
   ) {}
 
   get({ row, column }: Position): Cell {
@@ -31,11 +31,11 @@ class Grid {
   set({ row, column }: Position, cell: Cell): void {
     if (column >= MAX_COLUMNS) throw tooManyColumns(this.name);
     if (!this.rows.has(row)) {
-      this.tally.addRow(0);
+      this.counter.addRow(0);
       this.rows.set(row, { number: row, cells: [], isHidden: this.hidden.has(row) });
     }
     const { cells } = this.rows.get(row)!;
-    this.tally.addCells(Math.max(0, column + 1 - cells.length));
+    this.counter.addCells(Math.max(0, column + 1 - cells.length));
     while (cells.length < column) cells.push(EMPTY);
     cells[column] = cell;
   }
@@ -49,7 +49,7 @@ class Grid {
     const first = this.get(from);
     if (!isFilled(first)) return;
     if (to.column > from.column) this.add(from, { span: to.column - from.column + 1 });
-    this.tally.addCells(to.row - from.row);
+    this.counter.addCells(to.row - from.row);
     for (let row = from.row + 1; row <= to.row; row += 1) {
       const line = this.rows.get(row);
       if (line && cellAt(line, from.column).text === '')
@@ -135,9 +135,14 @@ async function readComments(parts: Package, path: string | undefined, grid: Grid
 
 const USUAL_ROW_HEIGHT = 15;
 
-export async function readSheet(parts: Package, path: string, shared: Shared, tally: Tally): Promise<Line[]> {
-  tally.startTab();
-  const grid = new Grid(parts.name, tally);
+export async function readSheet(
+  parts: Package,
+  path: string,
+  shared: Shared,
+  counter: CellCounter,
+): Promise<Line[]> {
+  counter.startTab();
+  const grid = new Grid(parts.name, counter);
   const relations = await parts.relationsOf(path);
   const merges = await readCells(parts, path, relations, shared, grid);
   await readComments(parts, targetOf(relations, 'comments'), grid);

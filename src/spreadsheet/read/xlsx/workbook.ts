@@ -1,7 +1,7 @@
 import { Refusal } from '@/domain/refusal';
 import type { Watch } from '@/journal/progress';
 import { logError } from '@/platform/log';
-import { MAX_CELLS, notASpreadsheet, Tally, tooManyCells } from '../limits';
+import { MAX_CELLS, notASpreadsheet, CellCounter, tooManyCells } from '../limits';
 import type { Table } from '../table';
 import type { PackedFile } from './archive';
 import { isTrue, Package, targetOf, textRuns } from './package';
@@ -42,13 +42,18 @@ async function readTabs(parts: Package): Promise<Table[]> {
     styleAt: await readStyles(parts, targetOf(relations, 'styles'), from1904),
     pictures: await readCellPictures(parts, relations),
   };
-  const tally = new Tally(parts.name);
+  const counter = new CellCounter(parts.name);
   const tables: Table[] = [];
   for (const { name, isHidden, id } of tabs) {
     const relation = relations.get(id);
     // The other kinds of tab hold a chart or a dialog, and no cells.
     if (relation?.type !== 'worksheet') continue;
-    tables.push({ name, isHidden, from1904, lines: await readSheet(parts, relation.target, shared, tally) });
+    tables.push({
+      name,
+      isHidden,
+      from1904,
+      lines: await readSheet(parts, relation.target, shared, counter),
+    });
   }
   return tables;
 }
@@ -59,7 +64,7 @@ export async function readWorkbook(file: PackedFile, watch: Watch): Promise<Tabl
     return await readTabs(await Package.open(file, watch));
   } catch (error) {
     if (error instanceof Refusal || watch.signal?.aborted) throw error;
-    logError('read workbook', error);
+    logError('reading a workbook', error);
     throw notASpreadsheet(file.name);
   }
 }
