@@ -1,7 +1,7 @@
 // The undo of a restore, a merge or an import, which is kept on disk for 30 days.
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
-import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { isAlive, KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import { instantAfter } from '@/domain/days';
 import type { KindName } from '@/domain/kinds';
 import { compareLineages, marksOf, revisionOf } from '@/domain/lineage';
@@ -131,7 +131,8 @@ async function planUndo(journal: Journal, snapshot: Snapshot, key: string) {
         if (travels.has(id)) lineages.set(id, [...earlier.get(id)!, revisionOf(PUT_BACK + revision, undone)]);
       } else if (after) {
         const { record } = withoutEdit(snapshot, { kind, id, before, after: read(after) });
-        if (dequal(record, latest)) continue;
+        // Deleting it again would take the later edit along.
+        if (dequal(record, latest) || (isAlive(latest) && !isAlive(record))) continue;
         edits.push({ kind, id, after: record });
         lineages.set(id, [
           ...(earlier.get(id) ?? []),

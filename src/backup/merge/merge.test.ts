@@ -384,6 +384,16 @@ describe('currency', () => {
 });
 
 describe('undo', () => {
+  test('does not delete again an item that came back and was edited since', async () => {
+    const { phone, tablet } = await twoDevices();
+    await deleteItems(phone.journal, [body.id]);
+    await edit(tablet, body, { notes: 'Yellowed' });
+    const { undo } = await pull(phone, tablet);
+    await edit(phone, body, { name: 'Tan body' });
+    await undo!();
+    expect(itemOn(phone, body)).toMatchObject({ name: 'Tan body', deletedAt: null });
+  });
+
   test('puts the records back as a new edit on their earlier lineages, and the backup is new again', async () => {
     const { phone, tablet } = await twoDevices();
     await edit(phone, body, { notes: 'Restrung' });
