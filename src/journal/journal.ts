@@ -11,7 +11,7 @@ import { readRecords, writePhotos, writeRecords } from '@/storage/records';
 import { writeStash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
 import { deltaOf, writesOf, type Change } from './change';
-import { DEVICE_ID, FIRST_SCREEN } from './device-state';
+import { DEVICE_ID, FIRST_COVERS, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
 import { indexed, snapshotOf, withDelta, type Memory, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
@@ -68,6 +68,7 @@ export class Journal {
   private async read(onFirstScreen?: (journal: Journal) => void): Promise<void> {
     const ids = this.snapshot.device(FIRST_SCREEN);
     if (onFirstScreen && ids.length > 0) {
+      this.photos.prefetchThumbnails?.(this.snapshot.device(FIRST_COVERS));
       const items = indexed(await readRecords(this.database, KINDS.items, { ids }));
       const orders = indexed(await readRecords(this.database, KINDS.orders, { ids }));
       this.publish({ ...this.memory, records: { ...this.memory.records, items, orders } });

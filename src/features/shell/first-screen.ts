@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { sharesOf } from '@/domain/orders/shares';
-import type { Id } from '@/domain/types';
-import { FIRST_SCREEN } from '@/journal/device-state';
+import type { Change } from '@/journal/change';
+import { FIRST_COVERS, FIRST_SCREEN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { logged } from '@/platform/log';
@@ -11,12 +11,15 @@ import { useSelected } from '@/state/snapshot';
 // A smaller journal is read whole about as fast.
 const LARGE_JOURNAL = 1000;
 const ONE_SCREEN = 60;
+const COVERS = 30;
 const IDLE_MS = 1000;
 
-function firstScreenOf({ items, settings }: Snapshot): Id[] {
+function noteOf({ items, settings }: Snapshot): Change {
   const first = sortedShelf(items, 'collection', settings.sortKey, settings.sortDir).slice(0, ONE_SCREEN);
   // An item's status may lie in an order.
-  return first.flatMap((item) => [item.id, ...sharesOf(item).map(({ bill }) => bill.id)]);
+  const ids = first.flatMap((item) => [item.id, ...sharesOf(item).map(({ bill }) => bill.id)]);
+  const covers = first.slice(0, COVERS).flatMap(({ photoIds }) => photoIds.slice(0, 1));
+  return { device: { ...FIRST_SCREEN.set(ids), ...FIRST_COVERS.set(covers) } };
 }
 
 /** Notes what stands first in the Gallery, for the next launch to read before the rest. Any change voids the note. */
@@ -28,9 +31,8 @@ export function useFirstScreen(journal: Journal): void {
   );
   useEffect(() => {
     if (!unnoted) return;
-    const note = () => journal.write((snapshot) => ({ device: FIRST_SCREEN.set(firstScreenOf(snapshot)) }));
     // Without it the next launch is only slower.
-    const timer = setTimeout(() => note().catch(logged('noting the first screen')), IDLE_MS);
+    const timer = setTimeout(() => journal.write(noteOf).catch(logged('noting the first screen')), IDLE_MS);
     return () => clearTimeout(timer);
   }, [journal, unnoted]);
 }

@@ -51,6 +51,8 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
     peek: (id, size) => addresses.get(`${size} ${id}`),
     locate: (id, size, signal) =>
       size === 'full' ? addressOf(id, size) : withThumbnail(id, () => addressOf(id, size), signal),
+    prefetchThumbnails: (ids) =>
+      void Promise.all(ids.map((id) => addressOf(id, 'thumbnail'))).catch(logged('finding the first covers')),
     read: async (id) => (await files()).read(id, 'full'),
     async embedThumbnail(id) {
       const { blobOf } = await files();

@@ -8,6 +8,8 @@ export interface PhotoStore {
   list(): Promise<string[]>;
   /** Takes the thumbnails too. Ids without a file are ignored. */
   remove(ids: readonly string[]): Promise<void>;
+  /** Where finding a thumbnail takes time: finds these ahead of their tiles. */
+  prefetchThumbnails?(ids: readonly string[]): void;
 }
 
 export type PhotoSize = 'thumbnail' | 'full';
