@@ -63,6 +63,8 @@ export const ITEM_FIELDS: Fields<ItemCore> = {
     object({ itemId: kind.idSchema, fits: boolean().defined() }),
     'itemId',
   ),
+  makeupWishes: kind.notes(() => t`My wishes`),
+  referenceIds: kind.photos(() => t`Reference photos`),
   importKey: {
     ...kind.line(() => t`Spreadsheet row`),
     reconcile: (here, there) => (here > there ? here : there),

@@ -199,6 +199,9 @@ export interface ItemCore {
   notes: string;
   ocIds: Id[];
   fitMarks: FitMark[];
+  /** What she wrote and chose for its face-up brief. */
+  makeupWishes: string;
+  referenceIds: Id[];
   /** What its spreadsheet row said, in short, so that importing again knows the row and what has changed in it. */
   importKey: string;
   createdAt: Instant;

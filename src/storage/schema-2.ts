@@ -31,8 +31,8 @@ export const SCHEMA_2: string[] = [
     name text not null check (length(name) between 1 and 80),
     category text not null check (category in
       ('head', 'body', 'eyeball', 'wig', 'clothes', 'shoes', 'dollhouse', 'diy_kit', 'doll', 'accessory')),
-    ${['photoIds', 'tags', 'ocIds', 'fitMarks'].map(json)},
-    ${['notes', 'importKey', 'createdAt', 'updatedAt'].map(text)},
+    ${['photoIds', 'tags', 'ocIds', 'fitMarks', 'referenceIds'].map(json)},
+    ${['notes', 'makeupWishes', 'importKey', 'createdAt', 'updatedAt'].map(text)},
     deletedAt text`,
     'id, name, category, photoIds, tags, ocIds, fitMarks, notes, importKey, createdAt, updatedAt, deletedAt',
   ),

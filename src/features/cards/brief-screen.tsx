@@ -6,8 +6,7 @@ import { usePhotoIntake } from '@/components/photos/use-photo-intake';
 import { firstChoices, MOST_PHOTOS, MOST_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
 import { briefSource } from '@/domain/cards/sources';
 import type { Item } from '@/domain/types';
-import { keepBrief, readBrief, type Brief } from '@/journal/briefs';
-import { logged } from '@/platform/log';
+import { saveItem } from '@/journal/edits';
 import { pickPictures } from '@/platform/photos/picker';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
@@ -20,34 +19,45 @@ import { withPhoto } from './photo-choice';
 
 const PAUSE_MS = 400;
 
-/** Keeps a brief a moment after each change, and at once when its screen is left. */
-function useKeptBrief({ id }: Item, { wishes, photoIds, addedIds }: Brief): void {
+/** Saves a brief on its item a moment after each change, and at once when its screen is left. */
+function useSavedBrief(item: Item, { wishes, photoIds }: CardChoices): void {
   const journal = useJournal();
-  const brief = useMemo(() => ({ wishes, photoIds, addedIds }), [wishes, photoIds, addedIds]);
-  const kept = useRef(brief);
-  const keep = useEffectEvent(() => {
-    if (kept.current !== brief) void attempt(keepBrief(journal, id, (kept.current = brief)));
+  const brief = useMemo(() => ({ makeupWishes: wishes, referenceIds: photoIds }), [wishes, photoIds]);
+  const saved = useRef(brief);
+  const save = useEffectEvent(() => {
+    if (saved.current === brief) return;
+    void attempt(
+      saveItem(journal, { ...item, ...brief }, { ...item, makeupWishes: saved.current.makeupWishes }),
+    );
+    saved.current = brief;
   });
   useEffect(() => {
-    const timer = setTimeout(() => keep(), PAUSE_MS);
+    const timer = setTimeout(() => save(), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [brief]);
-  useEffect(() => () => keep(), []);
+  useEffect(() => () => save(), []);
 }
 
-function BriefComposer({ item, earlier }: { item: Item; earlier: Brief | undefined }): ReactElement {
+export function BriefScreen({ item }: { item: Item }): ReactElement {
   const snapshot = useSnapshot();
   const intake = usePhotoIntake();
   const characters = item.ocIds.flatMap((id) => snapshot.character(id) ?? []);
   const [character, setCharacter] = useState(characters[0]);
-  const [addedIds, setAddedIds] = useState(earlier?.addedIds ?? []);
+  const [addedIds, setAddedIds] = useState(() => {
+    const { photos } = briefSource(item, character, [], snapshot);
+    return item.referenceIds.filter((id) => !photos.some((photo) => photo.id === id));
+  });
   const source = useMemo(
     () => briefSource(item, character, addedIds, snapshot),
     [item, character, addedIds, snapshot],
   );
-  const [choices, setChoices] = useState<CardChoices>({ ...firstChoices(source), ...earlier });
+  const [choices, setChoices] = useState<CardChoices>(() => ({
+    ...firstChoices(source),
+    wishes: item.makeupWishes,
+    ...(item.referenceIds.length > 0 && { photoIds: item.referenceIds }),
+  }));
   const change = (changed: Partial<CardChoices>) => setChoices({ ...choices, ...changed });
-  useKeptBrief(item, { ...choices, addedIds });
+  useSavedBrief(item, choices);
 
   async function addReferences() {
     const pictures = await pickPictures('library', MOST_PHOTOS.brief);
@@ -101,15 +111,4 @@ function BriefComposer({ item, earlier }: { item: Item; earlier: Brief | undefin
       )}
     </CardComposer>
   );
-}
-
-export function BriefScreen({ item }: { item: Item }): ReactElement | undefined {
-  const journal = useJournal();
-  const [read, setRead] = useState<{ earlier: Brief | undefined }>();
-  useEffect(() => {
-    void readBrief(journal, item.id)
-      .catch(logged('reading a brief'))
-      .then((earlier) => setRead({ earlier: earlier ?? undefined }));
-  }, [journal, item.id]);
-  return read && <BriefComposer item={item} {...read} />;
 }

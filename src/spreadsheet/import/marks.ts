@@ -38,6 +38,7 @@ const NOT_IN_CELLS = new Set([
   'instant',
   'photos',
   'importKey',
+  'makeupWishes',
   'remind',
   'addedToTotal',
   'followsPrice',
