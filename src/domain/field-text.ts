@@ -3,19 +3,17 @@ import { formatDay, formatInstant } from './days';
 import type { Field } from './field-kinds';
 import type { Cents } from './types';
 
-// ISO 4217's code for none: a field alone does not know which foreign currency it is in.
-const NO_CURRENCY = 'XXX';
-
 /** A field's value in words; empty where it has none. Lists and photos are for their own components. */
 export function fieldText(
   field: Field,
   value: unknown,
   money: (amount: Cents, currency?: string) => string,
+  foreignCurrency?: string,
 ): string {
   if (value === null || (value === false && field.blank === false)) return '';
   switch (field.kind) {
     case 'amount':
-      return money(value as Cents, field.isForeign ? NO_CURRENCY : undefined);
+      return money(value as Cents, field.isForeign ? foreignCurrency : undefined);
     case 'day':
     case 'pastDay':
       return formatDay(value as string);

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { fieldText } from '@/domain/field-text';
 import type { Field } from '@/domain/field-kinds';
 import { kindNamed } from '@/domain/collection';
+import type { StoredRecord } from '@/domain/kinds';
 import { countPhotos } from '@/domain/labels';
+import { foreignCurrencyOf } from '@/domain/payments/purchase-in';
 import { dotted } from '@/domain/text';
 import type { Id, OrderLine } from '@/domain/types';
 import { differencesOf, type Difference } from '@/spreadsheet/import/differences';
@@ -39,22 +41,26 @@ export function ChangedCard({
 
   const nameOf = (id: Id) =>
     (snapshot.character(id) ?? characters.find((character) => character.id === id))?.name;
-  function textOf(field: Field, value: unknown): string {
+  function textOf(field: Field, value: unknown, foreignCurrency?: string): string {
     if (field.entries)
-      return (value as OrderLine[]).map(({ price }) => (price === null ? '?' : money(price))).join(' + ');
+      return (value as OrderLine[])
+        .map(({ price }) => (price === null ? '?' : money(price, foreignCurrency)))
+        .join(' + ');
     const text = Array.isArray(value)
       ? (field.linksTo ? value.map(nameOf) : value).join(', ')
-      : fieldText(field, value, money);
+      : fieldText(field, value, money, foreignCurrency);
     const line = text.replaceAll('\n', ' · ');
     return line.length > LONGEST_VALUE ? `…${line.slice(-LONGEST_VALUE)}` : line || '–';
   }
-  function describe(difference: Difference): string {
+  function describe(difference: Difference, before: StoredRecord, after: StoredRecord): string {
     const { part, field } = difference;
     if (!field) return difference.isAdded ? t`Added: ${part}` : t`Removed: ${part}`;
-    return `${dotted(part, field.label())}: ${textOf(field, difference.before)} → ${textOf(field, difference.after)}`;
+    const from = textOf(field, difference.before, foreignCurrencyOf(before));
+    const to = textOf(field, difference.after, foreignCurrencyOf(after));
+    return `${dotted(part, field.label())}: ${from} → ${to}`;
   }
   const linesOf = ({ kind, before, after, pictures }: (typeof updates)[number]) => [
-    ...differencesOf(kindNamed(kind), before, after).map(describe),
+    ...differencesOf(kindNamed(kind), before, after).map((each) => describe(each, before, after)),
     ...(pictures.length > 0 ? [countPhotos(pictures.length)] : []),
   ];
 

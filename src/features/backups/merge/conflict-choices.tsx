@@ -7,8 +7,9 @@ import type { MergePreview } from '@/backup/merge/preview';
 import { KIND_NAMES, titleOf } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { unplannedOf } from '@/domain/payments/instalments';
+import { foreignCurrencyOf, purchaseIn } from '@/domain/payments/purchase-in';
 import { settledOn } from '@/domain/payments/bill';
-import type { Id, Item, Order } from '@/domain/types';
+import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
@@ -27,12 +28,8 @@ interface Props {
   onChoose: (differences: Difference[], choice: Choice) => void;
 }
 
-/** An order is a purchase itself. */
-const purchaseOf = (record: StoredRecord | Order) =>
-  'instalments' in record ? record : (record as Partial<Item>).purchase;
-
 const touchesPayments = ({ copies: { here, there } }: Conflict) =>
-  !dequal(purchaseOf(here), purchaseOf(there));
+  !dequal(purchaseIn(here), purchaseIn(there));
 
 /** What the chosen payments come to, since rows from two plans can count one payment twice. */
 function PaymentResult({
@@ -43,7 +40,7 @@ function PaymentResult({
   currency: string;
 }): ReactElement | null {
   const money = useMoney();
-  const purchase = purchaseOf(record);
+  const purchase = purchaseIn(record);
   if (!purchase || purchase.totalPrice === null) return null;
   const excess = -unplannedOf(purchase)!;
   const total = money(purchase.totalPrice, currency);
@@ -80,7 +77,11 @@ export function ConflictChoices({
       ? titleOf({ kind, record: journal.snapshot.find(kind, id) ?? backup.read(id)! })
       : t`a removed item`;
   }
-  const wordsOf = (fact: Fact) => factWords(fact, (amount) => money(amount, currency), nameOf);
+  function wordsOf(fact: Fact) {
+    const isTheirs = differences.some(({ options }) => options.there?.includes(fact));
+    const foreignCurrency = foreignCurrencyOf(conflict.copies[isTheirs ? 'there' : 'here']);
+    return factWords(fact, (amount, its = currency) => money(amount, its), nameOf, foreignCurrency);
+  }
   return (
     <Column gap="l">
       <Text variant="small" tone="muted">

@@ -12,8 +12,9 @@ import { listOf } from '../describe';
 /** Any field's value in words, empty where it has none. `nameOf` knows the records of both sides. */
 export function factWords(
   { field, value }: Fact,
-  money: (amount: Cents) => string,
+  money: (amount: Cents, currency?: string) => string,
   nameOf: (id: Id) => string,
+  foreignCurrency?: string,
 ): string {
   if (field.linksTo) return listOf((value as Id[]).map(nameOf));
   if (field === ITEM_FIELDS.fitMarks)
@@ -24,14 +25,18 @@ export function factWords(
   if (field === ORDER_FIELDS.lines)
     return (value as OrderLine[])
       .map(({ itemId, price, deliveredAt }) =>
-        dotted(nameOf(itemId), price !== null && money(price), deliveredAt && formatDay(deliveredAt)),
+        dotted(
+          nameOf(itemId),
+          price !== null && money(price, foreignCurrency),
+          deliveredAt && formatDay(deliveredAt),
+        ),
       )
       .join('\n');
   if (field === INSTALMENT_FIELDS.paidAt && value === null) return t`Not paid`;
   if (field.kind === 'list')
     return listOf((value as string[]).map((each) => field.options?.[each]?.() ?? each));
   if (value === false) return t`No`;
-  if (field.kind !== 'photos') return fieldText(field, value, money);
+  if (field.kind !== 'photos') return fieldText(field, value, money, foreignCurrency);
   return countPhotos((value as Id[]).length);
 }
 

@@ -3,6 +3,7 @@ import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { openBackedUpDevice } from '@test/backups';
 import { backupOf } from '@test/merging';
 import { press, startApp } from '@test/render-app';
+import { readAsForeign } from '@/domain/payments/foreign';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
 import { editItem, saveItem } from '@/journal/edits';
 import { backupsOf } from '../service';
@@ -47,4 +48,23 @@ test('a merge keeps its choices through an edit made meanwhile, and ends the rem
   expect(journal.snapshot.item(body.id)!.notes).toBe(`${story}\nRestrung\nYellowed`);
   expect(journal.snapshot.item(head.id)).toMatchObject({ name: 'Winter head', purchase: paid });
   await waitFor(async () => expect(await getAllScheduledNotificationsAsync()).toEqual([]));
+});
+
+test('a foreign amount is asked about in the currency that each device gave it', async () => {
+  const pricedIn = (foreignCurrency: string, price: number) => ({
+    ...body,
+    purchase: readAsForeign(newPurchase({ totalPrice: price }), {
+      foreignCurrency,
+      rate: '0.1',
+      homeCurrency: 'USD',
+    }),
+  });
+  const tablet = await openBackedUpDevice('iPad', null);
+  await saveItem(tablet.journal, pricedIn('CNY', 1600_00));
+  const journal = await startApp();
+  await act(() => saveItem(journal, pricedIn('EUR', 200_00)));
+  await act(async () => (await backupsOf(journal)).reviewMerge(await backupOf(tablet)));
+  await press('Decide 1');
+  expect(screen.getByText(/CN¥1,600\.00/)).toBeTruthy();
+  expect(screen.getByText(/€200\.00/)).toBeTruthy();
 });
