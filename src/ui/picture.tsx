@@ -12,10 +12,12 @@ export interface PictureProps {
   ground?: string;
   /** Told the picture's width over its height, once it has loaded. */
   onAspect?: (aspect: number) => void;
+  /** The file is there, but is no picture that can be drawn. */
+  onError?: () => void;
 }
 
 /** Fills its parent. Screen readers pass over it, so the parent carries the words. */
-export function Picture({ uri, fit, position, blur, ground, onAspect }: PictureProps): ReactElement {
+export function Picture({ uri, fit, position, blur, ground, onAspect, onError }: PictureProps): ReactElement {
   const style = [StyleSheet.absoluteFill, { backgroundColor: ground }];
   // On iOS an image that loses its source goes on loading it, so a recycled tile would show another item.
   if (!uri) return <View style={style} />;
@@ -29,6 +31,7 @@ export function Picture({ uri, fit, position, blur, ground, onAspect }: PictureP
       // The files are on the device already, and a second copy on disk would outlive a purge.
       cachePolicy="memory"
       style={style}
+      onError={onError}
       onLoad={onAspect && (({ source }) => onAspect(source.width / source.height))}
     />
   );

@@ -10,7 +10,7 @@ const FILL = {
 } as const;
 
 /** Keyed by its address, so that a recycled tile never shows the last item's picture. */
-export function Picture({ uri, fit, position, blur, ground, onAspect }: PictureProps): ReactElement {
+export function Picture({ uri, fit, position, blur, ground, onAspect, onError }: PictureProps): ReactElement {
   const style = {
     ...FILL,
     objectFit: fit,
@@ -27,6 +27,7 @@ export function Picture({ uri, fit, position, blur, ground, onAspect }: PictureP
       draggable={false}
       decoding="async"
       style={style}
+      onError={onError}
       onLoad={onAspect && (({ currentTarget: image }) => onAspect(image.naturalWidth / image.naturalHeight))}
     />
   );

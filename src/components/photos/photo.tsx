@@ -55,7 +55,7 @@ interface Props extends Pick<PictureProps, 'blur' | 'onAspect'> {
   fit?: PictureProps['fit'];
   /** What a crop keeps. */
   focus?: Point;
-  /** Shown if the photo has no file. */
+  /** Shown if the photo has no file, or one that cannot be drawn. */
   missing?: ReactElement;
 }
 
@@ -71,7 +71,8 @@ export function Photo({
   const uri = usePhotoAddress(id, size);
   const { ground } = usePalette().tints.neutral;
   const isCropped = fit === 'cover';
-  if (uri !== null)
+  const [damagedUri, setDamagedUri] = useState<string | null>(null);
+  if (uri !== null && uri !== damagedUri)
     return (
       <Picture
         {...picture}
@@ -79,6 +80,7 @@ export function Photo({
         fit={fit}
         position={isCropped ? cropAround(focus) : undefined}
         ground={isCropped ? ground : undefined}
+        onError={() => setDamagedUri(uri ?? null)}
       />
     );
   return (
@@ -88,7 +90,9 @@ export function Photo({
         <Icon glyph={ImageOff} tone="muted" size={missing && 16} />
       </View>
       {size === 'full' && !missing && (
-        <Text variant="small" tone="muted">{t`This photo has not arrived on this device`}</Text>
+        <Text variant="small" tone="muted">
+          {uri ? t`This photo cannot be shown` : t`This photo has not arrived on this device`}
+        </Text>
       )}
     </View>
   );
