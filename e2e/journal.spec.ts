@@ -179,7 +179,16 @@ test('the sample’s year is searched, narrowed and jumped through', async ({ pa
   });
   await button(page, 'Go to a month').click();
   await button(dialog(page), month).click();
-  await expect(page.getByRole('heading', { level: 2 })).toHaveText([month]);
+  await expect(heading(page, month)).toBeInViewport();
+  await expect(link(page, 'Ordered Honey head')).toBeInViewport();
+  await link(page, 'Ordered Honey head').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(group(page, 'Memories')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Go to a month').click();
+  await button(dialog(page), month).click();
+  await expect(heading(page, month)).toBeInViewport();
   await link(page, 'Ordered Honey head').click();
   await expect(heading(page, 'Honey head')).toBeVisible();
 });

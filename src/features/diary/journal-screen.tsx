@@ -10,6 +10,7 @@ import { TabScreen } from '@/components/tab-screen';
 import { memoriesOf } from '@/domain/diary/memories';
 import { ofKind, searchStory } from '@/domain/diary/narrow';
 import { characterStory, isEmpty, Timeline, wholeTimeline } from '@/domain/diary/timeline';
+import type { Period } from '@/domain/periods';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -44,7 +45,8 @@ export function JournalScreen(): ReactElement {
   const today = useToday();
   const [narrowing, setNarrowing] = useState(WHOLE);
   const shown = useDeferredValue(narrowing);
-  const { kind, month } = shown;
+  const { kind } = shown;
+  const [jump, setJump] = useState<{ month?: Period; count: number }>({ count: 0 });
   const query = shown.query.trim();
   const characterId = shown.characterId && character(shown.characterId)?.id;
   const whole = wholeTimeline({ items, entries }, today);
@@ -54,7 +56,7 @@ export function JournalScreen(): ReactElement {
     if (kind) story = ofKind(story, kind);
     return new Timeline(query ? searchStory(story, query, { item, character }) : story);
   }, [whole, items, entries, today, characterId, kind, query, item, character]);
-  const isWhole = timeline === whole && !month;
+  const isWhole = timeline === whole;
   const memories = useMemo(
     () => (isWhole ? memoriesOf(timeline, entries, today) : []),
     [isWhole, timeline, entries, today],
@@ -88,13 +90,17 @@ export function JournalScreen(): ReactElement {
       <NarrowingBar
         timeline={timeline}
         value={narrowing}
-        onChange={(change) => setNarrowing({ ...narrowing, ...change })}
+        onChange={(change) => {
+          setNarrowing({ ...narrowing, ...change });
+          setJump({ count: 0 });
+        }}
+        onJump={(month) => setJump({ month, count: jump.count + 1 })}
       />
       <TimelineList
-        // Another choice starts at the top.
-        key={[query, kind, characterId, month].join()}
+        // Another choice starts at the top, and a jump at its month.
+        key={[query, kind, characterId, jump.count].join()}
         timeline={timeline}
-        from={month}
+        from={jump.month}
         header={memories.length > 0 ? <MemoryCards memories={memories} /> : null}
         empty={
           <EmptyState title={t`Nothing in the journal matches`}>

@@ -26,10 +26,9 @@ export interface Narrowing {
   query: string;
   kind: StoryKind | null;
   characterId: Id | null;
-  month: Period | null;
 }
 
-export const WHOLE: Narrowing = { query: '', kind: null, characterId: null, month: null };
+export const WHOLE: Narrowing = { query: '', kind: null, characterId: null };
 
 const KIND_LABELS: Record<StoryKind, Label> = {
   note: () => t({ message: 'Notes', context: 'kind of journal entry' }),
@@ -42,6 +41,7 @@ interface Props {
   timeline: Timeline;
   value: Narrowing;
   onChange: (change: Partial<Narrowing>) => void;
+  onJump: (month: Period) => void;
 }
 
 type SheetProps = Props & { onClose: () => void };
@@ -77,9 +77,9 @@ function FilterSheet({ value, onChange, onClose }: SheetProps): ReactElement {
   );
 }
 
-function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): ReactElement {
+function MonthSheet({ timeline: { months }, onJump, onClose }: SheetProps): ReactElement {
   function jump(month: Period) {
-    onChange({ month: month === months[0] ? null : month });
+    onJump(month);
     onClose();
   }
   return (
@@ -105,18 +105,16 @@ function MonthSheet({ timeline: { months }, onChange, onClose }: SheetProps): Re
   );
 }
 
-/** The search, the filter and the month, with a chip that takes back each choice. */
+/** The search, the filter with a chip that takes back each choice, and the way to a month. */
 export function NarrowingBar(props: Props): ReactElement {
   const { timeline, value, onChange } = props;
   const [sheet, setSheet] = useState<'filter' | 'month' | null>(null);
   const search = useRef<TextInput>(null);
   useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
   const { snapshot } = useJournal();
-  const month = value.month && formatPeriod(value.month);
   const chosen = Object.entries({
     kind: value.kind && KIND_LABELS[value.kind](),
     characterId: value.characterId && snapshot.character(value.characterId)?.name,
-    month: month && t`Until ${month}`,
   }).flatMap(([key, label]) => (label ? { key, label } : []));
   const close = () => setSheet(null);
   return (

@@ -71,24 +71,23 @@ function Dated({
 
 interface Props {
   timeline: Timeline;
-  /** The month to begin with, if not the latest. */
-  from?: Period | null;
+  /** The month to open at. Later ones lie above it. */
+  from?: Period;
   header?: ReactElement | null;
   empty: ReactElement;
 }
 
 export function TimelineList({ timeline, from, header, empty }: Props): ReactElement {
   const styles = useStyles();
-  const [dayCount, setDayCount] = useState(DAYS_AT_ONCE);
+  const { days } = timeline;
+  const [laterDays] = useState(() => days.filter((day) => from && monthOf(day) > from).length);
+  const [dayCount, setDayCount] = useState(laterDays + DAYS_AT_ONCE);
   const [unfolded, setUnfolded] = useState<Day[]>([]);
-  const days = useMemo(
-    () => (from ? timeline.days.filter((day) => monthOf(day) <= from) : timeline.days),
-    [timeline, from],
-  );
   const rows = useMemo(
     () => rowsOf(timeline, days.slice(0, dayCount), unfolded),
     [timeline, days, dayCount, unfolded],
   );
+  const [firstRow] = useState(() => (laterDays > 0 ? rows.findIndex(({ key }) => key === from) : undefined));
   const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
 
   function draw({ item: row }: { item: TimelineRow }) {
@@ -117,7 +116,9 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
       renderItem={draw}
       onEndReached={() => dayCount < days.length && setDayCount(dayCount + DAYS_AT_ONCE)}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialScrollIndex={firstRow}
+      // Rows above a month that was jumped to get their heights only as they come into view.
+      maintainVisibleContentPosition={{ disabled: laterDays === 0 }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={<View style={READABLE_COLUMN}>{header}</View>}
