@@ -146,9 +146,9 @@ test('an arrival has its moment, and the item tells its story and its care', asy
   await link(page, /^Tall body Body/).click();
   await expect(group(page, 'Story')).toContainText('Last restrung');
   await expect(group(page, 'Story').getByRole('link')).toHaveText([
-    'Restrung',
-    'Tall body arrivedAfter 96 days of waiting',
-    'Ordered Tall body',
+    /^Restrung\w{3} \d+$/,
+    /^Tall body arrived\w{3} [\d, ]+ · After 96 days of waiting$/,
+    /^Ordered Tall body\w{3} [\d, ]+$/,
     'Read the whole story',
   ]);
   await page.goto('/journal');

@@ -263,7 +263,9 @@ test('a cancelled order moves to its shelf, and what the shop kept stays in Fina
   await expectFigures(page, 'Total spent: $30.00', 'Total paid: $30.00', 'Outstanding: $0.00');
 
   await page.goto('/');
-  await page.getByRole('tab', { name: '1 cancelled' }).click();
+  await button(page, 'More').click();
+  await button(page, 'Cancelled orders').click();
+  await expect(page.getByRole('tab', { name: '1 cancelled', selected: true })).toBeInViewport({ ratio: 1 });
   await page.getByText(NAME).click();
   await button(page, 'Reopen order').click();
   await expect(card(page)).toContainText('$100.00 of $300.00');

@@ -27,6 +27,12 @@
       html {
         color-scheme: light dark;
       }
+      /* Chinese and Japanese break anywhere: keep words whole, and leave no character alone on a line. */
+      html:not(:lang(en)) {
+        line-break: strict;
+        word-break: auto-phrase;
+        text-wrap-style: pretty;
+      }
       body {
         overflow: hidden;
         background: light-dark(#fbf7f4, #1b1619);

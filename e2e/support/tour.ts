@@ -129,7 +129,8 @@ const LEGS: Record<string, (tools: ReturnType<typeof guide>) => Promise<void>> =
     await item('Sage pinafore');
     await page.getByRole('tab', { name: /wish/ }).press('Space');
     await item('Cherry blossom wig', () => peek('order a wish', button(page, 'I ordered it')));
-    await page.getByRole('tab', { name: /cancelled/ }).press('Space');
+    await button(page, 'More').press('Enter');
+    await button(page, 'Cancelled orders').press('Enter');
     await item('Ochre cape');
   },
 

@@ -39,7 +39,8 @@ const EXTRA_COLUMNS: ExtraColumn[] = [
   { label: () => t`Tags`, text: ({ tags }) => tags.join(', ') },
 ];
 
-const EXTRA_WIDTH = 112;
+/** Room for a whole date in Chinese or Japanese. */
+const EXTRA_WIDTH = 124;
 /** The four that every table has take the room of this many others. */
 const USUAL_COLUMNS = 5;
 

@@ -23,7 +23,6 @@ export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose:
     { title: t`Add from photos`, icon: Images, onPress: () => router.push('/add-from-photos') },
     { title: t`Export or print`, icon: FileDown, onPress: () => router.push('/export') },
   ];
-  // On a narrow phone the third shelf's tab may lie past the header's edge.
   const hasCancelled = shelvesOf(useSnapshot().items).cancelled.length > 0;
   if (!useIsWide() && hasCancelled)
     entries.push({

@@ -8,7 +8,7 @@ import { useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
-import { makeStyles } from '@/ui/theme';
+import { makeStyles, useIsWide } from '@/ui/theme';
 import { TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { stopSelecting } from './selection/selection';
@@ -25,10 +25,15 @@ export function ShelfTabs(): ReactElement {
   const open = useGallery((gallery) => gallery.shelf);
   const { items, isWhole } = useSnapshot();
   const shelves = shelvesOf(items);
+  const isWide = useIsWide();
   if (!isWhole) return <Row grow />;
-  const offered = (['collection', 'wishlist', 'cancelled'] as const).filter(
-    (shelf) => shelf !== 'cancelled' || shelf === open || shelves.cancelled.length > 0,
-  );
+  // A phone's header has room for two. There, More leads to the cancelled orders.
+  const isOffered = {
+    collection: true,
+    wishlist: isWide || open !== 'cancelled',
+    cancelled: open === 'cancelled' || (isWide && shelves.cancelled.length > 0),
+  };
+  const offered = (['collection', 'wishlist', 'cancelled'] as const).filter((shelf) => isOffered[shelf]);
   return (
     <ScrollView
       horizontal

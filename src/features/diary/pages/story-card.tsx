@@ -10,12 +10,12 @@ import { lastCare } from '@/domain/diary/entries';
 import { Timeline, type Story } from '@/domain/diary/timeline';
 import { describeKind, excerptOf } from '@/domain/diary/words';
 import type { Label } from '@/domain/labels';
+import { dotted } from '@/domain/text';
 import type { CareKind, Id } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
 import { EventRow, QuietLine } from '../timeline/quiet-line';
 import { rowsOf } from '../timeline/rows';
 
@@ -55,25 +55,21 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
         </FactRow>
       )}
       <Column gap="xs">
-        {rows.slice(0, MOST_ROWS).map((row) => (
-          <Row key={row.key}>
-            <Column grow>
-              {row.type === 'event' ? (
-                <EventRow line={row.line} />
-              ) : (
-                <QuietLine
-                  picture={<EntryCover entry={row.entry} />}
-                  title={excerptOf(row.entry) || describeKind(row.entry) || t`Photos`}
-                  detail={excerptOf(row.entry) && describeKind(row.entry)}
-                  onPress={() => openEntry(row.entry)}
-                />
-              )}
-            </Column>
-            <Text variant="small" tone="muted" style={styles.day}>
-              {formatDay(row.day, today)}
-            </Text>
-          </Row>
-        ))}
+        {rows
+          .slice(0, MOST_ROWS)
+          .map((row) =>
+            row.type === 'event' ? (
+              <EventRow key={row.key} line={row.line} when={formatDay(row.day, today)} />
+            ) : (
+              <QuietLine
+                key={row.key}
+                picture={<EntryCover entry={row.entry} />}
+                title={excerptOf(row.entry) || describeKind(row.entry) || t`Photos`}
+                detail={dotted(formatDay(row.day, today), excerptOf(row.entry) && describeKind(row.entry))}
+                onPress={() => openEntry(row.entry)}
+              />
+            ),
+          )}
         {(rows.length > MOST_ROWS || story.entries.length > 0) && (
           <Button
             kind="plain"
@@ -87,6 +83,4 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  day: { maxWidth: '35%', textAlign: 'right' },
-});
+const styles = StyleSheet.create({});

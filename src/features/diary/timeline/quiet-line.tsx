@@ -5,6 +5,7 @@ import { openItem } from '@/components/item-tile';
 import { Cover } from '@/components/photos/cover';
 import type { EventLine } from '@/domain/diary/timeline';
 import { detailOfLine, EVENT_SENTENCES, nameOfLine } from '@/domain/diary/words';
+import { dotted } from '@/domain/text';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { radius, space, TARGET } from '@/ui/tokens';
@@ -40,13 +41,14 @@ export function openLine([{ item, bill }, ...others]: EventLine): void {
   else openItem(item);
 }
 
-export function EventRow({ line }: { line: EventLine }): ReactElement {
+/** `when` is for a list that does not say the day itself. */
+export function EventRow({ line, when }: { line: EventLine; when?: string }): ReactElement {
   const [{ kind, item }] = line;
   return (
     <QuietLine
       picture={<Cover of={item} />}
       title={EVENT_SENTENCES[kind](nameOfLine(line))}
-      detail={detailOfLine(line)}
+      detail={dotted(when, detailOfLine(line))}
       onPress={() => openLine(line)}
     />
   );
