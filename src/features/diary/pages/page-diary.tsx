@@ -1,11 +1,12 @@
-// What the diary shows on an item's or a character's page. With nothing to tell, only the way to begin.
+// What the diary shows on an item's or a character's page.
 import { t } from '@lingui/core/macro';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useMemo, type ReactElement } from 'react';
 import { writeEntry } from '@/components/entry-links';
+import { useItemStory } from '@/components/use-item-story';
 import { looksOf, WEARABLE } from '@/domain/diary/looks';
-import { characterStory, isEmpty, itemStory } from '@/domain/diary/timeline';
+import { characterStory, isEmpty } from '@/domain/diary/timeline';
 import { canBeWorn } from '@/domain/diary/wardrobe';
 import type { Character, Item } from '@/domain/types';
 import { useSnapshot } from '@/state/snapshot';
@@ -16,21 +17,13 @@ import { WearingCard, WornCard } from './looks-cards';
 import { StoryCard } from './story-card';
 
 export function ItemDiary({ item }: { item: Item }): ReactElement {
-  const { items, entries } = useSnapshot();
-  const today = useToday();
-  const story = useMemo(() => itemStory(item, { items, entries }, today), [item, items, entries, today]);
-  const looks = looksOf(item.id, entries);
+  const story = useItemStory(item);
+  const looks = looksOf(item.id, useSnapshot().entries);
   const write = () => writeEntry({ items: item.id });
   return (
     <>
       {looks.length > 0 && <WornCard item={item} looks={looks} />}
-      {isEmpty(story) ? (
-        <Row>
-          <Button icon={NotebookPen} label={t`New entry`} onPress={write} />
-        </Row>
-      ) : (
-        <StoryCard id={item.id} story={story} onWrite={write} />
-      )}
+      {!isEmpty(story) && <StoryCard id={item.id} story={story} onWrite={write} />}
     </>
   );
 }

@@ -39,7 +39,7 @@ function optionOf(
     xAxis: {
       type: 'category',
       data: bars.map(({ period }) => formatPeriod(period, names)),
-      axisLabel: { ...label, interval: 0, hideOverlap: true, showMaxLabel: true },
+      axisLabel: { ...label, interval: 0, hideOverlap: true, textMargin: 0, showMaxLabel: true },
       axisLine: { lineStyle: { color: palette.edge } },
     },
     yAxis: {

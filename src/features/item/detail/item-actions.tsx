@@ -3,13 +3,17 @@ import { router } from 'expo-router';
 import Brush from 'lucide-react-native/icons/brush';
 import Copy from 'lucide-react-native/icons/copy';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Share from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { CardRow } from '@/components/card-row';
 import { confirmAndDelete } from '@/components/delete-items';
+import { writeEntry } from '@/components/entry-links';
+import { useItemStory } from '@/components/use-item-story';
 import { isSculpted } from '@/domain/details';
+import { isEmpty } from '@/domain/diary/timeline';
 import { isKept } from '@/domain/shelves';
 import type { Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
@@ -23,12 +27,21 @@ import { ShareSheet } from '../share/share-sheet';
 export function ItemActions({ item }: { item: Item }): ReactElement {
   const journal = useJournal();
   const [sheet, setSheet] = useState<'sell' | 'share' | null>(null);
+  const hasStory = !isEmpty(useItemStory(item));
   const close = () => setSheet(null);
   // A name and a photo alone give an artist nothing to go by.
   const isDescribed = item.details !== null || item.ocIds.length > 0;
   const hasFace = item.category === 'head' || item.category === 'doll';
   return (
     <Card tight>
+      {!hasStory && (
+        <ListRow
+          title={t`New entry`}
+          icon={NotebookPen}
+          trailing={null}
+          onPress={() => writeEntry({ items: item.id })}
+        />
+      )}
       {isKept(item) && isSculpted(item.category) && item.makeup.length === 0 && (
         <ListRow
           title={t`Send to an artist`}
