@@ -61,6 +61,7 @@ test('an entry takes three taps, has the day of its photo, and survives a reload
   await link(page, '第一场雪 <b>').click();
   await button(page, 'Delete entry').click();
   await expect(heading(page, 'Journal')).toBeVisible();
+  await expect(page).toHaveURL('/journal');
   await page.reload();
   await openTab(page, 'Settings');
   await button(page, 'Recently deleted 1 entry').click();
