@@ -96,7 +96,7 @@ test('a character’s page gathers its parts, cost and makeup, and Undo brings i
   await expect(group(page, 'Parts').getByRole('link')).toHaveText([/Spring head/, /Slim body/, /Blue wig/]);
   await expect(group(page, 'Cost in all')).toContainText('$525.00');
   await expect(group(page, 'Still owed')).toContainText('$180.00');
-  await expect(group(page, 'On their way').getByRole('link')).toHaveText([/Slim body/]);
+  await expect(group(page, 'On order').getByRole('link')).toHaveText([/Slim body/]);
   await expect(group(page, 'Former parts').getByRole('link')).toHaveText([/Old head/]);
   await expect(group(page, 'Makeup history').getByRole('listitem')).toHaveText([
     /^Ren.*Old head$/,

@@ -43,7 +43,7 @@ export function CharacterCard({
         <Portrait character={character} style={styles.portrait} />
         {coming > 0 && (
           <View style={styles.badge}>
-            <Badge tint="blue" label={plural(coming, { one: '# on its way', other: '# on their way' })} />
+            <Badge tint="blue" label={plural(coming, { other: '# on order' })} />
           </View>
         )}
       </View>

@@ -22,7 +22,7 @@ test('a character goes from the empty album to its own page, and back to the alb
 
   expect(await screen.findByText('7–8 in wig, 18.5 cm head')).toBeOnTheScreen();
   expect(screen.getByText('$300.00')).toBeOnTheScreen();
-  expect(screen.getByText('On their way')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'On order' })).toBeOnTheScreen();
   await press('Back');
   expect(await screen.findByRole('link', { name: 'Aria' })).toHaveTextContent(/1 part/);
 });

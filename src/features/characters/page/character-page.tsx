@@ -85,7 +85,7 @@ function CharacterPage({ character, Diary }: Props & { character: Character }): 
       <PartsCard characterId={id} parts={parts} />
       <CostCard linked={linked} />
       <ItemsCard
-        title={t`On their way`}
+        title={t`On order`}
         items={parts.onTheirWay}
         detailOf={(item) => describeArrival(item, today)}
       />

@@ -30,7 +30,7 @@ function PartTile({ item }: { item: Item }): ReactElement {
           {statusOf(item) === 'at_makeup' ? (
             <Badge tint="violet" label={STATUS_LABELS.at_makeup()} />
           ) : (
-            isUndelivered(item) && <Badge tint="blue" label={t`On its way`} />
+            isUndelivered(item) && <Badge tint="blue" label={t`On order`} />
           )}
         </Row>
       </View>
