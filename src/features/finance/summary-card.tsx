@@ -45,10 +45,8 @@ function Sum({ figures, lines }: { figures: Figures; lines: (typeof LINES)[numbe
   const money = useMoney();
   const known = (sign: string, name: keyof Figures) => (
     <Row spread wrap style={[styles.known, name === 'spent' && styles.result]}>
-      <Text variant="small" tone="muted">
-        {FIGURE_LABELS[name]()}
-      </Text>
-      <Text variant="small" tone="muted">{`${sign}${money(figures[name])}`}</Text>
+      <Text>{FIGURE_LABELS[name]()}</Text>
+      <Text variant="label">{`${sign}${money(figures[name])}`}</Text>
     </Row>
   );
   return (
@@ -106,8 +104,8 @@ const useStyles = makeStyles((palette) => ({
   // A long amount takes a line of its own rather than breaking in two.
   half: { minWidth: '47%' },
   lines: { marginBottom: -space.s, borderTopWidth: 1, borderColor: palette.line },
-  result: { borderTopWidth: 1, borderColor: palette.line, paddingTop: space.s },
+  result: { borderTopWidth: 1, borderColor: palette.line },
   sum: { paddingVertical: space.s },
   // Its amount ends where those before a chevron do.
-  known: { paddingVertical: space.xs, paddingRight: 16 + space.xs },
+  known: { paddingVertical: space.s, paddingRight: 16 + space.xs },
 }));

@@ -16,7 +16,11 @@ function Profit({ item }: { item: Item }): ReactElement {
   const spent = money(figures.spent);
   const amount = money(Math.abs(profit ?? 0));
   if (profit === null) {
-    return <Banner title={t`${income} received`} detail={t`Add what it cost to see the profit.`} />;
+    const detail =
+      figures.spent > 0
+        ? t`${spent} spent so far. The profit shows once every cost is known.`
+        : t`Add what it cost to see the profit.`;
+    return <Banner title={t`${income} received`} detail={detail} />;
   }
   return (
     <Banner
