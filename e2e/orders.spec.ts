@@ -128,7 +128,12 @@ test('two purchases ship together with one fee, and arrive in one tap', async ({
   await button(page, 'Save').click();
   await expect(page.getByText('2 items ship together')).toBeVisible();
 
-  await openTab(page, 'Waiting');
+  await link(page, /^Spring head/).click();
+  await expect(button(page, /^Arrived/)).toHaveCount(1);
+  await button(page, 'Delete').click();
+  await expect(dialog(page)).toContainText('A share of an order stays in your figures');
+  await page.goto('/waiting');
+  await expect(group(page, 'On its way')).toContainText('Waiting 64 days');
   await expect(group(page, 'To pay').getByRole('link')).toHaveText([/and 1 moreShipping fee · \$31.00/]);
   await button(page, /^Paid: Shipping fee/).click();
   await expect(group(page, 'To pay')).toBeHidden();

@@ -8,7 +8,7 @@ import { withInstalment } from '@/domain/payments/instalments';
 import { newInstalment, newItem, newWish } from '@/domain/records';
 import { wholeTextOf } from '@/domain/search-text';
 import { shelfOf } from '@/domain/shelves';
-import { priceOf, statusOf, unpaidOf } from '@/domain/status';
+import { priceOf, purchaseWait, statusOf, unpaidOf } from '@/domain/status';
 import { anyCollection } from '@test/arbitraries';
 import { openDevice } from '@test/device';
 import { byId } from './change';
@@ -83,6 +83,21 @@ test('a parcel stands in for an order’s unquoted shipping once it holds all of
     ['owned', 195_00],
     ['owned', 105_00],
   ]);
+});
+
+test('a parcel goes on with the wait of what it holds, and is not awaited once that has come', async () => {
+  const { device, ids, items } = await withOrder();
+  const later = '2027-04-09';
+  await shipTogether(
+    device.journal,
+    ids,
+    { amount: 30_00, dueDate: null, paidAt: later, trackingNumber: '' },
+    later,
+  );
+  const [order, parcel] = billsFor(items()[0]!);
+  expect(purchaseWait(parcel!.purchase, later)).toBe(30);
+  await markArrived(device.journal, ids, later, order);
+  expect(items().map(statusOf)).toEqual(['owned', 'owned']);
 });
 
 test('an item that no change touched keeps its identity, so that lists do not redraw it', async () => {

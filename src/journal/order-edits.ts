@@ -55,14 +55,18 @@ export function shipTogether(
 ): Promise<Undo> {
   return journal.write((snapshot) => {
     const now = journal.now();
+    const bills = new Set(ids.flatMap((id) => snapshot.item(id) ?? []).flatMap(billsFor));
+    // The wait goes on from the first order that the parcel brings.
+    const ordered = [...bills].flatMap(
+      (bill) => (awaitedOn(bill).length > 0 && bill.purchase.orderDate) || [],
+    );
     const parcel = newOrder({
-      orderDate: today,
+      orderDate: [...ordered, today].sort()[0]!,
       trackingNumber,
       totalPrice: fee.amount ?? 0,
       instalments: [newInstalment('shipping', { ...fee, addedToTotal: true })],
       lines: ids.map((itemId) => ({ itemId, price: null, deliveredAt: null })),
     });
-    const bills = new Set(ids.flatMap((id) => snapshot.item(id) ?? []).flatMap(billsFor));
     const packed = [...bills].filter(
       (bill) =>
         bill.purchase.instalments.some(isShippingToBeQuoted) &&

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { describeWait } from '@/domain/diary/events';
 import { awaitedOn } from '@/domain/orders/arrival';
-import { purchaseOf } from '@/domain/orders/shares';
 import type { Bill } from '@/domain/payments/bill';
 import { isShippingToBeQuoted } from '@/domain/payments/instalments';
 import { purchaseWait } from '@/domain/status';
@@ -31,9 +30,7 @@ export function ArrivedButton({ bill, only, kind }: Props): ReactElement {
   const done = dropsFee ? t`“${name}” has arrived, with no shipping fee` : t`“${name}” has arrived`;
   const arrive = () =>
     offerUndo(done, markArrived(journal, ids, today, bill), {
-      // A parcel's wait began when what it brings was ordered.
-      detail:
-        describeWait(purchaseWait(purchaseOf(only ?? bill.item) ?? bill.purchase, today)) || t`Welcome home`,
+      detail: describeWait(purchaseWait(only?.purchase ?? bill.purchase, today)) || t`Welcome home`,
       label: t`Add the first photos`,
       onPress: () => writeEntry({ items: ids.join() }),
     });

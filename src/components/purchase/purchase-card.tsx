@@ -2,6 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { awaitedBillsFor } from '@/domain/orders/arrival';
+import { isParcel } from '@/domain/orders/shares';
 import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
 import { isForeign } from '@/domain/payments/foreign';
@@ -36,6 +38,9 @@ const ONCE_DELIVERED = ['shippedAt', 'deliveredAt'] as const;
 const NOTES = ['foreignPrice', 'orderNumber', 'trackingNumber'] as const;
 
 const isSold = ({ item, order }: Bill) => !order && item.sale !== null;
+
+/** The parcel's card, on the same page, has the button. */
+const comesInParcel = ({ item, order }: Bill) => !order && awaitedBillsFor(item).some(isParcel);
 
 function describeWait(bill: Bill, today: Day): string | null {
   const { purchase } = bill;
@@ -101,7 +106,7 @@ function OpenOrder({ bill, onRefund }: Props): ReactElement {
       <Receipts of={purchase} />
       {isAwaited && (!isSold(bill) || purchase.expectedDelivery) && (
         <SideBySide>
-          <ArrivedButton bill={bill} />
+          {!comesInParcel(bill) && <ArrivedButton bill={bill} />}
           {!isSold(bill) && <Button kind="outline" label={t`Cancel order`} onPress={() => onRefund(true)} />}
         </SideBySide>
       )}

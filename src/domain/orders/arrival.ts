@@ -13,9 +13,9 @@ export function awaitedOn(bill: Bill): Item[] {
 export const awaitedBillsFor = (item: Item): Bill[] =>
   billsFor(item).filter((bill) => awaitedOn(bill).some(({ id }) => id === item.id));
 
-/** A parcel brings what was bought elsewhere, so its arrival ends those waits too. */
+/** A parcel brings what was bought elsewhere, so either's arrival ends the other's wait. */
 export const billsEndedBy = (bill: Bill, item: Item): Bill[] =>
-  awaitedBillsFor(item).filter(({ id }) => id === bill.id || isParcel(bill));
+  awaitedBillsFor(item).filter((other) => other.id === bill.id || isParcel(bill) || isParcel(other));
 
 /** The bill's purchase or order once these items have come. The last of them delivers the whole. */
 export function withArrivals(bill: Bill, ids: ReadonlySet<Id>, day: Day): Purchase | Order {
