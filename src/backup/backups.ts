@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { holdsNothing } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import type { Id } from '@/domain/types';
 import { CHANGE_COUNT, DEVICE_ID, deviceValue } from '@/journal/device-state';
@@ -9,6 +10,7 @@ import type { BackupPlace } from '@/platform/backup-place/types';
 import type { OwnFolder, StoredFile } from '@/platform/files/types';
 import { logError, logged } from '@/platform/log';
 import { readLineages } from '@/storage/lineages';
+import { keepingPhotos } from '@/storage/stash';
 import { withContents, type Origin } from './contents';
 import { missingPhotos, recoverPhotos } from './copy-photos';
 import { openBackup, type Backup } from './format/open-backup';
@@ -16,7 +18,7 @@ import { newestFirst, type BackupRecord } from './format/record';
 import { writeArchive } from './format/write-archive';
 import { isIntact } from './restore';
 import { backupStateOf, type Listing } from './state';
-import { BACKUP_FAILED, isEmpty } from './status';
+import { BACKUP_FAILED } from './status';
 import { archiveName, BackupStore } from './store/backup-store';
 import { checkIdentity, isOwn, isOwnId, noteAsOwn } from './store/ownership';
 import { PhotoPool } from './store/photo-pool';
@@ -28,8 +30,6 @@ const LAST_WHOLE = deviceValue<Pick<BackupRecord, 'createdAt' | 'changeCount'> |
   'lastWholeBackup',
   null,
 );
-
-const NEVER = '9999-12-31T00:00:00.000Z';
 
 const photosOf = (records: readonly BackupRecord[]) => [
   ...new Set(records.flatMap(({ photoIds = [] }) => photoIds)),
@@ -55,7 +55,7 @@ export class Backups {
   /** Never for a journal that holds nothing, so that a new device cannot become "the latest backup". */
   private async isUsed(): Promise<boolean> {
     const { snapshot, database } = this.journal;
-    return !isEmpty(snapshot) || (await readLineages(database)).size > 0;
+    return !holdsNothing(snapshot) || (await readLineages(database)).size > 0;
   }
 
   async isLightDue(): Promise<boolean> {
@@ -180,7 +180,7 @@ export class Backups {
   private async keepPhotos(here: readonly BackupRecord[]): Promise<void> {
     const photoIds = photosOf(here);
     if (dequal(photoIds, this.keptPhotos)) return;
-    await this.journal.write({ stash: { 'light backups': { value: null, photoIds, expiresAt: NEVER } } });
+    await this.journal.write({ stash: { 'light backups': keepingPhotos(photoIds) } });
     this.keptPhotos = photoIds;
   }
 

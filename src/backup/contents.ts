@@ -39,7 +39,7 @@ export async function withContents<Result>(
       const { items, settings, device } = snapshot;
       const photoIds = allPhotoIds(snapshot);
       release = journal.photoKeeper.hold(photoIds);
-      const described = new Map((await readPhotos(journal.database)).map((photo) => [photo.id, photo]));
+      const described = await readPhotos(journal.database);
       const lineages = await readLineages(journal.database);
       await yieldToUi();
       return {

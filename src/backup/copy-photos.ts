@@ -66,9 +66,7 @@ export async function copyPhotos(
     );
     if (failure) throw failure.error;
 
-    const described = new Set(
-      named.length > 0 ? (await readPhotos(journal.database)).map((photo) => photo.id) : [],
-    );
+    const described = named.length > 0 ? await readPhotos(journal.database) : new Map();
     // Of a photo that is still to come, the backup's checksum will tell whether it came whole.
     const checksumFor = ({ id, crc32 }: Photo) =>
       copied.has(id) ? backup.photoFile(id)!.crc32 : here.has(id) ? null : crc32;

@@ -1,5 +1,5 @@
 // What is safe and what is in sync. It is derived from what the store lists now, so a deleted backup never counts.
-import { KIND_NAMES, allPhotoIds } from '@/domain/collection';
+import { allPhotoIds } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import { CHANGE_COUNT, deviceValue, SYNCS_WITH, TAKEN_IN, type DeviceValue } from '@/journal/device-state';
 import type { Snapshot } from '@/journal/snapshot';
@@ -19,9 +19,6 @@ type Moment = Pick<BackupRecord, 'createdAt' | 'changeCount'>;
 
 /** Remembered, since no store lists a file that the collector has put away. */
 export const SAVED_FILE: DeviceValue<Moment | null> = deviceValue('savedFile', null);
-
-export const isEmpty = (snapshot: Snapshot): boolean =>
-  KIND_NAMES.every((kind) => snapshot[kind].length === 0);
 
 /** A backup of this journal, with the number of changes that it lacks. */
 export interface Copy extends Moment {

@@ -28,6 +28,9 @@ export const collectionOf = (list: (name: KindName) => readonly StoredRecord[]):
 export const recordsIn = (collection: Collection): KindedRecord[] =>
   KIND_NAMES.flatMap((kind) => collection[kind].map((record) => ({ kind, record })));
 
+export const holdsNothing = (collection: Collection): boolean =>
+  KIND_NAMES.every((kind) => collection[kind].length === 0);
+
 export const titleOf = ({ kind, record }: KindedRecord): string => kindNamed(kind).titleOf(record);
 
 /** Each once. */

@@ -3,6 +3,7 @@ import { applyChanges } from '@/domain/merge/three-way';
 import type { Row, Shape } from '@/domain/shape';
 import type { Id } from '@/domain/types';
 import { upgraded, VERSION } from '@/domain/upgrades';
+import { keepingPhotos } from '@/storage/stash';
 import type { Change } from './change';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
@@ -19,8 +20,6 @@ export interface Draft {
 
 /** For each editor that was left open, by its address. */
 export const DRAFTS: DeviceValue<Record<string, Draft>> = deviceValue('drafts', {});
-
-const NEVER = '9999-12-31T00:00:00.000Z';
 
 // An amount that cannot be read is NaN. JSON would make that null, and a save would then erase the amount.
 const NOT_A_NUMBER = { isNaN: true };
@@ -41,7 +40,7 @@ export async function keepDraft(
       ...snapshot.device(DRAFTS),
       [address]: { ...draft, values: encoded(draft.values), version: VERSION },
     }),
-    stash: { [`draft ${address}`]: { value: null, photoIds, expiresAt: NEVER } },
+    stash: { [`draft ${address}`]: keepingPhotos(photoIds) },
   }));
 }
 

@@ -22,10 +22,7 @@ const isDeleted = (record?: StoredRecord) => Boolean(record?.deletedAt);
 function removeUnusedPhotos(journal: Journal): Promise<void> {
   return journal.withLock(async (snapshot) => {
     const { database, photos } = journal;
-    const known = new Set([
-      ...(await photos.list()),
-      ...(await readPhotos(database)).map((photo) => photo.id),
-    ]);
+    const known = new Set([...(await photos.list()), ...(await readPhotos(database)).keys()]);
     for (const id of await readStashedPhotoIds(database)) known.delete(id);
     // Asked last, so that a photo taken into use while the lists were read is safe.
     const inUse = journal.photoKeeper.inUse(snapshot);

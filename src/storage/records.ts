@@ -68,8 +68,10 @@ export async function writeRecords(
   );
 }
 
-export const readPhotos = (database: Database): Promise<Photo[]> =>
-  readRows(database, 'photos', PHOTO_COLUMNS);
+export async function readPhotos(database: Database): Promise<Map<Id, Photo>> {
+  const photos = await readRows<Photo>(database, 'photos', PHOTO_COLUMNS);
+  return new Map(photos.map((photo) => [photo.id, photo]));
+}
 
 export async function writePhotos(database: Database, photos: readonly Photo[]): Promise<void> {
   const ids = photos.map(({ id }) => id);

@@ -9,6 +9,13 @@ export interface Stashed {
   expiresAt: Instant;
 }
 
+/** Keeps photos until it is replaced or removed. */
+export const keepingPhotos = (photoIds: Id[]): Stashed => ({
+  value: null,
+  photoIds,
+  expiresAt: '9999-12-31T00:00:00.000Z',
+});
+
 /** The records inside `value` are as `version` wrote them. */
 export async function readStashed<Value>(
   database: Database,

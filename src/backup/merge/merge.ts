@@ -12,7 +12,7 @@ import type { Undo } from '@/journal/undo';
 import { nameOf, resolve, type Choices } from './conflict';
 import type { Step } from './plan';
 import { changesRecords, stepsFor, type MergePreview } from './preview';
-import { settled } from './rule';
+import { settledLineage } from './rule';
 
 /** The merge would no longer do what its preview showed. */
 export class Outdated extends Refusal {}
@@ -27,7 +27,11 @@ function decide(step: Step, choices: Choices, now: Instant): Step {
   const name = nameOf(conflict);
   if (!record) throw new Refusal(problem ?? t`Choose what to keep of “${name}” first.`);
   const marks = Object.values(conflict.outcomes).map((one) => marksOf(kindNamed(conflict.kind), one, record));
-  return { ...step, after: { ...record, updatedAt: now }, lineage: settled(step.lineage, record, ...marks) };
+  return {
+    ...step,
+    after: { ...record, updatedAt: now },
+    lineage: settledLineage(step.lineage, record, ...marks),
+  };
 }
 
 function changeOf(steps: readonly Step[]): Change {

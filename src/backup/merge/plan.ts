@@ -10,7 +10,7 @@ import type { Snapshot } from '@/journal/snapshot';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import type { BackupData } from '../format/read-data';
 import { conflictOf, differencesOf, type Conflict } from './conflict';
-import { settled, standingSide, withLinksMended } from './rule';
+import { settledLineage, standingSide, withLinksMended } from './rule';
 
 /** What becomes of one record. */
 export interface Step {
@@ -74,12 +74,12 @@ export async function planMerge(
       const after = conflict.outcomes.here;
       return conflict.differences.length > 0
         ? { ...step, conflict }
-        : { ...step, after, lineage: settled(lineage, after) };
+        : { ...step, after, lineage: settledLineage(lineage, after) };
     }
     const after = side === 'here' || alive.there ? copies[side] : deleted(copies, lineages.has(id), now);
     if (order !== 'diverged' || alive.here === alive.there) return { ...step, after };
     const overruled = marks[alive.here ? 'there' : 'here'];
-    return { ...step, after, isRescued: true, lineage: settled(lineage, after!, overruled) };
+    return { ...step, after, isRescued: true, lineage: settledLineage(lineage, after!, overruled) };
   });
 
   function hasLostLink(id: Id): boolean {

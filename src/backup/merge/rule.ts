@@ -40,7 +40,7 @@ export function withLinksMended(
 }
 
 /** With a revision that is the same on every device that settles the same copies the same way, so that they agree. */
-export const settled = (lineage: Lineage, outcome: StoredRecord, ...marks: Marks[]): Lineage => [
+export const settledLineage = (lineage: Lineage, outcome: StoredRecord, ...marks: Marks[]): Lineage => [
   ...lineage,
   revisionOf(derivedRevision([...lineage].sort().join() + contentOf(outcome)), ...marks),
 ];

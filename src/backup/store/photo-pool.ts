@@ -67,7 +67,7 @@ export class PhotoPool {
   /** Brings photos that are missing on this device. Answers with those that have not arrived. */
   async fetch(journal: Journal, missing: Id[]): Promise<Id[]> {
     if (!missing.some((id) => this.ids.has(id))) return missing;
-    const described = new Map((await readPhotos(journal.database)).map((photo) => [photo.id, photo]));
+    const described = await readPhotos(journal.database);
     const photo = (id: Id) => described.get(id);
     return recoverPhotos(journal, { photo, photoFile: (id) => this.fileOf(photo(id)) }, missing);
   }

@@ -33,6 +33,11 @@ interface Props extends Pick<AmountFieldProps, 'currency' | 'onCurrency' | 'tool
   onChange?: (value: never) => void;
 }
 
+/** Gives the `name` and `field` props for each of some fields. `prefix` is their path in the form, with its dot. */
+export const fieldProps =
+  <Key extends string>(fields: Record<Key, Field>, prefix: string = '') =>
+  (key: Key): Pick<Props, 'name' | 'field'> => ({ name: prefix + key, field: fields[key] });
+
 /** The right control for any described field, bound to the surrounding form. */
 export function FormField({
   name,

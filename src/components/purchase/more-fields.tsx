@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { formatDay } from '@/domain/days';
+import { PURCHASE_FIELDS } from '@/domain/fields';
 import { DISPUTE_DAYS, suggestedDisputeDay } from '@/domain/long-wait/disputes';
 import { readEstimate } from '@/domain/long-wait/estimates';
 import { withShopEstimate } from '@/domain/long-wait/promises';
@@ -9,9 +10,11 @@ import { useToday } from '@/state/today';
 import { Chip } from '@/ui/chips';
 import { Column, Row, SideBySide } from '@/ui/layout';
 import { FoldedFields } from '../form/folded-fields';
-import { FormField } from '../form/form-field';
+import { fieldProps, FormField } from '../form/form-field';
 import { CurrencyButton } from './price-fields';
-import { purchaseField as field, type Planning } from './use-plan';
+import type { Planning } from './use-plan';
+
+const field = fieldProps(PURCHASE_FIELDS, 'purchase.');
 
 const FOLDED = [
   'orderNumber',

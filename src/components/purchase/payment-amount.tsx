@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import type { Field } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { atRate, isForeign, withEstimate } from '@/domain/payments/foreign';
 import { convertedBack } from '@/domain/rates';
@@ -9,13 +8,10 @@ import type { Cents, Instalment, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/snapshot';
 import { ChoiceChips } from '@/ui/chips';
 import { SideBySide } from '@/ui/layout';
-import { FormField } from '../form/form-field';
+import { fieldProps, FormField } from '../form/form-field';
 import { useAmounts } from '../payments/use-amounts';
 
-export const paymentField = (name: keyof Instalment): { name: string; field: Field } => ({
-  name,
-  field: INSTALMENT_FIELDS[name],
-});
+const field = fieldProps(INSTALMENT_FIELDS);
 
 /** A payment's amount and due date. In a foreign purchase it may be in either currency: customs are paid at home. */
 export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: boolean }): ReactElement {
@@ -53,7 +49,7 @@ export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: 
         {inForeign ? (
           <FormField
             key="foreign"
-            {...paymentField('foreignAmount')}
+            {...field('foreignAmount')}
             {...typing}
             label={t`Amount in ${foreignCurrency}`}
             hint={isPaid ? undefined : (amounts.of(withEstimate(purchase, row)) ?? undefined)}
@@ -61,9 +57,9 @@ export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: 
             onChange={(amount: Cents | null) => enter(foreignCurrency, amount)}
           />
         ) : (
-          <FormField {...paymentField('amount')} {...typing} />
+          <FormField {...field('amount')} {...typing} />
         )}
-        <FormField {...paymentField('dueDate')} />
+        <FormField {...field('dueDate')} />
       </SideBySide>
       {isForeign(purchase) && (
         <ChoiceChips
@@ -73,7 +69,7 @@ export function PaymentAmount({ purchase, isNew }: { purchase: Purchase; isNew: 
           onChange={(currency) => currency !== shown && enter(currency, amountIn(currency))}
         />
       )}
-      {inForeign && isPaid && <FormField {...paymentField('amount')} label={t`What your card was charged`} />}
+      {inForeign && isPaid && <FormField {...field('amount')} label={t`What your card was charged`} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { isFee } from '@/domain/payments/fees';
-import { FormField } from '../form/form-field';
+import { fieldProps, FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';
 import { AmountHelp } from '../payments/amount-help';
 import { useReminderNote } from '../reminder-note';
@@ -17,7 +17,9 @@ import { Button } from '@/ui/button';
 import { ChoiceChips } from '@/ui/chips';
 import { Column } from '@/ui/layout';
 import { PaidSwitch } from './paid-switch';
-import { PaymentAmount, paymentField as field } from './payment-amount';
+import { PaymentAmount } from './payment-amount';
+
+const field = fieldProps(INSTALMENT_FIELDS);
 
 function FeeLabel(): ReactElement {
   const { setValue } = useFormContext<Instalment>();

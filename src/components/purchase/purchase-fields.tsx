@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { FormField } from '../form/form-field';
+import { PURCHASE_FIELDS } from '@/domain/fields';
+import { fieldProps, FormField } from '../form/form-field';
 import { earlierStore } from '../form/suggestions';
 import { describeDelays, withExpected } from '@/domain/long-wait/promises';
 import { setDelivery, setOrderDate } from '@/domain/payments/plan';
@@ -14,7 +15,9 @@ import { PlanFields } from './plan-fields';
 import { PresetFields } from './preset-fields';
 import { ExchangeFields, PriceField } from './price-fields';
 import { Delays } from './purchase-facts';
-import { purchaseField as field, usePlan, type Planning } from './use-plan';
+import { usePlan, type Planning } from './use-plan';
+
+const field = fieldProps(PURCHASE_FIELDS, 'purchase.');
 
 /** A date that was only mistyped is no delay, so the earlier ones can be forgotten. */
 function ForgettableDelays({ plan, setPlan }: Planning): ReactElement | null {

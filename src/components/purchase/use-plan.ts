@@ -1,8 +1,6 @@
 import { dequal } from 'dequal';
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import type { Field } from '@/domain/field-kinds';
-import { PURCHASE_FIELDS } from '@/domain/fields';
 import { smallestUnit } from '@/domain/money';
 import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
@@ -16,11 +14,6 @@ export interface WithPurchase {
   /** The guide stands among the values, so that a draft keeps it. A save leaves it out. */
   purchase: (Purchase & { guide?: Guide }) | null;
 }
-
-export const purchaseField = (key: keyof typeof PURCHASE_FIELDS): { name: string; field: Field } => ({
-  name: `purchase.${key}`,
-  field: PURCHASE_FIELDS[key],
-});
 
 export interface Planning {
   plan: Plan;

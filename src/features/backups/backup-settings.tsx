@@ -5,8 +5,9 @@ import Download from 'lucide-react-native/icons/download';
 import Folder from 'lucide-react-native/icons/folder';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, type ReactElement } from 'react';
-import { isEmpty, otherDevices } from '@/backup/status';
+import { otherDevices } from '@/backup/status';
 import { useChangeSettings } from '@/components/change-settings';
+import { holdsNothing } from '@/domain/collection';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal, useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
@@ -66,7 +67,7 @@ function OwnBackupSettings(): ReactElement {
             onChange={(autoBackup) => change({ autoBackup })}
           />
           {listing && <OtherDevices listing={listing} />}
-          {backupPlace.choose && !hasFolder && isEmpty(snapshot) ? (
+          {backupPlace.choose && !hasFolder && holdsNothing(snapshot) ? (
             <ListRow
               {...row}
               icon={Folder}

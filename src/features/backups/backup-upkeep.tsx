@@ -4,7 +4,8 @@ import { CHANGE_COUNT } from '@/journal/device-state';
 import { askToKeepStorage } from '@/platform/files/folder';
 import { useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
-import { ReviewSheet } from './review-sheet';
+import { MergeSheet } from './merge/merge-sheet';
+import { RestoreSheet } from './restore-sheet';
 import { keepUp, useBackupState } from './service';
 import { TaskBar } from './task-bar';
 
@@ -46,7 +47,8 @@ export function BackupUpkeep(): ReactElement {
   return (
     <>
       <TaskBar />
-      {review && <ReviewSheet review={review} />}
+      {review?.kind === 'restore' && <RestoreSheet {...review} />}
+      {review?.kind === 'merge' && <MergeSheet {...review} />}
     </>
   );
 }

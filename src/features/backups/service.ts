@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useStore } from 'zustand';
-import { BackupService } from '@/backup/service';
+import { BackupService, type Occasion } from '@/backup/service';
 import { backupStateOf, type BackupState } from '@/backup/state';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { memoize } from '@/domain/memoize';
@@ -32,7 +32,7 @@ export const backupsOf: (journal: Journal) => Promise<BackupService> = memoize(a
 export const withBackups = (journal: Journal, work: (backups: BackupService) => unknown): Promise<boolean> =>
   attempt(backupsOf(journal).then(work));
 
-export const keepUp = (journal: Journal, occasion: Parameters<BackupService['keepUp']>[0]): Promise<void> =>
+export const keepUp = (journal: Journal, occasion: Occasion): Promise<void> =>
   backupsOf(journal).then((backups) => backups.keepUp(occasion), logged('starting the backups'));
 
 export const useBackupState = <Part>(select: (state: BackupState) => Part): Part =>

@@ -4,7 +4,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import type { Listing } from '@/backup/state';
-import { BACKUP_FAILED, isEmpty, safetyOf, type Copy } from '@/backup/status';
+import { BACKUP_FAILED, safetyOf, type Copy } from '@/backup/status';
+import { holdsNothing } from '@/domain/collection';
 import { formatInstant } from '@/domain/days';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal } from '@/state/services';
@@ -50,7 +51,7 @@ export function StatusLine({ listing }: { listing: Listing }): ReactElement {
       </Banner>
     );
   }
-  if (!last && isEmpty(snapshot)) return <Text tone="muted">{describeLast(last)}</Text>;
+  if (!last && holdsNothing(snapshot)) return <Text tone="muted">{describeLast(last)}</Text>;
 
   const isSafe = elsewhere?.changesSince === 0;
   const time = elsewhere ? formatInstant(elsewhere.createdAt) : '';

@@ -5,10 +5,10 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { FormField } from '@/components/form/form-field';
+import { fieldProps, FormField } from '@/components/form/form-field';
 import { Cover } from '@/components/photos/cover';
 import { CATEGORY_LABELS } from '@/domain/labels';
-import { LINE_FIELDS, usualName, type FormLine, type OrderForm } from '@/domain/orders/form';
+import { LINE_FIELDS, usualName, type OrderForm } from '@/domain/orders/form';
 import { newItem } from '@/domain/records';
 import type { Cents } from '@/domain/types';
 import { useJournal } from '@/state/services';
@@ -39,7 +39,7 @@ export function LineFields({ place, currency, onPrice, onCurrency, onRemove }: P
   const [isOpen, setOpen] = useState(!line?.category);
   const [hadArrived] = useState(Boolean(line?.deliveredAt));
   if (!line) return null;
-  const field = (key: keyof FormLine) => ({ name: `lines.${place}.${key}`, field: LINE_FIELDS[key] });
+  const field = fieldProps(LINE_FIELDS, `lines.${place}.`);
   const { isNew, category } = line;
   const item = isNew
     ? category && newItem({ id: line.id, category, photoIds: line.photoIds })

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { FormField } from '@/components/form/form-field';
+import { fieldProps, FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { CREATION_FIELDS } from '@/domain/fields';
-import type { Creation } from '@/domain/types';
 import { SideBySide } from '@/ui/layout';
 
 const earlierMaker: Earlier = (item) => item.creation?.maker;
 
-const field = (key: keyof Creation) => ({ name: `creation.${key}`, field: CREATION_FIELDS[key] });
+const field = fieldProps(CREATION_FIELDS, 'creation.');
 
 export function CreationFields(): ReactElement {
   return (

@@ -1,16 +1,15 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { FormField } from '@/components/form/form-field';
+import { fieldProps, FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { MAKEUP_FIELDS } from '@/domain/fields';
-import type { MakeupSession } from '@/domain/types';
 import { SideBySide } from '@/ui/layout';
 
 const earlierArtist: Earlier = (item) => item.makeup.map((session) => session.artist);
 
 /** `prefix` is the session's path in the form, with its dot. */
 export function SessionFields({ prefix = '' }: { prefix?: string }): ReactElement {
-  const field = (key: keyof MakeupSession) => ({ name: prefix + key, field: MAKEUP_FIELDS[key] });
+  const field = fieldProps(MAKEUP_FIELDS, prefix);
   return (
     <>
       <FormField {...field('artist')} earlier={earlierArtist} />

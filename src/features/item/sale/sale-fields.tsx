@@ -1,17 +1,17 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormField } from '@/components/form/form-field';
+import { fieldProps, FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { SALE_FIELDS } from '@/domain/fields';
 import { isUnpaid } from '@/domain/payments/bill';
 import { paymentStatusOf } from '@/domain/status';
-import type { Item, Sale } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import { SideBySide } from '@/ui/layout';
 
 const earlierChannel: Earlier = (item) => item.sale?.channel;
 
-const field = (key: keyof Sale) => ({ name: `sale.${key}`, field: SALE_FIELDS[key] });
+const field = fieldProps(SALE_FIELDS, 'sale.');
 
 const canBeTakenOver = ({ purchase, sale }: Item): boolean =>
   Boolean(sale?.buyerTakesOver) ||

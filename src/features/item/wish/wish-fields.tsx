@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { FormField } from '@/components/form/form-field';
+import { fieldProps, FormField } from '@/components/form/form-field';
 import { WISH_FIELDS } from '@/domain/fields';
-import type { Item, Wish } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import { isWebLink } from '@/domain/wishes';
 import { SideBySide } from '@/ui/layout';
 
-const field = (key: keyof Wish) => ({ name: `wish.${key}`, field: WISH_FIELDS[key] });
+const field = fieldProps(WISH_FIELDS, 'wish.');
 
 export function WishFields(): ReactElement {
   const isPlainText = useWatch({ compute: ({ wish }: Item) => Boolean(wish?.link && !isWebLink(wish.link)) });
