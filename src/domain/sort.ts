@@ -1,6 +1,8 @@
 import { ascending } from './lists';
+import { memoize } from './memoize';
 import { purchaseOf } from './orders/shares';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import { shelvesOf, type Shelf } from './shelves';
 import { nextDueDate, priceOf } from './status';
 import { byName, compareText } from './text';
 import type { Item } from './types';
@@ -37,4 +39,23 @@ export function sortItems(
     .map((item) => ({ item, value: SORT_VALUES[key](item), rank: putsSoldLast && item.sale ? 1 : 0 }))
     .sort((a, b) => a.rank - b.rank || compareValues(a.value, b.value))
     .map(({ item }) => item);
+}
+
+// Only a head start for the next sort, which drops what is no longer among the items.
+let lastNameOrder: readonly Item[] = [];
+const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));
+
+const sortingsOf = memoize((_shelved: readonly Item[]) => new Map<string, readonly Item[]>());
+
+/** Items that sort alike go by name. Each order is worked out once for the same items. */
+export function sortedShelf(
+  items: readonly Item[],
+  shelf: Shelf,
+  key: Settings['sortKey'],
+  direction: Settings['sortDir'],
+): readonly Item[] {
+  const shelved = shelvesOf(nameOrderOf(items))[shelf];
+  const [sortings, name] = [sortingsOf(shelved), `${key} ${direction}`];
+  if (!sortings.has(name)) sortings.set(name, sortItems(shelved, key, direction));
+  return sortings.get(name)!;
 }

@@ -13,7 +13,7 @@ import { readValues, writeValues } from '@/storage/values';
 import { deltaOf, writesOf, type Change } from './change';
 import { DEVICE_ID, FIRST_COVERS, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
-import { indexed, snapshotOf, withDelta, type Memory, type Snapshot } from './snapshot';
+import { indexed, snapshotOf, withDelta, type JournalState, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
 
 export interface JournalParts {
@@ -40,9 +40,9 @@ export class Journal {
     readonly database: Database,
     readonly photos: PhotoStore,
     readonly now: () => Date,
-    private memory: Memory,
+    private state: JournalState,
   ) {
-    this.latest = snapshotOf(memory);
+    this.latest = snapshotOf(state);
   }
 
   /** `onFirstScreen` gets the journal before it is whole, if it is a large one. Its writes wait for the rest. */
@@ -71,17 +71,17 @@ export class Journal {
       this.photos.prefetchThumbnails?.(this.snapshot.device(FIRST_COVERS));
       const items = indexed(await readRecords(this.database, KINDS.items, { ids }));
       const orders = indexed(await readRecords(this.database, KINDS.orders, { ids }));
-      this.publish({ ...this.memory, records: { ...this.memory.records, items, orders } });
+      this.publish({ ...this.state, records: { ...this.state.records, items, orders } });
       onFirstScreen(this);
     }
-    const records = { ...this.memory.records };
+    const records = { ...this.state.records };
     for (const name of KIND_NAMES) records[name] = indexed(await readRecords(this.database, kindNamed(name)));
-    this.publish({ ...this.memory, records, isWhole: true });
+    this.publish({ ...this.state, records, isWhole: true });
   }
 
-  private publish(memory: Memory): void {
-    this.memory = memory;
-    this.latest = snapshotOf(memory);
+  private publish(state: JournalState): void {
+    this.state = state;
+    this.latest = snapshotOf(state);
     for (const listener of this.listeners) listener();
   }
 
@@ -121,7 +121,7 @@ export class Journal {
         await writeStash(transaction, change.stash ?? {});
       });
       this.photoKeeper.track(delta.edits);
-      this.publish(withDelta(this.memory, delta));
+      this.publish(withDelta(this.state, delta));
       return async () => void (await this.write((latest) => planUndo(latest, delta.edits)));
     });
   }

@@ -61,26 +61,26 @@ function withEdits(earlier: IndexedList, edits: Edit[]): IndexedList {
 }
 
 /** All that the journal holds in memory. */
-export interface Memory {
+export interface JournalState {
   isWhole: boolean;
   records: Record<KindName, IndexedList>;
   settings: Settings;
   device: Record<string, unknown>;
 }
 
-export const withDelta = (memory: Memory, { edits, settings, device }: Delta): Memory => ({
-  ...memory,
+export const withDelta = (state: JournalState, { edits, settings, device }: Delta): JournalState => ({
+  ...state,
   records: mapKinds((name) =>
     withEdits(
-      memory.records[name],
+      state.records[name],
       edits.filter(({ kind }) => kind === name),
     ),
   ),
-  settings: Object.keys(settings).length > 0 ? { ...memory.settings, ...settings } : memory.settings,
-  device: { ...memory.device, ...device },
+  settings: Object.keys(settings).length > 0 ? { ...state.settings, ...settings } : state.settings,
+  device: { ...state.device, ...device },
 });
 
-export function snapshotOf({ isWhole, records, settings, device }: Memory): Snapshot {
+export function snapshotOf({ isWhole, records, settings, device }: JournalState): Snapshot {
   const stored = records.items.list as Item[];
   const items = withOrders(
     stored,

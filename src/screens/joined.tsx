@@ -7,12 +7,12 @@ import { previewFile } from '@/features/backups/restoring';
 import { CharacterScreen } from '@/features/characters/page/character-page';
 import { CharacterDiary, ItemDiary } from '@/features/diary/pages/page-diary';
 import { TimelineUpkeep } from '@/features/diary/timeline-upkeep';
-import { ItemDetailScreen } from '@/features/item/detail/item-detail';
+import { ItemScreen } from '@/features/item/page/item-page';
 import { RecoveryScreen } from '@/features/recovery/recovery-screen';
 import { ReminderUpkeep } from '@/features/reminders/reminder-upkeep';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 
-export const Item = (): ReactElement => <ItemDetailScreen Diary={ItemDiary} />;
+export const Item = (): ReactElement => <ItemScreen Diary={ItemDiary} />;
 
 export const Character = (): ReactElement => <CharacterScreen Diary={CharacterDiary} />;
 

@@ -1,11 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/domain/filter';
-import { memoize } from '@/domain/memoize';
-import { shelvesOf, type Shelf } from '@/domain/shelves';
-import { inNameOrder, sortItems } from '@/domain/sort';
+import type { Shelf } from '@/domain/shelves';
+import { sortedShelf } from '@/domain/sort';
 import type { Id, Item } from '@/domain/types';
 import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
-import { useArrangement, type Arrangement } from './arrangement';
+import { useArrangement } from './arrangement';
 import { journalStore, type JournalStore } from './journal-store';
 import { useSearch } from './search';
 import { useServices, useSession } from './services';
@@ -42,29 +41,11 @@ function useGalleryUpkeep(): void {
   }, [filter, snapshot]);
 }
 
-let lastNameOrder: readonly Item[] = [];
-const nameOrderOf = memoize((items: readonly Item[]) => (lastNameOrder = inNameOrder(items, lastNameOrder)));
-
-const sortingsOf = memoize((_shelved: readonly Item[]) => new Map<string, readonly Item[]>());
-
-/** Items that sort alike go by name. Each order is worked out once for the same items. */
-export function sortedShelf(
-  items: readonly Item[],
-  shelf: Shelf,
-  key: Arrangement['sortKey'],
-  direction: Arrangement['sortDir'],
-): readonly Item[] {
-  const shelved = shelvesOf(nameOrderOf(items))[shelf];
-  const [sortings, name] = [sortingsOf(shelved), `${key} ${direction}`];
-  if (!sortings.has(name)) sortings.set(name, sortItems(shelved, key, direction));
-  return sortings.get(name)!;
-}
-
 /** The items that the Gallery shows, in its order. */
 export function useShownItems(): readonly Item[] {
   const { items, characters, entries } = useSnapshot();
   // Not the snapshot itself, which is another after each write of a setting.
-  const around = useMemo(() => {
+  const context = useMemo(() => {
     const byId = new Map(characters.map((character) => [character.id, character]));
     return { items, characters, entries, character: (id: Id) => byId.get(id) };
   }, [items, characters, entries]);
@@ -72,7 +53,7 @@ export function useShownItems(): readonly Item[] {
   const sortDir = useArrangement('sortDir');
   const { shelf, query, filter } = useGallery();
   const sorted = sortedShelf(items, shelf, sortKey, sortDir);
-  const filtered = useMemo(() => filterItems(sorted, filter, around), [sorted, filter, around]);
+  const filtered = useMemo(() => filterItems(sorted, filter, context), [sorted, filter, context]);
   useGalleryUpkeep();
-  return useSearch(filtered, query, around);
+  return useSearch(filtered, query, context);
 }

@@ -1,9 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
-import { formatAmount } from '@/domain/money';
 import type { Settings } from '@/domain/settings';
-import type { Cents } from '@/domain/types';
-import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { useJournal } from './services';
@@ -31,21 +28,3 @@ export function useSelected<Part>(journal: Journal, select: (snapshot: Snapshot)
 }
 
 export const useSettings = (): Settings => useSelected(useJournal(), ({ settings }) => settings);
-
-export const useCurrency = (): string => useSelected(useJournal(), ({ settings }) => settings.currency);
-
-export const PRICES_HIDDEN: DeviceValue<boolean> = deviceValue('pricesHidden', false);
-export const PRICE_MASK = '•••';
-
-export const usePricesHidden = (): boolean =>
-  useSelected(useJournal(), ({ device }) => device(PRICES_HIDDEN));
-
-/** How every screen writes an amount: in the journal's currency unless told another, or masked by "Hide prices". */
-export function useMoney(): (amount: Cents, currency?: string) => string {
-  const own = useCurrency();
-  const isHidden = usePricesHidden();
-  return useCallback(
-    (amount, currency = own) => (isHidden ? PRICE_MASK : formatAmount(amount, currency)),
-    [own, isHidden],
-  );
-}

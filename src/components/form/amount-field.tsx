@@ -5,7 +5,7 @@ import { converted } from '@/domain/rates';
 import { dotted } from '@/domain/text';
 import { readTypedAmount } from '@/domain/typed-amount';
 import type { Cents, Rate } from '@/domain/types';
-import { PRICE_MASK, useCurrency, useMoney, usePricesHidden } from '@/state/snapshot';
+import { PRICE_MASK, useCurrency, useMoney, usePricesHidden } from '@/state/money';
 import { Column } from '@/ui/layout';
 import { NumberField } from '@/ui/number-field';
 import type { TextFieldProps } from '@/ui/text-field';

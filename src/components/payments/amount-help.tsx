@@ -10,7 +10,7 @@ import {
   withoutInstalment,
 } from '@/domain/payments/instalments';
 import type { Instalment, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Chip, ChoiceChips } from '@/ui/chips';
 import { Row } from '@/ui/layout';
 

@@ -1,7 +1,7 @@
 import { ABOUT, isEstimate, isForeign, isTotalEstimate } from '@/domain/payments/foreign';
 import { isAmount } from '@/domain/payments/instalments';
 import type { Cents, Instalment, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 
 /** A purchase's amounts in words, with "≈" before those that rest on a rate. Each is null where it is not known. */
 interface Amounts {

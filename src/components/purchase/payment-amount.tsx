@@ -5,7 +5,7 @@ import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { atRate, isForeign, withEstimate } from '@/domain/payments/foreign';
 import { convertedBack } from '@/domain/rates';
 import type { Cents, Instalment, Purchase } from '@/domain/types';
-import { useCurrency } from '@/state/snapshot';
+import { useCurrency } from '@/state/money';
 import { ChoiceChips } from '@/ui/chips';
 import { SideBySide } from '@/ui/layout';
 import { fieldProps, FormField } from '../form/form-field';

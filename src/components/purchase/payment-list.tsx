@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMoney } from '@/state/money';
 import { attempt } from '../outcomes';
 import {
   isShippingNeverQuoted,
@@ -13,7 +14,6 @@ import {
 } from '@/domain/payments/instalments';
 import { newInstalment } from '@/domain/records';
 import type { Instalment, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';

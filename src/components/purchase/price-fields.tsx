@@ -7,7 +7,7 @@ import { PURCHASE_FIELDS } from '@/domain/fields';
 import { addedBy } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
 import { setRate } from '@/domain/payments/foreign-plan';
-import { useCurrency, useMoney } from '@/state/snapshot';
+import { useCurrency, useMoney } from '@/state/money';
 import { Button } from '@/ui/button';
 import { Labelled } from '@/ui/labelled';
 import { Row, SideBySide } from '@/ui/layout';

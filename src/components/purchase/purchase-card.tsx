@@ -10,7 +10,7 @@ import { isForeign } from '@/domain/payments/foreign';
 import { paymentStatusOf, purchaseWait } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import type { Day, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

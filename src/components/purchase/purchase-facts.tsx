@@ -4,7 +4,7 @@ import { PURCHASE_FIELDS } from '@/domain/fields';
 import { describeDelays } from '@/domain/long-wait/promises';
 import { decimalAsTyped } from '@/domain/money';
 import type { Purchase } from '@/domain/types';
-import { useCurrency } from '@/state/snapshot';
+import { useCurrency } from '@/state/money';
 import { useToday } from '@/state/today';
 import { Text } from '@/ui/text';
 import { Fact } from '../facts';

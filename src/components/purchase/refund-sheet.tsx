@@ -12,7 +12,7 @@ import { hasUnknownPayment, settledOn, type Bill } from '@/domain/payments/bill'
 import { cancelled, withPaidSoFar } from '@/domain/payments/endings';
 import { isAmount } from '@/domain/payments/instalments';
 import type { Cents, Purchase } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { useToday } from '@/state/today';
 import { ChoiceChips } from '@/ui/chips';
 import { SideBySide } from '@/ui/layout';

@@ -6,7 +6,7 @@ import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { isUnpaid, spentOn, type Bill } from '@/domain/payments/bill';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';

@@ -5,7 +5,7 @@ import { smallestUnit } from '@/domain/money';
 import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
 import type { Cents, Purchase } from '@/domain/types';
-import { useCurrency } from '@/state/snapshot';
+import { useCurrency } from '@/state/money';
 import { useToday } from '@/state/today';
 import { useLastRate } from '../currencies/rate-field';
 

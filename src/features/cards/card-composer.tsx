@@ -9,7 +9,7 @@ import type { CardChoices, CardSource, PrivatePart } from '@/domain/cards/card';
 import { capture } from '@/platform/capture';
 import { saveElsewhere } from '@/platform/files/save-elsewhere';
 import { canSharePictures, sharePicture } from '@/platform/share';
-import { useMoney, usePricesHidden } from '@/state/snapshot';
+import { useMoney, usePricesHidden } from '@/state/money';
 import { Button, IconButton } from '@/ui/button';
 import { MultipleChips, toggled } from '@/ui/chips';
 import { Card } from '@/ui/card';

@@ -3,8 +3,7 @@ import { router, useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CategoryDrawing } from '@/components/drawings/category-drawing';
+import { Cameo } from '@/components/drawings/category-drawing';
 import { writeEntry } from '@/components/entry-links';
 import { TabScreen } from '@/components/tab-screen';
 import { memoriesOf } from '@/domain/diary/memories';
@@ -17,7 +16,6 @@ import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useIsWide } from '@/ui/theme';
-import { radius } from '@/ui/tokens';
 import { MemoryCards } from './memory-cards';
 import { NarrowingBar, WHOLE } from './narrowing';
 import { TimelineList } from './timeline/timeline-list';
@@ -26,11 +24,7 @@ function EmptyJournal(): ReactElement {
   return (
     <TabScreen title={t`Journal`}>
       <EmptyState
-        picture={
-          <View style={styles.cameo}>
-            <CategoryDrawing category="doll" seed="journal" />
-          </View>
-        }
+        picture={<Cameo category="doll" seed="journal" />}
         title={t`Begin with a photo`}
         message={t`Keep the days you spend with your dolls. Orders and arrivals join them by themselves.`}
       >
@@ -111,7 +105,3 @@ export function JournalScreen(): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  cameo: { width: 144, height: 176, borderRadius: radius.round, overflow: 'hidden' },
-});

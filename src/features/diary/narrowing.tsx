@@ -2,23 +2,22 @@ import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import X from 'lucide-react-native/icons/x';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { charactersByName } from '@/domain/characters';
 import type { StoryKind } from '@/domain/diary/narrow';
 import type { Timeline } from '@/domain/diary/timeline';
 import type { Label } from '@/domain/labels';
 import { formatPeriod, yearOf, type Period } from '@/domain/periods';
 import type { Id } from '@/domain/types';
-import { onShortcut } from '@/platform/page';
 import { useJournal } from '@/state/services';
 import { Button, IconButton } from '@/ui/button';
-import { Chip, ChipGroup, ChoiceChips, optionsOf } from '@/ui/chips';
+import { Chip, ChipGroup, optionsOf } from '@/ui/chips';
+import { ChoiceField } from '@/ui/choice-field';
 import { Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
 import { READABLE_COLUMN } from '@/ui/screen';
-import { SearchField } from '@/ui/search-field';
+import { ScreenSearch } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
 
@@ -55,23 +54,19 @@ function FilterSheet({ value, onChange, onClose }: SheetProps): ReactElement {
       onClose={onClose}
       footer={<Button kind="primary" label={t`Done`} onPress={onClose} />}
     >
-      <Labelled label={t`Kind of entry`}>
-        <ChoiceChips
-          label={t`Kind of entry`}
-          options={[all, ...optionsOf(KIND_LABELS)]}
-          value={value.kind}
-          onChange={(kind) => onChange({ kind })}
-        />
-      </Labelled>
+      <ChoiceField
+        label={t`Kind of entry`}
+        options={[all, ...optionsOf(KIND_LABELS)]}
+        value={value.kind}
+        onChange={(kind) => onChange({ kind })}
+      />
       {characters.length > 0 && (
-        <Labelled label={t`Character`}>
-          <ChoiceChips
-            label={t`Character`}
-            options={[all, ...characters.map(({ id, name }) => ({ value: id, label: name }))]}
-            value={value.characterId}
-            onChange={(characterId) => onChange({ characterId })}
-          />
-        </Labelled>
+        <ChoiceField
+          label={t`Character`}
+          options={[all, ...characters.map(({ id, name }) => ({ value: id, label: name }))]}
+          value={value.characterId}
+          onChange={(characterId) => onChange({ characterId })}
+        />
       )}
     </Sheet>
   );
@@ -109,8 +104,7 @@ function MonthSheet({ timeline: { months }, onJump, onClose }: SheetProps): Reac
 export function NarrowingBar(props: Props): ReactElement {
   const { timeline, value, onChange } = props;
   const [sheet, setSheet] = useState<'filter' | 'month' | null>(null);
-  const search = useRef<TextInput>(null);
-  useFocusEffect(useCallback(() => onShortcut('/', () => search.current?.focus()), []));
+
   const { snapshot } = useJournal();
   const chosen = Object.entries({
     kind: value.kind && KIND_LABELS[value.kind](),
@@ -121,8 +115,7 @@ export function NarrowingBar(props: Props): ReactElement {
     <Column gap="xs" style={[READABLE_COLUMN, styles.bar]}>
       <Row gap="none">
         <Column grow style={styles.search}>
-          <SearchField
-            ref={search}
+          <ScreenSearch
             label={t`Search the journal`}
             placeholder={t`Search`}
             value={value.query}

@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { useMoney } from '@/state/money';
 import { CappedRows } from '@/ui/long-lists';
 import { dealersOf, type Dealer, type Trade } from '@/domain/finance/dealings';
 import type { Day, Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { AmountRow } from './amount-row';
 import { TRADE_LABELS } from './labels';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { amountDue, duesIn } from '@/domain/finance/due';
 import { monthsFrom } from '@/domain/periods';
 import type { Day, Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { formatDues } from './due-row';
 import { openList } from './links';

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
 import { BillRow } from '@/components/payments/bill-row';
 import { formatPeriod, isIn, isMonth, isPeriod } from '@/domain/periods';
+import { useMoney } from '@/state/money';
 import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
 import { budgetMonthsOf } from '@/domain/finance/budget';
@@ -16,7 +17,7 @@ import { costsOf, perItem, sharesIn, sharesInSlice, type Share } from '@/domain/
 import { countItems, ORDER_LABEL } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
 import type { Day, Item } from '@/domain/types';
-import { useMoney, useSnapshot } from '@/state/snapshot';
+import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { DealerRow, nameOf } from './dealers-card';
 import { countPayments, DueRow, formatDues, keyOfDue } from './due-row';

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
+import { useMoney } from '@/state/money';
 import { CappedRows } from '@/ui/long-lists';
 import { soldItemsOf, type SoldItem } from '@/domain/finance/sales';
 import type { Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { listAddress } from './links';

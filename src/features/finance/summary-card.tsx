@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { COUNTS, type Figures } from '@/domain/finance/figures';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

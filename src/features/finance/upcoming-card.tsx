@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { useMoney } from '@/state/money';
 import { CappedRows } from '@/ui/long-lists';
 import { dueGroupsOf, type Due, type DueGroup } from '@/domain/finance/due';
 import type { Day, Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';

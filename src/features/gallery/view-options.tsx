@@ -4,7 +4,7 @@ import { useDeviceValue } from '@/components/device-value';
 import type { Grouping } from '@/domain/groups';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import { useArrangement } from '@/state/arrangement';
-import { PRICES_HIDDEN } from '@/state/snapshot';
+import { PRICES_HIDDEN } from '@/state/money';
 import { optionsOf } from '@/ui/chips';
 import { ChoiceField } from '@/ui/choice-field';
 import { Column } from '@/ui/layout';

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { sharesOf } from '@/domain/orders/shares';
+import { sortedShelf } from '@/domain/sort';
 import type { Change } from '@/journal/change';
 import { FIRST_COVERS, FIRST_SCREEN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { logged } from '@/platform/log';
-import { sortedShelf } from '@/state/gallery';
 import { useSelected } from '@/state/snapshot';
 
 // A smaller journal is read whole about as fast.

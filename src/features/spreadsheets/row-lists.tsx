@@ -14,7 +14,7 @@ import type { RowChoice } from '@/spreadsheet/import/choices';
 import type { LeftOut, Reason } from '@/spreadsheet/import/collect';
 import { MOST_PICTURES, type Entry } from '@/spreadsheet/import/preview';
 import type { Place, Problem, ProblemKind } from '@/spreadsheet/import/row';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';

@@ -11,7 +11,7 @@ import { foreignCurrencyOf, purchaseIn } from '@/domain/payments/purchase-in';
 import { settledOn } from '@/domain/payments/bill';
 import type { Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Banner } from '@/ui/banner';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';

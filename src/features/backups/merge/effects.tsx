@@ -5,7 +5,7 @@ import type { Step } from '@/backup/merge/plan';
 import { nameIn, type MergePreview } from '@/backup/merge/preview';
 import { kindNamed } from '@/domain/collection';
 import { DAYS_UNTIL_PURGE as days } from '@/journal/purge';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Banner } from '@/ui/banner';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';

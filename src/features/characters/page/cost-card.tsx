@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { costOf } from '@/domain/character-cost';
 import type { Cents, Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';

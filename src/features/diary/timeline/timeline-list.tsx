@@ -2,13 +2,12 @@ import { plural } from '@lingui/core/macro';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Timeline } from '@/domain/diary/timeline';
 import { formatPeriod, monthOf, type Period } from '@/domain/periods';
 import type { Day } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
-import { READABLE_COLUMN } from '@/ui/screen';
+import { READABLE_COLUMN, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
@@ -88,7 +87,7 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
     [timeline, days, dayCount, unfolded],
   );
   const [firstRow] = useState(() => (laterDays > 0 ? rows.findIndex(({ key }) => key === from) : undefined));
-  const paddingBottom = useSafeAreaInsets().bottom + space.xxl;
+  const paddingBottom = useBottomPadding();
 
   function draw({ item: row }: { item: TimelineRow }) {
     if (row.type === 'month') return <MonthHeading month={row.key} />;

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { Bar } from '@/domain/finance/spending';
 import { formatPeriod, UNDATED } from '@/domain/periods';
 import { deviceLocale } from '@/platform/region';
-import { useMoney, usePricesHidden } from '@/state/snapshot';
+import { useMoney, usePricesHidden } from '@/state/money';
 import { Text } from '@/ui/text';
 import { makeStyles, usePalette } from '@/ui/theme';
 import { radius, space, type Palette } from '@/ui/tokens';

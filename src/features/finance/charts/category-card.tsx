@@ -6,7 +6,7 @@ import { spendByCategory, type Slice, type SliceName } from '@/domain/finance/sp
 import { sumOf } from '@/domain/money';
 import type { Item } from '@/domain/types';
 import { deviceLocale } from '@/platform/region';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

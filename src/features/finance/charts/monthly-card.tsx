@@ -9,7 +9,7 @@ import { costsOf, spendOverTime, type Bar, type SpendOverTime } from '@/domain/f
 import { sumOf } from '@/domain/money';
 import { formatPeriod, UNDATED } from '@/domain/periods';
 import type { Day, Item } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { DELIBERATE } from '@/ui/arrow-keys';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

@@ -10,7 +10,7 @@ import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
 import { isFee } from '@/domain/payments/fees';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';

@@ -5,7 +5,7 @@ import { SALE_FIELDS } from '@/domain/fields';
 import { soldItemOf } from '@/domain/finance/sales';
 import { MODULE_LABELS } from '@/domain/labels';
 import type { Item, Sale } from '@/domain/types';
-import { useMoney } from '@/state/snapshot';
+import { useMoney } from '@/state/money';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 

@@ -30,7 +30,7 @@ interface Props {
   Diary: ComponentType<{ item: Item }>;
 }
 
-function ItemDetail({ item, Diary }: Props & { item: Item }): ReactElement {
+function ItemPage({ item, Diary }: Props & { item: Item }): ReactElement {
   const { id, name, category, tags, notes, details } = item;
   return (
     <ShowcaseScreen title={name} pictured={item} onEdit={() => router.push(`/item/${id}/edit`)}>
@@ -67,10 +67,10 @@ function ItemDetail({ item, Diary }: Props & { item: Item }): ReactElement {
   );
 }
 
-export function ItemDetailScreen(props: Props): ReactElement {
+export function ItemScreen(props: Props): ReactElement {
   return (
     <RouteItem>
-      {(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemDetail {...props} item={item} />)}
+      {(item) => (item.deletedAt ? <DeletedItem item={item} /> : <ItemPage {...props} item={item} />)}
     </RouteItem>
   );
 }
