@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
 import type { Browser, BrowserContext, Page } from 'puppeteer-core';
-import { control, startFirefox, upload, waitForText } from './support/firefox';
+import { control, press, startFirefox, upload, waitForText } from './support/firefox';
 
 const photoWidth = (page: Page) =>
   page.evaluate(() => document.querySelector<HTMLImageElement>('main img[src^="blob:"]')?.naturalWidth);
@@ -28,12 +28,12 @@ test('in Firefox an item and its photo outlast a restart, and return from a back
   let firefox = await startFirefox(profile, downloads);
   try {
     let page = await open(firefox, '/');
-    await control(page, 'Add item').click();
+    await press(page, 'Add item');
     await control(page, 'Name').fill('Spring head');
-    await control(page, 'Head').click();
+    await press(page, 'Head');
     await upload(page, 'Add photos', resolve('public/icon-192.png'));
     await control(page, 'Photos: photo 1 of 1').wait();
-    await control(page, 'Save').click();
+    await press(page, 'Save');
     await control(page, 'Edit').wait();
 
     await firefox.close();
@@ -41,17 +41,17 @@ test('in Firefox an item and its photo outlast a restart, and return from a back
     page = await open(firefox, '/');
     await expectItem(page);
 
-    await control(page, 'Settings').click();
-    await control(page, 'Back up now').click();
+    await press(page, 'Settings');
+    await press(page, 'Back up now');
     await waitForText(page, 'Backup made');
-    await control(page, 'Save backup as file').click();
+    await press(page, 'Save backup as file');
     // A download that is under way has a second file beside it.
     await expect.poll(() => readdirSync(downloads)).toEqual([expect.stringMatching(/\.zip$/)]);
 
     // A context has storage of its own, as another computer would.
     page = await open(await firefox.createBrowserContext(), '/settings');
     await upload(page, 'Restore from file', join(downloads, readdirSync(downloads)[0]!));
-    await control(page, 'Restore').click();
+    await press(page, 'Restore');
     await waitForText(page, 'Backup restored');
     await page.goto(baseURL!);
     await expectItem(page);

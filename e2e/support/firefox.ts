@@ -38,13 +38,19 @@ export function startFirefox(profile: string, downloads: string): Promise<Browse
   });
 }
 
-/** A control on the screen that is shown, by its label or its words. */
+/** An enabled control on the screen that is shown, by its label or its words. */
 export const control = (page: Page, name: string) =>
   page
     .locator(
-      `::-p-xpath(//*[self::button or self::input or @role="link" or @role="radio"][@aria-label="${name}" or .//text()="${name}"][not(ancestor::*[@aria-hidden="true"])])`,
+      `::-p-xpath(//*[self::button or self::input or @role="link" or @role="radio"][@aria-label="${name}" or .//text()="${name}"][not(@disabled or ancestor::*[@aria-hidden="true"])])`,
     )
     .setVisibility('visible');
+
+/** Not by the mouse: Puppeteer does not notice when a line that loads late moves the control from under it. */
+export const press = (page: Page, name: string) =>
+  control(page, name)
+    .map((element) => (element as HTMLElement).click())
+    .wait();
 
 export const waitForText = (page: Page, words: string) =>
   page.waitForFunction((wanted) => document.body.innerText.includes(wanted), {}, words);
@@ -56,6 +62,6 @@ export async function upload(page: Page, opener: string, path: string) {
       if ((event.target as Element).matches('input[type=file]')) event.preventDefault();
     }),
   );
-  await control(page, opener).click();
+  await press(page, opener);
   await (await page.waitForSelector('input[type=file]'))!.uploadFile(path);
 }
