@@ -20,9 +20,16 @@ export const isKnown = (day: PastDay | null): day is Day => day !== null && day 
 export const timeOf = (text: Day | Instant): number =>
   parseISO(text.includes('T') ? text : `${text}T00Z`).getTime();
 
+// A journal names the same few thousand days again and again.
+const startOf = onePerName(timeOf);
+
 /** Years are bounded so that a slip such as 0027 is caught. */
 export const isDay = (text: string): boolean =>
-  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(timeOf(text));
+  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(startOf(text));
+
+/** Exactly as the app writes one: in UTC, with milliseconds. */
+export const isInstant = (text: string): boolean =>
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/.test(text) && isDay(text.slice(0, 10));
 
 /** On a phone, version 1 could store 25/04/2026 as "2026-25-04". Any other text is left as it is. */
 export function withMonthFirst(text: string): string {
@@ -42,9 +49,6 @@ export const instantAfter = (moment: Date, days: number): Instant =>
   new Date(moment.getTime() + days * DAY_MS).toISOString();
 
 export const monthsAfter = (day: Day, months: number): Day => dayOf(addMonths(momentOf(day), months));
-
-// A journal names the same few thousand days again and again.
-const startOf = onePerName(timeOf);
 
 export const daysBetween = (from: Day, to: Day): number => (startOf(to) - startOf(from)) / DAY_MS;
 

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { array, boolean, number, object, string, type AnySchema } from 'yup';
-import { isDay, UNKNOWN_DAY } from './days';
+import { isDay, isInstant, UNKNOWN_DAY } from './days';
 import type { KindName } from './kinds';
 import type { Label } from './labels';
 import { describeAmountProblem, MAX_AMOUNT } from './money';
+import { quickTestOf, withQuickTest } from './quick-tests';
 import { describeRateProblem, isRate } from './rates';
 import { fitsIn, withoutNul } from './text';
 import type { Cents, Day, Id, Instant, PastDay, Rate } from './types';
@@ -38,34 +39,58 @@ export interface Field<Value = unknown> {
 
 export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
 
-const textSchema = (max: number): AnySchema =>
-  string()
+const textWhere = (isValid: (text: string) => boolean) => (value: unknown) =>
+  typeof value === 'string' && isValid(value);
+
+function textSchema(max: number, tidy = withoutNul): AnySchema {
+  const fits = textWhere((text) => fitsIn(text, max));
+  const schema = string()
     .defined()
-    .transform((text: unknown) => (typeof text === 'string' ? withoutNul(text) : text))
-    .test({
-      message: () => t`Use at most ${max} characters`,
-      test: (text) => fitsIn(text, max),
-      skipAbsent: true,
-    });
+    .transform((text: unknown) => (typeof text === 'string' ? tidy(text) : text))
+    .test({ message: () => t`Use at most ${max} characters`, test: fits, skipAbsent: true });
+  return withQuickTest(schema, fits);
+}
 
 export const lineSchema = (max: number = MAX_LINE): AnySchema =>
-  textSchema(max).transform((text: string | null) => text?.trim());
+  textSchema(max, (text) => withoutNul(text).trim());
 
 // Ids name files and appear in links, so they hold nothing that a path could misread.
-export const idSchema: AnySchema = string()
-  .required()
-  .matches(/^[\w-]{1,64}$/);
+const ID = /^[\w-]{1,64}$/;
 
-const instantSchema = string().defined().datetime({ allowOffset: true });
+export const idSchema: AnySchema = withQuickTest(
+  string().required().matches(ID),
+  textWhere((text) => ID.test(text)),
+);
 
-const daySchema = (isValid: (text: string) => boolean): AnySchema =>
-  string()
+const instantSchema = withQuickTest(string().defined().datetime({ allowOffset: true }), textWhere(isInstant));
+
+function daySchema(isValid: (text: string) => boolean): AnySchema {
+  const test = (value: unknown) => value === null || (typeof value === 'string' && isValid(value));
+  const schema = string()
     .nullable()
     .defined()
-    .test({
-      message: () => t`Enter a whole, real date`,
-      test: (text) => (!text ? text === null : isValid(text)),
-    });
+    .test({ message: () => t`Enter a whole, real date`, test });
+  return withQuickTest(schema, test);
+}
+
+function listSchema(entry: AnySchema, most = Infinity, tooMany?: Label): AnySchema {
+  const passes = quickTestOf(entry);
+  return withQuickTest(
+    array(entry).defined().max(most, tooMany),
+    (value) => Array.isArray(value) && value.length <= most && value.every(passes),
+  );
+}
+
+const amountSchema = withQuickTest(
+  number()
+    .nullable()
+    .defined()
+    .typeError(() => describeAmountProblem('unreadable'))
+    .integer(() => describeAmountProblem('tooManyDecimals'))
+    .min(0, () => describeAmountProblem('negative'))
+    .max(MAX_AMOUNT, () => describeAmountProblem('tooLarge')),
+  (value) => Number.isInteger(value) && (value as number) >= 0 && (value as number) <= MAX_AMOUNT,
+);
 
 export const id: Field<Id> = { kind: 'id', label: () => t`Id`, schema: idSchema, blank: '' };
 
@@ -91,11 +116,15 @@ export const line = (label: Label, schema: AnySchema = lineSchema()): Field<stri
   blank: '',
 });
 
-export const name = (max: number): Field<string> =>
-  line(
+export function name(max: number): Field<string> {
+  const [text, isNamed] = [lineSchema(max), textWhere((name) => name.trim() !== '')];
+  const fits = quickTestOf(text);
+  const schema = text.test({ message: () => t`Enter a name`, test: isNamed });
+  return line(
     () => t`Name`,
-    lineSchema(max).test({ message: () => t`Enter a name`, test: (text?: string) => Boolean(text?.trim()) }),
+    withQuickTest(schema, (value) => fits(value) && isNamed(value)),
   );
+}
 
 export const notes = (label: Label): Field<string> => ({
   kind: 'notes',
@@ -107,13 +136,7 @@ export const notes = (label: Label): Field<string> => ({
 export const amount = (label: Label): Field<Cents | null> => ({
   kind: 'amount',
   label,
-  schema: number()
-    .nullable()
-    .defined()
-    .typeError(() => describeAmountProblem('unreadable'))
-    .integer(() => describeAmountProblem('tooManyDecimals'))
-    .min(0, () => describeAmountProblem('negative'))
-    .max(MAX_AMOUNT, () => describeAmountProblem('tooLarge')),
+  schema: amountSchema,
   blank: null,
 });
 
@@ -172,7 +195,7 @@ export function choice<Value extends string | null>(
 export const list = <Entry>(label: Label, entry: AnySchema, identity?: string): Field<Entry[]> => ({
   kind: 'list',
   label,
-  schema: array(entry).defined(),
+  schema: listSchema(entry),
   blank: [],
   identity,
 });
@@ -185,9 +208,7 @@ export const links = (label: Label, linksTo: KindName): Field<Id[]> => ({
 export const photos = (label: Label, most: number = MAX_PHOTOS): Field<Id[]> => ({
   kind: 'photos',
   label,
-  schema: array(idSchema)
-    .defined()
-    .max(most, () => t`There is room for ${most} photos`),
+  schema: listSchema(idSchema, most, () => t`There is room for ${most} photos`),
   most,
   blank: [],
 });

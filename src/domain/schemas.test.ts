@@ -1,7 +1,10 @@
+import fc from 'fast-check';
 import type { ValidationError } from 'yup';
 import { KINDS } from './kinds';
+import { MAX_AMOUNT } from './money';
 import { newCreation, newItem, newMakeupSession, newPurchase, newSale } from './records';
-import { itemSchema, ruleProblem } from './schemas';
+import { fieldChecker, itemSchema, ruleProblem } from './schemas';
+import { tablesOf } from './tables';
 import type { Item } from './types';
 
 function problemsOf(values: Partial<Item>) {
@@ -56,4 +59,19 @@ it('takes a NUL out of any text', () => {
     notes: 'one\ntwo',
   });
   expect(() => itemSchema.validateSyncAt('name', newItem({ name: '\0' }))).toThrow('Enter a name');
+});
+
+it('passes no value in bulk that its schema refuses', () => {
+  const edges = [
+    ...[null, undefined, true, -1, 0, 1.5, NaN, MAX_AMOUNT, MAX_AMOUNT + 1, '', ' ', '../a', 'unknown'],
+    ...[40, 60, 64, 80, 500, 20_000].flatMap((most) => ['x'.repeat(most), 'x'.repeat(most + 1)]),
+    ...['2026-02-28', '2026-02-30', '2026-02-28T10:00:00.000Z', '2026-02-28T10:00:00.000'],
+  ];
+  const others = fc.sample(fc.jsonValue({ maxDepth: 1 }), { numRuns: 10, seed: 1 });
+  const values = [...edges, ...edges.map((edge) => ['a', edge]), [], [...'abcdefghij'], ...others];
+  const tables = Object.values(KINDS).flatMap(tablesOf);
+  for (const field of new Set(tables.flatMap(({ columns }) => Object.values(columns)))) {
+    const passed = values.filter((value) => fieldChecker(field)(value) === null);
+    expect(passed.filter((value) => !field.schema.isValidSync(value, { strict: true }))).toEqual([]);
+  }
 });

@@ -3,6 +3,7 @@ import { inThePast } from './chronology';
 import { schemaOf, type Field } from './field-kinds';
 import { KINDS } from './kinds';
 import { memoize } from './memoize';
+import { quickTestOf } from './quick-tests';
 import { walk, type Shape } from './shape';
 import type { Item } from './types';
 
@@ -28,8 +29,7 @@ export const schemaFor = <Value extends object>(shape: Shape<Value>): AnySchema<
 
 export const itemSchema: AnySchema<Item> = schemaFor(KINDS.items);
 
-// Thousands of records are checked with the two functions below: the same rules, many times faster,
-// because a column repeats most of its values.
+// Thousands of records are checked with the two functions below: the same rules, many times faster.
 
 /** What is wrong with a value's fields taken together, if anything. */
 export function ruleProblem<Value extends object>(shape: Shape<Value>, value: Value): string | null {
@@ -42,18 +42,13 @@ export function ruleProblem<Value extends object>(shape: Shape<Value>, value: Va
 
 /** Gives a check of one field's values, which answers with what is wrong, if anything. */
 export function fieldChecker({ schema }: Field): (value: unknown) => string | null {
-  const passed = { lists: new Set<unknown>(), others: new Set<unknown>() };
+  const passes = quickTestOf(schema);
   return (value) => {
-    const isList = Array.isArray(value);
-    const known = isList ? passed.lists : passed.others;
-    const key = isList ? JSON.stringify(value) : value;
-    if (known.has(key)) return null;
     try {
-      schema.validateSync(value, { strict: true });
+      if (!passes(value)) schema.validateSync(value, { strict: true });
+      return null;
     } catch (error) {
       return (error as ValidationError).message;
     }
-    known.add(key);
-    return null;
   };
 }

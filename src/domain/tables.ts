@@ -57,11 +57,12 @@ export function fromTables<Value extends StoredRecord>(
   const tables = tablesOf(kind);
   const owners = new Map<Table, Map<unknown, Row>>();
   for (const table of tables) {
+    const rows = rowsOf(table);
+    if (rows.length === 0) continue;
     const { parent, recordKey, shape } = table;
-    const parts = Object.entries(shape.parts);
     const byRecord = new Map<unknown, Row>();
     owners.set(table, byRecord);
-    for (const row of rowsOf(table)) {
+    for (const row of rows) {
       const recordId = row[recordKey];
       let value = row;
       if (parent) {
@@ -70,9 +71,9 @@ export function fromTables<Value extends StoredRecord>(
         if (parent.isList) (owner[parent.key] as Row[]).push((value = own));
         else owner[parent.key] = value = own;
       }
-      for (const [key, { isList }] of parts) value[key] = isList ? [] : null;
-      if (!parent || parts.length > 0) byRecord.set(recordId, value);
+      for (const key in shape.parts) value[key] = shape.parts[key]!.isList ? [] : null;
+      if (!parent?.isList) byRecord.set(recordId, value);
     }
   }
-  return [...owners.get(tables[0]!)!.values()] as unknown[] as Value[];
+  return [...(owners.get(tables[0]!)?.values() ?? [])] as unknown[] as Value[];
 }

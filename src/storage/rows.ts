@@ -1,4 +1,5 @@
 // Rows cross to and from SQLite as a few JSON strings, which is many times faster than value by value.
+import { dequal } from 'dequal';
 import { sql, type RawBuilder } from 'kysely';
 import type { Field } from '@/domain/field-kinds';
 import type { Database } from './connection';
@@ -51,13 +52,22 @@ export async function insertRows(
   columns: Columns,
   rows: readonly object[],
 ): Promise<void> {
-  if (rows.length === 0) return;
+  const [first, ...others] = rows as readonly Record<string, unknown>[];
+  if (!first) return;
+  // Many columns hold one value in all the rows, such as their blank. It crosses once.
+  const varies = (name: string) => others.some((row) => !dequal(row[name], first[name]));
   const names = Object.keys(columns);
-  const tuples = rows.map((row) => names.map((name) => row[name as keyof typeof row]));
+  const varying = names.filter(varies);
+  const tuples = [first, ...others].map((row) => varying.map((name) => row[name]));
+  const values = names.map((name) =>
+    varying.includes(name)
+      ? sql.raw(`tuple ->> '$[${varying.indexOf(name)}]'`)
+      : sql`${JSON.stringify([first[name]])} ->> '$[0]'`,
+  );
   // As binary JSON each row is parsed once, not once for each column.
   await sql`
     with tuples as materialized (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
     insert into ${sql.id(table)} (${sql.join(names.map((name) => sql.id(name)))})
-    select ${sql.raw(names.map((_, index) => `tuple ->> '$[${index}]'`).join())} from tuples
+    select ${sql.join(values)} from tuples
   `.execute(database);
 }

@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { kindNamed } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { memoize } from '@/domain/memoize';
-import { fieldChecker, ruleProblem } from '@/domain/schemas';
+import { ruleProblem } from '@/domain/schemas';
 import type { Row } from '@/domain/shape';
 import { fromTables, tablesOf, type Table } from '@/domain/tables';
 import type { Id } from '@/domain/types';
@@ -48,8 +47,6 @@ export function recordReader(
 ): RecordReader {
   const kind = kindNamed(name);
   const stored = shapeAt(kind, version);
-  // Shared, so that a record's id is checked once and not in every table.
-  const checkerOf = memoize(fieldChecker);
   const tables = new Map<
     Table,
     { rows: Row[]; places: Map<Id, number[]>; read: ReturnType<typeof rowReader> }
@@ -64,7 +61,7 @@ export function recordReader(
       (id) => owners?.has(id) ?? true,
       (row) => keys.some((key) => row[key]),
     );
-    tables.set(table, { rows, places, read: rowReader(table.name, table.columns, checkerOf) });
+    tables.set(table, { rows, places, read: rowReader(table.name, table.columns) });
   }
 
   // Without instalments, the format's `paymentStatus` is the one that was set by hand.
@@ -82,7 +79,7 @@ export function recordReader(
     read(id) {
       const [found] = fromTables(stored, (table) => {
         const { rows, places, read } = tables.get(table)!;
-        return (places.get(id) ?? []).map((place) => read(rows[place]!, place));
+        return places.get(id)?.map((place) => read(rows[place]!, place)) ?? [];
       });
       const record = found && upgraded(kind, found, version);
       const problem = record && ruleProblem(kind, record);

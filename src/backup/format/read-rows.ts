@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { timeOf, withMonthFirst } from '@/domain/days';
+import { isInstant, timeOf, withMonthFirst } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { Refusal } from '@/domain/refusal';
-import type { fieldChecker } from '@/domain/schemas';
+import { fieldChecker } from '@/domain/schemas';
 import type { Row } from '@/domain/shape';
 
 export function invalidRow(table: string, index: number, cause: string): Refusal {
@@ -24,26 +24,27 @@ function valueOf({ kind, blank, entries }: Field, stored: unknown): unknown {
     return whole ? Number(whole + fraction.padEnd(2, '0')) : NaN;
   }
   if ((kind === 'day' || kind === 'pastDay') && typeof stored === 'string') return withMonthFirst(stored);
-  const isInstant = kind === 'instant' && /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(String(stored));
-  return isInstant ? (new Date(timeOf(stored as string)).toJSON() ?? '') : stored;
+  if (kind !== 'instant' || typeof stored !== 'string' || isInstant(stored)) return stored;
+  const hasZone = /^\d{4}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(stored);
+  return hasZone ? (new Date(timeOf(stored)).toJSON() ?? '') : stored;
 }
 
 /** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */
-export function rowReader(
-  table: string,
-  columns: Record<string, Field>,
-  checkerOf: typeof fieldChecker,
-): (row: Row, index: number) => Row {
-  const described = Object.entries(columns).map(([name, field]) => ({
-    name,
-    field,
-    check: checkerOf(field),
-  }));
+export function rowReader(table: string, columns: Record<string, Field>): (row: Row, index: number) => Row {
+  const names = Object.keys(columns);
+  const fields = Object.values(columns);
+  const checks = fields.map(fieldChecker);
+  // A column repeats most of its values, so each is read and checked once.
+  const known = fields.map(() => new Map<unknown, unknown>());
   return (row, index) => {
     const read: Row = {};
-    for (const { name, field, check } of described) {
-      const problem = check((read[name] = valueOf(field, row[name])));
+    for (let at = 0; at < names.length; at++) {
+      const name = names[at]!;
+      const stored = row[name];
+      if ((read[name] = known[at]!.get(stored)) !== undefined) continue;
+      const problem = checks[at]!((read[name] = valueOf(fields[at]!, stored)));
       if (problem) throw invalidRow(table, index, `(${name}: ${problem.slice(0, 200)})`);
+      if (!stored || typeof stored !== 'object') known[at]!.set(stored, read[name]);
     }
     return read;
   };

@@ -4,8 +4,8 @@ import type * as Convert from './convert';
 import type { Converter } from './convert-worker.web';
 import type { HeicDecoder } from './heic-worker.web';
 
-// Two, so that a thumbnail need not wait for the next large photo.
-const idle = Array.from({ length: 2 }, () =>
+// Several, so that a thumbnail need not wait for a large photo. Each starts only when the others are busy.
+const idle = Array.from({ length: 4 }, () =>
   workerOnDemand<Converter>(() => new Worker(new URL('./convert-worker.web', window.location.href))),
 );
 const queue = pLimit(idle.length);

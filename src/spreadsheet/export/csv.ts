@@ -11,8 +11,9 @@ const SEPARATOR = DECIMAL_MARK === ',' ? ';' : ',';
 // Without it Excel does not take the file for UTF-8.
 const BYTE_ORDER_MARK = '\ufeff';
 
-function textOf(cell: ExportCell): string {
-  if (typeof cell === 'string') return cell && guard(cell);
+/** Most cells are empty, and the library is quickest with null. */
+function textOf(cell: ExportCell): string | null {
+  if (typeof cell === 'string') return cell ? guard(cell) : null;
   return 'day' in cell ? cell.day : toDecimal(cell.amount).replace('.', DECIMAL_MARK);
 }
 

@@ -74,7 +74,7 @@ async function photosOf(
 ): Promise<Map<Item, string | null>> {
   const pictured = items.filter(({ photoIds }) => photoIds.length > 0);
   const photos = new Map<Item, string | null>();
-  const queue = pLimit(4);
+  const queue = pLimit(8);
   async function embed(item: Item) {
     report(watch, photos.size / pictured.length);
     photos.set(item, await embedThumbnail(item.photoIds[0]!));

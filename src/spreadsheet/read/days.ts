@@ -1,5 +1,4 @@
 import { DAY_MS, isDay } from '@/domain/days';
-import { onePerName } from '@/domain/memoize';
 import { fold } from '@/domain/text';
 import type { Day } from '@/domain/types';
 
@@ -27,9 +26,6 @@ const TIME =
 const FILLER =
   /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b|\b(of|de)\b|(?<=\d)(st|nd|rd|th)\b|\(.\)|(星期|周).|.曜日/g;
 const ERAS: Record<string, number> = { 令和: 2018, r: 2018, 平成: 1988, h: 1988 };
-
-// A list's columns share most of their days.
-const isRealDay = onePerName(isDay);
 
 /** Two digits are a year from 1970 to 2069. */
 function dayFrom(year = '', month = '', day = ''): Day | null {
@@ -62,7 +58,7 @@ const monthOf = (part: string): number => MONTHS.findIndex((month) => month.test
 
 /** Null unless the text names one whole day. `order` counts only where the text leaves it open. */
 export function readDay(written: string, order: DayOrder, from1904: boolean = false): Day | null {
-  if (/^\d{4}-\d\d-\d\d$/.test(written)) return isRealDay(written) ? written : null;
+  if (/^\d{4}-\d\d-\d\d$/.test(written)) return isDay(written) ? written : null;
   const text = bare(written);
   if (/^[2-6]\d{4}([.,]\d+)?$/.test(text)) return dayOfSerial(parseInt(text), from1904);
   if (/^\d{8}$/.test(text)) return dayFrom(text.slice(0, 4), text.slice(4, 6), text.slice(6));
