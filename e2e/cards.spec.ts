@@ -142,3 +142,24 @@ test('a brief keeps her wishes and her reference photos, and goes to the share s
   await button(page, 'Share').click();
   await expect(page).toHaveTitle('doll-journal-brief.jpg 1620');
 });
+
+test('a drawing stands in for a photo whose file is damaged, and the card can be saved', async ({ page }) => {
+  await page.goto('/character/new');
+  await field(page, 'Name').fill('Hana');
+  await upload(page, button(page, 'Add photos'), await standingDoll(page, 300, 400));
+  await save(page, 'Hana');
+  await page.evaluate(async () => {
+    const answer = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await answer(indexedDB.open('photos')))
+      .transaction('full', 'readwrite')
+      .objectStore('full');
+    const [id] = await answer(store.getAllKeys());
+    store.put(new Blob(['not a picture'], { type: 'image/jpeg' }), id);
+    await new Promise((resolve) => (store.transaction.oncomplete = resolve));
+  });
+  await page.reload();
+  await button(page, 'Make a card').click();
+  await expect(preview(page).getByTestId('missing-photo')).toBeVisible();
+  expect((await exportCard(page)).size.width).toBe(1620);
+});

@@ -113,6 +113,8 @@ test('a purchase grows into an order, whose total follows its lines, and which c
   await expect(text(page, 'Kept by the shop')).toBeVisible();
   await expectFigures(page, 'Total spent: $30.00', 'Outstanding: $0.00');
   await openTab(page, 'Gallery');
+  await button(page, 'More').click();
+  await button(page, 'Cancelled orders').click();
   await expect(page.getByRole('tab', { name: '2 cancelled' })).toBeVisible();
 });
 

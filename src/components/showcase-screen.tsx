@@ -15,8 +15,8 @@ import { PORTRAIT } from './photos/cover';
 import { PhotoCarousel } from './photos/photo-carousel';
 import { PhotoViewer } from './photos/photo-viewer';
 
-/** Of the window's height, so that the name shows under a tall photo. */
-const MOST_PICTURE = 0.6;
+/** Of the window's height, so that the name shows under a tall photo and a 3:4 one fills a phone’s width. */
+const MOST_PICTURE = 2 / 3;
 const DRAWING_HEIGHT = 240;
 const BAR_HEIGHT = 60;
 const ROOM_FOR_TWO_COLUMNS = 720;
