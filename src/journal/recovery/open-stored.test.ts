@@ -22,10 +22,10 @@ const [path, copyPath] = [join(databaseFolder, DATABASE), join(databaseFolder, U
 const photos = openPhotoLibrary();
 
 /** One launch. It ends with the sweep that removes unused photos. */
-async function launch(use?: (journal: Journal) => unknown, onFirstScreen = (_journal: Journal) => {}) {
+async function launch(work?: (journal: Journal) => unknown, onFirstScreen = (_journal: Journal) => {}) {
   const now = () => new Date(expected.now);
   const journal = await openStoredJournal({ photos, now, currency: 'USD', onFirstScreen });
-  await use?.(journal);
+  await work?.(journal);
   await purgeRecords(journal, []);
   await journal.close();
   return journal.snapshot;

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { openEntry } from '@/components/entry-links';
 import { Fact, FactRow } from '@/components/facts';
 import { EntryCover } from '@/components/photos/entry-cover';
@@ -15,7 +14,7 @@ import type { CareKind, Id } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { EventRow, QuietLine } from '../timeline/quiet-line';
 import { rowsOf } from '../timeline/rows';
 
@@ -82,5 +81,3 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({});
