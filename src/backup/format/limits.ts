@@ -2,8 +2,6 @@ import { t } from '@lingui/core/macro';
 import { Refusal } from '@/domain/refusal';
 
 const MOST_ENTRIES = 200_000;
-// Several times what a file takes in a ZIP's list.
-const BYTES_TO_LIST_A_FILE = 400;
 const MOST_DATA_MEGABYTES = 256;
 
 // Checked when writing too, so that the app never makes a backup that it would refuse.
@@ -11,8 +9,6 @@ const MOST_DATA_MEGABYTES = 256;
 export function checkEntryCount(count: number): void {
   if (count > MOST_ENTRIES) throw new Refusal(t`A backup can hold at most 200,000 files.`);
 }
-
-export const checkListSize = (bytes: number): void => checkEntryCount(bytes / BYTES_TO_LIST_A_FILE);
 
 export function checkDataSize(bytes: number): void {
   if (bytes > MOST_DATA_MEGABYTES * 1024 * 1024)

@@ -7,11 +7,11 @@ import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 import { logError, logged } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
-import { checkDataSize, checkEntryCount, checkListSize } from './limits';
+import { forEachZipped, startOfEntry, Uint8ArrayWriter, type FileEntry } from '@/platform/zip';
+import { checkDataSize, checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
 import { readData, type BackupData } from './read-data';
-import { Reader, Uint8ArrayWriter, ZipReader, type FileEntry } from './zip';
 
 export interface PhotoFile {
   size: number;
@@ -28,46 +28,13 @@ export interface Backup extends BackupData {
   photoFile(id: Id): PhotoFile | undefined;
 }
 
-const LISTED = { signature: 0x02014b50, bytes: 46, lengthsAt: [28, 30, 32] };
-
-/** How many entries of a ZIP's list of files the bytes begin with. The count that a ZIP states may have wrapped. */
-function countListed({ buffer, byteOffset, length }: Bytes): number {
-  const view = new DataView(buffer, byteOffset, length);
-  let count = 0;
-  for (let at = 0; at + LISTED.bytes <= length && view.getUint32(at, true) === LISTED.signature; count++)
-    at += LISTED.lengthsAt.reduce((sum, field) => sum + view.getUint16(at + field, true), LISTED.bytes);
-  return count;
-}
-
-class FileReader extends Reader<StoredFile> {
-  constructor(private readonly file: StoredFile) {
-    super(file);
-    this.size = file.size;
-  }
-
-  /** The list of files is read in one piece. It is counted here, since each entry costs kilobytes once it is parsed. */
-  override async readUint8Array(offset: number, length: number) {
-    checkListSize(length);
-    const bytes = await this.file.read(offset, length);
-    checkEntryCount(countListed(bytes));
-    return bytes;
-  }
-}
-
 /** What archivers and file managers add by themselves. */
 const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.DS_Store$|\._|Thumbs\.db$|desktop\.ini$)/.test(name);
 
 async function listFiles(file: StoredFile): Promise<Map<string, FileEntry>> {
   const files = new Map<string, FileEntry>();
-  let count = 0;
   try {
-    for await (const entry of new ZipReader(new FileReader(file)).getEntriesGenerator({
-      filenameValidation: 'tolerant',
-    })) {
-      checkEntryCount(++count);
-      const name = entry.filename.replaceAll('\\', '/').replace(/^\.\//, '');
-      if (!entry.directory && !name.endsWith('/') && !isLitter(name)) files.set(name, entry);
-    }
+    await forEachZipped(file, checkEntryCount, (path, entry) => isLitter(path) || files.set(path, entry));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     logError('listing a backup’s files', error);
@@ -91,23 +58,12 @@ function rootOf(files: Map<string, FileEntry>): string {
   return root;
 }
 
-const LOCAL_HEADER_BYTES = 30;
 const BYTES_PER_PAUSE = 2 * 1024 * 1024;
-
-/** An entry that is not compressed is a plain stretch of the file, after its header, name and extra field. */
-async function readStored(file: StoredFile, { offset, uncompressedSize }: FileEntry): Promise<Bytes> {
-  const header = await file.read(offset, LOCAL_HEADER_BYTES);
-  const lengths = new DataView(header.buffer, header.byteOffset + 26, 4);
-  return file.read(
-    offset + LOCAL_HEADER_BYTES + lengths.getUint16(0, true) + lengths.getUint16(2, true),
-    uncompressedSize,
-  );
-}
 
 async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | null> {
   const reading =
     entry.compressionMethod === 0
-      ? readStored(file, entry)
+      ? startOfEntry(file, entry.offset).then((start) => file.read(start, entry.uncompressedSize))
       : // The two headers that fflate writes for an entry differ in one flag. The checksum is tested below.
         entry.getData(new Uint8ArrayWriter(entry.uncompressedSize), { checkLocalDirectory: false });
   const bytes = (await reading.catch(logged('reading from a backup'))) ?? null;

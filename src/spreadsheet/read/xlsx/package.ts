@@ -1,7 +1,8 @@
 import { decode, Parser } from 'saxen';
 import { checkpoint, type Watch } from '@/journal/progress';
+import type { ZipFile } from '@/platform/zip';
 import { MAX_CELL_LENGTH, MAX_UNPACKED_MB, MB, tooLargeUnpacked } from '../limits';
-import { listParts, type PackedFile, type Part } from './archive';
+import { listParts, type Part } from './archive';
 
 /** The value of an attribute of the element that was just opened, or `''`. */
 export type Attribute = (name: string) => string;
@@ -53,7 +54,7 @@ export class Package {
     private readonly watch: Watch,
   ) {}
 
-  static async open(file: PackedFile, watch: Watch): Promise<Package> {
+  static async open(file: ZipFile, watch: Watch): Promise<Package> {
     const parts = await listParts(file);
     let [size, packedSize] = [0, 0];
     for (const part of parts.values()) {

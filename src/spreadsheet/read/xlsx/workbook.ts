@@ -1,9 +1,9 @@
 import { Refusal } from '@/domain/refusal';
 import type { Watch } from '@/journal/progress';
 import { logError } from '@/platform/log';
+import type { ZipFile } from '@/platform/zip';
 import { MAX_CELLS, notASpreadsheet, CellCounter, tooManyCells } from '../limits';
 import type { Table } from '../table';
-import type { PackedFile } from './archive';
 import { isTrue, Package, targetOf, textRuns } from './package';
 import { readCellPictures } from './pictures';
 import { readSheet } from './sheet';
@@ -59,7 +59,7 @@ async function readTabs(parts: Package): Promise<Table[]> {
 }
 
 /** Reads every tab of an XLSX file. */
-export async function readWorkbook(file: PackedFile, watch: Watch): Promise<Table[]> {
+export async function readWorkbook(file: ZipFile, watch: Watch): Promise<Table[]> {
   try {
     return await readTabs(await Package.open(file, watch));
   } catch (error) {
