@@ -3,7 +3,7 @@ import { digestOf } from '@/domain/lineage';
 import { shelvesOf } from '@/domain/shelves';
 import type { Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
-import { checksumOf } from '@/journal/add-photo';
+import { checksumOf, sha1Of } from '@/journal/checksums';
 import { CHANGE_COUNT, DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import { newId } from '@/platform/new-id';
@@ -21,7 +21,7 @@ async function withChecksums(journal: Journal, photos: readonly Photo[]): Promis
   const completed = new Map<Photo, Photo>();
   for (const photo of photos) {
     const bytes = photo.crc32 === null && (await journal.photos.read(photo.id));
-    if (bytes) completed.set(photo, { ...photo, crc32: checksumOf(bytes) });
+    if (bytes) completed.set(photo, { ...photo, crc32: checksumOf(bytes), sha1: await sha1Of(bytes) });
   }
   if (completed.size > 0) await journal.write({ photos: [...completed.values()] });
   return photos.map((photo) => completed.get(photo) ?? photo);
@@ -57,7 +57,9 @@ export async function withContents<Result>(
         },
         settings,
         collection: snapshot,
-        photos: photoIds.map((id) => described.get(id) ?? { id, width: 0, height: 0, crc32: null }),
+        photos: photoIds.map(
+          (id) => described.get(id) ?? { id, width: 0, height: 0, crc32: null, sha1: null },
+        ),
         lineages,
       };
     });

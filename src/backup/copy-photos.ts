@@ -72,7 +72,9 @@ export async function copyPhotos(
       copied.has(id) ? backup.photoFile(id)!.crc32 : here.has(id) ? null : crc32;
     const rows = named
       .flatMap((id) => (copied.has(id) || !described.has(id) ? (backup.photo(id) ?? []) : []))
-      .map((photo) => ({ ...photo, crc32: checksumFor(photo) }));
+      .map((photo) =>
+        checksumFor(photo) === photo.crc32 ? photo : { ...photo, crc32: checksumFor(photo), sha1: null },
+      );
     return { rows, missing: wanted.length - copied.size, release };
   } catch (error) {
     release();

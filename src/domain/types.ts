@@ -258,6 +258,8 @@ export interface Photo {
   height: number;
   /** Of the file, kept so that a backup is a plain copy. */
   crc32: number | null;
+  /** Of the same file, in Base64. A phone checks it many times faster. */
+  sha1: string | null;
 }
 
 /**

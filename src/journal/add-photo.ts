@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Bytes } from '@/platform/bytes';
@@ -7,12 +6,11 @@ import { logError } from '@/platform/log';
 import { newId } from '@/platform/new-id';
 import { toJpeg } from '@/platform/photos/convert';
 import { PHOTO_SIDES, type PickedPicture } from '@/platform/photos/store';
+import { checksumOf, sha1Of } from './checksums';
 import type { Journal } from './journal';
 
 const MOST_MEGABYTES = 100;
 export const MAX_PHOTO_BYTES: number = MOST_MEGABYTES * 1024 * 1024;
-
-export const checksumOf = (bytes: Uint8Array): number => buf(bytes) >>> 0;
 
 /** Writes a picture's file, and gives the row for the write that first names it. */
 export async function storePicture(
@@ -28,7 +26,7 @@ export async function storePicture(
   const id = idOf(bytes);
   journal.photoKeeper.keepUntilSaved(id);
   await journal.photos.write(new Map([[id, bytes]]));
-  return { id, width, height, crc32: checksumOf(bytes) };
+  return { id, width, height, crc32: checksumOf(bytes), sha1: await sha1Of(bytes) };
 }
 
 /** Stores a picture for a record that is still to be saved. */

@@ -60,6 +60,7 @@ export const SCHEMA_2: string[] = [
   ),
   `alter table makeupSessions add column ${json('receiptIds')}`,
   `alter table sales add column ${flag('buyerTakesOver')}`,
+  'alter table photos add column sha1 text',
 
   ...['items', 'ocs'].map((table) => `alter table ${table} add column ${json('focuses')}`),
   ...['colour', 'edition', 'condition', 'flaws'].map(

@@ -17,6 +17,7 @@ test.each([
     width: 1,
     height: 1,
     crc32: null,
+    sha1: null,
   }));
   const store = { ...journal.photos, read: async (id: string) => jpegOf(id) };
   const folder = plainFolder();

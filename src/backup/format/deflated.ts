@@ -1,6 +1,6 @@
 // Text that is deflated in pieces, so that a piece that has not changed is not deflated again.
 import { Deflate } from 'fflate';
-import { checksumOf } from '@/journal/add-photo';
+import { checksumOf } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 
 export interface Deflated {

@@ -1,12 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { buf } from 'crc-32';
 import { Refusal } from '@/domain/refusal';
-import type { Id } from '@/domain/types';
+import type { Id, Photo } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import { hasChecksum } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 import { logError, logged } from '@/platform/log';
-import { yieldToUi } from '@/platform/yield-to-ui';
 import { forEachZipped, startOfEntry, Uint8ArrayWriter, type FileEntry } from '@/platform/zip';
 import { checkDataSize, checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
@@ -58,21 +57,14 @@ function rootOf(files: Map<string, FileEntry>): string {
   return root;
 }
 
-const BYTES_PER_PAUSE = 2 * 1024 * 1024;
-
-async function readEntry(file: StoredFile, entry: FileEntry): Promise<Bytes | null> {
+async function readEntry(file: StoredFile, entry: FileEntry, photo?: Photo): Promise<Bytes | null> {
   const reading =
     entry.compressionMethod === 0
       ? startOfEntry(file, entry.offset).then((start) => file.read(start, entry.uncompressedSize))
       : // The two headers that fflate writes for an entry differ in one flag. The checksum is tested below.
         entry.getData(new Uint8ArrayWriter(entry.uncompressedSize), { checkLocalDirectory: false });
-  const bytes = (await reading.catch(logged('reading from a backup'))) ?? null;
-  let crc32 = 0;
-  for (let at = 0; bytes && at < bytes.length; at += BYTES_PER_PAUSE) {
-    if (at > 0) await yieldToUi();
-    crc32 = buf(bytes.subarray(at, at + BYTES_PER_PAUSE), crc32);
-  }
-  return crc32 >>> 0 === entry.crc32 ? bytes : null;
+  const bytes = await reading.catch(logged('reading from a backup'));
+  return bytes && (await hasChecksum(bytes, entry.crc32!, photo)) ? bytes : null;
 }
 
 async function openZip(file: StoredFile): Promise<Backup> {
@@ -84,8 +76,9 @@ async function openZip(file: StoredFile): Promise<Backup> {
   const bytes = await readEntry(file, entry);
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
   const nearby = withReadAhead(file);
+  const data = await readData(bytes);
   return {
-    ...(await readData(bytes)),
+    ...data,
     hasPhotos: true,
     photoFile(id) {
       const photo = files.get(root + photoPath(id));
@@ -94,7 +87,7 @@ async function openZip(file: StoredFile): Promise<Backup> {
         size: photo.uncompressedSize,
         offset: photo.offset,
         crc32: photo.crc32!,
-        read: () => readEntry(nearby, photo),
+        read: () => readEntry(nearby, photo, data.photo(id)),
       };
     },
   };

@@ -99,10 +99,19 @@ function readLineages(rows: Row[]): Map<Id, Lineage> {
 
 function readPhotos(rows: Row[]): Map<Id, Photo> {
   return new Map(
-    rows.map(({ id, width, height, crc32 }, index) => {
+    rows.map(({ id, width, height, crc32, sha1 }, index) => {
       if (typeof id !== 'string' || !isCount(width) || !isCount(height))
         throw invalidRow('photos', index, '');
-      return [id, { id, width, height, crc32: isCount(crc32) ? crc32 : null }];
+      return [
+        id,
+        {
+          id,
+          width,
+          height,
+          crc32: isCount(crc32) ? crc32 : null,
+          sha1: typeof sha1 === 'string' ? sha1 : null,
+        },
+      ];
     }),
   );
 }

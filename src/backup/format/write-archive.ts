@@ -1,7 +1,7 @@
 import { clamp } from 'date-fns/clamp';
 import { Zip, type ZipInputFile } from 'fflate';
 import { batchesOf } from '@/domain/lists';
-import { checksumOf } from '@/journal/add-photo';
+import { checksumOf } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 import type { Append } from '@/platform/files/types';
 import type { PhotoStore } from '@/platform/photos/store';

@@ -10,7 +10,7 @@ import { backupPlace as ios } from '@/platform/backup-place/index.ios';
 import { openOwnFolder } from '@/platform/files/folder';
 import { readText, type Folder } from '@/platform/files/types';
 import { openDevice } from '@test/device';
-import { checksumOf } from '@/journal/add-photo';
+import { checksumOf } from '@/journal/checksums';
 import type { BackupRecord } from '../format/record';
 import { BackupStore } from './backup-store';
 import { interruptible } from './interruptible';
@@ -124,6 +124,7 @@ describe.each(Object.keys(PLACES))('%s', (place) => {
       width: 1,
       height: 1,
       crc32: checksumOf(jpeg),
+      sha1: null,
     });
     expect([(await pool.list()).sort(), [...(await file!.read())!], await store.list()]).toEqual([
       ['a.jpg', 'b.jpg'],

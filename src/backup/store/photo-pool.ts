@@ -2,7 +2,8 @@ import { dequal } from 'dequal';
 import { DAY_MS } from '@/domain/days';
 import { batchesOf } from '@/domain/lists';
 import type { Id, Photo } from '@/domain/types';
-import { checksumOf, MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
+import { hasChecksum } from '@/journal/checksums';
 import { deviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import { report, type Watch } from '@/journal/progress';
@@ -54,7 +55,7 @@ export class PhotoPool {
         const file = await this.folder.open(fileName(photo.id));
         const bytes = await file.read(0, Math.min(file.size, MAX_PHOTO_BYTES));
         this.failures = 0;
-        return checksumOf(bytes) === photo.crc32 ? bytes : null;
+        return (await hasChecksum(bytes, photo.crc32!, photo)) ? bytes : null;
       } catch (error) {
         this.failures++;
         logError('reading a photo from the backup folder', error);
