@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { billsOf, totalsOf } from '@/domain/finance/figures';
 import { countItems, countPhotos } from '@/domain/labels';
@@ -24,13 +24,13 @@ import { placeText } from './row-lists';
 import { TaskProgress } from './task-progress';
 import { useTask } from './use-task';
 
-function Figures({ preview }: { preview: Preview }): ReactElement {
+const Figures = memo(function Figures({ preview }: { preview: Preview }): ReactElement {
   const money = useMoney();
-  const items = useMemo(() => preview.added.map(({ item }) => item), [preview]);
+  const items = preview.added.map(({ item }) => item);
   const orders = preview.orders.filter(({ before }) => !before).length;
   const photos = sumOf(preview.added, ({ pictures }) => pictures.length);
   const problems = preview.problems.filter(({ kind }) => kind !== 'rounded');
-  const totals = useMemo(() => totalsOf(items), [items]);
+  const totals = totalsOf(items);
   const wishes = items.filter(({ wish }) => wish).length;
   const added =
     sumOf(billsOf(items), (bill) => (isStopped(bill) ? 0 : addedBy(bill.purchase.instalments))) +
@@ -67,7 +67,7 @@ function Figures({ preview }: { preview: Preview }): ReactElement {
       </Row>
     </>
   );
-}
+});
 
 function Rounding({ problems }: { problems: readonly Problem[] }): ReactElement | null {
   const rounded = problems.filter(({ kind }) => kind === 'rounded');
