@@ -80,8 +80,8 @@ export function resolve(
 ): Resolution {
   const chosen = new Set(differences.map(({ key }) => choices.get(key)));
   if (chosen.has(undefined)) return {};
-  if (chosen.size === 1 && !chosen.has('both'))
-    return { record: outcomes[chosen.has('here') ? 'here' : 'there'] };
+  const [first] = chosen;
+  if (chosen.size === 1 && (first === 'here' || first === 'there')) return { record: outcomes[first] };
   try {
     const shape = kindNamed(kind);
     const mixed = mergeCopies(shape, copies, { hasChanged, choose: ({ key }) => choices.get(key)! });

@@ -1,9 +1,11 @@
 import { dequal } from 'dequal';
 import type { Field } from '../field-kinds';
 import { rowsIn, type Row, type Shape } from '../shape';
+import type { Id } from '../types';
 
 export type Side = 'here' | 'there';
-export type Choice = Side | 'both';
+/** A list is the photos that she picked from both sides. */
+export type Choice = Side | 'both' | Id[];
 export type Pair<Value> = Record<Side, Value>;
 
 export interface Fact {

@@ -83,6 +83,7 @@ function mergeField(place: Place, field: Field, values: Pair<unknown>): unknown 
   const shown = (value: unknown) => [{ field, value }];
   const options = { ...mapPair(offered, shown), ...(both !== undefined && { both: shown(both) }) };
   const choice = ask(place, offered, { field, options, isPastLimit: isAgreed });
+  if (Array.isArray(choice)) return choice;
   return choice === 'both' ? (both ?? merged.here) : offered[choice];
 }
 

@@ -15,7 +15,7 @@ import { ChoiceChips } from '@/ui/chips';
 import { Text } from '@/ui/text';
 import { TextField } from '@/ui/text-field';
 import { CardComposer } from './card-composer';
-import { withPhoto } from './photo-choice';
+import { withPhoto } from '@/components/photos/photo-choice';
 
 const PAUSE_MS = 400;
 

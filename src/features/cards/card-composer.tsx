@@ -20,7 +20,7 @@ import { useIsWide } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { SwitchRow } from '@/ui/toggles';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
-import { PhotoChoice } from './photo-choice';
+import { PhotoChoice } from '@/components/photos/photo-choice';
 import { LoadingContext } from './picture/card-photo';
 import { CardPicture, HEADINGS } from './picture/card-picture';
 

@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Choice, Difference, Fact, Pair } from '@/domain/merge/difference';
+import { PhotoChoice } from '@/components/photos/photo-choice';
+import type { Choice, Difference, Fact, Pair, Side } from '@/domain/merge/difference';
 import { dotted } from '@/domain/text';
+import type { Id } from '@/domain/types';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { excerpter } from './excerpt';
@@ -33,6 +35,7 @@ export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose
       onChoose={() => onChoose(side)}
     />
   );
+  const photosOf = (side: Side) => options[side]![0]!.value as Id[];
   return (
     <Column gap="s" role="radiogroup" aria-label={title}>
       <Text variant="label">{title}</Text>
@@ -43,6 +46,15 @@ export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose
         <View style={styles.side}>{option('here', owners.here, options.here)}</View>
         <View style={styles.side}>{option('there', owners.there, options.there)}</View>
       </Row>
+      {field?.kind === 'photos' && difference.isPastLimit && (
+        <PhotoChoice
+          label={t`Photos to keep`}
+          photos={[...new Set([...photosOf('here'), ...photosOf('there')])].map((id) => ({ id }))}
+          chosen={choice === 'here' || choice === 'there' ? photosOf(choice) : ((choice ?? []) as Id[])}
+          most={field.most!}
+          onChange={onChoose}
+        />
+      )}
       {options.both && option('both', t`Keep both`, options.both)}
     </Column>
   );

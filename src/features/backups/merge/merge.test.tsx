@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { openBackedUpDevice } from '@test/backups';
-import { backupOf } from '@test/merging';
+import { backupOf, mergeFrom } from '@test/merging';
 import { press, startApp } from '@test/render-app';
 import { readAsForeign } from '@/domain/payments/foreign';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
@@ -67,4 +67,20 @@ test('a foreign amount is asked about in the currency that each device gave it',
   await press('Decide 1');
   expect(screen.getByText(/CN¥1,600\.00/)).toBeTruthy();
   expect(screen.getByText(/€200\.00/)).toBeTruthy();
+});
+
+test('of more photos than there is room for, she picks from both devices', async () => {
+  const tablet = await openBackedUpDevice('iPad', null);
+  await saveItem(tablet.journal, body);
+  const journal = await startApp();
+  await act(async () => mergeFrom(journal, await backupOf(tablet)));
+  await saveItem(tablet.journal, { ...body, photoIds: [...'fghij'] });
+  await act(() => saveItem(journal, { ...body, photoIds: [...'abcde'] }));
+  await act(async () => (await backupsOf(journal)).reviewMerge(await backupOf(tablet)));
+  await press('Decide 1');
+  await press(/^This device/, 'radio');
+  for (const place of [2, 7, 10]) await press(new RegExp(`${place} of 10`), 'checkbox');
+  await press('Next');
+  await press('Merge');
+  await waitFor(() => expect(journal.snapshot.item(body.id)!.photoIds).toEqual([...'acdegj']));
 });

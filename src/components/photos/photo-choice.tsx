@@ -1,8 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
-import { Photo } from '@/components/photos/photo';
-import { describePhoto } from '@/components/photos/photo-viewer';
-import type { CardPhoto } from '@/domain/cards/card';
 import type { Id } from '@/domain/types';
 import { toggled } from '@/ui/chips';
 import { Labelled } from '@/ui/labelled';
@@ -12,6 +9,8 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { Photo } from './photo';
+import { describePhoto } from './photo-viewer';
 
 /** Where there is no room for it, a photo takes the place of the last one. */
 export const withPhoto = (chosen: readonly Id[], id: Id, most: number): Id[] => [
@@ -21,7 +20,7 @@ export const withPhoto = (chosen: readonly Id[], id: Id, most: number): Id[] => 
 
 interface Props {
   label: string;
-  photos: readonly CardPhoto[];
+  photos: readonly Pick<ComponentProps<typeof Photo>, 'id' | 'focus'>[];
   chosen: Id[];
   most: number;
   onChange: (chosen: Id[]) => void;
