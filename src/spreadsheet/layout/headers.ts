@@ -76,8 +76,8 @@ function mainHeader(lines: readonly Line[]): HeaderRows | undefined {
 }
 
 /** Whether `lower` divides the groups of `upper`, as "Amount" and "Paid on" do "Deposit". */
-function areTwoRows(upper: Line | undefined, lower: Line | undefined): boolean {
-  if (!upper || lower?.number !== upper.number + 1) return false;
+function areTwoRows(upper: Line | undefined, lower: Line | undefined, mostApart = 1): boolean {
+  if (!upper || !lower || lower.number - upper.number > mostApart) return false;
   // Past a column that both leave empty, there may be a summary beside the list.
   const isGap = (at: number) => !cellAt(upper, at).text && !cellAt(lower, at).text;
   const start = Math.min(...[upper, lower].map(({ cells }) => cells.findIndex(({ text }) => text)));
@@ -110,7 +110,8 @@ export function findHeaders(lines: readonly Line[]): HeaderRows[] {
   lines.forEach((line, at) => {
     const taken = found.at(-1)?.last ?? -1;
     if (at <= taken || !(repeatsMain(line) || isPlainlyHeader(line))) return;
-    const last = areTwoRows(line, lines[at + 1]) ? at + 1 : at;
+    // An empty row may divide a header, but what stands above one is a title.
+    const last = areTwoRows(line, lines[at + 1], 2) ? at + 1 : at;
     const first = last === at && at - 1 > taken && areTwoRows(lines[at - 1], line) ? at - 1 : at;
     found.push({ first, last, isKnown: repeatsMain(line) ? main!.isKnown : true });
   });

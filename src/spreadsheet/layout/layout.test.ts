@@ -126,6 +126,11 @@ test.each([
     'Name,Type,Deposit,,Final,\n,,Amount,Paid on,Amount,Due\nLuna,head,4,2026-01-05,6,2035-01-05',
     'Luna head, 10',
   ],
+  [
+    'a header of two rows with an empty one between them',
+    'Name,Type,Deposit,,Final,\n\n,,Amount,Paid on,Amount,Due\nLuna,head,4,2026-01-05,6,2035-01-05',
+    'Luna head, 10',
+  ],
   ['groups over the header', 'Details,,Values,\nName,Type,Price,Shipping\nLuna,head,10,2', 'Luna head, 12'],
 ])('%s', async (_, file, result) => expect(await told(file)).toBe(result));
 
