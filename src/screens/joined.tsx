@@ -7,6 +7,7 @@ import { previewFile } from '@/features/backups/restoring';
 import { CharacterScreen } from '@/features/characters/page/character-page';
 import { CharacterDiary, ItemDiary } from '@/features/diary/pages/page-diary';
 import { TimelineUpkeep } from '@/features/diary/timeline-upkeep';
+import { ChartUpkeep } from '@/features/finance/charts/chart';
 import { ItemScreen } from '@/features/item/page/item-page';
 import { RecoveryScreen } from '@/features/recovery/recovery-screen';
 import { ReminderUpkeep } from '@/features/reminders/reminder-upkeep';
@@ -27,5 +28,6 @@ export const Upkeep = (): ReactElement => (
     <ReminderUpkeep />
     <BackupUpkeep />
     <TimelineUpkeep />
+    <ChartUpkeep />
   </>
 );

@@ -1,4 +1,4 @@
-import { memoize } from '../memoize';
+import { memoize, onePerName } from '../memoize';
 import { fold, matcher } from '../text';
 import type { Character, Entry, EntryKind, Id, Item } from '../types';
 import type { ItemEvent } from './events';
@@ -22,14 +22,15 @@ const foldedName = memoize(({ name }: { name: string }) => fold(name));
 /** Finds her words, the names of whatever they are about, and what an event's line says. */
 export function searchStory({ entries, events }: Story, query: string, names: Names): Story {
   const matches = matcher(query);
+  const foldOnce = onePerName(fold);
   function entryText(entry: Entry) {
     const subjects = [...entry.itemIds.map(names.item), ...entry.ocIds.map(names.character)];
     const named = subjects.map((subject) => (subject ? foldedName(subject) : ''));
-    return [foldedText(entry), fold(describeKind(entry)), ...named].join('\n');
+    return [foldedText(entry), foldOnce(describeKind(entry)), ...named].join('\n');
   }
   const verbs = new Map(Object.entries(EVENT_SENTENCES).map(([kind, say]) => [kind, fold(say(''))]));
   const eventText = ({ kind, item, party, bill }: ItemEvent) =>
-    `${verbs.get(kind)}\n${foldedName(item)}\n${fold(party)}\n${bill ? foldedName(bill.order) : ''}`;
+    `${verbs.get(kind)}\n${foldedName(item)}\n${foldOnce(party)}\n${bill ? foldedName(bill.order) : ''}`;
   return {
     entries: entries.filter((entry) => matches(entryText(entry))),
     events: events.filter((event) => matches(eventText(event))),

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 import { TabScreen } from '@/components/tab-screen';
 import { totalsOf } from '@/domain/finance/figures';
@@ -12,7 +12,6 @@ import { EmptyState } from '@/ui/empty-state';
 import { Icon } from '@/ui/icon';
 import { BudgetCard } from './budget-card';
 import { CategoryCard } from './charts/category-card';
-import { preloadCharts } from './charts/chart';
 import { MonthlyCard } from './charts/monthly-card';
 import { DealersCard } from './dealers-card';
 import { SalesCard } from './sales-card';
@@ -46,7 +45,6 @@ export function FinanceScreen(): ReactElement {
       },
     [detailed, today],
   );
-  useEffect(preloadCharts, []);
   const summary = <SummaryCard figures={figures} />;
   if (Object.values(figures).every((figure) => figure === 0)) {
     return (

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { logError } from '@/platform/log';
 import { lazily, preload } from '@/ui/lazy';
@@ -21,8 +21,16 @@ const load = (): Promise<ComponentType<ChartProps>> =>
 
 const EChart = lazily(load);
 
-/** So that ECharts arrives while the figures are worked out. */
-export const preloadCharts = (): void => void preload(load);
+const IDLE_MS = 2000;
+
+/** Fetches ECharts once the app has settled, so that the first visit to Finance need not. */
+export function ChartUpkeep(): null {
+  useEffect(() => {
+    const timer = setTimeout(preload, IDLE_MS, load);
+    return () => clearTimeout(timer);
+  }, []);
+  return null;
+}
 
 /** Holds its room while ECharts loads. It is only a picture: its card gives the same figures as text. */
 export function Chart(props: ChartProps): ReactElement {

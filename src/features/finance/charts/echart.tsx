@@ -1,13 +1,8 @@
-import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/svgChart';
+import SvgChart from '@wuba/react-native-echarts/svgChart';
 import type { EChartsOption } from 'echarts';
-import { init, use as register, type EChartsType } from 'echarts/core';
-// Each registers itself. Metro would bundle every kind of chart from 'echarts/charts'.
-import 'echarts/lib/chart/bar';
-import 'echarts/lib/chart/pie';
-import 'echarts/lib/component/gridSimple';
+import type { EChartsType } from 'echarts/core';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-
-register(SVGRenderer);
+import { startChart } from './start-chart';
 
 export interface ChartProps {
   option: EChartsOption;
@@ -23,7 +18,7 @@ export function EChart({ option, width, height, onPick }: ChartProps): ReactElem
   const pick = useEffectEvent((index: number) => onPick?.(index));
 
   useEffect(() => {
-    const made = init(surface.current, null, { renderer: 'svg', width, height });
+    const made = startChart(surface.current, width, height);
     made.on('click', ({ dataIndex }) => pick(dataIndex));
     chart.current = made;
     return () => made.dispose();
