@@ -121,7 +121,8 @@ module.exports = defineConfig(
     plugins: { lingui },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Its search for connected components would parse every library too.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

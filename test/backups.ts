@@ -1,5 +1,4 @@
 import { cpSync } from 'node:fs';
-import * as fs from 'node:fs/promises';
 import { randomUUID } from 'node:crypto';
 import { basename, join } from 'node:path';
 import { BackupService, type BackupParts } from '@/backup/service';
@@ -8,6 +7,7 @@ import type { Journal } from '@/journal/journal';
 import type { Undo } from '@/journal/undo';
 import type { Folder, OwnFolder, StoredFile } from '@/platform/files/types';
 import { openDevice } from './device';
+import * as fs from './disk';
 import { databaseFolder } from './native-sqlite';
 import { temporaryFolder } from './temporary';
 

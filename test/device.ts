@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { DAY_MS } from '@/domain/days';
 import { Journal } from '@/journal/journal';
 import { purgeExpired } from '@/journal/purge';
 import type { PhotoStore } from '@/platform/photos/store';
+import { connect } from '@/storage/connection';
+import { migrate } from '@/storage/migrations';
+import { readdir, readFile, rm, writeFile } from './disk';
+import { databaseFolder, storeDatabase } from './native-sqlite';
 import { temporaryFolder } from './temporary';
 
 function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
@@ -23,12 +27,24 @@ function folderPhotoStore(folder = temporaryFolder()): PhotoStore {
   };
 }
 
+let emptyTables: Promise<Uint8Array> | undefined;
+
+/** Making the tables takes longer than most tests do, so each new journal starts from a copy. */
+async function makeEmptyTables() {
+  const name = `${randomUUID()}.db`;
+  const sqlite = await openDatabaseAsync(name);
+  await migrate(connect(sqlite));
+  await sqlite.closeAsync();
+  return readFileSync(join(databaseFolder, name));
+}
+
 /** A journal on real SQLite and real files, with a clock that the test sets. */
 export async function openDevice({
   now = '2027-03-10T12:00:00',
   currency = 'USD',
   name = `${randomUUID()}.db`,
 } = {}) {
+  if (!existsSync(join(databaseFolder, name))) storeDatabase(name, await (emptyTables ??= makeEmptyTables()));
   const photos = folderPhotoStore();
   const clock = { now: new Date(now) };
   const open = async () => {

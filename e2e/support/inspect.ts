@@ -9,8 +9,10 @@ const CONDITIONS = [
 ] as const;
 
 export async function violationsOn(page: Page) {
+  // The builder would send and compile axe twice for each audit.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'undefined' : undefined;
   // The app has no frames, so axe needs no second page to gather their results in.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
