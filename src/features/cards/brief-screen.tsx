@@ -5,7 +5,7 @@ import { attempt } from '@/components/outcomes';
 import { usePhotoIntake } from '@/components/photos/use-photo-intake';
 import { firstChoices, MOST_PHOTOS, MOST_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
 import { briefSource } from '@/domain/cards/sources';
-import type { Item } from '@/domain/types';
+import type { Id, Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
 import { pickPictures } from '@/platform/photos/picker';
 import { useJournal } from '@/state/services';
@@ -20,14 +20,15 @@ import { withPhoto } from '@/components/photos/photo-choice';
 const PAUSE_MS = 400;
 
 /** Saves a brief on its item a moment after each change, and at once when its screen is left. */
-function useSavedBrief(item: Item, { wishes, photoIds }: CardChoices): void {
+function useSavedBrief(item: Item, typed: string | undefined, photoIds: Id[]): void {
   const journal = useJournal();
-  const brief = useMemo(() => ({ makeupWishes: wishes, referenceIds: photoIds }), [wishes, photoIds]);
+  const brief = useMemo(() => ({ typed, photoIds }), [typed, photoIds]);
   const saved = useRef(brief);
   const save = useEffectEvent(() => {
     if (saved.current === brief) return;
+    const withWishes = (makeupWishes = item.makeupWishes) => ({ ...item, makeupWishes });
     void attempt(
-      saveItem(journal, { ...item, ...brief }, { ...item, makeupWishes: saved.current.makeupWishes }),
+      saveItem(journal, { ...withWishes(typed), referenceIds: photoIds }, withWishes(saved.current.typed)),
     );
     saved.current = brief;
   });
@@ -53,11 +54,13 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
   );
   const [choices, setChoices] = useState<CardChoices>(() => ({
     ...firstChoices(source),
-    wishes: item.makeupWishes,
     ...(item.referenceIds.length > 0 && { photoIds: item.referenceIds }),
   }));
   const change = (changed: Partial<CardChoices>) => setChoices({ ...choices, ...changed });
-  useSavedBrief(item, choices);
+  // Until she types, the wishes follow the item: those of her last visit may still be on their way to it.
+  const [typed, setTyped] = useState<string>();
+  const wishes = typed ?? item.makeupWishes;
+  useSavedBrief(item, typed, choices.photoIds);
 
   async function addReferences() {
     const pictures = await pickPictures('library', MOST_PHOTOS.brief);
@@ -72,11 +75,11 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
     setCharacter(other);
     change({ traits: firstChoices(briefSource(item, other, addedIds, snapshot)).traits });
   }
-  const isTooLong = choices.wishes.length > MOST_WISHES_LENGTH;
+  const isTooLong = wishes.length > MOST_WISHES_LENGTH;
   return (
     <CardComposer
       source={source}
-      choices={{ ...choices, wishes: choices.wishes.slice(0, MOST_WISHES_LENGTH) }}
+      choices={{ ...choices, wishes: wishes.slice(0, MOST_WISHES_LENGTH) }}
       onChange={change}
       isHeld={isTooLong || intake.waiting > 0}
     >
@@ -94,8 +97,8 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
         label={t`My wishes`}
         hint={t`The mood, brows, lips and blush, and anything to avoid.`}
         error={isTooLong ? t`A card has room for ${MOST_WISHES_LENGTH} characters.` : undefined}
-        value={choices.wishes}
-        onChange={(wishes) => change({ wishes })}
+        value={wishes}
+        onChange={setTyped}
       />
       <Button
         kind="dashed"
