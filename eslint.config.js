@@ -121,8 +121,7 @@ module.exports = defineConfig(
     plugins: { lingui },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
-      // Its search for connected components would parse every library too.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': ['error', { paths: HEAVY_ROOTS }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
@@ -142,6 +141,12 @@ module.exports = defineConfig(
       ],
     },
   },
+  // Imports run down the layers, so a cycle lies within one. Following them any further takes minutes.
+  LAYERS.map((layer) => ({
+    files: [`src/${layer}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    settings: { 'import/ignore': ['node_modules', `^(?!.*src.${layer}.)`] },
+  })),
   {
     files: ['src/{features,components}/**/*.tsx'],
     ignores: TESTS,

@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findBrowser } from './scripts/browser.mjs';
+import { findTestBrowser } from './scripts/browser.mjs';
 
 // Not the app's own port, so that the tests can run beside it.
 const port = Number(process.env.TEST_PORT ?? 8643);
@@ -22,7 +22,7 @@ export default defineConfig({
     // Each test has a new profile, which would store the whole app again. The offline tests allow it.
     serviceWorkers: 'block',
     actionTimeout: 10_000,
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: { executablePath: findTestBrowser() },
     screenshot: 'only-on-failure',
   },
   webServer: { command: `node bin/doll-journal.mjs --no-open --port ${port}`, port },

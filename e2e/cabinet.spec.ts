@@ -18,11 +18,8 @@ import {
   text,
   upload,
 } from './support/app';
-import { FACE, FEET, handOver, showsColour, standingDoll } from './support/pictures';
+import { expectColour, FACE, FEET, handOver, standingDoll } from './support/pictures';
 import { expect, test } from './support/test';
-
-const expectColour = (element: Locator, colour: number[], isShown = true) =>
-  expect.poll(() => showsColour(element, colour), String(element)).toBe(isShown);
 
 async function inMore(page: Page, control: Locator) {
   await button(page, 'More').click();

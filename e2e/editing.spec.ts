@@ -201,6 +201,7 @@ test('a wig with a photo, price, size and doll takes 10 taps', async ({ page }) 
   await checkbox(page, 'Wig size: 7-8 in').click();
   await checkbox(page, 'For Luna').click();
   await button(page, 'Add a price').click();
+  await expect(field(page, 'Total price')).toBeFocused();
   await page.keyboard.type('38');
   await radio(page, 'Already have it').click();
   await save(page, 'Second wig');

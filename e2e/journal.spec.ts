@@ -14,7 +14,7 @@ import {
   text,
   upload,
 } from './support/app';
-import { FACE, jpegOf, showsColour, standingDoll, storedPhotos, takenAt } from './support/pictures';
+import { expectColour, FACE, jpegOf, standingDoll, storedPhotos, takenAt } from './support/pictures';
 import { expect, test } from './support/test';
 
 const link = (page: Page, name: string | RegExp) => page.getByRole('main').getByRole('link', { name });
@@ -31,7 +31,7 @@ test('an entry takes three taps, has the day of its photo, and survives a reload
   await save(page, 'April 5, 2025');
   await goBack(page);
   await expect(heading(page, 'April 2025')).toBeVisible();
-  await expect.poll(() => showsColour(link(page, 'April 5, 2025'), FACE)).toBe(true);
+  await expectColour(link(page, 'April 5, 2025'), FACE);
   expect(Object.values(await storedPhotos(page)).map((jpeg) => jpeg.includes('2025:04'))).toEqual([
     false,
     false,

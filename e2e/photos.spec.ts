@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { addItem, button, dialog, field, goBack, heading, itemLinks, radio, upload } from './support/app';
-import { handOver, jpegOf, showsColour, storedPhotos, withCameraTags } from './support/pictures';
+import { expectColour, handOver, jpegOf, storedPhotos, withCameraTags } from './support/pictures';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -44,7 +44,7 @@ test('an iPhone’s HEIC is read by a decoder that loads only then', async ({ pa
     { name: 'cut.heic', mimeType: 'image/heic', buffer: buffer.subarray(0, 100) },
     { name: 'IMG_0001.HEIC', mimeType: 'image/heic', buffer },
   ]);
-  await expect.poll(() => showsColour(button(page, 'Photos: photo 2 of 2'), [66, 50, 146])).toBe(true);
+  await expectColour(button(page, 'Photos: photo 2 of 2'), [66, 50, 146]);
   await expect(page.getByRole('alert')).toHaveText('“cut.heic” is not a picture that can be read here.');
   expect(decoderFiles).not.toEqual([]);
 });

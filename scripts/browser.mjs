@@ -20,6 +20,11 @@ export const findBrowser = () =>
     ],
   );
 
+/** Chromium without its toolbars, which cost more to build for each test than the app does to start. */
+const findHeadlessShell = () => findProgram(['chromium-headless-shell'], []);
+
+export const findTestBrowser = () => process.env.CHROME_PATH || findHeadlessShell() || findBrowser();
+
 export const findFirefox = () =>
   process.env.FIREFOX_PATH ||
   findProgram(
@@ -35,5 +40,9 @@ const aptInstall = (packages) =>
 export function browserInstallers() {
   if (!mayUseApt) return findBrowser() ? [] : ['npx playwright install chromium'];
   const missing = [!findBrowser() && 'chromium fonts-noto-cjk', !findFirefox() && 'firefox-esr'];
-  return missing.filter(Boolean).map(aptInstall);
+  const installers = missing.filter(Boolean).map(aptInstall);
+  // Not every release has the package, and the tests only take longer without it.
+  return findHeadlessShell()
+    ? installers
+    : [...installers, `${aptInstall('chromium-headless-shell')} || true`];
 }

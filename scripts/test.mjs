@@ -4,11 +4,9 @@ import { run, runSideBySide } from './run.mjs';
 
 browserInstallers().forEach(run);
 
-// None of these keeps every core busy by itself. The tests do.
+// The tests often wait, and the other checks, which cannot time out, fill the gaps.
 await runSideBySide(
-  'npm run lint',
-  'npm run format:check && npm run typecheck && npm run build',
+  'npm run build && npm run test:unit && npm run test:browser',
+  'npm run format:check && npm run typecheck && npm run lint',
   'npm run test:bundles',
 );
-run('npm run test:unit');
-run('npm run test:browser');

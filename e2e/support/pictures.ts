@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { expect } from './test';
 
 /** A JPEG whose left half is red and whose right half is `colour`. */
 export async function jpegOf(page: Page, name: string, { width = 300, height = 200, colour = 'blue' } = {}) {
@@ -88,7 +89,7 @@ export async function standingDoll(page: Page, width: number, height: number) {
 }
 
 /** Whether a colour is among the pixels that an element puts on the screen. */
-export async function showsColour(element: Locator, colour: number[]) {
+async function showsColour(element: Locator, colour: number[]) {
   const png = await element.screenshot();
   return element.page().evaluate(
     async ({ base64, wanted }) => {
@@ -104,6 +105,12 @@ export async function showsColour(element: Locator, colour: number[]) {
     { base64: png.toString('base64'), wanted: colour },
   );
 }
+
+/** Looks again also when the element is drawn anew during the look. */
+export const expectColour = (element: Locator, colour: number[], isShown = true) =>
+  expect(async () => expect(await showsColour(element, colour), String(element)).toBe(isShown)).toPass({
+    timeout: 20_000,
+  });
 
 export const handOver = (page: Page, type: 'drop' | 'paste', { buffer }: { buffer: Buffer }) =>
   page.evaluate(
