@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { addedBy } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
@@ -22,6 +22,10 @@ const useErrors = () => useFormState<WithPurchase>().errors.purchase;
 /** One field for both kinds of price, so that typing goes on when a sign has changed the currency. */
 export function PriceField({ plan: { purchase }, setPrice, setPriceIn }: Planning): ReactElement {
   const errors = useErrors();
+  // So that the form can put the focus here.
+  const {
+    field: { ref },
+  } = useController({ name: 'purchase.totalPrice' });
   const money = useMoney();
   const total = useAmounts(purchase).total;
   const currency = purchase.foreignCurrency;
@@ -41,6 +45,7 @@ export function PriceField({ plan: { purchase }, setPrice, setPriceIn }: Plannin
   return (
     <AmountField
       {...shown}
+      ref={ref}
       currency={currency}
       error={(errors?.foreignTotal ?? errors?.totalPrice)?.message}
       onChange={setPrice}
