@@ -1,9 +1,12 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { findTestBrowser } from './scripts/browser.mjs';
+import { findBrowser, findTestBrowser } from './scripts/browser.mjs';
 
 // Not the app's own port, so that the tests can run beside it.
 const port = Number(process.env.TEST_PORT ?? 8643);
+
+// The headless shell never allows notifications.
+const NOTIFYING = /(payments|reminders)\.spec/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,8 +25,11 @@ export default defineConfig({
     // Each test has a new profile, which would store the whole app again. The offline tests allow it.
     serviceWorkers: 'block',
     actionTimeout: 10_000,
-    launchOptions: { executablePath: findTestBrowser() },
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { testIgnore: NOTIFYING, use: { launchOptions: { executablePath: findTestBrowser() } } },
+    { testMatch: NOTIFYING, use: { launchOptions: { executablePath: findBrowser() } } },
+  ],
   webServer: { command: `node bin/doll-journal.mjs --no-open --port ${port}`, port },
 });

@@ -138,7 +138,7 @@ for (const { language, locale, name, words, actions, ...expected } of LANGUAGES)
     await expect(radio(page, expected.inventory[1]!)).toBeVisible();
     await openTab(page, words.settings);
     await button(page, new RegExp(`^${words.reminders}`)).click();
-    await expect(itemLinks(page)).toHaveText([new RegExp(`^3月12日.*09:00${expected.reminder}$`)]);
+    await expect(itemLinks(page)).toHaveText([new RegExp(`^2027年3月12日\\s09:00${expected.reminder}$`)]);
     await page.clock.setSystemTime(new Date('2027-03-12T09:00Z'));
     await page.clock.runFor(10_000);
     expect(await page.evaluate('shown')).toEqual([expected.reminder]);
