@@ -43,7 +43,7 @@ const EXTRA_COLUMNS: ExtraColumn[] = [
 /** Room for a whole date in Chinese or Japanese. */
 const EXTRA_WIDTH = 124;
 /** The four that every table has take the room of this many others. */
-const USUAL_COLUMNS = 5;
+const USUAL_COLUMNS = 4;
 
 const filledColumns = memoize((items: readonly Item[]) =>
   EXTRA_COLUMNS.filter(({ text }) => items.some(text)),

@@ -75,7 +75,7 @@ function OrderPage({ bill }: { bill: OrderBill }): ReactElement {
       subtitle={`${isParcel(bill) ? t`Shipped together` : ORDER_LABEL()} · ${count}`}
       maxWidth={WIDE_PAGE}
       leading={<BackButton />}
-      actions={<Button label={t`Edit`} onPress={() => router.push(`/order/${id}/edit`)} />}
+      actions={<Button kind="outline" label={t`Edit`} onPress={() => router.push(`/order/${id}/edit`)} />}
     >
       <TwoColumns
         first={<PurchaseCard bill={bill} />}
