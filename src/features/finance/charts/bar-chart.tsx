@@ -20,8 +20,8 @@ const axisNumber = new Intl.NumberFormat(deviceLocale);
 const highestOf = (bars: readonly Bar[]) => Math.max(...bars.map(({ amount }) => amount));
 
 /** Room for the axis, whose top mark can be a digit longer than the highest bar. */
-const gutterOf = (bars: readonly Bar[]) =>
-  (axisNumber.format(Math.ceil(highestOf(bars) / 50)).length + 1) * DIGIT_WIDTH + 4;
+const gutterOf = (bars: readonly Bar[], hidesPrices: boolean) =>
+  hidesPrices ? 0 : (axisNumber.format(Math.ceil(highestOf(bars) / 50)).length + 1) * DIGIT_WIDTH + 4;
 
 function optionOf(
   bars: readonly Bar[],
@@ -29,7 +29,7 @@ function optionOf(
   palette: Palette,
   hidesPrices: boolean,
 ): EChartsOption {
-  const left = gutterOf(bars);
+  const left = gutterOf(bars, hidesPrices);
   const names = (width - left) / bars.length < ROOM_FOR_SHORT_NAME ? 'narrow' : 'short';
   const fontFamily = Platform.select({ web: 'system-ui, sans-serif', default: 'sans-serif' });
   const label = { color: palette.muted, fontSize: 12, fontFamily };
@@ -98,7 +98,7 @@ export function BarChart({ bars, caption, list }: Props): ReactElement {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Chart option={option} width={width} height={HEIGHT} />
-        <View style={[StyleSheet.absoluteFill, styles.columns, { left: gutterOf(bars) }]}>
+        <View style={[StyleSheet.absoluteFill, styles.columns, { left: gutterOf(bars, hidesPrices) }]}>
           {bars.map((bar) =>
             bar.amount === 0 ? (
               <View key={bar.period} style={styles.column} />
