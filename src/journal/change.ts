@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { KIND_NAMES, kindNamed, linkedIds, linksOf } from '@/domain/collection';
+import { KIND_NAMES, kindNamed, linkedIds, linksOf, type KindedRecord } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
 import { marksOf, revisionOf } from '@/domain/lineage';
 import type { Settings } from '@/domain/settings';
@@ -39,12 +39,15 @@ export function writesOf(edits: readonly Omit<Edit, 'before'>[]): RecordWrites {
   return writes as RecordWrites;
 }
 
+const existsAfter = (snapshot: Snapshot, change: RecordWrites, kind: KindName, id: Id) =>
+  Boolean(change[kind]?.has(id) ? change[kind].get(id) : snapshot.find(kind, id));
+
 /** The edits of one kind, with those that it takes to leave no link to a record that is gone. */
 function editsOf(snapshot: Snapshot, change: RecordWrites, kind: KindName): Edit[] {
   const writes = new Map<Id, StoredRecord | null>(change[kind] ?? []);
   for (const link of linksOf(kind)) {
     const targets: Writes<StoredRecord> = change[link.target] ?? new Map();
-    const exists = (id: Id) => Boolean(targets.has(id) ? targets.get(id) : snapshot.find(link.target, id));
+    const exists = (id: Id) => existsAfter(snapshot, change, link.target, id);
     const losesTarget = [...targets.values()].includes(null);
     const bystanders = losesTarget ? snapshot[kind].filter(({ id }) => !writes.has(id)) : [];
     for (const record of [...writes.values(), ...bystanders]) {
@@ -55,14 +58,20 @@ function editsOf(snapshot: Snapshot, change: RecordWrites, kind: KindName): Edit
   return Array.from(writes, ([id, after]) => ({ kind, id, before: snapshot.find(kind, id) ?? null, after }));
 }
 
+/** Whether a change leaves none of the records that this one is kept for. */
+export function isLeftOver(snapshot: Snapshot, change: RecordWrites, { kind, record }: KindedRecord): boolean {
+  const remains = (id: Id) => KIND_NAMES.some((name) => existsAfter(snapshot, change, name, id));
+  return kindNamed(kind).keptFor?.(record).some(remains) === false;
+}
+
 /** A change with its consequences worked out, and the new revision that it gives each record. */
 export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisions: Map<Id, string> } {
   const { lineages, settings = {} } = change;
   const edits = KIND_NAMES.flatMap((kind) => editsOf(snapshot, change, kind));
   // Neither a lost link nor a purge makes a revision: the deletion behind it already did.
-  const revised = edits.filter(
-    ({ kind, id, before, after }) => change[kind]?.has(id) && (after || !before?.deletedAt),
-  );
+  const isPurge = ({ kind, before: record, after }: Edit) =>
+    !after && record && (record.deletedAt || isLeftOver(snapshot, change, { kind, record }));
+  const revised = edits.filter((edit) => change[edit.kind]?.has(edit.id) && !isPurge(edit));
   const revision = newRevision();
   const revisions = new Map<Id, string>();
   for (const { kind, id, before, after } of revised)

@@ -1,10 +1,10 @@
 import { mapKinds, recordsIn } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
-import type { Id, OrderLine } from '@/domain/types';
+import type { Id } from '@/domain/types';
 import { dropExpiredStash, readStashedPhotoIds } from '@/storage/stash';
 import { readPhotos, removeRows } from '@/storage/records';
-import { removing } from './change';
+import { isLeftOver, removing } from './change';
 import { PURGE_PAUSED_UNTIL } from './device-state';
 import type { Journal } from './journal';
 import { trustedTime } from './trusted-time';
@@ -37,10 +37,9 @@ export async function purgeRecords(journal: Journal, ids: readonly Id[]): Promis
   if (ids.length > 0) {
     await journal.write((snapshot) => {
       const purged = mapKinds((kind) => removing(ids.filter((id) => isDeleted(snapshot.find(kind, id)))));
-      // An order goes with the last of its items.
-      const isGone = ({ itemId }: OrderLine) => purged.items.has(itemId) || !snapshot.item(itemId);
-      const emptied = snapshot.orders.filter(({ lines }) => lines.every(isGone));
-      return { ...purged, orders: removing(emptied.map(({ id }) => id)) };
+      for (const held of recordsIn(snapshot))
+        if (isLeftOver(snapshot, purged, held)) purged[held.kind].set(held.record.id, null);
+      return purged;
     });
   }
   await removeUnusedPhotos(journal);

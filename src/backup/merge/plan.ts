@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { isAlive, KIND_NAMES, linkedIds, linksOf, type Link } from '@/domain/collection';
+import { isAlive, KIND_NAMES, kindNamed, linkedIds, linksOf, type Link } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/lineage';
 import { onePerName } from '@/domain/memoize';
@@ -77,18 +77,24 @@ export async function planMerge(
         : { ...step, after, lineage: settledLineage(lineage, after) };
     }
     const after = side === 'here' || alive.there ? copies[side] : deleted(copies, lineages.has(id), now);
-    if (order !== 'diverged' || alive.here === alive.there) return { ...step, after };
-    const overruled = marks[alive.here ? 'there' : 'here'];
-    return { ...step, after, isRescued: true, lineage: settledLineage(lineage, after!, overruled) };
+    if (alive.here === alive.there) return { ...step, after };
+    const [kept, lacking] = alive.here ? [copies.here!, 'there' as const] : [copies.there!, 'here' as const];
+    // A side that holds none of an order's items purged it with them. One that holds some removed it on purpose.
+    const keptFor = kindNamed(kind!).keptFor?.(kept) ?? [];
+    const isStillNeeded = after !== kept && !keptFor.some(has[lacking]) && keptFor.some(survives);
+    if (order !== 'diverged' && !isStillNeeded) return { ...step, after };
+    return { ...step, after: kept, isRescued: true, lineage: settledLineage(lineage, kept, marks[lacking]) };
   });
 
-  function hasLostLink(id: Id): boolean {
+  /** What a purge took along without a revision: a link, or a record that was kept for others. */
+  function mayHaveLost(id: Id): boolean {
     const kind = backup.kindOf(id);
     const isLost = (link: Link) => {
       const [here, there] = [snapshot.find(kind!, id), linkedIds(backup.peek(id)!, link) ?? []];
       return there.some((linked) => !here || !linkedIds(here, link).includes(linked));
     };
-    return kind !== undefined && linksOf(kind).some(isLost);
+    if (!kind) return false;
+    return (Boolean(kindNamed(kind).keptFor) && !has.here(id)) || linksOf(kind).some(isLost);
   }
 
   const steps: Step[] = [];
@@ -98,7 +104,7 @@ export async function planMerge(
     const order = orderAt(id);
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';
-    if (isKnown && !hasLostLink(id)) continue;
+    if (isKnown && !mayHaveLost(id)) continue;
     const step = stepFor(id);
     if (!isKnown || step.after !== step.before) steps.push(step);
   }

@@ -230,13 +230,15 @@ async function playOut(story: Story, steps: Step[]) {
     }
   }
 
+  // An order whose item is deleted shows nowhere, and each device purges it in its own time.
   const journals = devices.map((device) =>
     shownOn(device)
+      .filter(({ kind }) => kind !== 'orders' || isAlive(device.journal.snapshot.item('record-1') ?? null))
       .map(({ record }) => contentOf(sortedLinks(record)))
       .sort(),
   );
   expect(journals).toEqual([journals[0], journals[0], journals[0]]);
-  const kept = marksIn(journals[0]);
+  const kept = marksIn(devices.map(shownOn));
   expect([...story.owed].filter((mark) => !kept.includes(mark))).toEqual([]);
   // A clone keeps its original's id for as long as neither has written anything.
   const ids = new Set(devices.map(({ journal }) => journal.snapshot.device(DEVICE_ID)));
