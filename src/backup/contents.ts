@@ -8,7 +8,6 @@ import { CHANGE_COUNT, DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
 import { newId } from '@/platform/new-id';
 import { yieldToUi } from '@/platform/yield-to-ui';
-import { readLineages } from '@/storage/lineages';
 import { readPhotos } from '@/storage/records';
 import type { BackupRecord } from './format/record';
 import type { Contents } from './format/write-data';
@@ -40,7 +39,7 @@ export async function withContents<Result>(
       const photoIds = allPhotoIds(snapshot);
       release = journal.photoKeeper.hold(photoIds);
       const described = await readPhotos(journal.database);
-      const lineages = await readLineages(journal.database);
+      const lineages = await journal.lineages();
       await yieldToUi();
       return {
         record: {

@@ -22,7 +22,6 @@ import type { Undo } from '@/journal/undo';
 import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
-import { readLineages } from '@/storage/lineages';
 import { openBackup, type Backup } from './format/open-backup';
 import { report, type Watch } from '@/journal/progress';
 
@@ -75,7 +74,7 @@ export interface RestorePreview extends Restorable {
 export function previewRestore(journal: Journal, { backup, records }: Restorable): Promise<RestorePreview> {
   const theirs = new Map(records.map(({ record }) => [record.id, record]));
   return journal.withLock(async (snapshot) => {
-    const lineages = await readLineages(journal.database);
+    const lineages = await journal.lineages();
     const ours = recordsIn(snapshot);
     // Coming back from "Recently deleted" is no loss.
     const asAlive = (record: StoredRecord) => contentOf({ ...record, deletedAt: null });

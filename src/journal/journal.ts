@@ -2,10 +2,11 @@ import pLimit from 'p-limit';
 import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import { KINDS } from '@/domain/kinds';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import type { Id, Lineage } from '@/domain/types';
 import { newId } from '@/platform/new-id';
 import type { PhotoStore } from '@/platform/photos/store';
 import { connect, type Database, type Sqlite } from '@/storage/connection';
-import { appendRevisions, writeLineages } from '@/storage/lineages';
+import { appendRevisions, readLineages, writeLineages } from '@/storage/lineages';
 import { migrate } from '@/storage/migrations';
 import { readRecords, writePhotos, writeRecords } from '@/storage/records';
 import { writeStash } from '@/storage/stash';
@@ -27,6 +28,14 @@ export interface JournalParts {
 /** Works out a change from the latest snapshot. No other write comes between the two. */
 export type Plan = (snapshot: Snapshot) => Change | Promise<Change>;
 
+function revise(lineages: Map<Id, Lineage>, given: Change['lineages'], revisions: Map<Id, string>): void {
+  for (const [id, lineage] of given ?? []) {
+    if (lineage) lineages.set(id, lineage);
+    else lineages.delete(id);
+  }
+  for (const [id, revision] of revisions) lineages.set(id, [...(lineages.get(id) ?? []), revision]);
+}
+
 /** The open journal: every record in memory, and the one way to change them. */
 export class Journal {
   readonly photoKeeper = new PhotoKeeper();
@@ -34,9 +43,10 @@ export class Journal {
   private readonly queue = pLimit(1);
   private reading = Promise.resolve();
   private latest: Snapshot;
+  private knownLineages?: Map<Id, Lineage>;
 
   private constructor(
-    /** For reading what is not in memory, such as lineages. */
+    /** For reading what is not in memory, such as the photos' sizes. */
     readonly database: Database,
     readonly photos: PhotoStore,
     readonly now: () => Date,
@@ -99,6 +109,11 @@ export class Journal {
     return this.queue(() => this.reading.then(() => task(this.snapshot)));
   }
 
+  /** Only inside `withLock` or a plan. They are read when first needed, since opening does without them. */
+  async lineages(): Promise<ReadonlyMap<Id, Lineage>> {
+    return new Map((this.knownLineages ??= await readLineages(this.database)));
+  }
+
   /** The one write path: one transaction, then memory, then listeners. A failure changes nothing. */
   write(plan: Change | Plan, onProgress?: (fraction: number) => void): Promise<Undo> {
     return this.withLock(async (snapshot) => {
@@ -120,6 +135,7 @@ export class Journal {
         await writeValues(transaction, 'deviceState', delta.device);
         await writeStash(transaction, change.stash ?? {});
       });
+      if (this.knownLineages) revise(this.knownLineages, change.lineages, delta.revisions);
       this.photoKeeper.track(delta.edits);
       this.publish(withDelta(this.state, delta));
       return async () => void (await this.write((latest) => planUndo(latest, delta.edits)));

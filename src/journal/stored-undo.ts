@@ -10,7 +10,6 @@ import type { Settings } from '@/domain/settings';
 import type { Id, Instant, Lineage } from '@/domain/types';
 import { upgraded } from '@/domain/upgrades';
 import { newId } from '@/platform/new-id';
-import { readLineages } from '@/storage/lineages';
 import { readStashed } from '@/storage/stash';
 import { deltaOf, newRevision, writesOf, type Change } from './change';
 import { askingAgain, deviceValue, SYNCS_WITH, type DeviceValue } from './device-state';
@@ -59,7 +58,7 @@ export async function writeUndoably(
   const key = `undo ${newId()}`;
   await journal.write(async (snapshot) => {
     const now = journal.now();
-    const known = await readLineages(journal.database);
+    const known = await journal.lineages();
     const change = await plan(snapshot, known);
     const { edits, settings, revisions } = deltaOf(snapshot, change);
     const lineages = new Map(change.lineages);
@@ -111,7 +110,7 @@ async function planUndo(journal: Journal, snapshot: Snapshot, key: string) {
   const stashed = await readStashed<StoredUndo>(journal.database, key);
   if (!stashed) throw new Refusal(t`This can no longer be undone.`);
   const { value: undo, version } = stashed;
-  const known = await readLineages(journal.database);
+  const known = await journal.lineages();
   const earlier = new Map(undo.lineages.map(([id, before]) => [id, before]));
   const travels = new Set(undo.lineages.flatMap(([id, before, after]) => (before && after ? id : [])));
   const edited = new Set(

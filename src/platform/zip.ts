@@ -6,7 +6,8 @@ import type { StoredFile } from './files/types';
 
 export { Uint8ArrayWriter, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-configure({ useWebWorkers: false, chunkSize: 1024 * 1024, maxWorkers: 16 });
+// A chunk is inflated in one go, and records grow about tenfold.
+configure({ useWebWorkers: false, chunkSize: 64 * 1024, maxWorkers: 16 });
 
 export type ZipFile = Omit<StoredFile, 'source'>;
 

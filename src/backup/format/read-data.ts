@@ -13,7 +13,7 @@ import type { Bytes } from '@/platform/bytes';
 import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { parseJson } from './json-lines';
-import { recordReader } from './read-records';
+import { recordReader, type RecordReader } from './read-records';
 import { invalidRow } from './read-rows';
 import { backupRecordSchema, type BackupRecord } from './record';
 
@@ -119,13 +119,15 @@ function readPhotos(rows: Row[]): Map<Id, Photo> {
 export async function readData(bytes: Bytes): Promise<BackupData> {
   const data = await parse(bytes);
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
-  await yieldToUi();
   const rowsOf = onePerName((table) => tableOf(data, table));
 
   const keysOf = (table: string) =>
     ALL_TABLES.filter(({ name }) => name === table).map(({ recordKey }) => recordKey);
-  const readers = mapKinds((name) => recordReader(name, data.schemaVersion as number, rowsOf, keysOf));
-  const kindOf = (id: Id) => KIND_NAMES.find((name) => readers[name].peek(id));
+  const readers = {} as Record<KindName, RecordReader>;
+  for (const name of KIND_NAMES)
+    readers[name] = await recordReader(name, data.schemaVersion as number, rowsOf, keysOf);
+  const kinds = new Map<Id, KindName>();
+  const kindOf = (id: Id) => kinds.get(id);
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];
   await yieldToUi();
   const photos = readPhotos(rowsOf('photos'));
@@ -133,7 +135,8 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   for (const name of KIND_NAMES) {
     await yieldToUi();
     for (const [index, id] of readers[name].ids.entries()) {
-      if (kindOf(id) !== name) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
+      if (kinds.has(id)) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
+      kinds.set(id, name);
       if (!lineages.has(id)) lineages.set(id, [derivedRevision(contentOf(readers[name].read(id)!))]);
     }
   }

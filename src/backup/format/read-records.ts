@@ -6,6 +6,7 @@ import type { Row } from '@/domain/shape';
 import { fromTables, tablesOf, type Table } from '@/domain/tables';
 import type { Id } from '@/domain/types';
 import { shapeAt, upgraded } from '@/domain/upgrades';
+import { yieldToUi } from '@/platform/yield-to-ui';
 import { invalidRow, rowReader } from './read-rows';
 
 export interface RecordReader {
@@ -39,12 +40,12 @@ function indexRows(
 }
 
 /** The records of one kind in a `data.json`. `keysOf` gives the columns by which any kind owns a table's rows. */
-export function recordReader(
+export async function recordReader(
   name: KindName,
   version: number,
   rowsOf: (table: string) => Row[],
   keysOf: (table: string) => string[],
-): RecordReader {
+): Promise<RecordReader> {
   const kind = kindNamed(name);
   const stored = shapeAt(kind, version);
   const tables = new Map<
@@ -52,6 +53,7 @@ export function recordReader(
     { rows: Row[]; places: Map<Id, number[]>; read: ReturnType<typeof rowReader> }
   >();
   for (const table of tablesOf(stored)) {
+    await yieldToUi();
     const rows = rowsOf(table.name);
     const owners = table.parent && tables.get(table.parent.table)!.places;
     const keys = keysOf(table.name);

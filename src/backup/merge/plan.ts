@@ -89,12 +89,11 @@ export async function planMerge(
   /** What a purge took along without a revision: a link, or a record that was kept for others. */
   function mayHaveLost(id: Id): boolean {
     const kind = backup.kindOf(id);
-    const isLost = (link: Link) => {
-      const [here, there] = [snapshot.find(kind!, id), linkedIds(backup.peek(id)!, link) ?? []];
-      return there.some((linked) => !here || !linkedIds(here, link).includes(linked));
-    };
     if (!kind) return false;
-    return (Boolean(kindNamed(kind).keptFor) && !has.here(id)) || linksOf(kind).some(isLost);
+    const [here, there] = [snapshot.find(kind, id), backup.peek(id)!];
+    const isLost = (link: Link) =>
+      linkedIds(there, link)?.some((linked) => !here || !linkedIds(here, link).includes(linked));
+    return (!here && 'keptFor' in kindNamed(kind)) || linksOf(kind).some(isLost);
   }
 
   const steps: Step[] = [];

@@ -5,7 +5,6 @@ import { compareText } from '@/domain/text';
 import type { Cents, Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
-import { readLineages } from '@/storage/lineages';
 import { copyPhotos, missingPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
 import type { Watch } from '@/journal/progress';
@@ -51,10 +50,10 @@ export function nameIn({ kind, before, after }: Step): string {
 }
 
 export const stepsFor = async (
-  { database, now }: Journal,
+  journal: Journal,
   snapshot: Snapshot,
   backup: Backup,
-): Promise<Step[]> => planMerge(snapshot, await readLineages(database), backup, now().toISOString());
+): Promise<Step[]> => planMerge(snapshot, await journal.lineages(), backup, journal.now().toISOString());
 
 /** Works out what merging a backup would do, and changes no record. */
 export async function previewMerge(
