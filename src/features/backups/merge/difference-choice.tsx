@@ -36,6 +36,7 @@ export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose
     />
   );
   const photosOf = (side: Side) => options[side]![0]!.value as Id[];
+  const photos = field?.kind === 'photos' ? [...new Set([...photosOf('here'), ...photosOf('there')])] : [];
   return (
     <Column gap="s" role="radiogroup" aria-label={title}>
       <Text variant="label">{title}</Text>
@@ -46,12 +47,12 @@ export function DifferenceChoice({ difference, owners, wordsOf, choice, onChoose
         <View style={styles.side}>{option('here', owners.here, options.here)}</View>
         <View style={styles.side}>{option('there', owners.there, options.there)}</View>
       </Row>
-      {field?.kind === 'photos' && difference.isPastLimit && (
+      {field?.most && photos.length > field.most && (
         <PhotoChoice
           label={t`Photos to keep`}
-          photos={[...new Set([...photosOf('here'), ...photosOf('there')])].map((id) => ({ id }))}
+          photos={photos.map((id) => ({ id }))}
           chosen={choice === 'here' || choice === 'there' ? photosOf(choice) : ((choice ?? []) as Id[])}
-          most={field.most!}
+          most={field.most}
           onChange={onChoose}
         />
       )}
