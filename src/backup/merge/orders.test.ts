@@ -14,7 +14,8 @@ const order = newOrder({
 
 const pull = async (device: Device, from: Device) => mergeFrom(device.journal, await backupOf(from));
 const spentOn = ({ journal }: Device) => totalsOf(journal.snapshot.items).spent;
-const editHead = ({ journal }: Device) => editItem(journal, head.id, (item) => ({ ...item, notes: 'Chipped' }));
+const editHead = ({ journal }: Device) =>
+  editItem(journal, head.id, (item) => ({ ...item, notes: 'Chipped' }));
 
 async function twoDevices() {
   const [phone, tablet] = [await openBackedUpDevice('Phone', null), await openBackedUpDevice('iPad', null)];
@@ -39,13 +40,16 @@ describe.each(['phone', 'tablet'])('the %s merges first', (first) => {
     return [atOnce, spentOn(b)];
   }
 
-  test.each([false, true])('an item comes back with its purged order (order edited: %s)', async (isEdited) => {
-    const { phone, tablet } = await twoDevices();
-    if (isEdited) await saveRecord(tablet.journal, 'orders', { ...order, store: 'Moon' });
-    await purgeHead(tablet);
-    await editHead(phone);
-    expect(await exchange(phone, tablet)).toEqual([200_00, 200_00]);
-  });
+  test.each([false, true])(
+    'an item comes back with its purged order (order edited: %s)',
+    async (isEdited) => {
+      const { phone, tablet } = await twoDevices();
+      if (isEdited) await saveRecord(tablet.journal, 'orders', { ...order, store: 'Moon' });
+      await purgeHead(tablet);
+      await editHead(phone);
+      expect(await exchange(phone, tablet)).toEqual([200_00, 200_00]);
+    },
+  );
 
   test('an order waits with its item in Recently deleted, and stays purged where it was', async () => {
     const { phone, tablet } = await twoDevices();

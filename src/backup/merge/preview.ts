@@ -49,11 +49,8 @@ export function nameIn({ kind, before, after }: Step): string {
   return record ? titleOf({ kind: kind!, record }) : '';
 }
 
-export const stepsFor = async (
-  journal: Journal,
-  snapshot: Snapshot,
-  backup: Backup,
-): Promise<Step[]> => planMerge(snapshot, await journal.lineages(), backup, journal.now().toISOString());
+export const stepsFor = async (journal: Journal, snapshot: Snapshot, backup: Backup): Promise<Step[]> =>
+  planMerge(snapshot, await journal.lineages(), backup, journal.now().toISOString());
 
 /** Works out what merging a backup would do, and changes no record. */
 export async function previewMerge(
