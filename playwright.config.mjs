@@ -5,8 +5,8 @@ import { findBrowser, findTestBrowser } from './scripts/browser.mjs';
 // Not the app's own port, so that the tests can run beside it.
 const port = Number(process.env.TEST_PORT ?? 8643);
 
-// The headless shell never allows notifications.
-const NOTIFYING = /(payments|reminders)\.spec/;
+// The headless shell always refuses notifications, and cannot resize a full screen.
+const IN_WHOLE_BROWSER = /(accessibility|payments|reminders)\.spec/;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -28,8 +28,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { testIgnore: NOTIFYING, use: { launchOptions: { executablePath: findTestBrowser() } } },
-    { testMatch: NOTIFYING, use: { launchOptions: { executablePath: findBrowser() } } },
+    // First, since these take longest.
+    { testMatch: IN_WHOLE_BROWSER, use: { launchOptions: { executablePath: findBrowser() } } },
+    { testIgnore: IN_WHOLE_BROWSER, use: { launchOptions: { executablePath: findTestBrowser() } } },
   ],
   webServer: { command: `node bin/doll-journal.mjs --no-open --port ${port}`, port },
 });

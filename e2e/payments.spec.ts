@@ -41,7 +41,9 @@ test.beforeEach(async ({ page }) => {
   await page.goto('/');
 });
 
-test('check 3: a paid deposit and a final due in five days leave 200 outstanding', async ({ page }) => {
+test('acceptance check 3: a paid deposit and a final due in five days leave 200 outstanding', async ({
+  page,
+}) => {
   await startItem(page);
   await field(page, 'Total price').fill('300');
   await expect(card(page).getByRole('radio', { checked: true })).toHaveCount(0);
@@ -64,7 +66,7 @@ test('check 3: a paid deposit and a final due in five days leave 200 outstanding
   await expectFigures(page, 'Outstanding: $200.00');
 });
 
-test('check 8: bought for 100 and sold for 150 with fees of 10 nets 40', async ({ page }) => {
+test('acceptance check 8: bought for 100 and sold for 150 with fees of 10 nets 40', async ({ page }) => {
   await startItem(page);
   await field(page, 'Total price').fill('100');
   await save(page, NAME);
