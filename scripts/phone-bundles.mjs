@@ -8,5 +8,5 @@ if (!canCompile)
   console.warn('No Hermes compiler for this processor: the bundles are made, but not compiled.');
 
 run(
-  `npx expo export --platform ios --platform android --max-workers ${Math.min(4, availableParallelism())} --output-dir .cache/phone-bundles ${canCompile ? '' : '--no-bytecode'}`,
+  `npx expo export --platform ios --platform android --max-workers ${Math.min(4, availableParallelism())} --output-dir .cache/phone-bundles ${canCompile ? '' : '--no-bytecode --no-minify'}`,
 );
