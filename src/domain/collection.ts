@@ -1,8 +1,7 @@
 // Records of any kind, for the code that treats all kinds alike.
-import type { Field } from './field-kinds';
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
 import { memoize, onePerName } from './memoize';
-import { photoIdsOf, rowsIn } from './shape';
+import { photoIdsOf } from './shape';
 import { tablesOf, type Table } from './tables';
 import type { Id } from './types';
 
@@ -64,13 +63,3 @@ export const linksOf: (name: KindName) => Link[] = onePerName((name: KindName) =
 );
 
 export const linkedIds = (record: object, { key }: Link): Id[] => record[key as keyof typeof record];
-
-export const keepingFieldOf: (name: KindName) => [string, Field] | undefined = onePerName((name: KindName) =>
-  Object.entries(kindNamed(name).fields).find(([, { keepsRecord }]) => keepsRecord),
-);
-
-/** The records that one stays for, such as an order's items. Undefined for a kind that stands by itself. */
-export function keptFor({ kind, record }: KindedRecord): Id[] | undefined {
-  const [key, field] = keepingFieldOf(kind) ?? [];
-  return field && rowsIn(record, key!).map((row) => row[field.identity!] as Id);
-}

@@ -33,8 +33,6 @@ export interface Field<Value = unknown> {
   entries?: Readonly<Record<string, Field>>;
   /** For a list of ids: their kind. An id leaves the list when its record is gone, and the order means nothing. */
   linksTo?: KindName;
-  /** For a list whose `identity` is another record's id: its record goes with the last of those, and returns with the first. */
-  keepsRecord?: boolean;
   /** For bookkeeping, which a merge never asks about: the value that stands where both copies changed it. */
   reconcile?(here: Value, there: Value): Value;
 }

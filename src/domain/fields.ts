@@ -113,7 +113,6 @@ export const ORDER_FIELDS: Fields<Omit<Order, 'instalments'>> = {
   lines: {
     ...kind.list<OrderLine>(() => t`Items`, object(), 'itemId'),
     entries: ORDER_LINE_FIELDS,
-    keepsRecord: true,
     schema: array(kind.schemaOf(ORDER_LINE_FIELDS))
       .defined()
       .max(MAX_ORDER_LINES, () => t`An order holds at most ${MAX_ORDER_LINES} items`)

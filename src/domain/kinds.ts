@@ -23,6 +23,8 @@ export interface RecordKind<Value extends StoredRecord = StoredRecord> extends S
   ownerKey: string;
   /** What sort of thing it is, in a word. */
   labelOf(record: Value): string;
+  /** The records that it stays for. It is purged with the last of them, and comes back with the first. */
+  keptFor?(record: Value): Id[];
 }
 
 export interface Records {
@@ -79,6 +81,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     titleOf: ({ name, store }) => name || store || ORDER_LABEL(),
     ownerKey: 'orderId',
     labelOf: ORDER_LABEL,
+    keptFor: ({ lines }) => lines.map(({ itemId }) => itemId),
   },
   entries: {
     ...describe<Entry>({

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { keptFor, KIND_NAMES, kindNamed, linkedIds, linksOf, type KindedRecord } from '@/domain/collection';
+import { KIND_NAMES, kindNamed, linkedIds, linksOf, type KindedRecord } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
 import { marksOf, revisionOf } from '@/domain/lineage';
 import type { Settings } from '@/domain/settings';
@@ -59,9 +59,13 @@ function editsOf(snapshot: Snapshot, change: RecordWrites, kind: KindName): Edit
 }
 
 /** Whether a change leaves none of the records that this one is kept for. */
-export function isLeftOver(snapshot: Snapshot, change: RecordWrites, held: KindedRecord): boolean {
+export function isLeftOver(
+  snapshot: Snapshot,
+  change: RecordWrites,
+  { kind, record }: KindedRecord,
+): boolean {
   const remains = (id: Id) => KIND_NAMES.some((name) => existsAfter(snapshot, change, name, id));
-  return keptFor(held)?.some(remains) === false;
+  return kindNamed(kind).keptFor?.(record).some(remains) === false;
 }
 
 /** A change with its consequences worked out, and the new revision that it gives each record. */

@@ -1,13 +1,5 @@
 import { t } from '@lingui/core/macro';
-import {
-  isAlive,
-  keepingFieldOf,
-  keptFor,
-  KIND_NAMES,
-  linkedIds,
-  linksOf,
-  type Link,
-} from '@/domain/collection';
+import { isAlive, KIND_NAMES, kindNamed, linkedIds, linksOf, type Link } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/lineage';
 import { onePerName } from '@/domain/memoize';
@@ -88,8 +80,8 @@ export async function planMerge(
     if (alive.here === alive.there) return { ...step, after };
     const [kept, lacking] = alive.here ? [copies.here!, 'there' as const] : [copies.there!, 'here' as const];
     // A side that holds none of an order's items purged it with them. One that holds some removed it on purpose.
-    const ids = keptFor({ kind: kind!, record: kept }) ?? [];
-    const isStillNeeded = after !== kept && !ids.some(has[lacking]) && ids.some(survives);
+    const keptFor = kindNamed(kind!).keptFor?.(kept) ?? [];
+    const isStillNeeded = after !== kept && !keptFor.some(has[lacking]) && keptFor.some(survives);
     if (order !== 'diverged' && !isStillNeeded) return { ...step, after };
     return { ...step, after: kept, isRescued: true, lineage: settledLineage(lineage, kept, marks[lacking]) };
   });
@@ -101,7 +93,7 @@ export async function planMerge(
     const [here, there] = [snapshot.find(kind, id), backup.peek(id)!];
     const isLost = (link: Link) =>
       linkedIds(there, link)?.some((linked) => !here || !linkedIds(here, link).includes(linked));
-    return (!here && Boolean(keepingFieldOf(kind))) || linksOf(kind).some(isLost);
+    return (!here && 'keptFor' in kindNamed(kind)) || linksOf(kind).some(isLost);
   }
 
   const steps: Step[] = [];
