@@ -6,8 +6,7 @@ import type { StoredFile } from './files/types';
 
 export { Uint8ArrayWriter, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-// A chunk is inflated in one go, and records grow about tenfold.
-configure({ useWebWorkers: false, chunkSize: 64 * 1024, maxWorkers: 16 });
+configure({ useWebWorkers: false, chunkSize: 512 * 1024, maxWorkers: 16 });
 
 export type ZipFile = Omit<StoredFile, 'source'>;
 
