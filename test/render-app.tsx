@@ -5,7 +5,8 @@ import type { Journal } from '@/journal/journal';
 import { useSession } from '@/state/services';
 import { phone } from './doubles/expo-file-system';
 
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, compiling code that the app loads on demand can hold the thread for a minute, during any wait.
+configure({ asyncUtilTimeout: 150_000 });
 
 /** Starts the real app, from its own routes, on the journal that the last start left. */
 export async function startApp(initialUrl = '/') {
