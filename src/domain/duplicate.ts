@@ -30,8 +30,7 @@ export function duplicateOf(item: Item, today: Day): Item {
     notes,
     details: details && { ...details, edition: '', condition: '', flaws: '' },
     wish: wish && { ...wish, closesAt: null },
-    purchase:
-      bought && purchaseLike(bought, item.purchase ? barePriceOf(bought) : (listed ?? share!.amount), today),
+    purchase: bought && purchaseLike(bought, share ? (listed ?? share.amount) : barePriceOf(bought), today),
     creation: creation && { ...creation, startedAt: null, finishedAt: null },
   });
 }

@@ -48,9 +48,11 @@ export function paymentStatusOf(purchase: Purchase): PaymentStatus {
   return isPlanned && !instalments.some(isUnpaid) ? 'paid' : 'deposit_paid';
 }
 
-/** Of the item's own purchase and its orders together. Null where it has none. */
+/** Of the item's own purchase and its orders together; of cancelled ones only if all are. Null where it has none. */
 export function itemPaymentStatus(item: Item): PaymentStatus | null {
-  const [first = null, ...others] = billsFor(item).map(({ purchase }) => paymentStatusOf(purchase));
+  const purchases = billsFor(item).map(({ purchase }) => purchase);
+  const standing = purchases.filter(({ cancelledAt }) => !cancelledAt);
+  const [first = null, ...others] = (standing.length > 0 ? standing : purchases).map(paymentStatusOf);
   return others.every((status) => status === first) ? first : 'deposit_paid';
 }
 

@@ -1,9 +1,11 @@
 // An order is stored beside its items, and a snapshot joins the two. An item gets a new identity whenever one of
 // its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
 import { firstAndMore } from '../labels';
+import { ascending } from '../lists';
 import { billOf, spentOn, type Bill } from '../payments/bill';
 import { isFee } from '../payments/fees';
 import { unplannedOf } from '../payments/instalments';
+import { compareDays } from '../periods';
 import type { Cents, Id, Item, Order, OrderLine, Purchase } from '../types';
 import { apportion, weightsOf } from './apportion';
 
@@ -51,13 +53,16 @@ export const isParcel = ({ order }: Bill): boolean =>
 export const asPurchase = ({ bill: { order }, line }: OrderShare): Purchase =>
   line.deliveredAt ? { ...order, deliveredAt: line.deliveredAt } : order;
 
-/** Its share of the order that it was bought on, as against shipped with. */
-export const boughtShareOf = (item: Item): OrderShare | undefined =>
-  sharesOf(item).find(({ bill }) => !isParcel(bill));
+/** Its share of the order that it was bought on, as against shipped with. None where its own purchase stands. */
+export function boughtShareOf(item: Item): OrderShare | undefined {
+  if (item.purchase && !item.purchase.cancelledAt) return undefined;
+  const share = sharesOf(item).find(({ bill }) => !isParcel(bill));
+  return item.purchase && share?.bill.order.cancelledAt ? undefined : share;
+}
 
 /** How the item was bought: its own purchase, or else its order. */
 export function purchaseOf(item: Item): Purchase | null {
-  const share = item.purchase ? undefined : boughtShareOf(item);
+  const share = boughtShareOf(item);
   return share ? asPurchase(share) : item.purchase;
 }
 
@@ -109,6 +114,12 @@ const lastBill = memoizeByInputs<Order, OrderBill | null>();
 const lastItem = memoizeByInputs<Item, Item>();
 const lastList = memoizeByInputs<readonly Item[], readonly Item[]>();
 
+const rankOf = (bill: OrderBill) => (bill.order.cancelledAt ? 2 : Number(isParcel(bill)));
+
+/** Purchases, parcels, then what was cancelled, each the earliest first. How orders are stored means nothing. */
+const byStanding = ({ bill: a }: OrderShare, { bill: b }: OrderShare) =>
+  rankOf(a) - rankOf(b) || compareDays(a.order.orderDate, b.order.orderDate) || ascending(a.id, b.id);
+
 function joined(item: Item, shares: readonly OrderShare[]): Item {
   const copy = { ...item };
   SHARES.set(copy, shares);
@@ -123,12 +134,12 @@ export function withOrders(
   find: (id: Id) => Item | undefined = (id) => items.find((item) => item.id === id),
 ): readonly Item[] {
   return lastList(items, [orders, unit], () => {
-    const byItem = new Map<Item | null, OrderShare[]>();
+    const byItem = new Map<Item, OrderShare[]>();
     for (const order of orders) {
       const found = order.lines.map(({ itemId }) => find(itemId));
       const bill = lastBill(order, [unit, ...found], () => billFor(order, found, unit));
       for (const share of bill?.shares ?? NONE)
-        byItem.set(share.item, [...(byItem.get(share.item) ?? NONE), share]);
+        if (share.item) byItem.set(share.item, [...(byItem.get(share.item) ?? NONE), share].sort(byStanding));
     }
     return items.map((item) => {
       // An item that was written back as it came from a snapshot still knows the shares that it had then.
