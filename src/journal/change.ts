@@ -68,8 +68,14 @@ export function isLeftOver(
   return kindNamed(kind).keptFor?.(record).some(remains) === false;
 }
 
-/** A change with its consequences worked out, and the new revision that it gives each record. */
-export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisions: Map<Id, string> } {
+interface Consequences extends Delta {
+  /** The edits that were asked for and can be undone: not a purge, nor a link that was lost. */
+  revised: Edit[];
+  /** The new revision that the change gives each record. */
+  revisions: Map<Id, string>;
+}
+
+export function deltaOf(snapshot: Snapshot, change: Change): Consequences {
   const { lineages, settings = {} } = change;
   const edits = KIND_NAMES.flatMap((kind) => editsOf(snapshot, change, kind));
   // Neither a lost link nor a purge makes a revision: the deletion behind it already did.
@@ -88,6 +94,7 @@ export function deltaOf(snapshot: Snapshot, change: Change): Delta & { revisions
   return {
     edits,
     settings,
+    revised,
     revisions,
     device: { ...(counts && CHANGE_COUNT.set(count + 1)), ...outdated, ...change.device },
   };

@@ -136,7 +136,7 @@ export class Journal {
         await writeStash(transaction, change.stash ?? {});
       });
       if (this.knownLineages) revise(this.knownLineages, change.lineages, delta.revisions);
-      this.photoKeeper.track(delta.edits);
+      this.photoKeeper.track(delta.revised);
       this.publish(withDelta(this.state, delta));
       return async () => void (await this.write((latest) => planUndo(latest, delta.edits)));
     });

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { readData } from '@/backup/format/read-data';
 import { writeData } from '@/backup/format/write-data';
 import { totalsOf } from '@/domain/finance/figures';
+import { applyChanges } from '@/domain/merge/three-way';
+import { PURCHASE } from '@/domain/modules';
 import { blankOrderForm, formOf, lineFor, newLine } from '@/domain/orders/form';
 import { billsFor } from '@/domain/orders/shares';
 import { withInstalment } from '@/domain/payments/instalments';
@@ -12,6 +14,7 @@ import { priceOf, purchaseWait, statusOf, unpaidOf } from '@/domain/status';
 import { anyCollection } from '@test/arbitraries';
 import { openDevice } from '@test/device';
 import { byId } from './change';
+import { DRAFTS, keepDraft } from './drafts';
 import { deleteItems, saveItem, undeleteItems } from './edits';
 import { saveOrder, shipTogether } from './order-edits';
 import { editPurchase, markArrived } from './purchase-edits';
@@ -51,6 +54,48 @@ test('a line arrives by itself, also under an open editor, and the last one deli
   expect(items().map(statusOf)).toEqual(['awaiting_delivery', 'owned']);
   await markArrived(journal, [ids[0]!], TODAY);
   expect(journal.snapshot.orders).toMatchObject([{ name: 'Stella', deliveredAt: TODAY }]);
+});
+
+test('an order whose last awaited item was deleted can still be marked as arrived', async () => {
+  const { device, ids, items } = await withOrder();
+  const { journal } = device;
+  await markArrived(journal, [ids[0]!], '2027-03-09');
+  await deleteItems(journal, [ids[1]!]);
+  await markArrived(journal, [], TODAY, billsFor(items()[0]!)[0]);
+  expect(journal.snapshot.orders).toMatchObject([{ deliveredAt: TODAY }]);
+});
+
+test('a refund that was entered meanwhile takes back no change to the order’s name or lines', async () => {
+  const { device, ids, items } = await withOrder();
+  const { journal } = device;
+  const bill = billsFor(items()[0]!)[0]!;
+  const base = formOf(bill.order!);
+  await saveOrder(journal, { ...base, name: 'Stella' }, base);
+  await markArrived(journal, [ids[1]!], TODAY);
+  const refunded = { ...bill.purchase, refund: 5_00 };
+  await editPurchase(journal, bill, (latest) => applyChanges(PURCHASE, bill.purchase, refunded, latest));
+  expect(journal.snapshot.orders).toMatchObject([
+    { name: 'Stella', refund: 5_00, lines: [{ deliveredAt: null }, { deliveredAt: TODAY }] },
+  ]);
+});
+
+test('a new order takes its draft along, so that no restart offers to save it again', async () => {
+  const { journal } = await openDevice();
+  const base = blankOrderForm(TODAY);
+  const values = { ...base, lines: [newLine('wig')] };
+  await keepDraft(journal, '/order/new', { base, values }, []);
+  await saveOrder(journal, values, base);
+  expect(journal.snapshot.device(DRAFTS)).toEqual({});
+});
+
+test('an order’s receipts are removed for good with its last item', async () => {
+  const { device, ids, items } = await withOrder();
+  const { journal, photos } = device;
+  await photos.write(new Map([['receipt', new Uint8Array([1])]]));
+  await editPurchase(journal, billsFor(items()[0]!)[0]!, (order) => ({ ...order, receiptIds: ['receipt'] }));
+  await deleteItems(journal, ids);
+  await purgeRecords(journal, ids);
+  expect(await photos.list()).toEqual([]);
 });
 
 test('an order leaves the figures and returns with its items, and is purged with the last', async () => {

@@ -23,9 +23,9 @@ export class PhotoKeeper {
     return () => void this.holds.delete(hold);
   }
 
+  /** Keeps the photos that an undo of these edits would bring back. */
   track(edits: readonly Edit[]): void {
-    const undoable = edits.filter(({ before, after }) => after || !before?.deletedAt);
-    for (const id of photosOn(undoable, 'before')) this.loose.add(id);
+    for (const id of photosOn(edits, 'before')) this.loose.add(id);
     for (const id of photosOn(edits, 'after')) this.loose.delete(id);
   }
 

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { awaitedBillsFor, billsEndedBy, withArrivals } from '@/domain/orders/arrival';
 import type { Bill } from '@/domain/payments/bill';
+import { arrived } from '@/domain/payments/endings';
+import { purchaseFieldsOf } from '@/domain/payments/purchase-in';
 import { Refusal } from '@/domain/refusal';
 import type { Day, Id, Item, Order, Purchase } from '@/domain/types';
 import { byId } from './change';
@@ -29,11 +31,17 @@ export function purchaseChange(
   return { items: byId(items), orders: byId(orders) };
 }
 
-export const editPurchase = (journal: Journal, bill: Bill, edit: PurchaseEdit): Promise<Undo> =>
-  journal.write((snapshot) => purchaseChange(snapshot, journal.now(), [[bill, edit]]));
+/** Only the purchase changes: an edit that began from an earlier copy of an order would bring back its lines too. */
+export function editPurchase(journal: Journal, bill: Bill, edit: PurchaseEdit): Promise<Undo> {
+  const purchaseOnly: PurchaseEdit = (latest) => purchaseFieldsOf(edit(latest));
+  return journal.write((snapshot) => purchaseChange(snapshot, journal.now(), [[bill, purchaseOnly]]));
+}
 
 /** The items have come: with the bill that is named, or else with all that they were awaited on. */
 export function markArrived(journal: Journal, itemIds: readonly Id[], day: Day, by?: Bill): Promise<Undo> {
+  // What an order had still to bring may have been deleted, or taken off it.
+  if (by && itemIds.length === 0)
+    return editPurchase(journal, by, (latest) => arrived(latest, latest.deliveredAt ?? day));
   return journal.write((snapshot) => {
     const arrivals = new Map<Id, { bill: Bill; ids: Set<Id> }>();
     for (const item of itemIds.flatMap((id) => snapshot.item(id) ?? [])) {

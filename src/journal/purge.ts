@@ -1,4 +1,4 @@
-import { mapKinds, recordsIn } from '@/domain/collection';
+import { KIND_NAMES, kindNamed, mapKinds, recordsIn } from '@/domain/collection';
 import { DAY_MS, timeOf } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
 import type { Id } from '@/domain/types';
@@ -16,6 +16,8 @@ export function daysUntilPurge(record: StoredRecord, now: Date): number {
   const daysDeleted = (now.getTime() - timeOf(record.deletedAt!)) / DAY_MS;
   return Math.max(0, Math.ceil(DAYS_UNTIL_PURGE - daysDeleted));
 }
+
+const KEPT_FOR_OTHERS = KIND_NAMES.filter((name) => kindNamed(name).keptFor);
 
 const isDeleted = (record?: StoredRecord) => Boolean(record?.deletedAt);
 
@@ -37,8 +39,9 @@ export async function purgeRecords(journal: Journal, ids: readonly Id[]): Promis
   if (ids.length > 0) {
     await journal.write((snapshot) => {
       const purged = mapKinds((kind) => removing(ids.filter((id) => isDeleted(snapshot.find(kind, id)))));
-      for (const held of recordsIn(snapshot))
-        if (isLeftOver(snapshot, purged, held)) purged[held.kind].set(held.record.id, null);
+      for (const kind of KEPT_FOR_OTHERS)
+        for (const record of snapshot[kind])
+          if (isLeftOver(snapshot, purged, { kind, record })) purged[kind].set(record.id, null);
       return purged;
     });
   }
