@@ -77,6 +77,54 @@ test('a preorder in yuan follows its rate, then the card’s charge, and lends t
   await expect(group(page, 'Purchase')).not.toContainText(/[$¥]|1,?280|380/);
 });
 
+test('an order’s lines follow it into another currency and back, and are never relabelled', async ({
+  page,
+}) => {
+  const prices = field(page, 'Price');
+  const shares = group(page, 'Items').getByRole('link');
+  const inDollars = [/\$600\.00/, ...Array(4).fill(/\$50\.00/)];
+  async function pick(opener: string, currency: string) {
+    await button(page, opener).click();
+    await dialog(page).getByRole('searchbox').fill(currency);
+    await dialog(page).getByText(currency).click();
+  }
+  await page.goto('/order/new');
+  await field(page, 'Name of the order').fill('Luna');
+  await button(page, 'Full set').click();
+  await prices.first().fill('600');
+  await field(page, 'Total price').fill('800');
+  await save(page, 'Luna');
+  await expect(shares).toHaveText(inDollars);
+
+  await button(page, 'Edit').click();
+  await button(page, 'More about the order').click();
+  await pick('Convert from another currency', 'JPY');
+  await expect(field(page, 'JPY').first()).toHaveValue('');
+  await pick('Priced in JPY', 'USD');
+  await expect(prices.first()).toHaveValue('600');
+  await field(page, 'Total price').fill('JPY 160000');
+  await field(page, '1 JPY in USD').fill('0.005');
+  await button(page, 'Save').click();
+  await expect(group(page, 'Luna').getByRole('alert')).toBeVisible();
+  await field(page, 'JPY').first().fill('120000');
+  await save(page, 'Luna');
+  await expect(shares).toHaveText(inDollars);
+
+  await button(page, 'Add payment').click();
+  await field(page, 'Amount in JPY').fill('60000');
+  await button(dialog(page), 'Save').click();
+  await expect(button(page, /^Add the remaining ≈\s\$500\.00/)).toBeVisible();
+  await shares.first().click();
+  await expect(text(page, 'Its share is ≈ $600.00 of ≈ $800.00')).toBeVisible();
+  await goBack(page);
+
+  await button(page, 'Edit').click();
+  await pick('Priced in JPY', 'USD');
+  await expect(prices.first()).toHaveValue('600');
+  await save(page, 'Luna');
+  await expect(shares).toHaveText(inDollars);
+});
+
 test('any other amount field converts a foreign amount, and is not saved without a rate', async ({
   page,
 }) => {

@@ -91,6 +91,9 @@ test('two dolls dress from one wardrobe', async ({ page }) => {
   await tick(page, 'Small head').click();
   await button(dialog(page), 'Done').click();
   await save(page, 'Pip');
+  await button(page, 'Link items').click();
+  await expect(tick(page, 'Small head')).not.toContainText('Belongs to');
+  await button(dialog(page), 'Done').click();
   await button(page, 'New look').click();
   await expect(group(page, 'Wigs').getByRole('checkbox')).toHaveText(['Red wigFits', 'Blue wigDoes not fit']);
   for (const name of ['Blue wig', 'Red wig', 'Coat']) await tick(page, name).click();

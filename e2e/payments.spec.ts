@@ -218,8 +218,14 @@ test('a draft keeps its preset, and a delivery must lie between the order and to
   await expect(rows(page)).toHaveText([/Deposit\$100.00Paid Jan 5/, /Final payment/]);
 });
 
-test('a removed Purchase takes its payments with it', async ({ page }) => {
+test('a removed Purchase takes its payments with it, unless the editor is cancelled', async ({ page }) => {
   await savePreorder(page);
+  await button(page, 'Edit').click();
+  await button(page, 'Remove Purchase').click();
+  await button(page, 'Remove').click();
+  await button(page, 'Cancel').click();
+  await button(dialog(page), /^Discard/).click();
+  await expect(rows(page)).toHaveCount(3);
   await button(page, 'Edit').click();
   await button(page, 'Remove Purchase').click();
   await button(page, 'Remove').click();

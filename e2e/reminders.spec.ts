@@ -58,6 +58,9 @@ test('acceptance check 4: one reminder, three days before at 09:00, until it is 
   await page.getByRole('checkbox', { name: 'Final payment paid' }).click();
   await page.goBack();
   await expect(text(page, /^Nothing yet/)).toBeVisible();
+  expect(readFileSync(await download(page, button(page, 'Add to calendar')), 'utf8')).toContain(
+    'STATUS:CANCELLED',
+  );
 });
 
 test('acceptance check 5: nothing is scheduled while final payments are off', async ({ page }) => {

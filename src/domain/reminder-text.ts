@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { dateFormat, dayOf, isDay } from './days';
 import { INSTALMENT_KIND_LABELS, type Label } from './labels';
 import { formatBareAmount } from './money';
-import { ABOUT, isEstimate } from './payments/foreign';
+import { ABOUT, isEstimate, isTotalEstimate } from './payments/foreign';
 import { instalmentTitle } from './payments/instalments';
 import { canRemind } from './records';
 import { reminderTime, type Reminder, type ReminderKind } from './reminders';
@@ -33,6 +33,10 @@ export function reminderSubject(reminder: Reminder): string {
   return reminder.instalment ? t`${payment} for ${name}` : t`Delivery of ${name}`;
 }
 
+/** "≈" if its amount rests on a rate. */
+export const aboutSignOf = ({ bill, instalment }: Reminder): string =>
+  (instalment ? isEstimate(instalment) : isTotalEstimate(bill.purchase)) ? ABOUT : '';
+
 /** Worded for the day on which it fires. A `mask` stands in for the amount. */
 export function reminderText(
   reminder: Reminder,
@@ -44,8 +48,7 @@ export function reminderText(
   const isDelivery = reminder.kind === 'delivery';
   if (reminder.amount === null)
     return isDelivery ? t`${subject}: expected ${when}` : t`${subject}: due ${when}, amount not known yet`;
-  const about = reminder.instalment && isEstimate(reminder.instalment) ? ABOUT : '';
-  const amount = mask ?? about + formatBareAmount(reminder.amount, currency);
+  const amount = mask ?? aboutSignOf(reminder) + formatBareAmount(reminder.amount, currency);
   return isDelivery ? t`${subject} (${amount}): expected ${when}` : t`${subject}: ${amount} due ${when}`;
 }
 

@@ -17,6 +17,8 @@ export type PartFilter = PartGroup | 'all';
 
 interface Props extends ChoosingProps<Id> {
   startWith?: PartFilter;
+  /** The character whose parts these are. Only other owners are named. */
+  characterId?: Id;
 }
 
 function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
@@ -25,7 +27,7 @@ function chosenFirst(items: readonly Item[], chosen: ReadonlySet<Id>): Item[] {
 }
 
 /** Chooses the items of a character or an entry. Those that were chosen when it opened stand first. */
-export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement {
+export function PartPicker({ startWith = 'all', characterId, ...props }: Props): ReactElement {
   const { snapshot } = useJournal();
   const choosing = useChoosing(props);
   const chosen = new Set(choosing.chosen);
@@ -36,7 +38,8 @@ export function PartPicker({ startWith = 'all', ...props }: Props): ReactElement
     [items, group],
   );
   function ownerAndResin({ ocIds, details }: Item) {
-    const owner = ocIds.flatMap((id) => snapshot.character(id)?.name ?? []).join(', ');
+    const others = ocIds.filter((id) => id !== characterId);
+    const owner = others.flatMap((id) => snapshot.character(id)?.name ?? []).join(', ');
     return dotted(owner && t`Belongs to ${owner}`, details?.resin);
   }
   return (

@@ -7,6 +7,8 @@ import { useMoney } from '@/state/money';
 interface Amounts {
   total: string | null;
   foreignTotal: string | null;
+  /** An amount that is worked out from the total. */
+  part(amount: Cents): string;
   of(row: Instalment): string | null;
   foreignOf(row: Instalment): string | null;
 }
@@ -20,6 +22,7 @@ export function useAmounts(purchase: Purchase): Amounts {
   return {
     total: own(purchase.totalPrice, isTotalEstimate(purchase)),
     foreignTotal: foreign(purchase.foreignTotal),
+    part: (amount) => (isTotalEstimate(purchase) ? ABOUT : '') + money(amount),
     of: (row) => own(row.amount, isEstimate(row)),
     foreignOf: (row) => foreign(row.foreignAmount),
   };

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useMoney } from '@/state/money';
 import { attempt } from '../outcomes';
 import {
   isShippingNeverQuoted,
@@ -17,6 +16,7 @@ import type { Instalment, Purchase } from '@/domain/types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { useAmounts } from '../payments/use-amounts';
 import { useReminderNote } from '../reminder-note';
 import { PaymentRow } from './payment-row';
 import { PaymentSheet } from './payment-sheet';
@@ -47,13 +47,13 @@ export function PaymentList({
   onRemove,
 }: Props): ReactElement {
   const noteFor = useReminderNote();
-  const money = useMoney();
+  const amounts = useAmounts(purchase);
   const [opened, open] = useState<Instalment | null>(null);
   const { instalments } = purchase;
   const remainder = instalments.length > 0 && !stopped ? remainderOf(purchase) : null;
   const unquoted = !stopped && instalments.find((row) => isShippingNeverQuoted(purchase, row));
   const unplanned = unplannedOf(purchase) ?? 0;
-  const amount = money(Math.abs(unplanned));
+  const amount = amounts.part(Math.abs(unplanned));
 
   function addRemainder() {
     const row = newInstalment('final', restOf(purchase, remainder));

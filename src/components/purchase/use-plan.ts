@@ -2,10 +2,12 @@ import { dequal } from 'dequal';
 import { useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { smallestUnit } from '@/domain/money';
+import { lineFor, priceAfterCurrencyChange, type FormLine } from '@/domain/orders/form';
 import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';
 import type { Cents, Purchase } from '@/domain/types';
 import { useCurrency } from '@/state/money';
+import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { useLastRate } from '../currencies/rate-field';
 
@@ -13,6 +15,8 @@ import { useLastRate } from '../currencies/rate-field';
 export interface WithPurchase {
   /** The guide stands among the values, so that a draft keeps it. A save leaves it out. */
   purchase: (Purchase & { guide?: Guide }) | null;
+  /** An order's. Their prices are in the purchase's currency. */
+  lines?: FormLine[];
 }
 
 export interface Planning {
@@ -40,9 +44,10 @@ const amountsOf = ({ totalPrice, foreignTotal, foreignCurrency, rate, instalment
 
 /** The editor's purchase with its preset. Null for the moment between the module's removal and its card's. */
 export function usePlan(): Planning | null {
-  const { setValue, trigger, formState } = useFormContext<WithPurchase>();
+  const { getValues, setValue, trigger, formState } = useFormContext<WithPurchase>();
   const { isSubmitted, defaultValues } = formState;
   const values = useWatch<WithPurchase, 'purchase'>({ name: 'purchase' });
+  const journal = useJournal();
   const homeCurrency = useCurrency();
   const lastRate = useLastRate();
   const today = useToday();
@@ -52,9 +57,23 @@ export function usePlan(): Planning | null {
   const { guide = guideFor(values, today), ...purchase } = values;
   const stored = (defaultValues?.purchase ?? null) as Purchase | null;
 
+  function knownPriceOf({ id }: FormLine) {
+    const line = stored?.foreignCurrency ? undefined : defaultValues?.lines?.find((each) => each?.id === id);
+    const item = journal.snapshot.item(id);
+    return line?.price ?? (item ? lineFor(item).price : null);
+  }
+
+  function repriceLines(next: Purchase) {
+    getValues('lines')?.forEach((line, place) => {
+      const price = priceAfterCurrencyChange(line.price, knownPriceOf(line), purchase, next);
+      setValue(`lines.${place}.price`, price, { shouldDirty: true });
+    });
+  }
+
   function setPlan(plan: Plan) {
     const { purchase: next, ...nextGuide } = balanced(plan, smallestUnit(homeCurrency));
     setValue('purchase.guide', nextGuide);
+    if (next.foreignCurrency !== purchase.foreignCurrency) repriceLines(next);
     for (const key of Object.keys(next) as (keyof Purchase)[]) {
       if (!dequal(next[key], purchase[key])) setValue(`purchase.${key}`, next[key], { shouldDirty: true });
     }

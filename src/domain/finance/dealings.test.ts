@@ -1,4 +1,5 @@
-import { newItem, newMakeupSession, newPurchase } from '../records';
+import { withOrders } from '../orders/shares';
+import { newInstalment, newItem, newMakeupSession, newOrder, newPurchase } from '../records';
 import { dealersOf } from './dealings';
 
 const TODAY = '2027-12-01';
@@ -20,6 +21,22 @@ test('a store is one however it is spelled, and its typical wait is the middle o
     { name: 'Moon Atelier', amount: 50_00, typicalWait: 20 },
     { name: '', amount: 5_00, typicalWait: null },
   ]);
+});
+
+test('a parcel’s fee counts for the stores of its items, unless it names a store of its own', () => {
+  const items = [order('Moon', 50_00, null), order('Moon', 40_00, null), order('Fern', 20_00, null)];
+  const storesWith = (store: string) => {
+    const parcel = newOrder({
+      store,
+      totalPrice: 30_00,
+      instalments: [newInstalment('shipping', { amount: 30_00, addedToTotal: true })],
+      lines: items.map(({ id }) => ({ itemId: id, price: null, deliveredAt: null })),
+    });
+    const dealers = dealersOf(withOrders(items, [parcel], 1), 'store', TODAY);
+    return dealers.map(({ name, amount, count }) => `${name} ${amount / 100} in ${count}`);
+  };
+  expect(storesWith('')).toEqual(['Moon 110 in 2', 'Fern 30 in 1']);
+  expect(storesWith('Agent')).toEqual(['Moon 90 in 2', 'Agent 30 in 1', 'Fern 20 in 1']);
 });
 
 test('each session counts for its own artist', () => {

@@ -1,6 +1,7 @@
 import { groupBy } from '../lists';
 import { latenessOf } from '../long-wait/promises';
 import { sumOf } from '../money';
+import { isOrder, isParcel, purchaseOf, type OrderBill } from '../orders/shares';
 import { spentOn } from '../payments/bill';
 import { makeupWait, purchaseWait } from '../status';
 import { byPopularity, groupKey } from '../text';
@@ -17,14 +18,27 @@ export interface Dealing extends Share {
   wait: number | null;
   /** Days after the day that was first promised, once it has come. */
   lateness?: number | null;
+  /** A part of a parcel's fee, which adds to the amount and is no order of its own. */
+  isShipping?: boolean;
 }
 
 export type Trade = 'store' | 'artist';
 
+/** A parcel names no store, so each part of its fee counts for the store that its item came from. */
+const shippingOf = (parcel: OrderBill): Dealing[] =>
+  parcel.shares.map(({ item, amount }) => ({
+    ...billShare(parcel, amount ?? 0),
+    name: purchaseOf(item ?? parcel.item)?.store ?? '',
+    isPriced: Boolean(amount),
+    wait: null,
+    isShipping: true,
+  }));
+
 const DEALINGS: Record<Trade, (items: readonly Item[], today: Day) => Dealing[]> = {
   store: (items, today) =>
-    billsOf(items).map((bill) => {
+    billsOf(items).flatMap((bill) => {
       const { purchase } = bill;
+      if (!purchase.store && isOrder(bill) && isParcel(bill)) return shippingOf(bill);
       const spent = spentOn(bill);
       const wait = purchase.deliveredAt === null ? null : purchaseWait(purchase, today);
       return {
@@ -52,6 +66,8 @@ export interface Dealer {
   key: string;
   name: string;
   amount: Cents;
+  /** Of orders or sessions. */
+  count: number;
   typicalWait: number | null;
   typicalLateness: number | null;
   dealings: Dealing[];
@@ -72,6 +88,7 @@ export function dealersOf(items: readonly Item[], trade: Trade, today: Day): Dea
     key,
     name: byPopularity(dealings.map(({ name }) => name))[0] ?? '',
     amount: sumOf(dealings, ({ amount }) => amount),
+    count: dealings.filter(({ isShipping }) => !isShipping).length || 1,
     typicalWait: typicalOf(dealings.map(({ wait }) => wait).filter((wait) => wait !== null)),
     typicalLateness: typicalOf(dealings.flatMap(({ lateness }) => lateness ?? [])),
     dealings,

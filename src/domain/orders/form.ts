@@ -6,12 +6,12 @@ import * as kind from '../field-kinds';
 import { ITEM_FIELDS, MAX_ITEM_NAME, MAX_ORDER_LINES, ORDER_FIELDS, ORDER_LINE_FIELDS } from '../fields';
 import { CATEGORY_LABELS, ORDER_LABEL } from '../labels';
 import { PURCHASE } from '../modules';
-import { asTheShopSees, isForeign } from '../payments/foreign';
+import { asTheShopSees, atRate, isForeign, type Exchange } from '../payments/foreign';
 import { barePriceOf } from '../payments/instalments';
 import { newPurchase } from '../records';
 import { describe, listOf, optional, type Shape } from '../shape';
 import { countCharacters } from '../text';
-import type { Category, Day, Id, Item, Order, OrderLine, Purchase } from '../types';
+import type { Category, Cents, Day, Id, Item, Order, OrderLine, Purchase } from '../types';
 
 export interface FormLine
   extends Omit<OrderLine, 'itemId'>, Pick<Item, 'id' | 'name' | 'category' | 'photoIds'> {
@@ -90,6 +90,22 @@ export const lineFor = ({ id, wish }: Item, order?: Purchase): FormLine => ({
   id,
   price: order && isForeign(order) ? null : (wish?.expectedPrice ?? null),
 });
+
+/**
+ * A line's price once the order's currency changes `from` one `to` another. It goes the way of the total: what was
+ * just typed was meant in the new currency, and what cannot be converted is NaN, which has to be entered again.
+ * `known` is the price in the journal's currency that the line came with.
+ */
+export function priceAfterCurrencyChange(
+  price: Cents | null,
+  known: Cents | null,
+  from: Exchange,
+  to: Exchange,
+): Cents | null {
+  if (price === null || price === 0) return price;
+  if (isForeign(to)) return !isForeign(from) && price === known ? NaN : price;
+  return atRate(from, price) ?? known ?? NaN;
+}
 
 export const FULL_SET: readonly Category[] = ['doll', 'wig', 'eyeball', 'clothes', 'shoes'];
 

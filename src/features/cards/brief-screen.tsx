@@ -19,23 +19,22 @@ import { withPhoto } from '@/components/photos/photo-choice';
 
 const PAUSE_MS = 400;
 
+/** What she has changed on this visit. The rest follows the item, which her last visit may still be changing. */
+type Edits = Partial<Pick<Item, 'makeupWishes' | 'referenceIds'>>;
+
 /** Saves a brief on its item a moment after each change, and at once when its screen is left. */
-function useSavedBrief(item: Item, typed: string | undefined, photoIds: Id[]): void {
+function useSavedBrief(item: Item, edits: Edits, referenceIds: Id[]): void {
   const journal = useJournal();
-  const brief = useMemo(() => ({ typed, photoIds }), [typed, photoIds]);
-  const saved = useRef(brief);
+  const saved = useRef(edits);
   const save = useEffectEvent(() => {
-    if (saved.current === brief) return;
-    const withWishes = (makeupWishes = item.makeupWishes) => ({ ...item, makeupWishes });
-    void attempt(
-      saveItem(journal, { ...withWishes(typed), referenceIds: photoIds }, withWishes(saved.current.typed)),
-    );
-    saved.current = brief;
+    if (saved.current === edits) return;
+    void attempt(saveItem(journal, { ...item, ...edits, referenceIds }, { ...item, ...saved.current }));
+    saved.current = edits;
   });
   useEffect(() => {
     const timer = setTimeout(() => save(), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [brief]);
+  }, [edits]);
   useEffect(() => () => save(), []);
 }
 
@@ -44,30 +43,35 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
   const intake = usePhotoIntake();
   const characters = item.ocIds.flatMap((id) => snapshot.character(id) ?? []);
   const [character, setCharacter] = useState(characters[0]);
-  const [addedIds, setAddedIds] = useState(() => {
-    const { photos } = briefSource(item, character, [], snapshot);
-    return item.referenceIds.filter((id) => !photos.some((photo) => photo.id === id));
-  });
+  const [edits, setEdits] = useState<Edits>({});
+  const { makeupWishes: wishes, referenceIds } = { ...item, ...edits };
+  // An added photo stays on offer after it is unticked.
+  const [addedIds, setAddedIds] = useState<Id[]>([]);
   const source = useMemo(
     () => briefSource(item, character, addedIds, snapshot),
     [item, character, addedIds, snapshot],
   );
-  const [choices, setChoices] = useState<CardChoices>(() => ({
-    ...firstChoices(source),
-    ...(item.referenceIds.length > 0 && { photoIds: item.referenceIds }),
-  }));
-  const change = (changed: Partial<CardChoices>) => setChoices({ ...choices, ...changed });
-  // Until she types, the wishes follow the item: those of her last visit may still be on their way to it.
-  const [typed, setTyped] = useState<string>();
-  const wishes = typed ?? item.makeupWishes;
-  useSavedBrief(item, typed, choices.photoIds);
+  const missingIds = referenceIds.filter(
+    (id) => !addedIds.includes(id) && !source.photos.some((photo) => photo.id === id),
+  );
+  if (missingIds.length > 0) setAddedIds([...addedIds, ...missingIds]);
+  const [choices, setChoices] = useState(() => firstChoices(source));
+  const photoIds = edits.referenceIds ?? (referenceIds.length > 0 ? referenceIds : choices.photoIds);
+  useSavedBrief(item, edits, photoIds);
 
+  function change({ photoIds: chosen, ...others }: Partial<CardChoices>) {
+    if (chosen) setEdits({ ...edits, referenceIds: chosen });
+    setChoices({ ...choices, ...others });
+  }
   async function addReferences() {
     const pictures = await pickPictures('library', MOST_PHOTOS.brief);
     if (pictures === 'denied') return;
     await intake.take(pictures, (id) => {
       setAddedIds((ids) => [...ids, id]);
-      setChoices((latest) => ({ ...latest, photoIds: withPhoto(latest.photoIds, id, MOST_PHOTOS.brief) }));
+      setEdits((latest) => ({
+        ...latest,
+        referenceIds: withPhoto(latest.referenceIds ?? photoIds, id, MOST_PHOTOS.brief),
+      }));
     });
   }
   function changeCharacter(id: string) {
@@ -79,7 +83,7 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
   return (
     <CardComposer
       source={source}
-      choices={{ ...choices, wishes: wishes.slice(0, MOST_WISHES_LENGTH) }}
+      choices={{ ...choices, photoIds, wishes: wishes.slice(0, MOST_WISHES_LENGTH) }}
       onChange={change}
       isHeld={isTooLong || intake.waiting > 0}
     >
@@ -98,7 +102,7 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
         hint={t`The mood, brows, lips and blush, and anything to avoid.`}
         error={isTooLong ? t`A card has room for ${MOST_WISHES_LENGTH} characters.` : undefined}
         value={wishes}
-        onChange={setTyped}
+        onChange={(makeupWishes) => setEdits((latest) => ({ ...latest, makeupWishes }))}
       />
       <Button
         kind="dashed"

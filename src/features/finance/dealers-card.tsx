@@ -13,7 +13,7 @@ export const nameOf = (dealer: Dealer, trade: Trade): string => dealer.name || T
 
 export function DealerRow({ dealer, trade }: { dealer: Dealer; trade: Trade }): ReactElement {
   const money = useMoney();
-  const count = dealer.dealings.length;
+  const { count } = dealer;
   const days = dealer.typicalWait;
   const facts = [
     trade === 'store'

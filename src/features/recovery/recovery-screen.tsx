@@ -37,15 +37,18 @@ function KeptFiles({ mayRemove }: { mayRemove: boolean }): ReactElement | null {
   const journal = useOwnJournal();
   const [files, setFiles] = useState<StoredFile[]>([]);
   useEffect(() => void attempt(readDamagedDatabases().then(setFiles)), []);
-  if (files.length === 0 && !mayRemove) return null;
+  const count = files.length;
+  if (count === 0 && !mayRemove) return null;
+  const titleOf = (number: number) =>
+    count > 1 ? t`Save damaged file ${number} of ${count}` : t`Save the damaged file`;
   return (
     <Card tight>
-      {files.map((file) => (
+      {files.map((file, place) => (
         <ListRow
           key={file.name}
           icon={Download}
-          title={t`Save the damaged file`}
-          detail={t`Someone who knows SQLite may get more out of it`}
+          title={titleOf(place + 1)}
+          detail={place === 0 ? t`Someone who knows SQLite may get more out of it` : undefined}
           onPress={() => attempt(handOver(asSqliteFile(file), 'application/vnd.sqlite3'))}
         />
       ))}

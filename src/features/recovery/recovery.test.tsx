@@ -10,11 +10,15 @@ import { temporaryFolder } from '@test/temporary';
 beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
 afterEach(() => jest.restoreAllMocks());
 
-it('tells of a damaged journal at each start, until the collector starts an empty one', async () => {
-  await startApp();
+async function restartDamaged() {
   await quitApp();
   writeFileSync(join(databaseFolder, 'journal.db'), new Uint8Array(4096).fill(7));
   await startApp();
+}
+
+it('tells of a damaged journal at each start, until the collector starts an empty one', async () => {
+  await startApp();
+  await restartDamaged();
   await screen.findByText('Save the damaged file');
   await quitApp();
   await startApp();
@@ -25,6 +29,9 @@ it('tells of a damaged journal at each start, until the collector starts an empt
   await startApp();
   expect(screen.queryByText('Damaged journal')).toBeNull();
   expect(screen.getByText('No items yet')).toBeOnTheScreen();
+  await restartDamaged();
+  await screen.findByText('Save damaged file 1 of 2');
+  expect(screen.getByText('Save damaged file 2 of 2')).toBeOnTheScreen();
 });
 
 // Android writes there in another way than iOS.

@@ -2,14 +2,14 @@ import { dayOf } from '@/domain/days';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
 import { remindedDates } from '@/domain/reminders';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { calendarOf } from './calendar';
+import { calendarOf, eventsToCancel, type CalendarEvent } from './calendar';
 
 const settings = { ...DEFAULT_SETTINGS, currency: 'USD' };
 const final = newInstalment('final', { id: 'final', amount: 120_00, dueDate: '2027-03-15' });
 
 function fileOf(name: string, now: Date) {
   const item = newItem({ id: 'head', name, purchase: newPurchase({ instalments: [final] }) });
-  return calendarOf(remindedDates([item], settings, dayOf(now)), settings, now);
+  return calendarOf(remindedDates([item], settings, dayOf(now)), [], settings, now).content;
 }
 
 const linesOf = (name: string, now: Date) =>
@@ -40,6 +40,26 @@ it('gives a later file the same id and a higher sequence', () => {
     lines.find((line) => line.startsWith(key))!.slice(key.length);
   expect(valueOf(second!, 'UID:')).toBe(valueOf(first!, 'UID:'));
   expect(Number(valueOf(second!, 'SEQUENCE:'))).toBeGreaterThan(Number(valueOf(first!, 'SEQUENCE:')));
+});
+
+it('cancels the event of a payment that was paid since, in every file until its day has passed', () => {
+  let earlier: CalendarEvent[] = [];
+  function nextFile(today: string, paidAt: string | null) {
+    const purchase = newPurchase({ instalments: [{ ...final, paidAt }] });
+    const dates = remindedDates([newItem({ id: 'head', name: 'Head', purchase })], settings, today);
+    const file = calendarOf(dates, eventsToCancel(earlier, dates, today), settings, new Date(today));
+    earlier = file.events;
+    return file.content.split('\r\n').filter((line) => /^(UID|SUMMARY|STATUS|ACTION)/.test(line));
+  }
+  const id = 'UID:head.final@doll-journal';
+  const due = [id, 'SUMMARY:Final payment for Head ($120.00)', 'STATUS:CONFIRMED', 'ACTION:DISPLAY'];
+  const cancelled = [id, 'SUMMARY:No longer due: Final payment for Head ($120.00)', 'STATUS:CANCELLED'];
+  expect(nextFile('2027-03-01', null)).toEqual(due);
+  expect(nextFile('2027-03-02', '2027-03-02')).toEqual(cancelled);
+  expect(nextFile('2027-03-03', null)).toEqual(due);
+  expect(nextFile('2027-03-04', '2027-03-04')).toEqual(cancelled);
+  expect(nextFile('2027-03-15', '2027-03-04')).toEqual(cancelled);
+  expect(nextFile('2027-03-16', '2027-03-04')).toEqual([]);
 });
 
 it('keeps a name as text', () => {

@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
+import { useDeviceValue } from '@/components/device-value';
 import { attempt } from '@/components/outcomes';
 import { openBill } from '@/components/payments/bill-row';
 import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
@@ -24,7 +25,7 @@ import { ListRow } from '@/ui/list-row';
 import { BackButton, Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { SwitchRow } from '@/ui/toggles';
-import { calendarOf } from './calendar';
+import { CALENDAR_EVENTS, calendarOf, eventsToCancel } from './calendar';
 import { PermissionBanner } from './permission-banner';
 
 function Timing(): ReactElement {
@@ -65,16 +66,18 @@ export function RemindersScreen(): ReactElement {
   const change = useChangeSettings();
   const mask = usePricesHidden() ? PRICE_MASK : undefined;
   const { reminderFlags } = settings;
-  const dates = remindedDates(items, settings, useToday());
+  const today = useToday();
+  const dates = remindedDates(items, settings, today);
   const plan = dates.filter(({ at }) => at > journal.now());
   const later = plan.length - MOST_SCHEDULED;
+  const [earlier, remember] = useDeviceValue(CALENDAR_EVENTS);
+  const cancelled = eventsToCancel(earlier, dates, today);
+  const hasEvents = dates.length + cancelled.length > 0;
 
   async function addToCalendar() {
-    await openFile({
-      name: 'doll-journal-reminders.ics',
-      type: 'text/calendar',
-      content: calendarOf(dates, settings, journal.now()),
-    });
+    const { content, events } = calendarOf(dates, cancelled, settings, journal.now());
+    remember(events);
+    await openFile({ name: 'doll-journal-reminders.ics', type: 'text/calendar', content });
   }
 
   const calendarButton = (
@@ -82,13 +85,13 @@ export function RemindersScreen(): ReactElement {
       <Button
         icon={CalendarPlus}
         label={t`Add to calendar`}
-        disabled={dates.length === 0}
+        disabled={!hasEvents}
         onPress={() => attempt(addToCalendar())}
       />
       <Text
         variant="small"
         tone="muted"
-      >{t`Adding the file again updates its events. It does not remove those that you have paid since.`}</Text>
+      >{t`Adding the file again updates its events, and cancels those that you have paid since.`}</Text>
     </>
   );
 
@@ -137,7 +140,7 @@ export function RemindersScreen(): ReactElement {
           </Text>
         )}
       </Card>
-      {notifier.worksWhileClosed && !isSample && dates.length > 0 && calendarButton}
+      {notifier.worksWhileClosed && !isSample && hasEvents && calendarButton}
     </Screen>
   );
 }

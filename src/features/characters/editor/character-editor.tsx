@@ -47,7 +47,7 @@ function CharacterEditor({ character, ...props }: Props): ReactElement {
       <FormField name="name" field={CHARACTER_FIELDS.name} autoFocus={character.name === ''} />
       <FormField name="profile" field={CHARACTER_FIELDS.profile} placeholder={t`Who are they?`} />
       <TraitsField />
-      <PartsField />
+      <PartsField characterId={character.id} />
     </EditorScreen>
   );
 }

@@ -16,7 +16,7 @@ import { Column } from '@/ui/layout';
 const MOST_SHOWN = 12;
 
 /** For the `itemIds` of the surrounding form. */
-export function PartsField(): ReactElement {
+export function PartsField({ characterId }: { characterId: Id }): ReactElement {
   const { value, onChange } = useController<{ itemIds: Id[] }, 'itemIds'>({ name: 'itemIds' }).field;
   const { snapshot } = useJournal();
   const [isPicking, setPicking] = useState(false);
@@ -43,7 +43,14 @@ export function PartsField(): ReactElement {
         </Column>
       )}
       <Button icon={Link} label={t`Link items`} onPress={pick} />
-      {isPicking && <PartPicker value={value} onChange={onChange} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <PartPicker
+          characterId={characterId}
+          value={value}
+          onChange={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </Card>
   );
 }

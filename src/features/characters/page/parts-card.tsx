@@ -25,7 +25,15 @@ function LinkSheet({ characterId, startWith, onClose }: LinkProps): ReactElement
   const journal = useJournal();
   const [before] = useState(() => linkedTo(characterId, journal.snapshot.items).map((item) => item.id));
   const save = (after: Id[]) => offerUndo(t`Links saved`, linkParts(journal, characterId, { before, after }));
-  return <PartPicker value={before} onChange={save} startWith={startWith} onClose={onClose} />;
+  return (
+    <PartPicker
+      characterId={characterId}
+      value={before}
+      onChange={save}
+      startWith={startWith}
+      onClose={onClose}
+    />
+  );
 }
 
 export function PartsCard({ characterId, parts }: { characterId: Id; parts: Parts }): ReactElement {

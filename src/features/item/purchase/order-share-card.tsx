@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ArrivedButton } from '@/components/payments/arrived-button';
 import { openBill } from '@/components/payments/bill-row';
+import { useAmounts } from '@/components/payments/use-amounts';
 import { Delays } from '@/components/purchase/purchase-facts';
 import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
@@ -10,16 +11,15 @@ import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
 import { isFee } from '@/domain/payments/fees';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
-import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 /** An item's part in an order, and the way to that order. */
 export function OrderShareCard({ share: { bill, item, amount } }: { share: OrderShare }): ReactElement {
-  const money = useMoney();
   const { order } = bill;
-  const [share, total] = [money(amount ?? 0), money(spentOn(bill) ?? 0)];
+  const { part } = useAmounts(order);
+  const [share, total] = [part(amount ?? 0), part(spentOn(bill) ?? 0)];
   const status = order.cancelledAt
     ? t`Order cancelled`
     : (amount !== null || order.totalPrice === null) && PAYMENT_STATUS_LABELS[paymentStatusOf(order)]();
