@@ -1,9 +1,13 @@
-const { readdirSync, readFileSync } = require('node:fs');
-const { availableParallelism } = require('node:os');
-const { parse } = require('node:path');
+const { mkdtempSync, readdirSync, readFileSync, rmSync } = require('node:fs');
+const { availableParallelism, tmpdir } = require('node:os');
+const { join, parse } = require('node:path');
 
 // Far from UTC and with daylight saving, where mistakes about days show.
 process.env.TZ = 'America/Los_Angeles';
+
+// Here, since a test file's hooks miss the folders of modules that it loads anew, and do not run if all is skipped.
+process.env.TEST_FOLDER = mkdtempSync(join(tmpdir(), 'doll-journal-tests-'));
+process.on('exit', () => rmSync(process.env.TEST_FOLDER, { recursive: true, force: true }));
 
 // Each file in test/doubles stands in for the package of its name.
 const doubles = readdirSync(`${__dirname}/test/doubles`).map((file) => [

@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
 import type { Browser, BrowserContext, Page } from 'puppeteer-core';
-import { control, press, startFirefox, upload, waitForText } from './support/firefox';
+import { control, press, startFirefox, upload, waitForInstall, waitForText } from './support/firefox';
 
 const photoWidth = (page: Page) =>
   page.evaluate(() => document.querySelector<HTMLImageElement>('main img[src^="blob:"]')?.naturalWidth);
@@ -18,6 +18,7 @@ test('in Firefox an item and its photo outlast a restart, and return from a back
     const page = await browser.newPage();
     page.on('pageerror', (error) => faults.push(error));
     await page.goto(baseURL + path);
+    await waitForInstall(page);
     return page;
   }
   async function expectItem(page: Page) {

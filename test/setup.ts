@@ -1,11 +1,8 @@
 import '@/locales/i18n';
-import { removeTemporaryFolders } from './temporary';
 
 // The app draws when its database answers, which no test can wrap in act().
 const report = console.error;
 console.error = (...parts) => String(parts[0]).includes('not wrapped in act') || report(...parts);
-
-afterAll(removeTemporaryFolders);
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => jest.requireActual('./native-sqlite'));

@@ -55,6 +55,17 @@ export const press = (page: Page, name: string) =>
 export const waitForText = (page: Page, words: string) =>
   page.waitForFunction((wanted) => document.body.innerText.includes(wanted), {}, words);
 
+/**
+ * Until the app is stored for offline use. On a first visit it then runs the stored script once more, and Firefox
+ * reports that load as an error if the page is left in the middle of it.
+ */
+export const waitForInstall = (page: Page) =>
+  page.waitForFunction(() => {
+    const scripts = [...document.querySelectorAll<HTMLScriptElement>('script[src*="/main-"]')];
+    const loads = performance.getEntriesByName(scripts[0]!.src);
+    return navigator.serviceWorker.controller && loads.length >= scripts.length;
+  });
+
 export async function upload(page: Page, opener: string, path: string) {
   // Under Puppeteer the system's dialog is cancelled as soon as it opens, so it is kept from opening.
   await page.evaluate(() =>

@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import { cloneOf, fileAt, openBackedUpDevice, plainFolder, restoreFrom, type Device } from '@test/backups';
+import { expectLogged } from '@test/log';
 import { backupOf, sync } from '@test/merging';
 import { fixturePath } from '@test/version-1';
 import { DAY_MS, timeOf } from '@/domain/days';
@@ -11,7 +12,7 @@ import { readText, type Folder } from '@/platform/files/types';
 import type { Listing } from './state';
 import { BACKUP_FAILED, needsPlace, safetyOf } from './status';
 
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+beforeEach(() => expectLogged('reaching the backup folder'));
 
 const jpegOf = (id: string, size = 100) => new TextEncoder().encode(id.padEnd(size));
 

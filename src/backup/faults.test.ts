@@ -1,5 +1,6 @@
 // Fails each file and database operation in turn, then reopens: the journal is wholly the old or wholly the new.
 import { openBackedUpDevice, plainFolder, restoreFrom, type Device } from '@test/backups';
+import { expectLogged } from '@test/log';
 import { backupOf } from '@test/merging';
 import { photoIdsIn, recordsIn } from '@/domain/collection';
 import { newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
@@ -61,7 +62,7 @@ async function stateOf(device: Device) {
   };
 }
 
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+beforeEach(() => expectLogged('Injected fault', 'reaching the backup folder'));
 
 const OPERATIONS: Record<string, (device: Device) => Promise<() => Promise<unknown>>> = {
   save: async (device) => () => saveWithPhoto(device, 'head', 'renamed'),

@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Zippable } from 'fflate';
 import { anyCharacter, anyItem } from '@test/arbitraries';
 import { fileOf, openBackedUpDevice, restoreFrom, serviceOf } from '@test/backups';
 import { purgeOnTwoDays } from '@test/device';
+import { expectLogged } from '@test/log';
 import { backupOf } from '@test/merging';
 import { newCharacter, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
@@ -213,6 +214,8 @@ it("restores a file that has only the specification's fields", async () => {
 });
 
 describe('a bad file', () => {
+  beforeEach(() => expectLogged('listing a backup’s files', 'parsing a backup'));
+
   type Data = Record<string, Record<string, unknown>[]>;
   type Made = Awaited<ReturnType<typeof collector>>;
   const edited =

@@ -1,5 +1,6 @@
 import { composeAsync } from 'expo-mail-composer';
 import { Linking, Platform } from 'react-native';
+import { expectLogged } from '@test/log';
 import { composeMail } from './mail';
 
 jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn() }));
@@ -22,6 +23,7 @@ if (Platform.OS === 'android')
   });
 
 it('falls back to a link in which the text stays text, and says when that fails too', async () => {
+  expectLogged('opening the mail app');
   jest.mocked(composeAsync).mockRejectedValue(new Error('Mail services are not available'));
   const openURL = jest
     .spyOn(Linking, 'openURL')

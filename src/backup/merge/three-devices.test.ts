@@ -17,10 +17,11 @@ import type { Undo } from '@/journal/undo';
 import type { StoredFile } from '@/platform/files/types';
 import { cloneOf, openBackedUpDevice, plainFolder, restoreFrom, type Device } from '@test/backups';
 import { laggingView } from '@test/lagging-folder';
+import { expectLogged } from '@test/log';
 import { backupOf, mergeFrom, sync } from '@test/merging';
 import { otherDevices } from '../status';
 
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+beforeEach(() => expectLogged('listing a backup’s files', 'taking in changes', 'reading a backup’s record'));
 
 const PEACEFUL = {
   add: 3,

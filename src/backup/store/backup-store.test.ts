@@ -2,6 +2,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileAt, plainFolder } from '@test/backups';
+import { expectLogged } from '@test/log';
 import { temporaryFolder } from '@test/temporary';
 import { phone } from '@test/doubles/expo-file-system';
 import { icloud } from '@test/doubles/react-native-cloud-storage';
@@ -16,7 +17,7 @@ import { BackupStore } from './backup-store';
 import { interruptible } from './interruptible';
 import { PhotoPool } from './photo-pool';
 
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
+beforeEach(() => expectLogged('reading a backup’s record', 'fetching a backup'));
 beforeEach(() => [phone.wipe(), icloud.wipe()]);
 
 const CONTENT = 'PK and the rest of an archive';

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths, phone } from '@test/doubles/expo-file-system';
 import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
+import { expectLogged } from '@test/log';
 import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
 import { newItem } from '@/domain/records';
 import { DRAFTS } from '@/journal/drafts';
@@ -17,6 +18,7 @@ function picked(fileName: string, content: string) {
 }
 
 it('adds an item with a photo, and has it after a restart', async () => {
+  expectLogged('converting a picture', 'adding a photo');
   await startApp();
   expect(await screen.findByText('No items yet')).toBeOnTheScreen();
   await press('Add item');

@@ -3,11 +3,12 @@ import { join } from 'node:path';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { unzipSync } from 'fflate';
 import { File, phone } from '@test/doubles/expo-file-system';
+import { expectLogged } from '@test/log';
 import { databaseFolder } from '@test/native-sqlite';
 import { press, quitApp, startApp } from '@test/render-app';
 import { temporaryFolder } from '@test/temporary';
 
-beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => {}));
+beforeEach(() => expectLogged('reading the journal', 'setting the journal aside'));
 afterEach(() => jest.restoreAllMocks());
 
 async function restartDamaged() {

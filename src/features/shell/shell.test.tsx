@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { screen } from 'expo-router/testing-library';
+import { expectLogged } from '@test/log';
 import { press, quitApp, startApp } from '@test/render-app';
 import { useSession } from '@/state/services';
 
@@ -26,6 +27,7 @@ it('shows every tab of the sample collection, and leaves no trace of it', async 
 });
 
 it('explains a journal that a newer app wrote', async () => {
+  expectLogged('opening the journal');
   const journal = await startApp();
   await sql`pragma user_version = 99`.execute(journal.database);
   await quitApp();

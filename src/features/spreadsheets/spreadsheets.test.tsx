@@ -8,7 +8,7 @@ import { importInto, sample } from '@test/spreadsheets';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@/platform/region', () => ({ ...jest.requireActual('@/platform/region'), deviceRegion: 'DE' }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 // The stand-in's "PDF" holds the paper's size and the page that it was given.
 jest.mock('expo-print', () => ({
   async printToFileAsync({ html, width, height }: { html: string; width?: number; height?: number }) {

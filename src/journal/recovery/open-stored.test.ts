@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { phone } from '@test/doubles/expo-file-system';
+import { expectLogged } from '@test/log';
 import { databaseFolder, storeDatabase } from '@test/native-sqlite';
 import expected from '@test/fixtures/version-1/expected.json';
 import { DATABASE, UPGRADE_COPY } from '@/platform/database-types';
@@ -49,7 +50,13 @@ function damageDatabase(damage: (bytes: Buffer) => Buffer | null) {
 beforeEach(() => {
   phone.wipe();
   jest.restoreAllMocks();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  expectLogged(
+    'setting the journal aside',
+    'reading the journal',
+    'checking the database',
+    'upgrading the journal',
+    'checking an upgrade',
+  );
 });
 
 const DAMAGES: [string, (bytes: Buffer) => Buffer | null][] = [

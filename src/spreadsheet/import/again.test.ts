@@ -9,6 +9,7 @@ import { Cancelled } from '@/journal/progress';
 import { undoablesOf, undoStored } from '@/journal/stored-undo';
 import { openBackedUpDevice, plainFolder } from '@test/backups';
 import { openDevice } from '@test/device';
+import { expectLogged } from '@test/log';
 import { backupOf, mergeFrom } from '@test/merging';
 import { importInto, preview, sample, workbook } from '@test/spreadsheets';
 import { NO_CHOICES } from './choices';
@@ -168,6 +169,7 @@ test('one list imported on two devices merges to one of each item, with no quest
 });
 
 test('a picture becomes a photo, and one that cannot be read is told of and offered again', async () => {
+  expectLogged('converting a picture');
   const { journal } = await openDevice();
   // The phone's stand-in reads a picture's size from its text.
   const media = { 'xl/media/image1.png': strToU8('60x80'), 'xl/media/image2.png': strToU8('damaged') };
@@ -179,6 +181,7 @@ test('a picture becomes a photo, and one that cannot be read is told of and offe
 });
 
 test('a cancelled import writes nothing', async () => {
+  expectLogged('converting a picture');
   const { journal } = await openDevice();
   const controller = new AbortController();
   const watch = { signal: controller.signal, onProgress: () => controller.abort() };

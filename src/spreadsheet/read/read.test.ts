@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { momentOf } from '@/domain/days';
 import { anyAmount, anyDay } from '@test/arbitraries';
+import { expectLogged } from '@test/log';
 import { open, preview, workbook } from '@test/spreadsheets';
 import { readSheetAmount as readCell } from './amounts';
 import { possibleOrders, readDay, type DayOrder } from './days';
@@ -147,6 +148,8 @@ describe('amounts', () => {
 });
 
 describe('refusals name the file', () => {
+  beforeEach(() => expectLogged('reading a workbook'));
+
   const refusalOf = (content: string | Uint8Array) => preview(content).catch((error: Error) => error.message);
   const sheetOf = (xml: string, level: 0 | 9) =>
     zipSync(

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { openBackedUpDevice } from '@test/backups';
+import { expectLogged } from '@test/log';
 import { backupOf, mergeFrom } from '@test/merging';
 import { press, startApp } from '@test/render-app';
 import { readAsForeign } from '@/domain/payments/foreign';
@@ -17,6 +18,7 @@ const head = newItem({
 const body = newItem({ name: 'Slim body', notes: story });
 
 test('a merge keeps its choices through an edit made meanwhile, and ends the reminder of a paid final', async () => {
+  expectLogged('an action');
   const tablet = await openBackedUpDevice('iPad', null);
   await saveItem(tablet.journal, head);
   await saveItem(tablet.journal, body);
