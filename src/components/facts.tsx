@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Field, Fields } from '@/domain/field-kinds';
 import { fieldText } from '@/domain/field-text';
-import { useMoney } from '@/state/money';
+import { useMoney, useTextMask } from '@/state/money';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { space } from '@/ui/tokens';
-import { useTextMask } from './price-mask';
 
 interface FactProps {
   label: string;

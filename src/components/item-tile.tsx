@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Item } from '@/domain/types';
@@ -8,10 +7,9 @@ import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
+import { openItem } from './links';
 import { Cover, PORTRAIT } from './photos/cover';
 import { badgesOf } from './status-badges';
-
-export const openItem = ({ id }: Pick<Item, 'id'>): void => router.push(`/item/${id}`);
 
 export interface ItemLinkProps {
   item: Item;

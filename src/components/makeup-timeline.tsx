@@ -1,12 +1,12 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { daysBetween, formatDay, isKnown } from '@/domain/days';
+import { formatDay } from '@/domain/days';
 import { MAKEUP_FIELDS } from '@/domain/fields';
+import { describeMakeupWait } from '@/domain/long-wait/waits';
 import { bySentDay } from '@/domain/makeup';
-import { makeupWait } from '@/domain/status';
 import { dotted } from '@/domain/text';
-import type { Day, MakeupSession } from '@/domain/types';
+import type { MakeupSession } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -15,21 +15,6 @@ import { radius, space } from '@/ui/tokens';
 import { Facts } from './facts';
 import { PhotoThumbs } from './photos/photo-thumbs';
 import { Receipts } from './photos/receipts';
-
-/** Where a session stands, with its day count. */
-export function describeMakeupWait(session: MakeupSession, today: Day): string {
-  const { sentAt, returnedAt } = session;
-  const days = makeupWait(session, today);
-  if (returnedAt)
-    return days === null ? t`Back home` : plural(days, { one: 'Took # day', other: 'Took # days' });
-  if (isKnown(sentAt) && sentAt > today) {
-    const daysLeft = daysBetween(today, sentAt);
-    return plural(daysLeft, { one: 'Booked, leaves in # day', other: 'Booked, leaves in # days' });
-  }
-  return days === null
-    ? t`At the artist`
-    : plural(days, { 0: 'Sent today', one: 'Away # day', other: 'Away # days' });
-}
 
 interface Props<Session> {
   sessions: readonly Session[];

@@ -6,7 +6,7 @@ import * as fields from './fields';
 import { CATEGORY_LABELS, ENTRY_KIND_LABELS, ORDER_LABEL } from './labels';
 import * as modules from './modules';
 import { dayOrder } from './rules';
-import { describe, listOf, optional, type Shape } from './shape';
+import { defineShape, listOf, optional, type Shape } from './shape';
 import { dotted, openingOf } from './text';
 import type { Character, Entry, Id, Instant, Item, ItemCore, Order } from './types';
 
@@ -38,7 +38,7 @@ export type KindName = keyof Records;
 
 export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
   items: {
-    ...describe<Item, Exclude<keyof Item, keyof ItemCore>>(
+    ...defineShape<Item, Exclude<keyof Item, keyof ItemCore>>(
       {
         table: 'items',
         fields: fields.ITEM_FIELDS,
@@ -70,7 +70,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     labelOf: ({ category }) => CATEGORY_LABELS[category](),
   },
   characters: {
-    ...describe<Character>({ table: 'ocs', fields: fields.CHARACTER_FIELDS, titleOf: ({ name }) => name }),
+    ...defineShape<Character>({ table: 'ocs', fields: fields.CHARACTER_FIELDS, titleOf: ({ name }) => name }),
     ownerKey: 'ocId',
     labelOf: () => t`Character`,
   },
@@ -84,7 +84,7 @@ export const KINDS: { [Name in KindName]: RecordKind<Records[Name]> } = {
     keptFor: ({ lines }) => lines.map(({ itemId }) => itemId),
   },
   entries: {
-    ...describe<Entry>({
+    ...defineShape<Entry>({
       table: 'entries',
       fields: fields.ENTRY_FIELDS,
       titleOf: ({ day, text }) => dotted(formatDay(day), openingOf(text)),

@@ -1,4 +1,5 @@
 import { isKnown } from './days';
+import { ascending } from './lists';
 import type { Cents, Day, Item, MakeupSession } from './types';
 
 /** What the artist is still owed. */
@@ -7,7 +8,7 @@ export const balanceOf = ({ fee, depositPaid }: MakeupSession): Cents =>
 
 /** Those with no date first. */
 export const bySentDay = (a: MakeupSession, b: MakeupSession): number =>
-  (a.sentAt ?? '').localeCompare(b.sentAt ?? '');
+  ascending(a.sentAt ?? '', b.sentAt ?? '');
 
 const dayDone = ({ returnedAt, sentAt }: MakeupSession) =>
   isKnown(returnedAt) ? returnedAt : (sentAt ?? '');
@@ -16,5 +17,5 @@ const dayDone = ({ returnedAt, sentAt }: MakeupSession) =>
 export const artistOf = ({ makeup }: Item, day?: Day): string =>
   makeup
     .filter((session) => session.returnedAt && (!day || dayDone(session) <= day))
-    .sort((a, b) => dayDone(a).localeCompare(dayDone(b)))
+    .sort((a, b) => ascending(dayDone(a), dayDone(b)))
     .at(-1)?.artist ?? '';

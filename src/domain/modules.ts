@@ -8,11 +8,11 @@ import { addedBy } from './payments/fees';
 import { asEntered, isForeign, repriced } from './payments/foreign';
 import { byKind, instalmentTitle } from './payments/instalments';
 import { dayOrder } from './rules';
-import { describe, listOf, type Shape } from './shape';
+import { defineShape, listOf, type Shape } from './shape';
 import { dotted } from './text';
 import type { Creation, Details, Instalment, MakeupSession, Purchase, Sale, Wish } from './types';
 
-export const INSTALMENT: Shape<Instalment> = describe<Instalment>({
+export const INSTALMENT: Shape<Instalment> = defineShape<Instalment>({
   table: 'instalments',
   fields: fields.INSTALMENT_FIELDS,
   together: [['amount', 'foreignAmount']],
@@ -25,7 +25,7 @@ const withFees = (purchase: Purchase, sign: 1 | -1): Purchase => ({
     purchase.totalPrice === null ? null : purchase.totalPrice + sign * addedBy(purchase.instalments),
 });
 
-export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
+export const PURCHASE: Shape<Purchase> = defineShape<Purchase, 'instalments'>(
   {
     table: 'purchases',
     fields: fields.PURCHASE_FIELDS,
@@ -52,7 +52,7 @@ export const PURCHASE: Shape<Purchase> = describe<Purchase, 'instalments'>(
   { instalments: listOf(INSTALMENT) },
 );
 
-export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
+export const MAKEUP_SESSION: Shape<MakeupSession> = defineShape<MakeupSession>({
   table: 'makeupSessions',
   fields: fields.MAKEUP_FIELDS,
   eventDates: (session) => sessionEventDates(session),
@@ -66,13 +66,13 @@ export const MAKEUP_SESSION: Shape<MakeupSession> = describe<MakeupSession>({
   ],
 });
 
-export const SALE: Shape<Sale> = describe<Sale>({
+export const SALE: Shape<Sale> = defineShape<Sale>({
   table: 'sales',
   fields: fields.SALE_FIELDS,
   titleOf: MODULE_LABELS.sale,
 });
 
-export const CREATION: Shape<Creation> = describe<Creation>({
+export const CREATION: Shape<Creation> = defineShape<Creation>({
   table: 'creations',
   fields: fields.CREATION_FIELDS,
   titleOf: MODULE_LABELS.creation,
@@ -85,13 +85,13 @@ export const CREATION: Shape<Creation> = describe<Creation>({
   ],
 });
 
-export const DETAILS: Shape<Details> = describe<Details>({
+export const DETAILS: Shape<Details> = defineShape<Details>({
   table: 'details',
   fields: fields.DETAILS_FIELDS,
   titleOf: MODULE_LABELS.details,
 });
 
-export const WISH: Shape<Wish> = describe<Wish>({
+export const WISH: Shape<Wish> = defineShape<Wish>({
   table: 'wishes',
   fields: fields.WISH_FIELDS,
   titleOf: MODULE_LABELS.wish,

@@ -46,7 +46,7 @@ type PartFor<Value> = [Value] extends [(infer Entry extends { id: Id })[]]
   : Part<NonNullable<Value> & object> & { isList: false };
 
 /** Does not compile unless each key of `Value` is a field or a part of the right type. */
-export function describe<Value extends object, PartKey extends keyof Value = never>(
+export function defineShape<Value extends object, PartKey extends keyof Value = never>(
   shape: Omit<Shape<Value>, 'fields' | 'parts'> & { fields: Fields<Omit<Value, PartKey>> },
   parts?: { [Key in PartKey]: PartFor<Value[Key]> },
 ): Shape<Value> {

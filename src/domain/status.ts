@@ -1,4 +1,3 @@
-import { daysBetween, isKnown, UNKNOWN_DAY } from './days';
 import { knownSumOf, sumOf } from './money';
 import { awaitedBillsFor } from './orders/arrival';
 import { billsFor, sharesOf } from './orders/shares';
@@ -10,18 +9,9 @@ import {
   openPaymentsOf,
   paidOn,
   spentOn,
+  type Bill,
 } from './payments/bill';
-import type {
-  Cents,
-  Day,
-  Instalment,
-  Item,
-  MakeupSession,
-  PastDay,
-  PaymentStatus,
-  Purchase,
-  Status,
-} from './types';
+import type { Cents, Day, Instalment, Item, PaymentStatus, Purchase, Status } from './types';
 
 /** The payments that are still the collector's to make. */
 export const unpaidOf = (item: Item): Instalment[] => billsFor(item).flatMap(openPaymentsOf);
@@ -64,17 +54,6 @@ export function nextDueDate(item: Item): Day | null {
 
 export const isOverdue = (item: Item, today: Day): boolean => (nextDueDate(item) ?? today) < today;
 
-function daysWaited(from: Day | null, until: PastDay | null, today: Day): number | null {
-  return isKnown(from) && until !== UNKNOWN_DAY ? Math.max(0, daysBetween(from, until ?? today)) : null;
-}
-
-/** Null where a day is not known. */
-export const purchaseWait = (purchase: Purchase, today: Day): number | null =>
-  daysWaited(purchase.orderDate, purchase.deliveredAt, today);
-
-export const makeupWait = (session: MakeupSession, today: Day): number | null =>
-  daysWaited(session.sentAt, session.returnedAt, today);
-
 /** What the item's own purchase and its shares of orders come to. Null where none of them is known. */
 export function boughtFor(item: Item): Cents | null {
   const bill = billOf(item);
@@ -91,3 +70,17 @@ export const paidFor = (item: Item): Cents =>
 /** The price that lists show and sort by: what it costs, is expected to cost, or cost to make. */
 export const priceOf = (item: Item): Cents | null =>
   boughtFor(item) ?? item.wish?.expectedPrice ?? item.creation?.materialsCost ?? null;
+
+/** Paid and delivered, with nothing left to do. */
+export const isSettled = ({ purchase }: Bill): boolean =>
+  purchase.deliveredAt !== null &&
+  purchase.cancelledAt === null &&
+  !purchase.instalments.some(isUnpaid) &&
+  paymentStatusOf(purchase) === 'paid';
+
+/** Something is still to pay, which a buyer could take over. */
+export const canBeTakenOver = ({ purchase, sale }: Item): boolean =>
+  Boolean(sale?.buyerTakesOver) ||
+  (purchase !== null &&
+    (purchase.instalments.some(isUnpaid) ||
+      (purchase.deliveredAt === null && paymentStatusOf(purchase) === 'deposit_paid')));

@@ -3,8 +3,7 @@ import { duesOf, type Due } from './finance/due';
 import { billsOf } from './finance/figures';
 import { awaitedOn } from './orders/arrival';
 import { isParcel } from './orders/shares';
-import { hasUnknownPayment, openPaymentsOf, type Bill } from './payments/bill';
-import { isFee } from './payments/fees';
+import { hasOpenPrice, hasUnknownPayment, openPaymentsOf, type Bill } from './payments/bill';
 import { restOf, unplannedOf } from './payments/instalments';
 import { compareDays } from './periods';
 import { newInstalment } from './records';
@@ -24,9 +23,6 @@ export interface Waiting {
   onItsWay: Bill[];
   atArtist: Visit[];
 }
-
-/** Only an open fee is no sign that the shop still waits for its money: customs often come last. */
-const hasOpenPrice = (bill: Bill): boolean => openPaymentsOf(bill).some(({ kind }) => !isFee(kind));
 
 /** An order that has not come and has no payment open may still lack some of its price. Paying it adds the row. */
 function unplannedDueOf(bill: Bill): Due | null {

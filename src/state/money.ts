@@ -1,4 +1,6 @@
 import { useCallback } from 'react';
+import type { Field } from '@/domain/field-kinds';
+import { PURCHASE_FIELDS } from '@/domain/fields';
 import { formatAmount } from '@/domain/money';
 import type { Cents } from '@/domain/types';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
@@ -21,4 +23,10 @@ export function useMoney(): (amount: Cents, currency?: string) => string {
     (amount, currency = own) => (isHidden ? PRICE_MASK : formatAmount(amount, currency)),
     [own, isHidden],
   );
+}
+
+/** What "Hide prices" shows in place of a text field that holds a price, and so never meets `useMoney`. */
+export function useTextMask(): (field: Field) => string | undefined {
+  const isHidden = usePricesHidden();
+  return (field) => (isHidden && field === PURCHASE_FIELDS.foreignPrice ? PRICE_MASK : undefined);
 }

@@ -1,21 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { dayOf } from '@/domain/days';
 import type { Day } from '@/domain/types';
+import { useOnReturn } from './on-return';
 
 const useDay = create<Day>(() => dayOf(new Date()));
 
 export const useToday = (): Day => useDay();
-
-/** Runs `action` each time the collector comes back to the app. */
-export function useOnReturn(action: () => void): void {
-  const run = useEffectEvent(action);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && run());
-    return () => subscription.remove();
-  }, []);
-}
 
 const rollOver = () => useDay.setState(dayOf(new Date()), true);
 

@@ -1,16 +1,14 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { Character, Item } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import { useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { openCharacter } from '../links';
 import { Avatar } from './portrait';
-
-export const openCharacter = ({ id }: Character): void => router.push(`/character/${id}`);
 
 /** The characters that an item is a part of, or that an entry is about. */
 export function CharacterLinks({ item }: { item: Pick<Item, 'ocIds'> }): ReactElement | null {

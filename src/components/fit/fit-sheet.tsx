@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ItemRow } from '../item-row';
-import { openItem } from '../item-tile';
+import { openItem } from '../links';
 import { attempt } from '../outcomes';
 import { SearchSheet } from '../search-sheet';
 import { describeFit } from './fit-text';

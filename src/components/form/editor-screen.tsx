@@ -9,7 +9,8 @@ import type { Id } from '@/domain/types';
 import { holdPage } from '@/platform/page';
 import { Button, IconButton } from '@/ui/button';
 import { goBack, Screen } from '@/ui/screen';
-import { confirmDiscard, Form, useRecordForm } from './record-form';
+import { confirmDiscard } from './confirm-discard';
+import { Form, useRecordForm } from './record-form';
 import { DraftContext, useDraft } from './use-draft';
 
 interface Props<Values extends object> {

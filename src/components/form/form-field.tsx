@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { UNKNOWN_DAY } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { distinct } from '@/domain/text';
+import { useTextMask } from '@/state/money';
 import { Chip, optionsOf } from '@/ui/chips';
 import { ChoiceField } from '@/ui/choice-field';
 import { DateField } from '@/ui/date-field';
@@ -11,7 +12,6 @@ import { Column, Row } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 import { SwitchRow } from '@/ui/toggles';
 import { PhotoField } from '../photos/photo-field';
-import { useTextMask } from '../price-mask';
 import { AmountField, type AmountFieldProps } from './amount-field';
 import { useEarlier, type Earlier } from './suggestions';
 

@@ -4,7 +4,8 @@ import type { FieldValues } from 'react-hook-form';
 import type { AnySchema } from 'yup';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
-import { confirmDiscard, Form, useRecordForm } from './record-form';
+import { confirmDiscard } from './confirm-discard';
+import { Form, useRecordForm } from './record-form';
 
 interface Props<Values> {
   title: string;

@@ -15,7 +15,6 @@ import type { FormContext } from '@/domain/chronology';
 import type { Id } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { confirm } from '@/ui/confirm';
 import { useShowFirstError } from '@/ui/error-scroll';
 import { showToast } from '@/ui/toast';
 import { attempt } from '../outcomes';
@@ -103,12 +102,3 @@ export function Form<Values extends FieldValues>({
     </FormProvider>
   );
 }
-
-export const confirmDiscard = (): Promise<boolean> =>
-  confirm({
-    title: t`Discard your changes?`,
-    message: t`What you entered here has not been saved.`,
-    action: t`Discard`,
-    refusal: t`Keep editing`,
-    destructive: true,
-  });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { toggled } from '@/ui/chips';
-import { confirmDiscard } from './record-form';
+import { confirmDiscard } from './confirm-discard';
 
 export interface ChoosingProps<Value> {
   value: readonly Value[];

@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { describeWait } from '@/domain/diary/events';
+import { purchaseWait } from '@/domain/long-wait/waits';
 import { awaitedOn } from '@/domain/orders/arrival';
 import type { Bill } from '@/domain/payments/bill';
 import { isShippingToBeQuoted } from '@/domain/payments/instalments';
-import { purchaseWait } from '@/domain/status';
 import type { Item } from '@/domain/types';
 import { markArrived } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { Button, type ButtonKind } from '@/ui/button';
-import { writeEntry } from '../entry-links';
+import { writeEntry } from '../links';
 import { offerUndo } from '../outcomes';
 
 interface Props {

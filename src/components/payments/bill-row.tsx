@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import type { Bill } from '@/domain/payments/bill';
 import { ItemRow } from '../item-row';
-
-export const openBill = ({ id, order }: Bill): void => router.push(order ? `/order/${id}` : `/item/${id}`);
+import { openBill } from '../links';
 
 type Props = { bill: Bill } & Pick<ComponentProps<typeof ItemRow>, 'detail' | 'figure' | 'action'>;
 

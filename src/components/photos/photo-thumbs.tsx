@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Id } from '@/domain/types';
-import { Badge } from '@/ui/badge';
-import { radius, space } from '@/ui/tokens';
+import { radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { PORTRAIT } from './cover';
+import { MoreBadge } from './more-badge';
 import { Photo } from './photo';
 import { describePhoto, PhotoViewer } from './photo-viewer';
 
@@ -19,11 +19,7 @@ export function PhotoThumbs({ photoIds, label }: { photoIds: readonly Id[]; labe
         onPress={() => setOpen(true)}
       >
         <Photo id={photoIds[0]!} />
-        {photoIds.length > 1 && (
-          <View style={styles.more}>
-            <Badge tint="neutral" label={`+${photoIds.length - 1}`} />
-          </View>
-        )}
+        <MoreBadge count={photoIds.length - 1} />
       </Touchable>
       {isOpen && <PhotoViewer label={label} photoIds={photoIds} first={0} onClose={() => setOpen(false)} />}
     </>
@@ -32,5 +28,4 @@ export function PhotoThumbs({ photoIds, label }: { photoIds: readonly Id[]; labe
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: PORTRAIT, borderRadius: radius.m, overflow: 'hidden' },
-  more: { position: 'absolute', right: space.s, bottom: space.s },
 });

@@ -2,12 +2,13 @@ import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { PURCHASE_FIELDS } from '@/domain/fields';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { purchaseWait } from '@/domain/long-wait/waits';
 import { awaitedBillsFor } from '@/domain/orders/arrival';
 import { isParcel } from '@/domain/orders/shares';
 import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
 import { isForeign } from '@/domain/payments/foreign';
-import { paymentStatusOf, purchaseWait } from '@/domain/status';
+import { isSettled, paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import type { Day, Purchase } from '@/domain/types';
 import { useMoney } from '@/state/money';
@@ -26,7 +27,7 @@ import { Receipts } from '../photos/receipts';
 import { Delays, ForeignFacts } from './purchase-facts';
 import { RefundSheet } from './refund-sheet';
 import { SavedPayments } from './saved-payments';
-import { isSettled, SettledPurchase } from './settled-purchase';
+import { SettledPurchase } from './settled-purchase';
 
 interface Props {
   bill: Bill;

@@ -3,8 +3,8 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
-import { isUnpaid, spentOn, type Bill } from '@/domain/payments/bill';
-import { paymentStatusOf } from '@/domain/status';
+import { spentOn, type Bill } from '@/domain/payments/bill';
+import { isSettled, paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';
@@ -17,13 +17,6 @@ import { radius, space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const ROOM_FOR_STORE = 390;
-
-/** Paid and delivered, with nothing left to do. */
-export const isSettled = ({ purchase }: Bill): boolean =>
-  purchase.deliveredAt !== null &&
-  purchase.cancelledAt === null &&
-  !purchase.instalments.some(isUnpaid) &&
-  paymentStatusOf(purchase) === 'paid';
 
 /** One line, which unfolds to the whole purchase. */
 export function SettledPurchase({ bill, children }: { bill: Bill; children: ReactNode }): ReactElement {

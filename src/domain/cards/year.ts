@@ -3,6 +3,7 @@ import { formatDay, monthsAfter } from '../days';
 import { isSculpted } from '../details';
 import { newestFirst } from '../diary/entries';
 import { eventsOf, waitBefore, type ItemEvent } from '../diary/events';
+import { ascending } from '../lists';
 import { yearOf } from '../periods';
 import type { Day, Entry } from '../types';
 import type { CardSource, Credit } from './card';
@@ -35,7 +36,7 @@ export function yearSource(year: string, records: CardRecords, today: Day): Card
   const dollsFirst = ({ item }: ItemEvent) => Number(!isSculpted(item.category));
   const arrivals = all.arrivals
     .filter(isInYear)
-    .sort((a, b) => dollsFirst(a) - dollsFirst(b) || a.day.localeCompare(b.day));
+    .sort((a, b) => dollsFirst(a) - dollsFirst(b) || ascending(a.day, b.day));
   const pages = all.pages.filter(isInYear).sort(newestFirst);
   const pictured = [...pages, ...arrivals.map(({ item }) => item)];
   const [longest] = arrivals.filter(waitBefore).sort((a, b) => waitBefore(b)! - waitBefore(a)!);

@@ -1,9 +1,9 @@
 import { groupBy } from '../lists';
 import { latenessOf } from '../long-wait/promises';
+import { makeupWait, purchaseWait } from '../long-wait/waits';
 import { sumOf } from '../money';
 import { isOrder, isParcel, purchaseOf, type OrderBill } from '../orders/shares';
 import { spentOn } from '../payments/bill';
-import { makeupWait, purchaseWait } from '../status';
 import { byPopularity, groupKey } from '../text';
 import type { Cents, Day, Item } from '../types';
 import { billsOf, isCounted } from './figures';

@@ -45,3 +45,5 @@ export const duesIn = (items: readonly Item[], month: Period, today: Day): Due[]
   duesOf(items).filter(({ instalment: { dueDate } }) => isIn(month, dueDate) && dueDate! >= today);
 
 export const amountDue = (dues: readonly Due[]): Cents => sumOf(dues, ({ instalment }) => instalment.amount);
+
+export const keyOfDue = ({ bill, instalment }: Due): string => `${bill.id}.${instalment.id}`;

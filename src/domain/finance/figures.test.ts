@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { anyItem } from '@test/arbitraries';
 import { moneyExamples } from '@test/money-examples';
+import { makeupWait, purchaseWait } from '../long-wait/waits';
 import { sumOf } from '../money';
 import { newInstalment, newItem, newMakeupSession, newPurchase, newSale, newWish } from '../records';
 import { shelvesOf } from '../shelves';
-import { makeupWait, paymentStatusOf, purchaseWait, statusOf } from '../status';
+import { paymentStatusOf, statusOf } from '../status';
 import { amountDue, dueGroupsOf } from './due';
 import { figuresOf, totalsOf, type Figures } from './figures';
 

@@ -9,7 +9,7 @@ import { PURCHASE } from '../modules';
 import { asTheShopSees, atRate, isForeign, type Exchange } from '../payments/foreign';
 import { barePriceOf } from '../payments/instalments';
 import { newPurchase } from '../records';
-import { describe, listOf, optional, type Shape } from '../shape';
+import { defineShape, listOf, optional, type Shape } from '../shape';
 import { countCharacters } from '../text';
 import type { Category, Cents, Day, Id, Item, Order, OrderLine, Purchase } from '../types';
 
@@ -36,7 +36,7 @@ export const LINE_FIELDS: kind.Fields<FormLine> = {
   deliveredAt: ORDER_LINE_FIELDS.deliveredAt,
 };
 
-export const ORDER_FORM: Shape<OrderForm> = describe<OrderForm, 'purchase' | 'lines'>(
+export const ORDER_FORM: Shape<OrderForm> = defineShape<OrderForm, 'purchase' | 'lines'>(
   {
     table: '',
     fields: { id: kind.id, name: ORDER_FIELDS.name },
@@ -70,7 +70,7 @@ export const ORDER_FORM: Shape<OrderForm> = describe<OrderForm, 'purchase' | 'li
   },
   {
     purchase: optional(PURCHASE),
-    lines: listOf(describe<FormLine>({ table: '', fields: LINE_FIELDS, titleOf: ({ name }) => name })),
+    lines: listOf(defineShape<FormLine>({ table: '', fields: LINE_FIELDS, titleOf: ({ name }) => name })),
   },
 );
 

@@ -1,5 +1,6 @@
 import { sumOf } from '../money';
 import type { Cents, Id, Instalment, Item, Order, Purchase } from '../types';
+import { isFee } from './fees';
 
 /** An item's purchase, or an order. Each figure, wait and reminder is worked out from bills. */
 export interface Bill {
@@ -71,3 +72,6 @@ export function isCostKnown(bill: Bill): boolean {
     !purchase.instalments.some((row) => row.addedToTotal && row.amount === null)
   );
 }
+
+/** Only an open fee is no sign that the shop still waits for its money: customs often come last. */
+export const hasOpenPrice = (bill: Bill): boolean => openPaymentsOf(bill).some(({ kind }) => !isFee(kind));

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { isDay, UNKNOWN_DAY } from '../days';
 import { INSTALMENT_KIND_LABELS } from '../labels';
+import { ascending } from '../lists';
 import { sumOf } from '../money';
 import { newInstalment } from '../records';
 import {
@@ -32,7 +33,7 @@ function placeInTime({ dueDate, paidAt }: Instalment): string {
 
 /** The rows as they are shown and numbered: by kind, then by date. */
 export const paymentsOf = ({ instalments }: Purchase): Instalment[] =>
-  [...instalments].sort((a, b) => byKind(a, b) || placeInTime(a).localeCompare(placeInTime(b)));
+  [...instalments].sort((a, b) => byKind(a, b) || ascending(placeInTime(a), placeInTime(b)));
 
 export const priceRowsOf = (purchase: Purchase): Instalment[] =>
   paymentsOf(purchase).filter(({ kind }) => !isFee(kind));

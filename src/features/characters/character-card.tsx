@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { openCharacter } from '@/components/characters/character-links';
 import { Portrait } from '@/components/characters/portrait';
+import { openCharacter } from '@/components/links';
 import { isUndelivered } from '@/domain/characters';
 import { isKept } from '@/domain/shelves';
 import type { Character, Item } from '@/domain/types';

@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Cameo } from '@/components/drawings/category-drawing';
-import { writeEntry } from '@/components/entry-links';
+import { writeEntry } from '@/components/links';
 import { TabScreen } from '@/components/tab-screen';
+import { ofKind, searchStory } from '@/domain/diary/filter';
 import { memoriesOf } from '@/domain/diary/memories';
-import { ofKind, searchStory } from '@/domain/diary/narrow';
 import { characterStory, isEmpty, Timeline, wholeTimeline } from '@/domain/diary/timeline';
 import type { Period } from '@/domain/periods';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
@@ -16,8 +16,8 @@ import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useIsWide } from '@/ui/theme';
+import { FilterBar, NO_FILTER } from './filter-bar';
 import { MemoryCards } from './memory-cards';
-import { NarrowingBar, WHOLE } from './narrowing';
 import { TimelineList } from './timeline/timeline-list';
 
 function EmptyJournal(): ReactElement {
@@ -37,8 +37,8 @@ function EmptyJournal(): ReactElement {
 export function JournalScreen(): ReactElement {
   const { items, entries, item, character } = useSnapshot();
   const today = useToday();
-  const [narrowing, setNarrowing] = useState(WHOLE);
-  const shown = useDeferredValue(narrowing);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const shown = useDeferredValue(filter);
   const { kind } = shown;
   const [jump, setJump] = useState<{ month?: Period; count: number }>({ count: 0 });
   const query = shown.query.trim();
@@ -81,11 +81,11 @@ export function JournalScreen(): ReactElement {
       scroll={false}
       withMargins
     >
-      <NarrowingBar
+      <FilterBar
         timeline={timeline}
-        value={narrowing}
+        value={filter}
         onChange={(change) => {
-          setNarrowing({ ...narrowing, ...change });
+          setFilter({ ...filter, ...change });
           setJump({ count: 0 });
         }}
         onJump={(month) => setJump({ month, count: jump.count + 1 })}
@@ -98,7 +98,7 @@ export function JournalScreen(): ReactElement {
         header={memories.length > 0 ? <MemoryCards memories={memories} /> : null}
         empty={
           <EmptyState title={t`Nothing in the journal matches`}>
-            <Button label={t`Show everything`} onPress={() => setNarrowing(WHOLE)} />
+            <Button label={t`Show everything`} onPress={() => setFilter(NO_FILTER)} />
           </EmptyState>
         }
       />

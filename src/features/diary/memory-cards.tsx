@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { openEntry, writeEntry } from '@/components/entry-links';
+import { openEntry, writeEntry } from '@/components/links';
 import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { describeWait, waitBefore } from '@/domain/diary/events';

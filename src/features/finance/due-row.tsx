@@ -8,8 +8,6 @@ import { instalmentTitle } from '@/domain/payments/instalments';
 import type { Cents } from '@/domain/types';
 import { useToday } from '@/state/today';
 
-export const keyOfDue = ({ bill, instalment }: Due): string => `${bill.id}.${instalment.id}`;
-
 export const countPayments = (count: number): string =>
   plural(count, { one: '# payment', other: '# payments' });
 

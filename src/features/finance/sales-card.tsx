@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
+import { profitWords } from '@/components/profit-words';
 import { useMoney } from '@/state/money';
 import { CappedRows } from '@/ui/long-lists';
 import { soldItemsOf, type SoldItem } from '@/domain/finance/sales';
@@ -10,23 +11,18 @@ import { Text } from '@/ui/text';
 import { listAddress } from './links';
 
 export function SaleRow(sold: SoldItem): ReactElement {
-  const money = useMoney();
-  const { item, profit } = sold;
-  const income = money(sold.income);
-  const spent = money(sold.spent);
-  const amount = money(Math.abs(profit ?? 0));
-  const detail =
-    profit === null ? (
-      t`Profit not known: an amount is missing`
-    ) : (
-      <>
-        <Text variant="label" tone={profit < 0 ? 'red' : 'green'}>
-          {profit < 0 ? t`Loss of ${amount}` : t`Profit of ${amount}`}
-        </Text>
-        <Text variant="small" tone="muted">{t`${income} received, ${spent} spent`}</Text>
-      </>
-    );
-  return <ItemRow item={item} detail={detail} />;
+  const words = profitWords(sold, useMoney());
+  const detail = words && (
+    <>
+      <Text variant="label" tone={words.isLoss ? 'red' : 'green'}>
+        {words.title}
+      </Text>
+      <Text variant="small" tone="muted">
+        {words.detail}
+      </Text>
+    </>
+  );
+  return <ItemRow item={sold.item} detail={detail ?? t`Profit not known: an amount is missing`} />;
 }
 
 export function SalesCard({ items }: { items: readonly Item[] }): ReactElement | null {

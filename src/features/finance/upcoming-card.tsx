@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useMoney } from '@/state/money';
 import { CappedRows } from '@/ui/long-lists';
-import { dueGroupsOf, type Due, type DueGroup } from '@/domain/finance/due';
+import { dueGroupsOf, keyOfDue, type Due, type DueGroup } from '@/domain/finance/due';
 import type { Day, Item } from '@/domain/types';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
@@ -10,7 +10,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { AmountRow } from './amount-row';
-import { countPayments, DueRow, formatDues, keyOfDue } from './due-row';
+import { countPayments, DueRow, formatDues } from './due-row';
 import { DUE_GROUP_LABELS } from './labels';
 import { listAddress, openList } from './links';
 

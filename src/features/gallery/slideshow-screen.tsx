@@ -14,7 +14,7 @@ import { Photo } from '@/components/photos/photo';
 import type { Id, Item } from '@/domain/types';
 import { fillScreen } from '@/platform/page';
 import { useShownItems } from '@/state/gallery';
-import { useOnReturn } from '@/state/today';
+import { useOnReturn } from '@/state/on-return';
 import { IconButton } from '@/ui/button';
 import { Layer } from '@/ui/layer';
 import { Row } from '@/ui/layout';

@@ -6,9 +6,10 @@ import { memoize } from '@/domain/memoize';
 import type { Journal } from '@/journal/journal';
 import { logError } from '@/platform/log';
 import { notifier } from '@/platform/notifier';
+import { useOnReturn } from '@/state/on-return';
 import { leaveSample, useOwnJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
-import { useOnReturn, useToday } from '@/state/today';
+import { useToday } from '@/state/today';
 import { showToast } from '@/ui/toast';
 
 const keeperOf = memoize((journal: Journal) => reminderKeeper(journal, notifier));

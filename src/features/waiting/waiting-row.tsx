@@ -1,18 +1,17 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { ItemRow } from '@/components/item-row';
-import { describeMakeupWait } from '@/components/makeup-timeline';
 import { ArrivedButton } from '@/components/payments/arrived-button';
 import { BillRow } from '@/components/payments/bill-row';
 import { MakeupReturnButton } from '@/components/payments/makeup-return-button';
 import { PayButton } from '@/components/payments/pay-button';
 import { useAmounts } from '@/components/payments/use-amounts';
 import { daysBetween, formatDay, isKnown } from '@/domain/days';
-import type { Due } from '@/domain/finance/due';
+import { keyOfDue, type Due } from '@/domain/finance/due';
 import { describeDelays } from '@/domain/long-wait/promises';
+import { describeMakeupWait, purchaseWait } from '@/domain/long-wait/waits';
 import type { Bill } from '@/domain/payments/bill';
 import { instalmentTitle } from '@/domain/payments/instalments';
-import { purchaseWait } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import type { Day, Item, Purchase } from '@/domain/types';
 import { urgencyOf, type Visit } from '@/domain/waiting';
@@ -23,7 +22,7 @@ export type WaitingEntry = Due | Bill | Visit;
 
 export function keyOf(entry: WaitingEntry): string {
   if ('session' in entry) return `${entry.item.id}.${entry.session.id}`;
-  return 'instalment' in entry ? `${entry.bill.id}.${entry.instalment.id}` : entry.id;
+  return 'instalment' in entry ? keyOfDue(entry) : entry.id;
 }
 
 export function WaitingRow({ entry }: { entry: WaitingEntry }): ReactElement {

@@ -8,7 +8,7 @@ import { links } from '@/domain/field-kinds';
 import { CHARACTER_FIELDS } from '@/domain/fields';
 import { KINDS } from '@/domain/kinds';
 import { newCharacter } from '@/domain/records';
-import { describe } from '@/domain/shape';
+import { defineShape } from '@/domain/shape';
 import type { Character, Id } from '@/domain/types';
 import { saveCharacter } from '@/journal/character-edits';
 import { useJournal } from '@/state/services';
@@ -18,7 +18,7 @@ import { TraitsField } from './traits-field';
 
 type Values = Character & { itemIds: Id[] };
 
-const WITH_ITEMS = describe<Values>({
+const WITH_ITEMS = defineShape<Values>({
   table: KINDS.characters.table,
   titleOf: KINDS.characters.titleOf,
   fields: { ...CHARACTER_FIELDS, itemIds: links(() => t`Linked items`, 'items') },

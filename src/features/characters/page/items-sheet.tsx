@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
-import { openItem } from '@/components/item-tile';
+import { openItem } from '@/components/links';
 import { SearchSheet } from '@/components/search-sheet';
 import { searchTextOf } from '@/domain/search-text';
 import type { Item } from '@/domain/types';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { openItem } from '@/components/item-tile';
+import { openItem } from '@/components/links';
 import { MakeupTimeline } from '@/components/makeup-timeline';
 import { bySentDay } from '@/domain/makeup';
 import type { Item } from '@/domain/types';

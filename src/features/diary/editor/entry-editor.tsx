@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { newEntryAddress, type EntryStart } from '@/components/entry-links';
 import { EditorScreen } from '@/components/form/editor-screen';
+import { newEntryAddress, type EntryStart } from '@/components/links';
 import { announceUndo } from '@/components/outcomes';
 import { wornBy } from '@/domain/diary/looks';
 import { KINDS } from '@/domain/kinds';

@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { openEntry, writeEntry } from '@/components/entry-links';
-import { openItem } from '@/components/item-tile';
+import { openEntry, openItem, writeEntry } from '@/components/links';
 import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { openEntry } from '@/components/entry-links';
 import { Fact, FactRow } from '@/components/facts';
+import { openEntry } from '@/components/links';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';
 import { lastCare } from '@/domain/diary/entries';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/characters/portrait';
-import { openEntry } from '@/components/entry-links';
+import { openEntry } from '@/components/links';
 import { Cover, PORTRAIT } from '@/components/photos/cover';
+import { MoreBadge } from '@/components/photos/more-badge';
 import { itemsIn } from '@/domain/diary/looks';
 import { describeKind } from '@/domain/diary/words';
 import { countPhotos } from '@/domain/labels';
 import type { Entry, Id } from '@/domain/types';
 import { useJournal } from '@/state/services';
-import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/layout';
 import { Text, textSize } from '@/ui/text';
 import { radius, space, TARGET } from '@/ui/tokens';
@@ -29,13 +29,7 @@ function Photos({ entry }: { entry: Entry }): ReactElement {
   const count = entry.photoIds.length;
   const rows = rowsOf(entry.photoIds, useIsRoomy());
   const shown = rows.flat();
-  const more = (id: Id) =>
-    id === shown.at(-1) &&
-    count > shown.length && (
-      <View style={styles.more}>
-        <Badge tint="neutral" label={`+${count - shown.length}`} />
-      </View>
-    );
+  const more = (id: Id) => id === shown.at(-1) && <MoreBadge count={count - shown.length} />;
   return (
     <View role="img" aria-label={countPhotos(count)} style={styles.photos}>
       {rows.map((photoIds, place) => (
@@ -94,7 +88,6 @@ export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
 const styles = StyleSheet.create({
   entry: { gap: space.s, minHeight: TARGET, marginBottom: space.l, borderRadius: radius.m },
   photos: { gap: space.xs, marginBottom: space.xs },
-  more: { position: 'absolute', right: space.s, bottom: space.s },
   words: textSize(17, 26),
   names: { flexShrink: 1 },
   worn: { flex: 1, maxWidth: 96, aspectRatio: PORTRAIT, borderRadius: radius.s, overflow: 'hidden' },

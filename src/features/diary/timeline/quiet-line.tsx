@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openItem } from '@/components/item-tile';
+import { openBill, openItem } from '@/components/links';
 import { Cover } from '@/components/photos/cover';
 import type { EventLine } from '@/domain/diary/timeline';
 import { detailOfLine, EVENT_SENTENCES, nameOfLine } from '@/domain/diary/words';
@@ -37,7 +36,7 @@ export function QuietLine({ picture, title, detail, onPress }: Props): ReactElem
 }
 
 export function openLine([{ item, bill }, ...others]: EventLine): void {
-  if (bill && others.length > 0) router.push(`/order/${bill.id}`);
+  if (bill && others.length > 0) openBill(bill);
   else openItem(item);
 }
 

@@ -1,14 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { openBill } from '@/components/links';
 import { ArrivedButton } from '@/components/payments/arrived-button';
-import { openBill } from '@/components/payments/bill-row';
 import { useAmounts } from '@/components/payments/use-amounts';
 import { Delays } from '@/components/purchase/purchase-facts';
 import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
 import { isParcel, type OrderShare } from '@/domain/orders/shares';
-import { openPaymentsOf, spentOn } from '@/domain/payments/bill';
-import { isFee } from '@/domain/payments/fees';
+import { hasOpenPrice, spentOn } from '@/domain/payments/bill';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import { Card } from '@/ui/card';
@@ -24,7 +23,7 @@ export function OrderShareCard({ share: { bill, item, amount } }: { share: Order
     ? t`Order cancelled`
     : (amount !== null || order.totalPrice === null) && PAYMENT_STATUS_LABELS[paymentStatusOf(order)]();
   // Nothing is sent before its price is paid.
-  const canArrive = awaitedOn(bill).includes(item!) && openPaymentsOf(bill).every(({ kind }) => isFee(kind));
+  const canArrive = awaitedOn(bill).includes(item!) && !hasOpenPrice(bill);
   return (
     <Card
       title={isParcel(bill) ? t`Shipped together` : ORDER_LABEL()}

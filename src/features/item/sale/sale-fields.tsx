@@ -4,20 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { fieldProps, FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { SALE_FIELDS } from '@/domain/fields';
-import { isUnpaid } from '@/domain/payments/bill';
-import { paymentStatusOf } from '@/domain/status';
-import type { Item } from '@/domain/types';
+import { canBeTakenOver } from '@/domain/status';
 import { SideBySide } from '@/ui/layout';
 
 const earlierChannel: Earlier = (item) => item.sale?.channel;
 
 const field = fieldProps(SALE_FIELDS, 'sale.');
-
-const canBeTakenOver = ({ purchase, sale }: Item): boolean =>
-  Boolean(sale?.buyerTakesOver) ||
-  (purchase !== null &&
-    (purchase.instalments.some(isUnpaid) ||
-      (purchase.deliveredAt === null && paymentStatusOf(purchase) === 'deposit_paid')));
 
 export function SaleFields(): ReactElement {
   const isOffered = useWatch({ compute: canBeTakenOver });

@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { charactersByName } from '@/domain/characters';
-import type { StoryKind } from '@/domain/diary/narrow';
+import type { StoryKind } from '@/domain/diary/filter';
 import type { Timeline } from '@/domain/diary/timeline';
 import type { Label } from '@/domain/labels';
 import { formatPeriod, yearOf, type Period } from '@/domain/periods';
@@ -21,13 +21,13 @@ import { ScreenSearch } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
 
-export interface Narrowing {
+export interface StoryFilter {
   query: string;
   kind: StoryKind | null;
   characterId: Id | null;
 }
 
-export const WHOLE: Narrowing = { query: '', kind: null, characterId: null };
+export const NO_FILTER: StoryFilter = { query: '', kind: null, characterId: null };
 
 const KIND_LABELS: Record<StoryKind, Label> = {
   note: () => t({ message: 'Notes', context: 'kind of journal entry' }),
@@ -38,8 +38,8 @@ const KIND_LABELS: Record<StoryKind, Label> = {
 
 interface Props {
   timeline: Timeline;
-  value: Narrowing;
-  onChange: (change: Partial<Narrowing>) => void;
+  value: StoryFilter;
+  onChange: (change: Partial<StoryFilter>) => void;
   onJump: (month: Period) => void;
 }
 
@@ -101,7 +101,7 @@ function MonthSheet({ timeline: { months }, onJump, onClose }: SheetProps): Reac
 }
 
 /** The search, the filter with a chip that takes back each choice, and the way to a month. */
-export function NarrowingBar(props: Props): ReactElement {
+export function FilterBar(props: Props): ReactElement {
   const { timeline, value, onChange } = props;
   const [sheet, setSheet] = useState<'filter' | 'month' | null>(null);
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { Entry, Id } from '@/domain/types';
+import type { Bill } from '@/domain/payments/bill';
+import type { Character, Entry, Id, Item } from '@/domain/types';
 
 /** What a new entry starts with. `items` are ids with commas between them. */
 export type EntryStart = { items?: string; character?: Id; kind?: 'look' };
@@ -12,3 +13,9 @@ export function newEntryAddress(start: EntryStart): string {
 export const writeEntry = (start: EntryStart = {}): void => router.push(newEntryAddress(start));
 
 export const openEntry = ({ id }: Entry): void => router.push(`/entry/${id}`);
+
+export const openItem = ({ id }: Pick<Item, 'id'>): void => router.push(`/item/${id}`);
+
+export const openBill = ({ id, order }: Bill): void => router.push(order ? `/order/${id}` : `/item/${id}`);
+
+export const openCharacter = ({ id }: Character): void => router.push(`/character/${id}`);
