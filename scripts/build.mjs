@@ -29,7 +29,7 @@ const SOURCES = [
   'metro.config.js',
 ];
 const STAMP = '.cache/built-from';
-const MOST_KB_BEFORE_GALLERY = 701;
+const MAX_KB_BEFORE_GALLERY = 701;
 
 const filesIn = (path) =>
   statSync(path).isDirectory()
@@ -84,8 +84,8 @@ function checkSizeBeforeGallery() {
   );
   const size = Math.ceil(scripts.reduce((sum, file) => sum + gzipSync(readFileSync(file)).length, 0) / 1000);
   const finding = `${size} kB of gzipped JavaScript load before the Gallery shows`;
-  if (size > MOST_KB_BEFORE_GALLERY)
-    throw new Error(`${finding}, and ${MOST_KB_BEFORE_GALLERY} are allowed. See src/screens/all.ts.`);
+  if (size > MAX_KB_BEFORE_GALLERY)
+    throw new Error(`${finding}, and ${MAX_KB_BEFORE_GALLERY} are allowed. See src/screens/all.ts.`);
   console.log(`${finding}.`);
 }
 

@@ -4,7 +4,7 @@ import { DAY_MS, timeOf } from '@/domain/days';
 import type { Id } from '@/domain/types';
 import { CHANGE_COUNT, DEVICE_ID, deviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { Cancelled, type Watch } from '@/journal/progress';
+import { Cancelled, type TaskControl } from '@/journal/progress';
 import { trustedTime } from '@/journal/trusted-time';
 import type { BackupPlace } from '@/platform/backup-place/types';
 import type { OwnFolder, StoredFile } from '@/platform/files/types';
@@ -80,7 +80,7 @@ export class Backups {
   }
 
   /** Builds a backup in the app's own storage. `tidy` sends it on. */
-  async make(origin: Origin, watch: Watch): Promise<BackupRecord> {
+  async make(origin: Origin, control: TaskControl): Promise<BackupRecord> {
     const { journal, ownFolder } = this;
     const wholeStillFails = origin.light === true && journal.snapshot.device(BACKUP_FAILED) === true;
     try {
@@ -88,7 +88,7 @@ export class Backups {
         const { id, createdAt, changeCount } = contents.record;
         let { record } = contents;
         await ownFolder.create(archiveName(id), async (append) => {
-          record = await writeArchive(contents, journal.photos, append, watch);
+          record = await writeArchive(contents, journal.photos, append, control);
         });
         record = { ...record, sizeBytes: await ownFolder.sizeOf(archiveName(id)) };
         await journal.write({
@@ -138,19 +138,19 @@ export class Backups {
    * Uploads what is only here, fetches missing photos, prunes, and lists. `isQuick` trusts the last listing of
    * the pool, so that the cost of a change does not grow with the photos.
    */
-  async tidy(watch: Watch, isQuick = false): Promise<Listing> {
+  async tidy(control: TaskControl, isQuick = false): Promise<Listing> {
     const { journal, local } = this;
     await local.clearRemains(() => true);
     let missing = await this.recoverFrom(local, await missingPhotos(journal));
-    await this.prune(local, missing, watch);
+    await this.prune(local, missing, control);
     let place: Listing['place'] = 'none';
     let there: BackupRecord[] = [];
     try {
       const store = await this.connect();
       if (store) {
-        const pool = await this.sendOn(store, watch, isQuick && missing.length === 0);
+        const pool = await this.sendOn(store, control, isQuick && missing.length === 0);
         missing = await this.recoverFrom(store, await pool.fetch(journal, missing));
-        await this.prune(store, missing, watch);
+        await this.prune(store, missing, control);
         const named = !isQuick && (await store.namedPhotos());
         if (named) await pool.sweep(journal, named);
         there = await store.list();
@@ -159,7 +159,7 @@ export class Backups {
           store.folder.isOnDevice && there.every((record) => isOwn(journal, record)) ? 'onDevice' : 'ready';
       }
     } catch (error) {
-      loggedUnlessCancelled('reaching the backup folder', watch)(error);
+      loggedUnlessCancelled('reaching the backup folder', control)(error);
       [place, this.pool] = ['unavailable', null];
     }
     const here = await local.list();
@@ -190,14 +190,14 @@ export class Backups {
   }
 
   /** A photo is in the pool before the backup that names it. */
-  private async sendOn(store: BackupStore, watch: Watch, isQuick: boolean): Promise<PhotoPool> {
+  private async sendOn(store: BackupStore, control: TaskControl, isQuick: boolean): Promise<PhotoPool> {
     const { journal, local } = this;
     await store.clearRemains((id) => isOwnId(journal, id));
     const [here, there] = [await local.list(), await store.list()];
     const own = there.filter((record) => isOwn(journal, record));
     const pool = (this.pool =
       (isQuick && own.length > 0 && this.pool) || (await PhotoPool.open(store.folder)));
-    await pool.fill(journal, photosOf([...here, ...own]), watch);
+    await pool.fill(journal, photosOf([...here, ...own]), control);
     for (const record of here)
       if (!there.some(({ id }) => id === record.id))
         await store.upload(record, await local.download(record.id));
@@ -226,7 +226,7 @@ export class Backups {
   }
 
   /** A whole backup goes only once the newest has been read back, and never with a photo that is missing here. */
-  private async prune(store: BackupStore, missing: Id[], watch: Watch): Promise<void> {
+  private async prune(store: BackupStore, missing: Id[], control: TaskControl): Promise<void> {
     const { journal } = this;
     const own = (await store.list()).filter((record) => record.automatic && isOwn(journal, record));
     const gone = expendable(own, [journal.now(), await trustedTime(journal)]);
@@ -234,7 +234,7 @@ export class Backups {
     const wholes = gone.filter(({ light, id }) => !light && (missing.length === 0 || this.searched.has(id)));
     if (wholes.length === 0) return;
     const newest = own.filter((record) => !record.light && !gone.includes(record)).sort(newestFirst)[0]!;
-    const isGood = await isIntact(await store.download(newest.id), newest.missingPhotos ?? 0, watch);
+    const isGood = await isIntact(await store.download(newest.id), newest.missingPhotos ?? 0, control);
     // With a damaged one gone, another is due.
     await store.remove((isGood ? wholes : [newest]).map(({ id }) => id));
   }

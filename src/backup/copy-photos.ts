@@ -8,7 +8,7 @@ import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 
 const PHOTOS_PER_BATCH = 16;
 const BATCHES_AT_ONCE = 3;
@@ -29,7 +29,7 @@ export async function copyPhotos(
   journal: Journal,
   backup: PhotoSource,
   photoIds: readonly Id[],
-  { freeBytes = Infinity, ...watch }: Watch & { freeBytes?: number } = {},
+  { freeBytes = Infinity, ...control }: TaskControl & { freeBytes?: number } = {},
 ): Promise<CopiedPhotos> {
   const named = [...new Set(photoIds)];
   // Under the lock, so that a purge that is under way has ended.
@@ -48,7 +48,7 @@ export async function copyPhotos(
     let failure: { error: unknown } | undefined;
     async function copyBatch(ids: Id[]) {
       if (failure) return;
-      report(watch, done / wanted.length);
+      report(control, done / wanted.length);
       const jpegs = new Map<Id, Bytes>();
       for (const id of ids) {
         const bytes = await backup.photoFile(id)?.read();

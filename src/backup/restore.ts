@@ -23,7 +23,7 @@ import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
 import { openBackup, type Backup } from './format/open-backup';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 
 const DAYS_PURGE_PAUSES = 7;
 const RECORDS_PER_PAUSE = 500;
@@ -34,11 +34,11 @@ export interface Restorable {
   records: KindedRecord[];
 }
 
-export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Restorable> {
+export async function checkBackup(backup: Backup, control: TaskControl = {}): Promise<Restorable> {
   const all = KIND_NAMES.flatMap((kind) => backup.ids[kind].map((id) => ({ kind, id })));
   const records: KindedRecord[] = [];
   for (const batch of batchesOf(all, RECORDS_PER_PAUSE)) {
-    report(watch, records.length / all.length);
+    report(control, records.length / all.length);
     records.push(...batch.map(({ kind, id }) => ({ kind, record: backup.read(id)! })));
     await yieldToUi();
   }
@@ -46,17 +46,21 @@ export async function checkBackup(backup: Backup, watch: Watch = {}): Promise<Re
 }
 
 /** Reads a whole backup back: every record, and every photo but those that it is known to lack. */
-export async function isIntact(file: StoredFile, missingPhotos: number, watch: Watch): Promise<boolean> {
+export async function isIntact(
+  file: StoredFile,
+  missingPhotos: number,
+  control: TaskControl,
+): Promise<boolean> {
   try {
-    const { backup, records } = await checkBackup(await openBackup(file), watch);
+    const { backup, records } = await checkBackup(await openBackup(file), control);
     let unreadable = 0;
     for (const id of photoIdsIn(records)) {
-      report({ signal: watch.signal }, 0);
+      report({ signal: control.signal }, 0);
       if (!(await backup.photoFile(id)?.read())) unreadable++;
     }
     return unreadable <= missingPhotos;
   } catch (error) {
-    if (watch.signal?.aborted || !(error instanceof Refusal)) throw error;
+    if (control.signal?.aborted || !(error instanceof Refusal)) throw error;
     logError('checking a backup', error);
     return false;
   }

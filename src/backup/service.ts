@@ -4,7 +4,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Id } from '@/domain/types';
 import { CHANGE_COUNT, SYNCS_WITH } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import type { Undo } from '@/journal/undo';
 import type { BackupPlace } from '@/platform/backup-place/types';
 import type { Bytes } from '@/platform/bytes';
@@ -60,33 +60,33 @@ export class BackupService {
 
   /** Backs up what is due, and takes in what is clean from the devices that have her yes. It never fails. */
   keepUp(occasion: Occasion): Promise<void> {
-    return this.tasks.inBackground(async (watch) => {
+    return this.tasks.inBackground(async (control) => {
       const { settings, device } = this.journal.snapshot;
       const backsUp = settings.autoBackup || device(BACKUP_FAILED) !== false;
       // What is urgent comes first, and the look over all the pool's photos after it.
       const isQuick = this.state.getState().listing !== null;
-      const listed = await this.sync(watch, { backsUp, isQuick });
+      const listed = await this.sync(control, { backsUp, isQuick });
       if (occasion === 'change') return;
-      const listing = isQuick ? await this.backups.tidy(watch) : listed;
-      if (backsUp && (await this.backups.isWholeDue(listing))) await this.makeWhole(true, watch);
+      const listing = isQuick ? await this.backups.tidy(control) : listed;
+      if (backsUp && (await this.backups.isWholeDue(listing))) await this.makeWhole(true, control);
     });
   }
 
   /** Like `keepUp`, also with automatic backups off. Then it shows what any device has that she must look over. */
   syncNow(): Promise<Listing | undefined> {
-    return this.tasks.run('sync', async (watch) => {
-      const listing = await this.sync(watch);
+    return this.tasks.run('sync', async (control) => {
+      const listing = await this.sync(control);
       if (listing.place === 'unavailable')
         throw new Refusal(t`The shared backups cannot be reached just now.`);
       for (const { latest, isNew } of otherDevices(this.journal.snapshot, listing))
-        if (isNew && !this.review) await this.showMerge(await this.backups.open(latest.id), true, watch);
-      return this.review ? listing : this.sync(watch, { isQuick: true });
+        if (isNew && !this.review) await this.showMerge(await this.backups.open(latest.id), true, control);
+      return this.review ? listing : this.sync(control, { isQuick: true });
     });
   }
 
   /** After a folder was chosen, or has come back: sends it what it lacks. */
   enterPlace(): Promise<Listing | undefined> {
-    return this.tasks.run('backUp', (watch) => this.sync(watch));
+    return this.tasks.run('backUp', (control) => this.sync(control));
   }
 
   async syncWith(deviceId: Id, isAutomatic: boolean | undefined): Promise<void> {
@@ -96,7 +96,7 @@ export class BackupService {
   }
 
   backUpNow(): Promise<ListedBackup | undefined> {
-    return this.tasks.run('backUp', (watch) => this.makeWhole(false, watch));
+    return this.tasks.run('backUp', (control) => this.makeWhole(false, control));
   }
 
   /** `save` puts what `write` gives into a file, and answers whether the collector now has that. */
@@ -104,11 +104,11 @@ export class BackupService {
     save: (write: (append: Append) => Promise<void>) => Promise<boolean>,
   ): Promise<BackupRecord | undefined> {
     const { journal, deviceName } = this.parts;
-    return this.tasks.run('saveFile', async (watch) => {
+    return this.tasks.run('saveFile', async (control) => {
       let record: BackupRecord | undefined;
       const isSaved = await save(async (append) => {
         record = await withContents(journal, { deviceName, automatic: false }, (contents) =>
-          writeArchive(contents, journal.photos, append, watch),
+          writeArchive(contents, journal.photos, append, control),
         );
       });
       if (!isSaved || !record) return undefined;
@@ -127,15 +127,18 @@ export class BackupService {
   }
 
   remove({ id, isInPlace }: ListedBackup): Promise<Listing | undefined> {
-    return this.tasks.run('remove', (watch) =>
-      this.backups.remove(id, isInPlace).then(() => this.backups.tidy(watch, true)),
+    return this.tasks.run('remove', (control) =>
+      this.backups.remove(id, isInPlace).then(() => this.backups.tidy(control, true)),
     );
   }
 
   /** Checks a listed backup or a picked file, and shows what restoring it would lose. */
   reviewRestore(source: Id | StoredFile): Promise<void> {
-    return this.tasks.run('check', async (watch) =>
-      this.showRestore(await checkBackup(await this.backups.open(source), watch), typeof source !== 'string'),
+    return this.tasks.run('check', async (control) =>
+      this.showRestore(
+        await checkBackup(await this.backups.open(source), control),
+        typeof source !== 'string',
+      ),
     );
   }
 
@@ -143,8 +146,8 @@ export class BackupService {
   reviewMerge(source?: Id | StoredFile, isSync: boolean = false): Promise<void> {
     const shown = this.review?.preview.backup;
     this.closeReview();
-    return this.tasks.run('sync', async (watch) =>
-      this.showMerge(source ? await this.backups.open(source) : shown!, isSync, watch),
+    return this.tasks.run('sync', async (control) =>
+      this.showMerge(source ? await this.backups.open(source) : shown!, isSync, control),
     );
   }
 
@@ -156,13 +159,13 @@ export class BackupService {
   restore(goesWithout: (missing: number, backup: Backup) => Promise<boolean>): Promise<Undo | undefined> {
     const { journal, review } = this;
     this.closeReview();
-    return this.tasks.run('restore', async (watch) => {
+    return this.tasks.run('restore', async (control) => {
       if (review?.kind !== 'restore') return undefined;
       const { backup, records, changeCount } = review.preview;
       const freeBytes = await this.parts.freeBytes();
-      const photos = await copyPhotos(journal, backup, photoIdsIn(records), { ...watch, freeBytes });
+      const photos = await copyPhotos(journal, backup, photoIdsIn(records), { ...control, freeBytes });
       try {
-        report(watch, 1);
+        report(control, 1);
         if (photos.missing > 0 && !(await goesWithout(photos.missing, backup))) return undefined;
         if (journal.snapshot.device(CHANGE_COUNT) === changeCount)
           return await restore(journal, review.preview, photos.rows);
@@ -177,7 +180,7 @@ export class BackupService {
 
   /** Writes the merge under review. After a failure the review stays, up to date, so that no choice is lost. */
   merge(choices: Choices): Promise<void> {
-    return this.tasks.run('merge', async (watch) => {
+    return this.tasks.run('merge', async (control) => {
       const { review } = this;
       if (review?.kind !== 'merge') return;
       try {
@@ -185,10 +188,10 @@ export class BackupService {
         this.closeReview();
       } catch (error) {
         if (error instanceof Outdated)
-          this.show({ ...review, preview: await this.previewMerge(review.preview.backup, watch) });
+          this.show({ ...review, preview: await this.previewMerge(review.preview.backup, control) });
         throw error;
       }
-      if (review.isSync) await this.sync(watch, { isQuick: true }).catch(logged('sending a merge on'));
+      if (review.isSync) await this.sync(control, { isQuick: true }).catch(logged('sending a merge on'));
     });
   }
 
@@ -205,14 +208,14 @@ export class BackupService {
     this.show({ kind: 'restore', preview: await previewRestore(this.journal, restorable), isFile });
   }
 
-  private async showMerge(backup: Backup, isSync: boolean, watch: Watch): Promise<void> {
-    const review = { kind: 'merge', preview: await this.previewMerge(backup, watch), isSync } as const;
+  private async showMerge(backup: Backup, isSync: boolean, control: TaskControl): Promise<void> {
+    const review = { kind: 'merge', preview: await this.previewMerge(backup, control), isSync } as const;
     if (hasAnythingToShow(review.preview)) this.show(review);
     else await this.writeMerge(review, new Map()).finally(review.preview.photos.release);
   }
 
-  private async previewMerge(backup: Backup, watch: Watch) {
-    return previewMerge(this.journal, backup, { ...watch, freeBytes: await this.parts.freeBytes() });
+  private async previewMerge(backup: Backup, control: TaskControl) {
+    return previewMerge(this.journal, backup, { ...control, freeBytes: await this.parts.freeBytes() });
   }
 
   private async writeMerge({ preview, isSync }: Review & { kind: 'merge' }, choices: Choices): Promise<void> {
@@ -221,12 +224,12 @@ export class BackupService {
     if (isSync) await this.syncWith(deviceId, this.journal.snapshot.device(SYNCS_WITH)[deviceId] ?? true);
   }
 
-  private async makeWhole(automatic: boolean, watch: Watch): Promise<ListedBackup | undefined> {
-    const { id } = await this.backups.make({ deviceName: this.parts.deviceName, automatic }, watch);
-    return (await this.backups.tidy(watch, true)).backups.find((backup) => backup.id === id);
+  private async makeWhole(automatic: boolean, control: TaskControl): Promise<ListedBackup | undefined> {
+    const { id } = await this.backups.make({ deviceName: this.parts.deviceName, automatic }, control);
+    return (await this.backups.tidy(control, true)).backups.find((backup) => backup.id === id);
   }
 
-  private sync(watch: Watch, { backsUp = true, isQuick = false } = {}): Promise<Listing> {
-    return sync(this.parts, this.backups, { backsUp, isQuick }, watch);
+  private sync(control: TaskControl, { backsUp = true, isQuick = false } = {}): Promise<Listing> {
+    return sync(this.parts, this.backups, { backsUp, isQuick }, control);
   }
 }

@@ -1,6 +1,6 @@
 import { VERSION } from '@/domain/upgrades';
 import { CHANGE_COUNT } from '@/journal/device-state';
-import type { Watch } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import type { Backups } from './backups';
 import { merge } from './merge/merge';
 import { cleanPartOf, previewMerge } from './merge/preview';
@@ -14,7 +14,7 @@ async function takeIn(
   parts: BackupParts,
   backups: Backups,
   listed: ListedBackup,
-  watch: Watch,
+  control: TaskControl,
 ): Promise<void> {
   const { journal } = parts;
   const { id, deviceName, schemaVersion } = listed;
@@ -27,7 +27,7 @@ async function takeIn(
   const { review, waiting } = state.getState();
   if (review || waiting[id]?.atChangeCount === changeCount()) return;
   if (schemaVersion > VERSION) return wait(0);
-  const preview = await previewMerge(journal, await backups.open(id), watch);
+  const preview = await previewMerge(journal, await backups.open(id), control);
   try {
     const clean = cleanPartOf(preview);
     if (!clean) return wait(0);
@@ -45,17 +45,19 @@ export async function sync(
   parts: BackupParts,
   backups: Backups,
   { backsUp, isQuick }: { backsUp: boolean; isQuick: boolean },
-  watch: Watch,
+  control: TaskControl,
 ): Promise<Listing> {
   const origin = { deviceName: parts.deviceName, automatic: true, light: true };
-  const backUp = async () => backsUp && (await backups.isLightDue()) && backups.make(origin, watch);
+  const backUp = async () => backsUp && (await backups.isLightDue()) && backups.make(origin, control);
   // A device with no room for a backup still lists the others.
-  await backUp().catch(loggedUnlessCancelled('making a light backup', watch));
-  const listing = await backups.tidy(watch, isQuick);
+  await backUp().catch(loggedUnlessCancelled('making a light backup', control));
+  const listing = await backups.tidy(control, isQuick);
   for (const { latest, isNew, isAutomatic } of otherDevices(parts.journal.snapshot, listing)) {
     // One that has not arrived whole is tried again in the next round.
     if (isNew && isAutomatic)
-      await takeIn(parts, backups, latest, watch).catch(loggedUnlessCancelled('taking in changes', watch));
+      await takeIn(parts, backups, latest, control).catch(
+        loggedUnlessCancelled('taking in changes', control),
+      );
   }
-  return (await backUp()) ? backups.tidy(watch, true) : listing;
+  return (await backUp()) ? backups.tidy(control, true) : listing;
 }

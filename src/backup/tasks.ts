@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import { logError } from '@/platform/log';
 import type { Task } from './state';
 
-type Work<Result> = (watch: Watch) => Promise<Result>;
+type Work<Result> = (control: TaskControl) => Promise<Result>;
 
 export const loggedUnlessCancelled =
-  (where: string, { signal }: Watch) =>
+  (where: string, { signal }: TaskControl) =>
   (error: unknown): void => {
     if (signal?.aborted) throw error;
     logError(where, error);
@@ -59,11 +59,14 @@ export class Tasks {
     }
   }
 
-  private enqueue<Result>(work: Work<Result>, watch: Watch & { signal: AbortSignal }): Promise<Result> {
+  private enqueue<Result>(
+    work: Work<Result>,
+    control: TaskControl & { signal: AbortSignal },
+  ): Promise<Result> {
     return this.queue(() => {
-      report(watch, 0);
-      this.signal = watch.signal;
-      return work(watch);
+      report(control, 0);
+      this.signal = control.signal;
+      return work(control);
     });
   }
 }

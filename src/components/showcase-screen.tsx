@@ -16,7 +16,7 @@ import { PhotoCarousel } from './photos/photo-carousel';
 import { PhotoViewer } from './photos/photo-viewer';
 
 /** Of the window's height, so that the name shows under a tall photo and a 3:4 one fills a phone’s width. */
-const MOST_PICTURE = 2 / 3;
+const MAX_PICTURE = 2 / 3;
 const DRAWING_HEIGHT = 240;
 const BAR_HEIGHT = 60;
 const ROOM_FOR_TWO_COLUMNS = 720;
@@ -38,7 +38,7 @@ export function ShowcaseScreen({ title, pictured, onEdit, children }: Props): Re
   const picture = <PhotoCarousel of={pictured} name={title} onZoom={setZoomed} />;
   const { width, height } = useWindowDimensions();
   const pictureHeight =
-    pictured.photoIds.length > 0 ? Math.min(width / PORTRAIT, height * MOST_PICTURE) : DRAWING_HEIGHT;
+    pictured.photoIds.length > 0 ? Math.min(width / PORTRAIT, height * MAX_PICTURE) : DRAWING_HEIGHT;
   const [isScrolled, setScrolled] = useState(false);
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;

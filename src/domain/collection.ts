@@ -1,6 +1,6 @@
 // Records of any kind, for the code that treats all kinds alike.
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
-import { memoize, onePerName } from './memoize';
+import { memoize, memoizeByKey } from './memoize';
 import { photoIdsOf } from './shape';
 import { tablesOf, type Table } from './tables';
 import type { Id } from './types';
@@ -38,7 +38,7 @@ export const photoIdsIn = (records: readonly KindedRecord[]): Id[] => [
   ...new Set(records.flatMap(({ kind, record }) => photoIdsOf(KINDS[kind], record))),
 ];
 
-const photoIdsOfKind = onePerName((kind: KindName) =>
+const photoIdsOfKind = memoizeByKey((kind: KindName) =>
   memoize((records: readonly StoredRecord[]) => records.flatMap((record) => photoIdsOf(KINDS[kind], record))),
 );
 
@@ -56,7 +56,7 @@ export interface Link {
   target: KindName;
 }
 
-export const linksOf: (name: KindName) => Link[] = onePerName((name: KindName) =>
+export const linksOf: (name: KindName) => Link[] = memoizeByKey((name: KindName) =>
   Object.entries(KINDS[name].fields).flatMap(([key, { linksTo }]) =>
     linksTo ? { key, target: linksTo } : [],
   ),

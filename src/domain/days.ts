@@ -5,7 +5,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { deviceRegion } from '@/platform/region';
-import { onePerName } from './memoize';
+import { memoizeByKey } from './memoize';
 import type { Day, Instant, PastDay } from './types';
 
 export const UNKNOWN_DAY: PastDay = 'unknown';
@@ -21,7 +21,7 @@ export const timeOf = (text: Day | Instant): number =>
   parseISO(text.includes('T') ? text : `${text}T00Z`).getTime();
 
 // A journal names the same few thousand days again and again.
-const startOf = onePerName(timeOf);
+const startOf = memoizeByKey(timeOf);
 
 /** Years are bounded so that a slip such as 0027 is caught. */
 export const isDay = (text: string): boolean =>
@@ -54,7 +54,7 @@ export const daysBetween = (from: Day, to: Day): number => (startOf(to) - startO
 
 /** A formatter in the app's language and the device's region. */
 export function dateFormat(options: Intl.DateTimeFormatOptions): (moment: Date | number) => string {
-  const formatOf = onePerName(
+  const formatOf = memoizeByKey(
     (language) => new Intl.DateTimeFormat(deviceRegion ? `${language}-${deviceRegion}` : language, options),
   );
   return (moment) => formatOf(i18n.locale).format(moment);

@@ -7,7 +7,7 @@ import { readSize } from './fit/read-size';
 import { readScales } from './fit/scales';
 import { formatSize, type SizeField } from './fit/sizes';
 import { CATEGORY_GROUP_LABELS, PAYMENT_STATUS_LABELS, STATUS_LABELS, type Label } from './labels';
-import { memoize, onePerName } from './memoize';
+import { memoize, memoizeByKey } from './memoize';
 import { billsFor } from './orders/shares';
 import type { SearchContext } from './search-text';
 import { shelfOf } from './shelves';
@@ -73,9 +73,9 @@ function typed(label: Label, valuesOf: ValuesOf): DimensionRule {
   };
 }
 
-const sizeNames = onePerName((_language) =>
-  onePerName((field: SizeField) =>
-    onePerName((text) => {
+const sizeNames = memoizeByKey((_language) =>
+  memoizeByKey((field: SizeField) =>
+    memoizeByKey((text) => {
       const reading = readSize(field, text);
       return reading ? formatSize(reading) : text;
     }),
@@ -89,7 +89,7 @@ const size = (field: SizeField) =>
     ({ details }) => details && sizeNames(i18n.locale)(field)(details[field]),
   );
 
-const scalesIn = onePerName((text) =>
+const scalesIn = memoizeByKey((text) =>
   readScales(text).map((scale) => (scale === groupKey(text) ? text : scale)),
 );
 

@@ -4,11 +4,11 @@ import { INSTALMENT, MAKEUP_SESSION } from './modules';
 import { Refusal } from './refusal';
 import { walk, type Row, type Shape } from './shape';
 
-export const MOST_TAGS = 100;
-export const MOST_PAYMENTS = 200;
-const MOST_SESSIONS = 200;
+export const MAX_TAGS = 100;
+export const MAX_PAYMENTS = 200;
+const MAX_SESSIONS = 200;
 
-export const tooManyTags = (): string => t`There is room for ${MOST_TAGS} tags.`;
+export const tooManyTags = (): string => t`There is room for ${MAX_TAGS} tags.`;
 
 interface Limit {
   most: number;
@@ -18,19 +18,19 @@ interface Limit {
 
 const LIMITS: Limit[] = [
   {
-    most: MOST_TAGS,
+    most: MAX_TAGS,
     countIn: (_, { tags }) => (Array.isArray(tags) ? tags.length : 0),
     message: tooManyTags,
   },
   {
-    most: MOST_PAYMENTS,
+    most: MAX_PAYMENTS,
     countIn: ({ table }) => Number(table === INSTALMENT.table),
-    message: () => t`There is room for ${MOST_PAYMENTS} payments.`,
+    message: () => t`There is room for ${MAX_PAYMENTS} payments.`,
   },
   {
-    most: MOST_SESSIONS,
+    most: MAX_SESSIONS,
     countIn: ({ table }) => Number(table === MAKEUP_SESSION.table),
-    message: () => t`There is room for ${MOST_SESSIONS} makeup sessions.`,
+    message: () => t`There is room for ${MAX_SESSIONS} makeup sessions.`,
   },
 ];
 

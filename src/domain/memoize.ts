@@ -10,13 +10,13 @@ export function memoize<Argument extends object, Answer>(
   };
 }
 
-/** Builds one value for each name. For what is slow to make and often asked for again, as Intl's formatters are. */
-export function onePerName<Value, Name extends string | number = string>(
-  build: (name: Name) => Value,
-): (name: Name) => Value {
-  const built = new Map<Name, Value>();
-  return (name) => {
-    if (!built.has(name)) built.set(name, build(name));
-    return built.get(name)!;
+/** Remembers one value for each key, for good. For what is slow to make and often asked for again, as Intl's formatters are. */
+export function memoizeByKey<Value, Key extends string | number = string>(
+  build: (key: Key) => Value,
+): (key: Key) => Value {
+  const built = new Map<Key, Value>();
+  return (key) => {
+    if (!built.has(key)) built.set(key, build(key));
+    return built.get(key)!;
   };
 }

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { deviceLocale } from '@/platform/region';
 import { withLatinDigits } from './digits';
-import { onePerName } from './memoize';
+import { memoizeByKey } from './memoize';
 import type { Cents } from './types';
 
 export const MAX_AMOUNT: Cents = 999_999_999_99;
@@ -78,7 +78,7 @@ export const decimalAsTyped = (decimal: string): string => decimal.replace('.', 
 export const amountAsTyped = (amount: Cents): string =>
   decimalAsTyped(toDecimal(amount).replace(/\.00$/, ''));
 
-const formatsOf = onePerName((currency) => {
+const formatsOf = memoizeByKey((currency) => {
   const style = { style: 'currency', currency } as const;
   const usual = new Intl.NumberFormat(deviceLocale, style);
   const decimals = { minimumFractionDigits: 2, maximumFractionDigits: 2 };

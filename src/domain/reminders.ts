@@ -1,6 +1,6 @@
 import { dayOf, daysAfter, isDay, momentOf } from './days';
 import { billsOf } from './finance/figures';
-import { onePerName } from './memoize';
+import { memoizeByKey } from './memoize';
 import { awaitedOn } from './orders/arrival';
 import { openPaymentsOf, type Bill } from './payments/bill';
 import { canRemind } from './records';
@@ -24,14 +24,14 @@ export interface Reminder {
 type Timing = Pick<Settings, 'reminderFlags' | 'leadDays' | 'remindTime'>;
 
 /** iOS keeps only 64, and drops the rest without a word. */
-export const MOST_SCHEDULED = 50;
+export const MAX_SCHEDULED = 50;
 
 export const reminderTime = (dueDate: Day, { leadDays, remindTime }: Timing): Date =>
   momentOf(daysAfter(dueDate, -leadDays), remindTime);
 
 /** Every day that is still to come and has a reminder, the soonest first, even where its time has passed. */
 export function remindedDates(items: readonly Item[], timing: Timing, today: Day): Reminder[] {
-  const timeFor = onePerName((dueDate) => reminderTime(dueDate, timing));
+  const timeFor = memoizeByKey((dueDate) => reminderTime(dueDate, timing));
   const dates: Reminder[] = [];
   function add(bill: Bill, kind: ReminderKind, instalment: Instalment | null) {
     const { expectedDelivery, totalPrice } = bill.purchase;

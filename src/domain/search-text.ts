@@ -8,7 +8,7 @@ import { readScales } from './fit/scales';
 import { formatSize, SIZE_FIELDS } from './fit/sizes';
 import { KINDS } from './kinds';
 import { CATEGORY_GROUP_LABELS, CATEGORY_LABELS, type Label } from './labels';
-import { memoize, onePerName } from './memoize';
+import { memoize, memoizeByKey } from './memoize';
 import { sharesOf } from './orders/shares';
 import { walk, type Shape } from './shape';
 import { fold } from './text';
@@ -32,11 +32,11 @@ export interface Passage {
   isPrice?: boolean;
 }
 
-const meaningOf = onePerName((key) => {
+const meaningOf = memoizeByKey((key) => {
   const sizeField = SIZE_FIELDS.find((field) => field === key);
   if (key === 'scale') return (text: string) => readScales(text).join(' ');
   if (!sizeField) return undefined;
-  return onePerName((text) => {
+  return memoizeByKey((text) => {
     const size = readSize(sizeField, text);
     return size ? `${size.from}-${size.to}${size.unit} ${formatSize(size)}` : '';
   });
@@ -104,8 +104,8 @@ const categoryPassage = (category: Category): Passage => ({
   meaning: `${CATEGORY_GROUP_LABELS[category]()} ${category === 'eyeball' ? t`Eyes` : ''}`,
 });
 
-const categoryTextIn = onePerName((_language) =>
-  onePerName((category: Category) => `${foldPassages([categoryPassage(category)])}\n`),
+const categoryTextIn = memoizeByKey((_language) =>
+  memoizeByKey((category: Category) => `${foldPassages([categoryPassage(category)])}\n`),
 );
 
 const ownTextOf = memoize((item: Item) => foldPassages(ownPassages(item)));
@@ -115,7 +115,7 @@ export const searchTextOf = (item: Item): string =>
   categoryTextIn(i18n.locale)(item.category) + ownTextOf(item);
 
 const wholeTextsAmong = memoize((_characters: SearchContext['characters']) =>
-  memoize((_entries: SearchContext['entries']) => onePerName((_language) => new WeakMap<Item, string>())),
+  memoize((_entries: SearchContext['entries']) => memoizeByKey((_language) => new WeakMap<Item, string>())),
 );
 
 /** With that of the records linked to it. It is remembered, so that a new sort or filter reads no text again. */

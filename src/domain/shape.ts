@@ -1,7 +1,7 @@
 import type { FindItem, EventDate } from './chronology';
 import { blankOf, type Field, type Fields } from './field-kinds';
 import type { Label } from './labels';
-import { memoize, onePerName } from './memoize';
+import { memoize, memoizeByKey } from './memoize';
 import type { Id } from './types';
 
 export type Row = Record<string, unknown>;
@@ -83,7 +83,7 @@ export function walk(shape: Shape, value: object, visit: (shape: Shape, value: R
 }
 
 const keysOf = memoize(({ fields }: Shape) =>
-  onePerName((kind: Field['kind']) => Object.keys(fields).filter((key) => fields[key]!.kind === kind)),
+  memoizeByKey((kind: Field['kind']) => Object.keys(fields).filter((key) => fields[key]!.kind === kind)),
 );
 
 /** What all the fields of one kind hold, in a value and its parts. */

@@ -1,5 +1,5 @@
 import { deviceLocale } from '@/platform/region';
-import { onePerName } from './memoize';
+import { memoizeByKey } from './memoize';
 
 // Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points.
 const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
@@ -32,7 +32,7 @@ export function fold(text: string): string {
 }
 
 /** Names group regardless of case, accents and width. */
-export const groupKey: (name: string) => string = onePerName(fold);
+export const groupKey: (name: string) => string = memoizeByKey(fold);
 
 /** What people write between the ends of a range, for use inside a pattern's brackets. */
 export const DASHES = '\\-‐–—−~〜';

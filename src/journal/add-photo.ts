@@ -9,8 +9,8 @@ import { PHOTO_SIDES, type PickedPicture } from '@/platform/photos/store';
 import { checksumOf, sha1Of } from './checksums';
 import type { Journal } from './journal';
 
-const MOST_MEGABYTES = 100;
-export const MAX_PHOTO_BYTES: number = MOST_MEGABYTES * 1024 * 1024;
+const MAX_MEGABYTES = 100;
+export const MAX_PHOTO_BYTES: number = MAX_MEGABYTES * 1024 * 1024;
 
 /** Writes a picture's file, and gives the row for the write that first names it. */
 export async function storePicture(
@@ -18,7 +18,7 @@ export async function storePicture(
   { name, size, source }: PickedPicture,
   idOf: (jpeg: Bytes) => Id = newId,
 ): Promise<Photo> {
-  if (size > MAX_PHOTO_BYTES) throw new Refusal(t`“${name}” is larger than ${MOST_MEGABYTES} MB.`);
+  if (size > MAX_PHOTO_BYTES) throw new Refusal(t`“${name}” is larger than ${MAX_MEGABYTES} MB.`);
   const { bytes, width, height } = await toJpeg(source, PHOTO_SIDES.full).catch((error: unknown) => {
     logError('converting a picture', error);
     throw new Refusal(t`“${name}” is not a picture that can be read here.`);

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { DAY_MS } from '@/domain/days';
 import { reminderText, reminderTitle } from '@/domain/reminder-text';
-import { MOST_SCHEDULED, planReminders, type Reminder } from '@/domain/reminders';
+import { MAX_SCHEDULED, planReminders, type Reminder } from '@/domain/reminders';
 import type { Notice, Notifier } from '@/platform/notifier-types';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
@@ -16,7 +16,7 @@ function planOf(journal: Journal): { notices: Notice[]; passed: Pick<Reminder, '
   const plan = planReminders(items, settings, new Date(now.getTime() - DAY_MS));
   const notices = plan
     .filter(({ at }) => at > now)
-    .slice(0, MOST_SCHEDULED)
+    .slice(0, MAX_SCHEDULED)
     .map((reminder) => ({
       id: reminder.id,
       itemId: reminder.bill.id,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { phone } from '@test/doubles/expo-file-system';
 import { object, string } from 'yup';
 import { Refusal } from '@/domain/refusal';
-import { logError, MOST_LOG_LINES, readLog } from './log';
+import { logError, MAX_LOG_LINES, readLog } from './log';
 
 beforeEach(() => {
   phone.wipe();
@@ -59,6 +59,6 @@ it('keeps the latest errors, and a repeated one once', () => {
     logError('again', null);
   }
   const lines = withoutTimes().split('\n');
-  expect(lines).toHaveLength(MOST_LOG_LINES);
+  expect(lines).toHaveLength(MAX_LOG_LINES);
   expect(lines.slice(-3)).toEqual(['step 48: object', 'step 49: object', 'again: object']);
 });

@@ -1,6 +1,6 @@
 import { readLogFile, writeLogFile } from './log-file';
 
-export const MOST_LOG_LINES = 20;
+export const MAX_LOG_LINES = 20;
 
 // A message can quote a name, a note or an amount. So only these fixed phrases are taken from it.
 const KNOWN_CAUSES =
@@ -35,9 +35,7 @@ export function logError(where: string, error: unknown): void {
     .split('\n')
     .filter((line) => line && !line.endsWith(entry));
   try {
-    writeLogFile(
-      [...others, new Date().toISOString().slice(0, 19) + entry].slice(-MOST_LOG_LINES).join('\n'),
-    );
+    writeLogFile([...others, new Date().toISOString().slice(0, 19) + entry].slice(-MAX_LOG_LINES).join('\n'));
   } catch (failure) {
     console.warn('writing the log', failure);
   }

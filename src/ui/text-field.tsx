@@ -8,7 +8,7 @@ import { textWidth } from './text-scale';
 import { usePalette } from './theme';
 import { TARGET } from './tokens';
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 
 export interface TextFieldProps
   extends LabelledProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength'> {
@@ -29,7 +29,7 @@ function matching(suggestions: readonly string[], typed: string): string[] {
   const matches = matcher(typed);
   const found: string[] = [];
   for (const suggestion of suggestions) {
-    if (suggestion !== typed && matches(fold(suggestion)) && found.push(suggestion) === MOST_SUGGESTIONS)
+    if (suggestion !== typed && matches(fold(suggestion)) && found.push(suggestion) === MAX_SUGGESTIONS)
       break;
   }
   return found;

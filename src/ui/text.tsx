@@ -23,7 +23,7 @@ const SERIF = Platform.select<TextStyle>({
  * Text that is large already grows less, as the systems' own titles do, so that its words stay whole.
  * So does text that never scrolls away, which would leave no room for the page.
  */
-const MOST_GROWTH: Record<string, number> = {
+const MAX_GROWTH: Record<string, number> = {
   display: 1.3,
   title: 1.5,
   heading: 1.75,
@@ -32,11 +32,11 @@ const MOST_GROWTH: Record<string, number> = {
 };
 
 const VARIANTS = StyleSheet.create({
-  display: { ...SERIF, ...textSize(34, 42, MOST_GROWTH.display) },
-  title: { ...SERIF, ...textSize(28, 36, MOST_GROWTH.title) },
-  heading: { ...SERIF, ...textSize(19, 26, MOST_GROWTH.heading) },
-  subtitle: textSize(14, 19, MOST_GROWTH.subtitle),
-  strip: { ...textSize(12, 16, MOST_GROWTH.strip), fontWeight: '600' },
+  display: { ...SERIF, ...textSize(34, 42, MAX_GROWTH.display) },
+  title: { ...SERIF, ...textSize(28, 36, MAX_GROWTH.title) },
+  heading: { ...SERIF, ...textSize(19, 26, MAX_GROWTH.heading) },
+  subtitle: textSize(14, 19, MAX_GROWTH.subtitle),
+  strip: { ...textSize(12, 16, MAX_GROWTH.strip), fontWeight: '600' },
   body: textSize(16, 22),
   strong: { ...textSize(16, 22), fontWeight: '600' },
   small: textSize(14, 19),
@@ -68,7 +68,7 @@ export function Text({ variant = 'body', tone = 'text', level, style, ...rest }:
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
       {...heading}
       {...rest}
       style={[VARIANTS[variant], tones[tone], style]}

@@ -41,10 +41,10 @@ export const useRoom = (): number => useWindowDimensions().width / useTextScale(
 /** Whether there is room for the side rail. */
 export const useIsWide = (): boolean => useRoom() >= 900;
 
-const LEAST_ROOM_FOR_TWO = 240;
+const MIN_ROOM_FOR_TWO = 240;
 
 /** How many things of a width fit side by side on a page. The defaults suit a grid of pictures. */
 export function useColumnCount(leastWidth: number = 176, fewest: number = 2): number {
   const room = useRoom() - (useIsWide() ? RAIL_WIDTH : 0);
-  return room < LEAST_ROOM_FOR_TWO ? 1 : Math.max(fewest, Math.floor(room / leastWidth));
+  return room < MIN_ROOM_FOR_TWO ? 1 : Math.max(fewest, Math.floor(room / leastWidth));
 }

@@ -6,11 +6,11 @@ import { useColumnCount } from './theme';
 /** The `maxWidth` of a screen that holds `TwoColumns`. */
 export const WIDE_PAGE = 1120;
 
-const LEAST_COLUMN_WIDTH = 380;
+const MIN_COLUMN_WIDTH = 380;
 
 /** Two stacks of cards, side by side where there is room and both have something to show. */
 export function TwoColumns({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const hasRoom = useColumnCount(LEAST_COLUMN_WIDTH, 1) > 1;
+  const hasRoom = useColumnCount(MIN_COLUMN_WIDTH, 1) > 1;
   return (
     <Column gap="l" style={hasRoom && styles.beside}>
       {[first, second].map(

@@ -7,7 +7,7 @@ type Request = NotificationRequestInput & {
   trigger: { type: string; date: Date; channelId?: string };
 };
 
-const MOST_PENDING = { ios: 64, android: 500 };
+const MAX_PENDING = { ios: 64, android: 500 };
 const tapListeners = new Set<(response: NotificationResponse) => void>();
 
 const fresh = () => ({
@@ -66,7 +66,7 @@ export async function scheduleNotificationAsync(request: Request) {
     system.pending.delete(identifier);
     return identifier;
   }
-  if (system.pending.has(identifier) || system.pending.size < Platform.select(MOST_PENDING)!)
+  if (system.pending.has(identifier) || system.pending.size < Platform.select(MAX_PENDING)!)
     system.pending.set(identifier, request);
   else if (Platform.OS === 'android') throw new Error('Maximum limit of concurrent alarms 500 reached');
   return identifier;

@@ -2,7 +2,7 @@ import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 
 const WINDOW_BYTES = 2 * 1024 * 1024;
-const MOST_WINDOWS = 4;
+const MAX_WINDOWS = 4;
 
 /** Serves small reads from a few large ones, since each read of a file is a trip to another process. */
 export function withReadAhead(file: StoredFile): StoredFile {
@@ -15,7 +15,7 @@ export function withReadAhead(file: StoredFile): StoredFile {
       if (within < 0 || length < 0 || within + length > WINDOW_BYTES) return file.read(offset, length);
       if (!windows.has(start)) windows.set(start, file.read(start, WINDOW_BYTES));
       const reading = windows.get(start)!;
-      if (windows.size > MOST_WINDOWS) windows.delete(windows.keys().next().value!);
+      if (windows.size > MAX_WINDOWS) windows.delete(windows.keys().next().value!);
       return (await reading).subarray(within, within + length);
     },
   };

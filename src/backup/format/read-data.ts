@@ -3,7 +3,7 @@ import { reach, type AnySchema } from 'yup';
 import { ALL_TABLES, KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { contentOf, derivedRevision, REVISION } from '@/domain/lineage';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings';
 import type { Row } from '@/domain/shape';
@@ -119,7 +119,7 @@ function readPhotos(rows: Row[]): Map<Id, Photo> {
 export async function readData(bytes: Bytes): Promise<BackupData> {
   const data = await parse(bytes);
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
-  const rowsOf = onePerName((table) => tableOf(data, table));
+  const rowsOf = memoizeByKey((table) => tableOf(data, table));
 
   const keysOf = (table: string) =>
     ALL_TABLES.filter(({ name }) => name === table).map(({ recordKey }) => recordKey);

@@ -5,7 +5,7 @@ import { checksumOf } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 import type { Append } from '@/platform/files/types';
 import type { PhotoStore } from '@/platform/photos/store';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
 import type { BackupRecord } from './record';
@@ -20,7 +20,7 @@ export async function writeArchive(
   contents: Contents,
   store: PhotoStore,
   append: Append,
-  watch: Watch,
+  control: TaskControl,
 ): Promise<BackupRecord> {
   const { record } = contents;
   const included = record.light ? [] : contents.photos;
@@ -53,7 +53,7 @@ export async function writeArchive(
   const batches = batchesOf(included, PHOTOS_PER_BATCH);
   let missingPhotos = 0;
   for (const [index, photos] of batches.entries()) {
-    report(watch, index / batches.length);
+    report(control, index / batches.length);
     const reading = Promise.all(
       photos.map(async (photo) => ({ ...photo, bytes: await store.read(photo.id) })),
     );
@@ -62,7 +62,7 @@ export async function writeArchive(
       if (bytes) add(photoPath(id), bytes, crc32);
       else missingPhotos++;
   }
-  report(watch, 1);
+  report(control, 1);
   zip.end();
   await append(unwritten);
   return record.light

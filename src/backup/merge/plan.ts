@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { isAlive, KIND_NAMES, kindNamed, linkedIds, linksOf, type Link } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/lineage';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
@@ -49,7 +49,7 @@ export async function planMerge(
   const survives = (id: Id) =>
     ['same', 'older'].includes(orderAt(id)) ? has.here(id) : stepFor(id).after !== null;
 
-  const stepFor: (id: Id) => Step = onePerName((id) => {
+  const stepFor: (id: Id) => Step = memoizeByKey((id) => {
     const order = orderAt(id);
     const kind = kindHere(id) ?? backup.kindOf(id) ?? null;
     if (has.there(id) && backup.kindOf(id) !== kind)

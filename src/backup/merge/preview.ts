@@ -7,7 +7,7 @@ import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { copyPhotos, missingPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
-import type { Watch } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import { differencesOf, type Conflict } from './conflict';
 import { planMerge, type Step } from './plan';
 
@@ -56,7 +56,7 @@ export const stepsFor = async (journal: Journal, snapshot: Snapshot, backup: Bac
 export async function previewMerge(
   journal: Journal,
   backup: Backup,
-  watch: Watch & { freeBytes?: number } = {},
+  control: TaskControl & { freeBytes?: number } = {},
 ): Promise<MergePreview> {
   const { snapshot, steps } = await journal.withLock(async (snapshot) => ({
     snapshot,
@@ -89,7 +89,7 @@ export async function previewMerge(
     conflicts: byName.flatMap((step) => step.conflict ?? []),
     currency: { before, after },
     relabelled,
-    photos: await copyPhotos(journal, backup, [...photoIdsIn(steps.flatMap(incoming)), ...lacking], watch),
+    photos: await copyPhotos(journal, backup, [...photoIdsIn(steps.flatMap(incoming)), ...lacking], control),
   };
 }
 
@@ -102,10 +102,10 @@ export const changesRecords = ({ conflicts, effects }: MergePreview): boolean =>
 export const hasAnythingToShow = (preview: MergePreview): boolean =>
   hasOtherCurrency(preview) || changesRecords(preview);
 
-const MOST_DELETIONS_UNASKED = 10;
+const MAX_DELETIONS_UNASKED = 10;
 
 /** What automatic sync may apply: all but the conflicts. Null where the collector must see it first. */
 export function cleanPartOf(preview: MergePreview): MergePreview | null {
-  if (hasOtherCurrency(preview) || preview.effects.deleted.length > MOST_DELETIONS_UNASKED) return null;
+  if (hasOtherCurrency(preview) || preview.effects.deleted.length > MAX_DELETIONS_UNASKED) return null;
   return { ...preview, conflicts: [], steps: preview.steps.filter((step) => !step.conflict) };
 }

@@ -214,7 +214,7 @@ const OPENING = [
   step('link', 0),
   ...[0, 1, 0].map((device) => step('sync', device)),
 ];
-const MOST_ROUNDS = 6;
+const MAX_ROUNDS = 6;
 
 const sortedLinks = (record) => ({ ...record, ocIds: record.ocIds && [...record.ocIds].sort() });
 
@@ -223,7 +223,7 @@ async function playOut(story: Story, steps: Step[]) {
   const { devices } = story;
   for (const view of story.views) await view.lag(null);
   for (let round = 0, isQuiet = false; !isQuiet; round++) {
-    expect(round).toBeLessThan(MOST_ROUNDS);
+    expect(round).toBeLessThan(MAX_ROUNDS);
     isQuiet = true;
     for (const device of devices) {
       const { read, wrote } = await sync(device, story.chooser(round));

@@ -2,7 +2,7 @@ import { Cancelled } from '@/journal/progress';
 import type { BackupPlace } from '@/platform/backup-place/types';
 import type { Folder } from '@/platform/files/types';
 
-const MOST_WAIT_MS = { small: 2 * 60_000, archive: 60 * 60_000 };
+const MAX_WAIT_MS = { small: 2 * 60_000, archive: 60 * 60_000 };
 
 /** A place that cannot hang: each call ends when the current signal is aborted, or after too long a wait. */
 export function interruptible(place: BackupPlace, currentSignal: () => AbortSignal): BackupPlace {
@@ -12,7 +12,7 @@ export function interruptible(place: BackupPlace, currentSignal: () => AbortSign
     let stopWaiting = () => {};
     const interruption = new Promise<never>((_, reject) => {
       const cancel = () => reject(new Cancelled());
-      const waitMs = MOST_WAIT_MS[name.endsWith('.zip') ? 'archive' : 'small'];
+      const waitMs = MAX_WAIT_MS[name.endsWith('.zip') ? 'archive' : 'small'];
       const timer = setTimeout(() => reject(new Error('The folder does not answer')), waitMs);
       signal.addEventListener('abort', cancel);
       stopWaiting = () => (clearTimeout(timer), signal.removeEventListener('abort', cancel));

@@ -6,7 +6,7 @@ import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import { hasChecksum } from '@/journal/checksums';
 import { deviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import { trustedTime } from '@/journal/trusted-time';
 import type { Folder } from '@/platform/files/types';
 import { logError } from '@/platform/log';
@@ -18,7 +18,7 @@ import type { PhotoFile } from '../format/open-backup';
 const DAYS_UNNAMED = 30;
 const WRITES_AT_ONCE = 4;
 // Each may have waited long for a connection that is not there.
-const MOST_FAILURES_IN_A_ROW = 5;
+const MAX_FAILURES_IN_A_ROW = 5;
 
 /** Those that this device began to write. After an interruption, any of them may be cut short. */
 const UNFINISHED = deviceValue<Id[]>('unfinishedPoolPhotos', []);
@@ -50,7 +50,7 @@ export class PhotoPool {
   fileOf(photo: Photo | undefined): PhotoFile | undefined {
     if (!photo || photo.crc32 === null || !this.ids.has(photo.id)) return undefined;
     const read = async () => {
-      if (this.failures >= MOST_FAILURES_IN_A_ROW) return null;
+      if (this.failures >= MAX_FAILURES_IN_A_ROW) return null;
       try {
         const file = await this.folder.open(fileName(photo.id));
         const bytes = await file.read(0, Math.min(file.size, MAX_PHOTO_BYTES));
@@ -74,14 +74,14 @@ export class PhotoPool {
   }
 
   /** Puts in those of the photos that the pool lacks and this device has. */
-  async fill(journal: Journal, photoIds: readonly Id[], watch: Watch): Promise<void> {
+  async fill(journal: Journal, photoIds: readonly Id[], control: TaskControl): Promise<void> {
     const unfinished = journal.snapshot.device(UNFINISHED);
     const lacking = new Set([...unfinished, ...photoIds.filter((id) => !this.ids.has(id))]);
     const wanted = lacking.size > 0 ? (await journal.photos.list()).filter((id) => lacking.has(id)) : [];
     if (wanted.length + unfinished.length === 0) return;
     await journal.write({ device: UNFINISHED.set(wanted) });
     for (const [index, ids] of batchesOf(wanted, WRITES_AT_ONCE).entries()) {
-      report(watch, (index * WRITES_AT_ONCE) / wanted.length);
+      report(control, (index * WRITES_AT_ONCE) / wanted.length);
       const writes = ids.map((id) => this.put(journal, id));
       // After a failure too, none is left running.
       await Promise.allSettled(writes);

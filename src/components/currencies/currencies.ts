@@ -1,5 +1,5 @@
 import { i18n } from '@lingui/core';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { fold, matcher } from '@/domain/text';
 import { CURRENCY_CODES } from '@/platform/currencies';
 import { currenciesOf } from '@/domain/currency-signs';
@@ -9,7 +9,7 @@ export interface Currency {
   name: string;
 }
 
-const namedIn = onePerName((language) =>
+const namedIn = memoizeByKey((language) =>
   CURRENCY_CODES.map((code) => {
     const spelled = new Intl.NumberFormat(language, {
       style: 'currency',

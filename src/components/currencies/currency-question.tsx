@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Chip, ChipGroup } from '@/ui/chips';
 import { CurrencyPicker } from './currency-picker';
 
-const MOST_OFFERED = 3;
+const MAX_OFFERED = 3;
 
 const isYenSign = (codes: readonly string[]) => codes.includes('JPY') && codes.includes('CNY');
 
@@ -23,13 +23,13 @@ export function CurrencyAnswers({ codes, onPick }: Props): ReactElement {
         { code: 'JPY', label: t`Yen` },
         { code: 'CNY', label: t`Yuan` },
       ]
-    : codes.slice(0, MOST_OFFERED).map((code) => ({ code, label: code }));
+    : codes.slice(0, MAX_OFFERED).map((code) => ({ code, label: code }));
   return (
     <ChipGroup label={questionFor(codes)}>
       {answers.map(({ code, label }) => (
         <Chip key={code} label={label} onPress={() => onPick(code)} />
       ))}
-      {(codes.length === 0 || codes.length > MOST_OFFERED) && (
+      {(codes.length === 0 || codes.length > MAX_OFFERED) && (
         <Chip label={t`Another currency`} onPress={() => setSearching(true)} />
       )}
       {isSearching && <CurrencyPicker onPick={onPick} onClose={() => setSearching(false)} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import type { Category } from '@/domain/types';
 import { Picture } from '@/ui/picture';
 import { usePalette } from '@/ui/theme';
@@ -8,7 +8,7 @@ import { radius } from '@/ui/tokens';
 import { GROUNDS, lookOf, nth, variantOf } from './looks';
 import { drawingSvg, svgAddress } from './shapes';
 
-const addressOf = onePerName((name) => {
+const addressOf = memoizeByKey((name) => {
   const [category, variant] = name.split(' ');
   return svgAddress(drawingSvg(category as Category, lookOf(Number(variant))));
 });

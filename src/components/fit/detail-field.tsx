@@ -5,7 +5,7 @@ import { detailLabel, usualDetails, type DetailKey } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
 import { readingsOf } from '@/domain/fit/read-size';
 import { formatSize, SIZE_FIELDS, type SizeField } from '@/domain/fit/sizes';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import type { Category } from '@/domain/types';
 import { FormField } from '../form/form-field';
 import type { Earlier } from '../form/suggestions';
@@ -18,7 +18,7 @@ const EXAMPLES: Record<SizeField, string> = {
   footLength: '5.5 cm',
 };
 
-const earlierDetail = onePerName<Earlier>((key) => (item) => {
+const earlierDetail = memoizeByKey<Earlier>((key) => (item) => {
   const value = item.details?.[key as DetailKey];
   return typeof value === 'string' ? value : undefined;
 });

@@ -15,7 +15,7 @@ import { FitSheet } from './fit-sheet';
 import { describeFit, describeGaps } from './fit-text';
 import { SizesSheet } from './sizes-sheet';
 
-const MOST_SHOWN = 3;
+const MAX_SHOWN = 3;
 
 function FitSection({ list }: { list: FitList }): ReactElement {
   const { snapshot } = useJournal();
@@ -23,7 +23,7 @@ function FitSection({ list }: { list: FitList }): ReactElement {
   const { side, fitting } = list;
   const title = CATEGORY_GROUP_LABELS[list.category]();
   const count = fitting.length;
-  const action = count > MOST_SHOWN ? t`See all ${count}` : t`Try on`;
+  const action = count > MAX_SHOWN ? t`See all ${count}` : t`Try on`;
   const gaps = describeGaps(list);
   // Collectors know a doll by its character's name sooner than by its head's.
   const detailOf = (other: Item) => {
@@ -44,7 +44,7 @@ function FitSection({ list }: { list: FitList }): ReactElement {
           style={styles.action}
         />
       </Row>
-      {fitting.slice(0, MOST_SHOWN).map((other) => (
+      {fitting.slice(0, MAX_SHOWN).map((other) => (
         <ItemRow key={other.id} item={other} detail={detailOf(other)} />
       ))}
       {gaps !== '' && (

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ITEM_FIELDS } from '@/domain/fields';
-import { MOST_TAGS, tooManyTags } from '@/domain/limits';
+import { MAX_TAGS, tooManyTags } from '@/domain/limits';
 import { distinct } from '@/domain/text';
 import { Chip, ChipGroup } from '@/ui/chips';
 import { Column } from '@/ui/layout';
@@ -28,7 +28,7 @@ export function TagsField(): ReactElement {
   const [typing, setTyping] = useState({ text: '', added: 0 });
   const tags = value as string[];
   const entered = tags.slice(0, tags.length - typing.added);
-  const isOverfull = typing.added > 0 && tags.length > MOST_TAGS;
+  const isOverfull = typing.added > 0 && tags.length > MAX_TAGS;
   const update = (kept: string[], text: string) => {
     const settled = distinct(kept);
     const all = distinct([...settled, ...tagsIn(text)]);

@@ -19,7 +19,7 @@ const STEPS: Record<string, Point> = {
   ArrowDown: { x: 0, y: STEP },
 };
 const PREVIEW_WIDTH = 84;
-const MOST_SIDE = 380;
+const MAX_SIDE = 380;
 
 interface Props {
   photoId: Id;
@@ -34,9 +34,9 @@ export function FocusSheet({ photoId, focus, onChange, onClose }: Props): ReactE
   const [aspect, setAspect] = useState(PORTRAIT);
   const [point, setPoint] = useState(focus);
   const width = Math.min(
-    MOST_SIDE,
+    MAX_SIDE,
     screen.width - PREVIEW_WIDTH - 3 * space.l,
-    Math.min(MOST_SIDE, screen.height / 2) * aspect,
+    Math.min(MAX_SIDE, screen.height / 2) * aspect,
   );
   const height = width / aspect;
 

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
-const MOST_SCALE = 6;
+const MAX_SCALE = 6;
 const DOUBLE_TAP_MS = 300;
 const SWIPE_DISTANCE = 60;
 
@@ -46,7 +46,7 @@ export function Zoomable({ zoom, onZoom, onSwipe, children }: Props): ReactEleme
 
   function adjust(factor: number, dx: number, dy: number) {
     onZoom((before) => {
-      const scale = Math.min(MOST_SCALE, Math.max(1, before.scale * factor));
+      const scale = Math.min(MAX_SCALE, Math.max(1, before.scale * factor));
       const within = (offset: number, side: number) => Math.max(-side, Math.min(side, offset));
       const grown = scale / before.scale;
       return {

@@ -70,8 +70,8 @@ export interface CardChoices {
   wishes: string;
 }
 
-export const MOST_PHOTOS: Record<CardKind, number> = { character: 4, look: 4, brief: 6, year: 6 };
-export const MOST_WISHES_LENGTH = 2000;
+export const MAX_CARD_PHOTOS: Record<CardKind, number> = { character: 4, look: 4, brief: 6, year: 6 };
+export const MAX_WISHES_LENGTH = 2000;
 
 const FIRST_PHOTOS: Record<CardKind, number> = { character: 1, look: 1, brief: 1, year: 3 };
 const FIRST_TRAITS = 12;

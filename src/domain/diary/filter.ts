@@ -1,4 +1,4 @@
-import { memoize, onePerName } from '../memoize';
+import { memoize, memoizeByKey } from '../memoize';
 import { fold, matcher } from '../text';
 import type { Character, Entry, EntryKind, Id, Item } from '../types';
 import type { ItemEvent } from './events';
@@ -22,7 +22,7 @@ const foldedName = memoize(({ name }: { name: string }) => fold(name));
 /** Finds her words, the names of whatever they are about, and what an event's line says. */
 export function searchStory({ entries, events }: Story, query: string, names: Names): Story {
   const matches = matcher(query);
-  const foldOnce = onePerName(fold);
+  const foldOnce = memoizeByKey(fold);
   function entryText(entry: Entry) {
     const subjects = [...entry.itemIds.map(names.item), ...entry.ocIds.map(names.character)];
     const named = subjects.map((subject) => (subject ? foldedName(subject) : ''));

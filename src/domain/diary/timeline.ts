@@ -1,6 +1,6 @@
 import { linkedTo } from '../characters';
 import { groupBy } from '../lists';
-import { memoize, onePerName } from '../memoize';
+import { memoize, memoizeByKey } from '../memoize';
 import { monthOf, type Period } from '../periods';
 import type { Day, Entry, Id, Item } from '../types';
 import { entriesAbout, newestFirst } from './entries';
@@ -91,7 +91,7 @@ export class Timeline {
 
 const wholeTimelines = memoize((items: StoryRecords['items']) =>
   memoize((entries: StoryRecords['entries']) =>
-    onePerName((today: Day) => new Timeline(wholeStory({ items, entries }, today))),
+    memoizeByKey((today: Day) => new Timeline(wholeStory({ items, entries }, today))),
   ),
 );
 

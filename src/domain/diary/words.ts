@@ -29,7 +29,7 @@ export function describeKind({ kind, care }: Entry): string {
   return care.map((done) => CARE_LABELS[done]()).join(' · ') || ENTRY_KIND_LABELS[kind]();
 }
 
-const MOST_LETTERS = 300;
+const MAX_LETTERS = 300;
 
 /** The start of her words as one paragraph, for a line or a small card. */
-export const excerptOf = ({ text }: Entry): string => text.trim().slice(0, MOST_LETTERS).replace(/\s+/g, ' ');
+export const excerptOf = ({ text }: Entry): string => text.trim().slice(0, MAX_LETTERS).replace(/\s+/g, ' ');

@@ -1,4 +1,4 @@
-import { memoize, onePerName } from '../memoize';
+import { memoize, memoizeByKey } from '../memoize';
 import { isKept } from '../shelves';
 import { byName } from '../text';
 import type { Category, Item } from '../types';
@@ -47,7 +47,7 @@ export interface Gap {
 }
 
 const keptByCategory = memoize((items: readonly Item[]) =>
-  onePerName((category: Category) =>
+  memoizeByKey((category: Category) =>
     items.filter((item) => countsAs(item.category, category) && isKept(item)).sort(byName),
   ),
 );

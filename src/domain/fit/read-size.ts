@@ -1,7 +1,7 @@
 // Shops write a size among other things: a scale, a second unit, the iris, the outside of a shoe.
 // So a text is scanned for every length that it mentions, and those that are not the size are ruled out.
 import { MAX_LINE } from '../field-kinds';
-import { onePerName } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import { DASHES, fold } from '../text';
 import { withoutScaleNames } from './scales';
 import { middleInMm, type Size, type SizeField, type Unit } from './sizes';
@@ -188,8 +188,8 @@ const stateOneSize = (a: Size, b: Size) =>
     : Math.abs(middleInMm(a) / middleInMm(b) - 1) <= CONVERSION;
 
 // A collection repeats a few spellings many times, so each is read once.
-const readerOf = onePerName((field: SizeField) =>
-  onePerName((text) =>
+const readerOf = memoizeByKey((field: SizeField) =>
+  memoizeByKey((text) =>
     plainSpellings(field, text)
       .flatMap((spelling) => sizesIn(field, spelling))
       .filter((size, place, all) => all.findIndex((earlier) => stateOneSize(earlier, size)) === place),

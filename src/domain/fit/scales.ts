@@ -1,4 +1,4 @@
-import { onePerName } from '../memoize';
+import { memoizeByKey } from '../memoize';
 import { fold } from '../text';
 
 // In this order, since a later name may stand inside an earlier one: SD in Yo-SD, 1/3 in "1/3 uncle".
@@ -30,7 +30,7 @@ function scaleOfHeight(text: string): string | undefined {
 }
 
 /** The scales that a text names. One that the hobby has no other name for stands for itself, folded. */
-export const readScales: (text: string) => readonly string[] = onePerName((text) => {
+export const readScales: (text: string) => readonly string[] = memoizeByKey((text) => {
   let rest = fold(text);
   const named: string[] = [];
   for (const [scale, names] of SCALES) {

@@ -17,12 +17,12 @@ import { describeOrigin, listOf } from './describe';
 import { previewFolder } from './restoring';
 import { withBackups } from './service';
 
-const MOST_NAMES = 5;
+const MAX_NAMES = 5;
 
 function Loss({ title, records }: { title: string; records: readonly KindedRecord[] }): ReactElement | null {
   if (records.length === 0) return null;
-  const names = listOf(records.slice(0, MOST_NAMES).map(titleOf));
-  return <Banner tint="amber" title={title} detail={names + (records.length > MOST_NAMES ? '…' : '')} />;
+  const names = listOf(records.slice(0, MAX_NAMES).map(titleOf));
+  return <Banner tint="amber" title={title} detail={names + (records.length > MAX_NAMES ? '…' : '')} />;
 }
 
 function goesWithout(missing: number, { hasPhotos, record }: Backup): Promise<boolean> {

@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
 import { usePhotoIntake } from '@/components/photos/use-photo-intake';
-import { firstChoices, MOST_PHOTOS, MOST_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
+import { firstChoices, MAX_CARD_PHOTOS, MAX_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
 import { briefSource } from '@/domain/cards/sources';
 import type { Id, Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
@@ -64,13 +64,13 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
     setChoices({ ...choices, ...others });
   }
   async function addReferences() {
-    const pictures = await pickPictures('library', MOST_PHOTOS.brief);
+    const pictures = await pickPictures('library', MAX_CARD_PHOTOS.brief);
     if (pictures === 'denied') return;
     await intake.take(pictures, (id) => {
       setAddedIds((ids) => [...ids, id]);
       setEdits((latest) => ({
         ...latest,
-        referenceIds: withPhoto(latest.referenceIds ?? photoIds, id, MOST_PHOTOS.brief),
+        referenceIds: withPhoto(latest.referenceIds ?? photoIds, id, MAX_CARD_PHOTOS.brief),
       }));
     });
   }
@@ -79,11 +79,11 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
     setCharacter(other);
     change({ traits: firstChoices(briefSource(item, other, addedIds, snapshot)).traits });
   }
-  const isTooLong = wishes.length > MOST_WISHES_LENGTH;
+  const isTooLong = wishes.length > MAX_WISHES_LENGTH;
   return (
     <CardComposer
       source={source}
-      choices={{ ...choices, photoIds, wishes: wishes.slice(0, MOST_WISHES_LENGTH) }}
+      choices={{ ...choices, photoIds, wishes: wishes.slice(0, MAX_WISHES_LENGTH) }}
       onChange={change}
       isHeld={isTooLong || intake.waiting > 0}
     >
@@ -100,7 +100,7 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
         numberOfLines={4}
         label={t`My wishes`}
         hint={t`The mood, brows, lips and blush, and anything to avoid.`}
-        error={isTooLong ? t`A card has room for ${MOST_WISHES_LENGTH} characters.` : undefined}
+        error={isTooLong ? t`A card has room for ${MAX_WISHES_LENGTH} characters.` : undefined}
         value={wishes}
         onChange={(makeupWishes) => setEdits((latest) => ({ ...latest, makeupWishes }))}
       />

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import { useReducer, useRef, type ReactElement, type ReactNode } from 'react';
 import type { View } from 'react-native';
 import { attempt } from '@/components/outcomes';
-import { composeCard, MOST_PHOTOS, privatePartsOf } from '@/domain/cards/card';
+import { composeCard, MAX_CARD_PHOTOS, privatePartsOf } from '@/domain/cards/card';
 import type { CardChoices, CardSource, PrivatePart } from '@/domain/cards/card';
 import { capture } from '@/platform/capture';
 import { saveElsewhere } from '@/platform/files/save-elsewhere';
@@ -101,7 +101,7 @@ export function CardComposer({ source, choices, onChange, isHeld, children }: Pr
           label={kind === 'year' ? t`Favourite photos` : t`Photos`}
           photos={photos}
           chosen={card.photos.map(({ id }) => id)}
-          most={MOST_PHOTOS[kind]}
+          most={MAX_CARD_PHOTOS[kind]}
           onChange={(photoIds) => onChange({ photoIds })}
         />
       )}

@@ -8,7 +8,7 @@ import { radius, space } from '@/ui/tokens';
 
 const [TALLEST, WIDEST] = [9 / 16, 3];
 
-const MOST_HEIGHT = 540;
+const MAX_HEIGHT = 540;
 
 /** Whether the column is so wide that an upright photo could not fill it and still be seen whole. */
 export const useIsRoomy = (): boolean => useWindowDimensions().width >= 520;
@@ -37,7 +37,7 @@ export function PhotoRow({ entry, photoIds, over }: Props): ReactElement {
   }
   const width = photoIds.reduce((sum, id) => sum + shapeOf(id), 0);
   return (
-    <View style={[styles.row, isRoomy && { maxWidth: width * MOST_HEIGHT }]}>
+    <View style={[styles.row, isRoomy && { maxWidth: width * MAX_HEIGHT }]}>
       {photoIds.map((id) => (
         <View key={id} style={[styles.photo, { flex: shapeOf(id) / width, aspectRatio: shapeOf(id) }]}>
           <Photo

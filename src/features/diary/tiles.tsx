@@ -7,7 +7,7 @@ import { radius, space } from '@/ui/tokens';
 import { Touchable, type TouchableProps } from '@/ui/touchable';
 
 /** More than this are a tap away. */
-export const MOST_TILES = 12;
+export const MAX_TILES = 12;
 
 const USUAL_WIDTH = 96;
 const PART_SHOWN = 0.4;

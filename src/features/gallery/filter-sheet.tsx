@@ -16,7 +16,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { filterChoices, type FilterChoice } from './filter-choices';
 
-const MOST_CHIPS = 12;
+const MAX_CHIPS = 12;
 
 interface ChoiceProps {
   choice: FilterChoice;
@@ -28,11 +28,11 @@ interface ChoiceProps {
 function Choice({ choice: { label, options }, values, onChange }: ChoiceProps): ReactElement {
   const [query, setQuery] = useState('');
   const matches = matcher(query);
-  const found = new Set(options.filter((option) => matches(fold(option.label))).slice(0, MOST_CHIPS));
+  const found = new Set(options.filter((option) => matches(fold(option.label))).slice(0, MAX_CHIPS));
   const shown = options.filter((option) => found.has(option) || values.includes(option.value));
   return (
     <Labelled label={label}>
-      {options.length > MOST_CHIPS && (
+      {options.length > MAX_CHIPS && (
         <SearchField label={t`Search: ${label}`} value={query} onChange={setQuery} />
       )}
       <MultipleChips label={label} options={shown} values={values} onChange={onChange} />

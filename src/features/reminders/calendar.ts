@@ -8,7 +8,7 @@ import type { Settings } from '@/domain/settings';
 import type { Day } from '@/domain/types';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 
-const MOST_OCTETS = 75;
+const MAX_OCTETS = 75;
 
 const compact = (iso: string) => iso.replace(/[-:]|\.\d+/g, '');
 const asText = (text: string) => text.replace(/\p{Cc}/gu, ' ').replace(/[\\;,]/g, '\\$&');
@@ -18,7 +18,7 @@ function folded(line: string): string {
   let octets = 0;
   return line.replace(/[^]/gu, (character) => {
     const { length } = encoder.encode(character);
-    if ((octets += length) <= MOST_OCTETS) return character;
+    if ((octets += length) <= MAX_OCTETS) return character;
     octets = 1 + length;
     return `\r\n ${character}`;
   });

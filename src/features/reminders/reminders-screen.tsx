@@ -7,7 +7,7 @@ import { useDeviceValue } from '@/components/device-value';
 import { openBill } from '@/components/links';
 import { attempt } from '@/components/outcomes';
 import { formatReminderTime, REMINDER_KIND_LABELS, reminderText } from '@/domain/reminder-text';
-import { MOST_SCHEDULED, remindedDates } from '@/domain/reminders';
+import { MAX_SCHEDULED, remindedDates } from '@/domain/reminders';
 import { LEAD_DAYS, settingsSchema } from '@/domain/settings';
 import { openFile } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
@@ -69,7 +69,7 @@ export function RemindersScreen(): ReactElement {
   const today = useToday();
   const dates = remindedDates(items, settings, today);
   const plan = dates.filter(({ at }) => at > journal.now());
-  const later = plan.length - MOST_SCHEDULED;
+  const later = plan.length - MAX_SCHEDULED;
   const [earlier, remember] = useDeviceValue(CALENDAR_EVENTS);
   const cancelled = eventsToCancel(earlier, dates, today);
   const hasEvents = dates.length + cancelled.length > 0;
@@ -125,7 +125,7 @@ export function RemindersScreen(): ReactElement {
         {plan.length === 0 && (
           <Text tone="muted">{t`Nothing yet. Give a final payment, a shipping fee or a delivery its date, and it appears here.`}</Text>
         )}
-        {plan.slice(0, MOST_SCHEDULED).map((reminder) => (
+        {plan.slice(0, MAX_SCHEDULED).map((reminder) => (
           <ListRow
             key={reminder.id}
             role="link"

@@ -32,7 +32,7 @@ export function ChooseSource({ onOpen }: { onOpen: (source: Source) => void }): 
 
   async function readFile() {
     const file = await pickFile();
-    return file && reading.run((watch) => yieldToUi().then(() => openSource(file, watch)));
+    return file && reading.run((control) => yieldToUi().then(() => openSource(file, control)));
   }
 
   return (

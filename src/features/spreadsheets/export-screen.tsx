@@ -4,11 +4,11 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useMemo, useState, type ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
 import { countItems } from '@/domain/labels';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { shelvesOf } from '@/domain/shelves';
 import { sortItems } from '@/domain/sort';
 import type { Item } from '@/domain/types';
-import type { Watch } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import { saveFile } from '@/platform/files';
 import { printPage } from '@/platform/print';
 import { yieldToUi } from '@/platform/yield-to-ui';
@@ -70,12 +70,12 @@ function InventoryCard({ items }: { items: readonly Item[] }): ReactElement {
   const [hidesPrices, setHidesPrices] = useState(false);
   const task = useTask();
   // So that a second print, as without prices, does not make the pictures again.
-  const [embedThumbnail] = useState(() => onePerName((id) => photos.embedThumbnail(id)));
+  const [embedThumbnail] = useState(() => memoizeByKey((id) => photos.embedThumbnail(id)));
   const owned = items.filter(isStillOwned);
 
-  async function print(watch: Watch) {
+  async function print(control: TaskControl) {
     const page = await writeInventory(owned, {
-      ...watch,
+      ...control,
       currency,
       today,
       embedThumbnail,

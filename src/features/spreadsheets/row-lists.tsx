@@ -12,7 +12,7 @@ import { priceOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import type { RowChoice } from '@/spreadsheet/import/choices';
 import type { LeftOut, Reason } from '@/spreadsheet/import/collect';
-import { MOST_PICTURES, type Entry } from '@/spreadsheet/import/preview';
+import { MAX_PICTURES, type Entry } from '@/spreadsheet/import/preview';
 import type { Place, Problem, ProblemKind } from '@/spreadsheet/import/row';
 import { useMoney } from '@/state/money';
 import { IconButton } from '@/ui/button';
@@ -31,7 +31,7 @@ const PROBLEM_LABELS: Record<Exclude<ProblemKind, 'rounded'>, Label> = {
   order: () => t`Earlier than the date that it must follow. Kept in the notes.`,
   disagrees: () => t`Does not agree with the row’s payments. Kept in the notes.`,
   formula: () => t`A formula with no result. Save the file in your spreadsheet program and try again.`,
-  pictures: () => t`An item holds ${MOST_PICTURES} photos. The other pictures are left out.`,
+  pictures: () => t`An item holds ${MAX_PICTURES} photos. The other pictures are left out.`,
   tooMany: () => t`More than an item has room for.`,
   shortened: () => t`Shortened, and kept whole in the notes.`,
   unnamed: () => t`The row has no name. It is imported as “Unnamed”.`,

@@ -120,7 +120,9 @@ export function SummaryCard({ name, preview, choices, isStale, onHiddenRows }: P
   const isWaiting = isStale || questions.some(isOpen);
 
   async function run() {
-    const imported = await task.run((watch) => importPreview(journal, preview, { ...watch, name, choices }));
+    const imported = await task.run((control) =>
+      importPreview(journal, preview, { ...control, name, choices }),
+    );
     if (!imported) return;
     const lacking = imported.withoutPicture.length;
     const remark = plural(lacking, {

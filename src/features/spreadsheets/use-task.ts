@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { Cancelled, type Watch } from '@/journal/progress';
+import { Cancelled, type TaskControl } from '@/journal/progress';
 
 export interface Task {
   /** Null while nothing runs. */
   progress: number | null;
   /** Gives nothing if the work was cancelled. */
-  run<Result>(work: (watch: Required<Watch>) => Promise<Result>): Promise<Result | undefined>;
+  run<Result>(work: (control: Required<TaskControl>) => Promise<Result>): Promise<Result | undefined>;
   cancel(): void;
 }
 

@@ -8,7 +8,7 @@ import type * as Library from './library';
 import type { PhotoFiles } from './library-worker.web';
 import { PHOTO_SIDES, PRINTED_SIDE, type PhotoSize } from './store';
 
-const MOST_ADDRESSES = 600;
+const MAX_ADDRESSES = 600;
 
 const files = workerOnDemand<PhotoFiles>(
   () => new Worker(new URL('./library-worker.web', window.location.href)),
@@ -40,7 +40,7 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
     if (addresses.has(key)) void dropAddress(made);
     else addresses.set(key, made);
     for (const [oldest, address] of addresses) {
-      if (addresses.size <= MOST_ADDRESSES) break;
+      if (addresses.size <= MAX_ADDRESSES) break;
       addresses.delete(oldest);
       void dropAddress(address);
     }

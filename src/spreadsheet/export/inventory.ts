@@ -13,12 +13,12 @@ import { isKept } from '@/domain/shelves';
 import { paidFor, priceOf } from '@/domain/status';
 import { byName, distinct } from '@/domain/text';
 import { CATEGORIES, type Cents, type Day, type Id, type Item } from '@/domain/types';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import { escapeMarkup } from './markup';
 
 const MAX_INVENTORY = 5000;
 
-export interface InventoryOptions extends Watch {
+export interface InventoryOptions extends TaskControl {
   currency: string;
   today: Day;
   showPrices: boolean;
@@ -70,13 +70,13 @@ function factsOf(item: Item, money: (amount: Cents) => string): string {
 /** Several at a time, so that reading one file overlaps with making another's picture. */
 async function photosOf(
   items: readonly Item[],
-  { embedThumbnail, ...watch }: InventoryOptions,
+  { embedThumbnail, ...control }: InventoryOptions,
 ): Promise<Map<Item, string | null>> {
   const pictured = items.filter(({ photoIds }) => photoIds.length > 0);
   const photos = new Map<Item, string | null>();
   const queue = pLimit(8);
   async function embed(item: Item) {
-    report(watch, photos.size / pictured.length);
+    report(control, photos.size / pictured.length);
     photos.set(item, await embedThumbnail(item.photoIds[0]!));
   }
   await Promise.all(pictured.map((item) => queue(embed, item))).finally(queue.clearQueue);

@@ -1,7 +1,7 @@
 // What an export holds, whichever format it is written in.
 import { t } from '@lingui/core/macro';
 import { UNKNOWN_DAY } from '@/domain/days';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
 import { ordersOf, purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
 import { billOf, openPaymentsOf, settledOn, type Bill } from '@/domain/payments/bill';
@@ -112,7 +112,7 @@ function writerOf(key: ColumnKey): (values: Values) => ExportCell {
   const ifNull = kind === 'pastDay' ? no! : field === 'amount' ? unknown! : '';
   const isAnswer = group === 'details';
   const isDay = isDayColumn(key);
-  const wordFor = onePerName((meaning) => words!.wordFor(meaning));
+  const wordFor = memoizeByKey((meaning) => words!.wordFor(meaning));
   return (values) => {
     const value = field ? (values[group] as Values | null)?.[field] : values[group];
     if (value === undefined || value === '' || (value === false && !isAnswer)) return '';
@@ -130,7 +130,7 @@ function writerOf(key: ColumnKey): (values: Values) => ExportCell {
 /** In the app's language, without the columns that would be empty. */
 function tableOf(name: string, rows: readonly Values[]): ExportTable {
   // Few rows have a sale or a wish, so only those are searched for its columns.
-  const rowsWith = onePerName((group) => rows.filter((values) => (values[group] ?? '') !== ''));
+  const rowsWith = memoizeByKey((group) => rows.filter((values) => (values[group] ?? '') !== ''));
   const columns = HEADERS.meanings
     .map((key) => ({ key, write: writerOf(key) }))
     .filter(({ key, write }) => rowsWith(key.split('.')[0]!).some((values) => write(values) !== ''));

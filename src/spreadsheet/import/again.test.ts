@@ -184,9 +184,9 @@ test('a cancelled import writes nothing', async () => {
   expectLogged('converting a picture');
   const { journal } = await openDevice();
   const controller = new AbortController();
-  const watch = { signal: controller.signal, onProgress: () => controller.abort() };
+  const control = { signal: controller.signal, onProgress: () => controller.abort() };
   const work = importPreview(journal, await preview(sample('tabs.xlsx')), {
-    ...watch,
+    ...control,
     name: 'tabs.xlsx',
     choices: NO_CHOICES,
   });

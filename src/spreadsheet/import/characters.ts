@@ -1,4 +1,4 @@
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { newCharacter } from '@/domain/records';
 import { fold } from '@/domain/text';
 import type { Character, Id, Item } from '@/domain/types';
@@ -17,7 +17,7 @@ export class CharacterIds {
     return this.ids.has(fold(name));
   }
 
-  readonly idOf: (name: string) => Id = onePerName((name) => {
+  readonly idOf: (name: string) => Id = memoizeByKey((name) => {
     const id = this.ids.get(fold(name)) ?? derivedId(`character ${fold(name)}`);
     // One that an import made keeps its id when it is renamed.
     if (!this.made.has(id) && !this.existing.some((other) => other.id === id))

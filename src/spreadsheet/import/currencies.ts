@@ -1,6 +1,6 @@
 // Amounts in other currencies than the journal's.
 import { t } from '@lingui/core/macro';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { MAX_AMOUNT } from '@/domain/money';
 import { isFee } from '@/domain/payments/fees';
 import { atRate, readAsForeign, repriced, type Exchange } from '@/domain/payments/foreign';
@@ -14,19 +14,19 @@ import { isOfPurchase, type Entry, type Row } from './row';
 export type Treatment = Exchange | 'memo' | undefined;
 
 // "$" could be any of a dozen.
-const MOST_OFFERED = 4;
+const MAX_OFFERED = 4;
 
 /** Gives what happens to amounts with a sign. Signs for one currency share a question. */
 export function treatmentFinder(currency: string, interview: Interview): (sign: string) => Treatment {
   const asked: string[] = [];
-  return onePerName((own): Treatment => {
+  return memoizeByKey((own): Treatment => {
     if (!own || currenciesOf(own).includes(currency)) return undefined;
     const sign =
       asked.find((other) => currenciesOf(other).some((code) => currenciesOf(own).includes(code))) ?? own;
     asked.push(sign);
     const currencies = currenciesOf(sign)
       .filter((code) => /^[A-Z]{3}$/.test(code))
-      .slice(0, MOST_OFFERED);
+      .slice(0, MAX_OFFERED);
     const id = `currency:${sign}`;
     const answer = interview.ask(id, () => ({
       text: t`The list has amounts in ${sign}, and your journal is in ${currency}. What should happen to them?`,

@@ -1,7 +1,7 @@
 // Reads the rows of the journal's own export.
 import { isDay, UNKNOWN_DAY } from '@/domain/days';
 import { isUnpaid, settledOn } from '@/domain/payments/bill';
-import { MOST_PAYMENTS } from '@/domain/limits';
+import { MAX_PAYMENTS } from '@/domain/limits';
 import { isFee } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
 import { byKind } from '@/domain/payments/instalments';
@@ -60,7 +60,7 @@ function paymentsIn(row: Row): Instalment[] {
 export function statedPurchase(row: Row, further: readonly Row[]): Purchase | null {
   if (!row.has('purchase.deliveredAt') && !row.mentions('purchase')) return null;
   const instalments = [row, ...further].flatMap(paymentsIn);
-  if (instalments.splice(MOST_PAYMENTS).length > 0) row.report('tooMany');
+  if (instalments.splice(MAX_PAYMENTS).length > 0) row.report('tooMany');
   const purchase = newPurchase({
     ...row.fields<Purchase>('purchase'),
     earlierPromises: [...new Set(readList(row.take('purchase.earlierPromises') ?? '').filter(isDay))],

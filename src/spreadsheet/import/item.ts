@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_CHARACTER_NAME, MAX_ITEM_NAME, MAX_LINK } from '@/domain/fields';
-import { MOST_TAGS } from '@/domain/limits';
+import { MAX_TAGS } from '@/domain/limits';
 import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
 import { distinct } from '@/domain/text';
@@ -56,8 +56,8 @@ function listOf(row: Row, key: ColumnKey, longest: number, inherited: string = '
   const whole = [...entries, inherited].map((entry) => entry.trim()).filter(Boolean);
   const short = whole.map((entry) => shorten(entry, longest));
   if (short.some((entry, index) => entry !== whole[index])) row.keep(key, 'shortened');
-  if (short.length > MOST_TAGS) row.keep(key, 'tooMany');
-  return short.length > 1 ? distinct(short.slice(0, MOST_TAGS)) : short;
+  if (short.length > MAX_TAGS) row.keep(key, 'tooMany');
+  return short.length > 1 ? distinct(short.slice(0, MAX_TAGS)) : short;
 }
 
 function makeupOf(row: Row, standing: Standing | undefined): MakeupSession[] {

@@ -47,11 +47,11 @@ export interface Preview extends Omit<Found, 'rows'> {
   problems: Problem[];
 }
 
-export const MOST_PICTURES: number = ITEM_FIELDS.photoIds.most!;
+export const MAX_PICTURES: number = ITEM_FIELDS.photoIds.most!;
 
 function picturesOf(row: Row): Picture[] {
-  if (row.pictures.length > MOST_PICTURES) row.report('pictures');
-  return row.pictures.slice(0, MOST_PICTURES);
+  if (row.pictures.length > MAX_PICTURES) row.report('pictures');
+  return row.pictures.slice(0, MAX_PICTURES);
 }
 
 function additionOf(draft: ItemDraft, idOf: (description: string) => Id, interview: Interview): Entry {

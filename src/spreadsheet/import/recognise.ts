@@ -24,7 +24,7 @@ export interface Match {
 }
 
 // Among thousands of one name, a row is compared with the first that are still free.
-const MOST_COMPARED = 100;
+const MAX_COMPARED = 100;
 const FACTS = ['store', 'orderDate', 'totalPrice', 'orderNumber'] as const;
 
 /** How many facts of its purchase the row gives otherwise. What it said before, and was corrected here, agrees. */
@@ -72,7 +72,7 @@ export function recognise(candidates: readonly Candidate[], items: readonly Item
       const alike = matches.has(candidate) ? undefined : byKey.get(keyOfRow(candidate));
       let compared = 0;
       for (const held of alike ?? []) {
-        if (++compared > MOST_COMPARED) break;
+        if (++compared > MAX_COMPARED) break;
         if (mostContradictions < Infinity && contradictions(candidate, held) > mostContradictions) continue;
         matches.set(candidate, { held, isSame });
         for (const set of [alike!, free]) set.delete(held);

@@ -9,7 +9,7 @@ import { checksumOf } from '@/journal/checksums';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import { stamped } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';
-import { report, type Watch } from '@/journal/progress';
+import { report, type TaskControl } from '@/journal/progress';
 import type { Snapshot } from '@/journal/snapshot';
 import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
@@ -22,7 +22,7 @@ import { entriesToWrite, type Entry, type Preview, type Update } from './preview
 type Remembered = Pick<Choices, 'answers' | 'targets' | 'tabs' | 'withHiddenRows'>;
 
 const REMEMBERED: DeviceValue<[list: string, Remembered][]> = deviceValue('importChoices', []);
-const MOST_REMEMBERED = 20;
+const MAX_REMEMBERED = 20;
 
 /** "Dolls (2).csv" is a later copy of "Dolls.xlsx". Pasted cells have no name to be known by. */
 const listNamed = (fileName: string) => /^(.+?)( ?\(\d+\))?\.\w+$/.exec(fileName)?.[1];
@@ -36,7 +36,7 @@ export const choicesFor = (snapshot: Snapshot, fileName: string): Choices => ({
 function remembering(snapshot: Snapshot, fileName: string, { rows: _, ...choices }: Choices) {
   const list = listNamed(fileName);
   const others = snapshot.device(REMEMBERED).filter(([other]) => other !== list);
-  return list ? REMEMBERED.set([[list, choices], ...others.slice(0, MOST_REMEMBERED - 1)]) : {};
+  return list ? REMEMBERED.set([[list, choices], ...others.slice(0, MAX_REMEMBERED - 1)]) : {};
 }
 
 const keyOf = ({ size, checksum }: Picture) => `${size} ${checksum}`;
@@ -45,14 +45,14 @@ const keyOf = ({ size, checksum }: Picture) => `${size} ${checksum}`;
 async function storePictures(
   journal: Journal,
   all: readonly Picture[],
-  watch: Watch,
+  control: TaskControl,
 ): Promise<Map<string, Photo>> {
   const pictures = new Map(all.map((picture) => [keyOf(picture), picture]));
   const photos = new Map<string, Photo>();
   const queue = pLimit(2);
   let done = 0;
   async function store(key: string, picture: Picture) {
-    report(watch, done / pictures.size);
+    report(control, done / pictures.size);
     try {
       const source = pictureSourceOf(await picture.read());
       const idOf = (jpeg: Uint8Array) => derivedId(`${key} ${jpeg.length} ${checksumOf(jpeg)}`);
@@ -96,17 +96,17 @@ export interface Imported {
 export async function importPreview(
   journal: Journal,
   preview: Preview,
-  { name, choices, ...watch }: Watch & { name: string; choices: Choices },
+  { name, choices, ...control }: TaskControl & { name: string; choices: Choices },
 ): Promise<Imported> {
   const entries = entriesToWrite(preview);
   const pictures = entries.flatMap((entry) => entry.pictures);
   // A picture takes about as long as this many rows.
   const share = pictures.length / (pictures.length + entries.length / 200);
   const photos = await storePictures(journal, pictures, {
-    ...watch,
-    onProgress: (part) => watch.onProgress?.(part * share),
+    ...control,
+    onProgress: (part) => control.onProgress?.(part * share),
   });
-  report(watch, share);
+  report(control, share);
   const withPhotos = ({ item, pictures: own }: Entry): Item =>
     own.length === 0
       ? item
@@ -132,7 +132,7 @@ export async function importPreview(
         device: remembering(snapshot, name, choices),
       };
     },
-    (part) => watch.onProgress?.(share + part * (1 - share)),
+    (part) => control.onProgress?.(share + part * (1 - share)),
   );
   return {
     undo,

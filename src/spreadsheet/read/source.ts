@@ -2,7 +2,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { t } from '@lingui/core/macro';
 import chardet from 'chardet';
 import { Refusal } from '@/domain/refusal';
-import type { Watch } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
 import { listsOn } from '../layout/lists';
@@ -76,13 +76,16 @@ function encodingOf(bytes: Uint8Array): string {
   return chardet.detect(bytes.subarray(from, Math.min(end < 0 ? Infinity : end, from + 2 * SAMPLE_BYTES)))!;
 }
 
-export async function openSource(file: Omit<StoredFile, 'source'>, watch: Watch = {}): Promise<Source> {
+export async function openSource(
+  file: Omit<StoredFile, 'source'>,
+  control: TaskControl = {},
+): Promise<Source> {
   const { name, size } = file;
   if (size === 0) return sourceOf(name, []);
   const signature = String.fromCharCode(...(await file.read(0, Math.min(8, size))));
   if (signature.startsWith('PK\x03\x04')) {
     checkSize(name, size, MAX_WORKBOOK_MB);
-    return sourceOf(name, await readWorkbook(file, watch));
+    return sourceOf(name, await readWorkbook(file, control));
   }
   if (signature.startsWith(OLD_OR_LOCKED_EXCEL))
     throw new Refusal(

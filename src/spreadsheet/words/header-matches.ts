@@ -1,4 +1,4 @@
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { fold } from '@/domain/text';
 import { isOfExports } from '../columns';
 import { splitSign } from '@/domain/currency-signs';
@@ -135,7 +135,7 @@ export function matchesOf(header: string): readonly HeaderMatch[] {
   return header.length > 80 || header === '' ? [] : remembered(header);
 }
 
-const remembered = onePerName((header): HeaderMatch[] =>
+const remembered = memoizeByKey((header): HeaderMatch[] =>
   findMatches(header).map((match) =>
     match.key === 'price' && WITH_SHIPPING.test(header) ? { ...match, key: 'purchase.totalPrice' } : match,
   ),

@@ -14,7 +14,7 @@ import { CardText } from './card-text';
 
 /** A card is always laid out at this width, and grows downwards from the 3:4 that posts have. */
 const WIDTH = 540;
-const LEAST_HEIGHT = 720;
+const MIN_HEIGHT = 720;
 
 export const HEADINGS: Record<CardKind, Label> = {
   character: () => t`My character`,
@@ -64,7 +64,7 @@ function Layout({ card }: { card: Card }): ReactElement {
 export function CardPicture({ card, ref }: { card: Card; ref: Ref<View> }): ReactElement {
   const styles = useStyles();
   const [scale, setScale] = useState(1);
-  const [height, setHeight] = useState(LEAST_HEIGHT);
+  const [height, setHeight] = useState(MIN_HEIGHT);
   return (
     <View
       role="group"
@@ -91,7 +91,7 @@ export function CardPicture({ card, ref }: { card: Card; ref: Ref<View> }): Reac
 const useStyles = makeStyles((palette) => ({
   preview: { width: '100%', maxWidth: WIDTH, alignSelf: 'center', overflow: 'hidden' },
   shrunk: { position: 'absolute', top: 0, left: 0, width: WIDTH, transformOrigin: 'top left' },
-  mount: { minHeight: LEAST_HEIGHT, padding: space.m, backgroundColor: palette.tints.accent.ground },
+  mount: { minHeight: MIN_HEIGHT, padding: space.m, backgroundColor: palette.tints.accent.ground },
   paper: {
     flexGrow: 1,
     padding: space.xl,

@@ -13,7 +13,7 @@ import { Card } from '@/ui/card';
 import { toggled } from '@/ui/chips';
 import { Column } from '@/ui/layout';
 
-const MOST_SHOWN = 12;
+const MAX_SHOWN = 12;
 
 /** For the `itemIds` of the surrounding form. */
 export function PartsField({ characterId }: { characterId: Id }): ReactElement {
@@ -21,8 +21,8 @@ export function PartsField({ characterId }: { characterId: Id }): ReactElement {
   const { snapshot } = useJournal();
   const [isPicking, setPicking] = useState(false);
   const pick = () => setPicking(true);
-  const shown = value.slice(0, MOST_SHOWN).flatMap((id) => snapshot.item(id) ?? []);
-  const more = value.length - MOST_SHOWN;
+  const shown = value.slice(0, MAX_SHOWN).flatMap((id) => snapshot.item(id) ?? []);
+  const more = value.length - MAX_SHOWN;
   const unlink = ({ id, name }: Item) => (
     <IconButton label={t`Unlink ${name}`} icon={X} onPress={() => onChange(toggled(value, id))} />
   );

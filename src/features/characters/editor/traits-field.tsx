@@ -21,7 +21,7 @@ import { Menu, type MenuEntry } from '@/ui/menu';
 import { textWidth } from '@/ui/text-scale';
 import { space } from '@/ui/tokens';
 
-const MOST_SUGGESTIONS = 8;
+const MAX_SUGGESTIONS = 8;
 const KEY = line(() => t`Trait`);
 const VALUE = line(() => t`Value`);
 
@@ -35,7 +35,7 @@ export function TraitsField(): ReactElement {
   const { snapshot } = useJournal();
   const [usual] = useState(() => suggestedKeys(snapshot.characters));
   const used = useWatch({ compute: ({ traits }: Character) => traits.map((trait) => trait.key) });
-  const suggested = usual.filter((key) => !used.includes(key)).slice(0, MOST_SUGGESTIONS);
+  const suggested = usual.filter((key) => !used.includes(key)).slice(0, MAX_SUGGESTIONS);
   const add = (key: string) =>
     append({ key, value: '' }, { focusName: `traits.${fields.length}.${key ? 'value' : 'key'}` });
   const [menuAt, setMenuAt] = useState<number | null>(null);

@@ -10,7 +10,7 @@ import { Card } from '@/ui/card';
 import { ChoiceChips } from '@/ui/chips';
 import { Column } from '@/ui/layout';
 
-const MOST_CHOICES = 20;
+const MAX_CHOICES = 20;
 
 interface Wearer {
   /** The character's heads, or its bodies. */
@@ -48,7 +48,7 @@ function WearerFits({
         <ChoiceChips
           label={label}
           scrollInset={0}
-          options={choices.slice(0, MOST_CHOICES).map(({ id, name }) => ({ value: id, label: name }))}
+          options={choices.slice(0, MAX_CHOICES).map(({ id, name }) => ({ value: id, label: name }))}
           value={item.id}
           onChange={choose}
         />

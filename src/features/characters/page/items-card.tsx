@@ -6,7 +6,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ItemsSheet } from './items-sheet';
 
-const MOST_SHOWN = 5;
+const MAX_SHOWN = 5;
 
 interface Props {
   title: string;
@@ -24,12 +24,10 @@ export function ItemsCard({ title, items, detailOf }: Props): ReactElement | nul
       tight
       title={title}
       aside={
-        count > MOST_SHOWN && (
-          <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
-        )
+        count > MAX_SHOWN && <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
       }
     >
-      {items.slice(0, MOST_SHOWN).map((item) => (
+      {items.slice(0, MAX_SHOWN).map((item) => (
         <ItemRow key={item.id} item={item} detail={detailOf?.(item)} />
       ))}
       {isOpen && <ItemsSheet title={title} items={items} onClose={() => setOpen(false)} />}

@@ -15,7 +15,7 @@ import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/tokens';
 import { ItemsSheet } from './items-sheet';
 
-const MOST_CELLS = 8;
+const MAX_CELLS = 8;
 
 function PartTile({ item }: { item: Item }): ReactElement {
   return (
@@ -51,9 +51,9 @@ export function PartShelf({ title, items, columns, onLink }: Props): ReactElemen
   const [isOpen, setOpen] = useState(false);
   const count = items.length;
   const cells = items
-    .slice(0, count > MOST_CELLS ? MOST_CELLS - 1 : count)
+    .slice(0, count > MAX_CELLS ? MAX_CELLS - 1 : count)
     .map((item) => <PartTile key={item.id} item={item} />);
-  if (count > MOST_CELLS) {
+  if (count > MAX_CELLS) {
     cells.push(
       <Button key="all" label={t`See all ${count}`} onPress={() => setOpen(true)} style={styles.picture} />,
     );

@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
-import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
+import { Caption, MAX_TILES, Tile, TileStrip } from '../tiles';
 
 const textOf = ({ item }: Garment) => searchTextOf(item);
 
@@ -69,13 +69,13 @@ function Shelf({ characterId, category, worn, onToggle }: ShelfProps): ReactElem
         <Text variant="label" level={2}>
           {title}
         </Text>
-        {count > MOST_TILES && (
+        {count > MAX_TILES && (
           <Button kind="plain" label={t`See all ${count}`} onPress={() => setOpen(true)} />
         )}
       </Row>
       <TileStrip label={title}>
         {garments
-          .filter(({ id }, place) => place < MOST_TILES || worn.includes(id))
+          .filter(({ id }, place) => place < MAX_TILES || worn.includes(id))
           .map((garment) => (
             <Tile
               key={garment.id}

@@ -13,7 +13,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { useShowMore } from '@/ui/long-lists';
 import { Text } from '@/ui/text';
-import { Caption, MOST_TILES, Tile, TileStrip } from '../tiles';
+import { Caption, MAX_TILES, Tile, TileStrip } from '../tiles';
 import { wearingAgain } from '../wear-again';
 
 interface LookProps {
@@ -48,7 +48,7 @@ function PastLooks({
   looks: Entry[];
   children: (look: Entry) => ReactElement;
 }): ReactElement {
-  const [shown, more] = useShowMore(looks, MOST_TILES, MOST_TILES, () => t`Earlier looks`);
+  const [shown, more] = useShowMore(looks, MAX_TILES, MAX_TILES, () => t`Earlier looks`);
   return (
     <TileStrip label={t`Past looks`}>
       {shown.map(children)}

@@ -18,7 +18,7 @@ import { Column } from '@/ui/layout';
 import { EventRow, QuietLine } from '../timeline/quiet-line';
 import { rowsOf } from '../timeline/rows';
 
-const MOST_ROWS = 4;
+const MAX_ROWS = 4;
 
 const LAST_DONE: Record<CareKind, Label> = {
   restrung: () => t`Last restrung`,
@@ -40,7 +40,7 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
   const rows = useMemo(() => {
     // Looks have a card of their own.
     const timeline = new Timeline({ ...story, entries: story.entries.filter(({ kind }) => kind !== 'look') });
-    const days = timeline.days.slice(0, MOST_ROWS + 1);
+    const days = timeline.days.slice(0, MAX_ROWS + 1);
     return rowsOf(timeline, days, days).filter((row) => row.type === 'entry' || row.type === 'event');
   }, [story]);
   const care = lastCare(story.entries);
@@ -55,7 +55,7 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
       )}
       <Column gap="xs">
         {rows
-          .slice(0, MOST_ROWS)
+          .slice(0, MAX_ROWS)
           .map((row) =>
             row.type === 'event' ? (
               <EventRow key={row.key} line={row.line} when={formatDay(row.day, today)} />
@@ -69,7 +69,7 @@ export function StoryCard({ id, story, onWrite }: Props): ReactElement {
               />
             ),
           )}
-        {(rows.length > MOST_ROWS || story.entries.length > 0) && (
+        {(rows.length > MAX_ROWS || story.entries.length > 0) && (
           <Button
             kind="plain"
             role="link"

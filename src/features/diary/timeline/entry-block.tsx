@@ -16,10 +16,10 @@ import { Touchable } from '@/ui/touchable';
 import { formatLongDay } from '../dates';
 import { PhotoRow, useIsRoomy } from '../photo-row';
 
-const MOST_WORN = 5;
-const MOST_NAMES = 6;
-const MOST_LINES = 8;
-const MOST_LETTERS = 1200;
+const MAX_WORN = 5;
+const MAX_NAMES = 6;
+const MAX_LINES = 8;
+const MAX_LETTERS = 1200;
 
 /** On a phone the first of several has a row to itself. */
 const rowsOf = (ids: Id[], isRoomy: boolean): Id[][] =>
@@ -43,13 +43,13 @@ function Photos({ entry }: { entry: Entry }): ReactElement {
 export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
   const { snapshot } = useJournal();
   const { kind, day, photoIds } = entry;
-  const text = entry.text.trim().slice(0, MOST_LETTERS);
+  const text = entry.text.trim().slice(0, MAX_LETTERS);
   const items = itemsIn(entry, snapshot);
   const characters = entry.ocIds.flatMap((id) => snapshot.character(id) ?? []);
   const names = [...characters, ...(kind === 'look' ? [] : items)]
-    .slice(0, MOST_NAMES)
+    .slice(0, MAX_NAMES)
     .map(({ name }) => name);
-  const worn = kind === 'look' ? items.slice(0, MOST_WORN) : [];
+  const worn = kind === 'look' ? items.slice(0, MAX_WORN) : [];
   const label = describeKind(entry);
   const covers = worn.map((item) => (
     <View key={item.id} style={photoIds.length > 0 ? styles.wornSmall : styles.worn}>
@@ -65,7 +65,7 @@ export function EntryBlock({ entry }: { entry: Entry }): ReactElement {
     >
       {photoIds.length > 0 ? <Photos entry={entry} /> : worn.length > 0 && <Row gap="xs">{covers}</Row>}
       {text !== '' && (
-        <Text numberOfLines={MOST_LINES} style={styles.words}>
+        <Text numberOfLines={MAX_LINES} style={styles.words}>
           {text}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { monthOf, type Period } from '@/domain/periods';
 import type { Day, Entry } from '@/domain/types';
 
 /** A day of more events, such as that of a whole list's orders, shows the first few. */
-const MOST_LINES = 4;
+const MAX_LINES = 4;
 
 type Content =
   { type: 'entry'; entry: Entry } | { type: 'event'; line: EventLine } | { type: 'more'; count: number };
@@ -13,7 +13,7 @@ export type TimelineRow = DayRow | { type: 'month'; key: Period };
 
 function contentsOf(timeline: Timeline, day: Day, isUnfolded: boolean): Content[] {
   const { entries, lines } = timeline.on(day);
-  const shown = isUnfolded || lines.length <= MOST_LINES ? lines : lines.slice(0, MOST_LINES - 1);
+  const shown = isUnfolded || lines.length <= MAX_LINES ? lines : lines.slice(0, MAX_LINES - 1);
   const count = lines.length - shown.length;
   return [
     ...entries.map((entry): Content => ({ type: 'entry', entry })),

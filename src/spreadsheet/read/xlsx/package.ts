@@ -1,5 +1,5 @@
 import { decode, Parser } from 'saxen';
-import { checkpoint, type Watch } from '@/journal/progress';
+import { checkpoint, type TaskControl } from '@/journal/progress';
 import type { ZipFile } from '@/platform/zip';
 import { MAX_CELL_LENGTH, MAX_UNPACKED_MB, MB, tooLargeUnpacked } from '../limits';
 import { listParts, type Part } from './archive';
@@ -51,10 +51,10 @@ export class Package {
     readonly name: string,
     readonly parts: ReadonlyMap<string, Part>,
     private readonly xmlSize: number,
-    private readonly watch: Watch,
+    private readonly control: TaskControl,
   ) {}
 
-  static async open(file: ZipFile, watch: Watch): Promise<Package> {
+  static async open(file: ZipFile, control: TaskControl): Promise<Package> {
     const parts = await listParts(file);
     let [size, packedSize] = [0, 0];
     for (const part of parts.values()) {
@@ -64,7 +64,7 @@ export class Package {
     }
     if (size > Math.min(MAX_UNPACKED_MB * MB, 10 * MB + packedSize * MAX_PACKING))
       throw tooLargeUnpacked(file.name);
-    return new Package(file.name, parts, size, watch);
+    return new Package(file.name, parts, size, control);
   }
 
   /** A part that is missing is taken as empty. */
@@ -98,7 +98,7 @@ export class Package {
         throw tooLargeUnpacked(this.name);
       sinceTag += piece.length;
       parser.write(decoder.decode(piece, { stream: true }));
-      return checkpoint(this.watch, Math.min(1, this.unpacked / this.xmlSize));
+      return checkpoint(this.control, Math.min(1, this.unpacked / this.xmlSize));
     });
     if (part?.size) parser.end();
   }

@@ -1,5 +1,5 @@
 import type * as Numfmt from 'numfmt';
-import { onePerName } from '@/domain/memoize';
+import { memoizeByKey } from '@/domain/memoize';
 import { dayOfSerial } from '../days';
 import { tidy, type Cell } from '../table';
 import type { Package } from './package';
@@ -87,9 +87,9 @@ export async function readStyles(
     },
     close: { numFmts: enter(''), fonts: enter(''), cellXfs: enter('') },
   });
-  return onePerName((index: number) => {
+  return memoizeByKey((index: number) => {
     const { format: id = 0, font = 0 } = styles[index] ?? {};
     const show = showerOf(numfmt, patterns.get(id) ?? builtInFormat(numfmt, id, country), from1904);
-    return { isBold: boldFonts[font] ?? false, show: onePerName(show) };
+    return { isBold: boldFonts[font] ?? false, show: memoizeByKey(show) };
   });
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@/domain/refusal';
-import type { Watch } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import { logError } from '@/platform/log';
 import type { ZipFile } from '@/platform/zip';
 import { MAX_CELLS, notASpreadsheet, CellCounter, tooManyCells } from '../limits';
@@ -59,11 +59,11 @@ async function readTabs(parts: Package): Promise<Table[]> {
 }
 
 /** Reads every tab of an XLSX file. */
-export async function readWorkbook(file: ZipFile, watch: Watch): Promise<Table[]> {
+export async function readWorkbook(file: ZipFile, control: TaskControl): Promise<Table[]> {
   try {
-    return await readTabs(await Package.open(file, watch));
+    return await readTabs(await Package.open(file, control));
   } catch (error) {
-    if (error instanceof Refusal || watch.signal?.aborted) throw error;
+    if (error instanceof Refusal || control.signal?.aborted) throw error;
     logError('reading a workbook', error);
     throw notASpreadsheet(file.name);
   }
