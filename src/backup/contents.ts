@@ -39,7 +39,7 @@ export async function withContents<Result>(
       const photoIds = allPhotoIds(snapshot);
       release = journal.photoKeeper.hold(photoIds);
       const described = await readPhotos(journal.database);
-      const lineages = await journal.lineages();
+      const lineages = new Map(await journal.lineages());
       await yieldToUi();
       return {
         record: {

@@ -6,7 +6,7 @@ import type { Settings } from '@/domain/settings';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newId } from '@/platform/new-id';
 import type { Writes } from '@/storage/records';
-import type { Stashed } from '@/storage/stash';
+import type { Stash } from '@/storage/stash';
 import { CHANGE_COUNT, FIRST_SCREEN } from './device-state';
 import type { Delta, Edit, Snapshot } from './snapshot';
 
@@ -19,7 +19,8 @@ export interface Change extends RecordWrites {
   photos?: readonly Photo[];
   settings?: Partial<Settings>;
   device?: Record<string, unknown>;
-  stash?: Record<string, Stashed | null>;
+  /** An undo is made from what the change turns out to do. */
+  stash?: Stash | ((delta: Consequences) => Stash);
 }
 
 /** 64 random bits: the parts of a UUID that hold its version and variant are left out. */
@@ -68,7 +69,7 @@ export function isLeftOver(
   return kindNamed(kind).keptFor?.(record).some(remains) === false;
 }
 
-interface Consequences extends Delta {
+export interface Consequences extends Delta {
   /** The edits that were asked for and can be undone: not a purge, nor a link that was lost. */
   revised: Edit[];
   /** The new revision that the change gives each record. */

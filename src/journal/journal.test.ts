@@ -54,6 +54,30 @@ describe('the write path', () => {
     expect(await revisions(device.journal, item.id)).toBe(2);
   });
 
+  it.each(['first', 'last'])('changes nothing when its %s statement fails', async (which) => {
+    const device = await openDevice();
+    const [item, character] = [
+      newItem({ name: which === 'first' ? '' : 'Wig' }),
+      newCharacter({ name: 'Aria' }),
+    ];
+    const stash = { note: { value: 1, photoIds: [], expiresAt: which === 'last' ? null! : '2100' } };
+    const change = { items: byId([item]), characters: byId([character]), stash };
+    await expect(device.journal.write(change)).rejects.toThrow(/constraint/);
+    await saveItem(device.journal, newItem({ name: 'Head' }));
+    await device.restart();
+    expect(device.journal.snapshot).toMatchObject({ items: [{ name: 'Head' }], characters: [] });
+  });
+
+  it('counts its progress over all kinds of record', async () => {
+    const { journal } = await openDevice();
+    const characters = byId(['Aria', 'Bo', 'Cyr'].map((name) => newCharacter({ name })));
+    const progress: number[] = [];
+    await journal.write({ items: byId([newItem({ name: 'Wig' })]), characters }, (part) =>
+      progress.push(part),
+    );
+    expect(progress).toEqual([0.25, 1]);
+  });
+
   it('keeps both of two edits made at once', async () => {
     const { journal } = await openDevice();
     const item = newItem({ name: 'Head' });

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
-import { KINDS } from '@/domain/kinds';
+import { KINDS, type StoredRecord } from '@/domain/kinds';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Id, Lineage } from '@/domain/types';
 import { newId } from '@/platform/new-id';
@@ -8,13 +8,13 @@ import type { PhotoStore } from '@/platform/photos/store';
 import { connect, type Database, type Sqlite } from '@/storage/connection';
 import { appendRevisions, readLineages, writeLineages } from '@/storage/lineages';
 import { migrate } from '@/storage/migrations';
-import { readRecords, writePhotos, writeRecords } from '@/storage/records';
+import { insertRecords, readRecords, removeRows, writePhotos } from '@/storage/records';
 import { writeStash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
-import { deltaOf, writesOf, type Change } from './change';
+import { deltaOf, type Change } from './change';
 import { DEVICE_ID, FIRST_COVERS, FIRST_SCREEN } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
-import { indexed, snapshotOf, withDelta, type JournalState, type Snapshot } from './snapshot';
+import { indexed, snapshotOf, withDelta, type Edit, type JournalState, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
 
 export interface JournalParts {
@@ -34,6 +34,25 @@ function revise(lineages: Map<Id, Lineage>, given: Change['lineages'], revisions
     else lineages.delete(id);
   }
   for (const [id, revision] of revisions) lineages.set(id, [...(lineages.get(id) ?? []), revision]);
+}
+
+async function writeEdits(
+  database: Database,
+  edits: readonly Edit[],
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const total = edits.filter(({ after }) => after).length;
+  let done = 0;
+  for (const name of KIND_NAMES) {
+    const [held, records]: [Id[], StoredRecord[]] = [[], []];
+    for (const { kind, id, before, after } of edits) {
+      if (kind === name && before) held.push(id);
+      if (kind === name && after) records.push(after);
+    }
+    // The rows of a record's parts go with it.
+    await removeRows(database, kindNamed(name).table, held);
+    await insertRecords(database, kindNamed(name), records, (count) => onProgress?.((done += count) / total));
+  }
 }
 
 /** The open journal: every record in memory, and the one way to change them. */
@@ -109,31 +128,25 @@ export class Journal {
     return this.queue(() => this.reading.then(() => task(this.snapshot)));
   }
 
-  /** Only inside `withLock` or a plan. They are read when first needed, since opening does without them. */
+  /** Only inside `withLock` or a plan: the next write changes the map. Opening does without them. */
   async lineages(): Promise<ReadonlyMap<Id, Lineage>> {
-    return new Map((this.knownLineages ??= await readLineages(this.database)));
+    return (this.knownLineages ??= await readLineages(this.database));
   }
 
   /** The one write path: one transaction, then memory, then listeners. A failure changes nothing. */
   write(plan: Change | Plan, onProgress?: (fraction: number) => void): Promise<Undo> {
     return this.withLock(async (snapshot) => {
       const change = typeof plan === 'function' ? await plan(snapshot) : plan;
+      const { stash = {} } = change;
       const delta = deltaOf(snapshot, change);
-      const writes = writesOf(delta.edits);
       await this.database.transaction().execute(async (transaction) => {
-        for (const name of KIND_NAMES)
-          await writeRecords(
-            transaction,
-            kindNamed(name),
-            writes[name] ?? new Map(),
-            name === 'items' ? onProgress : undefined,
-          );
+        await writeEdits(transaction, delta.edits, onProgress);
         await writeLineages(transaction, change.lineages ?? new Map());
         await appendRevisions(transaction, delta.revisions);
         await writePhotos(transaction, change.photos ?? []);
         await writeValues(transaction, 'settings', delta.settings);
         await writeValues(transaction, 'deviceState', delta.device);
-        await writeStash(transaction, change.stash ?? {});
+        await writeStash(transaction, typeof stash === 'function' ? stash(delta) : stash);
       });
       if (this.knownLineages) revise(this.knownLineages, change.lineages, delta.revisions);
       this.photoKeeper.track(delta.revised);

@@ -26,7 +26,7 @@ export class PhotoKeeper {
   /** Keeps the photos that an undo of these edits would bring back. */
   track(edits: readonly Edit[]): void {
     for (const id of photosOn(edits, 'before')) this.loose.add(id);
-    for (const id of photosOn(edits, 'after')) this.loose.delete(id);
+    if (this.loose.size > 0) for (const id of photosOn(edits, 'after')) this.loose.delete(id);
   }
 
   inUse(snapshot: Snapshot): Set<Id> {

@@ -1,7 +1,7 @@
 // The undo of a restore, a merge or an import, which is kept on disk for 30 days.
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
-import { isAlive, KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { isAlive, KIND_NAMES, kindNamed } from '@/domain/collection';
 import { instantAfter } from '@/domain/days';
 import type { KindName } from '@/domain/kinds';
 import { compareLineages, marksOf, revisionOf } from '@/domain/lineage';
@@ -11,7 +11,7 @@ import type { Id, Instant, Lineage } from '@/domain/types';
 import { upgraded } from '@/domain/upgrades';
 import { newId } from '@/platform/new-id';
 import { readStashed } from '@/storage/stash';
-import { deltaOf, newRevision, writesOf, type Change } from './change';
+import { newRevision, writesOf, type Change, type Consequences } from './change';
 import { askingAgain, deviceValue, SYNCS_WITH, type DeviceValue } from './device-state';
 import type { Journal } from './journal';
 import { photosOn } from './photo-keeper';
@@ -46,6 +46,24 @@ interface StoredUndo extends Partial<Record<KindName, StoredEdit[]>> {
   settingsAfter?: Partial<Settings>;
 }
 
+function undoOf(
+  snapshot: Snapshot,
+  known: ReadonlyMap<Id, Lineage>,
+  { lineages: given = new Map() }: Change,
+  { edits, settings, revisions }: Consequences,
+): StoredUndo {
+  const earlier = Object.keys(settings).map((name) => [name, snapshot.settings[name as keyof Settings]]);
+  const undo: StoredUndo = { lineages: [], settings: Object.fromEntries(earlier), settingsAfter: settings };
+  for (const { kind, id, before, after } of edits) {
+    (undo[kind] ??= []).push(before ? [id, before, after] : [id, null]);
+    const [lineage = null, revision] = [known.get(id), revisions.get(id)];
+    if (!given.has(id))
+      undo.lineages.push([id, lineage, revision ? [...(lineage ?? []), revision] : lineage]);
+  }
+  given.forEach((after, id) => undo.lineages.push([id, known.get(id) ?? null, after]));
+  return undo;
+}
+
 type LineagePlan = (snapshot: Snapshot, lineages: ReadonlyMap<Id, Lineage>) => Change | Promise<Change>;
 
 /** One write that can be undone for 30 days, photos included, also after a restart. */
@@ -60,35 +78,21 @@ export async function writeUndoably(
     const now = journal.now();
     const known = await journal.lineages();
     const change = await plan(snapshot, known);
-    const { edits, settings, revisions } = deltaOf(snapshot, change);
-    const lineages = new Map(change.lineages);
-    for (const [id, revision] of revisions) lineages.set(id, [...(known.get(id) ?? []), revision]);
-    const value: StoredUndo = {
-      ...mapKinds((name) =>
-        edits
-          .filter(({ kind }) => kind === name)
-          .map(({ id, before, after }): StoredEdit => (before ? [id, before, after] : [id, null])),
-      ),
-      lineages: [...new Set([...edits.map(({ id }) => id), ...lineages.keys()])].map((id) => {
-        const before = known.get(id) ?? null;
-        return [id, before, lineages.has(id) ? lineages.get(id)! : before];
-      }),
-      settings: Object.fromEntries(
-        Object.keys(settings).map((name) => [name, snapshot.settings[name as keyof Settings]]),
-      ),
-      settingsAfter: settings,
-    };
-
     const expiresAt = instantAfter(now, DAYS_TO_UNDO);
     const undoable = { ...origin, key, at: now.toISOString(), expiresAt };
     return {
       ...change,
-      lineages,
       device: {
         ...change.device,
         ...UNDOABLES.set([undoable, ...undoablesOf(snapshot, lastTrustedTime(snapshot))]),
       },
-      stash: { [key]: { value, photoIds: photosOn(edits, 'before'), expiresAt } },
+      stash: (delta) => ({
+        [key]: {
+          value: undoOf(snapshot, known, change, delta),
+          photoIds: photosOn(delta.edits, 'before'),
+          expiresAt,
+        },
+      }),
     };
   }, onProgress);
   return async () => void (await undoStored(journal, key));

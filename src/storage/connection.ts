@@ -7,6 +7,7 @@ import {
   SqliteQueryCompiler,
   type DatabaseConnection,
   type Driver,
+  type QueryResult,
 } from 'kysely';
 import pLimit from 'p-limit';
 import { logged } from '@/platform/log';
@@ -50,13 +51,26 @@ export async function withStatement<Result>(
   return run(statement).finally(() => statement.finalizeAsync().catch(logged('ending a query')));
 }
 
+const WRITE = /^\s*(insert|replace|delete) /;
+
 /** Callers queue for the one connection, so that no query slips into another's transaction. */
 function queuedDriver(sqlite: Sqlite): Driver {
+  // In a transaction the caller makes its next rows while SQLite writes the last. A write that fails is
+  // thrown by the next query, or by the commit.
+  let unfinished: Promise<unknown> | undefined;
   const connection: DatabaseConnection = {
-    executeQuery: <Row>({ sql, parameters }: CompiledQuery) =>
-      withStatement(sqlite, sql, async (statement) => ({
-        rows: await (await statement.executeAsync<Row>(parameters as SQLiteBindValue[])).getAllAsync(),
-      })),
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      await unfinished;
+      return new Promise<QueryResult<Row>>((answer, fail) => {
+        const query = withStatement(sqlite, sql, async (statement) => {
+          const result = statement.executeAsync<Row>(parameters as SQLiteBindValue[]);
+          if (unfinished && WRITE.test(sql)) answer({ rows: [] });
+          return { rows: await (await result).getAllAsync() };
+        });
+        query.then(answer, fail);
+        unfinished &&= query;
+      });
+    },
     streamQuery: () => {
       throw new Error('The journal does not stream queries');
     },
@@ -70,10 +84,21 @@ function queuedDriver(sqlite: Sqlite): Driver {
         void queue(() => new Promise<void>((done) => ((endTurn = done), acquired(connection))));
       }),
     releaseConnection: async () => endTurn(),
-    beginTransaction: () => sqlite.execAsync('begin immediate'),
-    commitTransaction: () => sqlite.execAsync('commit'),
-    // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
-    rollbackTransaction: () => sqlite.execAsync('rollback').catch(logged('rolling back')),
+    async beginTransaction() {
+      await sqlite.execAsync('begin immediate');
+      unfinished = Promise.resolve();
+    },
+    async commitTransaction() {
+      await unfinished;
+      unfinished = undefined;
+      await sqlite.execAsync('commit');
+    },
+    async rollbackTransaction() {
+      await Promise.allSettled([unfinished]);
+      unfinished = undefined;
+      // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
+      await sqlite.execAsync('rollback').catch(logged('rolling back'));
+    },
     destroy: () => sqlite.closeAsync(),
   };
 }

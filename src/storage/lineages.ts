@@ -12,11 +12,12 @@ export async function readLineages(database: Database): Promise<Map<Id, Lineage>
 }
 
 export async function writeLineages(database: Database, writes: Writes<Lineage>): Promise<void> {
-  await removeRows(database, 'lineages', [...writes.keys()]);
-  const rows = [...writes].flatMap(([id, lineage]) =>
-    lineage ? [{ id, revisions: lineage.join(' ') }] : [],
+  const [gone, rows]: [Id[], object[]] = [[], []];
+  writes.forEach((lineage, id) =>
+    lineage ? rows.push({ id, revisions: lineage.join(' ') }) : gone.push(id),
   );
-  await insertRows(database, 'lineages', COLUMNS, rows);
+  await removeRows(database, 'lineages', gone);
+  await insertRows(database, 'lineages', COLUMNS, rows, 'replace');
 }
 
 /** One revision for each record, by its id. */

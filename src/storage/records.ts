@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { RecordKind, StoredRecord } from '@/domain/kinds';
+import { batchesOf } from '@/domain/lists';
 import type { Row } from '@/domain/shape';
 import { fromTables, tablesOf, toTables, type Table } from '@/domain/tables';
 import type { Id, Photo } from '@/domain/types';
@@ -38,34 +39,18 @@ export async function readRecords<Value extends StoredRecord>(
   return fromTables(kind, (table) => rows.get(table) ?? []);
 }
 
+/** `onWritten` is told how many more have been written. */
 export async function insertRecords(
   database: Database,
   kind: RecordKind,
   records: readonly StoredRecord[],
-  onProgress?: (fraction: number) => void,
+  onWritten?: (count: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < records.length; start += RECORDS_PER_STATEMENT) {
-    const batch = records.slice(start, start + RECORDS_PER_STATEMENT);
+  for (const batch of batchesOf(records, RECORDS_PER_STATEMENT)) {
     for (const [{ name, columns }, rows] of toTables(kind, batch))
       await insertRows(database, name, columns, rows);
-    onProgress?.((start + batch.length) / records.length);
+    onWritten?.(batch.length);
   }
-}
-
-export async function writeRecords(
-  database: Database,
-  kind: RecordKind,
-  writes: Writes<StoredRecord>,
-  onProgress?: (fraction: number) => void,
-): Promise<void> {
-  // The rows of a record's parts go with it.
-  await removeRows(database, kind.table, [...writes.keys()]);
-  await insertRecords(
-    database,
-    kind,
-    [...writes.values()].filter((record) => record !== null),
-    onProgress,
-  );
 }
 
 export async function readPhotos(database: Database): Promise<Map<Id, Photo>> {
@@ -73,8 +58,5 @@ export async function readPhotos(database: Database): Promise<Map<Id, Photo>> {
   return new Map(photos.map((photo) => [photo.id, photo]));
 }
 
-export async function writePhotos(database: Database, photos: readonly Photo[]): Promise<void> {
-  const ids = photos.map(({ id }) => id);
-  await removeRows(database, 'photos', ids);
-  await insertRows(database, 'photos', PHOTO_COLUMNS, photos);
-}
+export const writePhotos = (database: Database, photos: readonly Photo[]): Promise<void> =>
+  insertRows(database, 'photos', PHOTO_COLUMNS, photos, 'replace');

@@ -46,28 +46,33 @@ export async function readRows<Row>(
   }
 }
 
+/** With `replace`, a row takes the place of the one that has its key. */
 export async function insertRows(
   database: Database,
   table: string,
   columns: Columns,
   rows: readonly object[],
+  verb: 'insert' | 'replace' = 'insert',
 ): Promise<void> {
-  const [first, ...others] = rows as readonly Record<string, unknown>[];
+  const all = rows as readonly Record<string, unknown>[];
+  const first = all[0];
   if (!first) return;
   // Many columns hold one value in all the rows, such as their blank. It crosses once.
-  const varies = (name: string) => others.some((row) => !dequal(row[name], first[name]));
   const names = Object.keys(columns);
-  const varying = names.filter(varies);
-  const tuples = [first, ...others].map((row) => varying.map((name) => row[name]));
+  const varying = names.filter((name) => {
+    const value = first[name];
+    return all.some((row) => row[name] !== value && !dequal(row[name], value));
+  });
+  const tuples = all.map((row) => varying.map((name) => row[name]));
   const values = names.map((name) =>
     varying.includes(name)
       ? sql.raw(`tuple ->> '$[${varying.indexOf(name)}]'`)
       : sql`${JSON.stringify([first[name]])} ->> '$[0]'`,
   );
-  // As binary JSON each row is parsed once, not once for each column.
+  // As binary JSON each row is parsed once. The offset keeps SQLite from doing that again for each column.
   await sql`
-    with tuples as materialized (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
-    insert into ${sql.id(table)} (${sql.join(names.map((name) => sql.id(name)))})
-    select ${sql.join(values)} from tuples
+    ${sql.raw(verb)} into ${sql.id(table)} (${sql.join(names.map((name) => sql.id(name)))})
+    select ${sql.join(values)}
+    from (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}) limit -1 offset 0)
   `.execute(database);
 }

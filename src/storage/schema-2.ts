@@ -15,6 +15,10 @@ const day = (name: string) => `${name} text check (${name} is date(${name}))`;
 const pastDay = (name: string) => `${name} text check (${name} = 'unknown' or ${name} is date(${name}))`;
 const flag = (name: string) => `${name} integer not null default 0 check (${name} in (0, 1))`;
 
+// For `in (…)` in a check, SQLite would build a table of the values for each row.
+const oneOf = (name: string, values: string[]) =>
+  `check (${values.map((value) => `${name} = '${value}'`).join(' or ')})`;
+
 const PURCHASE_COLUMNS = `
   ${['store', 'foreignPrice', 'orderNumber', 'trackingNumber'].map(text)},
   ${['foreignCurrency', 'rate', 'homeCurrency', 'estimate'].map(text)},
@@ -22,15 +26,15 @@ const PURCHASE_COLUMNS = `
   ${['orderDate', 'expectedDelivery', 'disputeUntil'].map(day)},
   ${['shippedAt', 'deliveredAt', 'cancelledAt'].map(pastDay)},
   ${['earlierPromises', 'receiptIds'].map(json)},
-  manualStatus text check (manualStatus in ('unpaid', 'deposit_paid', 'paid'))`;
+  manualStatus text ${oneOf('manualStatus', ['unpaid', 'deposit_paid', 'paid'])}`;
 
 export const SCHEMA_2: string[] = [
   ...rebuild(
     'items',
     `id text primary key,
     name text not null check (length(name) between 1 and 80),
-    category text not null check (category in
-      ('head', 'body', 'eyeball', 'wig', 'clothes', 'shoes', 'dollhouse', 'diy_kit', 'doll', 'accessory')),
+    category text not null
+      ${oneOf('category', ['head', 'body', 'eyeball', 'wig', 'clothes', 'shoes', 'dollhouse', 'diy_kit', 'doll', 'accessory'])},
     ${['photoIds', 'tags', 'ocIds', 'fitMarks', 'referenceIds'].map(json)},
     ${['notes', 'makeupWishes', 'importKey', 'createdAt', 'updatedAt'].map(text)},
     deletedAt text`,
@@ -50,13 +54,15 @@ export const SCHEMA_2: string[] = [
     `itemId text references purchases on delete cascade,
     orderId text references orders on delete cascade,
     id text not null,
-    kind text not null check (kind in ('deposit', 'final', 'shipping', 'other')),
+    kind text not null ${oneOf('kind', ['deposit', 'final', 'shipping', 'other'])},
     ${text('label')}, ${['amount', 'foreignAmount'].map(amount)}, ${day('dueDate')}, ${pastDay('paidAt')},
     ${['remind', 'addedToTotal', 'followsPrice'].map(flag)},
-    check ((itemId is null) <> (orderId is null)),
-    unique (itemId, id),
-    unique (orderId, id)`,
+    check ((itemId is null) <> (orderId is null))`,
     'itemId, id, kind',
+  ),
+  ...['itemId', 'orderId'].map(
+    (owner) =>
+      `create unique index instalments_${owner} on instalments (${owner}, id) where ${owner} is not null`,
   ),
   `alter table makeupSessions add column ${json('receiptIds')}`,
   `alter table sales add column ${flag('buyerTakesOver')}`,
@@ -74,7 +80,7 @@ export const SCHEMA_2: string[] = [
   `create table entries (
     id text primary key,
     day text not null check (day is date(day)),
-    kind text not null check (kind in ('note', 'look', 'care')),
+    kind text not null ${oneOf('kind', ['note', 'look', 'care'])},
     ${['care', 'photoIds', 'focuses', 'itemIds', 'ocIds'].map(json)},
     ${['text', 'createdAt', 'updatedAt'].map(text)},
     deletedAt text

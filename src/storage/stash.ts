@@ -9,6 +9,9 @@ export interface Stashed {
   expiresAt: Instant;
 }
 
+/** By key. Null removes. */
+export type Stash = Record<string, Stashed | null>;
+
 /** Keeps photos until it is replaced or removed. */
 export const keepingPhotos = (photoIds: Id[]): Stashed => ({
   value: null,
@@ -29,7 +32,7 @@ export async function readStashed<Value>(
   return row ? { value: JSON.parse(row.value), version: row.version } : null;
 }
 
-export async function writeStash(database: Database, stash: Record<string, Stashed | null>): Promise<void> {
+export async function writeStash(database: Database, stash: Stash): Promise<void> {
   for (const [key, stashed] of Object.entries(stash)) {
     if (stashed) {
       const [value, photoIds] = [JSON.stringify(stashed.value), JSON.stringify(stashed.photoIds)];
