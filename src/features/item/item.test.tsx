@@ -5,9 +5,9 @@ import { unreleased } from '@test/doubles/expo-image-manipulator';
 import { picker } from '@test/doubles/expo-image-picker';
 import { expectLogged } from '@test/log';
 import { pickDay, press, quitApp, startApp, type } from '@test/render-app';
-import { newItem } from '@/domain/records';
+import { newItem, newOrder } from '@/domain/records';
 import { DRAFTS } from '@/journal/drafts';
-import { editItem, saveItem } from '@/journal/edits';
+import { editItem, saveItem, saveRecord } from '@/journal/edits';
 
 beforeEach(phone.wipe);
 
@@ -120,4 +120,15 @@ it('keeps a change that arrived while the editor was open', async () => {
   await waitFor(() =>
     expect(journal.snapshot.item('head')).toMatchObject({ name: 'Renamed', notes: 'From the tablet' }),
   );
+});
+
+it('does not offer to make a wish of an item that is on an order', async () => {
+  const journal = await startApp();
+  await saveItem(journal, newItem({ id: 'head', name: 'Head' }));
+  const lines = [{ itemId: 'head', price: null, deliveredAt: null }];
+  await saveRecord(journal, 'orders', newOrder({ lines }));
+  act(() => router.push('/item/head/edit'));
+  await press('Add module');
+  expect(await screen.findByRole('button', { name: /^Creation/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Wish/ })).toBeNull();
 });

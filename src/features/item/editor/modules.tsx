@@ -3,8 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { MODULE_LABELS, type ModuleName } from '@/domain/labels';
+import { sharesOf } from '@/domain/orders/shares';
 import { NO_MODULES } from '@/domain/records';
 import type { Item } from '@/domain/types';
+import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -18,13 +20,18 @@ const modulesOf = (item: Item) =>
   NAMES.filter((name) => (name === 'makeup' ? item.makeup.length > 0 : item[name]));
 
 export function Modules(): ReactElement {
-  const { setValue, clearErrors } = useFormContext<Item>();
+  const { getValues, setValue, clearErrors } = useFormContext<Item>();
   const present = useWatch({ compute: modulesOf });
   const today = useToday();
   const [isChoosing, setChoosing] = useState(false);
   const set = (name: ModuleName, value: Item[ModuleName]) => setValue(name, value, { shouldDirty: true });
+  const stored = useJournal().snapshot.item(getValues('id'));
+  // As a wish it would leave its orders, and take their figures along.
+  const isOrdered = stored !== undefined && sharesOf(stored).length > 0;
   const offered = NAMES.filter(
-    (name) => !present.some((other) => other === name || MODULE_KINDS[name].excludes?.includes(other)),
+    (name) =>
+      !(name === 'wish' && isOrdered) &&
+      !present.some((other) => other === name || MODULE_KINDS[name].excludes?.includes(other)),
   );
 
   async function remove(name: ModuleName) {
