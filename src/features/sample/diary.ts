@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { CLOTH, EYES, HAIR, SKIN, type Look } from '@/components/drawings/looks';
 import { monthsAfter } from '@/domain/days';
 import type { Id } from '@/domain/types';
+import type { Cast } from './characters';
 import type { SampleKit } from './kit';
 
 const HANA: Look = { hair: HAIR.chestnut, skin: SKIN.normal, eyes: EYES.jade, cloth: CLOTH.rose, style: 2 };
@@ -11,7 +12,7 @@ const PIP_IN_SAGE: Look = { ...PIP, cloth: CLOTH.sage };
 const WREN: Look = { ...HANA, hair: HAIR.honey, eyes: EYES.sky, cloth: CLOTH.navy, style: 1 };
 
 /** A year of entries and looks, about the items that the kit already holds. */
-export function addDiary(kit: SampleKit, { hana, elise, pip }: Record<'hana' | 'elise' | 'pip', Id[]>): void {
+export function addDiary(kit: SampleKit, { hana, elise, pip }: Cast): void {
   const { entry, scene, day } = kit;
   const named = (...names: string[]) => names.map((name) => kit.items.find((item) => item.name === name)!.id);
   const look = (on: number, ocIds: Id[], itemIds: Id[], photoIds: Id[], text = '') =>

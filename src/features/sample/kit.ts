@@ -4,7 +4,14 @@ import { daysAfter, momentOf } from '@/domain/days';
 import { smallestUnit, sumOf } from '@/domain/money';
 import { repriced } from '@/domain/payments/foreign';
 import { convertedBack } from '@/domain/rates';
-import { newCharacter, newEntry, newInstalment, newItem, newPurchase } from '@/domain/records';
+import {
+  newCharacter,
+  newEntry,
+  newInstalment,
+  newItem,
+  newMakeupSession,
+  newPurchase,
+} from '@/domain/records';
 import type {
   Category,
   Cents,
@@ -15,10 +22,12 @@ import type {
   Instalment,
   InstalmentKind,
   Item,
+  MakeupSession,
   Order,
   Purchase,
 } from '@/domain/types';
 import { newId } from '@/platform/new-id';
+import { ARTIST } from './makers';
 import { sceneSvg, type Setting } from './scenes';
 
 const USUAL_LOOK: Look = {
@@ -100,6 +109,18 @@ export class SampleKit {
   bought = (store: string, amount: number, ordered: number, wait: number): Purchase =>
     this.order(store, ordered, [this.paid('final', amount, ordered)], {
       deliveredAt: this.day(ordered + wait),
+    });
+
+  session = (look: Partial<Look>, fee: number, sent: number, back: number | null): MakeupSession =>
+    newMakeupSession({
+      artist: ARTIST,
+      fee: this.price(fee),
+      depositPaid: this.price(back === null ? fee / 2 : fee),
+      sentAt: this.day(sent),
+      expectedReturn: this.day(sent + 50),
+      returnedAt: back === null ? null : this.day(back),
+      beforePhotoIds: [this.picture('head', { ...look, bare: true }, 5)],
+      afterPhotoIds: back === null ? [] : [this.picture('head', look, 0)],
     });
 
   /** The Gallery shows them in the order in which they are added. */
