@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { reach, type AnySchema } from 'yup';
-import { ALL_TABLES, KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
+import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { contentOf, derivedRevision, REVISION } from '@/domain/lineage';
 import { memoizeByKey } from '@/domain/memoize';
@@ -80,21 +80,16 @@ function readSettings(stored: unknown): Partial<Settings> {
   );
 }
 
+const isRevision = (revision: unknown) => typeof revision === 'string' && REVISION.test(revision);
+
 function readLineages(rows: Row[]): Map<Id, Lineage> {
-  const isRevision = (revision: unknown) => typeof revision === 'string' && REVISION.test(revision);
-  return new Map(
-    rows.map(({ id, revisions }, index) => {
-      if (
-        typeof id !== 'string' ||
-        !Array.isArray(revisions) ||
-        revisions.length === 0 ||
-        !revisions.every(isRevision)
-      ) {
-        throw invalidRow('lineages', index, '');
-      }
-      return [id, [...new Set<string>(revisions)]];
-    }),
-  );
+  const lineages = new Map<Id, Lineage>();
+  rows.forEach(({ id, revisions }, index) => {
+    const isLineage = Array.isArray(revisions) && revisions.length > 0 && revisions.every(isRevision);
+    if (typeof id !== 'string' || !isLineage) throw invalidRow('lineages', index, '');
+    lineages.set(id, revisions.length > 1 ? [...new Set(revisions)] : revisions);
+  });
+  return lineages;
 }
 
 function readPhotos(rows: Row[]): Map<Id, Photo> {
@@ -121,11 +116,9 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   if (!backupRecordSchema.isValidSync(data.record)) throw damaged('record');
   const rowsOf = memoizeByKey((table) => tableOf(data, table));
 
-  const keysOf = (table: string) =>
-    ALL_TABLES.filter(({ name }) => name === table).map(({ recordKey }) => recordKey);
   const readers = {} as Record<KindName, RecordReader>;
   for (const name of KIND_NAMES)
-    readers[name] = await recordReader(name, data.schemaVersion as number, rowsOf, keysOf);
+    readers[name] = await recordReader(name, data.schemaVersion as number, rowsOf);
   const kinds = new Map<Id, KindName>();
   const kindOf = (id: Id) => kinds.get(id);
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];
@@ -134,11 +127,11 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   const lineages = readLineages(rowsOf('lineages'));
   for (const name of KIND_NAMES) {
     await yieldToUi();
-    for (const [index, id] of readers[name].ids.entries()) {
+    readers[name].ids.forEach((id, index) => {
       if (kinds.has(id)) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
       kinds.set(id, name);
       if (!lineages.has(id)) lineages.set(id, [derivedRevision(contentOf(readers[name].read(id)!))]);
-    }
+    });
   }
 
   return {

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { kindNamed } from '@/domain/collection';
+import { ALL_TABLES, kindNamed } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { ruleProblem } from '@/domain/schemas';
 import type { Row } from '@/domain/shape';
-import { fromTables, tablesOf, type Table } from '@/domain/tables';
+import { tablesOf, type Table } from '@/domain/tables';
 import type { Id } from '@/domain/types';
 import { shapeAt, upgraded } from '@/domain/upgrades';
 import { yieldToUi } from '@/platform/yield-to-ui';
@@ -17,75 +17,77 @@ export interface RecordReader {
   read(id: Id): StoredRecord | undefined;
 }
 
-/** For each record, the places of its rows in a table. Refuses a row that has no owner, or that stands twice. */
-function indexRows(
-  { name, recordKey, parent }: Table,
-  rows: Row[],
-  hasOwner: (id: Id) => boolean,
-  isOtherKinds: (row: Row) => boolean,
-): Map<Id, number[]> {
+/** A table's rows, with the places of each record's among them. */
+interface Indexed {
+  table: Table;
+  rows: Row[];
+  places: Map<Id, number[]>;
+  readRow: ReturnType<typeof rowReader>;
+  parts: Indexed[];
+}
+
+/** Refuses a row that has no owner, or that stands twice. `keys` are the columns by which any kind owns one. */
+function indexRows(table: Table, rows: Row[], owners: Indexed | undefined, keys: string[]): Indexed {
+  const { name, recordKey, parent, shape } = table;
   const places = new Map<Id, number[]>();
-  rows.forEach((row, index) => {
+  for (let index = 0; index < rows.length; index++) {
+    const row = rows[index]!;
     const owner = row[recordKey];
-    if (!owner && isOtherKinds(row)) return;
-    if (typeof owner !== 'string' || !hasOwner(owner))
+    if (!owner && keys.some((key) => row[key])) continue;
+    if (typeof owner !== 'string' || (owners && !owners.places.has(owner)))
       throw invalidRow(name, index, t`It belongs to nothing in the backup.`);
     const earlier = places.get(owner);
     if (earlier?.some((other) => !parent?.isList || rows[other]!.id === row.id))
       throw invalidRow(name, index, t`It stands there twice.`);
     if (earlier) earlier.push(index);
     else places.set(owner, [index]);
-  });
-  return places;
+  }
+  return { table, rows, places, readRow: rowReader(shape), parts: [] };
 }
 
-/** The records of one kind in a `data.json`. `keysOf` gives the columns by which any kind owns a table's rows. */
+function valueAt({ rows, readRow, parts }: Indexed, place: number, id: Id): Row {
+  const value = readRow(rows[place]!, place);
+  for (let at = 0; at < parts.length; at++) {
+    const part = parts[at]!;
+    const places = part.places.get(id);
+    if (!places) continue;
+    const { key, isList } = part.table.parent!;
+    value[key] = isList ? places.map((each) => valueAt(part, each, id)) : valueAt(part, places[0]!, id);
+  }
+  return value;
+}
+
+/** The records of one kind in a `data.json`. */
 export async function recordReader(
   name: KindName,
   version: number,
   rowsOf: (table: string) => Row[],
-  keysOf: (table: string) => string[],
 ): Promise<RecordReader> {
   const kind = kindNamed(name);
-  const stored = shapeAt(kind, version);
-  const tables = new Map<
-    Table,
-    { rows: Row[]; places: Map<Id, number[]>; read: ReturnType<typeof rowReader> }
-  >();
-  for (const table of tablesOf(stored)) {
+  const tables = new Map<Table, Indexed>();
+  for (const table of tablesOf(shapeAt(kind, version))) {
     await yieldToUi();
-    const rows = rowsOf(table.name);
-    const owners = table.parent && tables.get(table.parent.table)!.places;
-    const keys = keysOf(table.name);
-    const places = indexRows(
-      table,
-      rows,
-      (id) => owners?.has(id) ?? true,
-      (row) => keys.some((key) => row[key]),
-    );
-    tables.set(table, { rows, places, read: rowReader(table.name, table.columns) });
+    const owners = table.parent && tables.get(table.parent.table)!;
+    const keys = ALL_TABLES.filter(({ name }) => name === table.name).map(({ recordKey }) => recordKey);
+    const indexed = indexRows(table, rowsOf(table.name), owners, keys);
+    tables.set(table, indexed);
+    owners?.parts.push(indexed);
+    // Without instalments, the format's `paymentStatus` is the one that was set by hand.
+    for (const row of table.name === 'instalments' ? owners!.rows : [])
+      if (row.paymentStatus !== undefined && !('manualStatus' in row))
+        if (!indexed.places.has(row[owners!.table.recordKey] as Id)) row.manualStatus = row.paymentStatus;
   }
 
-  // Without instalments, the format's `paymentStatus` is the one that was set by hand.
-  for (const [{ name, parent }, { places }] of tables) {
-    if (name !== 'instalments') continue;
-    for (const row of tables.get(parent!.table)!.rows)
-      if (!('manualStatus' in row) && !places.has(row[parent!.table.recordKey] as Id))
-        row.manualStatus = row.paymentStatus;
-  }
-
-  const own = tables.get(tablesOf(stored)[0]!)!;
+  const [own] = [...tables.values()] as [Indexed];
   return {
     ids: [...own.places.keys()],
     peek: (id) => own.rows[own.places.get(id)?.[0] ?? -1],
     read(id) {
-      const [found] = fromTables(stored, (table) => {
-        const { rows, places, read } = tables.get(table)!;
-        return places.get(id)?.map((place) => read(rows[place]!, place)) ?? [];
-      });
-      const record = found && upgraded(kind, found, version);
-      const problem = record && ruleProblem(kind, record);
-      if (problem) throw invalidRow(kind.table, own.places.get(id)![0]!, problem);
+      const place = own.places.get(id)?.[0];
+      if (place === undefined) return undefined;
+      const record = upgraded(kind, valueAt(own, place, id), version);
+      const problem = ruleProblem(kind, record);
+      if (problem) throw invalidRow(kind.table, place, problem);
       return record;
     },
   };

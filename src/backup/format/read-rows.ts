@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { isInstant, timeOf, withMonthFirst } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
+import { quickTestOf } from '@/domain/quick-tests';
 import { Refusal } from '@/domain/refusal';
 import { fieldChecker } from '@/domain/schemas';
-import type { Row } from '@/domain/shape';
+import { blankValue, type Row, type Shape } from '@/domain/shape';
+
+type Refuse = (index: number, problem: string) => Refusal;
 
 export function invalidRow(table: string, index: number, cause: string): Refusal {
   const row = index + 1;
@@ -29,23 +32,45 @@ function valueOf({ kind, blank, entries }: Field, stored: unknown): unknown {
   return hasZone ? (new Date(timeOf(stored)).toJSON() ?? '') : stored;
 }
 
+/** Gives a reader of one column. It throws the `refusal` of an invalid value. */
+function columnReader(field: Field, refusal: Refuse): (stored: unknown, index: number) => unknown {
+  const [isValid, problemOf] = [quickTestOf(field.schema), fieldChecker(field)];
+  const isHeldAsStored = field.kind !== 'amount' && !field.entries;
+  const known = new Map<unknown, unknown>();
+  return (stored, index) => {
+    if (isHeldAsStored && isValid(stored)) return stored;
+    // A column repeats most of its values, so what takes longer is done once for each.
+    let value = known.get(stored);
+    if (value !== undefined) return value;
+    const problem = problemOf((value = valueOf(field, stored)));
+    if (problem) throw refusal(index, problem);
+    known.set(stored, value);
+    return value;
+  };
+}
+
 /** Gives a reader of one table's rows. It keeps the described fields only, and refuses an invalid one. */
-export function rowReader(table: string, columns: Record<string, Field>): (row: Row, index: number) => Row {
-  const names = Object.keys(columns);
-  const fields = Object.values(columns);
-  const checks = fields.map(fieldChecker);
-  // A column repeats most of its values, so each is read and checked once.
-  const known = fields.map(() => new Map<unknown, unknown>());
+export function rowReader(shape: Shape): (row: Row, index: number) => Row {
+  const fields = Object.entries(shape.fields);
+  const absent = Object.fromEntries(fields.map(([name, field]) => [name, valueOf(field, null)]));
+  const blank = { ...blankValue(shape), ...absent };
+  const required = Object.keys(absent).filter((name) => fieldChecker(shape.fields[name]!)(absent[name]));
+  const readers = new Map(
+    fields.map(([name, field]) => [
+      name,
+      columnReader(field, (index, problem) =>
+        invalidRow(shape.table, index, `(${name}: ${problem.slice(0, 200)})`),
+      ),
+    ]),
+  );
   return (row, index) => {
-    const read: Row = {};
-    for (let at = 0; at < names.length; at++) {
-      const name = names[at]!;
-      const stored = row[name];
-      if ((read[name] = known[at]!.get(stored)) !== undefined) continue;
-      const problem = checks[at]!((read[name] = valueOf(fields[at]!, stored)));
-      if (problem) throw invalidRow(table, index, `(${name}: ${problem.slice(0, 200)})`);
-      if (!stored || typeof stored !== 'object') known[at]!.set(stored, read[name]);
+    const value = { ...blank };
+    for (const name in row) {
+      const read = row[name] !== blank[name] && readers.get(name);
+      if (read) value[name] = read(row[name], index);
     }
-    return read;
+    for (let at = 0; at < required.length; at++)
+      if (value[required[at]!] === blank[required[at]!]) readers.get(required[at]!)!(null, index);
+    return value;
   };
 }
