@@ -23,13 +23,16 @@ export const timeOf = (text: Day | Instant): number =>
 // A journal names the same few thousand days again and again.
 const startOf = memoizeByKey(timeOf);
 
-/** Years are bounded so that a slip such as 0027 is caught. */
+// Years are bounded so that a slip such as 0027 is caught.
+const DAY = /^(?:19|20|21)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const INSTANT = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** Every month has 28 days, so only a later one needs the calendar. */
 export const isDay = (text: string): boolean =>
-  /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(startOf(text));
+  DAY.test(text) && (text.slice(8) <= '28' || !Number.isNaN(startOf(text)));
 
 /** Exactly as the app writes one: in UTC, with milliseconds. */
-export const isInstant = (text: string): boolean =>
-  /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/.test(text) && isDay(text.slice(0, 10));
+export const isInstant = (text: string): boolean => INSTANT.test(text) && isDay(text.slice(0, 10));
 
 /** On a phone, version 1 could store 25/04/2026 as "2026-25-04". Any other text is left as it is. */
 export function withMonthFirst(text: string): string {

@@ -3,8 +3,8 @@ import { array, boolean, number, object, string, type AnySchema } from 'yup';
 import { isDay, isInstant, UNKNOWN_DAY } from './days';
 import type { KindName } from './kinds';
 import type { Label } from './labels';
-import { describeAmountProblem, MAX_AMOUNT } from './money';
-import { quickTestOf, withQuickTest } from './quick-tests';
+import { describeAmountProblem, MAX_AMOUNT, type AmountProblem } from './money';
+import { quickTestOf, withQuickTest, withRule } from './quick-tests';
 import { describeRateProblem, isRate } from './rates';
 import { fitsIn, withoutNul } from './text';
 import type { Cents, Day, Id, Instant, PastDay, Rate } from './types';
@@ -39,16 +39,17 @@ export interface Field<Value = unknown> {
 
 export type Fields<Record> = { [Key in keyof Record]: Field<Record[Key]> };
 
-const textWhere = (isValid: (text: string) => boolean) => (value: unknown) =>
-  typeof value === 'string' && isValid(value);
+const isText = (value: unknown): value is string => typeof value === 'string';
 
 function textSchema(max: number, tidy = withoutNul): AnySchema {
-  const fits = textWhere((text) => fitsIn(text, max));
-  const schema = string()
+  const text = string()
     .defined()
-    .transform((text: unknown) => (typeof text === 'string' ? tidy(text) : text))
-    .test({ message: () => t`Use at most ${max} characters`, test: fits, skipAbsent: true });
-  return withQuickTest(schema, fits);
+    .transform((value: unknown) => (isText(value) ? tidy(value) : value));
+  return withRule<string>(
+    withQuickTest(text, isText),
+    () => t`Use at most ${max} characters`,
+    (value) => fitsIn(value, max),
+  );
 }
 
 export const lineSchema = (max: number = MAX_LINE): AnySchema =>
@@ -59,21 +60,22 @@ const ID = /^[\w-]{1,64}$/;
 
 export const idSchema: AnySchema = withQuickTest(
   string().required().matches(ID),
-  textWhere((text) => ID.test(text)),
+  (value) => typeof value === 'string' && ID.test(value),
 );
 
-const instantSchema = withQuickTest(string().defined().datetime({ allowOffset: true }), textWhere(isInstant));
+const instantSchema = withQuickTest(
+  string().defined().datetime({ allowOffset: true }),
+  (value) => isText(value) && isInstant(value),
+);
 
-function daySchema(isValid: (text: string) => boolean): AnySchema {
-  const test = (value: unknown) => value === null || (typeof value === 'string' && isValid(value));
-  const schema = string()
-    .nullable()
-    .defined()
-    .test({ message: () => t`Enter a whole, real date`, test });
-  return withQuickTest(schema, test);
-}
+const daySchema = (isValid: (text: string) => boolean) =>
+  withRule(
+    withQuickTest(string().nullable().defined(), (value) => value === null || isText(value)),
+    () => t`Enter a whole, real date`,
+    isValid,
+  );
 
-function listSchema(entry: AnySchema, most = Infinity, tooMany?: Label): AnySchema {
+export function listSchema(entry: AnySchema, most: number = Infinity, tooMany?: Label): AnySchema {
   const passes = quickTestOf(entry);
   return withQuickTest(
     array(entry).defined().max(most, tooMany),
@@ -81,15 +83,21 @@ function listSchema(entry: AnySchema, most = Infinity, tooMany?: Label): AnySche
   );
 }
 
-const amountSchema = withQuickTest(
-  number()
-    .nullable()
-    .defined()
-    .typeError(() => describeAmountProblem('unreadable'))
-    .integer(() => describeAmountProblem('tooManyDecimals'))
-    .min(0, () => describeAmountProblem('negative'))
-    .max(MAX_AMOUNT, () => describeAmountProblem('tooLarge')),
-  (value) => Number.isInteger(value) && (value as number) >= 0 && (value as number) <= MAX_AMOUNT,
+const AMOUNT_RULES: [AmountProblem, (amount: number) => boolean][] = [
+  ['tooManyDecimals', Number.isInteger],
+  ['negative', (amount) => amount >= 0],
+  ['tooLarge', (amount) => amount <= MAX_AMOUNT],
+];
+
+const amountSchema = AMOUNT_RULES.reduce(
+  (schema, [problem, test]) => withRule(schema, () => describeAmountProblem(problem), test),
+  withQuickTest(
+    number()
+      .nullable()
+      .defined()
+      .typeError(() => describeAmountProblem('unreadable')),
+    (value) => value === null || Number.isFinite(value),
+  ),
 );
 
 export const id: Field<Id> = { kind: 'id', label: () => t`Id`, schema: idSchema, blank: '' };
@@ -116,15 +124,15 @@ export const line = (label: Label, schema: AnySchema = lineSchema()): Field<stri
   blank: '',
 });
 
-export function name(max: number): Field<string> {
-  const [text, isNamed] = [lineSchema(max), textWhere((name) => name.trim() !== '')];
-  const fits = quickTestOf(text);
-  const schema = text.test({ message: () => t`Enter a name`, test: isNamed });
-  return line(
+export const name = (max: number): Field<string> =>
+  line(
     () => t`Name`,
-    withQuickTest(schema, (value) => fits(value) && isNamed(value)),
+    withRule<string>(
+      lineSchema(max),
+      () => t`Enter a name`,
+      (text) => text.trim() !== '',
+    ),
   );
-}
 
 export const notes = (label: Label): Field<string> => ({
   kind: 'notes',
@@ -221,6 +229,14 @@ function mapFields<Value>(fields: object, pick: (field: Field) => Value): Record
 
 export const blankOf = <Shape>(fields: Fields<Shape>): Shape =>
   mapFields(fields, (field) => field.blank) as Shape;
+
+/** For the entries of a list. */
+export function entrySchema(fields: object): AnySchema {
+  const tests = Object.entries(mapFields(fields, (field) => quickTestOf(field.schema)));
+  return withQuickTest(schemaOf(fields), (entry) =>
+    tests.every(([key, passes]) => passes((entry as Record<string, unknown> | null)?.[key])),
+  );
+}
 
 export const schemaOf = (fields: object, more: Record<string, AnySchema> = {}): AnySchema =>
   object({ ...mapFields(fields, (field) => field.schema), ...more });

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { array, boolean, number, object, string } from 'yup';
+import { boolean, number, object, string } from 'yup';
 import * as kind from './field-kinds';
 import type { Field, Fields } from './field-kinds';
 import {
@@ -10,6 +10,7 @@ import {
   INSTALMENT_KIND_LABELS,
   PAYMENT_STATUS_LABELS,
 } from './labels';
+import { withRule } from './quick-tests';
 import type {
   CareKind,
   Category,
@@ -113,13 +114,15 @@ export const ORDER_FIELDS: Fields<Omit<Order, 'instalments'>> = {
   lines: {
     ...kind.list<OrderLine>(() => t`Items`, object(), 'itemId'),
     entries: ORDER_LINE_FIELDS,
-    schema: array(kind.schemaOf(ORDER_LINE_FIELDS))
-      .defined()
-      .max(MAX_ORDER_LINES, () => t`An order holds at most ${MAX_ORDER_LINES} items`)
-      .test({
-        message: () => t`An item stands only once on an order`,
-        test: (lines?: OrderLine[]) => new Set(lines?.map((line) => line?.itemId)).size === lines?.length,
-      }),
+    schema: withRule<OrderLine[]>(
+      kind.listSchema(
+        kind.entrySchema(ORDER_LINE_FIELDS),
+        MAX_ORDER_LINES,
+        () => t`An order holds at most ${MAX_ORDER_LINES} items`,
+      ),
+      () => t`An item stands only once on an order`,
+      (lines) => new Set(lines.map((line) => line?.itemId)).size === lines.length,
+    ),
   },
   importKey: ITEM_FIELDS.importKey,
   ...TIMESTAMPS,

@@ -13,3 +13,16 @@ export function withQuickTest(schema: AnySchema, test: QuickTest): AnySchema {
 
 /** It never refuses: what it does not pass is for the schema to judge. */
 export const quickTestOf = (schema: AnySchema): QuickTest => quickTests.get(schema) ?? (() => false);
+
+/** Adds a rule to a schema and to its quick test alike. It holds for every value but null. */
+export function withRule<Value>(
+  schema: AnySchema,
+  message: () => string,
+  test: (value: Value) => boolean,
+): AnySchema {
+  const passes = quickTestOf(schema);
+  return withQuickTest(
+    schema.test({ message, test, skipAbsent: true }),
+    (value) => passes(value) && (value === null || test(value as Value)),
+  );
+}
