@@ -56,11 +56,13 @@ export const lineSchema = (max: number = MAX_LINE): AnySchema =>
   textSchema(max, (text) => withoutNul(text).trim());
 
 // Ids name files and appear in links, so they hold nothing that a path could misread.
-const ID = /^[\w-]{1,64}$/;
+const ID = /^[\w-]+$/;
+const MAX_ID = 64;
+const isId = (value: unknown) => typeof value === 'string' && value.length <= MAX_ID && ID.test(value);
 
 export const idSchema: AnySchema = withQuickTest(
-  string().required().matches(ID),
-  (value) => typeof value === 'string' && ID.test(value),
+  string().required().test({ test: isId, skipAbsent: true }),
+  isId,
 );
 
 const instantSchema = withQuickTest(

@@ -68,7 +68,10 @@ it('passes no value in bulk that its schema refuses', () => {
     ...['2026-02-28', '2026-02-30', '2026-02-28T10:00:00.000Z', '2026-02-28T10:00:00.000'],
   ];
   const others = fc.sample(fc.jsonValue({ maxDepth: 1 }), { numRuns: 10, seed: 1 });
-  const values = [...edges, ...edges.map((edge) => ['a', edge]), [], [...'abcdefghij'], ...others];
+  const line = { itemId: 'a', price: null, deliveredAt: null };
+  const lines = edges.flatMap((edge) => Object.keys(line).map((key) => [{ ...line, [key]: edge }]));
+  const lists = [...edges.map((edge) => ['a', edge]), [], [...'abcdefghij'], ...lines, [line, line], [null]];
+  const values = [...edges, ...lists, ...others];
   const tables = Object.values(KINDS).flatMap(tablesOf);
   for (const field of new Set(tables.flatMap(({ columns }) => Object.values(columns)))) {
     const passed = values.filter((value) => fieldChecker(field)(value) === null);

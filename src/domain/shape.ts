@@ -78,8 +78,11 @@ export function blankValue({ fields, parts }: Shape): Row {
 /** Calls `visit` with a value, and then with each module and row inside it. */
 export function walk(shape: Shape, value: object, visit: (shape: Shape, value: Row) => void): void {
   visit(shape, value as Row);
-  for (const key in shape.parts)
-    for (const row of rowsIn(value, key)) walk(shape.parts[key]!.shape, row, visit);
+  for (const key in shape.parts) {
+    const held = (value as Row)[key];
+    if (Array.isArray(held)) held.forEach((row: Row) => walk(shape.parts[key]!.shape, row, visit));
+    else if (held) walk(shape.parts[key]!.shape, held, visit);
+  }
 }
 
 const keysOf = memoize(({ fields }: Shape) =>
