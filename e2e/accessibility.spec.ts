@@ -29,6 +29,8 @@ test('the notices of a crash and of a journal that cannot be opened', async ({ p
   await itemLinks(page).click();
   await expect(heading(page, 'Something went wrong on this screen')).toBeVisible();
   await inspect('crash', page);
+  // The inspection ends in the dark.
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(27, 22, 25)');
   await page.addInitScript(() => Object.defineProperty(navigator, 'locks', { value: undefined }));
   await page.goto('/');
   await expect(heading(page, 'The journal could not be opened')).toBeVisible();

@@ -114,6 +114,7 @@ test('an order’s lines follow it into another currency and back, and are never
   await field(page, 'Amount in JPY').fill('60000');
   await button(dialog(page), 'Save').click();
   await expect(button(page, /^Add the remaining ≈\s\$500\.00/)).toBeVisible();
+  await expect(shares.first()).toContainText(/≈\s\$600\.00/);
   await shares.first().click();
   await expect(text(page, 'Its share is ≈ $600.00 of ≈ $800.00')).toBeVisible();
   await goBack(page);

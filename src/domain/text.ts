@@ -110,3 +110,7 @@ export function openingOf(text: string): string {
 /** Those that say something, on one line. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
+
+/** Those that say something, one after another. Chinese and Japanese leave no space after a full stop. */
+export const sentences = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' ').replaceAll('。 ', '。');

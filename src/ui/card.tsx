@@ -19,6 +19,8 @@ interface Props {
 export function Card({ title, aside, tight, style, children }: Props): ReactElement {
   const styles = useStyles();
   const endsInButton = isValidElement(aside) && aside.type === Button;
+  // A control brings its own height. Words keep their distance also where they wrap.
+  const hasOnlyWords = !isValidElement(aside) || aside.type === Text;
   return (
     <Column
       gap={tight ? 'none' : 'm'}
@@ -27,8 +29,17 @@ export function Card({ title, aside, tight, style, children }: Props): ReactElem
       style={[styles.card, tight && styles.tight, style]}
     >
       {title && (
-        <Row spread wrap style={[styles.header, tight && styles.tightHeader, endsInButton && styles.flush]}>
-          <Text variant="heading" level={2} style={styles.title}>
+        <Row
+          spread
+          wrap
+          style={[
+            styles.header,
+            hasOnlyWords && styles.padded,
+            tight && styles.tightHeader,
+            endsInButton && styles.flush,
+          ]}
+        >
+          <Text variant="heading" level={2} style={[styles.title, !hasOnlyWords && styles.padded]}>
             {title}
           </Text>
           {aside}
@@ -50,6 +61,7 @@ const useStyles = makeStyles((palette) => ({
   tight: { paddingVertical: space.s },
   // As tall with a button as without one.
   header: { minHeight: 44, alignContent: 'center', marginVertical: -space.s, rowGap: 0 },
+  padded: { paddingVertical: space.s },
   tightHeader: { marginVertical: 0 },
   // A plain button's word lines up with the card's text, and its padding reaches into the margin.
   flush: { marginRight: -space.s },

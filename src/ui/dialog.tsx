@@ -108,7 +108,7 @@ const useStyles = makeStyles((palette) => ({
   },
   tall: { flexGrow: 1 },
   header: { paddingTop: space.m, paddingBottom: space.xs, paddingLeft: space.l, paddingRight: space.s },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.s },
   body: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.l },
   shrinking: { minHeight: 0 },
   footer: {

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { fold, matcher } from '@/domain/text';
 import { Chip, ChipGroup } from './chips';
 import { Labelled, useInputStyles, type LabelledProps } from './labelled';
-import { textWidth } from './text-scale';
+import { scalable, textWidth } from './text-scale';
 import { usePalette } from './theme';
 import { TARGET } from './tokens';
 
@@ -89,7 +89,12 @@ export function TextField({
 const GROWS_WITH_TEXT = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: textWidth(96), textAlignVertical: 'top', ...GROWS_WITH_TEXT },
+  multiline: {
+    minHeight: textWidth(96),
+    lineHeight: scalable(22),
+    textAlignVertical: 'top',
+    ...GROWS_WITH_TEXT,
+  },
   besideTool: { paddingRight: TARGET },
   tool: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

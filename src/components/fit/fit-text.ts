@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { fitOf, gapOf, oppositeFieldsOf, reasonOf, type FitList, type Gap } from '@/domain/fit/fit';
 import { readingsOf } from '@/domain/fit/read-size';
 import { formatSize } from '@/domain/fit/sizes';
+import { sentences } from '@/domain/text';
 import type { Item } from '@/domain/types';
 
 function describeUnread({ field, text }: Gap): string {
@@ -34,7 +35,7 @@ export function describeGaps(list: FitList): string {
   const { gap, fitting, unsized, unread } = list;
   if (gap) return gap.text ? describeUnread(gap) : askFor(gap, list);
   if (unsized + unread === 0) return fitting.length === 0 ? t`None of yours fits.` : '';
-  return [
+  return sentences(
     unsized > 0 &&
       plural(unsized, {
         one: '# of yours has no size to compare.',
@@ -45,7 +46,5 @@ export function describeGaps(list: FitList): string {
         one: '# of yours has a size that could not be read.',
         other: '# of yours have sizes that could not be read.',
       }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }

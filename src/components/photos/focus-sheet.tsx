@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { describeFocus, withinPhoto, type Point } from '@/domain/focus';
 import type { Id } from '@/domain/types';
 import { Button } from '@/ui/button';
@@ -66,10 +66,11 @@ export function FocusSheet({ photoId, focus, onChange, onClose }: Props): ReactE
       onClose={onClose}
       footer={<Button kind="primary" label={t`Done`} onPress={keep} />}
     >
-      <Text
-        variant="small"
-        tone="muted"
-      >{t`Drag the ring onto the face, or move it with the arrow keys.`}</Text>
+      <Text variant="small" tone="muted">
+        {Platform.OS === 'web'
+          ? t`Drag the ring onto the face, or move it with the arrow keys.`
+          : t`Drag the ring onto the face.`}
+      </Text>
       <Row gap="l" style={styles.centred}>
         <View
           {...keys}

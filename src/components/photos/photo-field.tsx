@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { ActivityIndicator, Linking, View } from 'react-native';
 import { focusOf, withFocus } from '@/domain/focus';
+import { sentences } from '@/domain/text';
 import type { Id, PhotoFocus } from '@/domain/types';
 import { deviceValue } from '@/journal/device-state';
 import {
@@ -104,7 +105,7 @@ export function PhotoField({ name, label, most, onAdded }: Props): ReactElement 
     <View ref={view} role="group" aria-label={label}>
       <Labelled
         label={photoIds.length > 0 ? `${label} · ${photoIds.length}/${most}` : label}
-        error={intake.refusals.join(' ') || undefined}
+        error={sentences(...intake.refusals) || undefined}
       >
         <Row wrap>
           {photoIds.map((id, index) => (
@@ -181,6 +182,6 @@ export function PhotoField({ name, label, most, onAdded }: Props): ReactElement 
 }
 
 const useStyles = makeStyles((palette) => ({
-  tile: { width: 80, height: 80, borderRadius: radius.m, overflow: 'hidden' },
+  tile: { width: 76, height: 76, borderRadius: radius.m, overflow: 'hidden' },
   waiting: { backgroundColor: palette.tints.neutral.ground },
 }));

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { attempt } from '@/components/outcomes';
 import { ITEM_FIELDS } from '@/domain/fields';
 import { CATEGORY_LABELS } from '@/domain/labels';
+import { sentences } from '@/domain/text';
 import { acceptDroppedPictures } from '@/platform/photos/picker';
 import { useJournal } from '@/state/services';
 import { Banner } from '@/ui/banner';
@@ -45,7 +46,7 @@ export function AddFromPhotosScreen(): ReactElement {
     >
       <View ref={view}>
         <Column gap="l">
-          {refusals.length > 0 && <Banner tint="red" title={refusals.join(' ')} />}
+          {refusals.length > 0 && <Banner tint="red" title={sentences(...refusals)} />}
           {missed > 0 && (
             <Banner
               tint="amber"

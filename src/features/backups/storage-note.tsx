@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState, type ReactElement } from 'react';
+import { sentences } from '@/domain/text';
 import { measureStorage } from '@/platform/files/folder';
 import type { StorageUse } from '@/platform/files/types';
 import { Text } from '@/ui/text';
@@ -14,10 +15,12 @@ export function StorageNote(): ReactElement | null {
   const size = formatBytes(storage.used);
   return (
     <Text variant="small" tone="muted">
-      {t`Storage used: ${size}.`}{' '}
-      {storage.isLasting
-        ? t`It is never cleared unless you ask.`
-        : t`This browser has not promised to keep it when space runs low, so keep a backup elsewhere.`}
+      {sentences(
+        t`Storage used: ${size}.`,
+        storage.isLasting
+          ? t`It is never cleared unless you ask.`
+          : t`This browser has not promised to keep it when space runs low, so keep a backup elsewhere.`,
+      )}
     </Text>
   );
 }

@@ -5,6 +5,7 @@ import { attempt } from '@/components/outcomes';
 import { usePhotoIntake } from '@/components/photos/use-photo-intake';
 import { firstChoices, MAX_CARD_PHOTOS, MAX_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
 import { briefSource } from '@/domain/cards/sources';
+import { sentences } from '@/domain/text';
 import type { Id, Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
 import { pickPictures } from '@/platform/photos/picker';
@@ -113,7 +114,7 @@ export function BriefScreen({ item }: { item: Item }): ReactElement {
       />
       {intake.refusals.length > 0 && (
         <Text role="alert" variant="small" tone="red">
-          {intake.refusals.join(' ')}
+          {sentences(...intake.refusals)}
         </Text>
       )}
     </CardComposer>

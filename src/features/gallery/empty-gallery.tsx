@@ -5,7 +5,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CategoryDrawing } from '@/components/drawings/category-drawing';
 import { NO_FILTER } from '@/domain/filter';
+import { searchTextOf } from '@/domain/search-text';
 import { shelvesOf } from '@/domain/shelves';
+import { matcher } from '@/domain/text';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Button } from '@/ui/button';
@@ -31,11 +33,14 @@ function Picture({ category, tilt }: { category: 'wig' | 'head' | 'clothes'; til
 }
 
 export function EmptyGallery({ starters }: { starters: ReactNode }): ReactElement {
-  const shelf = useGallery((gallery) => gallery.shelf);
-  const isShelfEmpty = shelvesOf(useSnapshot().items)[shelf].length === 0;
-  if (!isShelfEmpty) {
+  const { shelf, query } = useGallery();
+  const shelves = shelvesOf(useSnapshot().items);
+  if (shelves[shelf].length > 0) {
+    const isWished =
+      shelf !== 'wishlist' && query.trim() !== '' && shelves.wishlist.map(searchTextOf).some(matcher(query));
+    const advice = isWished ? t`There is a match on your wishlist.` : t`Try another word, or fewer filters.`;
     return (
-      <EmptyState title={t`Nothing matches`} message={t`Try another word, or fewer filters.`}>
+      <EmptyState title={t`Nothing matches`} message={advice}>
         <Button
           label={t`Clear search and filters`}
           onPress={() => useGallery.setState({ query: '', filter: NO_FILTER })}

@@ -141,6 +141,6 @@ const useStyles = makeStyles((palette) => ({
     borderColor: palette.edge,
     backgroundColor: palette.card,
   },
-  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(96) },
+  name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(92), marginRight: space.xs },
   price: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(80) },
 }));

@@ -6,6 +6,7 @@ import { ItemRow } from '@/components/item-row';
 import { NotFound } from '@/components/notice';
 import { offerUndo } from '@/components/outcomes';
 import { ArrivedButton } from '@/components/payments/arrived-button';
+import { useAmounts } from '@/components/payments/use-amounts';
 import { PurchaseCard } from '@/components/purchase/purchase-card';
 import { formatDay } from '@/domain/days';
 import { ORDER_FIELDS } from '@/domain/fields';
@@ -14,7 +15,6 @@ import { awaitedOn } from '@/domain/orders/arrival';
 import { isParcel, sharesOf, type OrderBill, type OrderShare } from '@/domain/orders/shares';
 import { dotted } from '@/domain/text';
 import { deleteRecords } from '@/journal/edits';
-import { useMoney } from '@/state/money';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -29,10 +29,10 @@ import { TARGET } from '@/ui/tokens';
 import { TwoColumns, WIDE_PAGE } from '@/ui/two-columns';
 
 function LineRow({ share, canArrive }: { share: OrderShare; canArrive: boolean }): ReactElement {
-  const money = useMoney();
   const today = useToday();
   const { bill, item, line, amount } = share;
-  const cost = amount === null ? t`Price not known yet` : money(amount);
+  const { part } = useAmounts(bill.order);
+  const cost = amount === null ? t`Price not known yet` : part(amount);
   if (!item) {
     return (
       <Row spread style={{ minHeight: TARGET }}>

@@ -5,9 +5,10 @@ import { useEffect, type ReactElement } from 'react';
 import { Notice } from '@/components/notice';
 import { UpgradeFailed } from '@/journal/recovery/upgrade-copy';
 import { logError } from '@/platform/log';
-import type { OpeningProblem } from '@/state/services';
+import { useSession, type OpeningProblem } from '@/state/services';
 import { WrittenByNewerApp } from '@/storage/migrations';
 import { Button } from '@/ui/button';
+import { ThemeProvider } from '@/ui/theme';
 
 export function OpeningNotice({ problem }: { problem: OpeningProblem }): ReactElement {
   if ('takeOver' in problem) {
@@ -55,17 +56,21 @@ export function OpeningNotice({ problem }: { problem: OpeningProblem }): ReactEl
 
 export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
   useEffect(() => logError('drawing a screen', error), [error]);
+  // It stands in for the whole app, the theme's provider too.
+  const theme = useSession(({ own }) => own?.journal.snapshot.settings.theme ?? 'system');
   const recover = () => {
     router.replace('/');
     void retry();
   };
   return (
-    <Notice
-      title={t`Something went wrong on this screen`}
-      message={t`Everything that you saved is safe.`}
-      cause={String(error)}
-    >
-      <Button kind="primary" label={t`Back to the Gallery`} onPress={recover} />
-    </Notice>
+    <ThemeProvider theme={theme}>
+      <Notice
+        title={t`Something went wrong on this screen`}
+        message={t`Everything that you saved is safe.`}
+        cause={String(error)}
+      >
+        <Button kind="primary" label={t`Back to the Gallery`} onPress={recover} />
+      </Notice>
+    </ThemeProvider>
   );
 }

@@ -201,6 +201,6 @@ export function UnchangedCard({ entries, onChoose }: EntriesProps): ReactElement
 
 const styles = StyleSheet.create({
   item: { justifyContent: 'flex-end', rowGap: 0 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(120) },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(100) },
   figures: { alignItems: 'flex-end' },
 });

@@ -5,6 +5,7 @@ import { nameOf, type Conflict } from '@/backup/merge/conflict';
 import type { Side } from '@/domain/merge/difference';
 import type { MergePreview } from '@/backup/merge/preview';
 import { formatInstant } from '@/domain/days';
+import { sentences } from '@/domain/text';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -41,8 +42,10 @@ export function Overview({ preview, startsSync, open, onShow, onChooseRest }: Pr
   return (
     <Column>
       <Text variant="small" tone="muted">
-        {t`From its backup of ${date}. You can undo the merge afterwards.`}
-        {startsSync && ` ${t`From then on, its changes come in by themselves.`}`}
+        {sentences(
+          t`From its backup of ${date}. You can undo the merge afterwards.`,
+          startsSync && t`From then on, its changes come in by themselves.`,
+        )}
       </Text>
       <Cautions preview={preview} />
       <CappedCard title={t`Changed on both devices`} entries={preview.conflicts} row={conflictRow}>

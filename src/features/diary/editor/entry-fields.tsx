@@ -10,6 +10,7 @@ import { dayInCameraTime } from '@/domain/diary/entries';
 import { itemsIn, latestLook } from '@/domain/diary/looks';
 import { ENTRY_FIELDS } from '@/domain/fields';
 import { CARE_LABELS, ENTRY_KIND_LABELS } from '@/domain/labels';
+import { sentences } from '@/domain/text';
 import type { Day, Entry } from '@/domain/types';
 import { logged } from '@/platform/log';
 import type { PickedPicture } from '@/platform/photos/store';
@@ -73,7 +74,7 @@ export function EntryFields({ isNew }: { isNew: boolean }): ReactElement {
       <PhotoField name="photoIds" label={photoIds.label()} most={photoIds.most!} onAdded={suggest} />
       {kind === 'look' && <WardrobeField characterId={wearerId} />}
       <FormField name="text" field={ENTRY_FIELDS.text} placeholder={t`What would you like to remember?`} />
-      <FormField name="day" field={ENTRY_FIELDS.day} hint={hints.filter(Boolean).join(' ') || undefined} />
+      <FormField name="day" field={ENTRY_FIELDS.day} hint={sentences(...hints) || undefined} />
       {kind !== 'look' && (
         <>
           <FormField name="kind" field={NOTE_OR_CARE} />
