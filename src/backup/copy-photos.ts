@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import pLimit from 'p-limit';
 import { allPhotoIds } from '@/domain/collection';
 import { batchesOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
@@ -8,10 +7,10 @@ import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
 import type { Backup } from './format/open-backup';
-import { report, type TaskControl } from '@/journal/progress';
+import { runJobs } from './jobs';
+import type { TaskControl } from '@/journal/progress';
 
 const PHOTOS_PER_BATCH = 16;
-const BATCHES_AT_ONCE = 3;
 
 type PhotoSource = Pick<Backup, 'photo' | 'photoFile'>;
 
@@ -44,11 +43,7 @@ export async function copyPhotos(
       throw new Refusal(t`This backup’s photos need ${megabytes} MB, which is more than the free space.`);
 
     const copied = new Set<Id>();
-    let done = 0;
-    let failure: { error: unknown } | undefined;
     async function copyBatch(ids: Id[]) {
-      if (failure) return;
-      report(control, done / wanted.length);
       const jpegs = new Map<Id, Bytes>();
       for (const id of ids) {
         const bytes = await backup.photoFile(id)?.read();
@@ -56,15 +51,11 @@ export async function copyPhotos(
       }
       await journal.photos.write(jpegs);
       for (const id of jpegs.keys()) copied.add(id);
-      done += ids.length;
     }
-    const queue = pLimit(BATCHES_AT_ONCE);
-    await Promise.all(
-      batchesOf(wanted, PHOTOS_PER_BATCH).map((ids) =>
-        queue(() => copyBatch(ids).catch((error: unknown) => void (failure ??= { error }))),
-      ),
+    await runJobs(
+      batchesOf(wanted, PHOTOS_PER_BATCH).map((ids) => () => copyBatch(ids)),
+      control,
     );
-    if (failure) throw failure.error;
 
     const described = named.length > 0 ? await readPhotos(journal.database) : new Map();
     // Of a photo that is still to come, the backup's checksum will tell whether it came whole.

@@ -123,7 +123,10 @@ export class BackupService {
 
   exportJson(): Promise<Bytes | undefined> {
     const { journal, deviceName } = this.parts;
-    return this.tasks.run('export', () => withContents(journal, { deviceName, automatic: false }, writeData));
+    return this.tasks.run(
+      'export',
+      async () => (await withContents(journal, { deviceName, automatic: false }, writeData)).bytes,
+    );
   }
 
   remove({ id, isInPlace }: ListedBackup): Promise<Listing | undefined> {

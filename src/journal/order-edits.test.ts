@@ -176,7 +176,7 @@ test('any order comes back from the database and from data.json as it was, its p
         photos: [],
         lineages: new Map(),
       };
-      const bytes = await writeData(contents);
+      const { bytes } = await writeData(contents);
       const { read } = await readData(bytes);
       expect(orders.map(({ id }) => read(id))).toEqual(orders);
       expect(new TextDecoder().decode(bytes)).not.toMatch(/"price":\d/);

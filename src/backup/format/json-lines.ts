@@ -10,12 +10,17 @@ const NEWLINE = 10;
 export const lineOf = (rows: readonly object[]): string => JSON.stringify(rows).slice(1, -1);
 
 /** The whole text in order: the tables' lines, and what stands between them. */
-export function layOut<Line>(head: object, tables: ReadonlyMap<string, Line[]>): (Line | string)[] {
+export function layOut<Line>(
+  head: object,
+  tables: ReadonlyMap<string, Line[]>,
+  encode: (text: string) => Line,
+): Line[] {
+  const between = encode('\n,');
   const inTables = [...tables].flatMap(([name, lines], index) => [
-    `${index > 0 ? '\n]' : ''}\n,"${name}":[\n`,
-    ...lines.flatMap((line, at) => (at > 0 ? ['\n,', line] : [line])),
+    encode(`${index > 0 ? '\n]' : ''}\n,"${name}":[\n`),
+    ...lines.flatMap((line, at) => (at > 0 ? [between, line] : [line])),
   ]);
-  return [JSON.stringify(head).slice(0, -1), ...inTables, END];
+  return [encode(JSON.stringify(head).slice(0, -1)), ...inTables, encode(END)];
 }
 
 const decode = (bytes: Bytes) => new TextDecoder().decode(bytes);

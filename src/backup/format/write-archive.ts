@@ -1,15 +1,19 @@
 import { clamp } from 'date-fns/clamp';
 import { Zip, type ZipInputFile } from 'fflate';
+import pLimit from 'p-limit';
 import { batchesOf } from '@/domain/lists';
+import type { Photo } from '@/domain/types';
 import { checksumOf } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 import type { Append } from '@/platform/files/types';
 import type { PhotoStore } from '@/platform/photos/store';
 import { report, type TaskControl } from '@/journal/progress';
+import { runJobs } from '../jobs';
 import { checkEntryCount } from './limits';
 import { DATA_FILE, photoPath } from './names';
+import type { Joined } from './pieces';
 import type { BackupRecord } from './record';
-import { writeData, writeDeflatedData, type Contents } from './write-data';
+import { writeData, type Contents } from './write-data';
 
 const PHOTOS_PER_BATCH = 16;
 // A wrong clock must not stop a backup.
@@ -34,35 +38,30 @@ export async function writeArchive(
   });
 
   // With its checksum given, an entry is a plain copy.
-  function add(filename: string, bytes: Bytes, crc32: number | null, deflatedFrom?: number) {
-    const entry: ZipInputFile = {
-      filename,
-      compression: deflatedFrom ? 8 : 0,
-      size: deflatedFrom ?? bytes.length,
-      crc: crc32 ?? checksumOf(bytes),
-      mtime,
-    };
+  function add(filename: string, { bytes, size, crc32 }: Joined) {
+    const entry: ZipInputFile = { filename, compression: record.light ? 8 : 0, size, crc: crc32, mtime };
     zip.add(entry);
     entry.ondata!(null, bytes, true);
   }
 
-  if (record.light) {
-    const { bytes, crc32, size } = await writeDeflatedData(contents);
-    add(DATA_FILE, bytes, crc32, size);
-  } else add(DATA_FILE, await writeData(contents), null);
-  const batches = batchesOf(included, PHOTOS_PER_BATCH);
+  const inTurn = pLimit(1);
   let missingPhotos = 0;
-  for (const [index, photos] of batches.entries()) {
-    report(control, index / batches.length);
-    const reading = Promise.all(
-      photos.map(async (photo) => ({ ...photo, bytes: await store.read(photo.id) })),
-    );
-    const [read] = await Promise.all([reading, append(unwritten.splice(0))]);
-    for (const { id, bytes, crc32 } of read)
-      if (bytes) add(photoPath(id), bytes, crc32);
+  async function addPhotos(photos: Photo[]) {
+    const jpegs = await Promise.all(photos.map(({ id }) => store.read(id)));
+    for (const [at, { id, crc32 }] of photos.entries()) {
+      const bytes = jpegs[at];
+      if (bytes) add(photoPath(id), { bytes, size: bytes.length, crc32: crc32 ?? checksumOf(bytes) });
       else missingPhotos++;
+    }
+    await inTurn(append, unwritten.splice(0));
   }
+
+  // The records are written out while the photos are copied, and stand after them.
+  let data: Joined | undefined;
+  const copying = batchesOf(included, PHOTOS_PER_BATCH).map((photos) => () => addPhotos(photos));
+  await runJobs([async () => (data = await writeData(contents)), ...copying], control);
   report(control, 1);
+  add(DATA_FILE, data!);
   zip.end();
   await append(unwritten);
   return record.light

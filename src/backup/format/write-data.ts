@@ -9,12 +9,11 @@ import { paymentStatusOf } from '@/domain/status';
 import { toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
-import type { Bytes } from '@/platform/bytes';
 import { yieldToUi } from '@/platform/yield-to-ui';
-import { deflated, joinDeflated, type Deflated } from './deflated';
 import { layOut, lineOf } from './json-lines';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
+import { deflated, joined, LAST_DEFLATED, plain, type Joined, type Piece } from './pieces';
 import type { BackupRecord } from './record';
 
 /** A whole journal at one moment. */
@@ -43,9 +42,9 @@ function exported(columns: Table['columns'], row: Row, isLight?: boolean): Row {
   return written;
 }
 
-type Lines<Line> = [table: string, line: Line][];
+type Lines = [table: string, line: Piece][];
 
-function linesOf(name: KindName, batch: object[], { record, settings }: Contents): Lines<string> {
+function linesOf(name: KindName, batch: object[], { record, settings }: Contents): Lines {
   function rowOf({ columns }: Table, row: Row): Row {
     const written = exported(columns, row, record.light);
     if (!columns.manualStatus || record.light) return written;
@@ -53,68 +52,63 @@ function linesOf(name: KindName, batch: object[], { record, settings }: Contents
     return Object.assign(written, { currency: settings.currency, paymentStatus });
   }
   const tables = [...toTables(kindNamed(name), batch)].filter(([, rows]) => rows.length > 0);
-  return tables.map(([table, rows]) => [table.name, lineOf(rows.map((row) => rowOf(table, row)))]);
+  const encode = record.light ? deflated : plain;
+  return tables.map(([table, rows]) => [table.name, encode(lineOf(rows.map((row) => rowOf(table, row))))]);
 }
 
-async function partsOf<Line>(
+async function piecesOf(
   contents: Contents,
-  encode: (text: string) => Line,
-  encodeRecords: (name: KindName, batch: object[]) => Lines<Line>,
-): Promise<(Line | string)[]> {
+  encode: (text: string) => Piece,
+  encodeRecords: typeof linesOf,
+): Promise<Piece[]> {
   const { record, settings, collection, photos, lineages } = contents;
   const names = ['photos', 'lineages', ...ALL_TABLES.map(({ name }) => name)];
-  const tables = new Map(names.map((name) => [name, [] as Line[]]));
-  async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines<Line>) {
+  const tables = new Map(names.map((name) => [name, [] as Piece[]]));
+  async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
       for (const [table, line] of write(batch)) tables.get(table)!.push(line);
       await yieldToUi();
     }
   }
-  for (const name of KIND_NAMES) await add<object>(collection[name], (batch) => encodeRecords(name, batch));
+  for (const name of KIND_NAMES)
+    await add<object>(collection[name], (batch) => encodeRecords(name, batch, contents));
   const located = photos.map((photo) => ({ ...photo, localPath: photoPath(photo.id) }));
   await add(located, (batch) => [['photos', encode(lineOf(batch))]]);
   await add(
     Array.from(lineages, ([id, revisions]) => ({ id, revisions })),
     (batch) => [['lineages', encode(lineOf(batch))]],
   );
-  return layOut(
-    { schemaVersion: VERSION, record, settings: { ...settings, lastBackupAt: record.createdAt } },
-    tables,
-  );
-}
-
-export async function writeData(contents: Contents): Promise<Bytes> {
-  const parts = await partsOf(contents, String, (name, batch) => linesOf(name, batch, contents));
-  const bytes = new TextEncoder().encode(parts.join(''));
-  checkDataSize(bytes.length);
-  return bytes;
+  const head = { schemaVersion: VERSION, record, settings: { ...settings, lastBackupAt: record.createdAt } };
+  return layOut(head, tables, encode);
 }
 
 /** By a batch's first record. Records never change in place, so only the batch with the edit is written anew. */
-const written = new WeakMap<object, { batch: object[]; lines: Lines<Deflated> }>();
+const written = new WeakMap<object, { batch: object[]; lines: Lines }>();
+
+const rememberedLinesOf: typeof linesOf = (name, batch, contents) => {
+  const earlier = written.get(batch[0]!);
+  if (earlier?.batch.length === batch.length && batch.every((record, at) => record === earlier.batch[at]))
+    return earlier.lines;
+  const lines = linesOf(name, batch, contents);
+  written.set(batch[0]!, { batch, lines });
+  return lines;
+};
 
 /** All else that the last light backup held, by its text. */
-let lastTexts = new Map<string, Deflated>();
+let lastTexts = new Map<string, Piece>();
 
-/** For a light backup, which is made after every change. */
-export async function writeDeflatedData(contents: Contents): Promise<ReturnType<typeof joinDeflated>> {
+/** A light backup is made after every change, so it deflates only what is new. */
+async function deflatedPiecesOf(contents: Contents): Promise<Piece[]> {
   const [earlierTexts, texts] = [lastTexts, (lastTexts = new Map())];
-  const encode = (text: string) => {
-    if (!texts.has(text)) texts.set(text, earlierTexts.get(text) ?? deflated(text));
-    return texts.get(text)!;
-  };
-  const parts = await partsOf(contents, encode, (name, batch) => {
-    const earlier = written.get(batch[0]!);
-    if (earlier?.batch.length === batch.length && batch.every((record, at) => record === earlier.batch[at]))
-      return earlier.lines;
-    const lines: Lines<Deflated> = linesOf(name, batch, contents).map(([table, line]) => [
-      table,
-      deflated(line),
-    ]);
-    written.set(batch[0]!, { batch, lines });
-    return lines;
-  });
-  const data = joinDeflated(parts.map((part) => (typeof part === 'string' ? encode(part) : part)));
+  const encode = (text: string) => texts.set(text, earlierTexts.get(text) ?? deflated(text)).get(text);
+  return [...(await piecesOf(contents, encode, rememberedLinesOf)), LAST_DEFLATED];
+}
+
+/** `data.json`, deflated for a light backup. */
+export async function writeData(contents: Contents): Promise<Joined> {
+  const data = joined(
+    await (contents.record.light ? deflatedPiecesOf(contents) : piecesOf(contents, plain, linesOf)),
+  );
   checkDataSize(data.size);
   return data;
 }

@@ -1,12 +1,11 @@
 import { dequal } from 'dequal';
 import { DAY_MS } from '@/domain/days';
-import { batchesOf } from '@/domain/lists';
 import type { Id, Photo } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
 import { hasChecksum } from '@/journal/checksums';
 import { deviceValue } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
-import { report, type TaskControl } from '@/journal/progress';
+import type { TaskControl } from '@/journal/progress';
 import { trustedTime } from '@/journal/trusted-time';
 import type { Folder } from '@/platform/files/types';
 import { logError } from '@/platform/log';
@@ -14,9 +13,9 @@ import { readPhotos } from '@/storage/records';
 import { recoverPhotos } from '../copy-photos';
 import { PHOTOS_FOLDER } from '../format/names';
 import type { PhotoFile } from '../format/open-backup';
+import { runJobs } from '../jobs';
 
 const DAYS_UNNAMED = 30;
-const WRITES_AT_ONCE = 4;
 // Each may have waited long for a connection that is not there.
 const MAX_FAILURES_IN_A_ROW = 5;
 
@@ -80,13 +79,10 @@ export class PhotoPool {
     const wanted = lacking.size > 0 ? (await journal.photos.list()).filter((id) => lacking.has(id)) : [];
     if (wanted.length + unfinished.length === 0) return;
     await journal.write({ device: UNFINISHED.set(wanted) });
-    for (const [index, ids] of batchesOf(wanted, WRITES_AT_ONCE).entries()) {
-      report(control, (index * WRITES_AT_ONCE) / wanted.length);
-      const writes = ids.map((id) => this.put(journal, id));
-      // After a failure too, none is left running.
-      await Promise.allSettled(writes);
-      await Promise.all(writes);
-    }
+    await runJobs(
+      wanted.map((id) => () => this.put(journal, id)),
+      control,
+    );
     await journal.write({ device: UNFINISHED.set([]) });
   }
 

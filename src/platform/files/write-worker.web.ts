@@ -9,6 +9,9 @@ interface SyncFile {
   close(): void;
 }
 
+// The disk then works while the next pieces are read, instead of all at the end.
+const BYTES_PER_FLUSH = 16 * 1024 * 1024;
+
 const writer = {
   async create(folder: string, name: string) {
     const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
@@ -17,10 +20,16 @@ const writer = {
       handle as unknown as { createSyncAccessHandle(): Promise<SyncFile> }
     ).createSyncAccessHandle();
     file.truncate(0);
+    let unflushed = 0;
     return proxy({
       append(pieces: Bytes[]) {
-        for (const piece of pieces)
+        for (const piece of pieces) {
           if (file.write(piece) !== piece.length) throw new Error('The disk is full');
+          unflushed += piece.length;
+        }
+        if (unflushed < BYTES_PER_FLUSH) return;
+        file.flush();
+        unflushed = 0;
       },
       close() {
         try {

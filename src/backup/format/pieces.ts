@@ -1,26 +1,33 @@
-// Text that is deflated in pieces, so that a piece that has not changed is not deflated again.
+// Text that is encoded in pieces, so that the screen can draw between them, and an unchanged one is not deflated again.
 import { Deflate } from 'fflate';
 import { checksumOf } from '@/journal/checksums';
 import type { Bytes } from '@/platform/bytes';
 
-export interface Deflated {
+export interface Piece {
   chunks: Bytes[];
   /** Of the text itself. */
   size: number;
   crc32: number;
 }
 
-/** Ends on a whole byte and refers to nothing before it, so that any piece can follow any other. */
-export function deflated(text: string): Deflated {
+export function plain(text: string): Piece {
   const bytes = new TextEncoder().encode(text);
-  const chunks: Bytes[] = [];
-  const stream = new Deflate({ level: 1 }, (chunk) => chunks.push(chunk.slice()));
-  stream.push(bytes);
-  stream.flush(true);
-  return { chunks, size: bytes.length, crc32: checksumOf(bytes) };
+  return { chunks: [bytes], size: bytes.length, crc32: checksumOf(bytes) };
 }
 
-const EMPTY_LAST_BLOCK = [3, 0];
+/** Ends on a whole byte and refers to nothing before it, so that any piece can follow any other. */
+export function deflated(text: string): Piece {
+  const piece = plain(text);
+  const chunks: Bytes[] = [];
+  const stream = new Deflate({ level: 1 }, (chunk) => chunks.push(chunk.slice()));
+  stream.push(piece.chunks[0]!);
+  stream.flush(true);
+  return { ...piece, chunks };
+}
+
+/** The empty block that ends a deflate stream. */
+export const LAST_DEFLATED: Piece = { chunks: [Uint8Array.of(3, 0)], size: 0, crc32: 0 };
+
 // A checksum is a polynomial, with its lowest power in the highest bit.
 const CRC32 = { polynomial: 0xedb88320, oneByte: 1 << 23 };
 
@@ -31,15 +38,18 @@ function multiply(a: number, b: number): number {
 }
 
 /** The checksum of what stands before a piece, and the piece, from theirs alone. */
-function checksumWith(before: number, { size, crc32 }: Deflated): number {
+function checksumWith(before: number, { size, crc32 }: Piece): number {
   for (let shift = CRC32.oneByte; size > 0; size >>>= 1, shift = multiply(shift, shift))
     if (size & 1) before = multiply(shift, before);
   return (before ^ crc32) >>> 0;
 }
 
-/** One deflate stream. */
-export function joinDeflated(pieces: readonly Deflated[]): { bytes: Bytes; size: number; crc32: number } {
-  const chunks = [...pieces.flatMap((piece) => piece.chunks), Uint8Array.from(EMPTY_LAST_BLOCK)];
+export interface Joined extends Omit<Piece, 'chunks'> {
+  bytes: Bytes;
+}
+
+export function joined(pieces: readonly Piece[]): Joined {
+  const chunks = pieces.flatMap((piece) => piece.chunks);
   const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
   chunks.reduce((offset, chunk) => (bytes.set(chunk, offset), offset + chunk.length), 0);
   return {
