@@ -6,7 +6,7 @@ import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
 import type { Bytes } from '@/platform/bytes';
 import { readPhotos } from '@/storage/records';
-import type { Backup } from './format/open-backup';
+import type { Backup, PhotoFile } from './format/open-backup';
 import { runJobs } from './jobs';
 import type { TaskControl } from '@/journal/progress';
 
@@ -23,6 +23,35 @@ export interface CopiedPhotos {
   release(): void;
 }
 
+/** Gives `take` those of the photos that are whole in the backup, a few at a time. */
+export function readPhotoFiles(
+  backup: PhotoSource,
+  ids: readonly Id[],
+  control: TaskControl,
+  take: (jpegs: Map<Id, Bytes>) => unknown,
+): Promise<void> {
+  async function readBatch(batch: (PhotoFile & { id: Id })[]) {
+    const jpegs = new Map<Id, Bytes>();
+    for (const { id, read } of batch) {
+      const bytes = await read(batch);
+      if (bytes) jpegs.set(id, bytes);
+    }
+    await take(jpegs);
+  }
+  const files = ids.flatMap((id) => {
+    const file = backup.photoFile(id);
+    return file ? { ...file, id } : [];
+  });
+  const batches = batchesOf(
+    files.sort((a, b) => a.offset - b.offset),
+    PHOTOS_PER_BATCH,
+  );
+  return runJobs(
+    batches.map((batch) => () => readBatch(batch)),
+    control,
+  );
+}
+
 /** Copies those of the photos that this device lacks. No file that is here is touched. */
 export async function copyPhotos(
   journal: Journal,
@@ -35,27 +64,17 @@ export async function copyPhotos(
   const release = await journal.withLock(() => journal.photoKeeper.hold(named));
   try {
     const here = new Set(named.length > 0 ? await journal.photos.list() : []);
-    const offsetOf = (id: Id) => backup.photoFile(id)?.offset ?? 0;
-    const wanted = named.filter((id) => !here.has(id)).sort((a, b) => offsetOf(a) - offsetOf(b));
+    const wanted = named.filter((id) => !here.has(id));
     const needed = wanted.reduce((sum, id) => sum + (backup.photoFile(id)?.size ?? 0), 0);
     const megabytes = Math.ceil(needed / 1024 / 1024);
     if (needed > freeBytes)
       throw new Refusal(t`This backup’s photos need ${megabytes} MB, which is more than the free space.`);
 
     const copied = new Set<Id>();
-    async function copyBatch(ids: Id[]) {
-      const jpegs = new Map<Id, Bytes>();
-      for (const id of ids) {
-        const bytes = await backup.photoFile(id)?.read();
-        if (bytes) jpegs.set(id, bytes);
-      }
+    await readPhotoFiles(backup, wanted, control, async (jpegs) => {
       await journal.photos.write(jpegs);
       for (const id of jpegs.keys()) copied.add(id);
-    }
-    await runJobs(
-      batchesOf(wanted, PHOTOS_PER_BATCH).map((ids) => () => copyBatch(ids)),
-      control,
-    );
+    });
 
     const described = named.length > 0 ? await readPhotos(journal.database) : new Map();
     // Of a photo that is still to come, the backup's checksum will tell whether it came whole.

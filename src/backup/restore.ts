@@ -22,6 +22,7 @@ import type { Undo } from '@/journal/undo';
 import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
 import { yieldToUi } from '@/platform/yield-to-ui';
+import { readPhotoFiles } from './copy-photos';
 import { openBackup, type Backup } from './format/open-backup';
 import { report, type TaskControl } from '@/journal/progress';
 
@@ -53,11 +54,9 @@ export async function isIntact(
 ): Promise<boolean> {
   try {
     const { backup, records } = await checkBackup(await openBackup(file), control);
-    let unreadable = 0;
-    for (const id of photoIdsIn(records)) {
-      report({ signal: control.signal }, 0);
-      if (!(await backup.photoFile(id)?.read())) unreadable++;
-    }
+    const named = photoIdsIn(records);
+    let unreadable = named.length;
+    await readPhotoFiles(backup, named, { signal: control.signal }, (jpegs) => (unreadable -= jpegs.size));
     return unreadable <= missingPhotos;
   } catch (error) {
     if (control.signal?.aborted || !(error instanceof Refusal)) throw error;

@@ -27,7 +27,9 @@ async function takeIn(
   const { review, waiting } = state.getState();
   if (review || waiting[id]?.atChangeCount === changeCount()) return;
   if (schemaVersion > VERSION) return wait(0);
-  const preview = await previewMerge(journal, await backups.open(id), control);
+  // After a launch, the database reads the lineages while the backup is opened.
+  const [backup] = await Promise.all([backups.open(id), journal.withLock(() => journal.lineages())]);
+  const preview = await previewMerge(journal, backup, control);
   try {
     const clean = cleanPartOf(preview);
     if (!clean) return wait(0);

@@ -24,9 +24,10 @@ export async function storePicture(
     throw new Refusal(t`“${name}” is not a picture that can be read here.`);
   });
   const id = idOf(bytes);
+  const photo = { id, width, height, crc32: checksumOf(bytes), sha1: await sha1Of(bytes) };
   journal.photoKeeper.keepUntilSaved(id);
   await journal.photos.write(new Map([[id, bytes]]));
-  return { id, width, height, crc32: checksumOf(bytes), sha1: await sha1Of(bytes) };
+  return photo;
 }
 
 /** Stores a picture for a record that is still to be saved. */

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memoize } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
@@ -17,8 +18,8 @@ export interface PhotoFile {
   /** Photos are read fastest in the order of their offsets. */
   offset: number;
   crc32: number;
-  /** Null if it is damaged. */
-  read(): Promise<Bytes | null>;
+  /** Null if it is damaged. Those that are read with the same `batch` may be views of one buffer. */
+  read(batch?: readonly PhotoFile[]): Promise<Bytes | null>;
 }
 
 export interface Backup extends BackupData {
@@ -26,6 +27,9 @@ export interface Backup extends BackupData {
   hasPhotos: boolean;
   photoFile(id: Id): PhotoFile | undefined;
 }
+
+// More than most archivers put before a file.
+const HEADER_BYTES = 1024;
 
 /** What archivers and file managers add by themselves. */
 const isLitter = (name: string) => /(^|\/)(__MACOSX\/|\.DS_Store$|\._|Thumbs\.db$|desktop\.ini$)/.test(name);
@@ -75,7 +79,9 @@ async function openZip(file: StoredFile): Promise<Backup> {
   checkDataSize(entry.uncompressedSize);
   const bytes = await readEntry(file, entry);
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
-  const nearby = withReadAhead(file);
+  const around = memoize((batch: readonly PhotoFile[]) =>
+    withReadAhead(file, batch[0]!.offset, batch.at(-1)!.offset + HEADER_BYTES + batch.at(-1)!.size),
+  );
   const data = await readData(bytes);
   return {
     ...data,
@@ -87,7 +93,7 @@ async function openZip(file: StoredFile): Promise<Backup> {
         size: photo.uncompressedSize,
         offset: photo.offset,
         crc32: photo.crc32!,
-        read: () => readEntry(nearby, photo, data.photo(id)),
+        read: (batch) => readEntry(batch ? around(batch) : file, photo, data.photo(id)),
       };
     },
   };

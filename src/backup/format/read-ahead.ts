@@ -1,22 +1,18 @@
 import type { Bytes } from '@/platform/bytes';
 import type { StoredFile } from '@/platform/files/types';
 
-const WINDOW_BYTES = 2 * 1024 * 1024;
-const MAX_WINDOWS = 4;
+const MAX_BYTES = 8 * 1024 * 1024;
 
-/** Serves small reads from a few large ones, since each read of a file is a trip to another process. */
-export function withReadAhead(file: StoredFile): StoredFile {
-  const windows = new Map<number, Promise<Bytes>>();
+/** Serves the reads from `start` to `end` from a single one, since each read of a file is a trip to another process. */
+export function withReadAhead(file: StoredFile, start: number, end: number): StoredFile {
+  const size = Math.min(end - start, MAX_BYTES);
+  let reading: Promise<Bytes> | undefined;
   return {
     ...file,
     async read(offset, length) {
-      const within = offset % WINDOW_BYTES;
-      const start = offset - within;
-      if (within < 0 || length < 0 || within + length > WINDOW_BYTES) return file.read(offset, length);
-      if (!windows.has(start)) windows.set(start, file.read(start, WINDOW_BYTES));
-      const reading = windows.get(start)!;
-      if (windows.size > MAX_WINDOWS) windows.delete(windows.keys().next().value!);
-      return (await reading).subarray(within, within + length);
+      const within = offset - start;
+      if (within < 0 || length < 0 || within + length > size) return file.read(offset, length);
+      return (await (reading ??= file.read(start, size))).subarray(within, within + length);
     },
   };
 }
