@@ -238,7 +238,8 @@ describe('a bad file', () => {
     ['cut off or damaged', ({ zip }) => zip.slice(0, zip.length - 300)],
     [
       'its data.json cannot be read',
-      ({ zip }) => zip.map((byte, index) => (index === 200 ? byte ^ 1 : byte)),
+      ({ zip }) =>
+        zip.map((byte, index) => (index === Buffer.from(zip).indexOf('schemaVersion') ? byte ^ 1 : byte)),
     ],
     ['it has no data.json', () => zipSync({ 'photos/a.jpg': jpegOf('a') })],
     ['not a Doll Journal backup', () => 'Name,Price'],
