@@ -1,19 +1,15 @@
 import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { searchMatcher } from '@/domain/search';
 import type { Id } from '@/domain/types';
 import { DELIBERATE } from '@/ui/arrow-keys';
 import { Column } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
-
-/** Half the default: the sheet opens sooner with fewer rows drawn out of sight. */
-const DRAW_DISTANCE = 125;
-const WHOLE_LIST = 20_000;
 
 interface Props<Entry> {
   title: string;
@@ -54,18 +50,19 @@ export function SearchSheet<Entry extends { id: Id }>({
       <SearchField label={t`Search`} value={query} onChange={setQuery} />
       {header}
       <Column {...choice} grow style={styles.list}>
-        <FlashList
-          data={found}
-          drawDistance={isChoice ? WHOLE_LIST : DRAW_DISTANCE}
-          renderItem={({ item }) => row(item)}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          ListEmptyComponent={
+        <LongList
+          rows={found}
+          rowHeight={64}
+          query={query}
+          drawsAll={isChoice}
+          empty={
             <Text tone="muted" style={styles.empty}>
               {entries.length === 0 ? empty : t`Nothing matches this search.`}
             </Text>
           }
-        />
+        >
+          {row}
+        </LongList>
       </Column>
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
+import { LongList } from './long-list';
 import { BackButton, goBack, Screen, useBottomPadding } from './screen';
 import { space } from './tokens';
 
@@ -63,19 +63,19 @@ export function ListScreen<Row>({ rows, keyOf, children, ...heading }: ScreenPro
   const paddingBottom = useBottomPadding();
   return (
     <Screen {...heading} leading={<BackButton />} scroll={false}>
-      <FlashList
-        data={rows}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={keyOf}
-        renderItem={({ item }) => children(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom }}
-        ListEmptyComponent={
+      <LongList
+        rows={rows}
+        rowHeight={72}
+        keyOf={keyOf}
+        padding={{ paddingHorizontal: space.l, paddingBottom }}
+        empty={
           <EmptyState title={t`Nothing here now`}>
             <Button label={t`Go back`} onPress={goBack} />
           </EmptyState>
         }
-      />
+      >
+        {children}
+      </LongList>
     </Screen>
   );
 }

@@ -41,6 +41,9 @@ export const useRoom = (): number => useWindowDimensions().width / useTextScale(
 /** Whether there is room for the side rail. */
 export const useIsWide = (): boolean => useRoom() >= 900;
 
+/** The window's width beside the rail. */
+export const usePageWidth = (): number => useWindowDimensions().width - (useIsWide() ? RAIL_WIDTH : 0);
+
 const MIN_ROOM_FOR_TWO = 240;
 
 /** How many things of a width fit side by side on a page. The defaults suit a grid of pictures. */

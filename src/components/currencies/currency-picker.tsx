@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { ListRow } from '@/ui/list-row';
+import { LongList } from '@/ui/long-list';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -19,12 +19,13 @@ export function CurrencyPicker({ chosen, onPick, onClose }: Props): ReactElement
   return (
     <Sheet tall title={t`Currency`} onClose={onClose}>
       <SearchField label={t`Search currencies`} value={query} onChange={setQuery} />
-      <FlashList
-        data={findCurrencies(query)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={<Text tone="muted">{t`Nothing matches`}</Text>}
-        renderItem={({ item: { code, name } }) => (
+      <LongList
+        rows={findCurrencies(query)}
+        rowHeight={60}
+        query={query}
+        empty={<Text tone="muted">{t`Nothing matches`}</Text>}
+      >
+        {({ code, name }) => (
           <ListRow
             aria-current={code === chosen}
             title={code}
@@ -33,7 +34,7 @@ export function CurrencyPicker({ chosen, onPick, onClose }: Props): ReactElement
             onPress={() => onPick(code)}
           />
         )}
-      />
+      </LongList>
     </Sheet>
   );
 }

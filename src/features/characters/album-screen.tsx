@@ -1,5 +1,4 @@
 import { plural, t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -7,10 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Cameo } from '@/components/drawings/category-drawing';
 import { TabScreen } from '@/components/tab-screen';
 import { charactersByName, characterTextOf, linkedTo } from '@/domain/characters';
+import { batchesOf } from '@/domain/lists';
 import { matcher } from '@/domain/text';
 import { useSnapshot } from '@/state/snapshot';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { GRID_CELL, GridRow } from '@/ui/grid-row';
+import { LongList } from '@/ui/long-list';
 import { ScreenSearch } from '@/ui/search-field';
 import { useColumnCount, useIsWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
@@ -42,6 +44,7 @@ export function AlbumScreen(): ReactElement {
   const count = characters.length;
   const matches = matcher(query);
   const sorted = charactersByName(characters);
+  const found = query ? sorted.filter((character) => matches(characterTextOf(character))) : sorted;
   if (count === 0) {
     return (
       <TabScreen title={t`OC Album`} maxWidth={FULL_WIDTH}>
@@ -62,24 +65,28 @@ export function AlbumScreen(): ReactElement {
           <ScreenSearch label={t`Search characters`} value={query} onChange={setQuery} />
         </View>
       )}
-      <FlashList
-        data={query ? sorted.filter((character) => matches(characterTextOf(character))) : sorted}
-        numColumns={columns}
-        renderItem={({ item: character }) => (
-          <View style={styles.cell}>
-            <CharacterCard character={character} linked={linkedTo(character.id, items)} />
-          </View>
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={
+      <LongList
+        rows={batchesOf(found, columns)}
+        rowHeight={320}
+        query={query}
+        padding={styles.list}
+        empty={
           <EmptyState
             title={t`No character matches`}
             message={t`Try a name, or a word from a profile or a trait.`}
           />
         }
-      />
+      >
+        {(row) => (
+          <GridRow columns={columns}>
+            {row.map((character, place) => (
+              <View key={place} style={styles.cell}>
+                <CharacterCard character={character} linked={linkedTo(character.id, items)} />
+              </View>
+            ))}
+          </GridRow>
+        )}
+      </LongList>
     </TabScreen>
   );
 }
@@ -90,5 +97,5 @@ const GUTTER = 6;
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.l, paddingBottom: space.xs },
   list: { paddingHorizontal: space.l - GUTTER, paddingBottom: space.xl },
-  cell: { padding: GUTTER },
+  cell: { ...GRID_CELL, padding: GUTTER },
 });

@@ -1,23 +1,15 @@
 import { plural } from '@lingui/core/macro';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BannerSlot } from '@/components/banner-slot';
 import { useDeviceValue } from '@/components/device-value';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
+import { PORTRAIT } from '@/components/photos/cover';
 import { useThumbnailAhead } from '@/components/photos/photo';
 import { WhenWhole } from '@/components/when-whole';
 import { groupItems, type Group } from '@/domain/groups';
+import { batchesOf } from '@/domain/lists';
 import { describeMatch } from '@/domain/search';
 import type { Settings } from '@/domain/settings';
 import { shelvesOf } from '@/domain/shelves';
@@ -28,9 +20,11 @@ import { useGallery } from '@/state/gallery';
 import { useMoney } from '@/state/money';
 import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
+import { GRID_CELL, GridRow } from '@/ui/grid-row';
 import { Column, Row } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { Text } from '@/ui/text';
-import { useColumnCount } from '@/ui/theme';
+import { useColumnCount, usePageWidth } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { TableHeading, TableRow } from './item-table';
 import { toggleSelected, useSelection } from './selection/selection';
@@ -47,6 +41,7 @@ const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
 const ROWS_AHEAD = 2;
 const TILE = 176;
 const SMALL_TILE = 116;
+const TILE_CAPTION = 42;
 
 interface CellProps {
   item: Item;
@@ -63,7 +58,7 @@ const Cell = memo(function Cell({ item, comingPhotoId, viewMode, isSpaced }: Cel
   const match = useGallery(({ query }) => describeMatch(item, query, journal.snapshot));
   const Shown = VIEWS[viewMode];
   return (
-    <View style={[styles.cell, viewMode === 'grid' && styles.tile, isSpaced && styles.spaced]}>
+    <View style={[styles.cell, styles.share, viewMode === 'grid' && styles.tile, isSpaced && styles.spaced]}>
       <Shown
         item={item}
         selected={selected}
@@ -75,23 +70,10 @@ const Cell = memo(function Cell({ item, comingPhotoId, viewMode, isSpaced }: Cel
   );
 });
 
-// By default a list lays its first rows out two at a time, and in a browser draws twice as far ahead.
-const DRAWING = {
-  overrideProps: { initialDrawBatchSize: 24 },
-  drawDistance: 250,
-  scrollEventThrottle: 32,
-  maintainVisibleContentPosition: { disabled: true },
-};
+/** The items that stand side by side, or the heading above them. */
+type ListRow = Item[] | Group;
 
-type ListEntry = Item | Group;
-
-const isGroup = (entry: ListEntry | undefined): entry is Group => entry !== undefined && 'items' in entry;
-const typeOf = (entry: ListEntry) => (isGroup(entry) ? 'group' : 'item');
-const coverOf = (entry: ListEntry | undefined) => (isGroup(entry) ? undefined : entry?.photoIds[0]);
-
-function spanGroups(layout: { span?: number }, entry: ListEntry, _index: number, columns: number) {
-  layout.span = isGroup(entry) ? columns : 1;
-}
+const typeOf = (row: ListRow) => (Array.isArray(row) ? 'items' : 'group');
 
 function GroupHeading({ title, items }: Group): ReactElement {
   return (
@@ -104,21 +86,6 @@ function GroupHeading({ title, items }: Group): ReactElement {
       </Text>
     </Row>
   );
-}
-
-const FIRST_ENTRIES = 200;
-const SETTLE_MS = 300;
-
-/** A list works out a place for every entry before it draws any. So a new `view` begins with its first entries. */
-function useFirstEntriesFirst(entries: readonly ListEntry[], view: object): readonly ListEntry[] {
-  const [settled, setSettled] = useState<object>();
-  const isCut = view !== settled && entries.length > FIRST_ENTRIES;
-  useEffect(() => {
-    if (!isCut) return;
-    const timer = setTimeout(setSettled, SETTLE_MS, view);
-    return () => clearTimeout(timer);
-  }, [isCut, view]);
-  return useMemo(() => (isCut ? entries.slice(0, FIRST_ENTRIES) : entries), [entries, isCut]);
 }
 
 interface Props {
@@ -136,49 +103,50 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const { characters, items: all, isWhole } = useSnapshot();
   const [grouping] = useDeviceValue(GROUPING);
   const [isSmall] = useDeviceValue(SMALL_TILES);
-  const allEntries = useMemo<readonly ListEntry[]>(() => {
-    if (grouping === 'none') return items;
-    // The first items of a large journal would make groups that then jump.
-    return isWhole ? groupItems(items, grouping, characters).flatMap((group) => [group, ...group.items]) : [];
-  }, [items, grouping, characters, isWhole]);
-  const layout = `${viewMode} ${grouping} ${isSmall}`;
-  const view = useMemo(() => ({ asked, sortKey, sortDir, layout }), [asked, sortKey, sortDir, layout]);
-  const entries = useFirstEntriesFirst(allEntries, view);
   const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
   const rowsAcross = useColumnCount(384, 1);
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
-  const list = useRef<FlashListRef<ListEntry>>(null);
-  const renderItem = useCallback(
-    ({ item, index }: { item: ListEntry; index: number }) =>
-      isGroup(item) ? (
-        <GroupHeading {...item} />
-      ) : (
-        <Cell
-          item={item}
-          comingPhotoId={viewMode === 'grid' ? coverOf(entries[index + ROWS_AHEAD * columns]) : undefined}
-          viewMode={viewMode}
-          isSpaced={viewMode === 'list' && columns > 1}
-        />
-      ),
-    [entries, viewMode, columns],
+  const tileHeight = (usePageWidth() - 2 * space.l) / columns / PORTRAIT + TILE_CAPTION;
+  const rows = useMemo<ListRow[]>(() => {
+    if (grouping === 'none') return batchesOf(items, columns);
+    // The first items of a large journal would make groups that then jump.
+    const groups = isWhole ? groupItems(items, grouping, characters) : [];
+    return groups.flatMap((group) => [group, ...batchesOf(group.items, columns)]);
+  }, [items, columns, grouping, characters, isWhole]);
+  const draw = useCallback(
+    (row: ListRow, index: number) => {
+      if (!Array.isArray(row)) return <GroupHeading {...row} />;
+      const coming = viewMode === 'grid' && rows[index + ROWS_AHEAD];
+      return (
+        <GridRow columns={columns}>
+          {row.map((item, place) => (
+            <Cell
+              key={place}
+              item={item}
+              comingPhotoId={Array.isArray(coming) ? coming[place]?.photoIds[0] : undefined}
+              viewMode={viewMode}
+              isSpaced={viewMode === 'list' && columns > 1}
+            />
+          ))}
+        </GridRow>
+      );
+    },
+    [rows, viewMode, columns],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const query = useMemo(
+    () => [asked, sortKey, sortDir, viewMode, grouping, isSmall],
+    [asked, sortKey, sortDir, viewMode, grouping, isSmall],
+  );
   return (
-    <FlashList
-      // A list that was kept would leave gaps where the other layout's rows were taller.
-      key={layout}
-      ref={list}
-      data={entries}
-      getItemType={typeOf}
-      overrideItemLayout={grouping === 'none' ? undefined : spanGroups}
+    <LongList
+      rows={rows}
+      rowHeight={{ grid: tileHeight, list: 72, table: 45 }[viewMode]}
+      typeOf={typeOf}
+      query={query}
       onScroll={onScroll}
-      numColumns={columns}
-      renderItem={renderItem}
-      {...DRAWING}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
-      ListEmptyComponent={empty}
-      ListHeaderComponent={
+      padding={styles.list}
+      empty={empty}
+      header={
         <Column gap="none" style={[styles.cell, { paddingTop: inset }]}>
           <WhenWhole>
             <BannerSlot>{banners}</BannerSlot>
@@ -189,7 +157,9 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>
       }
-    />
+    >
+      {draw}
+    </LongList>
   );
 }
 
@@ -199,6 +169,7 @@ const CLEAR_OF_ADD_BUTTON = 88;
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.l - GUTTER, paddingBottom: CLEAR_OF_ADD_BUTTON },
   cell: { paddingHorizontal: GUTTER },
+  share: GRID_CELL,
   spaced: { paddingRight: space.xxl },
   tile: { paddingVertical: GUTTER },
   group: { alignItems: 'baseline', paddingTop: space.m },

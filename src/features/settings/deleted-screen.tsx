@@ -1,5 +1,4 @@
 import { plural, t } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import Trash from 'lucide-react-native/icons/trash-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
@@ -19,6 +18,7 @@ import { Button, IconButton } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { BackButton, Screen, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/tokens';
@@ -102,18 +102,19 @@ export function DeletedScreen(): ReactElement {
       }
       scroll={false}
     >
-      <FlashList
-        data={deleted}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => <DeletedRow deleted={item} />}
-        contentContainerStyle={{ paddingHorizontal: space.l, paddingBottom }}
-        ListEmptyComponent={
+      <LongList
+        rows={deleted}
+        rowHeight={72}
+        padding={{ paddingHorizontal: space.l, paddingBottom }}
+        empty={
           <EmptyState
             title={t`Nothing deleted`}
             message={t`A deleted item or entry waits here for ${days} days, in case you want it back.`}
           />
         }
-      />
+      >
+        {(row) => <DeletedRow deleted={row} />}
+      </LongList>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { plural } from '@lingui/core/macro';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Timeline } from '@/domain/diary/timeline';
@@ -7,6 +6,7 @@ import { formatPeriod, monthOf, type Period } from '@/domain/periods';
 import type { Day } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
+import { LongList } from '@/ui/long-list';
 import { READABLE_COLUMN, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
@@ -18,6 +18,8 @@ import { EventRow } from './quiet-line';
 import { rowsOf, type DayRow, type TimelineRow } from './rows';
 
 const DAYS_AT_ONCE = 40;
+
+const keyOf = ({ key }: TimelineRow) => key;
 
 const describeRest = (count: number) => plural(count, { other: '# more on this day' });
 
@@ -89,7 +91,7 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
   const [firstRow] = useState(() => (laterDays > 0 ? rows.findIndex(({ key }) => key === from) : undefined));
   const paddingBottom = useBottomPadding();
 
-  function draw({ item: row }: { item: TimelineRow }) {
+  function draw(row: TimelineRow) {
     if (row.type === 'month') return <MonthHeading month={row.key} />;
     return (
       <Dated row={row}>
@@ -108,21 +110,19 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      renderItem={draw}
-      onEndReached={() => dayCount < days.length && setDayCount(dayCount + DAYS_AT_ONCE)}
-      onEndReachedThreshold={2}
-      initialScrollIndex={firstRow}
-      // Rows above a month that was jumped to get their heights only as they come into view.
-      maintainVisibleContentPosition={{ disabled: laterDays === 0 }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={<View style={READABLE_COLUMN}>{header}</View>}
-      ListEmptyComponent={empty}
-    />
+    <LongList
+      rows={rows}
+      rowHeight={72}
+      keyOf={keyOf}
+      typeOf={({ type }) => type}
+      firstRow={firstRow}
+      onNearEnd={() => dayCount < days.length && setDayCount(dayCount + DAYS_AT_ONCE)}
+      padding={{ paddingBottom }}
+      header={<View style={READABLE_COLUMN}>{header}</View>}
+      empty={empty}
+    >
+      {draw}
+    </LongList>
   );
 }
 

@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import type { ScrollViewProps, ViewStyle } from 'react-native';
+
+export interface LongListProps<Row> {
+  rows: readonly Row[];
+  children: (row: Row, index: number) => ReactElement;
+  /** A usual row's. With another one, the rows are laid out afresh. */
+  rowHeight: number;
+  keyOf?: (row: Row) => string;
+  /** Tells apart rows that are built differently, since a phone reuses them. */
+  typeOf?: (row: Row) => string;
+  header?: ReactElement | null;
+  empty: ReactElement;
+  padding?: ViewStyle;
+  /** What the rows answer, such as a search. With another one, the list starts from its top. */
+  query?: unknown;
+  /** The row to open at. */
+  firstRow?: number;
+  /** For a short list whose rows the arrow keys must reach. */
+  drawsAll?: boolean;
+  onScroll?: ScrollViewProps['onScroll'];
+  onNearEnd?: () => void;
+}
+
+const FIRST_ROWS = 100;
+const SETTLE_MS = 300;
+
+/** FlashList works out a place for every row before it draws any. So a new `query` begins with its first rows. */
+function useFirstRowsFirst<Row>(rows: readonly Row[], query: unknown): readonly Row[] {
+  const [settled, setSettled] = useState<unknown>();
+  const isCut = query !== settled && rows.length > FIRST_ROWS;
+  useEffect(() => {
+    if (!isCut) return;
+    const timer = setTimeout(setSettled, SETTLE_MS, query);
+    return () => clearTimeout(timer);
+  }, [isCut, query]);
+  return useMemo(() => (isCut ? rows.slice(0, FIRST_ROWS) : rows), [rows, isCut]);
+}
+
+// By default the first rows are laid out two at a time.
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
+/** A list of any length, which draws only the rows that are near the screen. */
+export function LongList<Row>({ children, query, firstRow, ...props }: LongListProps<Row>): ReactElement {
+  const list = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    if (query !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+  return (
+    <FlashList
+      key={props.rowHeight}
+      ref={list}
+      data={useFirstRowsFirst(props.rows, query)}
+      renderItem={({ item, index }) => children(item, index)}
+      keyExtractor={props.keyOf}
+      getItemType={props.typeOf}
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={props.empty}
+      contentContainerStyle={props.padding}
+      initialScrollIndex={firstRow}
+      // Rows above the first get their heights only as they come into view.
+      maintainVisibleContentPosition={{ disabled: !firstRow }}
+      drawDistance={props.drawsAll ? props.rows.length * props.rowHeight : undefined}
+      overrideProps={FIRST_BATCH}
+      onScroll={props.onScroll}
+      onEndReached={props.onNearEnd}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
