@@ -149,6 +149,46 @@ test('the place in a long list is kept after an item, a tab and the browser’s 
   expect(await itemLinks(page).count()).toBeLessThan(60);
 });
 
+test('a large journal shows its tiles without the database, and a change made meanwhile is kept', async ({
+  page,
+  context,
+}) => {
+  await seed(
+    page,
+    Array.from({ length: 1000 }, (_, index) => ({ name: `Head ${index + 1000}` })),
+  );
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('first-screen'))).toContain('Head 1000');
+  await context.addInitScript(() => {
+    if (!location.hash) return;
+    const { getDirectory } = navigator.storage;
+    const allowed = new Promise((allow) => addEventListener('allow', allow));
+    navigator.storage.getDirectory = () => allowed.then(getDirectory.bind(navigator.storage));
+  });
+  await page.goto('about:blank');
+  await page.goto('/#slow-disk');
+  await expect(itemLinks(page).first()).toContainText('Head 1000');
+  await button(page, 'Show as a list').click();
+  await expect(text(page, '1,000 items')).toHaveCount(0);
+  await page.evaluate(() => dispatchEvent(new Event('allow')));
+  await expect(text(page, '1,000 items')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('first-screen')))
+    .toContain('"viewMode":"list"');
+});
+
+test('the Tab key goes through a long list in its order', async ({ page }) => {
+  await seed(
+    page,
+    Array.from({ length: 60 }, (_, index) => ({ name: `Head ${index + 10}` })),
+  );
+  await itemLinks(page).first().focus();
+  for (let index = 11; index < 40; index++) {
+    await expect(itemLinks(page).filter({ hasText: `Head ${index}` })).toBeAttached();
+    await page.keyboard.press('Tab');
+    await expect(page.locator(':focus')).toContainText(`Head ${index}`);
+  }
+});
+
 test('many items are changed and deleted at once, with Undo', async ({ page }) => {
   await seed(page, [{ name: 'One' }, { name: 'Two' }, { name: 'Three' }]);
   async function select(...names: string[]) {

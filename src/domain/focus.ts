@@ -31,3 +31,7 @@ export const cropAround = ({ x, y }: Point): { left: number; top: number } => ({
   left: withinPhoto(2 * x - 50),
   top: withinPhoto(2 * y - 50),
 });
+
+/** The first photo of each record that has one. */
+export const coverIdsOf = (records: readonly { photoIds: readonly Id[] }[]): Id[] =>
+  records.flatMap(({ photoIds }) => photoIds.slice(0, 1));

@@ -7,7 +7,7 @@ import type { Id, Lineage, Photo } from '@/domain/types';
 import { newId } from '@/platform/new-id';
 import type { Writes } from '@/storage/records';
 import type { Stash } from '@/storage/stash';
-import { CHANGE_COUNT, FIRST_SCREEN } from './device-state';
+import { CHANGE_COUNT } from './device-state';
 import type { Delta, Edit, Snapshot } from './snapshot';
 
 export type RecordWrites = { [Name in KindName]?: Writes<Records[Name]> };
@@ -90,13 +90,11 @@ export function deltaOf(snapshot: Snapshot, change: Change): Consequences {
   const count = snapshot.device(CHANGE_COUNT);
   const changesSettings = count > 0 && !dequal({ ...snapshot.settings, ...settings }, snapshot.settings);
   const counts = revised.length > 0 || Boolean(lineages?.size) || changesSettings;
-  const mayReorder = edits.length > 0 || 'sortKey' in settings || 'sortDir' in settings;
-  const outdated = mayReorder && snapshot.device(FIRST_SCREEN).length > 0 && FIRST_SCREEN.set([]);
   return {
     edits,
     settings,
     revised,
     revisions,
-    device: { ...(counts && CHANGE_COUNT.set(count + 1)), ...outdated, ...change.device },
+    device: { ...(counts && CHANGE_COUNT.set(count + 1)), ...change.device },
   };
 }

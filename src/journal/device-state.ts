@@ -19,10 +19,6 @@ export const CHANGE_COUNT: DeviceValue<number> = deviceValue('changeCount', 0);
 
 export const PURGE_PAUSED_UNTIL: DeviceValue<Instant> = deviceValue('purgePausedUntil', '');
 
-/** The items, and their orders, that the Gallery of a large journal shows first. They are read first. */
-export const FIRST_SCREEN: DeviceValue<Id[]> = deviceValue('firstScreen', []);
-export const FIRST_COVERS: DeviceValue<Id[]> = deviceValue('firstCovers', []);
-
 /** For each other device, the count of changes up to which its backups have been merged here. */
 export const TAKEN_IN: DeviceValue<Record<Id, number>> = deviceValue('takenIn', {});
 

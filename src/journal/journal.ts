@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { KIND_NAMES, kindNamed, mapKinds } from '@/domain/collection';
-import { KINDS, type StoredRecord } from '@/domain/kinds';
+import type { StoredRecord } from '@/domain/kinds';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Id, Lineage } from '@/domain/types';
 import { newId } from '@/platform/new-id';
@@ -12,7 +12,7 @@ import { insertRecords, readRecords, removeRows, writePhotos } from '@/storage/r
 import { writeStash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
 import { deltaOf, type Change } from './change';
-import { DEVICE_ID, FIRST_COVERS, FIRST_SCREEN } from './device-state';
+import { DEVICE_ID } from './device-state';
 import { PhotoKeeper } from './photo-keeper';
 import { indexed, snapshotOf, withDelta, type Edit, type JournalState, type Snapshot } from './snapshot';
 import { planUndo, type Undo } from './undo';
@@ -23,6 +23,10 @@ export interface JournalParts {
   now: () => Date;
   /** The currency that a new journal starts with. */
   currency: string;
+  /** One that already shows its first screen. It is the one that opens. */
+  early?: Journal;
+  /** Runs when all is read. If it fails, nothing is ever written. */
+  check?: (journal: Journal) => Promise<void>;
 }
 
 /** Works out a change from the latest snapshot. No other write comes between the two. */
@@ -34,6 +38,14 @@ function revise(lineages: Map<Id, Lineage>, given: Change['lineages'], revisions
     else lineages.delete(id);
   }
   for (const [id, revision] of revisions) lineages.set(id, [...(lineages.get(id) ?? []), revision]);
+}
+
+async function readState(database: Database, currency: string): Promise<JournalState> {
+  const settings = { ...DEFAULT_SETTINGS, currency, ...(await readValues(database, 'settings')) } as Settings;
+  const device = await readValues(database, 'deviceState');
+  const records = mapKinds(() => indexed([]));
+  for (const name of KIND_NAMES) records[name] = indexed(await readRecords(database, kindNamed(name)));
+  return { isWhole: true, records, settings, device };
 }
 
 async function writeEdits(
@@ -60,13 +72,15 @@ export class Journal {
   readonly photoKeeper = new PhotoKeeper();
   private readonly listeners = new Set<() => void>();
   private readonly queue = pLimit(1);
-  private reading = Promise.resolve();
   private latest: Snapshot;
   private knownLineages?: Map<Id, Lineage>;
+  private admitWrites!: () => void;
+  private readonly opened = new Promise<void>((admit) => (this.admitWrites = admit));
+  /** For reading what is not in memory, such as the photos' sizes. It is there once the snapshot is whole. */
+  database!: Database;
 
-  private constructor(
-    /** For reading what is not in memory, such as the photos' sizes. */
-    readonly database: Database,
+  /** It shows `state`, and holds its writes back, until `Journal.open` has read the database into it. */
+  constructor(
     readonly photos: PhotoStore,
     readonly now: () => Date,
     private state: JournalState,
@@ -74,38 +88,19 @@ export class Journal {
     this.latest = snapshotOf(state);
   }
 
-  /** `onFirstScreen` gets the journal before it is whole, if it is a large one. Its writes wait for the rest. */
-  static async open(
-    { sqlite, photos, now, currency }: JournalParts,
-    onFirstScreen?: (journal: Journal) => void,
-  ): Promise<Journal> {
+  static async open({ sqlite, photos, now, currency, early, check }: JournalParts): Promise<Journal> {
     const database = connect(sqlite);
     await migrate(database);
-    const journal = new Journal(database, photos, now, {
-      isWhole: false,
-      records: mapKinds(() => indexed([])),
-      settings: { ...DEFAULT_SETTINGS, currency, ...(await readValues(database, 'settings')) } as Settings,
-      device: await readValues(database, 'deviceState'),
-    });
-    await (journal.reading = journal.read(onFirstScreen));
+    const state = await readState(database, currency);
+    const journal = early ?? new Journal(photos, now, state);
+    journal.database = database;
+    if (early) early.publish(state);
+    await check?.(journal);
+    journal.admitWrites();
     // The currency is stored at once, so that moving to another region relabels nothing.
     if (!journal.snapshot.device(DEVICE_ID))
       await journal.write({ device: DEVICE_ID.set(newId()), settings: { currency } });
     return journal;
-  }
-
-  private async read(onFirstScreen?: (journal: Journal) => void): Promise<void> {
-    const ids = this.snapshot.device(FIRST_SCREEN);
-    if (onFirstScreen && ids.length > 0) {
-      this.photos.prefetchThumbnails?.(this.snapshot.device(FIRST_COVERS));
-      const items = indexed(await readRecords(this.database, KINDS.items, { ids }));
-      const orders = indexed(await readRecords(this.database, KINDS.orders, { ids }));
-      this.publish({ ...this.state, records: { ...this.state.records, items, orders } });
-      onFirstScreen(this);
-    }
-    const records = { ...this.state.records };
-    for (const name of KIND_NAMES) records[name] = indexed(await readRecords(this.database, kindNamed(name)));
-    this.publish({ ...this.state, records, isWhole: true });
   }
 
   private publish(state: JournalState): void {
@@ -125,7 +120,7 @@ export class Journal {
 
   /** Runs a task between writes, so that memory and disk agree for as long as it takes. It must not write. */
   withLock<Result>(task: (snapshot: Snapshot) => Result | Promise<Result>): Promise<Result> {
-    return this.queue(() => this.reading.then(() => task(this.snapshot)));
+    return this.queue(() => this.opened.then(() => task(this.snapshot)));
   }
 
   /** Only inside `withLock` or a plan: the next write changes the map. Opening does without them. */

@@ -11,13 +11,14 @@ import type { DeviceValue } from './device-state';
  * particular order, and each keeps its identity until it changes, so it can key a memo.
  */
 export interface Snapshot extends Collection {
-  /** False for the moment after a launch in which only the Gallery's first items have been read. */
+  /** False for the moment after a launch in which it holds only the Gallery's first screen. */
   isWhole: boolean;
   settings: Settings;
   find<Name extends KindName>(kind: Name, id: Id): Records[Name] | undefined;
   item(id: Id): Item | undefined;
   character(id: Id): Character | undefined;
   device<Value>(value: DeviceValue<Value>): Value;
+  deviceValues: Record<string, unknown>;
 }
 
 /** What a write does to one record. Null where there is none. */
@@ -96,6 +97,7 @@ export function snapshotOf({ isWhole, records, settings, device }: JournalState)
     isWhole,
     settings,
     find,
+    deviceValues: device,
     item: (id) => find('items', id),
     character: (id) => find('characters', id),
     device: <Value>({ key, initial }: DeviceValue<Value>) =>

@@ -1,5 +1,6 @@
-import { readLogFile, writeLogFile } from './log-file';
+import { readSmallFile, writeSmallFile } from './small-files';
 
+const FILE = 'log';
 export const MAX_LOG_LINES = 20;
 
 // A message can quote a name, a note or an amount. So only these fixed phrases are taken from it.
@@ -19,7 +20,7 @@ function describe(error: unknown): string {
 /** The latest errors, one to a line, the oldest first. */
 export function readLog(): string {
   try {
-    return readLogFile();
+    return readSmallFile(FILE);
   } catch (error) {
     console.warn('reading the log', error);
     return '';
@@ -35,7 +36,10 @@ export function logError(where: string, error: unknown): void {
     .split('\n')
     .filter((line) => line && !line.endsWith(entry));
   try {
-    writeLogFile([...others, new Date().toISOString().slice(0, 19) + entry].slice(-MAX_LOG_LINES).join('\n'));
+    writeSmallFile(
+      FILE,
+      [...others, new Date().toISOString().slice(0, 19) + entry].slice(-MAX_LOG_LINES).join('\n'),
+    );
   } catch (failure) {
     console.warn('writing the log', failure);
   }

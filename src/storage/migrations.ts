@@ -24,9 +24,9 @@ async function readUpgraded(database: Database, version: number): Promise<Collec
   const lists = new Map<KindName, StoredRecord[]>();
   for (const name of KIND_NAMES) {
     const kind = kindNamed(name);
-    const records = await readRecords(database, shapeAt(kind, version), {
-      hasColumn: (table, column) => stored.has(`${table}.${column}`),
-    });
+    const records = await readRecords(database, shapeAt(kind, version), (table, column) =>
+      stored.has(`${table}.${column}`),
+    );
     lists.set(
       name,
       records.map((record) => upgraded(kind, record, version)),

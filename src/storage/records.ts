@@ -17,23 +17,18 @@ export async function removeRows(database: Database, table: string, ids: readonl
   if (ids.length > 0) await sql`delete from ${sql.id(table)} where id in ${eachOf(ids)}`.execute(database);
 }
 
-interface ReadOptions {
-  ids?: readonly Id[];
-  /** For the database of an earlier version, which lacks some tables and columns. */
-  hasColumn?: (table: string, column: string) => boolean;
-}
-
+/** `hasColumn` is for the database of an earlier version, which lacks some tables and columns. */
 export async function readRecords<Value extends StoredRecord>(
   database: Database,
   kind: RecordKind<Value>,
-  { ids, hasColumn = () => true }: ReadOptions = {},
+  hasColumn: (table: string, column: string) => boolean = () => true,
 ): Promise<Value[]> {
   const rows = new Map<Table, Row[]>();
   for (const table of tablesOf(kind)) {
     const { name, recordKey } = table;
     if (!hasColumn(name, recordKey)) continue;
     const columns = Object.entries(table.columns).filter(([column]) => hasColumn(name, column));
-    const where = sql`${sql.id(recordKey)} ${ids ? sql`in ${eachOf(ids)}` : sql`is not null`}`;
+    const where = sql`${sql.id(recordKey)} is not null`;
     rows.set(table, await readRows(database, name, Object.fromEntries(columns), where));
   }
   return fromTables(kind, (table) => rows.get(table) ?? []);

@@ -1,12 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import type { ScrollViewProps, ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 export interface LongListProps<Row> {
   rows: readonly Row[];
   children: (row: Row, index: number) => ReactElement;
-  /** A usual row's. With another one, the rows are laid out afresh. */
+  /** About that of a usual row. */
   rowHeight: number;
+  /** Names how the rows look. With another one, the heights of the earlier rows are forgotten. */
+  layout?: string;
   keyOf?: (row: Row) => string;
   /** Tells apart rows that are built differently, since a phone reuses them. */
   typeOf?: (row: Row) => string;
@@ -19,7 +21,7 @@ export interface LongListProps<Row> {
   firstRow?: number;
   /** For a short list whose rows the arrow keys must reach. */
   drawsAll?: boolean;
-  onScroll?: ScrollViewProps['onScroll'];
+  onScroll?: (offset: number) => void;
   onNearEnd?: () => void;
 }
 
@@ -42,14 +44,20 @@ function useFirstRowsFirst<Row>(rows: readonly Row[], query: unknown): readonly 
 const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
 /** A list of any length, which draws only the rows that are near the screen. */
-export function LongList<Row>({ children, query, firstRow, ...props }: LongListProps<Row>): ReactElement {
+export function LongList<Row>({
+  children,
+  query,
+  firstRow,
+  onScroll,
+  ...props
+}: LongListProps<Row>): ReactElement {
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => {
     if (query !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
   return (
     <FlashList
-      key={props.rowHeight}
+      key={props.layout}
       ref={list}
       data={useFirstRowsFirst(props.rows, query)}
       renderItem={({ item, index }) => children(item, index)}
@@ -63,7 +71,10 @@ export function LongList<Row>({ children, query, firstRow, ...props }: LongListP
       maintainVisibleContentPosition={{ disabled: !firstRow }}
       drawDistance={props.drawsAll ? props.rows.length * props.rowHeight : undefined}
       overrideProps={FIRST_BATCH}
-      onScroll={props.onScroll}
+      // iOS bounces past the end, and the way back from there is no scroll.
+      onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+        onScroll?.(Math.min(contentOffset.y, contentSize.height - layoutMeasurement.height))
+      }
       onEndReached={props.onNearEnd}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

@@ -10,12 +10,13 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import type { LongListProps } from './long-list';
 
 /** How far beyond the screen rows are drawn. */
 const REACH = 300;
 const ROWS_NEAR_END = 20;
+const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', overflowAnchor: 'none' } as const;
 const ROWS = { position: 'relative', flexShrink: 0 } as const;
 const ROW = {
   position: 'absolute',
@@ -24,6 +25,9 @@ const ROW = {
   width: '100%',
   display: 'flex',
   flexDirection: 'column',
+  // A row is then painted once, not again whenever another comes. The margin spares the focus ring.
+  contain: 'content',
+  overflowClipMargin: '8px',
 } as const;
 
 interface PlaceProps<Row> {
@@ -60,6 +64,7 @@ function Rows<Row>({
   drawsAll = false,
   onNearEnd,
 }: LongListProps<Row> & { scroller: HTMLElement; top: number }): ReactElement {
+  // eslint-disable-next-line react-hooks/incompatible-library -- It concerns the React Compiler, which is not used.
   const list = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scroller,
@@ -97,7 +102,7 @@ function Rows<Row>({
 }
 
 export function LongList<Row>(props: LongListProps<Row>): ReactElement {
-  const { rows, rowHeight, header, empty, padding, onScroll } = props;
+  const { rows, layout, header, empty, padding, onScroll } = props;
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const [top, setTop] = useState(0);
   const watchHeader = useCallback((element: HTMLDivElement) => {
@@ -107,17 +112,17 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
     return () => observer.disconnect();
   }, []);
   return (
-    <ScrollView
-      ref={useCallback((view: ScrollView | null) => setScroller(view?.getScrollableNode()), [])}
-      contentContainerStyle={padding}
-      onScroll={onScroll}
-      scrollEventThrottle={100}
-      keyboardShouldPersistTaps="handled"
+    <div
+      ref={setScroller}
+      style={SCROLLER}
+      onScroll={onScroll && (({ currentTarget }) => onScroll(currentTarget.scrollTop))}
     >
-      <div ref={watchHeader}>{header}</div>
-      {rows.length === 0
-        ? empty
-        : scroller && <Rows key={rowHeight} {...props} scroller={scroller} top={top} />}
-    </ScrollView>
+      <View style={padding}>
+        <div ref={watchHeader}>{header}</div>
+        {rows.length === 0
+          ? empty
+          : scroller && <Rows key={layout} {...props} scroller={scroller} top={top} />}
+      </View>
+    </div>
   );
 }

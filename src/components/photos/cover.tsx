@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
-import { focusOf } from '@/domain/focus';
+import { useEffect, type ReactElement } from 'react';
+import { coverIdsOf, focusOf } from '@/domain/focus';
 import type { Character, Item } from '@/domain/types';
+import { useServices } from '@/state/services';
 import { CategoryDrawing } from '../drawings/category-drawing';
 import { Photo } from './photo';
 
@@ -16,4 +17,11 @@ export function Cover({ of }: { of: Item | Character }): ReactElement {
   const [photoId] = of.photoIds;
   const drawing = <StandIn of={of} />;
   return photoId ? <Photo id={photoId} focus={focusOf(of.focuses, photoId)} missing={drawing} /> : drawing;
+}
+
+/** Finds covers before they are shown, so that their tiles are drawn once and not twice. */
+export function CoversAhead({ of }: { of: readonly Item[] }): null {
+  const { photos } = useServices();
+  useEffect(() => photos.prefetchThumbnails?.(coverIdsOf(of)), [photos, of]);
+  return null;
 }

@@ -31,22 +31,12 @@ function usePhotoAddress(id: Id, size: PhotoSize): string | null | undefined {
     // One that is missing may still come from a backup, and the journal is written to when it does.
     const stopWaiting = isMissing ? journal.subscribe(look) : void look();
     return () => {
-      search.abort();
+      // With a reason, since the default one records a stack trace.
+      search.abort('no longer shown');
       stopWaiting?.();
     };
   }, [journal, photos, id, size, atHand, isMissing]);
   return atHand ?? (isMissing ? null : undefined);
-}
-
-/** Finds a thumbnail before it is shown, so that its tile is drawn once and not twice. */
-export function useThumbnailAhead(id: Id | undefined): void {
-  const { photos } = useServices();
-  useEffect(() => {
-    if (!id || photos.peek(id, 'thumbnail')) return;
-    const search = new AbortController();
-    photos.locate(id, 'thumbnail', search.signal).catch(logged('finding a photo'));
-    return () => search.abort();
-  }, [photos, id]);
 }
 
 interface Props extends Pick<PictureProps, 'blur' | 'onAspect'> {

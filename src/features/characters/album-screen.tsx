@@ -78,7 +78,7 @@ export function AlbumScreen(): ReactElement {
         }
       >
         {(row) => (
-          <GridRow columns={columns}>
+          <GridRow filled={row.length / columns}>
             {row.map((character, place) => (
               <View key={place} style={styles.cell}>
                 <CharacterCard character={character} linked={linkedTo(character.id, items)} />

@@ -5,8 +5,7 @@ import { BannerSlot } from '@/components/banner-slot';
 import { useDeviceValue } from '@/components/device-value';
 import { ItemRow } from '@/components/item-row';
 import { ItemTile, type ItemLinkProps } from '@/components/item-tile';
-import { PORTRAIT } from '@/components/photos/cover';
-import { useThumbnailAhead } from '@/components/photos/photo';
+import { CoversAhead, PORTRAIT } from '@/components/photos/cover';
 import { WhenWhole } from '@/components/when-whole';
 import { groupItems, type Group } from '@/domain/groups';
 import { batchesOf } from '@/domain/lists';
@@ -14,7 +13,7 @@ import { describeMatch } from '@/domain/search';
 import type { Settings } from '@/domain/settings';
 import { shelvesOf } from '@/domain/shelves';
 import { priceOf } from '@/domain/status';
-import type { Id, Item } from '@/domain/types';
+import type { Item } from '@/domain/types';
 import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
 import { useMoney } from '@/state/money';
@@ -41,18 +40,17 @@ const VIEWS = { grid: ItemTile, list: PricedRow, table: TableRow };
 const ROWS_AHEAD = 2;
 const TILE = 176;
 const SMALL_TILE = 116;
-const TILE_CAPTION = 42;
+/** A tile's two lines and its margins. */
+const AROUND_PICTURE = 53;
 
 interface CellProps {
   item: Item;
-  comingPhotoId: Id | undefined;
   viewMode: Settings['viewMode'];
   /** Keeps a row's price away from the picture of the row beside it. */
   isSpaced: boolean;
 }
 
-const Cell = memo(function Cell({ item, comingPhotoId, viewMode, isSpaced }: CellProps) {
-  useThumbnailAhead(comingPhotoId);
+const Cell = memo(function Cell({ item, viewMode, isSpaced }: CellProps) {
   const selected = useSelection((selection) => selection?.has(item.id));
   const journal = useJournal();
   const match = useGallery(({ query }) => describeMatch(item, query, journal.snapshot));
@@ -106,7 +104,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
   const rowsAcross = useColumnCount(384, 1);
   const columns = { grid: tilesAcross, list: rowsAcross, table: 1 }[viewMode];
-  const tileHeight = (usePageWidth() - 2 * space.l) / columns / PORTRAIT + TILE_CAPTION;
+  const tileWidth = (usePageWidth() - 2 * (space.l - GUTTER)) / columns - 2 * GUTTER;
   const rows = useMemo<ListRow[]>(() => {
     if (grouping === 'none') return batchesOf(items, columns);
     // The first items of a large journal would make groups that then jump.
@@ -118,29 +116,23 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       if (!Array.isArray(row)) return <GroupHeading {...row} />;
       const coming = viewMode === 'grid' && rows[index + ROWS_AHEAD];
       return (
-        <GridRow columns={columns}>
+        <GridRow filled={row.length / columns}>
+          {Array.isArray(coming) && <CoversAhead of={coming} />}
           {row.map((item, place) => (
-            <Cell
-              key={place}
-              item={item}
-              comingPhotoId={Array.isArray(coming) ? coming[place]?.photoIds[0] : undefined}
-              viewMode={viewMode}
-              isSpaced={viewMode === 'list' && columns > 1}
-            />
+            <Cell key={place} item={item} viewMode={viewMode} isSpaced={viewMode === 'list' && columns > 1} />
           ))}
         </GridRow>
       );
     },
     [rows, viewMode, columns],
   );
-  const query = useMemo(
-    () => [asked, sortKey, sortDir, viewMode, grouping, isSmall],
-    [asked, sortKey, sortDir, viewMode, grouping, isSmall],
-  );
+  const layout = `${viewMode} ${grouping} ${isSmall}`;
+  const query = useMemo(() => [asked, sortKey, sortDir, layout], [asked, sortKey, sortDir, layout]);
   return (
     <LongList
       rows={rows}
-      rowHeight={{ grid: tileHeight, list: 72, table: 45 }[viewMode]}
+      rowHeight={{ grid: Math.round(tileWidth / PORTRAIT + AROUND_PICTURE), list: 72, table: 45 }[viewMode]}
+      layout={layout}
       typeOf={typeOf}
       query={query}
       onScroll={onScroll}

@@ -1,12 +1,5 @@
 import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Platform,
-  View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { makeStyles, useIsWide } from '@/ui/theme';
 
 /** Until it has been measured. */
@@ -18,7 +11,7 @@ const SLIDE_MS = 180;
 interface UnderBar {
   /** The room that the list leaves at its top. */
   inset: number;
-  onScroll?: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  onScroll?: (offset: number) => void;
 }
 
 const Under = createContext<UnderBar>({ inset: 0 });
@@ -50,11 +43,7 @@ export function SlidingBar({ bar, children }: Props): ReactElement {
     }).start();
   }
 
-  function onScroll({
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-  }: NativeSyntheticEvent<NativeScrollEvent>) {
-    // iOS bounces past the end, which is no wish to go back.
-    const y = Math.min(contentOffset.y, contentSize.height - layoutMeasurement.height);
+  function onScroll(y: number) {
     const step = y - scroll.current.y;
     if (y > height && Math.abs(step) < DELIBERATE_SCROLL) return;
     scroll.current.y = y;

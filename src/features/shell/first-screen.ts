@@ -1,38 +1,74 @@
-import { useEffect } from 'react';
+// A copy of what the Gallery of a large journal shows first, so that a launch need not wait for the database.
+import { AppState } from 'react-native';
+import { mapKinds } from '@/domain/collection';
+import type { KindName, StoredRecord } from '@/domain/kinds';
 import { sharesOf } from '@/domain/orders/shares';
 import { sortedShelf } from '@/domain/sort';
-import type { Change } from '@/journal/change';
-import { FIRST_COVERS, FIRST_SCREEN } from '@/journal/device-state';
+import { VERSION } from '@/domain/upgrades';
 import type { Journal } from '@/journal/journal';
-import type { Snapshot } from '@/journal/snapshot';
-import { logged } from '@/platform/log';
-import { useSelected } from '@/state/snapshot';
+import { indexed, type JournalState, type Snapshot } from '@/journal/snapshot';
+import { logError } from '@/platform/log';
+import { readSmallFile, writeSmallFile } from '@/platform/small-files';
 
+const FILE = 'first-screen';
 // A smaller journal is read whole about as fast.
-const LARGE_JOURNAL = 1000;
+export const LARGE_JOURNAL = 1000;
 const ONE_SCREEN = 60;
-const COVERS = 30;
 const IDLE_MS = 1000;
 
-function noteOf({ items, settings }: Snapshot): Change {
-  const first = sortedShelf(items, 'collection', settings.sortKey, settings.sortDir).slice(0, ONE_SCREEN);
-  // An item's status may lie in an order.
-  const ids = first.flatMap((item) => [item.id, ...sharesOf(item).map(({ bill }) => bill.id)]);
-  const covers = first.slice(0, COVERS).flatMap(({ photoIds }) => photoIds.slice(0, 1));
-  return { device: { ...FIRST_SCREEN.set(ids), ...FIRST_COVERS.set(covers) } };
+interface FirstScreen extends Pick<JournalState, 'settings' | 'device'> {
+  version: number;
+  records: Partial<Record<KindName, readonly StoredRecord[]>>;
 }
 
-/** Notes what stands first in the Gallery, for the next launch to read before the rest. Any change voids the note. */
-export function useFirstScreen(journal: Journal): void {
-  const unnoted = useSelected(journal, (snapshot) =>
-    snapshot.items.length >= LARGE_JOURNAL && snapshot.device(FIRST_SCREEN).length === 0
-      ? snapshot.items
-      : null,
-  );
-  useEffect(() => {
-    if (!unnoted) return;
-    // Without it the next launch is only slower.
-    const timer = setTimeout(() => journal.write(noteOf).catch(logged('noting the first screen')), IDLE_MS);
-    return () => clearTimeout(timer);
-  }, [journal, unnoted]);
+function firstScreenOf({ items, orders, settings, deviceValues }: Snapshot): FirstScreen {
+  const first = sortedShelf(items, 'collection', settings.sortKey, settings.sortDir).slice(0, ONE_SCREEN);
+  // An item's status may lie in an order.
+  const billIds = new Set(first.flatMap(sharesOf).map(({ bill }) => bill.id));
+  const records = { items: first, orders: orders.filter(({ id }) => billIds.has(id)) };
+  return { version: VERSION, settings, device: deviceValues, records };
+}
+
+/** Without a first screen a launch is only slower, so no failure here is told. */
+function write(firstScreen: FirstScreen | null): void {
+  try {
+    writeSmallFile(FILE, firstScreen ? JSON.stringify(firstScreen) : '');
+  } catch (error) {
+    logError('writing the first screen', error);
+  }
+}
+
+export const forgetFirstScreen = (): void => write(null);
+
+export function readFirstScreen(): JournalState | null {
+  try {
+    const stored = JSON.parse(readSmallFile(FILE) || 'null') as FirstScreen | null;
+    if (stored?.version !== VERSION) return null;
+    const { settings, device, records } = stored;
+    return { isWhole: false, settings, device, records: mapKinds((name) => indexed(records[name] ?? [])) };
+  } catch (error) {
+    logError('reading the first screen', error);
+    return null;
+  }
+}
+
+/** Each write voids the first screen. It is copied anew after a pause, or at once when the collector leaves. */
+export function keepFirstScreen(journal: Journal): void {
+  let waiting: ReturnType<typeof setTimeout> | undefined;
+  function copy() {
+    clearTimeout(waiting);
+    waiting = undefined;
+    write(journal.snapshot.items.length >= LARGE_JOURNAL ? firstScreenOf(journal.snapshot) : null);
+  }
+  function postpone() {
+    if (AppState.currentState === 'background') return copy();
+    clearTimeout(waiting);
+    waiting = setTimeout(copy, IDLE_MS);
+  }
+  postpone();
+  journal.subscribe(() => {
+    forgetFirstScreen();
+    if (journal.snapshot.items.length >= LARGE_JOURNAL) postpone();
+  });
+  AppState.addEventListener('change', () => waiting && copy());
 }

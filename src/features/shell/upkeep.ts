@@ -6,7 +6,6 @@ import { isDamageUntold } from '@/journal/recovery/damage';
 import { logged } from '@/platform/log';
 import { useOwnJournal } from '@/state/services';
 import { useDayRollover, useToday } from '@/state/today';
-import { useFirstScreen } from './first-screen';
 import { watchUpdates } from './update-banner';
 
 // Long enough for the first screen and its photos to be drawn.
@@ -17,7 +16,6 @@ export function useUpkeep(): void {
   const today = useToday();
   const here = usePathname();
   useDayRollover();
-  useFirstScreen(journal);
 
   useEffect(() => {
     // A purge that fails loses nothing, and runs again the next day or launch.

@@ -10,64 +10,62 @@ import { JOURNAL_MARKER, noteDamage, readKeptPhotoIds, setDatabaseAside } from '
 import { checkIntegrity, DatabaseDamaged, isDamage, versionOf } from './integrity';
 import { fallBackToCopy, withUpgradeCopy } from './upgrade-copy';
 
-interface Opening extends Omit<JournalParts, 'sqlite'> {
-  /** Gets a large journal before it is whole and checked. That one is void if damage is then found. */
-  onFirstScreen(journal: Journal): void;
-}
+type Opening = Omit<JournalParts, 'sqlite' | 'check'>;
 
 async function openChecked(
-  { onFirstScreen, ...parts }: Opening,
+  opening: Opening,
   folder: Folder,
   { hasUpgradeCopy }: DatabaseFiles,
   mayBeEmpty: () => Promise<boolean>,
 ): Promise<Journal> {
   const [sqlite, names] = await Promise.all([openDatabaseAsync(DATABASE), folder.list()]);
-  let closing: Promise<void> | undefined;
-  async function closeAndThrow(error: unknown): Promise<never> {
-    await (closing ??= sqlite.closeAsync().catch(logged('closing the database')));
-    throw error;
-  }
   try {
     const keptPhotoIds = await readKeptPhotoIds(folder, names);
     if (hasUpgradeCopy) await fallBackToCopy(sqlite);
     const version = await versionOf(sqlite);
     if (version === 0 && !(await mayBeEmpty())) throw new DatabaseDamaged();
 
-    let checking: Promise<void> | undefined;
-    // First in the journal's queue, and closed if it fails, so that no purge acts on a damaged reading.
-    function guard(journal: Journal) {
+    // Before the first write, so that no purge acts on a damaged reading.
+    function check(journal: Journal) {
       journal.photoKeeper.hold(keptPhotoIds);
-      return (checking = journal.withLock(() => checkIntegrity(sqlite).catch(closeAndThrow)));
+      return checkIntegrity(sqlite);
     }
-    function showEarly(journal: Journal) {
-      guard(journal).catch(logged('checking the database'));
-      onFirstScreen(journal);
-    }
+    const open = () => Journal.open({ ...opening, sqlite, check });
     const journal = await (version > 0 && version < DATABASE_VERSION
-      ? withUpgradeCopy(sqlite, () => Journal.open({ ...parts, sqlite }))
-      : Journal.open({ ...parts, sqlite }, showEarly));
-    await (checking ?? guard(journal));
+      ? withUpgradeCopy(sqlite, open)
+      : open());
     await noteDamage(journal, names);
     if (!names.includes(JOURNAL_MARKER))
       folder.write(JOURNAL_MARKER, '').catch(logged('marking the journal'));
     return journal;
   } catch (error) {
     // Damage can show as any error, such as a row whose item is gone.
-    if (!closing && !isDamage(error)) await checkIntegrity(sqlite).catch(closeAndThrow);
-    return closeAndThrow(error);
+    try {
+      if (!isDamage(error)) await checkIntegrity(sqlite);
+    } finally {
+      await sqlite.closeAsync().catch(logged('closing the database'));
+    }
+    throw error;
   }
 }
 
-/** Opens the device's own journal. One that is damaged or gone is set aside, and a new one remembers that. */
+/**
+ * Opens the device's own journal. One that is damaged or gone is set aside, and a new one, never
+ * the `early` one, remembers that.
+ */
 export async function openStoredJournal(opening: Opening): Promise<Journal> {
   const [files, folder] = await Promise.all([inspectDatabase(), openOwnFolder(RECOVERY_FOLDER)]);
   // Version 1 left no marker.
   const isFirstStart = async () =>
     !(await folder.list()).includes(JOURNAL_MARKER) && (await opening.photos.list()).length === 0;
 
-  async function open(found: DatabaseFiles, mayBeEmpty: () => Promise<boolean>): Promise<Journal> {
+  async function open(
+    found: DatabaseFiles,
+    mayBeEmpty: () => Promise<boolean>,
+    early?: Journal,
+  ): Promise<Journal> {
     try {
-      return await openChecked(opening, folder, found, mayBeEmpty);
+      return await openChecked({ ...opening, early }, folder, found, mayBeEmpty);
     } catch (error) {
       if (found.journal !== 'present' || !isDamage(error)) throw error;
       logError('reading the journal', error);
@@ -83,5 +81,5 @@ export async function openStoredJournal(opening: Opening): Promise<Journal> {
   }
 
   const isUsable = files.journal === 'present' || (files.journal === 'missing' && (await isFirstStart()));
-  return isUsable ? open(files, isFirstStart) : setAsideAndOpen();
+  return isUsable ? open(files, isFirstStart, opening.early) : setAsideAndOpen();
 }

@@ -3,6 +3,7 @@ import { transfer } from 'comlink';
 import { openDB } from 'idb';
 import type { Bytes } from '../bytes';
 import { offer } from '../workers.web';
+import type { PhotoKey } from './addresses.web';
 import type { PhotoSize } from './store';
 
 const SIZES: PhotoSize[] = ['full', 'thumbnail'];
@@ -24,11 +25,11 @@ const files = {
     const buffer = await (await blobOf(id, size))?.arrayBuffer();
     return buffer ? transfer(new Uint8Array(buffer), [buffer]) : null;
   },
-  async makeAddress(id: string, size: PhotoSize) {
-    const blob = await blobOf(id, size);
-    return blob && URL.createObjectURL(blob);
+  async makeAddresses(keys: readonly PhotoKey[]) {
+    const blobs = await Promise.all(keys.map((key) => blobOf(...key)));
+    return blobs.map((blob) => (blob ? URL.createObjectURL(blob) : null));
   },
-  dropAddress: (address: string) => URL.revokeObjectURL(address),
+  dropAddresses: (addresses: string[]) => addresses.forEach((address) => URL.revokeObjectURL(address)),
   list: async () => (await opening).getAllKeys('full'),
   async write(jpegs: ReadonlyMap<string, Bytes>) {
     const { store, done } = (await opening).transaction('full', 'readwrite', { durability: 'strict' });

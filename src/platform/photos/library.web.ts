@@ -2,13 +2,12 @@ import { transfer } from 'comlink';
 import pLimit from 'p-limit';
 import { logged } from '../log';
 import { workerOnDemand } from '../workers.web';
+import { keepAddresses } from './addresses.web';
 import { toJpeg } from './convert';
 import { embed } from './embed';
 import type * as Library from './library';
 import type { PhotoFiles } from './library-worker.web';
-import { PHOTO_SIDES, PRINTED_SIDE, type PhotoSize } from './store';
-
-const MAX_ADDRESSES = 600;
+import { PHOTO_SIDES, PRINTED_SIDE } from './store';
 
 const files = workerOnDemand<PhotoFiles>(
   () => new Worker(new URL('./library-worker.web', window.location.href)),
@@ -28,31 +27,16 @@ async function withThumbnail<Form>(id: string, ask: () => Promise<Form | null>, 
 }
 
 export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
-  const addresses = new Map<string, string>();
+  const { peek, find } = keepAddresses(files);
   // It starts beside SQLite. A failure is told to whoever needs a photo.
   files().catch(logged('starting the photo worker'));
 
-  async function addressOf(id: string, size: PhotoSize): Promise<string | null> {
-    const { makeAddress, dropAddress } = await files();
-    const key = `${size} ${id}`;
-    const made = await makeAddress(id, size);
-    if (!made) return null;
-    if (addresses.has(key)) void dropAddress(made);
-    else addresses.set(key, made);
-    for (const [oldest, address] of addresses) {
-      if (addresses.size <= MAX_ADDRESSES) break;
-      addresses.delete(oldest);
-      void dropAddress(address);
-    }
-    return addresses.get(key)!;
-  }
-
   return {
-    peek: (id, size) => addresses.get(`${size} ${id}`),
+    peek,
     locate: (id, size, signal) =>
-      size === 'full' ? addressOf(id, size) : withThumbnail(id, () => addressOf(id, size), signal),
+      size === 'full' ? find(id, size) : withThumbnail(id, () => find(id, size), signal),
     prefetchThumbnails: (ids) =>
-      void Promise.all(ids.map((id) => addressOf(id, 'thumbnail'))).catch(logged('finding the first covers')),
+      void Promise.all(ids.map((id) => find(id, 'thumbnail'))).catch(logged('finding covers')),
     read: async (id) => (await files()).read(id, 'full'),
     async embedThumbnail(id) {
       const { blobOf } = await files();
