@@ -11,12 +11,11 @@ export function memoize<Argument extends object, Answer>(
 }
 
 /** Remembers one value for each key, for good. For what is slow to make and often asked for again, as Intl's formatters are. */
-export function memoizeByKey<Value, Key extends string | number = string>(
-  build: (key: Key) => Value,
-): (key: Key) => Value {
+export function memoizeByKey<Value, Key = string>(build: (key: Key) => Value): (key: Key) => Value {
   const built = new Map<Key, Value>();
   return (key) => {
-    if (!built.has(key)) built.set(key, build(key));
-    return built.get(key)!;
+    let value = built.get(key) as Value;
+    if (value === undefined && !built.has(key)) built.set(key, (value = build(key)));
+    return value;
   };
 }

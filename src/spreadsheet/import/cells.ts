@@ -1,11 +1,12 @@
 import { UNKNOWN_DAY } from '@/domain/days';
 import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_LINK } from '@/domain/fields';
+import { memoizeByKey } from '@/domain/memoize';
 import { fitsIn } from '@/domain/text';
 import type { Day } from '@/domain/types';
 import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { isPlaceholder, plainWordOf } from '../layout/contents';
-import { readShare, readSheetAmount } from '../read/amounts';
+import { readShare, readSheetAmount, splitAmount } from '../read/amounts';
 import { readDay, readDayOfYear, yearOfPartialDay } from '../read/days';
 import type { Cell } from '../read/table';
 import type { ColumnKey } from '../words/headers';
@@ -21,6 +22,8 @@ export interface Reading {
   value: Value;
   fault?: Fault;
   isRounded?: boolean;
+  /** The currency that an amount names. */
+  sign?: string;
   /** A part of the price, in place of an amount. */
   share?: number;
   /** "03-15", of a date that shows no year. The rest of the reading holds only if none is found for it. */
@@ -58,7 +61,7 @@ function amountReader({ header, cells, cellsInFile, interview }: ColumnContext):
       amount && isInPercent ? amount.cents / (amount.cents <= 100 ? 100 : 100_00) : readShare(cell);
     if (share !== null) return { value: null, share };
     return amount
-      ? { value: amount.cents, isRounded: amount.isRounded }
+      ? { value: amount.cents, isRounded: amount.isRounded, sign: splitAmount(cell.text).sign }
       : inWords(cell, { unknown: null, free: 0 }, 'amount');
   };
 }
@@ -144,11 +147,5 @@ function kindReader(key: ColumnKey, context: ColumnContext): CellReader {
 export function readerOf(key: ColumnKey, context: ColumnContext): CellReader {
   const read = kindReader(key, context);
   // A column repeats most of its cells.
-  const readings = new Map<string | Cell, Reading | undefined>();
-  return (cell) => {
-    if (cell.isUncomputed) return { value: null, fault: 'formula' };
-    const known = cell.number === undefined && !cell.day && !cell.link ? cell.text : cell;
-    if (!readings.has(known)) readings.set(known, read(cell));
-    return readings.get(known);
-  };
+  return memoizeByKey((cell: Cell) => (cell.isUncomputed ? { value: null, fault: 'formula' } : read(cell)));
 }

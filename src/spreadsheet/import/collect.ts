@@ -1,5 +1,6 @@
 // Goes through a file's tabs and lists. Each of their lines is read as a row, or listed as left out.
 import { t } from '@lingui/core/macro';
+import { memoize } from '@/domain/memoize';
 import type { Day } from '@/domain/types';
 import { COLUMNS, isDayColumn } from '../columns';
 import { sortLines, type Role, type SortedLine } from '../layout/lines';
@@ -28,6 +29,8 @@ export interface FoundRow {
   line: Line;
   /** What its tab's name and the headings above it say. */
   group: Group;
+  /** In an export, the rows with its further payments, makeup sessions and lines. */
+  further: Row[];
 }
 
 export interface Tab {
@@ -164,9 +167,12 @@ export function collectRows(
     if (imported.length === 1) delete ofTab.name;
     if (imported.length === 1 && ofTab.category === 'doll') delete ofTab.category;
 
+    const underTab = memoize((group: Group): Group => ({ ...ofTab, ...group }));
+
     let above: Row | undefined;
     for (const { line, role, group } of sorted) {
-      const choice = choices.rows[keyOf(list, line)];
+      const place = placeOf(line);
+      const choice = choices.rows[place.key];
       if (role === 'more' && above) {
         addLineTo(above, line, columns);
         continue;
@@ -176,12 +182,10 @@ export function collectRows(
       if (role !== 'item') leaveOut(line, role === 'more' ? 'note' : role);
       else if (choice === 'out') leaveOut(line, 'chosen');
       else if (line.isHidden && !choices.withHiddenRows && !choice) leaveOut(line, 'hidden');
-      else
-        found.rows.push({
-          row: (above = readRow(line, placeOf(line), group.year ?? ofTab.year)),
-          line,
-          group: { ...ofTab, ...group },
-        });
+      else {
+        above = readRow(line, place, underTab(group).year);
+        found.rows.push({ row: above, line, group: underTab(group), further: [] });
+      }
     }
     for (const line of [...list.header.map((each) => restOfHeader(each, columns)), ...list.beside])
       if (line.cells.some(textOf)) leaveOut(line, 'beside');

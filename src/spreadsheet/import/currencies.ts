@@ -54,13 +54,12 @@ function replace(entry: Entry, value: Cents | null, sign: string): void {
 }
 
 /** Brings the amounts of a row's purchase into the currency of its price, and its other amounts into the journal's. */
-export function settleCurrencies(
-  row: Row,
-  signs: ReadonlyMap<Entry, string>,
-  treatmentOf: (sign: string) => Treatment,
-): void {
-  const treated = [...signs].map(([entry, sign]) => ({ entry, sign, treatment: treatmentOf(sign) }));
-  if (!treated.some(({ treatment }) => treatment)) return;
+export function settleCurrencies(row: Row, treatmentOf: (sign: string) => Treatment): void {
+  if (!row.entries.some(({ sign }) => sign && treatmentOf(sign))) return;
+  const treated = row.entries.flatMap((entry) => {
+    const { sign } = entry;
+    return sign === undefined ? [] : { entry, sign, treatment: treatmentOf(sign) };
+  });
   const ofKey = (...keys: string[]) => treated.find(({ entry }) => keys.includes(entry.slot.key!));
   const main =
     ofKey('purchase.totalPrice') ?? ofKey('price') ?? treated.find(({ entry }) => isOfPurchase(entry.slot));

@@ -2,9 +2,8 @@
 import { KINDS } from '@/domain/kinds';
 import type { CharacterIds } from './characters';
 import type { Choices, Destination } from './choices';
-import { leftOutOf, type LeftOut } from './collect';
+import { leftOutOf, type FoundRow, type LeftOut } from './collect';
 import { priceAllPieces } from './doubts';
-import type { RecordRows } from './exported';
 import { itemOf, type ItemContext } from './item';
 import { importKeyOf } from './marks';
 import { askAboutGroups, standingOf, statedCategory } from './meanings';
@@ -26,7 +25,7 @@ interface Context {
 }
 
 function inheritedBy(
-  { row, group: { name, scale } }: RecordRows,
+  { row, group: { name, scale } }: FoundRow,
   { characterIds, interview }: Context,
 ): ItemContext['inherited'] {
   if (row.isExported) return {};
@@ -39,7 +38,7 @@ function inheritedBy(
 }
 
 export function draftsOf(
-  records: readonly RecordRows[],
+  records: readonly FoundRow[],
   context: Context,
 ): { drafts: ItemDraft[]; orders: OrderOfRows[]; leftOut: LeftOut[] } {
   const { journal, choices, characterIds, interview } = context;

@@ -14,25 +14,19 @@ import { amountOf, listedPayments, statedPayments, withFullPayment } from './sta
 import type { FoundRow } from './collect';
 import type { Row } from './row';
 
-export interface RecordRows extends FoundRow {
-  /** The rows with its further payments, makeup sessions and lines, below it or on other tabs. */
-  further: Row[];
-}
-
 const isItemRow = (row: Row) => row.has('journalId') && row.has('category');
 const isOrderRow = (row: Row) =>
   row.has('orderId') && !row.has('journalId') && row.has('purchase.deliveredAt');
 
 /** Gives each further row to the item or order of its id. One added by hand to such a tab goes by its name. */
-export function rowsByRecord(found: readonly FoundRow[]): { items: RecordRows[]; orders: RecordRows[] } {
-  const records = found.map((each): RecordRows => ({ ...each, further: [] }));
-  const owners = new Map<string, RecordRows>();
+export function rowsByRecord(records: FoundRow[]): { items: FoundRow[]; orders: FoundRow[] } {
+  if (!records.some(({ row }) => row.isExported)) return { items: records, orders: [] };
+  const owners = new Map<string, FoundRow>();
   for (const record of records) {
     const { row } = record;
     if (isItemRow(row)) owners.set(row.text('journalId'), record).set(fold(row.text('name')), record);
     if (isOrderRow(row)) owners.set(row.text('orderId'), record);
   }
-  if (!records.some(({ row }) => row.isExported)) return { items: records, orders: [] };
 
   const items = records.filter(({ row }) => {
     for (const key of ['journalId', 'orderId', 'orderShare'] as const) row.take(key);
@@ -51,7 +45,7 @@ export function rowsByRecord(found: readonly FoundRow[]): { items: RecordRows[];
 
 function paymentsIn(row: Row): Instalment[] {
   const isInPrice = row.take<boolean>('isInPrice');
-  const payments = [...statedPayments(row).values(), ...listedPayments(row)];
+  const payments = [...statedPayments(row).map(({ payment }) => payment), ...listedPayments(row)];
   return payments.map((payment) =>
     Object.assign(payment, { addedToTotal: isFee(payment.kind) && !isInPrice }),
   );
@@ -61,11 +55,11 @@ export function statedPurchase(row: Row, further: readonly Row[]): Purchase | nu
   if (!row.has('purchase.deliveredAt') && !row.mentions('purchase')) return null;
   const instalments = [row, ...further].flatMap(paymentsIn);
   if (instalments.splice(MAX_PAYMENTS).length > 0) row.report('tooMany');
-  const purchase = newPurchase({
-    ...row.fields<Purchase>('purchase'),
+  const purchase = {
+    ...row.fill('purchase', newPurchase()),
     earlierPromises: [...new Set(readList(row.take('purchase.earlierPromises') ?? '').filter(isDay))],
     instalments: instalments.sort(byKind),
-  });
+  };
   if (instalments.length > 0) purchase.manualStatus = null;
   // These two columns only sum up the payments, so they differ from them only where the file was edited.
   const sums = { paid: settledOn(purchase), owed: amountOf(instalments.filter(isUnpaid)) };
@@ -82,7 +76,7 @@ export function statedPurchase(row: Row, further: readonly Row[]): Purchase | nu
 
 export function statedMakeup(row: Row): MakeupSession[] {
   if (!row.has('makeup.returnedAt') && !row.mentions('makeup')) return [];
-  const session = newMakeupSession(row.fields('makeup'));
+  const session = row.fill('makeup', newMakeupSession());
   const { sentAt, returnedAt } = session;
   return [
     {

@@ -16,8 +16,16 @@ const hexOf = (hash: number) =>
 
 /** A UUID of version 8, the one for ids that an app works out itself. */
 export function derivedId(text: string): Id {
-  const hex = [1, 2, 3, 4].map((seed) => hexOf(hashOf(text, seed))).join('');
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20)}`;
+  const hex = (seed: number) => hexOf(hashOf(text, seed));
+  const second = hex(2);
+  const third = hex(3);
+  return [
+    hex(1),
+    second.slice(0, 4),
+    `8${second.slice(5)}`,
+    `8${third.slice(1, 4)}`,
+    third.slice(4) + hex(4),
+  ].join('-');
 }
 
 /** For a payment or a makeup session: its record's id with another ending. */

@@ -7,7 +7,7 @@ import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
 import { distinct } from '@/domain/text';
 import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
-import type { ColumnKey } from '../words/headers';
+import { NAMING_KEYS, type ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
 import { readList } from '../lists-in-cells';
 import { statedMakeup, statedPurchase } from './exported';
@@ -38,7 +38,7 @@ function shorten(text: string, most: number): string {
 }
 
 function nameOf(row: Row): string {
-  const key = (['name', 'details.sculpt', 'characters'] as const).find((candidate) => row.peek(candidate));
+  const key = NAMING_KEYS.find((candidate) => row.peek(candidate));
   if (!key) {
     row.keep('name', 'unnamed');
     return t`Unnamed`;
@@ -65,9 +65,9 @@ function makeupOf(row: Row, standing: Standing | undefined): MakeupSession[] {
     // A session that has a return date is an earlier one.
     return row.peek('makeup.returnedAt')
       ? [...makeupOf(row, 'owned'), newMakeupSession()]
-      : [newMakeupSession(row.fields('makeup'))];
+      : [row.fill('makeup', newMakeupSession())];
   if (!row.mentions('makeup')) return [];
-  const session = newMakeupSession(row.fields('makeup'));
+  const session = row.fill('makeup', newMakeupSession());
   const { sentAt, expectedReturn, returnedAt, fee } = session;
   const isAway =
     row.has('makeup.returnedAt') || expectedReturn || (sentAt && row.columns.has('makeup.returnedAt'));
@@ -83,13 +83,13 @@ function saleOf(row: Row, standing: Standing | undefined, purchase: Purchase | n
     if (row.peek('sale.soldAt') === false) row.take('sale.soldAt');
     return null;
   }
-  const sale = newSale(row.fields('sale'));
+  const sale = row.fill('sale', newSale());
   const soldAt = isKnown(sale.soldAt) ? sale.soldAt : null;
   return { ...sale, soldAt: row.dayAfter(purchase?.orderDate, soldAt, 'sale.soldAt') };
 }
 
 function wishOf(row: Row): Wish {
-  const wish = newWish(row.fields('wish'));
+  const wish = row.fill('wish', newWish());
   if (row.isExported) return wish;
   wish.expectedPrice ??= row.amount('price') || row.amount('purchase.totalPrice') || null;
   if (row.exchange && wish.expectedPrice && !row.peek('wish.expectedPrice')) {
@@ -106,27 +106,29 @@ function purchaseOf(row: Row, { standing, today, further, order }: ItemContext):
 }
 
 function notesOf(row: Row, further: readonly Row[]): string {
-  const whole = [row.take('notes'), ...[row, ...further].flatMap((each) => each.leftovers())]
-    .filter(Boolean)
-    .join('\n');
+  const lines = [row.take('notes'), ...row.leftovers()];
+  for (const each of further) lines.push(...each.leftovers());
+  const whole = lines.filter(Boolean).join('\n');
   const notes = shorten(whole, MAX_NOTES);
   if (notes !== whole) row.keep('notes', 'notesCut');
   return notes;
 }
 
+// Its id follows from what it turns out to be.
+const BLANK_ITEM = newItem({ id: '' });
+
 /** Valid by construction, since checking each item against its schema would take longer than all the rest. */
 export function itemOf(row: Row, context: ItemContext): Item {
   const { category, standing, characterId, inherited, further } = context;
   const purchase = purchaseOf(row, context);
-  const details = { ...(inherited.scale && { scale: inherited.scale }), ...row.fields<Details>('details') };
-  const creation = row.mentions('creation') ? newCreation(row.fields('creation')) : null;
+  const details = row.fill<Partial<Details>>('details', inherited.scale ? { scale: inherited.scale } : {});
+  const creation = row.mentions('creation') ? row.fill('creation', newCreation()) : null;
   if (creation)
     creation.finishedAt = row.dayAfter(creation.startedAt, creation.finishedAt, 'creation.finishedAt');
-  const item = newItem({
-    // It follows from what the item turns out to be.
-    id: '',
+  const item: Item = {
+    ...BLANK_ITEM,
     name: nameOf(row),
-    ...(category && { category }),
+    category: category ?? BLANK_ITEM.category,
     tags: listOf(row, 'tags', MAX_LINE, inherited.tag),
     ocIds: listOf(row, 'characters', MAX_CHARACTER_NAME, inherited.character).map(characterId),
     purchase,
@@ -135,7 +137,7 @@ export function itemOf(row: Row, context: ItemContext): Item {
     creation,
     details: Object.keys(details).length > 0 ? newDetails(details) : null,
     wish: standing === 'wished' && !purchase ? wishOf(row) : null,
-  });
+  };
   item.notes = notesOf(row, further);
   return item;
 }

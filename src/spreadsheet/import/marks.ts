@@ -1,9 +1,9 @@
 // An imported record keeps a short hash, a mark, of each thing that its row said. From these a later import knows
 // what the row has changed since, on any device, and leaves alone what was only changed in the journal.
 import { MAX_LINE, type Field } from '@/domain/field-kinds';
-import { memoize } from '@/domain/memoize';
+import { memoize, memoizeByKey } from '@/domain/memoize';
 import { isList } from '@/domain/merge/changes';
-import { rowsIn, type Row, type Shape } from '@/domain/shape';
+import type { Row, Shape } from '@/domain/shape';
 import { hashOf } from './ids';
 
 /** A hash of the steps that lead into a record. The record itself is at 0. */
@@ -13,16 +13,17 @@ export const pathTo = (from: Path, step: string): Path => hashOf(step, from);
 
 const PREFIX = '2.';
 const DIGITS = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz-_';
+const digitOf = (bits: number) => DIGITS.charCodeAt(bits & 63);
 
 /** Five characters for a value at a path. With no value, it says that a module or a row is there. */
 export function markOf(path: Path, value: unknown = ''): string {
   const hash = hashOf(typeof value === 'object' ? JSON.stringify(value) : String(value), path);
-  return (
-    DIGITS[hash & 63]! +
-    DIGITS[(hash >> 6) & 63] +
-    DIGITS[(hash >> 12) & 63] +
-    DIGITS[(hash >> 18) & 63] +
-    DIGITS[(hash >> 24) & 63]
+  return String.fromCharCode(
+    digitOf(hash),
+    digitOf(hash >> 6),
+    digitOf(hash >> 12),
+    digitOf(hash >> 18),
+    digitOf(hash >> 24),
   );
 }
 
@@ -50,34 +51,47 @@ export const fieldsInCells: (shape: Shape) => [string, Field][] = memoize(({ fie
 );
 
 /** A part's module goes by its key. Its rows have no ids in a spreadsheet, so they go by kind and turn: "final2". */
-export function rowsByStep(shape: Shape, owner: object | null, key: string): Map<string, Row> {
-  const rows = new Map<string, Row>();
-  for (const row of owner ? rowsIn(owner, key) : []) {
-    const name = (row.kind as string | undefined) ?? key;
+export function forEachStep(owner: Row | null, key: string, visit: (step: string, row: Row) => void): void {
+  const held = owner?.[key] as Row | Row[] | null | undefined;
+  if (!Array.isArray(held)) return void (held && visit(key, held));
+  held.forEach((row, at) => {
     let turn = 1;
-    while (rows.has(name + turn)) turn += 1;
-    rows.set(shape.parts[key]!.isList ? name + turn : key, row);
-  }
-  return rows;
+    for (let earlier = 0; earlier < at; earlier += 1) if (held[earlier]!.kind === row.kind) turn += 1;
+    visit(`${row.kind ?? key}${turn}`, row);
+  });
 }
 
-function addMarks(marks: string[], shape: Shape, value: Row, path: Path): string[] {
-  for (const [key, field] of fieldsInCells(shape)) {
-    if (value[key] === field.blank) continue;
-    const at = pathTo(path, key);
-    if (isList(field)) for (const element of value[key] as unknown[]) marks.push(markOf(at, element));
-    else marks.push(markOf(at, value[key]));
-  }
-  for (const key in shape.parts) {
-    if (rowsIn(value, key).length === 0) continue;
-    for (const [step, row] of rowsByStep(shape, value, key)) {
-      marks.push(markOf(pathTo(path, step)));
-      addMarks(marks, shape.parts[key]!.shape, row, pathTo(path, step));
+type Marker = (marks: string[], value: Row) => void;
+
+/** Adds the marks of a value. Its paths are the same in every record, and are worked out once. */
+function markerAt(shape: Shape, path: Path, own: string): Marker {
+  const fields = fieldsInCells(shape).map(([key, field]) => ({
+    key,
+    blank: field.blank,
+    isMany: isList(field),
+    at: pathTo(path, key),
+  }));
+  const parts = Object.entries(shape.parts).map(([key, part]) => ({
+    key,
+    markerOf: memoizeByKey((step) => markerAt(part.shape, pathTo(path, step), markOf(pathTo(path, step)))),
+  }));
+  return (marks, value) => {
+    marks.push(own);
+    for (const { key, blank, isMany, at } of fields) {
+      const said = value[key];
+      if (said === blank) continue;
+      if (isMany) for (const element of said as unknown[]) marks.push(markOf(at, element));
+      else marks.push(markOf(at, said));
     }
-  }
-  return marks;
+    for (const { key, markerOf } of parts) forEachStep(value, key, (step, row) => markerOf(step)(marks, row));
+  };
 }
+
+const markerOfRecords = memoize((shape: Shape) => markerAt(shape, 0, PREFIX));
 
 /** An item's first mark is that of its name. */
-export const importKeyOf = (shape: Shape, record: object): string =>
-  (PREFIX + addMarks([], shape, record as Row, 0).join('')).slice(0, MAX_LINE);
+export function importKeyOf(shape: Shape, record: object): string {
+  const marks: string[] = [];
+  markerOfRecords(shape)(marks, record as Row);
+  return marks.join('').slice(0, MAX_LINE);
+}

@@ -5,7 +5,8 @@ import { isParcel, sharesOf } from '@/domain/orders/shares';
 import { newOrder } from '@/domain/records';
 import type { Id, Item, Order, OrderLine } from '@/domain/types';
 import type { Choices } from './choices';
-import { statedPurchase, type RecordRows } from './exported';
+import type { FoundRow } from './collect';
+import { statedPurchase } from './exported';
 import { derivedId } from './ids';
 import { importKeyOf } from './marks';
 import type { OrderOfRows } from './order-rows';
@@ -67,7 +68,7 @@ export function entryOfRows(
 
 /** `itemIds` leads from the export's ids to this journal's. */
 export function entryOfExport(
-  { row, further }: RecordRows,
+  { row, further }: FoundRow,
   itemIds: ReadonlyMap<Id, Id>,
   existing: ReadonlyMap<Id, Order>,
   choices: Choices,
@@ -80,7 +81,7 @@ export function entryOfExport(
     const itemId =
       itemIds.get(each.text('journalId')) ??
       (isOwn ? each.text('journalId') : derivedId(each.text('journalId')));
-    byItem.set(itemId, { itemId, price: null, deliveredAt: null, ...each.fields<OrderLine>('line') });
+    byItem.set(itemId, each.fill('line', { itemId, price: null, deliveredAt: null }));
   }
   const lines = [...byItem.values()];
   if (!further.some((each) => itemIds.has(each.text('journalId')))) return [];

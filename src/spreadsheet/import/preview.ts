@@ -63,13 +63,9 @@ function additionOf(draft: ItemDraft, idOf: (description: string) => Id, intervi
     purchase?.orderDate,
     purchase?.totalPrice,
   ];
-  const id = idOf(journalId ?? facts.join('\n'));
-  const category = draft.category ?? askCategory(row.text('category'), interview) ?? item.category;
-  return {
-    place: row.place,
-    item: withRowIds(KINDS.items, Object.assign(item, { id, category }), null, id),
-    pictures: picturesOf(row),
-  };
+  item.id = idOf(journalId ?? facts.join('\n'));
+  item.category = draft.category ?? askCategory(row.text('category'), interview) ?? item.category;
+  return { place: row.place, item: withRowIds(KINDS.items, item, null, item.id), pictures: picturesOf(row) };
 }
 
 function updateOf({ row, item }: ItemDraft, { held, isSame }: Match, choices: Choices): Update {

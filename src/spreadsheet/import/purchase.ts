@@ -120,11 +120,12 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   const isOnOrder = standing === 'ordered' || standing === 'shipped' || standing === 'cancelled';
   if (!isOnOrder && !speaksOfBuying(row)) return null;
 
-  const purchase = withoutFutureDays(newPurchase(row.fields<Purchase>('purchase')), row, today);
+  const purchase = withoutFutureDays(row.fill('purchase', newPurchase()), row, today);
   purchase.foreignPrice ||= row.foreignPrice;
   const isHere =
     purchase.deliveredAt !== null || standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
-  const said: Said = Object.assign(statedIn(row, today), {
+  const said: Said = {
+    ...statedIn(row, today),
     status: purchase.manualStatus,
     paidDay: row.take<PastDay | false>('paidAt'),
     isShipped: standing === 'shipped' || purchase.shippedAt !== null,
@@ -132,7 +133,7 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
     isHere,
     standing,
     today,
-  });
+  };
 
   const outcome = OUTCOMES.find(([, fits]) => fits(said))!;
   const [, , { ticks, rest }] = outcome;
@@ -156,12 +157,9 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   if (isHere || (isPaidUp && !said.isAwaited && !lacksArrival)) purchase.deliveredAt ??= UNKNOWN_DAY;
   if (standing === 'cancelled') purchase.cancelledAt ??= UNKNOWN_DAY;
   if (/refund|退款|交易关闭|返金/i.test(row.text('status'))) purchase.refund ??= paidOf(payments) || null;
-  withFullPayment(
-    Object.assign(purchase, {
-      totalPrice: total,
-      instalments: payments.sort(byKind),
-      manualStatus: payments.length > 0 ? null : said.status,
-    }),
-  );
+  purchase.totalPrice = total;
+  purchase.instalments = payments.sort(byKind);
+  if (payments.length > 0) purchase.manualStatus = null;
+  withFullPayment(purchase);
   return row.exchange ? asForeign(purchase, row, row.exchange) : purchase;
 }

@@ -19,8 +19,12 @@ export interface ListContext extends Omit<ColumnContext, 'header' | 'cells'> {
   treatmentOf(sign: string): Treatment;
 }
 
-export const filledIn = (lines: readonly Line[], index: number): Cell[] =>
-  lines.map((line) => cellAt(line, index)).filter(({ text }) => text !== '');
+/** Each once. */
+export function filledIn(lines: readonly Line[], index: number): Cell[] {
+  const filled = new Set<Cell>();
+  for (const { cells } of lines) if (cells[index]?.text) filled.add(cells[index]);
+  return [...filled];
+}
 
 interface ReadColumn extends Slot {
   index: number;
@@ -106,18 +110,18 @@ export function rowReader(all: readonly SheetColumn[], context: ListContext): Ro
   const priceAt = all.find(({ target }) => isPrice(target))?.index ?? -1;
 
   function signOfRow(line: Line): string {
-    const named = cellAt(line, currencyAt);
-    return isPlaceholder(named)
+    const named = currencyAt >= 0 && cellAt(line, currencyAt);
+    return !named || isPlaceholder(named)
       ? splitAmount(cellAt(line, priceAt).text).sign
       : splitSign(named.text).sign || named.text.toUpperCase();
   }
 
   return (line, place, year) => {
     const row = new Row(place, keys);
-    const signs = new Map<Entry, string>();
     const rowSign = signOfRow(line);
     for (const slot of idAt.some((index) => cellAt(line, index).text) ? ofExport : ofOthers) {
-      const cell = cellAt(line, slot.index);
+      const cell = line.cells[slot.index];
+      if (!cell) continue;
       addAttachments(row, slot, cell);
       const isShared = cell.isRepeat && slot.isAmount;
       if (isShared && isOfPurchase(slot)) row.sharesAmount = true;
@@ -132,16 +136,16 @@ export function rowReader(all: readonly SheetColumn[], context: ListContext): Ro
         slot,
         text,
         value,
+        sign: slot.isAmount && value ? reading.sign || slot.sign || rowSign : undefined,
         share,
         dayOfYear,
         isUsed: slot.key === 'currency',
         isKept: Boolean(fault),
       };
       if (fault ?? reading.isRounded) row.report(fault ?? 'rounded', entry);
-      if (slot.isAmount && value) signs.set(entry, splitAmount(text).sign || slot.sign || rowSign);
       row.add(entry);
     }
-    settleCurrencies(row, signs, context.treatmentOf);
+    settleCurrencies(row, context.treatmentOf);
     settleRelativeCells(row);
     return row;
   };

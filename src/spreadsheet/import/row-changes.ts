@@ -2,10 +2,10 @@ import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { isList } from '@/domain/merge/changes';
 import { applyChanges } from '@/domain/merge/three-way';
-import { rowsIn, type Row, type Shape } from '@/domain/shape';
+import type { Row, Shape } from '@/domain/shape';
 import type { Id, PastDay } from '@/domain/types';
 import { idInside } from './ids';
-import { fieldsInCells, markOf, pathTo, rowsByStep, type Path } from './marks';
+import { fieldsInCells, forEachStep, markOf, pathTo, type Path } from './marks';
 
 /** A list that lacks a column says nothing of it, so only these are emptied when the row no longer says them. */
 const MAY_GO = new Set([
@@ -45,12 +45,18 @@ function earlierValue(field: Field, { path, mayGo, marks }: Place, now: unknown,
   return wasSaid(now) || isKnownBetter ? now : field.blank;
 }
 
+function rowsByStep(owner: Row | null, key: string): Map<string, Row> {
+  const rows = new Map<string, Row>();
+  forEachStep(owner, key, (step, row) => rows.set(step, row));
+  return rows;
+}
+
 function earlierOf(shape: Shape, place: Place, now: Row, held: Row | undefined): Row {
   const earlier = { ...now };
   for (const [key, field] of fieldsInCells(shape))
     earlier[key] = earlierValue(field, inside(place, key), now[key], held?.[key]);
   for (const [key, part] of Object.entries(shape.parts)) {
-    const [nowRows, heldRows] = [rowsByStep(shape, now, key), rowsByStep(shape, held ?? null, key)];
+    const [nowRows, heldRows] = [rowsByStep(now, key), rowsByStep(held ?? null, key)];
     const rows = [...new Set([...nowRows.keys(), ...heldRows.keys()])].flatMap((step) => {
       const [at, row] = [inside(place, key, step), nowRows.get(step)];
       if (!place.marks.has(markOf(at.path))) return [];
@@ -70,13 +76,12 @@ export function withRowIds<Value extends object>(
   ownerId: Id,
 ): Value {
   for (const key in shape.parts) {
-    if (rowsIn(value, key).length === 0) continue;
     const { shape: inner, isList: hasIds } = shape.parts[key]!;
-    const heldRows = held && rowsByStep(shape, held, key);
-    for (const [step, row] of rowsByStep(shape, value, key)) {
+    const heldRows = held && rowsByStep(held as Row, key);
+    forEachStep(value as Row, key, (step, row) => {
       if (hasIds) row.id = heldRows?.get(step)?.id ?? idInside(ownerId, step);
       else withRowIds(inner, row, heldRows?.get(step) ?? null, ownerId);
-    }
+    });
   }
   return value;
 }

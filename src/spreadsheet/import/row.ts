@@ -114,15 +114,15 @@ export class Row {
     return this.entries.some(({ slot, value }) => slot.module === module && value);
   }
 
-  /** Takes what the row says of a module's fields. */
-  fields<Shape>(module: string): Partial<Shape> {
-    const values: Record<string, Value> = {};
+  /** Takes what the row says of a module's fields, and writes it into `blank`. */
+  fill<Shape extends object>(module: string, blank: Shape): Shape {
+    const values = blank as Record<string, Value>;
     for (const { slot } of this.entries) {
       const value = slot.module === module ? this.take<Value>(slot.key!) : null;
       // A "no" in place of a day leaves it empty, while "Original box: no" is an answer.
       if (value || value === 0 || (value === false && module === 'details')) values[slot.field!] = value;
     }
-    return values as Partial<Shape>;
+    return blank;
   }
 
   /** The day of a cell, unless it comes before the one that it must follow: then it is kept in the notes only. */
@@ -149,10 +149,11 @@ export class Row {
 
   /** The lines for the notes. */
   leftovers(): string[] {
-    return this.entries
-      .filter(({ isUsed, isKept }) => isKept || !isUsed)
-      .map(({ slot, text }) => labelled(slot.header, text))
-      .concat(this.remarks, this.links);
+    const lines: string[] = [];
+    for (const { isUsed, isKept, slot, text } of this.entries)
+      if (isKept || !isUsed) lines.push(labelled(slot.header, text));
+    lines.push(...this.remarks, ...this.links);
+    return lines;
   }
 }
 

@@ -1,6 +1,7 @@
 // The payments and the total that a row's cells state, before anything is concluded from them.
 import { isKnown } from '@/domain/days';
 import { MAX_FEE_LABEL } from '@/domain/fields';
+import { memoizeByKey } from '@/domain/memoize';
 import { MAX_AMOUNT, sumOf } from '@/domain/money';
 import { addedBy, isFee } from '@/domain/payments/fees';
 import { isFullPayment } from '@/domain/payments/instalments';
@@ -23,37 +24,55 @@ export interface Stated {
   owed: Cents | null;
 }
 
-/** It gets its id with its item. */
-export const paymentOf = (kind: InstalmentKind, values: Partial<Instalment> = {}): Instalment =>
-  newInstalment(kind, Object.assign(values, { id: '' }));
+// It gets its id with its item.
+const blankPayment = memoizeByKey((kind: InstalmentKind) => newInstalment(kind, { id: '' }));
+
+export const paymentOf = (kind: InstalmentKind, values?: Partial<Instalment>): Instalment =>
+  Object.assign({ ...blankPayment(kind) }, values);
 
 export const amountOf = (payments: readonly Instalment[]): Cents => sumOf(payments, ({ amount }) => amount);
 export const priceParts = (payments: readonly Instalment[]): Instalment[] =>
   payments.filter(({ kind }) => !isFee(kind));
 
-/** Each payment that has columns of its own, by the first half of their keys. */
-export function statedPayments(row: Row): Map<string, Instalment> {
-  const payments = new Map<string, Instalment>();
+/** What the first half of a key says of its payment, if it is one's. */
+const paymentNamed = memoizeByKey((module: string) => {
+  const name = /^(deposit|final|shipping|other|payment)\d*$/.exec(module)?.[1] as InstalmentKind | 'payment';
+  return name && { name, amountKey: `${module}.amount` as RowKey, paidKey: `${module}.paidAt` as RowKey };
+});
+
+interface OwnPayment {
+  payment: Instalment;
+  isNumbered: boolean;
+  /** The row says whether it is paid. */
+  isTicked: boolean;
+}
+
+/** Each payment that has columns of its own. */
+export function statedPayments(row: Row): OwnPayment[] {
+  const payments: OwnPayment[] = [];
+  const seen: string[] = [];
   for (const { slot } of row.entries) {
-    const { module = '' } = slot;
-    if (payments.has(module) || !/^(deposit|final|shipping|other|payment)\d*$/.test(module)) continue;
-    const amount = row.peek(`${module}.amount` as RowKey);
-    // In a collector's own sheet a lone 0 means that there is no such payment.
-    const isStated = row.mentions(module) || amount === null || (amount === 0 && row.isExported);
-    const values = row.fields<Instalment>(module);
+    const { module = '', field, header } = slot;
+    const named = paymentNamed(module);
+    if (!named || seen.includes(module)) continue;
+    seen.push(module);
+    const { name, amountKey, paidKey } = named;
+    const amount = row.peek(amountKey);
     const numbered = module === 'payment1' && !row.mentions('deposit') ? 'deposit' : 'final';
     const kind =
-      values.kind ??
-      (module.startsWith('payment') ? numbered : (module.replace(/\d+/, '') as InstalmentKind));
+      name === 'payment' ? (row.peek<InstalmentKind>(`${module}.kind` as RowKey) ?? numbered) : name;
+    const payment = row.fill(module, paymentOf(kind));
     // "Customs" or "Agent fee" says what the fee is for.
     if (
       kind === 'other' &&
       !row.isExported &&
-      slot.field === 'amount' &&
-      !/other|其他|その他|^fees$/i.test(slot.header)
+      field === 'amount' &&
+      !/other|其他|その他|^fees$/i.test(header)
     )
-      values.label = slot.header.slice(0, MAX_FEE_LABEL).trim();
-    if (isStated) payments.set(module, paymentOf(kind, values));
+      payment.label = header.slice(0, MAX_FEE_LABEL).trim();
+    // In a collector's own sheet a lone 0 means that there is no such payment.
+    if (row.mentions(module) || amount === null || (amount === 0 && row.isExported))
+      payments.push({ payment, isNumbered: name === 'payment', isTicked: row.has(paidKey) });
   }
   return payments;
 }
@@ -108,23 +127,25 @@ function takeBalance(row: Row, figures: Stated): void {
 }
 
 export function statedIn(row: Row, today: Day): Stated {
-  const own = [...statedPayments(row)];
-  const payments = [...own.map(([, payment]) => payment), ...listedPayments(row)];
+  const own = statedPayments(row);
+  const payments = own.map(({ payment }) => payment).concat(listedPayments(row));
   // What is dated in the future has not happened: it is due then.
   for (const payment of payments)
     if (isKnown(payment.paidAt) && payment.paidAt > today)
       [payment.dueDate, payment.paidAt] = [payment.dueDate ?? payment.paidAt, null];
-  const open = own.filter(([module]) => !row.has(`${module}.paidAt` as RowKey));
   const figures: Stated = {
     total: null,
     payments,
-    unticked: open.map(([, payment]) => payment),
-    made: open.flatMap(([module, payment]) =>
-      /^(deposit|payment)/.test(module) && !payment.dueDate ? payment : [],
-    ),
+    unticked: [],
+    made: [],
     paid: row.amount('paid'),
     owed: row.amount('owed'),
   };
+  for (const { payment, isNumbered, isTicked } of own) {
+    if (isTicked) continue;
+    figures.unticked.push(payment);
+    if ((isNumbered || payment.kind === 'deposit') && !payment.dueDate) figures.made.push(payment);
+  }
   takeBalance(row, figures);
 
   const [base, holdsFees] = baseOf(row, figures);

@@ -29,7 +29,7 @@ export function within(lines: readonly Line[], blocks: readonly Block[]): Line[]
 function blocksOf({ header, lines }: Rows, headers: readonly Header[]): Block[] {
   const isUsed: boolean[] = [];
   for (const { cells } of [...header, ...lines])
-    cells.forEach((cell, index) => (isUsed[index] ||= isFilled(cell)));
+    for (let index = 0; index < cells.length; index += 1) isUsed[index] ||= isFilled(cells[index]!);
   const nameAt = headers.findIndex(({ text }) => meaningOfHeader(text) === 'name');
   const namesAgain = (index: number) =>
     nameAt >= 0 && index > nameAt && headers[index]?.text === headers[nameAt]!.text;

@@ -1,4 +1,5 @@
 // Finds the rows of a tab that are headers.
+import { memoize } from '@/domain/memoize';
 import { HEADER_ROOM } from '../read/limits';
 import { cellAt, writtenIn, type Cell, type Line } from '../read/table';
 import { CLOSE, matchesOf } from '../words/header-matches';
@@ -36,13 +37,13 @@ function scoreOf(line: Line): number {
   return known.size - cells.filter(isFigure).length + (known.has('name') ? 0.5 : 0);
 }
 
-const meaningOfWord = (text: string) => (/\d\d/.test(text) ? undefined : HEADERS.meaningOf(text));
+const meaningOfWord = memoize(({ text }: Cell) => (/\d\d/.test(text) ? '' : (HEADERS.meaningOf(text) ?? '')));
 
 /** Sure enough to be believed in the middle of a list. Quick for the many rows that are not. */
 function isPlainlyHeader(line: Line): boolean {
-  if (line.cells.some(startsAsFigure)) return false;
   const cells = writtenIn(line);
-  const meanings = cells.map(({ text }) => meaningOfWord(text));
+  if (cells.some(startsAsFigure) || !cells.slice(1).some(meaningOfWord)) return false;
+  const meanings = cells.map(meaningOfWord);
   const known = new Set(meanings.filter((key, at) => key && !isValue(cells[at]!.text)));
   return (
     known.size >= Math.max(2, cells.length / 2) &&

@@ -4,6 +4,7 @@ import { yearOfPartialDay } from '../read/days';
 import { cellAt, isFilled, writtenIn, type Cell, type Line } from '../read/table';
 import { splitSign } from '@/domain/currency-signs';
 import { groupOf, type Group } from '../words/groups';
+import { NAMING_KEYS } from '../words/headers';
 import { FOOTNOTE } from '../words/values';
 import {
   fits,
@@ -36,8 +37,11 @@ const SENTENCE_WORDS = 8;
 
 function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): (at: number) => Role {
   const indexOf = (key: Target) => columns.find(({ target }) => target === key)?.index ?? -1;
-  const nameAt = (['name', 'details.sculpt', 'characters'] as const).map(indexOf);
-  const [categoryAt, idAt] = [indexOf('category'), [indexOf('journalId'), indexOf('orderId')]];
+  const nameAt = NAMING_KEYS.map(indexOf).filter((index) => index >= 0);
+  const [categoryAt, idAt] = [
+    indexOf('category'),
+    [indexOf('journalId'), indexOf('orderId')].filter((index) => index >= 0),
+  ];
   const priceAt = columns.find(({ target }) => isPrice(target))?.index ?? -1;
   const nameOf = (line: Line) => nameAt.map((index) => cellAt(line, index)).find(({ text }) => text !== '');
   const usual = lines
@@ -73,15 +77,16 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
     const line = lines[at]!;
     if (repeats.has(line.number)) return 'header';
     if (idAt.some((index) => cellAt(line, index).text)) return 'item';
-    const [written, name] = [writtenIn(line), nameOf(line)];
+    const written = writtenIn(line);
+    const name = nameOf(line);
     const hasOwn = (index: number) => written.includes(cellAt(line, index));
     const hasPicture = line.cells.some(({ pictures }) => pictures);
     if (name?.isRepeat && !hasOwn(priceAt) && !hasOwn(categoryAt)) return 'more';
     if (written.length === 0) return hasPicture ? 'more' : 'note';
-    const labels = name ? [name, written[0]!] : written;
+    const labels = !name ? written : name === written[0] ? [name] : [name, written[0]!];
     if (labels.some(isTotalLabel) && !(name && fits('category', cellAt(line, categoryAt)))) return 'total';
     if (hasPicture) return 'item';
-    const isLone = line.cells.filter(isFilled).length === 1;
+    const isLone = written.length === 1 && line.cells.filter(isFilled).length === 1;
     if (isLone && !(hasOwn(priceAt) && holdsAmount(written[0]!)))
       return roleOfLoneCell(written[0]!, Boolean(name), at);
     if (!name && written.every(saysNothing)) return hasOwn(priceAt) ? 'total' : 'empty';
@@ -113,6 +118,11 @@ function headingFollower(): (heading: Group, isOverAnother: boolean) => Group {
   };
 }
 
+function isSummaryTitle(line: Line): boolean {
+  const [first, second] = writtenIn(line);
+  return !second && isSummaryLabel(first!.text);
+}
+
 export function sortLines(list: List, columns: readonly SheetColumn[]): SortedLine[] {
   const { titles, lines } = list;
   const roleAt = roleFinder(list, columns);
@@ -138,9 +148,8 @@ export function sortLines(list: List, columns: readonly SheetColumn[]): SortedLi
     ...titles.map((line): SortedLine => ({ line, role: 'title', group })),
     ...lines.map((line, at): SortedLine => {
       const role = roles[at]!;
-      const [first, ...others] = role === 'heading' || role === 'total' ? writtenIn(line) : [];
-      if (role === 'heading') group = follow(groupOf(first!.text), roles[at + 1] === 'heading');
-      const opensSummary = role === 'total' && others.length === 0 && isSummaryLabel(first!.text);
+      if (role === 'heading') group = follow(groupOf(writtenIn(line)[0]!.text), roles[at + 1] === 'heading');
+      const opensSummary = role === 'total' && isSummaryTitle(line);
       isInSummary =
         opensSummary || at >= summaryAt || (isInSummary && role !== 'heading' && role !== 'header');
       return { line, role: isInSummary ? 'total' : role, group };

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memoize } from '@/domain/memoize';
 import { fold } from '@/domain/text';
 import { COLUMNS, isDayColumn, isOfExports } from '../columns';
 import { splitAmount } from '../read/amounts';
@@ -200,12 +201,12 @@ export function matchColumns(
   const all = Array.from({ length: width }, (_, index) => headers[index] ?? { group: '', text: '' });
   const titles = all.map(({ group, text }) => `${group} ${text}`.trim());
   // Headings and totals are not what a column holds.
-  const full = lines.filter(isFullRow);
-  const telling = full.length > 0 ? full : lines;
+  const isTelling = lines.some(isFullRow) ? memoize(isFullRow) : () => true;
   const columns = titles.map((header, index): SheetColumn => {
     const examples: Cell[] = [];
-    for (const line of telling)
-      if (cellAt(line, index).text && examples.push(cellAt(line, index)) === EXAMPLES) break;
+    for (const line of lines)
+      if (cellAt(line, index).text && isTelling(line) && examples.push(cellAt(line, index)) === EXAMPLES)
+        break;
     const earlier = titles.slice(0, index).filter((other) => other === header).length;
     return {
       id: header ? `${fold(header)}#${earlier}` : `${place}:${index}`,

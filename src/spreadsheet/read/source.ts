@@ -73,7 +73,10 @@ function encodingOf(bytes: Uint8Array): string {
   while (at < bytes.length && bytes[at]! < 0x80 && bytes[at] !== 0) at += 1;
   const from = at < SAMPLE_BYTES / 2 ? 0 : at - 100;
   const end = bytes.indexOf(10, from + SAMPLE_BYTES);
-  return chardet.detect(bytes.subarray(from, Math.min(end < 0 ? Infinity : end, from + 2 * SAMPLE_BYTES)))!;
+  const sample = bytes.subarray(from, Math.min(end < 0 ? Infinity : end, from + 2 * SAMPLE_BYTES));
+  // Letters in another encoding are hardly ever valid UTF-8.
+  const isUtf8 = bytes[0]! < 0xfe && !/[\0\x1b\ufffd]/.test(legacyHookDecode(sample, 'utf-8'));
+  return isUtf8 ? 'UTF-8' : chardet.detect(sample)!;
 }
 
 export async function openSource(

@@ -1,5 +1,8 @@
+import { memoizeByKey } from '@/domain/memoize';
 import type { Day } from '@/domain/types';
 import type { Bytes } from '@/platform/bytes';
+import { unguard } from '../guard';
+import { MAX_CELL_LENGTH, notASpreadsheet } from './limits';
 
 /** A picture in a workbook. Its bytes stay in the file until they are asked for. */
 export interface Picture {
@@ -64,6 +67,13 @@ export const writtenIn = ({ cells }: Line): Cell[] =>
 const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\u200b\ufeff]/g;
 
 export const tidy = (text: string): string => text.replace(INVISIBLE, '').trim();
+
+/** Gives one cell for equal texts, so that what a column repeats is read once. */
+export const cellMaker = (fileName: string): ((written: string) => Cell) =>
+  memoizeByKey((written) => {
+    if (written.length > MAX_CELL_LENGTH) throw notASpreadsheet(fileName);
+    return { text: tidy(unguard(written.trim())) };
+  });
 
 /** As a spreadsheet names it. */
 export const columnLetter = (index: number): string =>

@@ -1,11 +1,9 @@
 import { t } from '@lingui/core/macro';
 import Papa from 'papaparse';
 import { Refusal } from '@/domain/refusal';
-import { unguard } from '../guard';
 import { HEADERS } from '../words/headers';
 import {
   HEADER_ROOM,
-  MAX_CELL_LENGTH,
   MAX_CELLS,
   MAX_COLUMNS,
   MAX_ROWS,
@@ -16,7 +14,7 @@ import {
   tooManyColumns,
   tooManyRows,
 } from './limits';
-import { EMPTY, tidy, type Line, type Table } from './table';
+import { cellMaker, type Line, type Table } from './table';
 
 const SEPARATORS = ['\t', ';', ',', '|', '，'];
 const SAMPLE_LENGTH = 100_000;
@@ -72,10 +70,11 @@ export function readCsv(name: string, written: string): Table {
   if (NOT_CELLS.test(start)) throw notASpreadsheet(name);
   const whole = withoutEmptyEnd(written);
   const delimiter = separatorOf(whole.slice(0, SAMPLE_LENGTH).replace(/\r\n?/g, '\n'));
-  checkCellCount(name, whole, delimiter);
+  if (whole.length > MAX_CELLS) checkCellCount(name, whole, delimiter);
   const text = whole
     .replace(/\r\n?/g, '\n')
     .replace(new RegExp(`([${delimiter}]) +(?="[^"\n]*" *([${delimiter}]|$))`, 'gm'), '$1');
+  const cellOf = cellMaker(name);
   const counter = new CellCounter(name);
   const lines: Line[] = [];
   let row = 0;
@@ -94,13 +93,11 @@ export function readCsv(name: string, written: string): Table {
         );
       }
       if (row > LAST_ROW) throw tooManyRows(name);
-      const width = data.length;
-      while (data.length > 0 && tidy(data.at(-1)!) === '') data.pop();
-      if (data.length === 0) return;
-      counter.addRow(data.length);
-      if (data.some(({ length }) => length > MAX_CELL_LENGTH)) throw notASpreadsheet(name);
-      const cells = data.map((cell) => (cell ? { text: tidy(unguard(cell.trim())) } : EMPTY));
-      lines.push({ number: row, cells, width });
+      let filled = data.length;
+      while (filled > 0 && (data[filled - 1] === '' || cellOf(data[filled - 1]!).text === '')) filled -= 1;
+      if (filled === 0) return;
+      counter.addRow(filled);
+      lines.push({ number: row, cells: data.slice(0, filled).map(cellOf), width: data.length });
     },
   });
   return { name: '', lines };

@@ -150,3 +150,6 @@ export const PAYMENT_PARTS: Vocabulary<'amount' | 'dueDate' | 'paidAt'> = new Vo
   paidAt:
     'Paid, paid on, date paid, paid date, payment date, date, when, status | 已付, 已付款, 是否已付, 日期, 时间, 付款日期, 付款时间, 支付日期, 支付时间, 状态 | 支払日, 支払い日, 入金日, 日付, 支払済, 支払い済み, 済',
 });
+
+/** The first of these that a row fills names its item. */
+export const NAMING_KEYS = ['name', 'details.sculpt', 'characters'] as const;

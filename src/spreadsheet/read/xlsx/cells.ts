@@ -1,11 +1,11 @@
-import { unguard } from '../../guard';
-import { EMPTY, tidy, type Cell } from '../table';
+import { EMPTY, type Cell } from '../table';
 import type { CellPictures } from './pictures';
 import type { Style } from './styles';
 
 /** What all the tabs of a workbook share. */
 export interface Shared {
   strings: string[];
+  cellOf: (written: string) => Cell;
   styleAt: (index: number) => Style;
   pictures: CellPictures;
 }
@@ -19,11 +19,11 @@ export interface StoredCell {
   formula: string | undefined;
 }
 
-function valueOf({ type, value }: StoredCell, { strings }: Shared, style: Style): Cell {
+function valueOf({ type, value }: StoredCell, { strings, cellOf }: Shared, style: Style): Cell {
   if (type === 'b') return { text: value === '1' ? 'TRUE' : 'FALSE' };
   if (type === 'd') return { text: value.slice(0, 10) };
   if ((type === '' || type === 'n') && Number.isFinite(Number(value))) return style.show(Number(value));
-  return { text: tidy(unguard(type === 's' ? (strings[Number(value)] ?? '') : value)) };
+  return cellOf(type === 's' ? (strings[Number(value)] ?? '') : value);
 }
 
 export function shownCell(stored: StoredCell, shared: Shared): Cell {

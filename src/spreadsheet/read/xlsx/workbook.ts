@@ -3,7 +3,7 @@ import type { TaskControl } from '@/journal/progress';
 import { logError } from '@/platform/log';
 import type { ZipFile } from '@/platform/zip';
 import { MAX_CELLS, notASpreadsheet, CellCounter, tooManyCells } from '../limits';
-import type { Table } from '../table';
+import { cellMaker, type Table } from '../table';
 import { isTrue, Package, targetOf, textRuns } from './package';
 import { readCellPictures } from './pictures';
 import { readSheet } from './sheet';
@@ -39,6 +39,7 @@ async function readTabs(parts: Package): Promise<Table[]> {
 
   const shared = {
     strings: await readStrings(parts, targetOf(relations, 'sharedStrings')),
+    cellOf: cellMaker(parts.name),
     styleAt: await readStyles(parts, targetOf(relations, 'styles'), from1904),
     pictures: await readCellPictures(parts, relations),
   };
