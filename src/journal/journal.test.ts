@@ -32,6 +32,26 @@ describe('the write path', () => {
     );
   });
 
+  it('stores any text as text', async () => {
+    const device = await openDevice();
+    const texts = [
+      "'); drop table items; --",
+      "''",
+      "\\'",
+      'a\0b',
+      "\0'); --",
+      '"?1 $x /* 🧸\n',
+      'null',
+      '007',
+    ];
+    const lists = [texts, ...texts.map((text) => [text])].map((some) =>
+      some.map((notes) => newItem({ name: 'Wig', notes, tags: [notes] })),
+    );
+    for (const items of lists) await device.journal.write({ items: byId(items) });
+    await device.restart();
+    expect(device.journal.snapshot.items).toEqual(lists.flat());
+  });
+
   it('reads more rows than one page holds', async () => {
     const device = await openDevice();
     const items = Array.from({ length: 5001 }, (_, index) => newItem({ name: `Wig ${index}` }));

@@ -135,12 +135,12 @@ export class Journal {
       const { stash = {} } = change;
       const delta = deltaOf(snapshot, change);
       await this.database.transaction().execute(async (transaction) => {
+        await writeValues(transaction, 'settings', delta.settings);
+        await writeValues(transaction, 'deviceState', delta.device);
+        await writePhotos(transaction, change.photos ?? []);
         await writeEdits(transaction, delta.edits, onProgress);
         await writeLineages(transaction, change.lineages ?? new Map());
         await appendRevisions(transaction, delta.revisions);
-        await writePhotos(transaction, change.photos ?? []);
-        await writeValues(transaction, 'settings', delta.settings);
-        await writeValues(transaction, 'deviceState', delta.device);
         await writeStash(transaction, typeof stash === 'function' ? stash(delta) : stash);
       });
       if (this.knownLineages) revise(this.knownLineages, change.lineages, delta.revisions);

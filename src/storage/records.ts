@@ -10,7 +10,7 @@ import { eachOf, insertRows, readRows, type Columns } from './rows';
 /** New values by id. Null removes. */
 export type Writes<Value> = ReadonlyMap<Id, Value | null>;
 
-const RECORDS_PER_STATEMENT = 2000;
+const RECORDS_PER_STATEMENT = 2500;
 const PHOTO_COLUMNS: Columns = { id: null, width: null, height: null, crc32: null, sha1: null };
 
 export async function removeRows(database: Database, table: string, ids: readonly Id[]): Promise<void> {

@@ -12,7 +12,7 @@ import type { Value } from './cells';
 import type { Destination } from './choices';
 import { impliedPurchase } from './purchase';
 import type { Interview } from './questions';
-import { isOfPurchase, Row, type Entry, type RowKey } from './row';
+import { isOfPurchase, numbered, Row, type Entry, type RowKey } from './row';
 
 export interface Member {
   row: Row;
@@ -130,13 +130,16 @@ function arrivalOf(member: Member, today: Day): PastDay | null {
 /** One row that says what they say together: their amounts summed, and of the rest the first. */
 function rowOfAll(members: readonly Member[], today: Day): Row {
   const { place, columns, foreignPrice, exchange } = members[0]!.row;
-  const all = Object.assign(new Row({ ...place, key: `${place.key}:order` }, columns), {
+  const byKey = entriesByKey(members);
+  // Its rows may stand in several lists.
+  const keys = numbered([...columns.keys(), ...byKey.keys()]);
+  const all = Object.assign(new Row({ ...place, key: `${place.key}:order` }, keys), {
     foreignPrice,
     exchange,
   });
   const isRepeated = repeatsTotal(members);
   const arrivals = members.map((member) => arrivalOf(member, today));
-  for (const [key, entries] of entriesByKey(members)) {
+  for (const [key, entries] of byKey) {
     const first = entries[0]!;
     const isOnce = key !== 'price' && isRepeated && entries.every((entry) => entry.value === first.value);
     let value: Value = first.value;

@@ -10,7 +10,7 @@ import { splitSign } from '@/domain/currency-signs';
 import type { ColumnKey } from '../words/headers';
 import { readerOf, type CellReader, type ColumnContext, type Reading } from './cells';
 import { settleCurrencies, type Treatment } from './currencies';
-import { isOfPurchase, labelled, Row, type Entry, type Place, type RowKey, type Slot } from './row';
+import { isOfPurchase, labelled, numbered, Row, type Entry, type Place, type RowKey, type Slot } from './row';
 import { askYear } from './spelling';
 
 /** What is the same for all the columns of a list. */
@@ -105,7 +105,7 @@ export function rowReader(all: readonly SheetColumn[], context: ListContext): Ro
     ? prepare(all.map(withoutExportMeaning), context)
     : ofExport;
   const idAt = all.filter(({ target }) => target.endsWith('Id')).map(({ index }) => index);
-  const keys = new Set(all.map(({ target }) => target));
+  const columns = numbered([...ofExport, ...ofOthers].flatMap(({ key }) => key ?? []));
   const currencyAt = all.find(({ target }) => target === 'currency')?.index ?? -1;
   const priceAt = all.find(({ target }) => isPrice(target))?.index ?? -1;
 
@@ -117,7 +117,7 @@ export function rowReader(all: readonly SheetColumn[], context: ListContext): Ro
   }
 
   return (line, place, year) => {
-    const row = new Row(place, keys);
+    const row = new Row(place, columns);
     const rowSign = signOfRow(line);
     for (const slot of idAt.some((index) => cellAt(line, index).text) ? ofExport : ofOthers) {
       const cell = line.cells[slot.index];

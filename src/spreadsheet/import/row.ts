@@ -51,6 +51,9 @@ export interface Entry extends Reading {
   isKept: boolean;
 }
 
+export const numbered = (keys: readonly RowKey[]): Map<RowKey, number> =>
+  new Map(Array.from(new Set(keys), (key, at) => [key, at]));
+
 /** One row's cells, read. */
 export class Row {
   readonly problems: Problem[] = [];
@@ -68,18 +71,25 @@ export class Row {
   saysOnlyPrice = false;
   /** Its price or a payment is merged with the row above, and is counted there. */
   sharesAmount = false;
-  private readonly byKey = new Map<RowKey, Entry>();
+  private readonly byColumn: (Entry | undefined)[];
 
   constructor(
     readonly place: Place,
-    /** The columns that the list has, filled in this row or not. */
-    readonly columns: ReadonlySet<string>,
-  ) {}
+    /** The columns that the list has, filled in this row or not, each with a number of its own. */
+    readonly columns: ReadonlyMap<RowKey, number>,
+  ) {
+    this.byColumn = new Array(columns.size);
+  }
+
+  private entryOf(key: RowKey): Entry | undefined {
+    const at = this.columns.get(key);
+    return at === undefined ? undefined : this.byColumn[at];
+  }
 
   add(entry: Entry): void {
     const { key } = entry.slot;
     this.entries.push(entry);
-    if (key && !this.byKey.has(key)) this.byKey.set(key, entry);
+    if (key) this.byColumn[this.columns.get(key)!] ??= entry;
   }
 
   /** The journal's own export states everything, so nothing is concluded from its rows. */
@@ -88,19 +98,19 @@ export class Row {
   }
 
   has(key: RowKey): boolean {
-    return this.byKey.has(key);
+    return this.entryOf(key) !== undefined;
   }
 
   text(key: RowKey): string {
-    return this.byKey.get(key)?.text ?? '';
+    return this.entryOf(key)?.text ?? '';
   }
 
   peek<Type extends Value = Value>(key: RowKey): Type | null | undefined {
-    return this.byKey.get(key)?.value as Type | null | undefined;
+    return this.entryOf(key)?.value as Type | null | undefined;
   }
 
   take<Type extends Value = string>(key: RowKey): Type | null | undefined {
-    const entry = this.byKey.get(key);
+    const entry = this.entryOf(key);
     if (entry) entry.isUsed = true;
     return entry?.value as Type | null | undefined;
   }
@@ -133,12 +143,12 @@ export class Row {
   }
 
   correct(key: RowKey, value: Value): void {
-    this.byKey.get(key)!.value = value;
+    this.entryOf(key)!.value = value;
   }
 
   /** Keeps a cell in the notes, and lists it if it is a problem. */
   keep(key: RowKey, kind?: ProblemKind): void {
-    const entry = this.byKey.get(key);
+    const entry = this.entryOf(key);
     if (entry) entry.isKept = true;
     if (kind) this.report(kind, entry);
   }

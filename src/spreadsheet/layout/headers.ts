@@ -63,9 +63,12 @@ function headsFigures([first, ...rest]: Line[]): boolean {
 function mainHeader(lines: readonly Line[]): HeaderRows | undefined {
   const top = lines.slice(0, HEADER_ROOM);
   const widths = top.map((line) => writtenIn(line).length);
-  const scores = top.map(scoreOf);
-  const best = Math.max(...scores);
-  const at = scores.indexOf(best);
+  let [best, at] = [-Infinity, -1];
+  top.forEach((line, place) => {
+    // Most lines have too few cells to do better, and matching their words is slow.
+    const score = widths[place]! + 1.5 > best ? scoreOf(line) : best;
+    if (score > best) [best, at] = [score, place];
+  });
   const start = widths.findIndex((width) => width > Math.max(...widths) / 2);
   // With one word understood, it must be the first full row, and that word must be no row's status.
   const isFirstFullRow = at <= start + (best > 1 ? 1 : 0) && widths[at]! >= widths[start]! / 2;

@@ -24,6 +24,7 @@ const LAST_ROW = 2 ** 20;
 /** The separator that gives a header of known words, or else the most rows of one width. */
 function separatorOf(text: string): string {
   function score(delimiter: string): number {
+    if (!text.includes(delimiter)) return 0;
     const rows = Papa.parse<string[]>(text, { delimiter, preview: HEADER_ROOM }).data;
     const split = rows.filter((row) => row.length > 1).map((row) => row.slice(0, MAX_COLUMNS));
     const known = split.map((row) => row.filter((cell) => HEADERS.meaningOf(cell)).length - 1);
