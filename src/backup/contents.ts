@@ -6,8 +6,8 @@ import { VERSION } from '@/domain/upgrades';
 import { checksumOf, sha1Of } from '@/journal/checksums';
 import { CHANGE_COUNT, DEVICE_ID } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
+import { yieldIfDue } from '@/journal/progress';
 import { newId } from '@/platform/new-id';
-import { yieldToUi } from '@/platform/yield-to-ui';
 import { readPhotos } from '@/storage/records';
 import type { BackupRecord } from './format/record';
 import type { Contents } from './format/write-data';
@@ -36,11 +36,12 @@ export async function withContents<Result>(
   try {
     const contents = await journal.withLock(async (snapshot): Promise<Contents> => {
       const { items, settings, device } = snapshot;
+      await yieldIfDue();
       const photoIds = allPhotoIds(snapshot);
       release = journal.photoKeeper.hold(photoIds);
       const described = await readPhotos(journal.database);
       const lineages = new Map(await journal.lineages());
-      await yieldToUi();
+      await yieldIfDue();
       return {
         record: {
           ...origin,

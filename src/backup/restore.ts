@@ -21,10 +21,9 @@ import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import type { StoredFile } from '@/platform/files/types';
 import { logError } from '@/platform/log';
-import { yieldToUi } from '@/platform/yield-to-ui';
 import { readPhotoFiles } from './copy-photos';
 import { openBackup, type Backup } from './format/open-backup';
-import { report, type TaskControl } from '@/journal/progress';
+import { report, yieldIfDue, type TaskControl } from '@/journal/progress';
 
 const DAYS_PURGE_PAUSES = 7;
 const RECORDS_PER_PAUSE = 500;
@@ -41,7 +40,7 @@ export async function checkBackup(backup: Backup, control: TaskControl = {}): Pr
   for (const batch of batchesOf(all, RECORDS_PER_PAUSE)) {
     report(control, records.length / all.length);
     records.push(...batch.map(({ kind, id }) => ({ kind, record: backup.read(id)! })));
-    await yieldToUi();
+    await yieldIfDue();
   }
   return { backup, records };
 }

@@ -4,9 +4,9 @@ import { buf } from 'crc-32';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import type { Photo } from '@/domain/types';
 import type { Bytes } from '@/platform/bytes';
-import { yieldToUi } from '@/platform/yield-to-ui';
+import { yieldIfDue } from './progress';
 
-const BYTES_PER_PAUSE = 2 * 1024 * 1024;
+const BYTES_PER_PAUSE = 512 * 1024;
 
 export const checksumOf = (bytes: Uint8Array): number => buf(bytes) >>> 0;
 
@@ -18,7 +18,7 @@ export async function hasChecksum(bytes: Bytes, crc32: number, photo?: Photo): P
   if (photo?.sha1 && photo.crc32 === crc32 && photo.sha1 === (await sha1Of(bytes))) return true;
   let found = 0;
   for (let at = 0; at < bytes.length; at += BYTES_PER_PAUSE) {
-    if (at > 0) await yieldToUi();
+    await yieldIfDue();
     found = buf(bytes.subarray(at, at + BYTES_PER_PAUSE), found);
   }
   return found >>> 0 === crc32;

@@ -13,6 +13,16 @@ export function report({ onProgress, signal }: TaskControl, fraction: number): v
   onProgress?.(fraction);
 }
 
+const WORK_PER_FRAME_MS = 8;
+let lastYield = 0;
+
+/** For between the small steps of long work. Yielding at each would cost a phone a frame each. */
+export async function yieldIfDue(): Promise<void> {
+  if (Math.abs(Date.now() - lastYield) < WORK_PER_FRAME_MS) return;
+  await yieldToUi();
+  lastYield = Date.now();
+}
+
 const BETWEEN_DRAWS_MS = 100;
 let lastDraw = 0;
 

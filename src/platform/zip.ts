@@ -3,10 +3,13 @@
 import { configure, Reader, ZipReader, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import type { Bytes } from './bytes';
 import type { StoredFile } from './files/types';
+import { yieldToUi } from './yield-to-ui';
 
 export { Uint8ArrayWriter, type FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 
-configure({ useWebWorkers: false, chunkSize: 512 * 1024, maxWorkers: 16 });
+const CHUNK_BYTES = 512 * 1024;
+
+configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES, maxWorkers: 16 });
 
 export type ZipFile = Omit<StoredFile, 'source'>;
 
@@ -41,6 +44,8 @@ class FileReader extends Reader<ZipFile> {
     this.checkCount(length / BYTES_TO_LIST_A_FILE);
     const bytes = await this.file.read(offset, length);
     this.checkCount(countListed(bytes));
+    // A phone reads at once, so it would inflate a whole entry without drawing.
+    if (length >= CHUNK_BYTES) await yieldToUi();
     return bytes;
   }
 }

@@ -1,7 +1,7 @@
 // `data.json` is plain JSON, laid out so that it is written and parsed a line at a time while the screen keeps moving.
 import type { Row } from '@/domain/shape';
+import { yieldIfDue } from '@/journal/progress';
 import type { Bytes } from '@/platform/bytes';
-import { yieldToUi } from '@/platform/yield-to-ui';
 
 const TABLE_START = /^,"(\w+)":\[$/;
 const END = '\n]\n}\n';
@@ -37,7 +37,7 @@ async function parseLines(bytes: Bytes): Promise<Row> {
     if (table) data[table] = rows = [];
     if (table || line === ']') continue;
     for (const row of JSON.parse(`[${line.replace(/^,/, '')}]`)) rows!.push(row);
-    await yieldToUi();
+    await yieldIfDue();
   }
   return data;
 }

@@ -9,9 +9,9 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settin
 import type { Row } from '@/domain/shape';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
+import { yieldIfDue } from '@/journal/progress';
 import type { Bytes } from '@/platform/bytes';
 import { logError } from '@/platform/log';
-import { yieldToUi } from '@/platform/yield-to-ui';
 import { parseJson } from './json-lines';
 import { recordReader, type RecordReader } from './read-records';
 import { invalidRow } from './read-rows';
@@ -122,11 +122,11 @@ export async function readData(bytes: Bytes): Promise<BackupData> {
   const kinds = new Map<Id, KindName>();
   const kindOf = (id: Id) => kinds.get(id);
   const readerOf = (id: Id) => readers[kindOf(id) ?? 'items'];
-  await yieldToUi();
+  await yieldIfDue();
   const photos = readPhotos(rowsOf('photos'));
   const lineages = readLineages(rowsOf('lineages'));
   for (const name of KIND_NAMES) {
-    await yieldToUi();
+    await yieldIfDue();
     readers[name].ids.forEach((id, index) => {
       if (kinds.has(id)) throw invalidRow(kindNamed(name).table, index, t`It stands there twice.`);
       kinds.set(id, name);

@@ -6,7 +6,7 @@ import type { Row } from '@/domain/shape';
 import { tablesOf, type Table } from '@/domain/tables';
 import type { Id } from '@/domain/types';
 import { shapeAt, upgraded } from '@/domain/upgrades';
-import { yieldToUi } from '@/platform/yield-to-ui';
+import { yieldIfDue } from '@/journal/progress';
 import { invalidRow, rowReader } from './read-rows';
 
 export interface RecordReader {
@@ -66,7 +66,7 @@ export async function recordReader(
   const kind = kindNamed(name);
   const tables = new Map<Table, Indexed>();
   for (const table of tablesOf(shapeAt(kind, version))) {
-    await yieldToUi();
+    await yieldIfDue();
     const owners = table.parent && tables.get(table.parent.table)!;
     const keys = ALL_TABLES.filter(({ name }) => name === table.name).map(({ recordKey }) => recordKey);
     const indexed = indexRows(table, rowsOf(table.name), owners, keys);

@@ -9,7 +9,7 @@ import { paymentStatusOf } from '@/domain/status';
 import { toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
-import { yieldToUi } from '@/platform/yield-to-ui';
+import { yieldIfDue } from '@/journal/progress';
 import { layOut, lineOf } from './json-lines';
 import { checkDataSize } from './limits';
 import { photoPath } from './names';
@@ -25,7 +25,7 @@ export interface Contents {
   lineages: ReadonlyMap<Id, Lineage>;
 }
 
-const RECORDS_PER_LINE = 250;
+const RECORDS_PER_LINE = 100;
 
 const isBlank = ({ kind, blank }: Field, value: unknown) =>
   kind !== 'choice' && (value === blank || (Array.isArray(value) && value.length === 0));
@@ -67,7 +67,7 @@ async function piecesOf(
   async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
       for (const [table, line] of write(batch)) tables.get(table)!.push(line);
-      await yieldToUi();
+      await yieldIfDue();
     }
   }
   for (const name of KIND_NAMES)

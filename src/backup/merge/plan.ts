@@ -6,8 +6,8 @@ import { memoizeByKey } from '@/domain/memoize';
 import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
+import { yieldIfDue } from '@/journal/progress';
 import type { Snapshot } from '@/journal/snapshot';
-import { yieldToUi } from '@/platform/yield-to-ui';
 import type { BackupData } from '../format/read-data';
 import { conflictOf, differencesOf, type Conflict } from './conflict';
 import { settledLineage, standingSide, withLinksMended } from './rule';
@@ -98,9 +98,9 @@ export async function planMerge(
 
   const steps: Step[] = [];
   let seen = 0;
-  for (const id of backup.lineages.keys()) {
-    if (seen++ % RECORDS_PER_PAUSE === 0) await yieldToUi();
-    const order = orderAt(id);
+  for (const [id, theirs] of backup.lineages) {
+    if (seen++ % RECORDS_PER_PAUSE === 0) await yieldIfDue();
+    const order = compareLineages(theirs, lineages.get(id) ?? []);
     // Most of a backup is known here, and is never read.
     const isKnown = order === 'same' || order === 'older';
     if (isKnown && !mayHaveLost(id)) continue;

@@ -1,12 +1,11 @@
 import { transfer } from 'comlink';
 import { workerOnDemand } from '../workers.web';
 import type * as Folders from './folder';
+import type { FolderWorker } from './folder-worker.web';
 import type { Fill, Folder, StoredFile } from './types';
-import type { FileWriter } from './write-worker.web';
 
-// Only in a worker can every browser write such a file in place.
-const writer = workerOnDemand<FileWriter>(
-  () => new Worker(new URL('./write-worker.web', window.location.href)),
+const worker = workerOnDemand<FolderWorker>(
+  () => new Worker(new URL('./folder-worker.web', window.location.href)),
 );
 
 export const storedBlob = (file: File): StoredFile => ({
@@ -24,10 +23,9 @@ export function folderOf(
     await file.close();
   },
 ): Folder {
-  const list = () => Array.fromAsync(directory.keys());
   const open = async (name: string) => storedBlob(await (await directory.getFileHandle(name)).getFile());
   return {
-    list,
+    list: async () => (await worker()).list(directory),
     open,
     sizeOf: async (name) => (await open(name)).size,
     put: (file) => write(file.name, file.source as Blob),
@@ -46,7 +44,7 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
   ).getDirectoryHandle(folder, { create: true });
 
   async function create(name: string, fill: Fill) {
-    const { append, close } = await (await writer()).create(folder, name);
+    const { append, close } = await (await worker()).create(folder, name);
     await fill((pieces) => {
       const buffers = pieces.map(({ buffer }) => buffer);
       return append(transfer(pieces, buffers));
@@ -57,7 +55,9 @@ export const openOwnFolder: typeof Folders.openOwnFolder = async (folder) => {
     create(name, (append) =>
       content.stream().pipeTo(new WritableStream({ write: (piece) => append([piece]) })),
     );
-  return { ...folderOf(directory, write), create };
+  // It holds few files, and not every browser can hand a folder to a worker.
+  const list = () => Array.fromAsync(directory.keys());
+  return { ...folderOf(directory, write), list, create };
 };
 
 export const measureStorage: typeof Folders.measureStorage = async () => {

@@ -45,10 +45,8 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
     },
     list: async () => (await files()).list(),
     async write(jpegs) {
-      // Copies, since a view would take the whole buffer behind it along.
-      const copies = new Map([...jpegs].map(([id, bytes]) => [id, bytes.slice()]));
-      const buffers = [...copies.values()].map(({ buffer }) => buffer);
-      await (await files()).write(transfer(copies, buffers));
+      const buffers = new Set([...jpegs.values()].map(({ buffer }) => buffer));
+      await (await files()).write(transfer(new Map(jpegs), [...buffers]));
     },
     remove: async (ids) => (await files()).remove(ids),
   };

@@ -2,7 +2,7 @@ import type { Bytes } from '../bytes';
 
 /** Where a journal's full-size JPEGs live. A photo never changes once it is written. */
 export interface PhotoStore {
-  /** Each file is stored whole or not at all. */
+  /** Each file is stored whole or not at all. It may take the bytes' buffers over, so they are not used again. */
   write(jpegs: ReadonlyMap<string, Bytes>): Promise<void>;
   read(id: string): Promise<Bytes | null>;
   list(): Promise<string[]>;

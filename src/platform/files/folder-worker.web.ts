@@ -12,7 +12,10 @@ interface SyncFile {
 // The disk then works while the next pieces are read, instead of all at the end.
 const BYTES_PER_FLUSH = 16 * 1024 * 1024;
 
-const writer = {
+const folders = {
+  /** Chromium opens a handle for each name, and collecting those holds up the thread that listed them. */
+  list: (directory: FileSystemDirectoryHandle) => Array.fromAsync(directory.keys()),
+  /** Only in a worker can every browser write a file in place. */
   async create(folder: string, name: string) {
     const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(folder);
     const handle = await directory.getFileHandle(name, { create: true });
@@ -42,6 +45,6 @@ const writer = {
   },
 };
 
-export type FileWriter = typeof writer;
+export type FolderWorker = typeof folders;
 
-offer(writer);
+offer(folders);
