@@ -3,7 +3,7 @@
 import { MAX_LINE, type Field } from '@/domain/field-kinds';
 import { memoize, memoizeByKey } from '@/domain/memoize';
 import { isList } from '@/domain/merge/changes';
-import type { Row, Shape } from '@/domain/shape';
+import { rowsIn, type Part, type Row, type Shape } from '@/domain/shape';
 import { hashOf } from './ids';
 
 /** A hash of the steps that lead into a record. The record itself is at 0. */
@@ -51,14 +51,12 @@ export const fieldsInCells: (shape: Shape) => [string, Field][] = memoize(({ fie
 );
 
 /** A part's module goes by its key. Its rows have no ids in a spreadsheet, so they go by kind and turn: "final2". */
-export function forEachStep(owner: Row | null, key: string, visit: (step: string, row: Row) => void): void {
-  const held = owner?.[key] as Row | Row[] | null | undefined;
-  if (!Array.isArray(held)) return void (held && visit(key, held));
-  held.forEach((row, at) => {
-    let turn = 1;
-    for (let earlier = 0; earlier < at; earlier += 1) if (held[earlier]!.kind === row.kind) turn += 1;
-    visit(`${row.kind ?? key}${turn}`, row);
-  });
+export function stepOf({ isList }: Part, key: string, rows: readonly Row[], at: number): string {
+  if (!isList) return key;
+  const { kind } = rows[at]!;
+  let turn = 1;
+  for (let earlier = 0; earlier < at; earlier += 1) if (rows[earlier]!.kind === kind) turn += 1;
+  return `${kind ?? key}${turn}`;
 }
 
 type Marker = (marks: string[], value: Row) => void;
@@ -73,6 +71,7 @@ function markerAt(shape: Shape, path: Path, own: string): Marker {
   }));
   const parts = Object.entries(shape.parts).map(([key, part]) => ({
     key,
+    part,
     markerOf: memoizeByKey((step) => markerAt(part.shape, pathTo(path, step), markOf(pathTo(path, step)))),
   }));
   return (marks, value) => {
@@ -83,7 +82,10 @@ function markerAt(shape: Shape, path: Path, own: string): Marker {
       if (isMany) for (const element of said as unknown[]) marks.push(markOf(at, element));
       else marks.push(markOf(at, said));
     }
-    for (const { key, markerOf } of parts) forEachStep(value, key, (step, row) => markerOf(step)(marks, row));
+    for (const { key, part, markerOf } of parts) {
+      const rows = rowsIn(value, key);
+      for (let at = 0; at < rows.length; at += 1) markerOf(stepOf(part, key, rows, at))(marks, rows[at]!);
+    }
   };
 }
 

@@ -1,4 +1,5 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
+import { sumOf } from '@/domain/money';
 import { isFee } from '@/domain/payments/fees';
 import { byKind } from '@/domain/payments/instalments';
 import { newPurchase } from '@/domain/records';
@@ -38,7 +39,7 @@ interface Outcome {
 const isDenied = ({ status, paidDay }: Said) => (status !== null && status !== 'paid') || paidDay === false;
 const hasParts = ({ payments }: Said) => priceParts(payments).length > 0;
 const paidOf = (payments: readonly Instalment[]) =>
-  amountOf(payments.filter(({ paidAt }) => paidAt !== null));
+  sumOf(payments, ({ amount, paidAt }) => (paidAt === null ? 0 : amount));
 
 /** Null where the row states neither what is paid nor what is owed. */
 const paidInAll = ({ paid, owed, total, standing }: Said): Cents | null =>

@@ -2,10 +2,10 @@ import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { isList } from '@/domain/merge/changes';
 import { applyChanges } from '@/domain/merge/three-way';
-import type { Row, Shape } from '@/domain/shape';
+import { rowsIn, type Part, type Row, type Shape } from '@/domain/shape';
 import type { Id, PastDay } from '@/domain/types';
 import { idInside } from './ids';
-import { fieldsInCells, forEachStep, markOf, pathTo, type Path } from './marks';
+import { fieldsInCells, markOf, pathTo, stepOf, type Path } from './marks';
 
 /** A list that lacks a column says nothing of it, so only these are emptied when the row no longer says them. */
 const MAY_GO = new Set([
@@ -45,10 +45,10 @@ function earlierValue(field: Field, { path, mayGo, marks }: Place, now: unknown,
   return wasSaid(now) || isKnownBetter ? now : field.blank;
 }
 
-function rowsByStep(owner: Row | null, key: string): Map<string, Row> {
-  const rows = new Map<string, Row>();
-  forEachStep(owner, key, (step, row) => rows.set(step, row));
-  return rows;
+function rowsByStep(part: Part, key: string, owner: object | null | undefined): Map<string, Row> {
+  return new Map(
+    (owner ? rowsIn(owner, key) : []).map((row, at, rows) => [stepOf(part, key, rows, at), row]),
+  );
 }
 
 function earlierOf(shape: Shape, place: Place, now: Row, held: Row | undefined): Row {
@@ -56,7 +56,7 @@ function earlierOf(shape: Shape, place: Place, now: Row, held: Row | undefined):
   for (const [key, field] of fieldsInCells(shape))
     earlier[key] = earlierValue(field, inside(place, key), now[key], held?.[key]);
   for (const [key, part] of Object.entries(shape.parts)) {
-    const [nowRows, heldRows] = [rowsByStep(now, key), rowsByStep(held ?? null, key)];
+    const [nowRows, heldRows] = [rowsByStep(part, key, now), rowsByStep(part, key, held)];
     const rows = [...new Set([...nowRows.keys(), ...heldRows.keys()])].flatMap((step) => {
       const [at, row] = [inside(place, key, step), nowRows.get(step)];
       if (!place.marks.has(markOf(at.path))) return [];
@@ -76,12 +76,14 @@ export function withRowIds<Value extends object>(
   ownerId: Id,
 ): Value {
   for (const key in shape.parts) {
-    const { shape: inner, isList: hasIds } = shape.parts[key]!;
-    const heldRows = held && rowsByStep(held as Row, key);
-    forEachStep(value as Row, key, (step, row) => {
-      if (hasIds) row.id = heldRows?.get(step)?.id ?? idInside(ownerId, step);
-      else withRowIds(inner, row, heldRows?.get(step) ?? null, ownerId);
-    });
+    const part = shape.parts[key]!;
+    const rows = rowsIn(value, key);
+    const heldRows = held && rowsByStep(part, key, held);
+    for (let at = 0; at < rows.length; at += 1) {
+      const step = stepOf(part, key, rows, at);
+      if (part.isList) rows[at]!.id = heldRows?.get(step)?.id ?? idInside(ownerId, step);
+      else withRowIds(part.shape, rows[at]!, heldRows?.get(step) ?? null, ownerId);
+    }
   }
   return value;
 }

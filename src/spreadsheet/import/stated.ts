@@ -117,10 +117,11 @@ function baseOf(row: Row, { payments, paid, owed }: Stated): [base: Cents | null
 
 /** "Balance" beside a deposit is the final payment, whether or not it has been paid since. */
 function takeBalance(row: Row, figures: Stated): void {
+  if (!figures.owed || figures.paid !== null) return;
   const parts = priceParts(figures.payments);
   const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice');
-  const sum = amountOf(parts) + (figures.owed ?? 0);
-  if (!figures.owed || figures.paid !== null || amountOf(parts) === 0 || sum !== (price ?? sum)) return;
+  const sum = amountOf(parts) + figures.owed;
+  if (amountOf(parts) === 0 || sum !== (price ?? sum)) return;
   const final = parts.find(({ kind, amount }) => kind === 'final' && amount === null) ?? paymentOf('final');
   if (!parts.includes(final)) for (const list of [figures.payments, figures.unticked]) list.push(final);
   [final.amount, figures.owed] = [figures.owed, null];
