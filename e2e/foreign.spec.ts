@@ -105,7 +105,7 @@ test('an order’s lines follow it into another currency and back, and are never
   await field(page, 'Total price').fill('JPY 160000');
   await field(page, '1 JPY in USD').fill('0.005');
   await button(page, 'Save').click();
-  await expect(group(page, 'Luna').getByRole('alert')).toBeVisible();
+  await expect(group(page, 'Luna').getByRole('alert')).toHaveText('Enter it in JPY');
   await field(page, 'JPY').first().fill('120000');
   await save(page, 'Luna');
   await expect(shares).toHaveText(inDollars);

@@ -131,6 +131,19 @@ test('two dolls dress from one wardrobe', async ({ page }) => {
   await expect(link(page, /wig|Coat|Boots|head/)).toHaveText([/^Boots/]);
 });
 
+test('on a small phone, what a doll wears is cut through a tile, which shows that it scrolls', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 760 });
+  await openSample(page);
+  await openTab(page, 'OC Album');
+  await link(page, /Pip/).click();
+  const fourth = group(page, 'Latest look').getByRole('link').nth(3);
+  await group(page, 'Wearing now').scrollIntoViewIfNeeded();
+  await expect(fourth).toBeInViewport({ ratio: 0.25 });
+  await expect(fourth).not.toBeInViewport({ ratio: 0.75 });
+});
+
 test('an arrival has its moment, and the item tells its story and its care', async ({ page }) => {
   await seed(page, [{ name: 'Tall body', category: 'body', purchase: { orderDate: inDays(-96) } }]);
   await openTab(page, 'Waiting');

@@ -132,6 +132,13 @@ test('two purchases ship together with one fee, and arrive in one tap', async ({
 
   await link(page, /^Spring head/).click();
   await expect(button(page, /^Arrived/)).toHaveCount(1);
+  await link(page, /Its share/).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Price').first().fill('20');
+  await field(page, 'Price').last().fill('11');
+  await button(page, 'Save').click();
+  await expect(group(page, 'Items').getByRole('link')).toHaveText([/\$20\.00/, /\$11\.00/]);
+  await button(page, 'Back').click();
   await button(page, 'Delete').click();
   await expect(dialog(page)).toContainText('A share of an order stays in your figures');
   await page.goto('/waiting');

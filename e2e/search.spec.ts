@@ -41,6 +41,14 @@ test('a result says where it matched, in every view, and names sort from A', asy
     await button(page, `Show as a ${view}`).click();
     await expect(itemLinks(page)).toHaveText([/^Blonde curls.*Scale: 1\/4/]);
   }
+  await page.goto('/item/new?wish=yes&category=wig');
+  await field(page, 'Name').fill('Cherry wig');
+  await save(page, 'Cherry wig');
+  await goBack(page);
+  await search(page, 'cherry');
+  await expect(text(page, 'There is a match on your wishlist.')).toBeVisible();
+  await search(page, 'plum');
+  await expect(text(page, 'Try another word, or fewer filters.')).toBeVisible();
 });
 
 test('search and filters survive a reload, and a renamed store leaves the filter', async ({ page }) => {

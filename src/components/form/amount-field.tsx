@@ -83,6 +83,8 @@ export function AmountField({
   const result = (isSum || isConverting) && Number.isFinite(value) && `= ${money(value!, currency)}`;
   const problem =
     typeof amount === 'string' ? text && describeAmountProblem(amount) : asked && questionFor(asked);
+  // A change of currency empties an amount that it cannot convert.
+  const request = given && !text && Number.isNaN(value) && t`Enter it in ${currency}`;
   const lacksRate = isConverting && typeof amount === 'number' && Number.isNaN(value);
   return (
     <Column gap="xs">
@@ -91,7 +93,7 @@ export function AmountField({
         mask={usePricesHidden() ? PRICE_MASK : undefined}
         {...rest}
         hint={asked ? questionFor(asked) : dotted(result, hint)}
-        error={error && !lacksRate ? problem || error : undefined}
+        error={error && !lacksRate ? problem || request || error : undefined}
         value={text}
         onChange={type}
       />

@@ -1,6 +1,7 @@
 // An order is stored beside its items, and a snapshot joins the two. An item gets a new identity whenever one of
 // its orders changes, so that all that is derived from an item, and remembered by it, needs nothing but the item.
-import { firstAndMore } from '../labels';
+import { t } from '@lingui/core/macro';
+import { firstAndMore, ORDER_LABEL } from '../labels';
 import { ascending } from '../lists';
 import { billOf, spentOn, type Bill } from '../payments/bill';
 import { isFee } from '../payments/fees';
@@ -48,6 +49,8 @@ export const isOrder = (bill: Bill): bill is OrderBill => bill.order !== null;
 /** An order that is only a shared fee: its items were bought elsewhere. */
 export const isParcel = ({ order }: Bill): boolean =>
   order !== null && order.instalments.every(({ kind }) => isFee(kind)) && unplannedOf(order) === 0;
+
+export const orderLabelOf = (bill: Bill): string => (isParcel(bill) ? t`Shipped together` : ORDER_LABEL());
 
 /** An order as one of its items sees it. */
 export const asPurchase = ({ bill: { order }, line }: OrderShare): Purchase =>

@@ -14,8 +14,9 @@ import { COUNTS } from '@/domain/finance/figures';
 import { paymentsMadeOf } from '@/domain/finance/payments-made';
 import { soldItemsOf } from '@/domain/finance/sales';
 import { costsOf, perItem, sharesIn, sharesInSlice, type Share } from '@/domain/finance/spending';
-import { countItems, ORDER_LABEL } from '@/domain/labels';
+import { countItems } from '@/domain/labels';
 import { sumOf } from '@/domain/money';
+import { orderLabelOf } from '@/domain/orders/shares';
 import type { Day, Item } from '@/domain/types';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
@@ -46,7 +47,7 @@ function Shares({ title, shares, counted }: SharesProps): ReactElement {
     <ListScreen title={title} subtitle={subtitle} rows={rows} keyOf={({ item, order }) => (order ?? item).id}>
       {({ item, order, amount }) =>
         order ? (
-          <BillRow bill={order} detail={ORDER_LABEL()} figure={format(amount)} />
+          <BillRow bill={order} detail={orderLabelOf(order)} figure={format(amount)} />
         ) : (
           <ItemRow item={item} figure={format(amount)} />
         )

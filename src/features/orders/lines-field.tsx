@@ -28,12 +28,15 @@ function useFollowingTotal(
   planning: Planning,
 ): (before: readonly FormLine[], after: readonly FormLine[], currency?: string) => void {
   const followed = useRef<Cents>(null);
+  // A parcel's total is its fee, which the prices only share out.
+  const { stored } = planning;
+  const isOnlyFees = stored !== null && stored.instalments.length > 0 && barePriceOf(stored) === 0;
   return (before, after, currency) => {
     const purchase = asTheShopSees(planning.plan.purchase);
     const price = barePriceOf(purchase);
     followed.current ??= sumOfPrices(before);
     const isPriced = after.length > 0 && after.every((line) => isAmount(line.price));
-    if (!isPriced || (price !== null && price !== followed.current))
+    if (!isPriced || isOnlyFees || (price !== null && price !== followed.current))
       return currency && planning.setPlan(planning.pricedIn(currency));
     followed.current = sumOfPrices(after);
     if (currency) planning.setPriceIn(currency, followed.current);

@@ -10,9 +10,9 @@ import { useAmounts } from '@/components/payments/use-amounts';
 import { PurchaseCard } from '@/components/purchase/purchase-card';
 import { formatDay } from '@/domain/days';
 import { ORDER_FIELDS } from '@/domain/fields';
-import { countItems, ORDER_LABEL } from '@/domain/labels';
+import { countItems } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
-import { isParcel, sharesOf, type OrderBill, type OrderShare } from '@/domain/orders/shares';
+import { orderLabelOf, sharesOf, type OrderBill, type OrderShare } from '@/domain/orders/shares';
 import { dotted } from '@/domain/text';
 import { deleteRecords } from '@/journal/edits';
 import { useJournal } from '@/state/services';
@@ -72,7 +72,7 @@ function OrderPage({ bill }: { bill: OrderBill }): ReactElement {
   return (
     <Screen
       title={name}
-      subtitle={`${isParcel(bill) ? t`Shipped together` : ORDER_LABEL()} · ${count}`}
+      subtitle={`${orderLabelOf(bill)} · ${count}`}
       maxWidth={WIDE_PAGE}
       leading={<BackButton />}
       actions={<Button kind="outline" label={t`Edit`} onPress={() => router.push(`/order/${id}/edit`)} />}

@@ -4,9 +4,9 @@ import { openBill } from '@/components/links';
 import { ArrivedButton } from '@/components/payments/arrived-button';
 import { useAmounts } from '@/components/payments/use-amounts';
 import { Delays } from '@/components/purchase/purchase-facts';
-import { ORDER_LABEL, PAYMENT_STATUS_LABELS } from '@/domain/labels';
+import { PAYMENT_STATUS_LABELS } from '@/domain/labels';
 import { awaitedOn } from '@/domain/orders/arrival';
-import { isParcel, type OrderShare } from '@/domain/orders/shares';
+import { isParcel, orderLabelOf, type OrderShare } from '@/domain/orders/shares';
 import { hasOpenPrice, spentOn } from '@/domain/payments/bill';
 import { paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
@@ -26,7 +26,7 @@ export function OrderShareCard({ share: { bill, item, amount } }: { share: Order
   const canArrive = awaitedOn(bill).includes(item!) && !hasOpenPrice(bill);
   return (
     <Card
-      title={isParcel(bill) ? t`Shipped together` : ORDER_LABEL()}
+      title={orderLabelOf(bill)}
       aside={
         <Text variant="small" tone="muted" style={{ flexShrink: 1 }}>
           {dotted(order.store, status)}
