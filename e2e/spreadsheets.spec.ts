@@ -112,6 +112,24 @@ test('pasted cells, with a match changed', async ({ page }) => {
   await expect(text(page, '$25.00').first()).toBeVisible();
 });
 
+test('“Hide prices” masks the figures that the preview quotes, and not its dates', async ({ page }) => {
+  await page.goto('/');
+  await addItem(page, 'Moth', 'Head');
+  await goBack(page);
+  await button(page, 'More').click();
+  await page.getByRole('switch', { name: /^Hide prices/ }).click();
+  await expect(page.getByRole('switch', { name: /^Hide prices/ })).toBeChecked();
+  await page.goto('/import');
+  await field(page, 'Cells').fill(
+    'Name;Type;Price;Deposit;Date\nBob;wig;7.777;77,77;2026-03-04\nAsh;wig;7.777,77;77 each\nTotal;;777',
+  );
+  await button(page, 'Preview').click();
+  await expect(text(page, 'Total · •••')).toBeVisible();
+  const shown = await page.getByRole('main').last().ariaSnapshot();
+  expect(shown).toMatch(/“••• each”[^]*2026-03-04/);
+  expect(shown).not.toContain('77');
+});
+
 test('the inventory is printed with its photos, for the Gallery’s filter', async ({ page }) => {
   await page.goto('/');
   await addItem(page, 'Luna', 'Head');

@@ -10,7 +10,7 @@ import { dotted } from '@/domain/text';
 import type { Id, OrderLine } from '@/domain/types';
 import { differencesOf, type Difference } from '@/spreadsheet/import/differences';
 import type { Preview } from '@/spreadsheet/import/preview';
-import { useMoney } from '@/state/money';
+import { useMoney, useTextMask } from '@/state/money';
 import { useSnapshot } from '@/state/snapshot';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -19,6 +19,7 @@ import { ListRow } from '@/ui/list-row';
 import { Tick } from '@/ui/toggles';
 import { Capped } from './capped';
 import type { ChooseRow } from './row-lists';
+import { useCellText } from './use-cell-text';
 
 const LONGEST_VALUE = 60;
 
@@ -31,6 +32,7 @@ export function ChangedCard({
 }): ReactElement | null {
   const money = useMoney();
   const snapshot = useSnapshot();
+  const [cellText, maskOf] = [useCellText(), useTextMask()];
   const { changed, orders, characters } = preview;
   const updates = [
     ...changed.map((update) => ({ ...update, kind: 'items' as const, after: update.item })),
@@ -50,7 +52,7 @@ export function ChangedCard({
     const text = Array.isArray(value)
       ? (field.linksTo ? value.map(nameOf) : value).join(', ')
       : fieldText(field, value, money, foreignCurrency);
-    const line = text.replaceAll('\n', ' · ');
+    const line = (field.kind === 'notes' || maskOf(field) ? cellText(text) : text).replaceAll('\n', ' · ');
     return line.length > LONGEST_VALUE ? `…${line.slice(-LONGEST_VALUE)}` : line || '–';
   }
   function describe(difference: Difference, before: StoredRecord, after: StoredRecord): string {

@@ -10,6 +10,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { RadioRow } from '@/ui/toggles';
 import { Capped } from './capped';
+import { useCellText } from './use-cell-text';
 
 const TARGETS = (['toNotes', 'drop', ...HEADERS.meanings.filter((key) => !isOfExports(key))] as const).map(
   (id) => ({ id }),
@@ -26,6 +27,7 @@ interface Props {
 
 export function ColumnsCard({ columns, onMatch }: Props): ReactElement | null {
   const [changing, setChanging] = useState<SheetColumn | null>(null);
+  const cellText = useCellText();
   if (columns.length === 0) return null;
   return (
     <Card tight title={t`Columns`}>
@@ -34,7 +36,7 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement | null {
           <ListRow
             title={`${columnTitle(column)} → ${labelOf(column.target)}`}
             tone={column.target === 'drop' ? 'muted' : 'text'}
-            detail={column.examples[0]?.text.slice(0, 60)}
+            detail={cellText(column.examples[0]!.text.slice(0, 60))}
             onPress={() => setChanging(column)}
           />
         )}
@@ -47,7 +49,7 @@ export function ColumnsCard({ columns, onMatch }: Props): ReactElement | null {
             <Text variant="small" tone="muted" numberOfLines={2}>
               {changing.examples
                 .slice(0, 3)
-                .map(({ text }) => text)
+                .map(({ text }) => cellText(text))
                 .join(' · ')}
             </Text>
           }

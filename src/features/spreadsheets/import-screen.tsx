@@ -13,9 +13,11 @@ import { Text } from '@/ui/text';
 import { ChooseSource } from './choose-source';
 import { EncodingNote } from './encoding-note';
 import { FilePreview } from './file-preview';
+import { useCellText } from './use-cell-text';
 
 function SourcePreview({ opened, onLeave }: { opened: Source; onLeave: () => void }): ReactElement {
   const [source, setSource] = useState(opened);
+  const cellText = useCellText();
   useAndroidBack(onLeave);
   const { name, tables, text, refusal } = source;
   return (
@@ -33,7 +35,7 @@ function SourcePreview({ opened, onLeave }: { opened: Source; onLeave: () => voi
       {text && (
         <EncodingNote
           encoding={text.encoding}
-          sample={text.sample}
+          sample={cellText(text.sample)}
           isInDoubt={source !== opened || Boolean(refusal)}
           onChange={(encoding) => setSource(decodeSource(name, text.bytes, encoding))}
         />

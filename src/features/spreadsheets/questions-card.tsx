@@ -12,6 +12,7 @@ import { ChoiceChips } from '@/ui/chips';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { Capped } from './capped';
+import { useCellText } from './use-cell-text';
 
 // From this many of one topic, a single answer for them all is offered first.
 const MANY = 3;
@@ -56,7 +57,17 @@ interface Props {
 export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactElement | null {
   const currency = useCurrency();
   const lastRate = useLastRate();
+  const cellText = useCellText();
   if (questions.length === 0) return null;
+  const shown = withAllAtOnce(questions, answers).map((question) =>
+    !question.quotesAmounts
+      ? question
+      : {
+          ...question,
+          text: cellText(question.text),
+          options: question.options.map(({ value, label }) => ({ value, label: cellText(label) })),
+        },
+  );
   const open = questions.filter(isOpen).length;
   return (
     <Card
@@ -65,7 +76,7 @@ export function QuestionsCard({ questions, answers, onAnswer }: Props): ReactEle
         <Badge tint={open > 0 ? 'amber' : 'green'} label={open > 0 ? t`${open} to answer` : t`Answered`} />
       }
     >
-      <Capped entries={withAllAtOnce(questions, answers)} first={12}>
+      <Capped entries={shown} first={12}>
         {({ id, text, options, answer, currencies, rate }) => (
           <Column gap="s">
             <Text variant="strong">{text}</Text>

@@ -21,6 +21,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { Capped } from './capped';
+import { useCellText } from './use-cell-text';
 
 const PROBLEM_LABELS: Record<Exclude<ProblemKind, 'rounded'>, Label> = {
   amount: () => t`Not readable as an amount. Kept in the notes.`,
@@ -77,13 +78,14 @@ function WithAction({ action, children }: { action: ReactNode; children: ReactNo
 const countOf = ({ length }: readonly unknown[]) => <Text tone="muted">{length.toLocaleString()}</Text>;
 
 export function ProblemsCard({ problems }: { problems: readonly Problem[] }): ReactElement | null {
+  const cellText = useCellText();
   const listed = problems.flatMap(({ kind, ...problem }) => (kind === 'rounded' ? [] : { kind, ...problem }));
   if (listed.length === 0) return null;
   return (
     <Card title={t`Problems`}>
       <Capped entries={listed}>
-        {({ column, text, kind, ...at }) => {
-          const place = placeText(at);
+        {({ column, kind, ...problem }) => {
+          const [place, text] = [placeText(problem), cellText(problem.text)];
           return (
             <Lines title={text ? t`${place}, ${column}: “${text}”` : place} detail={PROBLEM_LABELS[kind]()} />
           );
@@ -100,6 +102,7 @@ export function LeftOutCard({
   rows: readonly LeftOut[];
   onChoose: ChooseRow;
 }): ReactElement | null {
+  const cellText = useCellText();
   if (rows.length === 0) return null;
   // What she has just left out is at hand to be brought back.
   const sorted = [...rows].sort((a, b) => Number(b.reason === 'chosen') - Number(a.reason === 'chosen'));
@@ -117,7 +120,7 @@ export function LeftOutCard({
           );
           return (
             <WithAction action={row.reason !== 'beside' && bringBack}>
-              <Lines title={row.text} detail={`${place} · ${REASON_LABELS[row.reason]()}`} />
+              <Lines title={cellText(row.text)} detail={`${place} · ${REASON_LABELS[row.reason]()}`} />
             </WithAction>
           );
         }}

@@ -54,6 +54,7 @@ export function withOnePrice(
     const answer =
       differing &&
       interview.ask(`price:${rivals.map(({ id }) => id).join()}`, () => ({
+        quotesAmounts: true,
         text: t`Which column holds the price that you paid?`,
         options: rivals.map(({ id, index, header }) => ({
           value: id,

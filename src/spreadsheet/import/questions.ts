@@ -8,6 +8,7 @@ export interface Question {
   text: string;
   options: { value: string; label: string }[];
   answer: string | undefined;
+  quotesAmounts?: boolean;
   /** The currencies that the sheet may be in, where it is not the journal's. */
   currencies?: string[];
   /** Once she has chosen to convert: the rate is a second answer, under its own id. */

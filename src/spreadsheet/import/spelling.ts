@@ -52,6 +52,7 @@ export function loneMarkOf(column: Cell[], file: () => Cell[], interview: Interv
     const whole = example.replace(/\D/, '');
     const small = formatBareAmount(readSheetAmount({ text: example }, 'decimals')!.cents, 'USD');
     return {
+      quotesAmounts: true,
       text: t`How much is ${example}?`,
       options: [
         { value: 'thousands', label: t`${whole}: the mark groups thousands` },
