@@ -50,6 +50,35 @@ test.each<[string, string | Uint8Array, number[]]>([
   expect(await counts((await withList()).journal, content)).toEqual(newChangedAndUnchanged),
 );
 
+describe('a row with a new name', () => {
+  const DATED = 'Name,Type,Shop,Price,Date';
+  const [AMBER, BOB, CURLS, LACE] = [
+    'Amber,eyes,Fern,40,2026-03-01',
+    'Bob,wig,Fern,25,2026-03-01',
+    'Curls,wig,Fern,25,2026-03-01',
+    'Lace,clothes,Fern,30,',
+  ];
+  const anew = (row: string) => `New ${row}`;
+
+  test.each<[string, string[], number[]]>([
+    ['is its item, changed', [anew(AMBER), BOB, CURLS, LACE], [0, 1, 3]],
+    ['is new beside the row of the old name', [AMBER, anew(AMBER), BOB], [1, 0, 2]],
+    ['is new where two items are alike', [AMBER, anew(BOB)], [1, 0, 1]],
+    ['is new where two rows are alike', [anew(AMBER), anew(anew(AMBER)), BOB], [2, 0, 1]],
+    ['is new where it says too little', [AMBER, anew(LACE)], [1, 0, 1]],
+    ['is new where it says something else', [anew(AMBER).replace('40', '45'), BOB], [1, 0, 1]],
+    ['is new in another list', [anew(AMBER)], [1, 0, 0]],
+  ])('%s', async (_, rows, newChangedAndUnchanged) => {
+    const { journal } = await openDevice();
+    await importInto(journal, [DATED, AMBER, BOB, CURLS, LACE].join('\n'));
+    const later = [DATED, ...rows].join('\n');
+    expect(await counts(journal, later)).toEqual(newChangedAndUnchanged);
+    await importInto(journal, later);
+    expect(journal.snapshot.items).toHaveLength(4 + newChangedAndUnchanged[0]!);
+    expect(await counts(journal, later)).toEqual([0, 0, rows.length]);
+  });
+});
+
 test('an update brings what the row changed, and keeps what the collector changed', async () => {
   const { journal } = await withList();
   const { id } = named(journal, 'Willow');

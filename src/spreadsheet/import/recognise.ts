@@ -1,4 +1,5 @@
 // Finds the items that a list's rows describe, however the list has been saved or rearranged since.
+import { groupBy } from '@/domain/lists';
 import { purchaseOf } from '@/domain/orders/shares';
 import { fold } from '@/domain/text';
 import type { Category, Id, Item, Purchase } from '@/domain/types';
@@ -53,10 +54,30 @@ function contradictions({ item, category, purchase }: Candidate, held: Item): nu
   }).length;
 }
 
+/** All that a row said but its name, if that is enough to know an item by. */
+function descriptionOf({ importKey, details }: Item, purchase: Purchase | null): string | [] {
+  const { orderNumber, orderDate, store, totalPrice } = purchase ?? {};
+  const isTelling = orderNumber || (orderDate && (store || totalPrice)) || (details?.maker && details.sculpt);
+  const marks = isTelling && marksIn(importKey);
+  return marks ? [orderNumber, orderDate, ...marks.slice(1)].join() : [];
+}
+
+/** The rows that differ from an item only in their name, where no other row or item is described alike. */
+function renamed(candidates: readonly Candidate[], items: readonly Item[]): [Candidate, Item][] {
+  const held = groupBy(items, (item) => descriptionOf(item, purchaseOf(item)));
+  return [...groupBy(candidates, ({ item, purchase }) => descriptionOf(item, purchase))].flatMap(
+    ([description, rows]) => {
+      const alike = held.get(description);
+      return rows.length === 1 && alike?.length === 1 ? [[rows[0]!, alike[0]!]] : [];
+    },
+  );
+}
+
 /** Each item is matched to one row at most, the surest matches first. */
 export function recognise(candidates: readonly Candidate[], items: readonly Item[]): Map<Candidate, Match> {
   const matches = new Map<Candidate, Match>();
-  const free = new Set(items.filter(({ deletedAt }) => !deletedAt));
+  const alive = items.filter(({ deletedAt }) => !deletedAt);
+  const free = new Set(alive);
 
   function matchBy(
     keyOfItem: (item: Item) => string | undefined,
@@ -95,5 +116,9 @@ export function recognise(candidates: readonly Candidate[], items: readonly Item
   matchBy(version1Key, ({ line }) => version1KeyOf(line), { isSame: true });
   for (const mostContradictions of [0, 1])
     for (const keyOf of [name, firstName]) matchBy(keyOf, ({ item }) => keyOf(item), { mostContradictions });
+  // Only the other rows show that this is the list that the item came from, and that its old name has gone.
+  const isSameList = matches.size > 0 && matches.size < candidates.length && free.size > 0;
+  for (const [candidate, held] of isSameList ? renamed(candidates, alive) : [])
+    if (!matches.has(candidate) && free.has(held)) matches.set(candidate, { held, isSame: false });
   return matches;
 }
