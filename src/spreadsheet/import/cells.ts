@@ -46,9 +46,11 @@ export interface ColumnContext {
   interview: Interview;
 }
 
+const marksGap = (cell: Cell) => isPlaceholder(cell) || plainWordOf(cell) === 'nothing';
+
 function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Fault): Reading | undefined {
-  const word = isPlaceholder(cell) ? 'nothing' : (plainWordOf(cell) ?? '');
-  if (word === 'nothing') return undefined;
+  if (marksGap(cell)) return undefined;
+  const word = plainWordOf(cell) ?? '';
   return word in values ? { value: values[word]! } : { value: null, fault };
 }
 
@@ -61,7 +63,11 @@ function amountReader({ header, cells, cellsInFile, interview }: ColumnContext):
       amount && isInPercent ? amount.cents / (amount.cents <= 100 ? 100 : 100_00) : readShare(cell);
     if (share !== null) return { value: null, share };
     return amount
-      ? { value: amount.cents, isRounded: amount.isRounded, sign: splitAmount(cell.text).sign }
+      ? {
+          value: amount.cents,
+          isRounded: amount.isRounded,
+          sign: splitAmount(cell.text).sign,
+        }
       : inWords(cell, { unknown: null, free: 0 }, 'amount');
   };
 }
@@ -139,7 +145,7 @@ function kindReader(key: ColumnKey, context: ColumnContext): CellReader {
   const fault = key === 'category' || key === 'status' ? undefined : 'word';
   return (cell) => {
     const value = words.meaningOf(cell.text);
-    return value ? { value } : isPlaceholder(cell) ? undefined : { value: null, fault };
+    return value ? { value } : marksGap(cell) ? undefined : { value: null, fault };
   };
 }
 

@@ -12,6 +12,7 @@ import { HEADERS } from '../words/headers';
 test.each<[string, string, string, number, number, number]>([
   ['Price', '300', 'owned', 300, 300, 0],
   ['Price,Shipping', '300,20', 'owned', 320, 320, 0],
+  ['Price,Shipping', '300,incl.', 'owned', 300, 300, 0],
   ['Price,Shipping,Total', '300,20,320', 'owned', 320, 320, 0],
   ['Price,Shipping,Shipping due', '300,20,2027-05-01', 'awaiting_payment', 320, 300, 20],
   ['Cost (incl. shipping),Shipping', '320,20', 'owned', 320, 320, 0],

@@ -49,10 +49,14 @@ function nameOf(row: Row): string {
   return name;
 }
 
+// Notion writes a linked page as its name and its address.
+const LINKED = / \(https?:[^\s)]*\)/g;
+
 function listOf(row: Row, key: ColumnKey, longest: number, inherited: string = ''): string[] {
   const text = row.take(key) ?? '';
   if (!text && !inherited) return [];
-  const entries = row.isExported ? readList(text) : text.split(/[;,；，、|\n]|\s(?=#)/);
+  if (!row.isExported && text.search(LINKED) >= 0) row.keep(key);
+  const entries = row.isExported ? readList(text) : text.replace(LINKED, '').split(/[;,；，、|\n]|\s(?=#)/);
   const whole = [...entries, inherited].map((entry) => entry.trim()).filter(Boolean);
   const short = whole.map((entry) => shorten(entry, longest));
   if (short.some((entry, index) => entry !== whole[index])) row.keep(key, 'shortened');

@@ -3,7 +3,7 @@ import { CATEGORY_LABELS, type Label } from '@/domain/labels';
 import { fold } from '@/domain/text';
 import type { Category } from '@/domain/types';
 import { categoryIn, type Group } from '../words/groups';
-import { PLAIN_WORDS, STANDING_WORDS, type Standing } from '../words/values';
+import { STANDING_WORDS, type Standing } from '../words/values';
 import type { Interview } from './questions';
 import type { Row } from './row';
 
@@ -68,7 +68,7 @@ export function standingOf(row: Row, group: Group, interview: Interview): Standi
   const wished = row.take<boolean>('wished');
   if (row.peek('status')) return row.take<Standing>('status')!;
   const word = row.text('status');
-  if (word && PLAIN_WORDS.meaningOf(word) !== 'nothing')
+  if (word)
     // "Sold (to Mia)" is sold.
     return (
       STANDING_WORDS.meaningOf(word.split(/[(（,，:：]| - |\d/)[0]!) ?? askStanding(word, 'status', interview)

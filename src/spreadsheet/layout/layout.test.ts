@@ -31,6 +31,8 @@ test.each([
   ['Face-up', 'Kiki', 'makeup.artist'],
   ['Eye colour', 'Green', 'details.colour'],
   ['Shop URL', 'https://example.com/a', 'wish.link'],
+  ['Where did you buy it?', 'Lantern', 'purchase.store'],
+  ['Has it arrived?', 'Yes', 'purchase.deliveredAt'],
   ['Catagory', 'Odd', 'category'],
 ])('“%s” over “%s” is %s', async (header, cell, target) => {
   const { columns } = await preview(`Name,Notes,${header}\nLuna,fine,${cell}`);
@@ -131,6 +133,30 @@ test.each([
     'Name,Type,Deposit,,Final,\n\n,,Amount,Paid on,Amount,Due\nLuna,head,4,2026-01-05,6,2035-01-05',
     'Luna head, 10',
   ],
+  [
+    'a rule under the header',
+    '| Name | Type | Price |\n|---|:-:|--:|\n| Luna | head | 10 |',
+    'Luna head, 10',
+  ],
+  ['headings with a tick box', 'Done,Name,Price\nFALSE,WIGS\nTRUE,Bob,5\nTRUE,Ash,7', 'Bob wig, Ash wig, 12'],
+  ['headings beside a formula', 'Name,Price,Code\nWIGS,,x-\nBob,5,x-B\nAsh,7,x-A', 'Bob wig, Ash wig, 12'],
+  [
+    'names that all begin with a bracket',
+    '【现货】假发\n【预售】娃鞋',
+    '【现货】假发 wig, 【预售】娃鞋 shoes, 0, columns',
+  ],
+  [
+    'lines from a notes app',
+    '- Big body - $1,200\n- Wig, blue $5.50',
+    'Big body body, Wig, blue wig, 1205.5, columns',
+  ],
+  [
+    'ditto marks',
+    'Name\tType\tPrice\nBob\twig\t5\nAsh\t〃\tsame\nditto\t同上\t7',
+    'Bob wig, Ash wig, Ash wig, 17',
+  ],
+  ['a shop’s titles', 'Item,Price\nMoon MSD doll wig blonde NEW,5', 'Moon MSD doll wig blonde NEW wig, 5'],
+  ['a character’s link', 'Name,Type,OC\nBob,wig,Mei (https://example.com/Mei-1a2b)', 'Bob wig Mei, 0'],
   ['groups over the header', 'Details,,Values,\nName,Type,Price,Shipping\nLuna,head,10,2', 'Luna head, 12'],
 ])('%s', async (_, file, result) => expect(await told(file)).toBe(result));
 

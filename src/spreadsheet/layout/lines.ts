@@ -31,30 +31,32 @@ export interface SortedLine {
 const isOnlyMarks = ({ text }: Cell) => !/[\p{L}\p{N}\p{So}]/u.test(splitSign(text.slice(0, 40)).rest);
 const saysNothing = (cell: Cell) =>
   holdsAmount(cell) || isPlaceholder(cell) || isOnlyMarks(cell) || plainWordOf(cell) === 'no';
-const isShouted = (text: string) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
-const isDecorated = (text: string) => /[:：]$|^([-=~—–#★☆■◆●▼【[])/.test(text);
+const isShouted = ({ text }: Cell) => /[A-Z]{3}/.test(text) && !/[a-z\d]/.test(text);
+const isDecorated = ({ text }: Cell) => /[:：]$|^([-=~—–#★☆■◆●▼【[])/.test(text);
 const SENTENCE_WORDS = 8;
 
+const isRule = ({ text }: Cell) => /^[-=_:*~—–─ ]+$/.test(text);
+
+const indexesOf = (columns: readonly SheetColumn[], ...keys: Target[]) =>
+  keys.flatMap((key) => columns.find(({ target }) => target === key)?.index ?? []);
+
+function nameFinder(columns: readonly SheetColumn[]): (line: Line) => Cell | undefined {
+  const nameAt = indexesOf(columns, ...NAMING_KEYS);
+  return ({ cells }) => cells[nameAt.find((index) => cells[index]?.text) ?? cells.length];
+}
+
 function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): (at: number) => Role {
-  const indexOf = (key: Target) => columns.find(({ target }) => target === key)?.index ?? -1;
-  const nameAt = NAMING_KEYS.map(indexOf).filter((index) => index >= 0);
-  const [categoryAt, idAt] = [
-    indexOf('category'),
-    [indexOf('journalId'), indexOf('orderId')].filter((index) => index >= 0),
-  ];
+  const [categoryAt = -1] = indexesOf(columns, 'category');
+  const idAt = indexesOf(columns, 'journalId', 'orderId');
   const priceAt = columns.find(({ target }) => isPrice(target))?.index ?? -1;
-  const nameOf = (line: Line) => nameAt.map((index) => cellAt(line, index)).find(({ text }) => text !== '');
+  const nameOf = nameFinder(columns);
   const usual = lines
     .slice(0, 100)
-    .filter((line) => writtenIn(line).length > 1)
+    .filter((line) => columns.length === 1 || writtenIn(line).length > 1)
     .flatMap((line) => nameOf(line) ?? []);
-  const isRare = (test: (cell: Cell) => unknown) => usual.filter(test).length < usual.length / 2;
-  const [isBoldRare, isShoutingRare] = [
-    isRare(({ isBold }) => isBold),
-    isRare(({ text }) => isShouted(text)),
-  ];
-  const standsOut = ({ text, isBold, span }: Cell) =>
-    Boolean(span) || (isBold && isBoldRare) || (isShouted(text) && isShoutingRare) || isDecorated(text);
+  const isRare = (test: (cell: Cell) => unknown) => usual.filter(test).length <= usual.length / 2;
+  const distinctions = [({ isBold }: Cell) => isBold, isShouted, isDecorated].filter(isRare);
+  const standsOut = (cell: Cell) => Boolean(cell.span) || distinctions.some((test) => test(cell));
   const isKnownGroup = ({ text }: Cell) => {
     const group = text.length < 40 ? groupOf(text) : {};
     return !group.name && Boolean(group.category ?? group.standing ?? group.scale);
@@ -86,14 +88,16 @@ function roleFinder({ lines, repeats }: List, columns: readonly SheetColumn[]): 
     const labels = !name ? written : name === written[0] ? [name] : [name, written[0]!];
     if (labels.some(isTotalLabel) && !(name && fits('category', cellAt(line, categoryAt)))) return 'total';
     if (hasPicture) return 'item';
+    if (written.every(isRule)) return 'empty';
     const isLone = written.length === 1 && line.cells.filter(isFilled).length === 1;
     if (isLone && !(hasOwn(priceAt) && holdsAmount(written[0]!)))
       return roleOfLoneCell(written[0]!, Boolean(name), at);
     if (!name && written.every(saysNothing)) return hasOwn(priceAt) ? 'total' : 'empty';
-    // "HEADS" with the sum of the heads beside it.
-    return name && standsOut(name) && written.slice(1).every(holdsAmount) && isKnownGroup(name)
-      ? 'heading'
-      : 'item';
+    if (!name || !standsOut(name) || !isKnownGroup(name)) return 'item';
+    // "HEADS" with the sum of the heads beside it, or with what a formula or a tick box puts in each row.
+    const tellsOfItem = ({ index, target }: SheetColumn) =>
+      target !== 'toNotes' && cellAt(line, index) !== name && !saysNothing(cellAt(line, index));
+    return columns.some(tellsOfItem) ? 'item' : 'heading';
   };
 }
 
@@ -127,7 +131,7 @@ export function sortLines(list: List, columns: readonly SheetColumn[]): SortedLi
   const { titles, lines } = list;
   const roleAt = roleFinder(list, columns);
   const roles = lines.map((_, at) => roleAt(at));
-  const follow = headingFollower();
+  const [follow, nameOf] = [headingFollower(), nameFinder(columns)];
   const summaryAt = closingSummary(lines);
   let group: Group = {};
   let isInSummary = false;
@@ -148,7 +152,8 @@ export function sortLines(list: List, columns: readonly SheetColumn[]): SortedLi
     ...titles.map((line): SortedLine => ({ line, role: 'title', group })),
     ...lines.map((line, at): SortedLine => {
       const role = roles[at]!;
-      if (role === 'heading') group = follow(groupOf(writtenIn(line)[0]!.text), roles[at + 1] === 'heading');
+      if (role === 'heading')
+        group = follow(groupOf((nameOf(line) ?? writtenIn(line)[0]!).text), roles[at + 1] === 'heading');
       const opensSummary = role === 'total' && isSummaryTitle(line);
       isInSummary =
         opensSummary || at >= summaryAt || (isInSummary && role !== 'heading' && role !== 'header');

@@ -5,8 +5,9 @@ import { groupOf } from '../words/groups';
 import { LEDGER_LABEL } from '../words/values';
 import { splitAcross, within, type Block } from './blocks';
 import { isSummaryLabel } from './contents';
+import { withoutDittos } from './dittos';
 import { findHeaders, headersOf, isNaming, type HeaderRows } from './headers';
-import { matchColumns, type SheetColumn } from './match-columns';
+import { headsAnExport, matchColumns, type SheetColumn } from './match-columns';
 import { upright } from './upright';
 
 export interface List {
@@ -58,7 +59,8 @@ function listsOf(stretch: Stretch, id: string): List[] {
   const isWhole = lists.length <= 1 && summaries.length === 0;
   return (isWhole ? [undefined] : lists).map((blocks, at): List => {
     const own = (lines: Line[]) => (blocks ? within(lines, blocks) : lines);
-    const [header, lines] = [own(stretch.header), own(stretch.lines)];
+    const header = own(stretch.header);
+    const lines = headsAnExport(headersOf(header)) ? own(stretch.lines) : withoutDittos(own(stretch.lines));
     const body = lines.filter((line) => !stretch.repeats.has(line.number));
     const room: Block = [at === 0 ? 0 : blocks![0]![0], lists[at + 1]?.[0]![0] ?? Infinity];
     return {

@@ -76,10 +76,13 @@ function matchesUnder(group: string, text: string): readonly HeaderMatch[] {
   return partOf(group, text) ?? (joined.length > 0 ? joined : alone);
 }
 
+export const headsAnExport = (headers: readonly Header[]): boolean =>
+  headers.some(({ text }) => matchesOf(text)[0]?.key.endsWith('Id'));
+
 function wordMatches(headers: readonly Header[]): (readonly HeaderMatch[])[] {
   const isRepeated = (text: string) => headers.filter((other) => fold(other.text) === fold(text)).length > 1;
   const isNumbered = (text: string) => matchesOf(text)[0]?.key.startsWith('payment.');
-  const isExport = headers.some(({ text }) => matchesOf(text)[0]?.key.endsWith('Id'));
+  const isExport = headsAnExport(headers);
   let owner = '';
   function matchesFor({ group, text }: Header): readonly HeaderMatch[] {
     if (group) return matchesUnder(group, text);

@@ -65,11 +65,22 @@ function checkCellCount(name: string, text: string, delimiter: string): void {
 // Many control characters, or markup, JSON and the like.
 const NOT_CELLS = /([\0-\x08][^\0-\x08]*){30}|^[^\n]*\0[^\n]*\0|^\s*(<[!?a-z]|\{\s*["\\]|\[\s*[{[])/i;
 
+const BULLET = /^ *(?:[-*•・]|\d+[.)]) +/gm;
+const PRICE_AT_END = /(?<![,\s]) +(?:[-–—:] +)?([$€£¥￥] ?\d[\d.,]*|\d[\d.,]* ?[€元円]) *$/gm;
+
+/** A list from a notes app, with lines such as "- Blue wig - $25", as cells. */
+function fromNotes(text: string): string {
+  if (text.length > SAMPLE_LENGTH || /[\t;|]|^"|,(?! |\d{3})|, "/m.test(text)) return text;
+  const isUsual = (pattern: RegExp) => (text.match(pattern)?.length ?? 0) > text.split(/\n+/).length / 2;
+  const bare = isUsual(BULLET) ? text.replace(BULLET, '') : text;
+  return isUsual(PRICE_AT_END) ? bare.replace(PRICE_AT_END, '\t$1') : bare;
+}
+
 /** Reads CSV, TSV or pasted cells. */
 export function readCsv(name: string, written: string): Table {
   const start = written.slice(0, 2000);
   if (NOT_CELLS.test(start)) throw notASpreadsheet(name);
-  const whole = withoutEmptyEnd(written);
+  const whole = fromNotes(withoutEmptyEnd(written));
   const delimiter = separatorOf(whole.slice(0, SAMPLE_LENGTH).replace(/\r\n?/g, '\n'));
   if (whole.length > MAX_CELLS) checkCellCount(name, whole, delimiter);
   const text = whole

@@ -41,6 +41,7 @@ export function groupOf(text: string): Group {
   return { ...group, name: (owner ?? text).replace(DECORATION, '') };
 }
 
+const TITLE_WORDS = 5;
 const AFTER_THE_NOUN = /( ?\d[\d./:-]* ?(mm|cm|in|")?| x\d+|(?<!full) set|(?<!フル)セット)$/i;
 
 /** Of "Aster body", "Wig, blue" or "Boots for Willow": the noun that ends the first phrase. */
@@ -52,6 +53,10 @@ export function categoryIn(text: string): Category | undefined {
   const found = new Set(
     parts.flatMap((part) => CATEGORY_WORDS.endOf(part.replace(AFTER_THE_NOUN, ''))?.meaning ?? []),
   );
-  if (found.size > 1) found.delete('doll');
+  // A shop's long title goes on after its noun.
+  const words = found.size === 0 ? phrase.split(' ') : [];
+  for (const word of words.length >= TITLE_WORDS ? words : [])
+    found.add(CATEGORY_WORDS.meaningOf(word) ?? 'doll');
+  if (found.size > 1 || words.length > 0) found.delete('doll');
   return found.size === 1 ? [...found][0] : undefined;
 }

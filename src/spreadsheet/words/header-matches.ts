@@ -31,7 +31,7 @@ const stemsOf = (text: string): string[] =>
 
 const FILLERS = new Set(
   stemsOf(
-    'of the my a on in at by for from to per each item doll product purchase order name current actual approx incl inc with yes y n i it was did',
+    'of the my a on in at by for from to per each item doll product purchase order name current actual approx incl inc with yes y n i it was did you your has is how much',
   ),
 );
 const CJK_FILLERS =

@@ -64,7 +64,7 @@ export const PLAIN_WORDS: Vocabulary<'yes' | 'no' | 'unknown' | 'nothing' | 'fre
   no: 'No, n, false, not yet, unpaid, not paid, pending, ✗, ✘, ❌, ☐ | 否, 没有, 未补, 未付, 未到 | いいえ, 未, まだ, ×',
   unknown: 'Unknown, ?, tbd, tba, tbc, not known | 未知, 待定, 不详 | 不明, 未定',
   nothing: 'None, n/a, null, nil, nan | 无, 暂无 | なし, 無し, 無',
-  free: 'Free, free shipping | 免费, 包邮 | 無料, 送料無料',
+  free: 'Free, free shipping, included, incl | 免费, 包邮 | 無料, 送料無料, 送料込み, 込み',
 });
 
 const TOTAL =
