@@ -256,6 +256,8 @@ describe('a bad file', () => {
       'row 1 of “items” is not valid. (photoIds',
       edited((data) => (data.items![0]!.photoIds = ['../journal'])),
     ],
+    ['row 1 of “items” is not valid. (name', edited((data) => (data.items![0]!.name = ''))],
+    ['row 1 of “instalments” is not valid. (id', edited((data) => delete data.instalments![0]!.id)],
     ['row 1 of “items” is not valid. (tags', edited((data) => (data.items![0]!.tags = '[]'))],
     [
       'It cannot return before it was sent',

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { report, type TaskControl } from '@/journal/progress';
+import { BETWEEN_DRAWS_MS, report, type TaskControl } from '@/journal/progress';
 import { logError } from '@/platform/log';
 import type { Task } from './state';
 
@@ -37,11 +37,11 @@ export class Tasks {
     if (this.isBusy) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    let shown = -1;
+    let shownAt = 0;
     const onProgress = (fraction: number) => {
-      const percent = Math.round(fraction * 100);
-      if (percent !== shown)
-        this.show({ kind, percent: (shown = percent), cancel: () => controller.abort() });
+      if (fraction < 1 && Math.abs(Date.now() - shownAt) < BETWEEN_DRAWS_MS) return;
+      shownAt = Date.now();
+      this.show({ kind, percent: Math.round(fraction * 100), cancel: () => controller.abort() });
     };
     this.isBusy = true;
     onProgress(0);

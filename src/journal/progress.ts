@@ -23,7 +23,8 @@ export async function yieldIfDue(): Promise<void> {
   lastYield = Date.now();
 }
 
-const BETWEEN_DRAWS_MS = 100;
+/** Progress is drawn no more often. */
+export const BETWEEN_DRAWS_MS = 100;
 let lastDraw = 0;
 
 /** Like `report`, for a tight loop: now and then it lets the screen draw and take a tap on Cancel. */

@@ -18,6 +18,7 @@ type CountCheck = (count: number) => void;
 
 // Several times what a file takes in a ZIP's list.
 const BYTES_TO_LIST_A_FILE = 400;
+const FILES_PER_PAUSE = 500;
 const LOCAL_HEADER_BYTES = 30;
 const LISTED = { signature: 0x02014b50, bytes: 46, lengthsAt: [28, 30, 32] };
 
@@ -60,6 +61,7 @@ export async function forEachZipped(
   let count = 0;
   for await (const entry of zip.getEntriesGenerator({ filenameValidation: 'tolerant' })) {
     checkCount(++count);
+    if (count % FILES_PER_PAUSE === 0) await yieldToUi();
     const path = entry.filename.replaceAll('\\', '/').replace(/^\.\//, '');
     if (!entry.directory && !path.endsWith('/')) take(path, entry);
   }

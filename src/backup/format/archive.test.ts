@@ -2,6 +2,7 @@ import { zipSync } from 'fflate';
 import { plainFolder } from '@test/backups';
 import { openDevice } from '@test/device';
 import { withContents } from '../contents';
+import { readPhotoFiles } from '../copy-photos';
 import { openBackup } from './open-backup';
 import { writeArchive } from './write-archive';
 
@@ -27,6 +28,25 @@ test.each([
   const backup = await openBackup(await folder.open('backup.zip'));
   for (const id of ['0', `${count - 1}`])
     expect([...(await backup.photoFile(id)!.read())!]).toEqual([...jpegOf(id)]);
+});
+
+test('each photo is read whole, whatever its size, although the store takes the buffers of each batch over', async () => {
+  const { journal } = await openDevice();
+  const sizes = Array.from({ length: 100 }, (_, id) => (id % 40 === 3 ? 5_000_000 + id * 50_000 : id + 1));
+  const photos = sizes.map((_, id) => ({ id: `${id}`, width: 1, height: 1, crc32: null, sha1: null }));
+  const bytesOf = (id: string) => new Uint8Array(sizes[Number(id)]!).fill(Number(id) + 1);
+  const store = { ...journal.photos, read: async (id: string) => bytesOf(id) };
+  const folder = plainFolder();
+  await withContents(journal, { deviceName: 'Phone', automatic: false }, (contents) =>
+    folder.create('backup.zip', (append) => writeArchive({ ...contents, photos }, store, append, {})),
+  );
+  const ids = photos.map(({ id }) => id);
+  const whole: string[] = [];
+  await readPhotoFiles(await openBackup(await folder.open('backup.zip')), ids, {}, (jpegs) => {
+    for (const [id, bytes] of jpegs) if (Buffer.compare(bytes, bytesOf(id)) === 0) whole.push(id);
+    for (const { buffer } of jpegs.values()) new Uint8Array(buffer).fill(0);
+  });
+  expect(whole.sort()).toEqual(ids.sort());
 });
 
 test.each([
