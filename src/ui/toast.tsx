@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { useKeyboardHeight } from './keyboard';
 import { Row } from './layout';
 import { Text } from './text';
+import { textWidth } from './text-scale';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
 import { Touchable } from './touchable';
@@ -96,7 +97,7 @@ export function Toasts({ atTop }: { atTop: boolean }): ReactElement {
           </Row>
           {toast.sequel && (
             <Row wrap gap="none" style={styles.sequel}>
-              <Text variant="small" tone="page" style={styles.message}>
+              <Text variant="small" tone="page" style={[styles.message, styles.detail]}>
                 {toast.sequel.detail}
               </Text>
               {buttonFor(toast.sequel)}
@@ -120,6 +121,7 @@ const useStyles = makeStyles((palette) => ({
   failure: { backgroundColor: palette.tints.red.ink },
   sequel: { marginRight: space.l, borderTopWidth: 1, borderColor: palette.muted },
   message: { flexGrow: 1, flexShrink: 1, maxWidth: 440, paddingVertical: space.m, paddingRight: space.s },
+  detail: { flexBasis: textWidth(96) },
   button: {
     minHeight: TARGET,
     minWidth: TARGET,
