@@ -21,7 +21,9 @@ const SORT_VALUES: Record<Settings['sortKey'], (item: Item) => Value> = {
 export function inNameOrder(items: readonly Item[], earlier: readonly Item[]): Item[] {
   const fresh = new Set(items);
   const unchanged = earlier.filter((item) => fresh.delete(item));
-  return [...unchanged, ...fresh].sort(byName);
+  // By their characters' codes, which is quick, new names are nearly in order too.
+  const added = [...fresh].sort((a, b) => ascending(a.name, b.name));
+  return [...unchanged, ...added].sort(byName);
 }
 
 /** Blank values come last in both directions. Equal ones keep their order. Selling is an update, but puts nothing first. */
