@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from '@/domain/kinds';
+import { memoize } from '@/domain/memoize';
 import { withinLimits } from '@/domain/limits';
 import { applyChanges } from '@/domain/merge/three-way';
 import { Refusal } from '@/domain/refusal';
@@ -14,13 +15,16 @@ import type { Undo } from './undo';
 // A form may hold more than the record, such as a purchase's preset.
 const ONLY_FIELDS = { stripUnknown: true };
 
+// An import stamps thousands of records with one time.
+const instantOf = memoize((time: Date) => time.toISOString());
+
 /** A record as it is saved now. `earlier` is its stored value, if it has one. */
 export function stamped<Value extends StoredRecord>(
   record: Value,
   earlier: Value | undefined,
   now: Date,
 ): Value {
-  const updatedAt = now.toISOString();
+  const updatedAt = instantOf(now);
   return { ...record, createdAt: earlier?.createdAt ?? updatedAt, updatedAt };
 }
 

@@ -77,6 +77,11 @@ const OF_EXPORTS =
   /^(orderId|journalId|orderShare|morePayments|isInPrice)$|^line\.|\.(\w+BeforeCancelling|earlier\w+|foreign(Currency|Total|Amount)|rate|homeCurrency|label)$/;
 
 /** These count only in the journal's own exports, and are never offered. */
-export const isOfExports = (key: ColumnKey): boolean => OF_EXPORTS.test(key);
+export const isOfExports = (key: string): boolean => OF_EXPORTS.test(key);
 
-export const isDayColumn = (key: ColumnKey): boolean => ['day', 'pastDay'].includes(COLUMNS[key].kind);
+export const isIdColumn = (key: string | undefined): boolean => key === 'journalId' || key === 'orderId';
+
+export const isAmountColumn = (key: string): boolean => COLUMNS[key as ColumnKey]?.kind === 'amount';
+
+export const isDayColumn = (key: string): boolean =>
+  ['day', 'pastDay'].includes(COLUMNS[key as ColumnKey]?.kind);

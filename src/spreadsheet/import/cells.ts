@@ -4,8 +4,8 @@ import { MAX_LINK } from '@/domain/fields';
 import { memoizeByKey } from '@/domain/memoize';
 import { fitsIn } from '@/domain/text';
 import type { Day } from '@/domain/types';
-import { COLUMNS, isDayColumn, isOfExports } from '../columns';
-import { isPlaceholder, plainWordOf } from '../layout/contents';
+import { COLUMNS, isAmountColumn, isDayColumn, isOfExports } from '../columns';
+import { isPlaceholder, marksGap, plainWordOf } from '../layout/contents';
 import { readShare, readSheetAmount, splitAmount } from '../read/amounts';
 import { readDay, readDayOfYear, yearOfPartialDay } from '../read/days';
 import type { Cell } from '../read/table';
@@ -38,15 +38,13 @@ export interface ColumnContext {
   header: string;
   cells(): Cell[];
   /** Of all the file's columns of amounts, or of days. */
-  cellsInFile(kind: 'amounts' | 'days'): Cell[];
+  cellsInFile(isOfKind: (key: string) => boolean): Cell[];
   from1904: boolean | undefined;
   /** In the journal's own export, "-" is a text like any other. */
   isExport: boolean;
   today: Day;
   interview: Interview;
 }
-
-const marksGap = (cell: Cell) => isPlaceholder(cell) || plainWordOf(cell) === 'nothing';
 
 function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Fault): Reading | undefined {
   if (marksGap(cell)) return undefined;
@@ -55,7 +53,7 @@ function inWords(cell: Cell, values: Partial<Record<string, Value>>, fault: Faul
 }
 
 function amountReader({ header, cells, cellsInFile, interview }: ColumnContext): CellReader {
-  const loneMark = loneMarkOf(cells(), () => cellsInFile('amounts'), interview);
+  const loneMark = loneMarkOf(cells(), () => cellsInFile(isAmountColumn), interview);
   const isInPercent = /[%％]$|\([%％]\)/.test(header) && !/\d/.test(header);
   return (cell) => {
     const amount = readSheetAmount(cell, loneMark);
@@ -76,7 +74,7 @@ function dayReader(
   isPast: boolean,
   { cells, cellsInFile, interview, from1904, today }: ColumnContext,
 ): CellReader {
-  const order = dayOrderOf(cells(), () => cellsInFile('days'), interview);
+  const order = dayOrderOf(cells(), () => cellsInFile(isDayColumn), interview);
   const said = isPast ? { yes: UNKNOWN_DAY, no: false, unknown: null } : { unknown: null };
   const withoutDay = (year: string): Reading => ({
     value: isPast && year <= today ? UNKNOWN_DAY : null,

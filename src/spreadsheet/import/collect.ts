@@ -2,14 +2,13 @@
 import { t } from '@lingui/core/macro';
 import { memoize } from '@/domain/memoize';
 import type { Day } from '@/domain/types';
-import { COLUMNS, isDayColumn } from '../columns';
+import { isIdColumn } from '../columns';
 import { sortLines, type Role, type SortedLine } from '../layout/lines';
 import { holdsNoList, listsOn, type List } from '../layout/lists';
 import type { SheetColumn } from '../layout/match-columns';
 import { cellAt, writtenIn, type Cell, type Line, type Table } from '../read/table';
 import { groupOf, type Group } from '../words/groups';
 import { matchesOf } from '../words/header-matches';
-import type { ColumnKey } from '../words/headers';
 import type { Choices } from './choices';
 import { treatmentFinder } from './currencies';
 import { shiftAwareReader, withOnePrice } from './doubts';
@@ -98,17 +97,6 @@ function withChoices(table: Table, list: List, { targets, rows }: Choices): Chos
   };
 }
 
-function cellsOfKind(lists: readonly ChosenList[]): (kind: 'amounts' | 'days') => Cell[] {
-  const isOfKind = (key: ColumnKey, kind: string) =>
-    kind === 'days' ? isDayColumn(key) : COLUMNS[key].kind === 'amount';
-  return (kind) =>
-    lists.flatMap(({ columns, lines }) =>
-      columns.flatMap(({ target, index }) =>
-        target in COLUMNS && isOfKind(target as ColumnKey, kind) ? filledIn(lines, index) : [],
-      ),
-    );
-}
-
 /** The cells of a line that goes on with the row above become that row's remarks and pictures. */
 function addLineTo(row: Row, line: Line, columns: readonly SheetColumn[]): void {
   const written = writtenIn(line);
@@ -141,18 +129,20 @@ export function collectRows(
   const shared = {
     interview,
     today,
-    cellsInFile: cellsOfKind(lists),
+    cellsInFile: (isOfKind: (key: string) => boolean) =>
+      lists.flatMap(({ columns, lines }) =>
+        columns.flatMap(({ target, index }) => (isOfKind(target) ? filledIn(lines, index) : [])),
+      ),
     treatmentOf: treatmentFinder(currency, interview),
   };
   const found: Found = { rows: [], leftOut: [], tabs, columns: [], isGuessed: false, hiddenRows: 0 };
 
   for (const { table, list, sorted, lines, ...chosen } of lists) {
     const columns = withOnePrice(chosen.columns, lines, interview);
-    const isExport = columns.some(({ target }) => target === 'journalId' || target === 'orderId');
     const readRow = shiftAwareReader(columns, list.header.at(-1), {
       ...shared,
       lines,
-      isExport,
+      isExport: columns.some(({ target }) => isIdColumn(target)),
       from1904: table.from1904,
     });
     const placeOf = (line: Line): Place => ({

@@ -5,7 +5,7 @@ import { MAX_CHARACTER_NAME, MAX_ITEM_NAME, MAX_LINK } from '@/domain/fields';
 import { MAX_TAGS } from '@/domain/limits';
 import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
-import { distinct } from '@/domain/text';
+import { distinct, fitsIn } from '@/domain/text';
 import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
 import { NAMING_KEYS, type ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
@@ -28,13 +28,9 @@ export interface ItemContext {
 }
 
 function shorten(text: string, most: number): string {
-  const characters = text.length > most ? Array.from(text) : [];
-  return characters.length > most
-    ? `${characters
-        .slice(0, most - 1)
-        .join('')
-        .trimEnd()}…`
-    : text;
+  if (fitsIn(text, most)) return text;
+  const start = Array.from(text).slice(0, most - 1);
+  return `${start.join('').trimEnd()}…`;
 }
 
 function nameOf(row: Row): string {

@@ -7,14 +7,14 @@ import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
 import { newPurchase } from '@/domain/records';
 import { fold } from '@/domain/text';
 import type { Cents, Day, OrderLine, PastDay, Purchase } from '@/domain/types';
-import type { Standing } from '../words/values';
+import { hasArrived, type Standing } from '../words/values';
 import type { Value } from './cells';
 import type { Destination } from './choices';
 import { impliedPurchase } from './purchase';
 import type { Interview } from './questions';
 import { isOfPurchase, numbered, Row, type Entry, type RowKey } from './row';
 
-export interface Member {
+interface Member {
   row: Row;
   standing: Standing | undefined;
 }
@@ -27,9 +27,6 @@ export interface OrderOfRows {
 
 const orderKeyOf = ({ store, orderNumber }: Pick<Purchase, 'store' | 'orderNumber'>): string =>
   orderNumber && fold(`${store}\n${orderNumber}`);
-
-const isHere = ({ standing }: Member) =>
-  standing === 'owned' || standing === 'sold' || standing === 'atMakeup';
 
 const entriesByKey = (members: readonly Member[]) =>
   groupBy(
@@ -124,7 +121,7 @@ function repeatsTotal(members: readonly Member[]): boolean {
 
 function arrivalOf(member: Member, today: Day): PastDay | null {
   const day = member.row.peek<Day | false>('purchase.deliveredAt') || null;
-  return day && !(isKnown(day) && day > today) ? day : isHere(member) ? UNKNOWN_DAY : null;
+  return day && !(isKnown(day) && day > today) ? day : hasArrived(member.standing) ? UNKNOWN_DAY : null;
 }
 
 /** One row that says what they say together: their amounts summed, and of the rest the first. */
@@ -165,7 +162,8 @@ function rowOfAll(members: readonly Member[], today: Day): Row {
 function orderOf(members: readonly Member[], today: Day): OrderOfRows {
   const lead = members[0]!.row;
   const row = rowOfAll(members, today);
-  const { standing } = members.find((member) => member.standing && !isHere(member)) ?? members[0]!;
+  const { standing } =
+    members.find((member) => member.standing && !hasArrived(member.standing)) ?? members[0]!;
   const purchase = impliedPurchase(row, standing, today) ?? newPurchase({ deliveredAt: UNKNOWN_DAY });
   lead.remarks.push(...row.leftovers());
   lead.problems.push(...row.problems);

@@ -107,6 +107,7 @@ export function previewImport(tables: readonly Table[], choices: Choices, journa
   const idOf = idMaker((id) => takenIds.has(id));
   const [added, changed, unchanged]: [Entry[], Update[], Entry[]] = [[], [], []];
   const outcomes = new Map<Row, Outcome>();
+  const itemIds = new Map<Id, Id>();
   const reported: Row[] = records.orders.flatMap(({ row, further }) => [row, ...further]);
   for (const draft of drafts) {
     const match = matches.get(draft);
@@ -114,15 +115,12 @@ export function previewImport(tables: readonly Table[], choices: Choices, journa
     const isUnchanged = update && update.item === update.before && update.pictures.length === 0;
     if (update) (isUnchanged ? unchanged : changed).push(update);
     else added.push(additionOf(draft, idOf, interview));
-    outcomes.set(draft.row, { item: match?.held ?? added.at(-1)!.item, isNew: !match });
+    const item = match?.held ?? draft.item;
+    outcomes.set(draft.row, { item, isNew: !match });
+    if (draft.journalId) itemIds.set(draft.journalId, item.id);
     if (!isUnchanged) reported.push(draft.row, ...draft.further);
   }
 
-  const itemIds = new Map(
-    drafts.flatMap(({ row, journalId }) =>
-      journalId ? [[journalId, outcomes.get(row)!.item.id] as const] : [],
-    ),
-  );
   const existing = new Map(journal.orders.map((order) => [order.id, order]));
   const orders = [
     ...ofRows.orders.flatMap((order) => entryOfRows(order, outcomes, choices)),

@@ -3,15 +3,8 @@ import { sumOf } from '@/domain/money';
 import { isFee } from '@/domain/payments/fees';
 import { byKind } from '@/domain/payments/instalments';
 import { newPurchase } from '@/domain/records';
-import {
-  type Cents,
-  type Day,
-  type Instalment,
-  type PastDay,
-  type PaymentStatus,
-  type Purchase,
-} from '@/domain/types';
-import type { Standing } from '../words/values';
+import type { Cents, Day, Instalment, PastDay, PaymentStatus, Purchase } from '@/domain/types';
+import { hasArrived, type Standing } from '../words/values';
 import { amountOf, paymentOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
 import { asForeign } from './currencies';
 import { isOfPurchase, type Row } from './row';
@@ -123,8 +116,7 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
 
   const purchase = withoutFutureDays(row.fill('purchase', newPurchase()), row, today);
   purchase.foreignPrice ||= row.foreignPrice;
-  const isHere =
-    purchase.deliveredAt !== null || standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
+  const isHere = purchase.deliveredAt !== null || hasArrived(standing);
   const said: Said = {
     ...statedIn(row, today),
     status: purchase.manualStatus,

@@ -1,13 +1,12 @@
 import { isDay, isKnown, monthsAfter } from '@/domain/days';
 import { MAX_AMOUNT } from '@/domain/money';
-import type { Cents, Day, PastDay } from '@/domain/types';
-import { COLUMNS, isOfExports } from '../columns';
+import type { Day, PastDay } from '@/domain/types';
+import { isAmountColumn, isIdColumn, isOfExports } from '../columns';
 import { isPlaceholder } from '../layout/contents';
 import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
 import { splitAmount } from '../read/amounts';
 import { cellAt, type Cell, type Line } from '../read/table';
 import { splitSign } from '@/domain/currency-signs';
-import type { ColumnKey } from '../words/headers';
 import { readerOf, type CellReader, type ColumnContext, type Reading } from './cells';
 import { settleCurrencies, type Treatment } from './currencies';
 import { isOfPurchase, labelled, numbered, Row, type Entry, type Place, type RowKey, type Slot } from './row';
@@ -48,12 +47,12 @@ function prepare(columns: readonly SheetColumn[], context: ListContext): ReadCol
         : target
     ) as RowKey;
     const [module, field] = key.includes('.') ? key.split('.') : [];
-    const read = readerOf(target as ColumnKey, {
+    const read = readerOf(target, {
       ...context,
       header,
       cells: () => filledIn(context.lines, index),
     });
-    return { ...common, key, module, field, read, isAmount: COLUMNS[target].kind === 'amount' };
+    return { ...common, key, module, field, read, isAmount: isAmountColumn(target) };
   });
 }
 
@@ -73,7 +72,7 @@ function settleRelativeCells(row: Row): void {
   for (const entry of row.entries) {
     const { share, dayOfYear, slot } = entry;
     if (share !== undefined) {
-      const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice') ?? NaN;
+      const price = row.price ?? NaN;
       const isOfPrice =
         !/^(price|purchase\.totalPrice|sale\..*)$/.test(slot.key!) && price * share <= MAX_AMOUNT;
       if (isOfPrice) entry.value = Math.round(price * share);
@@ -87,7 +86,7 @@ function settleRelativeCells(row: Row): void {
 }
 
 const withoutExportMeaning = (column: SheetColumn): SheetColumn =>
-  isOfExports(column.target as ColumnKey) ? { ...column, target: 'toNotes' } : column;
+  isOfExports(column.target) ? { ...column, target: 'toNotes' } : column;
 
 function inYear(reading: Reading, year: string): Reading {
   const value = `${year}-${reading.dayOfYear}`;
@@ -101,10 +100,10 @@ export type RowReader = (line: Line, place: Place, year: string | undefined) => 
 export function rowReader(all: readonly SheetColumn[], context: ListContext): RowReader {
   const ofExport = prepare(all, context);
   // A row that was added to an export by hand is read like any other.
-  const ofOthers = all.some(({ target }) => isOfExports(target as ColumnKey))
+  const ofOthers = all.some(({ target }) => isOfExports(target))
     ? prepare(all.map(withoutExportMeaning), context)
     : ofExport;
-  const idAt = all.filter(({ target }) => target.endsWith('Id')).map(({ index }) => index);
+  const idAt = all.filter(({ target }) => isIdColumn(target)).map(({ index }) => index);
   const columns = numbered([...ofExport, ...ofOthers].flatMap(({ key }) => key ?? []));
   const currencyAt = all.find(({ target }) => target === 'currency')?.index ?? -1;
   const priceAt = all.find(({ target }) => isPrice(target))?.index ?? -1;

@@ -97,6 +97,11 @@ export class Row {
     return this.has('journalId') || this.has('orderId');
   }
 
+  /** Before its fees, or else with them. */
+  get price(): Cents | null | undefined {
+    return this.peek<Cents>('price') ?? this.peek<Cents>('purchase.totalPrice');
+  }
+
   has(key: RowKey): boolean {
     return this.entryOf(key) !== undefined;
   }

@@ -119,9 +119,8 @@ function baseOf(row: Row, { payments, paid, owed }: Stated): [base: Cents | null
 function takeBalance(row: Row, figures: Stated): void {
   if (!figures.owed || figures.paid !== null) return;
   const parts = priceParts(figures.payments);
-  const price = row.peek<Cents>('price') ?? row.peek<Cents>('purchase.totalPrice');
   const sum = amountOf(parts) + figures.owed;
-  if (amountOf(parts) === 0 || sum !== (price ?? sum)) return;
+  if (amountOf(parts) === 0 || sum !== (row.price ?? sum)) return;
   const final = parts.find(({ kind, amount }) => kind === 'final' && amount === null) ?? paymentOf('final');
   if (!parts.includes(final)) for (const list of [figures.payments, figures.unticked]) list.push(final);
   [final.amount, figures.owed] = [figures.owed, null];

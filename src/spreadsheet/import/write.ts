@@ -99,7 +99,8 @@ export async function importPreview(
   { name, choices, ...control }: TaskControl & { name: string; choices: Choices },
 ): Promise<Imported> {
   const entries = entriesToWrite(preview);
-  const pictures = entries.flatMap((entry) => entry.pictures);
+  const pictured = entries.filter((entry) => entry.pictures.length > 0);
+  const pictures = pictured.flatMap((entry) => entry.pictures);
   // A picture takes about as long as this many rows.
   const share = pictures.length / (pictures.length + entries.length / 200);
   const photos = await storePictures(journal, pictures, {
@@ -136,6 +137,6 @@ export async function importPreview(
   );
   return {
     undo,
-    withoutPicture: entries.filter((entry) => entry.pictures.some((picture) => !photos.has(keyOf(picture)))),
+    withoutPicture: pictured.filter((entry) => entry.pictures.some((picture) => !photos.has(keyOf(picture)))),
   };
 }

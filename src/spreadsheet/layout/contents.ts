@@ -13,6 +13,9 @@ export const isPlaceholder = ({ text }: Cell): boolean =>
 
 export const plainWordOf = ({ text }: Cell): string | undefined => PLAIN_WORDS.meaningOf(text);
 
+/** "-", "n/a" or "none". */
+export const marksGap = (cell: Cell): boolean => isPlaceholder(cell) || plainWordOf(cell) === 'nothing';
+
 export const holdsAmount = (cell: Cell): boolean =>
   /\d/.test(cell.text) && readSheetAmount(cell, 'thousands') !== null;
 
@@ -56,9 +59,7 @@ export function fits(key: ColumnKey, cell: Cell): boolean {
 
 /** From 0 to 1. Cells that only mark a gap say nothing either way. */
 export function shareOf(cells: readonly Cell[], test: (cell: Cell) => boolean): number {
-  const telling = cells.filter(
-    (cell) => !isPlaceholder(cell) && !['unknown', 'nothing'].includes(plainWordOf(cell) ?? ''),
-  );
+  const telling = cells.filter((cell) => !marksGap(cell) && plainWordOf(cell) !== 'unknown');
   return telling.length === 0 ? 0.5 : telling.filter(test).length / telling.length;
 }
 

@@ -1,5 +1,6 @@
 // Finds the lists on a tab: one below the other, side by side, and apart from the summaries beside them.
 import { memoize } from '@/domain/memoize';
+import { isIdColumn } from '../columns';
 import { writtenIn, type Line, type Table } from '../read/table';
 import { groupOf } from '../words/groups';
 import { LEDGER_LABEL } from '../words/values';
@@ -84,7 +85,7 @@ export function holdsNoList(table: Table): boolean {
   const { category, standing } = groupOf(table.name);
   const hasNames = ({ isGuessed, columns }: List) =>
     !isGuessed && columns.some(({ target }) => isNaming(target) || target === 'characters');
-  if (listsOn(table).some(({ columns }) => columns.some(({ target }) => target.endsWith('Id')))) return false;
+  if (listsOn(table).some(({ columns }) => columns.some(({ target }) => isIdColumn(target)))) return false;
   return (
     isSummaryLabel(table.name) ||
     LEDGER_LABEL.test(table.name) ||

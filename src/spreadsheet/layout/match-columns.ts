@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { memoize } from '@/domain/memoize';
 import { fold } from '@/domain/text';
-import { COLUMNS, isDayColumn, isOfExports } from '../columns';
+import { COLUMNS, isAmountColumn, isDayColumn, isIdColumn, isOfExports } from '../columns';
 import { splitAmount } from '../read/amounts';
 import { cellAt, columnLetter, isFilled, writtenIn, type Cell, type Line } from '../read/table';
 import { CLOSE, EXACT, isAboutTheProduct, matchesOf, type HeaderMatch } from '../words/header-matches';
@@ -67,7 +67,7 @@ const OF_AN_EVENT = /^(deposit|final|shipping|other|payment|sale|makeup|creation
 /** "Sold" over "Price" makes it a sale's, while "Money" or "Details" over it changes nothing. */
 function matchesUnder(group: string, text: string): readonly HeaderMatch[] {
   const alone = matchesOf(text);
-  const isTyped = alone[0] && (COLUMNS[alone[0].key].kind === 'amount' || isDayColumn(alone[0].key));
+  const isTyped = alone[0] && (isAmountColumn(alone[0].key) || isDayColumn(alone[0].key));
   if (isTyped && isAboutTheProduct(group)) return [];
   const joined = matchesOf(`${group} ${text}`).filter(
     ({ key, score }) =>
@@ -77,7 +77,7 @@ function matchesUnder(group: string, text: string): readonly HeaderMatch[] {
 }
 
 export const headsAnExport = (headers: readonly Header[]): boolean =>
-  headers.some(({ text }) => matchesOf(text)[0]?.key.endsWith('Id'));
+  headers.some(({ text }) => isIdColumn(matchesOf(text)[0]?.key));
 
 function wordMatches(headers: readonly Header[]): (readonly HeaderMatch[])[] {
   const isRepeated = (text: string) => headers.filter((other) => fold(other.text) === fold(text)).length > 1;
@@ -97,14 +97,13 @@ function wordMatches(headers: readonly Header[]): (readonly HeaderMatch[])[] {
 
 /** The header's score, raised by cells that fit. 0 where they rule the meaning out. */
 function scoreOf({ key, score }: HeaderMatch, { header, examples }: SheetColumn): number {
-  const { kind } = COLUMNS[key];
   const share = shareOf(examples, (cell) => fits(key, cell));
   const isExact = score > EXACT - 0.5;
-  const isTyped = kind === 'amount' || isDayColumn(key);
+  const isTyped = isAmountColumn(key) || isDayColumn(key);
   // Words for a category or a status that are not ours are asked about.
   const mayBeOdd = score >= CLOSE && (key === 'category' || key === 'status');
   if (!isExact && ((share < 0.5 && !mayBeOdd) || (isTyped && isAboutTheProduct(header)))) return 0;
-  if (score < CLOSE && (isDayColumn(key) || (kind === 'amount' && !looksLikePrices(examples)))) return 0;
+  if (score < CLOSE && (isDayColumn(key) || (isAmountColumn(key) && !looksLikePrices(examples)))) return 0;
   // "Shipping" may hold the carrier, and "Payment" the card.
   const isOtherwise = (isTyped && !isPrice(key)) || key === 'purchase.manualStatus';
   if (isOtherwise && share === 0 && examples.length > 2) return 0;
@@ -154,7 +153,7 @@ function matchByCells(columns: SheetColumn[], isGuessed: boolean): void {
   for (const key of ['category', 'status'] as const)
     claim(key, (cells) => shareOf(cells, (cell) => fits(key, cell)) > 0.8);
   const isHers = ({ header }: SheetColumn) => !isAboutTheProduct(header);
-  const hasAmounts = columns.some(({ target }) => COLUMNS[target as ColumnKey]?.kind === 'amount');
+  const hasAmounts = columns.some(({ target }) => isAmountColumn(target));
   const isMoney = (cell: Cell) => holdsAmount(cell) && splitAmount(cell.text).sign !== '';
   if (!hasAmounts)
     claim(

@@ -1,4 +1,4 @@
-import { memoizeByKey } from '@/domain/memoize';
+import { memoize, memoizeByKey } from '@/domain/memoize';
 import { fold } from '@/domain/text';
 import { isOfExports } from '../columns';
 import { splitSign } from '@/domain/currency-signs';
@@ -48,16 +48,19 @@ const NUMBERED =
 
 const isLatin = (text: string) => !/[\u3040-\u9fff]/.test(text);
 
-const PHRASES = HEADERS.meanings
-  .filter((key) => !isOfExports(key))
-  .flatMap((key) =>
-    HEADERS.wordsOf(key).map((word) => ({
-      key,
-      word: wordKey(word),
-      stems: isLatin(word) ? stemsOf(word) : [],
-    })),
-  );
-const KNOWN_STEMS = new Set(PHRASES.flatMap(({ stems }) => stems));
+// Only a header that is not known word for word needs them.
+const phrasesOf = memoize((vocabulary: typeof HEADERS) =>
+  vocabulary.meanings
+    .filter((key) => !isOfExports(key))
+    .flatMap((key) =>
+      vocabulary
+        .wordsOf(key)
+        .map((word) => ({ key, word: wordKey(word), stems: isLatin(word) ? stemsOf(word) : [] })),
+    ),
+);
+const knownStemsOf = memoize((vocabulary: typeof HEADERS) => [
+  ...new Set(phrasesOf(vocabulary).flatMap(({ stems }) => stems)),
+]);
 
 /** One letter wrong, missing or too many, or two swapped. */
 function isSlipOf(typed: string, word: string): boolean {
@@ -70,10 +73,10 @@ function isSlipOf(typed: string, word: string): boolean {
   return isSwap || (word.length > 5 && at > 0 && (restsAgree(1, 1) || restsAgree(1, 0) || restsAgree(0, 1)));
 }
 
-const corrected = (stem: string) =>
-  KNOWN_STEMS.has(stem) || stem.length < 4
-    ? stem
-    : ([...KNOWN_STEMS].find((word) => isSlipOf(stem, word)) ?? stem);
+function corrected(stem: string): string {
+  const known = stem.length < 4 ? [] : knownStemsOf(HEADERS);
+  return known.includes(stem) ? stem : (known.find((word) => isSlipOf(stem, word)) ?? stem);
+}
 
 function latinScore(phrase: string[], header: string[]): number {
   if (phrase.length === 0 || !phrase.every((stem) => header.includes(stem))) return 0;
@@ -123,7 +126,7 @@ function findMatches(header: string): HeaderMatch[] {
   if (exact) return exact.map((key, rank) => ({ key, score: EXACT - rank / 100 }));
 
   const [stems, key] = [stemsOf(bare).map(corrected), wordKey(bare)];
-  const scores = PHRASES.map((phrase) => ({
+  const scores = phrasesOf(HEADERS).map((phrase) => ({
     key: phrase.key,
     score: latinScore(phrase.stems, stems) || cjkScore(phrase.word, key),
   }));

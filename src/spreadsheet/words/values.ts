@@ -23,6 +23,9 @@ export const CATEGORY_WORDS: Vocabulary<Category> = new Vocabulary({
 export type Standing =
   'owned' | 'atMakeup' | 'ordered' | 'shipped' | 'wished' | 'sold' | 'cancelled' | 'leftOut';
 
+export const hasArrived = (standing: Standing | undefined): boolean =>
+  standing === 'owned' || standing === 'atMakeup' || standing === 'sold';
+
 export const STANDING_WORDS: Vocabulary<Exclude<Standing, 'leftOut'>> = new Vocabulary({
   owned:
     'Owned, own, have, have it, got it, home, at home, arrived, received, delivered, in collection, in hand, collected, for sale, here, complete, completed, done, on display, displayed, in storage, stored, keep, keeping, selling | 已到家, 到家, 已到货, 到货, 已收货, 已拥有, 拥有, 已入, 在家, 已到, 交易成功, 已完成, 已签收, 待出 | 所持, 所有, 所持済み, お迎え, お迎え済み, お迎え済, 到着済み, 到着',

@@ -26,8 +26,11 @@ export class Vocabulary<Meaning extends string> {
 
   constructor(private readonly words: Record<Meaning, string>) {
     this.meanings = Object.keys(words) as Meaning[];
-    const add = (word: string, meaning: Meaning) =>
-      this.byKey.set(wordKey(word), [...new Set([...this.meaningsOf(word), meaning])]);
+    const add = (word: string, meaning: Meaning) => {
+      const key = wordKey(word);
+      const known = this.byKey.get(key) ?? [];
+      if (!known.includes(meaning)) this.byKey.set(key, [...known, meaning]);
+    };
     for (const meaning of this.meanings) for (const word of this.written(meaning)) add(word, meaning);
     for (const meaning of this.meanings) for (const word of this.wordsOf(meaning)) add(word, meaning);
   }

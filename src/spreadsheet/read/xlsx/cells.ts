@@ -22,8 +22,9 @@ export interface StoredCell {
 function valueOf({ type, value }: StoredCell, { strings, cellOf }: Shared, style: Style): Cell {
   if (type === 'b') return { text: value === '1' ? 'TRUE' : 'FALSE' };
   if (type === 'd') return { text: value.slice(0, 10) };
-  if ((type === '' || type === 'n') && Number.isFinite(Number(value))) return style.show(Number(value));
-  return cellOf(type === 's' ? (strings[Number(value)] ?? '') : value);
+  const number = Number(value);
+  if ((type === '' || type === 'n') && Number.isFinite(number)) return style.show(number);
+  return cellOf(type === 's' ? (strings[number] ?? '') : value);
 }
 
 export function shownCell(stored: StoredCell, shared: Shared): Cell {

@@ -86,9 +86,15 @@ async function readCells(
         if (attribute('ht')) grid.heights.set(at.row, Number(attribute('ht')));
       },
       c(attribute) {
-        at = attribute('r') ? positionOf(attribute('r')) : { row: at.row, column: at.column + 1 };
-        const [type, metadata] = [attribute('t'), attribute('vm')];
-        stored = { type, metadata, style: Number(attribute('s')), value: '', formula: undefined };
+        const reference = attribute('r');
+        at = reference ? positionOf(reference) : { row: at.row, column: at.column + 1 };
+        stored = {
+          type: attribute('t'),
+          metadata: attribute('vm'),
+          style: Number(attribute('s')),
+          value: '',
+          formula: undefined,
+        };
       },
       mergeCell(attribute) {
         const [from, to] = attribute('ref').split(':').map(positionOf);
