@@ -14,23 +14,15 @@ const HEX = Array.from({ length: 256 }, (_, byte) => byte.toString(16).padStart(
 const hexOf = (hash: number) =>
   HEX[hash >>> 24]! + HEX[(hash >> 16) & 255] + HEX[(hash >> 8) & 255] + HEX[hash & 255];
 
-/** A UUID of version 8, the one for ids that an app works out itself. */
+/** A UUID of version 8, the one for ids that an app works out itself. 64 bits of it tell texts apart. */
 export function derivedId(text: string): Id {
-  const hex = (seed: number) => hexOf(hashOf(text, seed));
-  const second = hex(2);
-  const third = hex(3);
-  return [
-    hex(1),
-    second.slice(0, 4),
-    `8${second.slice(5)}`,
-    `8${third.slice(1, 4)}`,
-    third.slice(4) + hex(4),
-  ].join('-');
+  const [first, last] = [hexOf(hashOf(text, 1)), hexOf(hashOf(text, 2))];
+  return [first, last.slice(0, 4), '8000', '8000', last.slice(4) + first].join('-');
 }
 
 /** For a payment or a makeup session: its record's id with another ending. */
 export const idInside = (ownerId: Id, step: string): Id =>
-  ownerId.slice(0, 28) + hexOf(hashOf(step, hashOf(ownerId)));
+  ownerId.slice(0, 28) + hexOf(hashOf(step + ownerId.slice(28)));
 
 /** Gives each description an id, and equal ones the next that is not taken. */
 export function idMaker(isTaken: (id: Id) => boolean): (description: string) => Id {

@@ -117,8 +117,14 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   const purchase = withoutFutureDays(row.fill('purchase', newPurchase()), row, today);
   purchase.foreignPrice ||= row.foreignPrice;
   const isHere = purchase.deliveredAt !== null || hasArrived(standing);
+  const { total, payments, unticked, made, paid, owed } = statedIn(row, today);
   const said: Said = {
-    ...statedIn(row, today),
+    total,
+    payments,
+    unticked,
+    made,
+    paid,
+    owed,
     status: purchase.manualStatus,
     paidDay: row.take<PastDay | false>('paidAt'),
     isShipped: standing === 'shipped' || purchase.shippedAt !== null,
@@ -136,9 +142,8 @@ export function impliedPurchase(row: Row, standing: Standing | undefined, today:
   if (rest === 'owed') addUnlistedPayment(said, paidAt);
   if (rest !== 'unscheduled') addRest(said, rest === 'paid' ? paidAt : null);
 
-  const { payments, total } = said;
   if (paidOf(payments) !== (paidInAll(said) ?? paidOf(payments)))
-    row.keep(said.paid === null ? 'owed' : 'paid', 'disagrees');
+    row.keep(paid === null ? 'owed' : 'paid', 'disagrees');
   if (isKnown(paidAt) && !payments.some((payment) => payment.paidAt === paidAt)) row.keep('paidAt');
   if (rest === 'unscheduled') row.keep('owed');
 

@@ -2,7 +2,7 @@ import { cellAt, type Cell, type Line } from '../read/table';
 
 const DITTO = /^(["”“〃々↑^]|''|ditto|same( as above)?|as above|同上|上に同じ)\.?$/i;
 
-const isDitto = ({ text }: Cell) => text !== '' && text.length < 15 && DITTO.test(text);
+const isDitto = ({ text }: Cell) => text !== '' && DITTO.test(text);
 
 /** A cell that says "the same as above" becomes what stands above it. */
 export function withoutDittos(lines: readonly Line[]): Line[] {
