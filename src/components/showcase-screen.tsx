@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Character, Item } from '@/domain/types';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
@@ -11,6 +10,7 @@ import { goBack, Page, useBottomPadding } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { makeStyles, useRoom } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
+import { WhileFocused } from '@/ui/while-focused';
 import { PORTRAIT } from './photos/cover';
 import { PhotoCarousel } from './photos/photo-carousel';
 import { PhotoViewer } from './photos/photo-viewer';
@@ -43,9 +43,9 @@ export function ShowcaseScreen({ title, pictured, onEdit, children }: Props): Re
   // Over words rather than the picture, the buttons need a ground of their own.
   const isTitled = isScrolled && !isWide;
   const paddingBottom = useBottomPadding();
-  useFocusEffect(useCallback(() => forwardDroppedPictures(onEdit), [onEdit]));
   return (
     <Page title={title}>
+      <WhileFocused effect={() => forwardDroppedPictures(onEdit)} />
       <Row
         spread
         pointerEvents="box-none"

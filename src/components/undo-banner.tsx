@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { countRemovedByUndo, undoablesOf, undoStored, type Undoable } from '@/journal/stored-undo';
 import { formatInstant } from '@/domain/days';
 import { useJournal } from '@/state/services';
-import { useSnapshot } from '@/state/snapshot';
+import { useDeviceSnapshot } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -27,7 +27,7 @@ interface Props {
 /** The latest write of these kinds, for as long as it can be undone. */
 export function UndoBanner({ kinds, asRow }: Props): ReactElement | null {
   const journal = useJournal();
-  const latest = undoablesOf(useSnapshot(), journal.now()).find(({ kind }) => kinds.includes(kind));
+  const latest = undoablesOf(useDeviceSnapshot(), journal.now()).find(({ kind }) => kinds.includes(kind));
   if (!latest) return null;
   const { key, kind, deviceName, at } = latest;
   const { title, action } = WORDS[kind](deviceName);

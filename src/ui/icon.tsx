@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type FunctionComponent } from 'react';
 import { inkOf, type Tone } from './text';
 import { usePalette } from './theme';
 
@@ -12,6 +12,10 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Drawing, tone = 'text', size = 20 }: Props): ReactElement {
+export const Icon: FunctionComponent<Props> = memo(function Icon({
+  glyph: Drawing,
+  tone = 'text',
+  size = 20,
+}) {
   return <Drawing aria-hidden color={inkOf(usePalette(), tone)} size={size} style={{ flexShrink: 0 }} />;
-}
+});

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useController, type ControllerRenderProps } from 'react-hook-form';
 import { UNKNOWN_DAY } from '@/domain/days';
 import type { Field } from '@/domain/field-kinds';
 import { distinct } from '@/domain/text';
@@ -38,8 +38,16 @@ export const fieldProps =
   <Key extends string>(fields: Record<Key, Field>, prefix: string = '') =>
   (key: Key): Pick<Props, 'name' | 'field'> => ({ name: prefix + key, field: fields[key] });
 
-/** The right control for any described field, bound to the surrounding form. */
-export function FormField({
+type Bound = Pick<ControllerRenderProps, 'value' | 'ref'> & {
+  set: ControllerRenderProps['onChange'];
+  error?: string;
+};
+
+const Control = memo(function Control({
+  value,
+  set,
+  ref,
+  error,
   name,
   field,
   label = field.label(),
@@ -51,15 +59,11 @@ export function FormField({
   currency,
   onCurrency,
   ...typing
-}: Props): ReactElement {
-  const {
-    field: { value, onChange: set, ref },
-    fieldState,
-  } = useController({ name });
+}: Props & Bound) {
   const onChange = (change ?? set) as typeof set;
   const maskOf = useTextMask();
   const earlierValues = useEarlier(earlier);
-  const labelled = { label, hint, error: fieldState.error?.message };
+  const labelled = { label, hint, error };
   const control = { ...labelled, value, onChange, ref };
   switch (field.kind) {
     case 'amount':
@@ -115,4 +119,13 @@ export function FormField({
       );
     }
   }
+});
+
+/** The right control for any described field, bound to the surrounding form. */
+export function FormField(props: Props): ReactElement {
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+  } = useController({ name: props.name });
+  return <Control {...props} value={value} set={onChange} ref={ref} error={fieldState.error?.message} />;
 }

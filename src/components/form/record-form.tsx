@@ -96,8 +96,10 @@ export function Form<Values extends FieldValues>({
   children: ReactNode;
 }): ReactElement {
   useShowFirstError(of.refusals);
+  // Its methods never change. Its state does, and would draw every field again: that is for `useFormState`.
+  const [methods] = useState(() => ({ ...of.form }));
   return (
-    <FormProvider {...of.form}>
+    <FormProvider {...methods}>
       <WorkContext value={of.work}>{children}</WorkContext>
     </FormProvider>
   );

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { useRef } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { smallestUnit } from '@/domain/money';
 import { lineFor, priceAfterCurrencyChange, type FormLine } from '@/domain/orders/form';
 import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
@@ -44,8 +44,8 @@ const amountsOf = ({ totalPrice, foreignTotal, foreignCurrency, rate, instalment
 
 /** The editor's purchase with its preset. Null for the moment between the module's removal and its card's. */
 export function usePlan(): Planning | null {
-  const { getValues, setValue, trigger, formState } = useFormContext<WithPurchase>();
-  const { isSubmitted, defaultValues } = formState;
+  const { getValues, setValue, trigger } = useFormContext<WithPurchase>();
+  const { isSubmitted, defaultValues } = useFormState<WithPurchase>();
   const values = useWatch<WithPurchase, 'purchase'>({ name: 'purchase' });
   const journal = useJournal();
   const homeCurrency = useCurrency();

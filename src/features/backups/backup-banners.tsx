@@ -5,7 +5,7 @@ import { SlotBanner } from '@/components/banner-slot';
 import { CHANGE_COUNT } from '@/journal/device-state';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal, useServices } from '@/state/services';
-import { useSnapshot } from '@/state/snapshot';
+import { useDeviceSnapshot } from '@/state/snapshot';
 import { chooseFolder, saveBackupAsFile, tryAgain } from './actions';
 import { describeTrouble } from './describe';
 import { previewListed } from './restoring';
@@ -43,7 +43,7 @@ function DeviceBanner({ latest, isNew, isInSync, isAutomatic }: OtherDevice): Re
 
 export function BackupBanners(): ReactElement | null {
   const { journal, isSample } = useServices();
-  const snapshot = useSnapshot();
+  const snapshot = useDeviceSnapshot();
   const listing = useBackupState((state) => state.listing);
   if (isSample || !listing) return null;
   if (snapshot.device(CHANGE_COUNT) === 0) {

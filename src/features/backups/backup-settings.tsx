@@ -10,7 +10,7 @@ import { useChangeSettings } from '@/components/change-settings';
 import { holdsNothing } from '@/domain/collection';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal, useServices } from '@/state/services';
-import { useSnapshot } from '@/state/snapshot';
+import { useDeviceSnapshot } from '@/state/snapshot';
 import { UndoBanner } from '@/components/undo-banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -28,7 +28,7 @@ import { StorageNote } from './storage-note';
 
 function OwnBackupSettings(): ReactElement {
   const journal = useOwnJournal();
-  const snapshot = useSnapshot();
+  const snapshot = useDeviceSnapshot();
   const change = useChangeSettings();
   const listing = useBackupState((state) => state.listing);
   const hasFolder = listing !== null && listing.place !== 'none';

@@ -4,7 +4,7 @@ import type { Listing } from '@/backup/state';
 import { otherDevices, type OtherDevice } from '@/backup/status';
 import { VERSION } from '@/domain/upgrades';
 import { useOwnJournal } from '@/state/services';
-import { useSnapshot } from '@/state/snapshot';
+import { useDeviceSnapshot } from '@/state/snapshot';
 import { SwitchRow } from '@/ui/toggles';
 import { syncWith } from './actions';
 import { useBackupState } from './service';
@@ -23,7 +23,7 @@ function describeSync({ latest, isNew, isInSync }: OtherDevice, conflicts = 0): 
 export function OtherDevices({ listing }: { listing: Listing }): ReactElement[] {
   const journal = useOwnJournal();
   const waiting = useBackupState((state) => state.waiting);
-  return otherDevices(useSnapshot(), listing).map((device) => {
+  return otherDevices(useDeviceSnapshot(), listing).map((device) => {
     const { id, deviceId, deviceName } = device.latest;
     return (
       <SwitchRow

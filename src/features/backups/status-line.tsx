@@ -9,7 +9,7 @@ import { holdsNothing } from '@/domain/collection';
 import { formatInstant } from '@/domain/days';
 import { backupPlace } from '@/platform/backup-place';
 import { useOwnJournal } from '@/state/services';
-import { useSnapshot } from '@/state/snapshot';
+import { useDeviceSnapshot } from '@/state/snapshot';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
@@ -38,7 +38,7 @@ function describeSafe({ isFile }: Copy): string {
 /** What is safe, where, and since when. */
 export function StatusLine({ listing }: { listing: Listing }): ReactElement {
   const journal = useOwnJournal();
-  const snapshot = useSnapshot();
+  const snapshot = useDeviceSnapshot();
   const { last, elsewhere } = safetyOf(snapshot, listing);
   const trouble = describeTrouble(snapshot, listing);
   if (trouble) {

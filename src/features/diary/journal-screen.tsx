@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { router, useFocusEffect } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Cameo } from '@/components/drawings/category-drawing';
 import { writeEntry } from '@/components/links';
 import { TabScreen } from '@/components/tab-screen';
@@ -16,13 +16,17 @@ import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useIsWide } from '@/ui/theme';
+import { WhileFocused } from '@/ui/while-focused';
 import { FilterBar, NO_FILTER } from './filter-bar';
 import { MemoryCards } from './memory-cards';
 import { TimelineList } from './timeline/timeline-list';
 
+const takeDroppedPictures = () => forwardDroppedPictures(writeEntry);
+
 function EmptyJournal(): ReactElement {
   return (
     <TabScreen title={t`Journal`}>
+      <WhileFocused effect={takeDroppedPictures} />
       <EmptyState
         picture={<Cameo category="doll" seed="journal" />}
         title={t`Begin with a photo`}
@@ -56,7 +60,6 @@ export function JournalScreen(): ReactElement {
     [isWhole, timeline, entries, today],
   );
   const HeaderButton = useIsWide() ? Button : IconButton;
-  useFocusEffect(useCallback(() => forwardDroppedPictures(writeEntry), []));
 
   if (isEmpty(whole.story)) return <EmptyJournal />;
   return (
@@ -81,6 +84,7 @@ export function JournalScreen(): ReactElement {
       scroll={false}
       withMargins
     >
+      <WhileFocused effect={takeDroppedPictures} />
       <FilterBar
         timeline={timeline}
         value={filter}

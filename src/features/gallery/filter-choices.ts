@@ -1,7 +1,7 @@
 import type { Filter } from '@/domain/filter';
 import { DIMENSIONS, type Dimension, type FilterOption } from '@/domain/filter-dimensions';
 import type { Item } from '@/domain/types';
-import type { Snapshot } from '@/journal/snapshot';
+import type { ShownSnapshot } from '@/state/snapshot';
 
 export interface FilterChoice {
   dimension: Dimension;
@@ -13,7 +13,7 @@ export interface FilterChoice {
 export function filterChoices(
   shelf: readonly Item[],
   { chosen }: Filter,
-  snapshot: Snapshot,
+  snapshot: ShownSnapshot,
 ): FilterChoice[] {
   return (Object.keys(DIMENSIONS) as Dimension[]).flatMap((dimension) => {
     const { label, options: optionsAmong } = DIMENSIONS[dimension];

@@ -3,11 +3,10 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type FunctionComponent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SettingsGear } from '@/components/tab-screen';
 import { testsOf } from '@/domain/filter';
-import type { Item } from '@/domain/types';
 import { useGallery } from '@/state/gallery';
 import { Button, IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -33,7 +32,9 @@ function Search(): ReactElement {
   );
 }
 
-export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactElement {
+export const GalleryHeader: FunctionComponent<{ showsItems: boolean }> = memo(function GalleryHeader({
+  showsItems,
+}) {
   const [sheet, setSheet] = useState<'sort' | 'filter' | 'more' | null>(null);
   const filterCount = useGallery(({ filter }) => testsOf(filter).length);
   const isWide = useIsWide();
@@ -71,10 +72,10 @@ export function GalleryHeader({ shown }: { shown: readonly Item[] }): ReactEleme
       <CategoryChips />
       {sheet === 'sort' && <SortSheet onClose={close} />}
       {sheet === 'filter' && <FilterSheet onClose={close} />}
-      {sheet === 'more' && <MoreSheet shown={shown} onClose={close} />}
+      {sheet === 'more' && <MoreSheet showsItems={showsItems} onClose={close} />}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   narrow: { rowGap: 2 },

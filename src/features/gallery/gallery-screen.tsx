@@ -1,14 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import {
-  memo,
-  useCallback,
-  useMemo,
-  type ComponentType,
-  type FunctionComponent,
-  type ReactNode,
-} from 'react';
+import { memo, useMemo, type ComponentType, type FunctionComponent, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WhenWhole } from '@/components/when-whole';
 import type { Item } from '@/domain/types';
@@ -19,6 +11,7 @@ import { IconButton } from '@/ui/button';
 import { Page } from '@/ui/screen';
 import { useIsWide } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
+import { WhileFocused } from '@/ui/while-focused';
 import { addItem } from './add-item';
 import { EmptyGallery } from './empty-gallery';
 import { GalleryHeader } from './gallery-header';
@@ -34,6 +27,9 @@ interface Props {
   /** Handed in, since its forms load after the Gallery. */
   SelectionBar: ComponentType<{ shown: readonly Item[] }>;
 }
+
+const takeShortcut = () => onShortcut('n', addItem);
+const takeDroppedPictures = () => forwardDroppedPictures(addItem);
 
 export const GalleryScreen: FunctionComponent<Props> = memo(function GalleryScreen({
   banners,
@@ -51,11 +47,11 @@ export const GalleryScreen: FunctionComponent<Props> = memo(function GalleryScre
     ),
     [starters],
   );
-  useFocusEffect(useCallback(() => onShortcut('n', addItem), []));
-  useFocusEffect(useCallback(() => forwardDroppedPictures(addItem), []));
   return (
     <Page title={t`Gallery`}>
-      <SlidingBar bar={<GalleryHeader shown={items} />}>
+      <WhileFocused effect={takeShortcut} />
+      <WhileFocused effect={takeDroppedPictures} />
+      <SlidingBar bar={<GalleryHeader showsItems={items.length > 0} />}>
         <ItemList items={items} banners={banners} empty={empty} />
       </SlidingBar>
       {isSelecting ? (

@@ -8,7 +8,6 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { shelvesOf } from '@/domain/shelves';
-import type { Item } from '@/domain/types';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Menu } from '@/ui/menu';
@@ -16,7 +15,13 @@ import { useIsWide } from '@/ui/theme';
 import { startSelecting } from './selection/selection';
 import { ViewOptions } from './view-options';
 
-export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose: () => void }): ReactElement {
+export function MoreSheet({
+  showsItems,
+  onClose,
+}: {
+  showsItems: boolean;
+  onClose: () => void;
+}): ReactElement {
   const entries = [
     { title: t`Select items`, icon: ListChecks, onPress: startSelecting },
     { title: t`Add order`, icon: PackagePlus, onPress: () => router.push('/order/new') },
@@ -32,7 +37,7 @@ export function MoreSheet({ shown, onClose }: { shown: readonly Item[]; onClose:
     });
   const slideshow = { title: t`Slideshow`, icon: Play, onPress: () => router.push('/slideshow') };
   return (
-    <Menu title={t`More`} entries={shown.length > 0 ? [slideshow, ...entries] : entries} onClose={onClose}>
+    <Menu title={t`More`} entries={showsItems ? [slideshow, ...entries] : entries} onClose={onClose}>
       <ViewOptions />
     </Menu>
   );

@@ -8,6 +8,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Mail from 'lucide-react-native/icons/mail';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeviceValue } from '@/components/device-value';
 import { useChangeSettings } from '@/components/change-settings';
 import { countItems } from '@/domain/labels';
 import { dotted } from '@/domain/text';
@@ -30,7 +31,8 @@ const THEME_LABELS = { system: () => t`System`, light: () => t`Light`, dark: () 
 
 /** `backups` is the part that the backups feature draws. */
 export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElement {
-  const { items, entries, settings, device } = useSnapshot();
+  const { items, entries, settings } = useSnapshot();
+  const [damage] = useDeviceValue(DAMAGE);
   const change = useChangeSettings();
   const [isChoosingCurrency, setChoosingCurrency] = useState(false);
   const isWide = useIsWide();
@@ -81,7 +83,7 @@ export function SettingsScreen({ backups }: { backups: ReactNode }): ReactElemen
     <>
       {backups}
       <Card tight>
-        {device(DAMAGE) && (
+        {damage && (
           <ListRow title={t`Damaged journal`} icon={FileWarning} onPress={() => router.push('/recovery')} />
         )}
         <ListRow

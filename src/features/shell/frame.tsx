@@ -3,17 +3,18 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { WhenWhole, wholeExceptFor } from '@/components/when-whole';
+import { WhenWhole } from '@/components/when-whole';
 import { useJournal, useServices } from '@/state/services';
-import { useSelected } from '@/state/snapshot';
+import { SnapshotProvider, useSelected } from '@/state/snapshot';
 import { useArrowKeys } from '@/ui/arrow-keys';
 import { Overlays } from '@/ui/sheet';
 import { makeStyles, ThemeProvider, useIsWide, usePalette } from '@/ui/theme';
 import { dismissToast } from '@/ui/toast';
 import { SideRail } from './navigation';
-import { useUpkeep } from './upkeep';
+import { screenLayoutWith } from './screen-layout';
+import { JournalUpkeep } from './upkeep';
 
-const screenLayout = wholeExceptFor('(tabs)');
+const screenLayout = screenLayoutWith('(tabs)');
 
 function Screens({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -24,7 +25,9 @@ function Screens({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.app, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <WhenWhole>{children}</WhenWhole>
+      <WhenWhole>
+        <SnapshotProvider>{children}</SnapshotProvider>
+      </WhenWhole>
       <View style={styles.beside}>
         {isWide && <SideRail />}
         <View style={styles.app}>
@@ -46,11 +49,11 @@ export function Frame({ language, children }: { language: string; children: Reac
   // A message, and the Undo that it offers, goes with its journal.
   useLayoutEffect(() => dismissToast, [journal]);
   const theme = useSelected(journal, ({ settings }) => settings.theme);
-  useUpkeep();
   useArrowKeys();
   return (
     <ThemeProvider theme={theme}>
       <Screens key={language}>{children}</Screens>
+      <JournalUpkeep />
     </ThemeProvider>
   );
 }

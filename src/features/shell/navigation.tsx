@@ -6,7 +6,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Heart from 'lucide-react-native/icons/heart';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/ui/icon';
@@ -30,36 +30,45 @@ const RAIL_TABS = [...TABS, { path: '/settings', icon: Settings, label: () => t`
 
 const useIsOnTab = () => useSegments()[0] === '(tabs)';
 
-function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
+interface TabLinkProps {
+  tab: (typeof TABS)[number];
+  isHere: boolean;
+  isOnTab: boolean;
+  inRail: boolean;
+}
+
+const TabLink = memo(function TabLink({ tab: { path, icon, label }, isHere, isOnTab, inRail }: TabLinkProps) {
   const styles = useStyles();
+  const tone = isHere ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="link"
+      aria-current={isHere ? 'page' : undefined}
+      accessibilityState={{ selected: isHere }}
+      style={inRail ? [styles.railTab, isHere && styles.here] : styles.barTab}
+      onPress={() => (isOnTab ? router.navigate(path) : router.dismissTo(path))}
+    >
+      <View style={!inRail && [styles.pill, isHere && styles.here]}>
+        <Icon glyph={icon} tone={tone} size={22} />
+      </View>
+      <Text
+        variant={inRail ? 'strong' : 'caption'}
+        tone={tone}
+        maxFontSizeMultiplier={1.2}
+        style={inRail ? styles.railLabel : styles.barLabel}
+      >
+        {label()}
+      </Text>
+    </Touchable>
+  );
+});
+
+function TabLinks({ inRail = false }: { inRail?: boolean }): ReactElement[] {
   const here = usePathname();
   const isOnTab = useIsOnTab();
-  return (inRail ? RAIL_TABS : TABS).map(({ path, icon, label }) => {
-    const isHere = path === here;
-    const tone = isHere ? 'accent' : 'muted';
-    return (
-      <Touchable
-        key={path}
-        role="link"
-        aria-current={isHere ? 'page' : undefined}
-        accessibilityState={{ selected: isHere }}
-        style={inRail ? [styles.railTab, isHere && styles.here] : styles.barTab}
-        onPress={() => (isOnTab ? router.navigate(path) : router.dismissTo(path))}
-      >
-        <View style={!inRail && [styles.pill, isHere && styles.here]}>
-          <Icon glyph={icon} tone={tone} size={22} />
-        </View>
-        <Text
-          variant={inRail ? 'strong' : 'caption'}
-          tone={tone}
-          maxFontSizeMultiplier={1.2}
-          style={inRail ? styles.railLabel : styles.barLabel}
-        >
-          {label()}
-        </Text>
-      </Touchable>
-    );
-  });
+  return (inRail ? RAIL_TABS : TABS).map((tab) => (
+    <TabLink key={tab.path} tab={tab} isHere={tab.path === here} isOnTab={isOnTab} inRail={inRail} />
+  ));
 }
 
 const BAR_HEIGHT = 60;

@@ -11,7 +11,7 @@ import { watchUpdates } from './update-banner';
 // Long enough for the first screen and its photos to be drawn.
 const SETTLE_MS = 3000;
 
-export function useUpkeep(): void {
+export function JournalUpkeep(): null {
   const journal = useOwnJournal();
   const today = useToday();
   const here = usePathname();
@@ -31,4 +31,5 @@ export function useUpkeep(): void {
     if (address && here === '/') router.push(address);
   });
   useEffect(() => openFirstScreen(), [journal]);
+  return null;
 }

@@ -17,7 +17,7 @@ import { isStillOwned, writeInventory } from '@/spreadsheet/export/inventory';
 import { writeXlsx, XLSX_TYPE } from '@/spreadsheet/export/xlsx';
 import { useShownItems } from '@/state/gallery';
 import { useCurrency } from '@/state/money';
-import { useServices } from '@/state/services';
+import { useJournal, useServices } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';
@@ -33,7 +33,7 @@ import { useTask } from './use-task';
 const FORMATS = { xlsx: { type: XLSX_TYPE, write: writeXlsx }, csv: { type: 'text/csv', write: writeCsv } };
 
 function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
-  const snapshot = useSnapshot();
+  const journal = useJournal();
   const today = useToday();
   const [format, setFormat] = useState<keyof typeof FORMATS>('csv');
   const [isBusy, setBusy] = useState(false);
@@ -42,7 +42,7 @@ function SpreadsheetCard({ items }: { items: readonly Item[] }): ReactElement {
     const { type, write } = FORMATS[format];
     setBusy(true);
     const name = `doll-journal-${today}.${format}`;
-    await attempt(yieldToUi().then(() => saveFile({ name, type, content: write(items, snapshot) })));
+    await attempt(yieldToUi().then(() => saveFile({ name, type, content: write(items, journal.snapshot) })));
     setBusy(false);
   }
 
