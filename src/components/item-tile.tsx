@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Item } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Badge } from '@/ui/badge';
+import { focusName } from '@/ui/focus';
 import { Text } from '@/ui/text';
 import { Tick } from '@/ui/toggles';
 import { radius, space } from '@/ui/tokens';
@@ -34,6 +35,7 @@ export function ItemLink({
   return (
     <Touchable
       {...rest}
+      {...focusName(item.id)}
       role={selected === undefined ? 'link' : 'checkbox'}
       aria-checked={selected}
       onPress={() => onPress(item)}

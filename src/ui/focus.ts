@@ -10,3 +10,6 @@ export const focusWithin = (view: View): void => AccessibilityInfo.sendAccessibi
 
 /** Hands the focus back to whatever opened the calling dialog. */
 export function useFocusReturn(): void {}
+
+/** For a control in a long list, which may be another element by the time that the focus returns to it. */
+export const focusName = (_name: string): object => ({});

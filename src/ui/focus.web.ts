@@ -7,18 +7,26 @@ function focus(element: Element | null | undefined): boolean {
   return element === document.activeElement;
 }
 
+export const focusName: typeof Focus.focusName = (name) => ({ dataSet: { focusName: name } });
+
+const nameOf = (element?: Element | null) => element?.getAttribute('data-focus-name');
+
 export const useScreenFocus: typeof Focus.useScreenFocus = (ref) => {
-  const last = useRef<Element | null>(null);
+  const last = useRef<{ element?: Element | null; name?: string | null }>({});
   useFocusEffect(
     useCallback(() => {
       const screen = ref.current as unknown as HTMLElement;
-      // Not a field, which would bring up a phone's keyboard.
-      const remember = ({ target }: Event) =>
-        (last.current = (target as Element).closest(':not(input, textarea)'));
+      function remember({ target }: Event) {
+        // Not a field, which would bring up a phone's keyboard.
+        const element = (target as Element).closest(':not(input, textarea)');
+        last.current = { element, name: nameOf(element) };
+      }
       screen.addEventListener('focusin', remember);
       const frame = requestAnimationFrame(() => {
         if (screen.matches(':focus-within') || document.activeElement?.closest('[aria-modal]')) return;
-        if (!focus(last.current)) focus(screen);
+        const { element, name } = last.current;
+        const places = [element, ...screen.querySelectorAll('[data-focus-name]')];
+        if (!places.some((place) => nameOf(place) === name && focus(place))) focus(screen);
       });
       return () => {
         screen.removeEventListener('focusin', remember);

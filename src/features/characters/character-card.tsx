@@ -7,6 +7,7 @@ import { isUndelivered } from '@/domain/characters';
 import { isKept } from '@/domain/shelves';
 import type { Character, Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
+import { focusName } from '@/ui/focus';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { makeStyles } from '@/ui/theme';
@@ -29,7 +30,12 @@ export function CharacterCard({
   const styles = useStyles();
   const coming = linked.filter(isUndelivered).length;
   return (
-    <Touchable role="link" style={styles.card} onPress={() => openCharacter(character)}>
+    <Touchable
+      {...focusName(character.id)}
+      role="link"
+      style={styles.card}
+      onPress={() => openCharacter(character)}
+    >
       {/* First for screen readers, and drawn under the picture. */}
       <Column gap="none">
         <Text variant="heading" numberOfLines={1} style={styles.centred}>
