@@ -1,7 +1,7 @@
 // Records of any kind, for the code that treats all kinds alike.
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
 import { memoize, memoizeByKey } from './memoize';
-import { photoIdsOf } from './shape';
+import { addPhotoIds } from './shape';
 import { tablesOf, type Table } from './tables';
 import type { Id } from './types';
 
@@ -35,11 +35,11 @@ export const titleOf = ({ kind, record }: KindedRecord): string => kindNamed(kin
 
 /** Each once. */
 export const photoIdsIn = (records: readonly KindedRecord[]): Id[] => [
-  ...new Set(records.flatMap(({ kind, record }) => photoIdsOf(KINDS[kind], record))),
+  ...records.reduce((ids, { kind, record }) => addPhotoIds(ids, KINDS[kind], record), new Set<Id>()),
 ];
 
 const photoIdsOfKind = memoizeByKey((kind: KindName) =>
-  memoize((records: readonly StoredRecord[]) => records.flatMap((record) => photoIdsOf(KINDS[kind], record))),
+  memoize((records: readonly StoredRecord[]) => photoIdsIn(records.map((record) => ({ kind, record })))),
 );
 
 /** Each once. Only the lists that have changed are walked again. */

@@ -98,5 +98,11 @@ export function valuesOf(shape: Shape, value: object, kind: Field['kind']): unkn
   return values;
 }
 
-export const photoIdsOf = (shape: Shape, value: object): Id[] =>
-  valuesOf(shape, value, 'photos').flat() as Id[];
+/** Adds to `ids`, so that thousands of records need no list each. */
+export function addPhotoIds(ids: Set<Id>, shape: Shape, value: object): Set<Id> {
+  for (const list of valuesOf(shape, value, 'photos'))
+    (list as Id[] | undefined)?.forEach((id) => ids.add(id));
+  return ids;
+}
+
+export const photoIdsOf = (shape: Shape, value: object): Id[] => [...addPhotoIds(new Set(), shape, value)];

@@ -58,10 +58,10 @@ export async function previewMerge(
   backup: Backup,
   control: TaskControl & { freeBytes?: number } = {},
 ): Promise<MergePreview> {
-  const { snapshot, steps } = await journal.withLock(async (snapshot) => ({
-    snapshot,
-    steps: await stepsFor(journal, snapshot, backup),
-  }));
+  const [{ snapshot, steps }, missing] = await Promise.all([
+    journal.withLock(async (snapshot) => ({ snapshot, steps: await stepsFor(journal, snapshot, backup) })),
+    missingPhotos(journal),
+  ]);
   const byName = [...steps].sort((a, b) => compareText(nameIn(a), nameIn(b)));
   const effects: MergePreview['effects'] = { added: [], changed: [], deleted: [], returned: [], spared: [] };
   for (const step of byName) {
@@ -80,7 +80,7 @@ export async function previewMerge(
   });
 
   // A photo that an earlier backup lacked is made good too.
-  const lacking = (await missingPhotos(journal)).filter((id) => backup.photoFile(id));
+  const lacking = missing.filter((id) => backup.photoFile(id));
   return {
     backup,
     snapshot,
