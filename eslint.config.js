@@ -57,7 +57,7 @@ const HEAVY_ROOTS = ['lucide-react-native', 'date-fns', 'echarts', '@wuba/react-
 );
 
 const UNMASKED_AMOUNTS = {
-  name: '@/domain/money',
+  name: '@/domain/money/amounts',
   importNames: ['formatAmount', 'formatBareAmount', 'toDecimal'],
   message: 'A screen writes amounts with useMoney, which obeys "Hide prices".',
 };

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { UNKNOWN_DAY } from '@/domain/days';
-import type { Field, FieldKind } from '@/domain/field-kinds';
 import * as fields from '@/domain/fields';
-import { MAX_AMOUNT } from '@/domain/money';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
 import { repriced, withoutForeignPrice } from '@/domain/payments/foreign';
-import { itemSchema } from '@/domain/schemas';
+import type { Field, FieldKind } from '@/domain/schema/field-kinds';
+import { itemSchema } from '@/domain/schema/schemas';
 import type { Character, Item, Order, Purchase } from '@/domain/types';
 
 const orNull = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.option(arbitrary, { freq: 3 });

@@ -6,7 +6,6 @@ import {
   newPurchase,
   newSale,
 } from '@/domain/records';
-import type { ReminderKind } from '@/domain/reminders';
 import type {
   Cents,
   Instalment,
@@ -17,6 +16,7 @@ import type {
   Sale,
   Status,
 } from '@/domain/types';
+import type { ReminderKind } from '@/domain/waiting/reminders';
 import worked from './money-examples.json';
 
 interface WrittenItem {

@@ -1,14 +1,14 @@
 // A kind of record is its description and its table. Nothing else here knows what a stand is.
+import { newItem } from '@/domain/records';
 import { deleteRecords, saveRecord } from '@/journal/edits';
 import { purgeExpired, purgeRecords } from '@/journal/purge';
-import { newItem } from '@/domain/records';
 import { openBackedUpDevice, restoreFrom } from './backups';
 import { backupOf, mergeFrom } from './merging';
 
 jest.mock('@/domain/kinds', () => {
   const { KINDS } = jest.requireActual('@/domain/kinds');
   const { id, name, photoIds, createdAt, updatedAt, deletedAt } = KINDS.items.fields;
-  const { amount, links } = jest.requireActual('@/domain/field-kinds');
+  const { amount, links } = jest.requireActual('@/domain/schema/field-kinds');
   const stands = {
     table: 'stands',
     ownerKey: 'standId',

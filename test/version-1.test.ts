@@ -1,13 +1,13 @@
 import { figuresOf, totalsOf } from '@/domain/finance/figures';
+import { shelfOf } from '@/domain/items/shelves';
+import { paymentStatusOf, statusOf } from '@/domain/items/status';
 import { KINDS } from '@/domain/kinds';
-import { planReminders } from '@/domain/reminders';
-import { shelfOf } from '@/domain/shelves';
-import { paymentStatusOf, statusOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
+import { planReminders } from '@/domain/waiting/reminders';
+import { CHANGE_COUNT } from '@/journal/device-state';
 import { DRAFTS, resumeDraft } from '@/journal/drafts';
 import type { Journal } from '@/journal/journal';
 import { purgeExpired } from '@/journal/purge';
-import { CHANGE_COUNT } from '@/journal/device-state';
 import { undoablesOf, undoStored } from '@/journal/stored-undo';
 import { readLineages } from '@/storage/lineages';
 import { fileAt, restoreFrom } from './backups';

@@ -1,6 +1,6 @@
 import { allPhotoIds } from '@/domain/collection';
-import { digestOf } from '@/domain/lineage';
-import { shelvesOf } from '@/domain/shelves';
+import { shelvesOf } from '@/domain/items/shelves';
+import { digestOf } from '@/domain/merge/lineage';
 import type { Photo } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import { checksumOf, sha1Of } from '@/journal/checksums';

@@ -6,6 +6,7 @@ import { fileOf, openBackedUpDevice, restoreFrom, serviceOf } from '@test/backup
 import { purgeOnTwoDays } from '@test/device';
 import { expectLogged } from '@test/log';
 import { backupOf } from '@test/merging';
+import { compareLineages } from '@/domain/merge/lineage';
 import { newCharacter, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import { byId } from '@/journal/change';
@@ -13,11 +14,10 @@ import { DEVICE_ID } from '@/journal/device-state';
 import { deleteItems, saveItem } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';
 import { purgeExpired, purgeRecords } from '@/journal/purge';
-import { readLineages } from '@/storage/lineages';
 import { copyPhotos } from './copy-photos';
 import { openBackup } from './format/open-backup';
 import { countRemovedByUndo, undoablesOf, undoStored } from '@/journal/stored-undo';
-import { compareLineages } from '@/domain/lineage';
+import { readLineages } from '@/storage/lineages';
 
 // A phone has none of these, so the archive code must do without.
 beforeAll(() => {

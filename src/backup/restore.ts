@@ -9,21 +9,21 @@ import {
 } from '@/domain/collection';
 import { instantAfter } from '@/domain/days';
 import type { StoredRecord } from '@/domain/kinds';
-import { compareLineages, contentOf, marksOf, revisionOf, unite } from '@/domain/lineage';
 import { batchesOf } from '@/domain/lists';
+import { compareLineages, contentOf, marksOf, revisionOf, unite } from '@/domain/merge/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newRevision, writesOf, type Change } from '@/journal/change';
 import { askingAgain, CHANGE_COUNT, PURGE_PAUSED_UNTIL, SYNCS_WITH, TAKEN_IN } from '@/journal/device-state';
 import type { Journal } from '@/journal/journal';
+import { report, yieldIfDue, type TaskControl } from '@/journal/progress';
 import type { Edit, Snapshot } from '@/journal/snapshot';
 import { writeUndoably } from '@/journal/stored-undo';
 import type { Undo } from '@/journal/undo';
 import type { StoredFile } from '@/platform/files/types';
-import { logError } from '@/platform/log';
 import { readPhotoFiles } from './copy-photos';
 import { openBackup, type Backup } from './format/open-backup';
-import { report, yieldIfDue, type TaskControl } from '@/journal/progress';
+import { logError } from '@/platform/log';
 
 const DAYS_PURGE_PAUSES = 7;
 const RECORDS_PER_PAUSE = 500;

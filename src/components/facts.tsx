@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Field, Fields } from '@/domain/field-kinds';
-import { fieldText } from '@/domain/field-text';
+import type { Field, Fields } from '@/domain/schema/field-kinds';
+import { fieldText } from '@/domain/schema/field-text';
 import { useMoney, useTextMask } from '@/state/money';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

@@ -1,5 +1,5 @@
-import { reminderNote } from '@/domain/reminder-text';
 import type { Instalment } from '@/domain/types';
+import { reminderNote } from '@/domain/waiting/reminder-text';
 import { ASKED_TO_NOTIFY } from '@/journal/reminder-keeper';
 import { useJournal } from '@/state/services';
 import { useSelected, useSettings } from '@/state/snapshot';

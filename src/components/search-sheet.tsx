@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { searchMatcher } from '@/domain/search';
+import { searchMatcher } from '@/domain/search/search';
 import type { Id } from '@/domain/types';
 import { DELIBERATE } from '@/ui/arrow-keys';
 import { Column } from '@/ui/layout';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { shelfOf } from '@/domain/items/shelves';
+import { isOverdue, statusOf } from '@/domain/items/status';
 import { STATUS_LABELS } from '@/domain/labels';
-import { shelfOf } from '@/domain/shelves';
-import { isOverdue, statusOf } from '@/domain/status';
 import type { Day, Item, Status } from '@/domain/types';
 import { useToday } from '@/state/today';
 import { Badge } from '@/ui/badge';

@@ -4,8 +4,8 @@ import Gear from 'lucide-react-native/icons/settings';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '@/ui/button';
+import { useIsWide } from '@/ui/room';
 import { Screen } from '@/ui/screen';
-import { useIsWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 
 /** The way to Settings, where there is no rail to hold it. */

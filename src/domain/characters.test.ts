@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { anyItem } from '../../test/arbitraries';
-import { costOf } from './character-cost';
 import { linkedTo, partsOf } from './characters';
+import { costOf } from './finance/character-cost';
 import { figuresOf, totalsOf } from './finance/figures';
-import { sumOf } from './money';
+import { sumOf } from './money/amounts';
 import { newInstalment, newItem, newMakeupSession, newPurchase, newSale, newWish } from './records';
 import type { Item } from './types';
 

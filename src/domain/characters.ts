@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
+import { isKept } from './items/shelves';
 import type { Label } from './labels';
 import { groupBy } from './lists';
 import { memoize } from './memoize';
 import { awaitedBillsFor } from './orders/arrival';
-import { isKept } from './shelves';
 import { byName, fold } from './text';
 import type { Category, Character, Id, Item } from './types';
 

@@ -1,8 +1,8 @@
 // Records of any kind, for the code that treats all kinds alike.
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from './kinds';
 import { memoize, memoizeByKey } from './memoize';
-import { addPhotoIds } from './shape';
-import { tablesOf, type Table } from './tables';
+import { addPhotoIds } from './schema/shape';
+import { tablesOf, type Table } from './schema/tables';
 import type { Id } from './types';
 
 export const KIND_NAMES = Object.keys(KINDS) as KindName[];

@@ -1,7 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { boolean, number, object, string } from 'yup';
-import * as kind from './field-kinds';
-import type { Field, Fields } from './field-kinds';
 import {
   CARE_LABELS,
   CATEGORY_LABELS,
@@ -10,7 +8,9 @@ import {
   INSTALMENT_KIND_LABELS,
   PAYMENT_STATUS_LABELS,
 } from './labels';
-import { withRule } from './quick-tests';
+import * as kind from './schema/field-kinds';
+import type { Field, Fields } from './schema/field-kinds';
+import { withRule } from './schema/quick-tests';
 import type {
   CareKind,
   Category,

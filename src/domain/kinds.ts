@@ -1,12 +1,12 @@
 // The one list of record kinds. Storage, the write path, undo, backup, merge and photo upkeep loop over it.
 import { t } from '@lingui/core/macro';
-import { itemEventDates } from './chronology';
 import { formatDay } from './days';
 import * as fields from './fields';
 import { CATEGORY_LABELS, ENTRY_KIND_LABELS, ORDER_LABEL } from './labels';
 import * as modules from './modules';
-import { dayOrder } from './rules';
-import { defineShape, listOf, optional, type Shape } from './shape';
+import { itemEventDates } from './schema/chronology';
+import { dayOrder } from './schema/rules';
+import { defineShape, listOf, optional, type Shape } from './schema/shape';
 import { dotted, openingOf } from './text';
 import type { Character, Entry, Id, Instant, Item, ItemCore, Order } from './types';
 

@@ -1,14 +1,14 @@
 // The shapes of the modules and rows that a record can hold.
 import { t } from '@lingui/core/macro';
-import { sessionEventDates } from './chronology';
 import { formatDay } from './days';
 import * as fields from './fields';
 import { MODULE_LABELS } from './labels';
 import { addedBy } from './payments/fees';
 import { asEntered, isForeign, repriced } from './payments/foreign';
 import { byKind, instalmentTitle } from './payments/instalments';
-import { dayOrder } from './rules';
-import { defineShape, listOf, type Shape } from './shape';
+import { sessionEventDates } from './schema/chronology';
+import { dayOrder } from './schema/rules';
+import { defineShape, listOf, type Shape } from './schema/shape';
 import { dotted } from './text';
 import type { Creation, Details, Instalment, MakeupSession, Purchase, Sale, Wish } from './types';
 

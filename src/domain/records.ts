@@ -1,6 +1,6 @@
 import { newId } from '@/platform/new-id';
-import { blankOf } from './field-kinds';
 import * as fields from './fields';
+import { blankOf } from './schema/field-kinds';
 import type {
   Character,
   Creation,

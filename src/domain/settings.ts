@@ -1,5 +1,5 @@
 import { boolean, number, object, string, type Schema } from 'yup';
-import { MAX_AMOUNT } from './money';
+import { MAX_AMOUNT } from './money/amounts';
 import type { Cents } from './types';
 
 export const VIEW_MODES = ['grid', 'list', 'table'] as const;

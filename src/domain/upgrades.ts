@@ -1,9 +1,9 @@
 // What an earlier version stored becomes today's record here, be it in the database, a backup, an undo or a draft.
 import { t } from '@lingui/core/macro';
 import { withMonthFirst } from './days';
-import { amount, MAX_NOTES, type Field } from './field-kinds';
 import { purchaseFromVersion1 } from './payments/version-1';
-import { blankValue, rowsIn, type Part, type Row, type Shape } from './shape';
+import { amount, MAX_NOTES, type Field } from './schema/field-kinds';
+import { blankValue, rowsIn, type Part, type Row, type Shape } from './schema/shape';
 import type { Details, Item } from './types';
 
 /** What one version does to the rows of one table. A field that is only new needs none: it starts blank. */

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { KIND_NAMES, kindNamed, linkedIds, linksOf, type KindedRecord } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
-import { marksOf, revisionOf } from '@/domain/lineage';
+import { marksOf, revisionOf } from '@/domain/merge/lineage';
 import type { Settings } from '@/domain/settings';
 import type { Id, Lineage, Photo } from '@/domain/types';
 import { newId } from '@/platform/new-id';

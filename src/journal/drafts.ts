@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { applyChanges } from '@/domain/merge/three-way';
-import type { Row, Shape } from '@/domain/shape';
+import type { Row, Shape } from '@/domain/schema/shape';
 import type { Id } from '@/domain/types';
 import { upgraded, VERSION } from '@/domain/upgrades';
 import { keepingPhotos } from '@/storage/stash';

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { KINDS, type KindName, type RecordKind, type Records, type StoredRecord } from '@/domain/kinds';
 import { memoize } from '@/domain/memoize';
-import { withinLimits } from '@/domain/limits';
 import { applyChanges } from '@/domain/merge/three-way';
 import { Refusal } from '@/domain/refusal';
-import { itemSchema, schemaFor } from '@/domain/schemas';
+import { withinLimits } from '@/domain/schema/limits';
+import { itemSchema, schemaFor } from '@/domain/schema/schemas';
 import type { Id, Item } from '@/domain/types';
 import { byId, removing } from './change';
 import { droppingDraftOf } from './drafts';

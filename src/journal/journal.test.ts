@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { anyCharacter, anyItem } from '@test/arbitraries';
 import { openDevice, purgeOnTwoDays } from '@test/device';
-import { duplicateOf } from '@/domain/duplicate';
+import { duplicateOf } from '@/domain/items/duplicate';
 import { newCharacter, newItem, newPurchase } from '@/domain/records';
 import { Refusal } from '@/domain/refusal';
 import { readLineages } from '@/storage/lineages';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { figuresOf, totalsOf } from '@/domain/finance/figures';
+import { unpaidOf } from '@/domain/items/status';
 import { formGrownFrom, newLine } from '@/domain/orders/form';
 import { billsFor } from '@/domain/orders/shares';
 import type { Bill } from '@/domain/payments/bill';
@@ -15,7 +16,6 @@ import {
 import { balanced, choosePreset, guideFor, putRow } from '@/domain/payments/plan';
 import { withPaid } from '@/domain/payments/row-edits';
 import { newInstalment, newItem, newPurchase, newSale } from '@/domain/records';
-import { unpaidOf } from '@/domain/status';
 import type { Instalment, Item, Purchase } from '@/domain/types';
 import { openDevice } from '@test/device';
 import { ForeignLedger, Ledger, STARTS, type Line, type Start } from '@test/ledger';

@@ -1,3 +1,4 @@
+import { asOrdered } from '@/domain/items/wishes';
 import { applyChanges } from '@/domain/merge/three-way';
 import { PURCHASE } from '@/domain/modules';
 import { awaitedOn } from '@/domain/orders/arrival';
@@ -6,7 +7,6 @@ import { billsFor, isParcel } from '@/domain/orders/shares';
 import { isShippingToBeQuoted, withoutUnquotedShipping } from '@/domain/payments/instalments';
 import { newInstalment, newItem, newOrder } from '@/domain/records';
 import type { Day, Id, Instalment, Item, Order, Purchase } from '@/domain/types';
-import { asOrdered } from '@/domain/wishes';
 import { byId } from './change';
 import { droppingDraftOf } from './drafts';
 import { toSave } from './edits';

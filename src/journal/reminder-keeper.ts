@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { DAY_MS } from '@/domain/days';
-import { reminderText, reminderTitle } from '@/domain/reminder-text';
-import { MAX_SCHEDULED, planReminders, type Reminder } from '@/domain/reminders';
+import { reminderText, reminderTitle } from '@/domain/waiting/reminder-text';
+import { MAX_SCHEDULED, planReminders, type Reminder } from '@/domain/waiting/reminders';
 import type { Notice, Notifier } from '@/platform/notifier-types';
 import { deviceValue, type DeviceValue } from './device-state';
 import type { Journal } from './journal';

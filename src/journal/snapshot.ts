@@ -1,6 +1,6 @@
 import { collectionOf, mapKinds, type Collection } from '@/domain/collection';
 import type { KindName, Records, StoredRecord } from '@/domain/kinds';
-import { smallestUnit } from '@/domain/money';
+import { smallestUnit } from '@/domain/money/amounts';
 import { withOrders } from '@/domain/orders/shares';
 import type { Settings } from '@/domain/settings';
 import type { Character, Id, Item, Order } from '@/domain/types';

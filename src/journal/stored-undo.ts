@@ -4,7 +4,7 @@ import { dequal } from 'dequal';
 import { isAlive, KIND_NAMES, kindNamed } from '@/domain/collection';
 import { instantAfter } from '@/domain/days';
 import type { KindName } from '@/domain/kinds';
-import { compareLineages, marksOf, revisionOf } from '@/domain/lineage';
+import { compareLineages, marksOf, revisionOf } from '@/domain/merge/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import type { Id, Instant, Lineage } from '@/domain/types';

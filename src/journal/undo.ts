@@ -4,7 +4,7 @@ import { kindNamed } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { mergeFromBase } from '@/domain/merge/three-way';
 import { Refusal } from '@/domain/refusal';
-import { schemaFor } from '@/domain/schemas';
+import { schemaFor } from '@/domain/schema/schemas';
 import { writesOf, type Change } from './change';
 import type { Edit, Snapshot } from './snapshot';
 

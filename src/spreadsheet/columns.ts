@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import type { Field } from '@/domain/field-kinds';
 import * as fields from '@/domain/fields';
 import { INSTALMENT_KIND_LABELS, MODULE_LABELS, ORDER_LABEL } from '@/domain/labels';
 import { PURCHASE } from '@/domain/modules';
+import type { Field } from '@/domain/schema/field-kinds';
 import { shapeAt } from '@/domain/upgrades';
 import { HEADERS, type ColumnKey } from './words/headers';
 import {

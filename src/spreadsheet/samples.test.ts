@@ -1,5 +1,5 @@
 import { totalsOf } from '@/domain/finance/figures';
-import { paymentStatusOf, statusOf } from '@/domain/status';
+import { paymentStatusOf, statusOf } from '@/domain/items/status';
 import { open, preview, previewOf, sample, workbook, type Previewed as Preview } from '@test/spreadsheets';
 import { decodeSource } from './read/source';
 

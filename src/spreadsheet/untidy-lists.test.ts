@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { totalsOf } from '@/domain/finance/figures';
-import { itemSchema } from '@/domain/schemas';
-import { isOverdue, nextDueDate } from '@/domain/status';
+import { isOverdue, nextDueDate } from '@/domain/items/status';
+import { itemSchema } from '@/domain/schema/schemas';
 import { open, preview, previewOf, sample, TODAY, type Previewed } from '@test/spreadsheets';
 
 const figures = ({ items }: Previewed) => {

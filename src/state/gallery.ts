@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
-import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/domain/filter';
-import type { Shelf } from '@/domain/shelves';
-import { sortedShelf } from '@/domain/sort';
+import type { Shelf } from '@/domain/items/shelves';
+import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/domain/search/filter';
+import { sortedShelf } from '@/domain/search/sort';
 import type { Id, Item } from '@/domain/types';
 import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
 import { useArrangement } from './arrangement';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import type { Field } from '@/domain/field-kinds';
 import { PURCHASE_FIELDS } from '@/domain/fields';
-import { formatAmount } from '@/domain/money';
+import { formatAmount } from '@/domain/money/amounts';
+import type { Field } from '@/domain/schema/field-kinds';
 import type { Cents } from '@/domain/types';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import { useJournal } from './services';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
-import { SearchIndex } from '@/domain/search';
-import type { SearchContext } from '@/domain/search-text';
+import { SearchIndex } from '@/domain/search/search';
+import type { SearchContext } from '@/domain/search/search-text';
 import type { Item } from '@/domain/types';
 
 const IDLE_MS = 300;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import type { RecordKind, StoredRecord } from '@/domain/kinds';
 import { batchesOf } from '@/domain/lists';
-import type { Row } from '@/domain/shape';
-import { fromTables, tablesOf, toTables, type Table } from '@/domain/tables';
+import type { Row } from '@/domain/schema/shape';
+import { fromTables, tablesOf, toTables, type Table } from '@/domain/schema/tables';
 import type { Id, Photo } from '@/domain/types';
 import type { Database } from './connection';
 import { eachOf, insertRows, readRows, type Columns } from './rows';

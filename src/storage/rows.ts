@@ -1,7 +1,7 @@
 // Rows cross to and from SQLite as a few JSON strings, which is many times faster than value by value.
 import { dequal } from 'dequal';
 import { sql, type RawBuilder } from 'kysely';
-import type { Field } from '@/domain/field-kinds';
+import type { Field } from '@/domain/schema/field-kinds';
 import type { Database } from './connection';
 
 /** A table's columns. Null stands for one that is plain text or a number. */

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from './layout';
-import { useColumnCount } from './theme';
+import { useColumnCount } from './room';
 
 /** The `maxWidth` of a screen that holds `TwoColumns`. */
 export const WIDE_PAGE = 1120;

@@ -1,5 +1,5 @@
 // `data.json` is plain JSON, laid out so that it is written and parsed a line at a time while the screen keeps moving.
-import type { Row } from '@/domain/shape';
+import type { Row } from '@/domain/schema/shape';
 import { yieldIfDue } from '@/journal/progress';
 import type { Bytes } from '@/platform/bytes';
 

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { ALL_TABLES, kindNamed } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { ruleProblem } from '@/domain/schemas';
-import type { Row } from '@/domain/shape';
-import { tablesOf, type Table } from '@/domain/tables';
+import { ruleProblem } from '@/domain/schema/schemas';
+import type { Row } from '@/domain/schema/shape';
+import { tablesOf, type Table } from '@/domain/schema/tables';
 import type { Id } from '@/domain/types';
 import { shapeAt, upgraded } from '@/domain/upgrades';
 import { yieldIfDue } from '@/journal/progress';

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { isInstant, timeOf, withMonthFirst } from '@/domain/days';
-import type { Field } from '@/domain/field-kinds';
-import { quickTestOf } from '@/domain/quick-tests';
 import { Refusal } from '@/domain/refusal';
-import { fieldChecker } from '@/domain/schemas';
-import { blankValue, type Row, type Shape } from '@/domain/shape';
+import type { Field } from '@/domain/schema/field-kinds';
+import { quickTestOf } from '@/domain/schema/quick-tests';
+import { fieldChecker } from '@/domain/schema/schemas';
+import { blankValue, type Row, type Shape } from '@/domain/schema/shape';
 
 type Refuse = (index: number, problem: string) => Refusal;
 

@@ -1,6 +1,6 @@
 import { boolean, mixed, number, object, string, type AnySchema, type StringSchema } from 'yup';
 import { timeOf } from '@/domain/days';
-import { idSchema } from '@/domain/field-kinds';
+import { idSchema } from '@/domain/schema/field-kinds';
 import type { Id, Instant } from '@/domain/types';
 
 export interface BackupRecord {

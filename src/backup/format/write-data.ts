@@ -1,12 +1,12 @@
 import { ALL_TABLES, KIND_NAMES, kindNamed, type Collection } from '@/domain/collection';
-import type { Field } from '@/domain/field-kinds';
+import { paymentStatusOf } from '@/domain/items/status';
 import type { KindName } from '@/domain/kinds';
 import { batchesOf } from '@/domain/lists';
-import { toDecimal } from '@/domain/money';
+import { toDecimal } from '@/domain/money/amounts';
+import type { Field } from '@/domain/schema/field-kinds';
+import type { Row } from '@/domain/schema/shape';
+import { toTables, type Table } from '@/domain/schema/tables';
 import type { Settings } from '@/domain/settings';
-import type { Row } from '@/domain/shape';
-import { paymentStatusOf } from '@/domain/status';
-import { toTables, type Table } from '@/domain/tables';
 import type { Id, Lineage, Photo, Purchase } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import { yieldIfDue } from '@/journal/progress';

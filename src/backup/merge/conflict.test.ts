@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { MAX_NOTES } from '@/domain/field-kinds';
 import { KINDS, type StoredRecord } from '@/domain/kinds';
+import type { Choice, Difference } from '@/domain/merge/difference';
 import { mergeCopies } from '@/domain/merge/three-way';
 import { byKind } from '@/domain/payments/instalments';
 import {
@@ -11,10 +11,10 @@ import {
   newPurchase,
   newSale,
 } from '@/domain/records';
-import type { Item } from '@/domain/types';
+import { MAX_NOTES } from '@/domain/schema/field-kinds';
 import { anyItem } from '@test/arbitraries';
 import { conflictOf, differencesOf, resolve } from './conflict';
-import type { Choice, Difference } from '@/domain/merge/difference';
+import type { Item } from '@/domain/types';
 
 const labelOf = ({ part, field }: Difference) => [part, field?.label()].filter(Boolean).join(': ');
 const copiesOf = (here: StoredRecord, there: StoredRecord) =>

@@ -6,7 +6,7 @@ import type { KindName, StoredRecord } from '@/domain/kinds';
 import { changedPaths, touching } from '@/domain/merge/changes';
 import { mapPair, type Choice, type Choose, type Difference, type Pair } from '@/domain/merge/difference';
 import { mergeCopies, type MergePolicy } from '@/domain/merge/three-way';
-import { schemaFor } from '@/domain/schemas';
+import { schemaFor } from '@/domain/schema/schemas';
 
 export interface Copies {
   kind: KindName;

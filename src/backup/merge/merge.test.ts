@@ -1,14 +1,14 @@
 import { DAY_MS } from '@/domain/days';
 import { focusOf, withFocus } from '@/domain/focus';
 import { newCharacter, newInstalment, newItem, newPurchase, newWish } from '@/domain/records';
-import { planReminders } from '@/domain/reminders';
 import type { Item } from '@/domain/types';
+import { planReminders } from '@/domain/waiting/reminders';
 import { byId } from '@/journal/change';
 import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
 import { deleteItems, editItem, saveItem } from '@/journal/edits';
 import { daysUntilPurge, purgeRecords } from '@/journal/purge';
-import { readLineages } from '@/storage/lineages';
 import { undoablesOf, undoStored } from '@/journal/stored-undo';
+import { readLineages } from '@/storage/lineages';
 import {
   cloneOf,
   mergeUndos,
@@ -20,9 +20,9 @@ import {
 import { purgeOnTwoDays } from '@test/device';
 import { backupOf, mergeFrom, shownMerge, sync } from '@test/merging';
 import { openBackup } from '../format/open-backup';
-import { planMerge } from './plan';
 import { otherDevices } from '../status';
 import { Outdated } from './merge';
+import { planMerge } from './plan';
 import type { MergePreview } from './preview';
 
 const mira = newCharacter({ name: 'Mira' });

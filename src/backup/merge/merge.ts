@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { KIND_NAMES, kindNamed } from '@/domain/collection';
-import { compareLineages, marksOf } from '@/domain/lineage';
+import { compareLineages, marksOf } from '@/domain/merge/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Instant } from '@/domain/types';
 import { writesOf, type Change } from '@/journal/change';

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { isAlive, KIND_NAMES, kindNamed, linkedIds, linksOf, type Link } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
-import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/lineage';
 import { memoizeByKey } from '@/domain/memoize';
 import { mapPair, onBothSides, type Pair } from '@/domain/merge/difference';
+import { compareLineages, isMarked, marksBeyond, unite } from '@/domain/merge/lineage';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Instant, Lineage } from '@/domain/types';
 import { yieldIfDue } from '@/journal/progress';

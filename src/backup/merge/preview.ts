@@ -1,13 +1,13 @@
 import { isAlive, kindNamed, photoIdsIn, titleOf, type KindedRecord } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
-import { valuesOf } from '@/domain/shape';
+import { valuesOf } from '@/domain/schema/shape';
 import { compareText } from '@/domain/text';
 import type { Cents, Id } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
-import type { Snapshot } from '@/journal/snapshot';
+import type { TaskControl } from '@/journal/progress';
 import { copyPhotos, missingPhotos, type CopiedPhotos } from '../copy-photos';
 import type { Backup } from '../format/open-backup';
-import type { TaskControl } from '@/journal/progress';
+import type { Snapshot } from '@/journal/snapshot';
 import { differencesOf, type Conflict } from './conflict';
 import { planMerge, type Step } from './plan';
 

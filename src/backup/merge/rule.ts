@@ -1,7 +1,13 @@
 import { linkedIds, type Link } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
-import { contentOf, derivedRevision, revisionOf, type LineageOrder, type Marks } from '@/domain/lineage';
 import { mapPair, type Pair, type Side } from '@/domain/merge/difference';
+import {
+  contentOf,
+  derivedRevision,
+  revisionOf,
+  type LineageOrder,
+  type Marks,
+} from '@/domain/merge/lineage';
 import type { MergePolicy } from '@/domain/merge/three-way';
 import type { Id, Lineage } from '@/domain/types';
 

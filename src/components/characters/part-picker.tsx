@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
 import { PART_GROUP_LABELS, PART_GROUP_OF, type PartGroup } from '@/domain/characters';
-import { searchTextOf } from '@/domain/search-text';
+import { searchTextOf } from '@/domain/search/search-text';
 import { byName, dotted } from '@/domain/text';
 import type { Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';

@@ -1,8 +1,8 @@
 import { i18n } from '@lingui/core';
 import { memoizeByKey } from '@/domain/memoize';
+import { currenciesOf } from '@/domain/money/currency-signs';
 import { fold, matcher } from '@/domain/text';
 import { CURRENCY_CODES } from '@/platform/currencies';
-import { currenciesOf } from '@/domain/currency-signs';
 
 export interface Currency {
   code: string;

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { calculate } from '@/domain/arithmetic';
 import { lastRate } from '@/domain/finance/last-rate';
-import { decimalAsTyped } from '@/domain/money';
-import { isRate, rateOf } from '@/domain/rates';
+import { decimalAsTyped } from '@/domain/money/amounts';
+import { calculate } from '@/domain/money/arithmetic';
+import { isRate, rateOf } from '@/domain/money/rates';
 import type { Rate } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { NumberField } from '@/ui/number-field';

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { detailLabel, usualDetails, type DetailKey } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
 import { readingsOf } from '@/domain/fit/read-size';
 import { formatSize, SIZE_FIELDS, type SizeField } from '@/domain/fit/sizes';
+import { detailLabel, usualDetails, type DetailKey } from '@/domain/items/details';
 import { memoizeByKey } from '@/domain/memoize';
 import type { Category } from '@/domain/types';
 import { FormField } from '../form/form-field';

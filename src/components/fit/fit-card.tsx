@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { fitListsOf } from '@/domain/fit/fit';
-import { isKept } from '@/domain/shelves';
+import { isKept } from '@/domain/items/shelves';
 import type { Item } from '@/domain/types';
 import { useSnapshot } from '@/state/snapshot';
 import { Card } from '@/ui/card';

@@ -4,7 +4,7 @@ import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import { useState, type ReactElement } from 'react';
 import { fitOf, type Fit, type FitList } from '@/domain/fit/fit';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { searchTextOf } from '@/domain/search-text';
+import { searchTextOf } from '@/domain/search/search-text';
 import type { Item } from '@/domain/types';
 import { markFit } from '@/journal/fit-edits';
 import { useJournal } from '@/state/services';

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { fitFieldsOf } from '@/domain/fit/rules';
 import { newDetails } from '@/domain/records';
-import { itemSchema } from '@/domain/schemas';
+import { itemSchema } from '@/domain/schema/schemas';
 import type { Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';

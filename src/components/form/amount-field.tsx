@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { use, useState, type ReactElement } from 'react';
-import { amountAsTyped, describeAmountProblem } from '@/domain/money';
-import { converted } from '@/domain/rates';
+import { amountAsTyped, describeAmountProblem } from '@/domain/money/amounts';
+import { converted } from '@/domain/money/rates';
+import { readTypedAmount } from '@/domain/money/typed-amount';
 import { dotted } from '@/domain/text';
-import { readTypedAmount } from '@/domain/typed-amount';
 import type { Cents, Rate } from '@/domain/types';
 import { PRICE_MASK, useCurrency, useMoney, usePricesHidden } from '@/state/money';
 import { Column } from '@/ui/layout';

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { useController, type ControllerRenderProps } from 'react-hook-form';
 import { UNKNOWN_DAY } from '@/domain/days';
-import type { Field } from '@/domain/field-kinds';
+import type { Field } from '@/domain/schema/field-kinds';
 import { distinct } from '@/domain/text';
 import { useTextMask } from '@/state/money';
 import { Chip, optionsOf } from '@/ui/chips';

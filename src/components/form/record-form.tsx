@@ -11,7 +11,7 @@ import {
 } from 'react-hook-form';
 import { Platform } from 'react-native';
 import type { AnyObjectSchema, AnySchema } from 'yup';
-import type { FormContext } from '@/domain/chronology';
+import type { FormContext } from '@/domain/schema/chronology';
 import type { Id } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';

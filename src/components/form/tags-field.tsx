@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { ITEM_FIELDS } from '@/domain/fields';
-import { MAX_TAGS, tooManyTags } from '@/domain/limits';
+import { MAX_TAGS, tooManyTags } from '@/domain/schema/limits';
 import { distinct } from '@/domain/text';
 import { Chip, ChipGroup } from '@/ui/chips';
 import { Column } from '@/ui/layout';

@@ -3,7 +3,7 @@ import { dequal } from 'dequal';
 import { useNavigationContainerRef } from 'expo-router';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState, type Context } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { photoIdsOf, type Shape } from '@/domain/shape';
+import { photoIdsOf, type Shape } from '@/domain/schema/shape';
 import type { Id } from '@/domain/types';
 import { DRAFTS, dropDraft, keepDraft, resumeDraft } from '@/journal/drafts';
 import { logged } from '@/platform/log';

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS } from '@/domain/fields';
 import { instalmentTitle } from '@/domain/payments/instalments';
+import { schemaOf } from '@/domain/schema/field-kinds';
 import type { Instalment, Purchase } from '@/domain/types';
 import { FormField } from '../form/form-field';
 import { FormSheet } from '../form/form-sheet';

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { describeWait } from '@/domain/diary/events';
-import { purchaseWait } from '@/domain/long-wait/waits';
 import { awaitedOn } from '@/domain/orders/arrival';
 import type { Bill } from '@/domain/payments/bill';
 import { isShippingToBeQuoted } from '@/domain/payments/instalments';
 import type { Item } from '@/domain/types';
+import { purchaseWait } from '@/domain/waiting/waits';
 import { markArrived } from '@/journal/purchase-edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { balanceOf } from '@/domain/makeup';
+import { balanceOf } from '@/domain/items/makeup';
 import type { Item, MakeupSession } from '@/domain/types';
 import { editItem } from '@/journal/edits';
 import { useMoney } from '@/state/money';

@@ -1,16 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { PURCHASE_FIELDS } from '@/domain/fields';
+import { isSettled, paymentStatusOf } from '@/domain/items/status';
 import { MODULE_LABELS, PAYMENT_STATUS_LABELS } from '@/domain/labels';
-import { purchaseWait } from '@/domain/long-wait/waits';
 import { awaitedBillsFor } from '@/domain/orders/arrival';
 import { isParcel } from '@/domain/orders/shares';
 import { hasUnknownPayment, isCostKnown, settledOn, spentOn, type Bill } from '@/domain/payments/bill';
 import { reopened } from '@/domain/payments/endings';
 import { isForeign } from '@/domain/payments/foreign';
-import { isSettled, paymentStatusOf } from '@/domain/status';
 import { dotted } from '@/domain/text';
 import type { Day, Purchase } from '@/domain/types';
+import { purchaseWait } from '@/domain/waiting/waits';
 import { useMoney } from '@/state/money';
 import { useToday } from '@/state/today';
 import { Button } from '@/ui/button';

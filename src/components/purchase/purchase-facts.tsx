@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { PURCHASE_FIELDS } from '@/domain/fields';
-import { describeDelays } from '@/domain/long-wait/promises';
-import { decimalAsTyped } from '@/domain/money';
+import { decimalAsTyped } from '@/domain/money/amounts';
 import type { Purchase } from '@/domain/types';
+import { describeDelays } from '@/domain/waiting/promises';
 import { useCurrency } from '@/state/money';
 import { useToday } from '@/state/today';
 import { Text } from '@/ui/text';

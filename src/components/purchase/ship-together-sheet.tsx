@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { schemaOf } from '@/domain/field-kinds';
 import { INSTALMENT_FIELDS, PURCHASE_FIELDS } from '@/domain/fields';
 import { INSTALMENT_KIND_LABELS } from '@/domain/labels';
+import { schemaOf } from '@/domain/schema/field-kinds';
 import type { Item } from '@/domain/types';
 import { shipTogether, type Shipment } from '@/journal/order-edits';
 import { useJournal } from '@/state/services';

@@ -1,7 +1,7 @@
 import { dequal } from 'dequal';
 import { useRef } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { smallestUnit } from '@/domain/money';
+import { smallestUnit } from '@/domain/money/amounts';
 import { lineFor, priceAfterCurrencyChange, type FormLine } from '@/domain/orders/form';
 import { dropCurrency, pickCurrency, setCurrency, setPrice } from '@/domain/payments/foreign-plan';
 import { balanced, guideFor, type Guide, type Plan } from '@/domain/payments/plan';

@@ -1,16 +1,16 @@
 // Each names the fields that it takes, so receipts, notes and places are never among them.
 import { faceOf, linkedTo } from '../characters';
 import { formatDay } from '../days';
-import { isSculpted, sculptOf } from '../details';
 import { entriesAbout, newestFirst } from '../diary/entries';
 import { itemsIn, WEARABLE, wornBy, type Wardrobe } from '../diary/looks';
 import { DETAILS_FIELDS } from '../fields';
 import { focusOf } from '../focus';
+import { isSculpted, sculptOf } from '../items/details';
+import { artistOf } from '../items/makeup';
+import { priceOf } from '../items/price';
+import { isKept } from '../items/shelves';
 import { CATEGORY_LABELS } from '../labels';
-import { artistOf } from '../makeup';
 import { purchaseOf } from '../orders/shares';
-import { isKept } from '../shelves';
-import { priceOf } from '../status';
 import { byName } from '../text';
 import type { Category, Character, Day, Entry, Id, Item } from '../types';
 import { dottedOnce } from './card';

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
 import { formatDay, monthsAfter } from '../days';
-import { isSculpted } from '../details';
 import { newestFirst } from '../diary/entries';
 import { eventsOf, waitBefore, type ItemEvent } from '../diary/events';
+import { isSculpted } from '../items/details';
 import { ascending } from '../lists';
 import { yearOf } from '../periods';
 import type { Day, Entry } from '../types';

@@ -1,8 +1,8 @@
 import { daysAfter } from '../days';
-import { filterItems, NO_FILTER } from '../filter';
 import { withOrders } from '../orders/shares';
 import * as make from '../records';
-import { SearchIndex } from '../search';
+import { filterItems, NO_FILTER } from '../search/filter';
+import { SearchIndex } from '../search/search';
 import type { Character, Day, Entry, Item, Order } from '../types';
 import { dayInCameraTime, lastCare } from './entries';
 import { ofKind, searchStory } from './filter';

@@ -1,6 +1,6 @@
 // A look is an entry whose items are what its one character wears. Wearing changes no cost and no link.
+import { isKept } from '../items/shelves';
 import { memoize } from '../memoize';
-import { isKept } from '../shelves';
 import type { Category, Entry, Id, Item } from '../types';
 import { entriesAbout, newestFirst } from './entries';
 

@@ -1,6 +1,6 @@
 // What stands at the top of the Journal. None of it is ever a notification.
 import { daysAfter, monthsAfter } from '../days';
-import { isKept } from '../shelves';
+import { isKept } from '../items/shelves';
 import type { Day, Entry } from '../types';
 import { entriesAbout } from './entries';
 import type { EventLine, Timeline } from './timeline';

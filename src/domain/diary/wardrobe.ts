@@ -1,7 +1,7 @@
 import { isUndelivered, linkedTo } from '../characters';
 import { fitOf } from '../fit/fit';
 import { rolesOf } from '../fit/rules';
-import { isKept } from '../shelves';
+import { isKept } from '../items/shelves';
 import { byName } from '../text';
 import type { Category, Id, Item } from '../types';
 

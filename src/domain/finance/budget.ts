@@ -1,4 +1,4 @@
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { isIn, monthsFrom, type Period } from '../periods';
 import type { Cents, Day, Item } from '../types';
 import { duesOf } from './due';

@@ -1,11 +1,11 @@
 import { groupBy } from '../lists';
-import { latenessOf } from '../long-wait/promises';
-import { makeupWait, purchaseWait } from '../long-wait/waits';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { isOrder, isParcel, purchaseOf, type OrderBill } from '../orders/shares';
 import { spentOn } from '../payments/bill';
 import { byPopularity, groupKey } from '../text';
 import type { Cents, Day, Item } from '../types';
+import { latenessOf } from '../waiting/promises';
+import { makeupWait, purchaseWait } from '../waiting/waits';
 import { billsOf, isCounted } from './figures';
 import { billShare, largestFirst, type Share } from './spending';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { anyDay, anyItem } from '@test/arbitraries';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { monthsFrom } from '../periods';
 import { newInstalment, newItem, newPurchase } from '../records';
 import { amountDue, dueGroupsOf, duesIn, duesOf } from './due';

@@ -1,6 +1,6 @@
 import { daysAfter } from '../days';
 import { memoize } from '../memoize';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { openPaymentsOf, type Bill } from '../payments/bill';
 import { compareDays, isIn, type Period } from '../periods';
 import { compareText } from '../text';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { anyItem } from '@test/arbitraries';
 import { moneyExamples } from '@test/money-examples';
-import { makeupWait, purchaseWait } from '../long-wait/waits';
-import { sumOf } from '../money';
+import { shelvesOf } from '../items/shelves';
+import { paymentStatusOf, statusOf } from '../items/status';
+import { sumOf } from '../money/amounts';
 import { newInstalment, newItem, newMakeupSession, newPurchase, newSale, newWish } from '../records';
-import { shelvesOf } from '../shelves';
-import { paymentStatusOf, statusOf } from '../status';
+import { makeupWait, purchaseWait } from '../waiting/waits';
 import { amountDue, dueGroupsOf } from './due';
 import { figuresOf, totalsOf, type Figures } from './figures';
 

@@ -1,5 +1,7 @@
+import { shelfOf } from '../items/shelves';
 import { memoize } from '../memoize';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
+import { ordersOf, sharesOf } from '../orders/shares';
 import {
   billOf,
   isCostKnown,
@@ -10,8 +12,6 @@ import {
   spentOn,
   type Bill,
 } from '../payments/bill';
-import { ordersOf, sharesOf } from '../orders/shares';
-import { shelfOf } from '../shelves';
 import type { Cents, Item, MakeupSession } from '../types';
 
 /**

@@ -1,5 +1,5 @@
+import { rateOf } from '../money/rates';
 import type { Bill } from '../payments/bill';
-import { rateOf } from '../rates';
 import type { Item, Rate } from '../types';
 import { billsOf } from './figures';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { anyCollection, anyDay } from '@test/arbitraries';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { withOrders } from '../orders/shares';
 import { UNDATED } from '../periods';
 import { newInstalment, newItem, newPurchase } from '../records';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { anyDay, anyItem } from '@test/arbitraries';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { isIn, isPeriod, UNDATED } from '../periods';
 import { newCreation, newItem, newMakeupSession, newPurchase } from '../records';
 import { totalsOf } from './figures';

@@ -1,5 +1,5 @@
+import { isKept } from '../items/shelves';
 import { memoize, memoizeByKey } from '../memoize';
-import { isKept } from '../shelves';
 import { byName } from '../text';
 import type { Category, Item } from '../types';
 import {

@@ -1,7 +1,7 @@
 // Shops write a size among other things: a scale, a second unit, the iris, the outside of a shoe.
 // So a text is scanned for every length that it mentions, and those that are not the size are ruled out.
-import { MAX_LINE } from '../field-kinds';
 import { memoizeByKey } from '../memoize';
+import { MAX_LINE } from '../schema/field-kinds';
 import { DASHES, fold } from '../text';
 import { withoutScaleNames } from './scales';
 import { middleInMm, type Size, type SizeField, type Unit } from './sizes';

@@ -1,8 +1,8 @@
 // A path names one thing that can change by itself: a field, a module, a row, a list's element or a list's order.
 import { dequal } from 'dequal';
 import stringify from 'fast-json-stable-stringify';
-import type { Field } from '../field-kinds';
-import { blankValue, rowsIn, type Row, type Shape } from '../shape';
+import type { Field } from '../schema/field-kinds';
+import { blankValue, rowsIn, type Row, type Shape } from '../schema/shape';
 
 export const ORDER = 'order';
 

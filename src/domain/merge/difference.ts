@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
-import type { Field } from '../field-kinds';
-import { rowsIn, type Row, type Shape } from '../shape';
+import type { Field } from '../schema/field-kinds';
+import { rowsIn, type Row, type Shape } from '../schema/shape';
 import type { Id } from '../types';
 
 export type Side = 'here' | 'there';

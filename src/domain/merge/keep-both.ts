@@ -1,5 +1,5 @@
 import stringify from 'fast-json-stable-stringify';
-import type { Field } from '../field-kinds';
+import type { Field } from '../schema/field-kinds';
 import { elementsOf, isList } from './changes';
 import type { Pair, Side } from './difference';
 

@@ -1,7 +1,7 @@
 // The one merge: editors, drafts, undo, imports and sync all go through it.
 import { dequal } from 'dequal';
-import type { Field } from '../field-kinds';
-import { rowsIn, type Row, type Shape } from '../shape';
+import type { Field } from '../schema/field-kinds';
+import { rowsIn, type Row, type Shape } from '../schema/shape';
 import { changedPaths, elementsOf, isInSameOrder, isList, ORDER, touching } from './changes';
 import {
   factsOf,

@@ -1,4 +1,4 @@
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import type { Cents, Order } from '../types';
 
 /** Parts in proportion to `weights` that sum exactly to `amount`. The largest remainders take the rounding. */

@@ -1,15 +1,15 @@
 // An order while it is edited. Its lines may be items that do not exist yet.
 import { t } from '@lingui/core/macro';
 import { newId } from '@/platform/new-id';
-import { purchaseEventDates } from '../chronology';
-import * as kind from '../field-kinds';
 import { ITEM_FIELDS, MAX_ITEM_NAME, MAX_ORDER_LINES, ORDER_FIELDS, ORDER_LINE_FIELDS } from '../fields';
 import { CATEGORY_LABELS, ORDER_LABEL } from '../labels';
 import { PURCHASE } from '../modules';
 import { asTheShopSees, atRate, isForeign, type Exchange } from '../payments/foreign';
 import { barePriceOf } from '../payments/instalments';
 import { newPurchase } from '../records';
-import { defineShape, listOf, optional, type Shape } from '../shape';
+import { purchaseEventDates } from '../schema/chronology';
+import * as kind from '../schema/field-kinds';
+import { defineShape, listOf, optional, type Shape } from '../schema/shape';
 import { countCharacters } from '../text';
 import type { Category, Cents, Day, Id, Item, Order, OrderLine, Purchase } from '../types';
 

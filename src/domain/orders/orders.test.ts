@@ -1,18 +1,19 @@
 import fc from 'fast-check';
 import { anyAmount, anyCollection } from '@test/arbitraries';
-import { costOf } from '../character-cost';
+import { costOf } from '../finance/character-cost';
 import { billsOf, figuresOf, totalsOf, type Figures } from '../finance/figures';
 import { soldItemOf } from '../finance/sales';
 import { sharesIn, spendByCategory, spendOverTime } from '../finance/spending';
-import { sumOf } from '../money';
+import { priceOf } from '../items/price';
+import { shelfOf } from '../items/shelves';
+import { statusOf } from '../items/status';
+import { sumOf } from '../money/amounts';
 import { spentOn } from '../payments/bill';
 import { newInstalment, newItem, newOrder, newPurchase, newSale } from '../records';
-import { planReminders } from '../reminders';
 import { DEFAULT_SETTINGS } from '../settings';
-import { shelfOf } from '../shelves';
-import { priceOf, statusOf } from '../status';
 import type { Item, Order } from '../types';
-import { waitingOf } from '../waiting';
+import { planReminders } from '../waiting/reminders';
+import { waitingOf } from '../waiting/waiting';
 import { apportion } from './apportion';
 import { isOrder, withOrders } from './shares';
 

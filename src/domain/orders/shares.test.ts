@@ -1,6 +1,6 @@
+import { shelfOf } from '../items/shelves';
+import { itemPaymentStatus } from '../items/status';
 import { newInstalment, newItem, newOrder, newPurchase } from '../records';
-import { shelfOf } from '../shelves';
-import { itemPaymentStatus } from '../status';
 import type { Order, Purchase } from '../types';
 import { purchaseOf, withOrders } from './shares';
 

@@ -1,4 +1,4 @@
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import type { Cents, Id, Instalment, Item, Order, Purchase } from '../types';
 import { isFee } from './fees';
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { anyItem } from '@test/arbitraries';
 import { figuresOf } from '../finance/figures';
+import { shelfOf } from '../items/shelves';
+import { statusOf, unpaidOf } from '../items/status';
 import { newInstalment, newItem, newPurchase, newSale } from '../records';
-import { planReminders } from '../reminders';
 import { DEFAULT_SETTINGS } from '../settings';
-import { shelfOf } from '../shelves';
-import { statusOf, unpaidOf } from '../status';
 import type { Item, Purchase } from '../types';
+import { planReminders } from '../waiting/reminders';
 import { hasUnknownPayment, settledOn } from './bill';
 import { arrived, cancelled, reopened, withPaidSoFar } from './endings';
 

@@ -1,4 +1,4 @@
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import type { Cents, Instalment, InstalmentKind } from '../types';
 
 /** Fees come on top of the price. Deposits and finals are parts of it. */

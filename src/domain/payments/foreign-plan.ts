@@ -1,5 +1,5 @@
 // What the editor does when a price becomes foreign, or stops being so.
-import { rateBetween } from '../rates';
+import { rateBetween } from '../money/rates';
 import type { Cents, Purchase, Rate } from '../types';
 import { settledOn } from './bill';
 import { addedBy } from './fees';

@@ -3,7 +3,7 @@ import { applyChanges } from '../merge/three-way';
 import { PURCHASE } from '../modules';
 import { weightsOf } from '../orders/apportion';
 import { newInstalment, newItem, newOrder, newPurchase } from '../records';
-import { schemaFor } from '../schemas';
+import { schemaFor } from '../schema/schemas';
 import type { Purchase } from '../types';
 import { isTotalEstimate, readAsForeign } from './foreign';
 import { dropCurrency, pickCurrency, setCurrency, setPrice, setRate } from './foreign-plan';

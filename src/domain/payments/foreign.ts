@@ -1,7 +1,7 @@
 // A foreign purchase stores its amounts in both currencies, so that no figure needs to know of rates.
 // Whatever changes one ends with `repriced`.
-import { sumOf } from '../money';
-import { converted, convertedBack } from '../rates';
+import { sumOf } from '../money/amounts';
+import { converted, convertedBack } from '../money/rates';
 import type { Cents, Instalment, Purchase } from '../types';
 import { addedBy, isAdded } from './fees';
 

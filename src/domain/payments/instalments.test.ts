@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anyAmount } from '@test/arbitraries';
+import { paymentStatusOf } from '../items/status';
 import { newInstalment, newPurchase } from '../records';
-import { paymentStatusOf } from '../status';
 import { INSTALMENT_KINDS, type Purchase } from '../types';
 import { paidOn } from './bill';
 import {

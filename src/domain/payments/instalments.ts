@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { isDay, UNKNOWN_DAY } from '../days';
 import { INSTALMENT_KIND_LABELS } from '../labels';
 import { ascending } from '../lists';
-import { sumOf } from '../money';
+import { sumOf } from '../money/amounts';
 import { newInstalment } from '../records';
 import {
   INSTALMENT_KINDS,

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { anyAmount, anyDay } from '@test/arbitraries';
 import { UNKNOWN_DAY } from '../days';
-import { smallestUnit, sumOf } from '../money';
+import { paymentStatusOf, statusOf } from '../items/status';
+import { smallestUnit, sumOf } from '../money/amounts';
 import { newInstalment, newItem, newPurchase } from '../records';
-import { itemSchema } from '../schemas';
-import { paymentStatusOf, statusOf } from '../status';
+import { itemSchema } from '../schema/schemas';
 import { INSTALMENT_KINDS, type Purchase } from '../types';
 import { paidOn } from './bill';
 import { isFee } from './fees';

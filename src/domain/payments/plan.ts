@@ -1,7 +1,7 @@
 import { isDay, UNKNOWN_DAY } from '../days';
-import { withOrderDate } from '../long-wait/promises';
 import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
+import { withOrderDate } from '../waiting/promises';
 import { isUnpaid } from './bill';
 import { arrived } from './endings';
 import { isFee } from './fees';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { isDay, monthsAfter, UNKNOWN_DAY } from '../days';
 import type { Label } from '../labels';
-import { smallestUnit } from '../money';
+import { smallestUnit } from '../money/amounts';
 import { newInstalment } from '../records';
 import type { Cents, Day, Id, Instalment, PastDay, Purchase } from '../types';
 import { isFee } from './fees';

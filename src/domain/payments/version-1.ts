@@ -1,5 +1,5 @@
 import { UNKNOWN_DAY } from '../days';
-import { MAX_AMOUNT } from '../money';
+import { MAX_AMOUNT } from '../money/amounts';
 import { newInstalment } from '../records';
 import type { Cents, Purchase } from '../types';
 import { isUnpaid, paidOn } from './bill';

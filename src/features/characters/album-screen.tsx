@@ -13,8 +13,8 @@ import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { GRID_CELL, GridRow } from '@/ui/grid-row';
 import { LongList } from '@/ui/long-list';
+import { useColumnCount, useIsWide } from '@/ui/room';
 import { ScreenSearch } from '@/ui/search-field';
-import { useColumnCount, useIsWide } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { CharacterCard } from './character-card';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Portrait } from '@/components/characters/portrait';
 import { openCharacter } from '@/components/links';
 import { isUndelivered } from '@/domain/characters';
-import { isKept } from '@/domain/shelves';
+import { isKept } from '@/domain/items/shelves';
 import type { Character, Item } from '@/domain/types';
 import { Badge } from '@/ui/badge';
 import { focusName } from '@/ui/focus';

@@ -15,7 +15,7 @@ import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/room';
 import { WhileFocused } from '@/ui/while-focused';
 import { FilterBar, NO_FILTER } from './filter-bar';
 import { MemoryCards } from './memory-cards';

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { memo, type FunctionComponent } from 'react';
-import { unusedCategories } from '@/domain/filter-dimensions';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
+import { unusedCategories } from '@/domain/search/filter-dimensions';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { ChoiceChips, optionsOf } from '@/ui/chips';

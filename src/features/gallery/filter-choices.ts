@@ -1,5 +1,5 @@
-import type { Filter } from '@/domain/filter';
-import { DIMENSIONS, type Dimension, type FilterOption } from '@/domain/filter-dimensions';
+import type { Filter } from '@/domain/search/filter';
+import { DIMENSIONS, type Dimension, type FilterOption } from '@/domain/search/filter-dimensions';
 import type { Item } from '@/domain/types';
 import type { ShownSnapshot } from '@/state/snapshot';
 

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactElement } from 'react';
 import { isDay } from '@/domain/days';
-import { NO_FILTER, orderDaysOf, type Filter } from '@/domain/filter';
-import { shelvesOf } from '@/domain/shelves';
+import { shelvesOf } from '@/domain/items/shelves';
+import { NO_FILTER, orderDaysOf, type Filter } from '@/domain/search/filter';
 import { fold, matcher } from '@/domain/text';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';

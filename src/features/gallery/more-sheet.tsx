@@ -7,11 +7,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { shelvesOf } from '@/domain/shelves';
+import { shelvesOf } from '@/domain/items/shelves';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Menu } from '@/ui/menu';
-import { useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/room';
 import { startSelecting } from './selection/selection';
 import { ViewOptions } from './view-options';
 

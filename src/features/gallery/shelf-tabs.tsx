@@ -1,14 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { shelvesOf } from '@/domain/items/shelves';
 import { countItems } from '@/domain/labels';
-import { shelvesOf } from '@/domain/shelves';
 import { useGallery } from '@/state/gallery';
 import { useSnapshot } from '@/state/snapshot';
 import { Row } from '@/ui/layout';
+import { useIsWide } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
-import { makeStyles, useIsWide } from '@/ui/theme';
+import { makeStyles } from '@/ui/theme';
 import { TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { stopSelecting } from './selection/selection';

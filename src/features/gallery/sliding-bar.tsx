@@ -1,6 +1,7 @@
 import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
-import { makeStyles, useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/room';
+import { makeStyles } from '@/ui/theme';
 
 /** Until it has been measured. */
 const USUAL_HEIGHT = 140;

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useDeviceValue } from '@/components/device-value';
-import type { Grouping } from '@/domain/groups';
+import type { Grouping } from '@/domain/search/groups';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 import { useArrangement } from '@/state/arrangement';
 import { PRICES_HIDDEN } from '@/state/money';

@@ -7,7 +7,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { usePlan, type Planning } from '@/components/purchase/use-plan';
 import { ORDER_FIELDS } from '@/domain/fields';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money/amounts';
 import { FULL_SET, lineFor, newLine, type FormLine, type OrderForm } from '@/domain/orders/form';
 import { addedBy } from '@/domain/payments/fees';
 import { asTheShopSees } from '@/domain/payments/foreign';

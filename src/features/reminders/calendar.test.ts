@@ -1,7 +1,7 @@
 import { dayOf } from '@/domain/days';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
-import { remindedDates } from '@/domain/reminders';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { remindedDates } from '@/domain/waiting/reminders';
 import { calendarOf, eventsToCancel, type CalendarEvent } from './calendar';
 
 const settings = { ...DEFAULT_SETTINGS, currency: 'USD' };

@@ -1,11 +1,11 @@
 // iCalendar (RFC 5545), written out: its libraries need the `crypto` that Hermes lacks.
 import { t } from '@lingui/core/macro';
 import { daysAfter } from '@/domain/days';
-import { formatAmount } from '@/domain/money';
-import { aboutSignOf, reminderSubject, reminderText } from '@/domain/reminder-text';
-import type { Reminder } from '@/domain/reminders';
+import { formatAmount } from '@/domain/money/amounts';
 import type { Settings } from '@/domain/settings';
 import type { Day } from '@/domain/types';
+import { aboutSignOf, reminderSubject, reminderText } from '@/domain/waiting/reminder-text';
+import type { Reminder } from '@/domain/waiting/reminders';
 import { deviceValue, type DeviceValue } from '@/journal/device-state';
 
 const MAX_OCTETS = 75;

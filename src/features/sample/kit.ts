@@ -1,9 +1,9 @@
 import { CLOTH, EYES, GROUNDS, HAIR, nth, SKIN, type Look } from '@/components/drawings/looks';
 import { portraitSvg, svgAddress } from '@/components/drawings/shapes';
 import { daysAfter, momentOf } from '@/domain/days';
-import { smallestUnit, sumOf } from '@/domain/money';
+import { smallestUnit, sumOf } from '@/domain/money/amounts';
+import { convertedBack } from '@/domain/money/rates';
 import { repriced } from '@/domain/payments/foreign';
-import { convertedBack } from '@/domain/rates';
 import {
   newCharacter,
   newEntry,

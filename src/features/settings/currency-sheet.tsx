@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useChangeSettings } from '@/components/change-settings';
 import { CurrencyPicker } from '@/components/currencies/currency-picker';
 // eslint-disable-next-line no-restricted-imports -- An example, which is nobody's price.
-import { formatAmount } from '@/domain/money';
+import { formatAmount } from '@/domain/money/amounts';
 import { useSnapshot } from '@/state/snapshot';
 import { confirm } from '@/ui/confirm';
 

@@ -1,8 +1,8 @@
 import { AppState } from 'react-native';
 import { openDevice } from '@test/device';
 import { expectLogged } from '@test/log';
+import { statusOf } from '@/domain/items/status';
 import { newItem, newOrder } from '@/domain/records';
-import { statusOf } from '@/domain/status';
 import { byId, removing } from '@/journal/change';
 import { Journal } from '@/journal/journal';
 import { readSmallFile, writeSmallFile } from '@/platform/small-files';

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { sharesOf } from '@/domain/orders/shares';
-import { sortedShelf } from '@/domain/sort';
+import { sortedShelf } from '@/domain/search/sort';
 import { VERSION } from '@/domain/upgrades';
 import type { Journal } from '@/journal/journal';
 import { indexed, type JournalState, type Snapshot } from '@/journal/snapshot';

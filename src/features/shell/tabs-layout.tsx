@@ -4,7 +4,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
-import { useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/room';
 import { LARGE_JOURNAL } from './first-screen';
 import { TabBar } from './navigation';
 import { screenLayoutWith } from './screen-layout';

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { fieldText } from '@/domain/field-text';
-import type { Field } from '@/domain/field-kinds';
 import { kindNamed } from '@/domain/collection';
 import type { StoredRecord } from '@/domain/kinds';
 import { countPhotos } from '@/domain/labels';
 import { foreignCurrencyOf } from '@/domain/payments/purchase-in';
+import type { Field } from '@/domain/schema/field-kinds';
+import { fieldText } from '@/domain/schema/field-text';
 import { dotted } from '@/domain/text';
 import type { Id, OrderLine } from '@/domain/types';
 import { differencesOf, type Difference } from '@/spreadsheet/import/differences';

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { announceUndo, attempt } from '@/components/outcomes';
 import { billsOf, totalsOf } from '@/domain/finance/figures';
 import { countItems, countPhotos } from '@/domain/labels';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money/amounts';
 import { isStopped } from '@/domain/payments/bill';
 import { addedBy } from '@/domain/payments/fees';
 import type { Choices } from '@/spreadsheet/import/choices';

@@ -2,7 +2,7 @@ import { plural } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { SlotBanner } from '@/components/banner-slot';
-import { countByUrgency } from '@/domain/waiting';
+import { countByUrgency } from '@/domain/waiting/waiting';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 

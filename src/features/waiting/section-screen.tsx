@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { ListScreen } from '@/ui/long-lists';
 import { NotFound } from '@/components/notice';
-import { waitingOf } from '@/domain/waiting';
+import { waitingOf } from '@/domain/waiting/waiting';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
+import { ListScreen } from '@/ui/long-lists';
 import { isSection, SECTION_LABELS } from './sections';
 import { keyOf, WaitingRow, type WaitingEntry } from './waiting-row';
 

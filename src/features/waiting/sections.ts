@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { Label } from '@/domain/labels';
-import type { Waiting } from '@/domain/waiting';
+import type { Waiting } from '@/domain/waiting/waiting';
 
 export type Section = keyof Waiting;
 

@@ -8,13 +8,13 @@ import { PayButton } from '@/components/payments/pay-button';
 import { useAmounts } from '@/components/payments/use-amounts';
 import { daysBetween, formatDay, isKnown } from '@/domain/days';
 import { keyOfDue, type Due } from '@/domain/finance/due';
-import { describeDelays } from '@/domain/long-wait/promises';
-import { describeMakeupWait, purchaseWait } from '@/domain/long-wait/waits';
 import type { Bill } from '@/domain/payments/bill';
 import { instalmentTitle } from '@/domain/payments/instalments';
 import { dotted } from '@/domain/text';
 import type { Day, Item, Purchase } from '@/domain/types';
-import { urgencyOf, type Visit } from '@/domain/waiting';
+import { describeDelays } from '@/domain/waiting/promises';
+import { urgencyOf, type Visit } from '@/domain/waiting/waiting';
+import { describeMakeupWait, purchaseWait } from '@/domain/waiting/waits';
 import { useToday } from '@/state/today';
 import { Text, type Tone } from '@/ui/text';
 

@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { press, startApp } from '@test/render-app';
 import { dayOf, daysAfter } from '@/domain/days';
 import { totalsOf } from '@/domain/finance/figures';
+import { statusOf } from '@/domain/items/status';
 import { newInstalment, newItem, newPurchase } from '@/domain/records';
-import { statusOf } from '@/domain/status';
 import { saveItem } from '@/journal/edits';
 
 test('an overdue payment leads from the Gallery to Waiting, where the order is seen home', async () => {

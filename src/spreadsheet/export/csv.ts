@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { amountAsTyped, toDecimal } from '@/domain/money';
+import { amountAsTyped, toDecimal } from '@/domain/money/amounts';
 import type { Item } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import { guard } from '../guard';

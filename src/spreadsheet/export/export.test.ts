@@ -2,7 +2,11 @@ import { readFileSync } from 'node:fs';
 import { i18n } from '@lingui/core';
 import fc from 'fast-check';
 import { totalsOf } from '@/domain/finance/figures';
-import { MAX_AMOUNT } from '@/domain/money';
+import { priceOf } from '@/domain/items/price';
+import { shelfOf } from '@/domain/items/shelves';
+import { paymentStatusOf, statusOf } from '@/domain/items/status';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
+import { settledOn } from '@/domain/payments/bill';
 import {
   newCharacter,
   newDetails,
@@ -12,9 +16,6 @@ import {
   newSale,
   newWish,
 } from '@/domain/records';
-import { shelfOf } from '@/domain/shelves';
-import { paymentStatusOf, priceOf, statusOf } from '@/domain/status';
-import { settledOn } from '@/domain/payments/bill';
 import type { Item } from '@/domain/types';
 import { loadLanguage } from '@/locales/languages';
 import { anyCollection, anyItem } from '@test/arbitraries';

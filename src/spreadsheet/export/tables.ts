@@ -1,12 +1,12 @@
 // What an export holds, whichever format it is written in.
 import { t } from '@lingui/core/macro';
 import { UNKNOWN_DAY } from '@/domain/days';
+import { paymentStatusOf } from '@/domain/items/status';
 import { memoizeByKey } from '@/domain/memoize';
-import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
+import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money/amounts';
 import { ordersOf, purchaseOf, sharesOf, type OrderBill } from '@/domain/orders/shares';
 import { billOf, openPaymentsOf, settledOn, type Bill } from '@/domain/payments/bill';
 import { isFee } from '@/domain/payments/fees';
-import { paymentStatusOf } from '@/domain/status';
 import { INSTALMENT_KINDS, type Cents, type Day, type Instalment, type Item } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import { COLUMNS, isDayColumn } from '../columns';

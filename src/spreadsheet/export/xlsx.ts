@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { daysBetween } from '@/domain/days';
-import { smallestUnit, toDecimal } from '@/domain/money';
+import { smallestUnit, toDecimal } from '@/domain/money/amounts';
 import type { Item } from '@/domain/types';
 import type { Snapshot } from '@/journal/snapshot';
 import type { Bytes } from '@/platform/bytes';

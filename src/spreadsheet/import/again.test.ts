@@ -1,7 +1,7 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { totalsOf } from '@/domain/finance/figures';
+import { statusOf } from '@/domain/items/status';
 import { newItem } from '@/domain/records';
-import { statusOf } from '@/domain/status';
 import type { Item } from '@/domain/types';
 import { deleteItems, editItem, saveItem } from '@/journal/edits';
 import type { Journal } from '@/journal/journal';

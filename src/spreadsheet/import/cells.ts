@@ -1,7 +1,7 @@
 import { UNKNOWN_DAY } from '@/domain/days';
-import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_LINK } from '@/domain/fields';
 import { memoizeByKey } from '@/domain/memoize';
+import { MAX_LINE, MAX_NOTES } from '@/domain/schema/field-kinds';
 import { fitsIn } from '@/domain/text';
 import type { Day } from '@/domain/types';
 import { COLUMNS, isAmountColumn, isDayColumn, isOfExports } from '../columns';

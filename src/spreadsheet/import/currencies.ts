@@ -1,12 +1,12 @@
 // Amounts in other currencies than the journal's.
 import { t } from '@lingui/core/macro';
 import { memoizeByKey } from '@/domain/memoize';
-import { MAX_AMOUNT } from '@/domain/money';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
+import { currenciesOf } from '@/domain/money/currency-signs';
+import { convertedBack, isRate } from '@/domain/money/rates';
 import { isFee } from '@/domain/payments/fees';
 import { atRate, readAsForeign, repriced, type Exchange } from '@/domain/payments/foreign';
-import { convertedBack, isRate } from '@/domain/rates';
 import type { Cents, Purchase } from '@/domain/types';
-import { currenciesOf } from '@/domain/currency-signs';
 import type { Interview } from './questions';
 import { isOfPurchase, type Entry, type Row } from './row';
 

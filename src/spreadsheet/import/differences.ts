@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
-import type { Field } from '@/domain/field-kinds';
-import { blankValue, rowsIn, type Row, type Shape } from '@/domain/shape';
+import type { Field } from '@/domain/schema/field-kinds';
+import { blankValue, rowsIn, type Row, type Shape } from '@/domain/schema/shape';
 
 /** A field with its two values, or with no field a whole part that comes or goes. */
 export type Difference = { part: string } & (

@@ -1,6 +1,6 @@
 // Rows whose cells all read well, and that could still give a wrong price.
 import { t } from '@lingui/core/macro';
-import { MAX_AMOUNT } from '@/domain/money';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
 import { fold } from '@/domain/text';
 import { isPrice, type SheetColumn } from '../layout/match-columns';
 import { cellAt, columnLetter, type Line } from '../read/table';

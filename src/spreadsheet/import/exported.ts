@@ -1,18 +1,18 @@
 // Reads the rows of the journal's own export.
 import { isDay, UNKNOWN_DAY } from '@/domain/days';
 import { isUnpaid, settledOn } from '@/domain/payments/bill';
-import { MAX_PAYMENTS } from '@/domain/limits';
 import { isFee } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
 import { byKind } from '@/domain/payments/instalments';
-import { newMakeupSession, newPurchase } from '@/domain/records';
 import { purchaseFromVersion1 } from '@/domain/payments/version-1';
+import { newMakeupSession, newPurchase } from '@/domain/records';
+import { MAX_PAYMENTS } from '@/domain/schema/limits';
 import { fold } from '@/domain/text';
 import type { Instalment, MakeupSession, Purchase } from '@/domain/types';
 import { readList } from '../lists-in-cells';
-import { amountOf, listedPayments, statedPayments, withFullPayment } from './stated';
 import type { FoundRow } from './collect';
 import type { Row } from './row';
+import { amountOf, listedPayments, statedPayments, withFullPayment } from './stated';
 
 const isItemRow = (row: Row) => row.has('journalId') && row.has('category');
 const isOrderRow = (row: Row) =>

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { totalsOf } from '@/domain/finance/figures';
+import { statusOf } from '@/domain/items/status';
 import { KINDS } from '@/domain/kinds';
-import { itemSchema, schemaFor } from '@/domain/schemas';
-import { statusOf } from '@/domain/status';
+import { itemSchema, schemaFor } from '@/domain/schema/schemas';
 import { preview, previewOf, workbook } from '@test/spreadsheets';
 import { pastedSource } from '../read/source';
 import { HEADERS } from '../words/headers';

@@ -1,15 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
-import { MAX_LINE, MAX_NOTES } from '@/domain/field-kinds';
 import { MAX_CHARACTER_NAME, MAX_ITEM_NAME, MAX_LINK } from '@/domain/fields';
-import { MAX_TAGS } from '@/domain/limits';
 import { atRate } from '@/domain/payments/foreign';
 import { newCreation, newDetails, newItem, newMakeupSession, newSale, newWish } from '@/domain/records';
+import { MAX_LINE, MAX_NOTES } from '@/domain/schema/field-kinds';
+import { MAX_TAGS } from '@/domain/schema/limits';
 import { distinct, fitsIn } from '@/domain/text';
 import type { Category, Day, Details, Id, Item, MakeupSession, Purchase, Sale, Wish } from '@/domain/types';
+import { readList } from '../lists-in-cells';
 import { NAMING_KEYS, type ColumnKey } from '../words/headers';
 import type { Standing } from '../words/values';
-import { readList } from '../lists-in-cells';
 import { statedMakeup, statedPurchase } from './exported';
 import { impliedPurchase } from './purchase';
 import type { Row } from './row';

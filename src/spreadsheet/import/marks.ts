@@ -1,9 +1,9 @@
 // An imported record keeps a short hash, a mark, of each thing that its row said. From these a later import knows
 // what the row has changed since, on any device, and leaves alone what was only changed in the journal.
-import { MAX_LINE, type Field } from '@/domain/field-kinds';
 import { memoize, memoizeByKey } from '@/domain/memoize';
 import { isList } from '@/domain/merge/changes';
-import { rowsIn, type Part, type Row, type Shape } from '@/domain/shape';
+import { MAX_LINE, type Field } from '@/domain/schema/field-kinds';
+import { rowsIn, type Part, type Row, type Shape } from '@/domain/schema/shape';
 import { hashOf } from './ids';
 
 /** A hash of the steps that lead into a record. The record itself is at 0. */

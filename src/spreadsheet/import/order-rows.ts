@@ -3,7 +3,7 @@ import { t } from '@lingui/core/macro';
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
 import { MAX_ORDER_LINES } from '@/domain/fields';
 import { batchesOf, groupBy } from '@/domain/lists';
-import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money';
+import { knownSumOf, MAX_AMOUNT, sumOf } from '@/domain/money/amounts';
 import { newPurchase } from '@/domain/records';
 import { fold } from '@/domain/text';
 import type { Cents, Day, OrderLine, PastDay, Purchase } from '@/domain/types';

@@ -1,5 +1,6 @@
 import { totalsOf } from '@/domain/finance/figures';
-import { priceOf, statusOf } from '@/domain/status';
+import { priceOf } from '@/domain/items/price';
+import { statusOf } from '@/domain/items/status';
 import type { Journal } from '@/journal/journal';
 import { openBackedUpDevice, plainFolder } from '@test/backups';
 import { openDevice } from '@test/device';

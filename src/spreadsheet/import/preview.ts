@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { ITEM_FIELDS } from '@/domain/fields';
 import { KINDS } from '@/domain/kinds';
-import { smallestUnit } from '@/domain/money';
+import { smallestUnit } from '@/domain/money/amounts';
 import { withOrders } from '@/domain/orders/shares';
 import { fold } from '@/domain/text';
 import type { Character, Id, Item } from '@/domain/types';
@@ -16,8 +16,8 @@ import { askCategory } from './meanings';
 import { entryOfExport, entryOfRows, type OrderEntry, type Outcome } from './orders';
 import { Interview, type Question } from './questions';
 import { recognise, type Match } from './recognise';
-import { withRowIds } from './row-changes';
 import type { Place, Problem, Row } from './row';
+import { withRowIds } from './row-changes';
 import { canTellChanges, updatedItem } from './update';
 
 /** A row, as the item that it adds or that it is already. */

@@ -1,13 +1,13 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money/amounts';
 import { isFee } from '@/domain/payments/fees';
 import { byKind } from '@/domain/payments/instalments';
 import { newPurchase } from '@/domain/records';
 import type { Cents, Day, Instalment, PastDay, PaymentStatus, Purchase } from '@/domain/types';
 import { hasArrived, type Standing } from '../words/values';
-import { amountOf, paymentOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
 import { asForeign } from './currencies';
 import { isOfPurchase, type Row } from './row';
+import { amountOf, paymentOf, statedIn, priceParts, withFullPayment, type Stated } from './stated';
 
 /** What a row says, in the terms that decide its payments. */
 interface Said extends Stated {

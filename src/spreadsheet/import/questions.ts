@@ -1,4 +1,4 @@
-import { isRate } from '@/domain/rates';
+import { isRate } from '@/domain/money/rates';
 
 /** Something that the file cannot settle. */
 export interface Question {

@@ -1,12 +1,12 @@
 import { isDay, isKnown, monthsAfter } from '@/domain/days';
-import { MAX_AMOUNT } from '@/domain/money';
-import type { Day, PastDay } from '@/domain/types';
+import { MAX_AMOUNT } from '@/domain/money/amounts';
+import { splitSign } from '@/domain/money/currency-signs';
 import { isAmountColumn, isIdColumn, isOfExports } from '../columns';
 import { isPlaceholder } from '../layout/contents';
 import { columnTitle, isPrice, type SheetColumn } from '../layout/match-columns';
 import { splitAmount } from '../read/amounts';
 import { cellAt, type Cell, type Line } from '../read/table';
-import { splitSign } from '@/domain/currency-signs';
+import type { Day, PastDay } from '@/domain/types';
 import { readerOf, type CellReader, type ColumnContext, type Reading } from './cells';
 import { settleCurrencies, type Treatment } from './currencies';
 import { isOfPurchase, labelled, numbered, Row, type Entry, type Place, type RowKey, type Slot } from './row';

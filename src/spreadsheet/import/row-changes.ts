@@ -1,8 +1,8 @@
 import { isKnown, UNKNOWN_DAY } from '@/domain/days';
-import type { Field } from '@/domain/field-kinds';
 import { isList } from '@/domain/merge/changes';
 import { applyChanges } from '@/domain/merge/three-way';
-import { rowsIn, type Part, type Row, type Shape } from '@/domain/shape';
+import type { Field } from '@/domain/schema/field-kinds';
+import { rowsIn, type Part, type Row, type Shape } from '@/domain/schema/shape';
 import type { Id, PastDay } from '@/domain/types';
 import { idInside } from './ids';
 import { fieldsInCells, markOf, pathTo, stepOf, type Path } from './marks';

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { formatDay } from '@/domain/days';
-import { formatBareAmount } from '@/domain/money';
+import { formatBareAmount } from '@/domain/money/amounts';
 import type { Day } from '@/domain/types';
 import { doubtfulAmount, readSheetAmount, type LoneMark } from '../read/amounts';
 import { possibleOrders, readDay, type DayOrder } from '../read/days';

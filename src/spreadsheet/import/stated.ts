@@ -2,10 +2,10 @@
 import { isKnown } from '@/domain/days';
 import { MAX_FEE_LABEL } from '@/domain/fields';
 import { memoizeByKey } from '@/domain/memoize';
-import { MAX_AMOUNT, sumOf } from '@/domain/money';
+import { MAX_AMOUNT, sumOf } from '@/domain/money/amounts';
 import { addedBy, isFee } from '@/domain/payments/fees';
-import { isFullPayment } from '@/domain/payments/instalments';
 import { atRate } from '@/domain/payments/foreign';
+import { isFullPayment } from '@/domain/payments/instalments';
 import { newInstalment } from '@/domain/records';
 import type { Cents, Day, Instalment, InstalmentKind, Purchase } from '@/domain/types';
 import type { Row, RowKey } from './row';

@@ -1,14 +1,14 @@
 import { dequal } from 'dequal';
 import { UNKNOWN_DAY } from '@/domain/days';
-import { MAX_NOTES } from '@/domain/field-kinds';
+import { paymentStatusOf } from '@/domain/items/status';
 import { KINDS } from '@/domain/kinds';
 import { purchaseOf } from '@/domain/orders/shares';
 import { addedBy, isFee } from '@/domain/payments/fees';
 import { isForeign } from '@/domain/payments/foreign';
 import { byKind, priceRowsOf } from '@/domain/payments/instalments';
-import { schemaFor } from '@/domain/schemas';
-import type { Shape } from '@/domain/shape';
-import { paymentStatusOf } from '@/domain/status';
+import { MAX_NOTES } from '@/domain/schema/field-kinds';
+import { schemaFor } from '@/domain/schema/schemas';
+import type { Shape } from '@/domain/schema/shape';
 import type { Item, Order, Purchase } from '@/domain/types';
 import { importKeyOf, markAt, marksIn } from './marks';
 import type { Row } from './row';

@@ -1,6 +1,6 @@
 // What version 1 left behind: the keys on the items that it imported, and the More payments cell of its exports.
 import { isDay, UNKNOWN_DAY } from '@/domain/days';
-import { readAmount, toDecimal } from '@/domain/money';
+import { readAmount, toDecimal } from '@/domain/money/amounts';
 import { newInstalment } from '@/domain/records';
 import type { Instalment, InstalmentKind } from '@/domain/types';
 import { splitAmount } from '../read/amounts';

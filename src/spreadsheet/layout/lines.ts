@@ -1,8 +1,8 @@
 // Tells a list's items from its headings, totals and footnotes.
-import { fold } from '@/domain/text';
+import { splitSign } from '@/domain/money/currency-signs';
 import { yearOfPartialDay } from '../read/days';
 import { cellAt, isFilled, writtenIn, type Cell, type Line } from '../read/table';
-import { splitSign } from '@/domain/currency-signs';
+import { fold } from '@/domain/text';
 import { groupOf, type Group } from '../words/groups';
 import { NAMING_KEYS } from '../words/headers';
 import { FOOTNOTE } from '../words/values';

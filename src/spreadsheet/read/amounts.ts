@@ -1,6 +1,6 @@
-import { MAX_AMOUNT, readAmount } from '@/domain/money';
+import { MAX_AMOUNT, readAmount } from '@/domain/money/amounts';
+import { splitSign } from '@/domain/money/currency-signs';
 import type { Cents } from '@/domain/types';
-import { splitSign } from '@/domain/currency-signs';
 import type { Cell } from './table';
 
 /** What a lone mark before three digits does, as in "1.250". */

@@ -1,7 +1,7 @@
 import { memoize, memoizeByKey } from '@/domain/memoize';
-import { fold } from '@/domain/text';
+import { splitSign } from '@/domain/money/currency-signs';
 import { isOfExports } from '../columns';
-import { splitSign } from '@/domain/currency-signs';
+import { fold } from '@/domain/text';
 import { HEADERS, PAYMENT_PARTS, type ColumnKey } from './headers';
 import { wordKey } from './vocabulary';
 

@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { formatDay } from '@/domain/days';
+import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS, ORDER_FIELDS } from '@/domain/fields';
 import { describeFocus } from '@/domain/focus';
 import { countPhotos } from '@/domain/labels';
 import type { Fact } from '@/domain/merge/difference';
-import { fieldText } from '@/domain/field-text';
-import { CHARACTER_FIELDS, INSTALMENT_FIELDS, ITEM_FIELDS, ORDER_FIELDS } from '@/domain/fields';
+import { fieldText } from '@/domain/schema/field-text';
 import { dotted } from '@/domain/text';
 import type { Cents, FitMark, Id, OrderLine, PhotoFocus, Trait } from '@/domain/types';
 import { listOf } from '../describe';

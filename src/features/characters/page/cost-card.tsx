@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { costOf } from '@/domain/character-cost';
+import { costOf } from '@/domain/finance/character-cost';
 import type { Cents, Item } from '@/domain/types';
 import { useMoney } from '@/state/money';
 import { Card } from '@/ui/card';

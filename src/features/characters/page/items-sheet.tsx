@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/item-row';
 import { openItem } from '@/components/links';
 import { SearchSheet } from '@/components/search-sheet';
-import { searchTextOf } from '@/domain/search-text';
+import { searchTextOf } from '@/domain/search/search-text';
 import type { Item } from '@/domain/types';
 
 interface Props {

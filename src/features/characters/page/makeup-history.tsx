@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { openItem } from '@/components/links';
 import { MakeupTimeline } from '@/components/makeup-timeline';
-import { bySentDay } from '@/domain/makeup';
+import { bySentDay } from '@/domain/items/makeup';
 import type { Item } from '@/domain/types';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

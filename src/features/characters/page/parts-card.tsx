@@ -10,7 +10,7 @@ import { useJournal } from '@/state/services';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
-import { useRoom } from '@/ui/theme';
+import { useRoom } from '@/ui/room';
 import { space } from '@/ui/tokens';
 import { PartShelf } from './part-shelf';
 

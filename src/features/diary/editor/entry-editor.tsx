@@ -7,7 +7,7 @@ import { announceUndo } from '@/components/outcomes';
 import { wornBy } from '@/domain/diary/looks';
 import { KINDS } from '@/domain/kinds';
 import { newEntry } from '@/domain/records';
-import type { Shape } from '@/domain/shape';
+import type { Shape } from '@/domain/schema/shape';
 import type { Day, Entry } from '@/domain/types';
 import { saveRecord } from '@/journal/edits';
 import type { Snapshot } from '@/journal/snapshot';

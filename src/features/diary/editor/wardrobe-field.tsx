@@ -8,7 +8,7 @@ import { SearchSheet } from '@/components/search-sheet';
 import { WEARABLE, wearerOf } from '@/domain/diary/looks';
 import { garmentsFor, withToggled, type Garment } from '@/domain/diary/wardrobe';
 import { CATEGORY_GROUP_LABELS } from '@/domain/labels';
-import { searchTextOf } from '@/domain/search-text';
+import { searchTextOf } from '@/domain/search/search-text';
 import { dotted } from '@/domain/text';
 import type { Category, Entry, Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';

@@ -5,7 +5,7 @@ import { Cover } from '@/components/photos/cover';
 import { EntryCover } from '@/components/photos/entry-cover';
 import { formatDay } from '@/domain/days';
 import { itemsIn, wearerOf, withoutRepeats } from '@/domain/diary/looks';
-import { isKept } from '@/domain/shelves';
+import { isKept } from '@/domain/items/shelves';
 import type { Entry, Id, Item } from '@/domain/types';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';

@@ -3,7 +3,7 @@ import type { EChartsOption } from 'echarts';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spendByCategory, type Slice, type SliceName } from '@/domain/finance/spending';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money/amounts';
 import type { Item } from '@/domain/types';
 import { deviceLocale } from '@/platform/region';
 import { useMoney } from '@/state/money';

@@ -6,7 +6,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { paymentsMadeOf } from '@/domain/finance/payments-made';
 import { costsOf, spendOverTime, type Bar, type SpendOverTime } from '@/domain/finance/spending';
-import { sumOf } from '@/domain/money';
+import { sumOf } from '@/domain/money/amounts';
 import { formatPeriod, UNDATED } from '@/domain/periods';
 import type { Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/money';

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { confirmAndDelete } from '@/components/delete-items';
-import { shelvesOf } from '@/domain/shelves';
+import { shelvesOf } from '@/domain/items/shelves';
 import type { Item } from '@/domain/types';
 import { useGallery } from '@/state/gallery';
 import { useJournal } from '@/state/services';

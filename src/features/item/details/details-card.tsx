@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Facts } from '@/components/facts';
-import { detailLabel, filledDetails } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
+import { detailLabel, filledDetails } from '@/domain/items/details';
 import { MODULE_LABELS } from '@/domain/labels';
 import type { Details, Item } from '@/domain/types';
 import { Card } from '@/ui/card';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { DetailField } from '@/components/fit/detail-field';
-import { DETAIL_KEYS, filledDetails, suitsCategory, type DetailKey } from '@/domain/details';
 import { DETAILS_FIELDS } from '@/domain/fields';
+import { DETAIL_KEYS, filledDetails, suitsCategory, type DetailKey } from '@/domain/items/details';
 import type { Item } from '@/domain/types';
 import { SideBySide } from '@/ui/layout';
 

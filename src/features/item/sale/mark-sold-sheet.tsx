@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { announceUndo } from '@/components/outcomes';
 import { newSale } from '@/domain/records';
-import { itemSchema } from '@/domain/schemas';
+import { itemSchema } from '@/domain/schema/schemas';
 import type { Item } from '@/domain/types';
 import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';

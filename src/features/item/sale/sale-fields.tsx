@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { fieldProps, FormField } from '@/components/form/form-field';
 import type { Earlier } from '@/components/form/suggestions';
 import { SALE_FIELDS } from '@/domain/fields';
-import { canBeTakenOver } from '@/domain/status';
+import { canBeTakenOver } from '@/domain/items/status';
 import { SideBySide } from '@/ui/layout';
 
 const earlierChannel: Earlier = (item) => item.sale?.channel;

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { DETAILS_FIELDS } from '@/domain/fields';
-import { artistOf } from '@/domain/makeup';
+import { artistOf } from '@/domain/items/makeup';
 import type { Item } from '@/domain/types';
 
 export type Occasion = 'show' | 'sale';

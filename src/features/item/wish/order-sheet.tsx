@@ -2,14 +2,14 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { announceUndo } from '@/components/outcomes';
+import { PurchaseFields } from '@/components/purchase/purchase-fields';
+import { asOrdered } from '@/domain/items/wishes';
 import { newPurchase } from '@/domain/records';
-import { itemSchema } from '@/domain/schemas';
+import { itemSchema } from '@/domain/schema/schemas';
 import type { Item, Wish } from '@/domain/types';
-import { asOrdered } from '@/domain/wishes';
 import { saveItem } from '@/journal/edits';
 import { useJournal } from '@/state/services';
 import { useToday } from '@/state/today';
-import { PurchaseFields } from '@/components/purchase/purchase-fields';
 
 interface Props {
   item: Item;

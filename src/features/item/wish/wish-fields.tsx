@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { fieldProps, FormField } from '@/components/form/form-field';
 import { WISH_FIELDS } from '@/domain/fields';
+import { isWebLink } from '@/domain/items/wishes';
 import type { Item } from '@/domain/types';
-import { isWebLink } from '@/domain/wishes';
 import { SideBySide } from '@/ui/layout';
 
 const field = fieldProps(WISH_FIELDS, 'wish.');
