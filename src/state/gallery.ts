@@ -1,6 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import type { Shelf } from '@/domain/items/shelves';
 import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from '@/domain/search/filter';
+import { wholeTextOf } from '@/domain/search/search-text';
 import { sortedShelf } from '@/domain/search/sort';
 import type { Id, Item } from '@/domain/types';
 import { recallFromTab, rememberInTab } from '@/platform/tab-memory';
@@ -55,5 +56,9 @@ export function useShownItems(): readonly Item[] {
   const sorted = sortedShelf(items, shelf, sortKey, sortDir);
   const filtered = useMemo(() => filterItems(sorted, filter, context), [sorted, filter, context]);
   useGalleryUpkeep();
-  return useSearch(filtered, query, context);
+  return useSearch(
+    filtered,
+    query,
+    useCallback((item) => wholeTextOf(item, context), [context]),
+  );
 }

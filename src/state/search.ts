@@ -1,19 +1,21 @@
 import { useEffect, useMemo } from 'react';
-import { SearchIndex } from '@/domain/search/search';
-import type { SearchContext } from '@/domain/search/search-text';
-import type { Item } from '@/domain/types';
+import { SearchIndex } from '@/domain/search/search-index';
 
 const IDLE_MS = 300;
 const STEP_MS = 10;
-const ITEMS_AT_ONCE = 50;
+const VALUES_AT_ONCE = 50;
 
-/** The items that match. Their text is read a little at a time beforehand, so that the first keystroke need not. */
-export function useSearch(items: readonly Item[], query: string, journal: SearchContext): readonly Item[] {
-  const index = useMemo(() => new SearchIndex(items, journal), [items, journal]);
+/** The values that match. Their text is read a little at a time beforehand, so that the first keystroke need not. */
+export function useSearch<Value>(
+  values: readonly Value[],
+  query: string,
+  textOf: (value: Value) => string,
+): readonly Value[] {
+  const index = useMemo(() => new SearchIndex(values, textOf), [values, textOf]);
   useEffect(() => {
     function step() {
       const end = performance.now() + STEP_MS;
-      while (performance.now() < end) if (index.prepare(ITEMS_AT_ONCE)) return;
+      while (performance.now() < end) if (index.prepare(VALUES_AT_ONCE)) return;
       timer = setTimeout(step);
     }
     let timer = setTimeout(step, IDLE_MS);

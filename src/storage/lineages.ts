@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import type { Id, Lineage } from '@/domain/types';
 import type { Database } from './connection';
 import { removeRows, type Writes } from './records';
-import { insertRows, readRows, type Columns } from './rows';
+import { insertRows, readTuples, type Columns } from './rows';
 
 const COLUMNS: Columns = { id: null, revisions: null };
 
 export async function readLineages(database: Database): Promise<Map<Id, Lineage>> {
-  const rows = await readRows<{ id: Id; revisions: string }>(database, 'lineages', COLUMNS);
-  return new Map(rows.map(({ id, revisions }) => [id, revisions.split(' ')]));
+  const rows = await readTuples<[Id, string]>(database, 'lineages', COLUMNS);
+  return new Map(rows.map(([id, revisions]) => [id, revisions.split(' ')]));
 }
 
 export async function writeLineages(database: Database, writes: Writes<Lineage>): Promise<void> {

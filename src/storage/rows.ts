@@ -18,16 +18,15 @@ function asJson([name, field]: [string, Columns[string]]): RawBuilder<unknown> {
   return field?.kind === 'list' || field?.kind === 'photos' ? sql`json(${sql.id(name)})` : sql.id(name);
 }
 
-/** In the order in which they were written. */
-export async function readRows<Row>(
+/** Each row's values, in the order of `columns`. The rows come in the order in which they were written. */
+export async function readTuples<Tuple extends unknown[]>(
   database: Database,
   table: string,
   columns: Columns,
   where: RawBuilder<unknown> = sql`true`,
-): Promise<Row[]> {
-  const names = Object.keys(columns);
+): Promise<Tuple[]> {
   const values = sql.join(Object.entries(columns).map(asJson));
-  const rows: Row[] = [];
+  const rows: Tuple[] = [];
   for (let after = 0; ;) {
     const page = await sql<{ json: string; last: number }>`
       select json_group_array(json_array(${values})) as json, max(rowid) as last
@@ -35,12 +34,8 @@ export async function readRows<Row>(
         order by rowid limit ${sql.lit(ROWS_PER_READ)})
     `.execute(database);
     const { json, last } = page.rows[0]!;
-    const tuples = JSON.parse(json) as unknown[][];
-    for (const tuple of tuples) {
-      const row: Record<string, unknown> = {};
-      for (let index = 0; index < names.length; index++) row[names[index]!] = tuple[index];
-      rows.push(row as Row);
-    }
+    const tuples = JSON.parse(json) as Tuple[];
+    rows.push(...tuples);
     if (tuples.length < ROWS_PER_READ) return rows;
     after = last;
   }

@@ -2,10 +2,11 @@ import { daysAfter } from '../days';
 import { withOrders } from '../orders/shares';
 import * as make from '../records';
 import { filterItems, NO_FILTER } from '../search/filter';
-import { SearchIndex } from '../search/search';
+import { SearchIndex } from '../search/search-index';
+import { wholeTextOf } from '../search/search-text';
 import type { Character, Day, Entry, Item, Order } from '../types';
 import { dayInCameraTime, lastCare } from './entries';
-import { ofKind, searchStory } from './filter';
+import { ofKind, storyTexts } from './filter';
 import { looksOf, wearerOf, withoutRepeats, wornBy } from './looks';
 import { memoriesOf } from './memories';
 import { characterStory, itemStory, Timeline, wholeStory, type Story } from './timeline';
@@ -129,12 +130,17 @@ describe('the timeline', () => {
     expect([ofHana.entries.map(({ text }) => text), ofHana.events.length]).toEqual([['Unboxed'], 5]);
     expect(read(ofKind(whole, 'look'))).toEqual(['2026-04-08 Borrowed']);
     expect(read(ofKind(whole, 'event'))).toHaveLength(6);
-    expect(read(searchStory(whole, 'PIP 樱花', journal))).toEqual(['2026-04-07 樱花 picnic']);
-    expect(read(searchStory(whole, 'ordered moon', journal))).toEqual(['2026-01-01 Ordered Head (Moon)']);
+    const { ofEntry, ofEvent } = storyTexts(journal);
+    const search = (query: string) => ({
+      entries: new SearchIndex(whole.entries, ofEntry).find(query),
+      events: new SearchIndex(whole.events, ofEvent).find(query),
+    });
+    expect(read(search('PIP 樱花'))).toEqual(['2026-04-07 樱花 picnic']);
+    expect(read(search('ordered moon'))).toEqual(['2026-01-01 Ordered Head (Moon)']);
   });
 
   it('lets the Gallery find an item by its entries, but not by a look', () => {
-    const index = new SearchIndex(journal.items, journal);
+    const index = new SearchIndex(journal.items, (item) => wholeTextOf(item, journal));
     expect([index.find('unboxed'), index.find('borrowed')]).toEqual([[head], []]);
   });
 });

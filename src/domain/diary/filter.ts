@@ -1,5 +1,5 @@
 import { memoize, memoizeByKey } from '../memoize';
-import { fold, matcher } from '../text';
+import { fold } from '../text';
 import type { Character, Entry, EntryKind, Id, Item } from '../types';
 import type { ItemEvent } from './events';
 import type { Story } from './timeline';
@@ -19,20 +19,20 @@ export function ofKind({ entries, events }: Story, kind: StoryKind): Story {
 const foldedText = memoize(({ text }: Entry) => fold(text));
 const foldedName = memoize(({ name }: { name: string }) => fold(name));
 
-/** Finds her words, the names of whatever they are about, and what an event's line says. */
-export function searchStory({ entries, events }: Story, query: string, names: Names): Story {
-  const matches = matcher(query);
+/** What a search looks through: her words, the names of whatever they are about, and what an event's line says. */
+export function storyTexts(names: Names): {
+  ofEntry(entry: Entry): string;
+  ofEvent(event: ItemEvent): string;
+} {
   const foldOnce = memoizeByKey(fold);
-  function entryText(entry: Entry) {
-    const subjects = [...entry.itemIds.map(names.item), ...entry.ocIds.map(names.character)];
-    const named = subjects.map((subject) => (subject ? foldedName(subject) : ''));
-    return [foldedText(entry), foldOnce(describeKind(entry)), ...named].join('\n');
-  }
   const verbs = new Map(Object.entries(EVENT_SENTENCES).map(([kind, say]) => [kind, fold(say(''))]));
-  const eventText = ({ kind, item, party, bill }: ItemEvent) =>
-    `${verbs.get(kind)}\n${foldedName(item)}\n${foldOnce(party)}\n${bill ? foldedName(bill.order) : ''}`;
   return {
-    entries: entries.filter((entry) => matches(entryText(entry))),
-    events: events.filter((event) => matches(eventText(event))),
+    ofEntry(entry) {
+      const subjects = [...entry.itemIds.map(names.item), ...entry.ocIds.map(names.character)];
+      const named = subjects.map((subject) => (subject ? foldedName(subject) : ''));
+      return [foldedText(entry), foldOnce(describeKind(entry)), ...named].join('\n');
+    },
+    ofEvent: ({ kind, item, party, bill }) =>
+      [verbs.get(kind), foldedName(item), foldOnce(party), bill ? foldedName(bill.order) : ''].join('\n'),
   };
 }

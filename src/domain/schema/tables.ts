@@ -1,5 +1,5 @@
 // Records taken apart into flat tables, as the database and `data.json` hold them.
-import type { RecordKind, StoredRecord } from '../kinds';
+import type { RecordKind } from '../kinds';
 import { memoize } from '../memoize';
 import { id, type Field } from './field-kinds';
 import { rowsIn, type Row, type Shape } from './shape';
@@ -7,6 +7,7 @@ import { rowsIn, type Row, type Shape } from './shape';
 export interface Table {
   name: string;
   shape: Shape;
+  /** The record's key comes first. */
   columns: Record<string, Field>;
   /** The column that holds the record's id. Kinds may share a table: a row is that kind's whose key it has. */
   recordKey: string;
@@ -47,33 +48,4 @@ export function toTables(kind: RecordKind, records: readonly object[]): Map<Tabl
     rows.set(table, parent ? rowsOf(parent) : (records as Row[]));
   }
   return rows;
-}
-
-/** Takes the rows over. Each must belong to a row of the table above it. */
-export function fromTables<Value extends StoredRecord>(
-  kind: RecordKind<Value>,
-  rowsOf: (table: Table) => Row[],
-): Value[] {
-  const tables = tablesOf(kind);
-  const owners = new Map<Table, Map<unknown, Row>>();
-  for (const table of tables) {
-    const rows = rowsOf(table);
-    if (rows.length === 0) continue;
-    const { parent, recordKey, shape } = table;
-    const byRecord = new Map<unknown, Row>();
-    owners.set(table, byRecord);
-    for (const row of rows) {
-      const recordId = row[recordKey];
-      let value = row;
-      if (parent) {
-        const { [recordKey]: _, ...own } = row;
-        const owner = owners.get(parent.table)!.get(recordId)!;
-        if (parent.isList) (owner[parent.key] as Row[]).push((value = own));
-        else owner[parent.key] = value = own;
-      }
-      for (const key in shape.parts) value[key] = shape.parts[key]!.isList ? [] : null;
-      if (!parent?.isList) byRecord.set(recordId, value);
-    }
-  }
-  return [...(owners.get(tables[0]!)?.values() ?? [])] as unknown[] as Value[];
 }

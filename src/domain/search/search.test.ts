@@ -15,7 +15,9 @@ import {
 import type { Item } from '../types';
 import { filterItems, NO_FILTER, withoutStaleChoices, type Filter } from './filter';
 import { DIMENSIONS } from './filter-dimensions';
-import { describeMatch, SearchIndex } from './search';
+import { describeMatch } from './search';
+import { SearchIndex } from './search-index';
+import { wholeTextOf } from './search-text';
 import { inNameOrder, sortItems } from './sort';
 
 const namesOf = (items: readonly Item[]) => items.map((item) => item.name);
@@ -29,7 +31,7 @@ const journalOf = (items: readonly Item[], characters = [ren]) => ({
   character: (id: string) => characters.find((character) => character.id === id),
 });
 const findItems = (items: readonly Item[], query: string) =>
-  new SearchIndex(items, journalOf(items)).find(query);
+  new SearchIndex(items, (item) => wholeTextOf(item, journalOf(items))).find(query);
 
 describe('search', () => {
   const items = [

@@ -3,7 +3,7 @@ import { namesOfScale } from '../fit/scales';
 import { CATEGORY_LABELS } from '../labels';
 import { fold, spellingsOf, wordsOf } from '../text';
 import type { Item } from '../types';
-import { foldPassages, passagesOf, wholeTextOf, type Passage, type SearchContext } from './search-text';
+import { foldPassages, passagesOf, type Passage, type SearchContext } from './search-text';
 
 /** Chinese and Japanese put no space before a category's name: 金色假发 is "blonde wig". */
 function splitOffCategory(word: string): string[] {
@@ -22,32 +22,6 @@ const patternsOf = (query: string): RegExp[] =>
 export function searchMatcher(query: string): (folded: string) => boolean {
   const patterns = patternsOf(query);
   return (folded) => patterns.every((pattern) => pattern.test(folded));
-}
-
-/** Searches one list of items. Their texts lie side by side, which is several times quicker than looking each up. */
-export class SearchIndex {
-  private readonly texts: string[] = [];
-
-  constructor(
-    private readonly items: readonly Item[],
-    private readonly journal: SearchContext,
-  ) {}
-
-  /** Reads some more items ahead of the first search. Answers whether all have been read. */
-  prepare(count: number): boolean {
-    const { items, texts, journal } = this;
-    const end = Math.min(items.length, texts.length + count);
-    while (texts.length < end) texts.push(wholeTextOf(items[texts.length]!, journal));
-    return end === items.length;
-  }
-
-  /** Keeps the order of the items. */
-  find(query: string): readonly Item[] {
-    if (!query.trim()) return this.items;
-    this.prepare(Infinity);
-    const matches = searchMatcher(query);
-    return this.items.filter((_, place) => matches(this.texts[place]!));
-  }
 }
 
 const LEAD_IN = 10;

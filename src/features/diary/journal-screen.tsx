@@ -6,11 +6,12 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Cameo } from '@/components/drawings/category-drawing';
 import { writeEntry } from '@/components/links';
 import { TabScreen } from '@/components/tab-screen';
-import { ofKind, searchStory } from '@/domain/diary/filter';
+import { ofKind, storyTexts } from '@/domain/diary/filter';
 import { memoriesOf } from '@/domain/diary/memories';
 import { characterStory, isEmpty, Timeline, wholeTimeline } from '@/domain/diary/timeline';
 import type { Period } from '@/domain/periods';
 import { forwardDroppedPictures } from '@/platform/photos/picker';
+import { useSearch } from '@/state/search';
 import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Button, IconButton } from '@/ui/button';
@@ -48,12 +49,17 @@ export function JournalScreen(): ReactElement {
   const query = shown.query.trim();
   const characterId = shown.characterId && character(shown.characterId)?.id;
   const whole = wholeTimeline({ items, entries }, today);
-  const timeline = useMemo(() => {
-    if (!characterId && !kind && !query) return whole;
-    let story = characterId ? characterStory(characterId, { items, entries }, today) : whole.story;
-    if (kind) story = ofKind(story, kind);
-    return new Timeline(query ? searchStory(story, query, { item, character }) : story);
-  }, [whole, items, entries, today, characterId, kind, query, item, character]);
+  const story = useMemo(() => {
+    const all = characterId ? characterStory(characterId, { items, entries }, today) : whole.story;
+    return kind ? ofKind(all, kind) : all;
+  }, [whole, items, entries, today, characterId, kind]);
+  const texts = useMemo(() => storyTexts({ item, character }), [item, character]);
+  const foundEntries = useSearch(story.entries, query, texts.ofEntry);
+  const events = useSearch(story.events, query, texts.ofEvent);
+  const timeline = useMemo(
+    () => (story === whole.story && !query ? whole : new Timeline({ entries: foundEntries, events })),
+    [whole, story, query, foundEntries, events],
+  );
   const isWhole = timeline === whole;
   const memories = useMemo(
     () => (isWhole ? memoriesOf(timeline, entries, today) : []),

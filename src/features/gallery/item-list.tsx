@@ -17,7 +17,6 @@ import type { Item } from '@/domain/types';
 import { useArrangement } from '@/state/arrangement';
 import { useGallery } from '@/state/gallery';
 import { useMoney } from '@/state/money';
-import { useJournal } from '@/state/services';
 import { useSnapshot } from '@/state/snapshot';
 import { GRID_CELL, GridRow } from '@/ui/grid-row';
 import { Column, Row } from '@/ui/layout';
@@ -43,17 +42,13 @@ const SMALL_TILE = 116;
 /** A tile's two lines and its margins. */
 const AROUND_PICTURE = 53;
 
-interface CellProps {
-  item: Item;
+interface CellProps extends Pick<ItemLinkProps, 'item' | 'selected' | 'match'> {
   viewMode: Settings['viewMode'];
   /** Keeps a row's price away from the picture of the row beside it. */
   isSpaced: boolean;
 }
 
-const Cell = memo(function Cell({ item, viewMode, isSpaced }: CellProps) {
-  const selected = useSelection((selection) => selection?.has(item.id));
-  const journal = useJournal();
-  const match = useGallery(({ query }) => describeMatch(item, query, journal.snapshot));
+const Cell = memo(function Cell({ item, selected, match, viewMode, isSpaced }: CellProps) {
   const Shown = VIEWS[viewMode];
   return (
     <View style={[styles.cell, styles.share, viewMode === 'grid' && styles.tile, isSpaced && styles.spaced]}>
@@ -98,7 +93,9 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const asked = useGallery();
-  const { characters, items: all, isWhole } = useSnapshot();
+  const selection = useSelection();
+  const snapshot = useSnapshot();
+  const { characters, items: all, isWhole } = snapshot;
   const [grouping] = useDeviceValue(GROUPING);
   const [isSmall] = useDeviceValue(SMALL_TILES);
   const tilesAcross = useColumnCount(isSmall ? SMALL_TILE : TILE);
@@ -124,7 +121,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
         </GridRow>
       );
     },
-    [rows, viewMode, columns],
+    [rows, viewMode, columns, selection, asked.query, snapshot],
   );
   const layout = `${viewMode} ${grouping} ${isSmall}`;
   const query = useMemo(() => [asked, sortKey, sortDir, layout], [asked, sortKey, sortDir, layout]);
