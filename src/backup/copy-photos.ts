@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { allPhotoIds } from '@/domain/collection';
-import { batchesOf } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import type { Journal } from '@/journal/journal';
@@ -10,7 +9,7 @@ import type { Backup, PhotoFile } from './format/open-backup';
 import { runJobs } from './jobs';
 import type { TaskControl } from '@/journal/progress';
 
-const PHOTOS_PER_BATCH = 16;
+const MAX_BATCH = { photos: 20, bytes: 7_000_000 };
 
 type PhotoSource = Pick<Backup, 'photo' | 'photoFile'>;
 
@@ -23,6 +22,21 @@ export interface CopiedPhotos {
   release(): void;
 }
 
+/** Large, since each costs the store a flush, but a few must fit in a phone's memory. */
+function inBatches<File extends PhotoFile>(files: readonly File[]): File[][] {
+  const batches: File[][] = [];
+  let bytes = Infinity;
+  for (const file of files) {
+    bytes += file.size;
+    if (bytes > MAX_BATCH.bytes || batches.at(-1)!.length === MAX_BATCH.photos) {
+      batches.push([]);
+      bytes = file.size;
+    }
+    batches.at(-1)!.push(file);
+  }
+  return batches;
+}
+
 /** Gives `take` those of the photos that are whole in the backup, a few at a time. */
 export function readPhotoFiles(
   backup: PhotoSource,
@@ -30,9 +44,10 @@ export function readPhotoFiles(
   control: TaskControl,
   take: (jpegs: Map<Id, Bytes>) => unknown,
 ): Promise<void> {
-  async function readBatch(batch: (PhotoFile & { id: Id })[]) {
+  async function readBatch(photos: (PhotoFile & { id: Id })[]) {
+    const batch = { first: photos[0]!, last: photos.at(-1)! };
     const jpegs = new Map<Id, Bytes>();
-    for (const { id, read } of batch) {
+    for (const { id, read } of photos) {
       const bytes = await read(batch);
       if (bytes) jpegs.set(id, bytes);
     }
@@ -42,10 +57,7 @@ export function readPhotoFiles(
     const file = backup.photoFile(id);
     return file ? { ...file, id } : [];
   });
-  const batches = batchesOf(
-    files.sort((a, b) => a.offset - b.offset),
-    PHOTOS_PER_BATCH,
-  );
+  const batches = inBatches(files.sort((a, b) => a.offset - b.offset));
   return runJobs(
     batches.map((batch) => () => readBatch(batch)),
     control,

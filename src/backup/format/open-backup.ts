@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memoize } from '@/domain/memoize';
 import { Refusal } from '@/domain/refusal';
 import type { Id, Photo } from '@/domain/types';
 import { MAX_PHOTO_BYTES } from '@/journal/add-photo';
@@ -13,13 +12,20 @@ import { DATA_FILE, photoPath } from './names';
 import { withReadAhead } from './read-ahead';
 import { readData, type BackupData } from './read-data';
 
+/** Photos that are read together, and may then be views of one buffer. It holds that buffer for as long as it lives. */
+export interface Batch {
+  first: PhotoFile;
+  last: PhotoFile;
+  stretch?: StoredFile;
+}
+
 export interface PhotoFile {
   size: number;
   /** Photos are read fastest in the order of their offsets. */
   offset: number;
   crc32: number;
-  /** Null if it is damaged. Those that are read with the same `batch` may be views of one buffer. */
-  read(batch?: readonly PhotoFile[]): Promise<Bytes | null>;
+  /** Null if it is damaged. */
+  read(batch?: Batch): Promise<Bytes | null>;
 }
 
 export interface Backup extends BackupData {
@@ -79,9 +85,12 @@ async function openZip(file: StoredFile): Promise<Backup> {
   checkDataSize(entry.uncompressedSize);
   const bytes = await readEntry(file, entry);
   if (!bytes) throw new Refusal(t`This backup is damaged: its data.json cannot be read.`);
-  const around = memoize((batch: readonly PhotoFile[]) =>
-    withReadAhead(file, batch[0]!.offset, batch.at(-1)!.offset + HEADER_BYTES + batch.at(-1)!.size),
-  );
+  const stretchOf = (batch: Batch) =>
+    (batch.stretch ??= withReadAhead(
+      file,
+      batch.first.offset,
+      batch.last.offset + HEADER_BYTES + batch.last.size,
+    ));
   const data = await readData(bytes);
   return {
     ...data,
@@ -93,7 +102,7 @@ async function openZip(file: StoredFile): Promise<Backup> {
         size: photo.uncompressedSize,
         offset: photo.offset,
         crc32: photo.crc32!,
-        read: (batch) => readEntry(batch ? around(batch) : file, photo, data.photo(id)),
+        read: (batch) => readEntry(batch ? stretchOf(batch) : file, photo, data.photo(id)),
       };
     },
   };
