@@ -116,7 +116,14 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
         <GridRow filled={row.length / columns}>
           {Array.isArray(coming) && <CoversAhead of={coming} />}
           {row.map((item, place) => (
-            <Cell key={place} item={item} viewMode={viewMode} isSpaced={viewMode === 'list' && columns > 1} />
+            <Cell
+              key={place}
+              item={item}
+              selected={selection?.has(item.id)}
+              match={describeMatch(item, asked.query, snapshot)}
+              viewMode={viewMode}
+              isSpaced={viewMode === 'list' && columns > 1}
+            />
           ))}
         </GridRow>
       );
