@@ -15,7 +15,7 @@ import type { Joined } from './pieces';
 import type { BackupRecord } from './record';
 import { writeData, type Contents } from './write-data';
 
-const PHOTOS_PER_BATCH = 8;
+const PHOTOS_PER_BATCH = 16;
 // A wrong clock must not stop a backup.
 const DATES_A_ZIP_HOLDS = { start: new Date(1981, 0), end: new Date(2099, 0) };
 
