@@ -4,16 +4,16 @@ import { t } from '@lingui/core/macro';
 import { firstAndMore, ORDER_LABEL } from '../labels';
 import { ascending } from '../lists';
 import { billOf, spentOn, type Bill } from '../payments/bill';
-import { isFee } from '../payments/fees';
-import { unplannedOf } from '../payments/instalments';
 import { compareDays } from '../periods';
 import type { Cents, Id, Item, Order, OrderLine, Purchase } from '../types';
 import { apportion, weightsOf } from './apportion';
+import { parcelsAmong } from './parcels';
 
 export interface OrderBill extends Bill {
   order: Order;
   /** One for each line. They sum to what the order cost. */
   shares: OrderShare[];
+  isParcel: boolean;
 }
 
 export interface OrderShare {
@@ -47,8 +47,7 @@ export const ordersOf = (items: readonly Item[]): OrderBill[] => [
 export const isOrder = (bill: Bill): bill is OrderBill => bill.order !== null;
 
 /** An order that is only a shared fee: its items were bought elsewhere. */
-export const isParcel = ({ order }: Bill): boolean =>
-  order !== null && order.instalments.every(({ kind }) => isFee(kind)) && unplannedOf(order) === 0;
+export const isParcel = (bill: Bill): boolean => isOrder(bill) && bill.isParcel;
 
 export const orderLabelOf = (bill: Bill): string => (isParcel(bill) ? t`Shipped together` : ORDER_LABEL());
 
@@ -70,7 +69,12 @@ export function purchaseOf(item: Item): Purchase | null {
 }
 
 /** Null while all its items are deleted. */
-function billFor(order: Order, found: readonly (Item | undefined)[], unit: Cents): OrderBill | null {
+function billFor(
+  order: Order,
+  found: readonly (Item | undefined)[],
+  isParcel: boolean,
+  unit: Cents,
+): OrderBill | null {
   const kept = found.map((item) => (item && !item.deletedAt && !item.wish ? item : null));
   const [item, ...others] = kept.filter((each) => each !== null);
   if (!item) return null;
@@ -84,6 +88,7 @@ function billFor(order: Order, found: readonly (Item | undefined)[], unit: Cents
     purchase: order,
     isTakenOver: false,
     shares: [],
+    isParcel,
   };
   const weights = weightsOf(order);
   const spent = spentOn(bill);
@@ -138,9 +143,11 @@ export function withOrders(
 ): readonly Item[] {
   return lastList(items, [orders, unit], () => {
     const byItem = new Map<Item, OrderShare[]>();
+    const parcels = parcelsAmong(orders, find);
     for (const order of orders) {
       const found = order.lines.map(({ itemId }) => find(itemId));
-      const bill = lastBill(order, [unit, ...found], () => billFor(order, found, unit));
+      const isParcel = parcels.has(order);
+      const bill = lastBill(order, [unit, isParcel, ...found], () => billFor(order, found, isParcel, unit));
       for (const share of bill?.shares ?? NONE)
         if (share.item) byItem.set(share.item, [...(byItem.get(share.item) ?? NONE), share].sort(byStanding));
     }
