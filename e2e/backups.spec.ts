@@ -126,13 +126,14 @@ test('a banner leads to a folder, which then gets every backup in the documented
   await expect(text(page, 'No backup has left this device yet')).toBeHidden();
   await openTab(page, 'Settings');
   await expect(text(page, 'Your journal is saved to your backup folder')).toBeVisible();
+  // Before the manual backup, which sends on any automatic one that had begun: the folder then stands still.
+  await page.getByRole('switch', { name: /^Automatic backup/ }).click();
+  await expect(text(page, '1 change is only on this device')).toBeVisible();
   await button(page, 'Back up now').click();
   await expect(button(page, /3 items Manual .* Saved to your backup folder$/)).toBeEnabled();
   expect(new Set(await namesInFolder())).toEqual(new Set(['id.json', 'id.zip', 'index.json', 'photos']));
 
   const listed = button(page, /^.* items .* Saved to your backup folder$/);
-  await page.getByRole('switch', { name: /^Automatic backup/ }).click();
-  await expect(text(page, '1 change is only on this device')).toBeVisible();
   for (let left = (await namesInFolder()).filter((name) => name === 'id.zip').length; left > 0; left--) {
     await listed.first().click();
     await button(dialog(page), 'Delete').click();

@@ -283,6 +283,39 @@ describe('the pool', () => {
   );
 });
 
+describe('what the collector asks for', () => {
+  it('deletes a backup from the folder too, if it got there while she was asked', async () => {
+    const { phone, shared } = await twoDevices();
+    await add(phone, 'Head');
+    phone.reach.isUp = false;
+    const backup = await phone.backups().backUpNow();
+    phone.reach.isUp = true;
+    await phone.backups().enterPlace();
+    expect(await zipsIn(shared)).toContain(`${backup!.id}.zip`);
+    await phone.backups().remove(backup!);
+    expect(await zipsIn(shared)).not.toContain(`${backup!.id}.zip`);
+  });
+
+  it('is refused aloud while another task runs, and done once if she asks twice', async () => {
+    const { phone, shared } = await twoDevices();
+    await add(phone, 'Head');
+    const backup = await phone.backups().backUpNow();
+    const twice = Promise.all([phone.backups().backUpNow(), phone.backups().backUpNow()]);
+    await expect(phone.backups().remove(backup!)).rejects.toThrow('still running');
+    await twice;
+    expect(await zipsIn(shared)).toHaveLength(2);
+  });
+
+  it('starts no automatic backup once she has turned them off, even in the middle of a round', async () => {
+    const { phone, shared } = await twoDevices();
+    await add(phone, 'Head');
+    const { put } = shared;
+    shared.put = (file) => phone.journal.write({ settings: { autoBackup: false } }).then(() => put(file));
+    await phone.visit();
+    expect(await zipsIn(shared)).toHaveLength(1);
+  });
+});
+
 describe('what is said to be safe', () => {
   const elsewhereOf = (device: Device) => safetyOf(device.journal.snapshot, listingOf(device)).elsewhere;
   const isAdvised = (device: Device) =>

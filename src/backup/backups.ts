@@ -129,8 +129,10 @@ export class Backups {
     return { ...backup, photoFile: (id) => pool?.fileOf(backup.photo(id)) };
   }
 
-  async remove(id: Id, isInPlace: boolean): Promise<void> {
-    if (isInPlace) await (await this.connect())?.remove([id]);
+  /** One that was listed as only here may have been uploaded since, but it goes even if the place is away. */
+  async remove(id: Id, isInPlace: boolean, control: TaskControl): Promise<void> {
+    const there = this.connect().then((store) => store?.remove([id]));
+    await (isInPlace ? there : there.catch(loggedUnlessCancelled('reaching the backup folder', control)));
     await this.local.remove([id]);
   }
 

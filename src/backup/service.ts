@@ -61,14 +61,17 @@ export class BackupService {
   /** Backs up what is due, and takes in what is clean from the devices that have her yes. It never fails. */
   keepUp(occasion: Occasion): Promise<void> {
     return this.tasks.inBackground(async (control) => {
-      const { settings, device } = this.journal.snapshot;
-      const backsUp = settings.autoBackup || device(BACKUP_FAILED) !== false;
+      // Asked before each backup, since she may turn them off during a round.
+      const backsUp = () => {
+        const { settings, device } = this.journal.snapshot;
+        return settings.autoBackup || device(BACKUP_FAILED) !== false;
+      };
       // What is urgent comes first, and the look over all the pool's photos after it.
       const isQuick = this.state.getState().listing !== null;
       const listed = await this.sync(control, { backsUp, isQuick });
       if (occasion === 'change') return;
       const listing = isQuick ? await this.backups.tidy(control) : listed;
-      if (backsUp && (await this.backups.isWholeDue(listing))) await this.makeWhole(true, control);
+      if (backsUp() && (await this.backups.isWholeDue(listing))) await this.makeWhole(true, control);
     });
   }
 
@@ -131,7 +134,7 @@ export class BackupService {
 
   remove({ id, isInPlace }: ListedBackup): Promise<Listing | undefined> {
     return this.tasks.run('remove', (control) =>
-      this.backups.remove(id, isInPlace).then(() => this.backups.tidy(control, true)),
+      this.backups.remove(id, isInPlace, control).then(() => this.backups.tidy(control, true)),
     );
   }
 
@@ -232,7 +235,10 @@ export class BackupService {
     return (await this.backups.tidy(control, true)).backups.find((backup) => backup.id === id);
   }
 
-  private sync(control: TaskControl, { backsUp = true, isQuick = false } = {}): Promise<Listing> {
+  private sync(
+    control: TaskControl,
+    { backsUp = (): boolean => true, isQuick = false } = {},
+  ): Promise<Listing> {
     return sync(this.parts, this.backups, { backsUp, isQuick }, control);
   }
 }

@@ -46,11 +46,11 @@ async function takeIn(
 export async function sync(
   parts: BackupParts,
   backups: Backups,
-  { backsUp, isQuick }: { backsUp: boolean; isQuick: boolean },
+  { backsUp, isQuick }: { backsUp: () => boolean; isQuick: boolean },
   control: TaskControl,
 ): Promise<Listing> {
   const origin = { deviceName: parts.deviceName, automatic: true, light: true };
-  const backUp = async () => backsUp && (await backups.isLightDue()) && backups.make(origin, control);
+  const backUp = async () => backsUp() && (await backups.isLightDue()) && backups.make(origin, control);
   // A device with no room for a backup still lists the others.
   await backUp().catch(loggedUnlessCancelled('making a light backup', control));
   const listing = await backups.tidy(control, isQuick);

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import pLimit from 'p-limit';
+import { Refusal } from '@/domain/refusal';
 import { BETWEEN_DRAWS_MS, report, type TaskControl } from '@/journal/progress';
 import { logError } from '@/platform/log';
 import type { Task } from './state';
@@ -18,7 +20,7 @@ export class Tasks {
   signal: AbortSignal = new AbortController().signal;
   private readonly queue = pLimit(1);
   private background = new AbortController();
-  private isBusy = false;
+  private asked: Task['kind'] | null = null;
 
   constructor(private readonly show: (task: Task | null) => void) {}
 
@@ -32,9 +34,10 @@ export class Tasks {
     }
   }
 
-  /** Undefined if it is cancelled, or if another task is running: a tap happens once. */
+  /** Undefined if it is cancelled, or if the same task is running: a tap happens once. */
   async run<Result>(kind: Task['kind'], work: Work<Result>): Promise<Result | undefined> {
-    if (this.isBusy) return undefined;
+    if (this.asked === kind) return undefined;
+    if (this.asked) throw new Refusal(t`Another backup task is still running. Try again when it is done.`);
     const controller = new AbortController();
     const { signal } = controller;
     let shownAt = 0;
@@ -43,7 +46,7 @@ export class Tasks {
       shownAt = Date.now();
       this.show({ kind, percent: Math.round(fraction * 100), cancel: () => controller.abort() });
     };
-    this.isBusy = true;
+    this.asked = kind;
     onProgress(0);
     const running = this.enqueue(work, { signal, onProgress });
     this.background.abort();
@@ -54,7 +57,7 @@ export class Tasks {
       if (signal.aborted) return undefined;
       throw error;
     } finally {
-      this.isBusy = false;
+      this.asked = null;
       this.show(null);
     }
   }
