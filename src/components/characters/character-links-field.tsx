@@ -6,12 +6,13 @@ import { LinksField } from '../form/links-field';
 import { CharacterPicker } from './character-picker';
 
 /** For the `ocIds` of the surrounding form. */
-export function CharacterLinksField(): ReactElement {
+export function CharacterLinksField({ isSingle }: { isSingle?: boolean }): ReactElement {
   const { snapshot } = useJournal();
   return (
     <LinksField
       name="ocIds"
-      label={ITEM_FIELDS.ocIds.label()}
+      label={isSingle ? t`Character` : ITEM_FIELDS.ocIds.label()}
+      isSingle={isSingle}
       action={t`Link a character`}
       recordsOf={(ids) => ids.flatMap((id) => snapshot.character(id) ?? [])}
       Picker={CharacterPicker}

@@ -11,7 +11,7 @@ import { useJournal } from '@/state/services';
 import { useSelected } from '@/state/snapshot';
 import { Button } from '@/ui/button';
 import { Text } from '@/ui/text';
-import { Tick } from '@/ui/toggles';
+import { Dot, Tick } from '@/ui/toggles';
 import { space } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { useChoosing, type ChoosingProps } from '../form/use-choosing';
@@ -31,14 +31,15 @@ export function CharacterPicker(props: ChoosingProps<Id>): ReactElement {
     if (await attempt(saveCharacter(journal, character))) toggle(character.id);
   }
 
+  const Mark = props.isSingle ? Dot : Tick;
   const row = (character: Character) => (
     <Touchable
-      role="checkbox"
+      role={props.isSingle ? 'radio' : 'checkbox'}
       aria-checked={chosen.includes(character.id)}
       style={styles.row}
       onPress={() => toggle(character.id)}
     >
-      <Tick checked={chosen.includes(character.id)} />
+      <Mark checked={chosen.includes(character.id)} />
       <Avatar character={character} size={48} />
       <Text variant="strong" numberOfLines={2} style={styles.name}>
         {character.name}
@@ -48,7 +49,7 @@ export function CharacterPicker(props: ChoosingProps<Id>): ReactElement {
 
   return (
     <SearchSheet
-      title={t`Link characters`}
+      title={props.isSingle ? t`Link a character` : t`Link characters`}
       entries={characters}
       textOf={characterTextOf}
       row={row}

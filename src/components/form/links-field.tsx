@@ -16,16 +16,18 @@ interface Props {
   action: string;
   recordsOf: (ids: Id[]) => { id: Id; name: string }[];
   Picker: ComponentType<ChoosingProps<Id>>;
+  isSingle?: boolean;
 }
 
 /** A chip for each linked record, which a tap unlinks. */
-export function LinksField({ name: path, label, action, recordsOf, Picker }: Props): ReactElement {
+export function LinksField({ name: path, label, action, recordsOf, Picker, isSingle }: Props): ReactElement {
   const { value, onChange } = useController({ name: path }).field;
   const [isPicking, setPicking] = useState(false);
+  const linked = recordsOf(value);
   return (
     <Labelled label={label}>
       <ChipGroup label={label}>
-        {recordsOf(value).map(({ id, name }) => (
+        {linked.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
@@ -34,9 +36,13 @@ export function LinksField({ name: path, label, action, recordsOf, Picker }: Pro
             onPress={() => onChange(toggled(value, id))}
           />
         ))}
-        <Chip label={action} icon={Plus} onPress={() => setPicking(true)} />
+        {!(isSingle && linked.length > 0) && (
+          <Chip label={action} icon={Plus} onPress={() => setPicking(true)} />
+        )}
       </ChipGroup>
-      {isPicking && <Picker value={value} onChange={onChange} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <Picker isSingle={isSingle} value={value} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
     </Labelled>
   );
 }

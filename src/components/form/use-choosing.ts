@@ -7,6 +7,8 @@ export interface ChoosingProps<Value> {
   /** Called on Done, if the choice differs from `value`. */
   onChange: (chosen: Value[]) => unknown;
   onClose: () => void;
+  /** A tick replaces the one before it. */
+  isSingle?: boolean;
 }
 
 interface Choosing<Value> {
@@ -17,13 +19,18 @@ interface Choosing<Value> {
 }
 
 /** The ticks in a picker. Only Done hands them over, and closing asks before it drops them. */
-export function useChoosing<Value>({ value, onChange, onClose }: ChoosingProps<Value>): Choosing<Value> {
+export function useChoosing<Value>({
+  value,
+  onChange,
+  onClose,
+  isSingle,
+}: ChoosingProps<Value>): Choosing<Value> {
   const [chosen, setChosen] = useState([...value]);
   const isChanged = () =>
     chosen.length !== value.length || new Set([...chosen, ...value]).size > value.length;
   return {
     chosen,
-    toggle: (one) => setChosen((latest) => toggled(latest, one)),
+    toggle: (one) => setChosen((latest) => (isSingle ? [one] : toggled(latest, one))),
     done() {
       onClose();
       if (isChanged()) onChange(chosen);

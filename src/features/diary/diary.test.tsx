@@ -1,7 +1,11 @@
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { File, Paths } from '@test/doubles/expo-file-system';
 import { picker } from '@test/doubles/expo-image-picker';
 import { press, startApp } from '@test/render-app';
+import { newCharacter, newEntry } from '@/domain/records';
+import { deleteCharacter, saveCharacter } from '@/journal/character-edits';
+import { saveRecord } from '@/journal/edits';
 
 it('dates an entry by what the phone’s picker read from its photo', async () => {
   const journal = await startApp('/journal');
@@ -14,4 +18,23 @@ it('dates an entry by what the phone’s picker read from its photo', async () =
   await press('Save');
   await screen.findByText('Delete entry');
   expect(journal.snapshot.entries).toMatchObject([{ day: '2025-04-05', photoIds: [expect.any(String)] }]);
+});
+
+it('gives the look of a deleted character to one other', async () => {
+  const journal = await startApp();
+  for (const name of ['Aria', 'Luna', 'Pip']) await saveCharacter(journal, newCharacter({ id: name, name }));
+  await saveRecord(
+    journal,
+    'entries',
+    newEntry({ id: 'look', day: '2025-04-05', kind: 'look', ocIds: ['Aria'] }),
+  );
+  await deleteCharacter(journal, 'Aria');
+  act(() => router.push('/entry/look/edit'));
+  await screen.findByText('Edit look');
+  fireEvent.press(screen.getByText('Link a character'));
+  await press(/Luna/, 'radio');
+  await press(/Pip/, 'radio');
+  await press('Done');
+  await press('Save');
+  await waitFor(() => expect(journal.snapshot.entries).toMatchObject([{ kind: 'look', ocIds: ['Pip'] }]));
 });

@@ -60,6 +60,8 @@ export function EntryFields({ isNew }: { isNew: boolean }): ReactElement {
   });
   const [suggested, suggest] = useDayFromPhoto(isNew);
   const wearerId = ocIds[0] ?? '';
+  // Its character was deleted. The field stays once it is filled, so that she can change her mind.
+  const [lacksWearer] = useState(kind === 'look' && !snapshot.character(wearerId));
   const latest = kind === 'look' ? latestLook(wearerId, snapshot.entries) : undefined;
   const hints = [
     day === suggested && t`The day on which the photo was taken.`,
@@ -72,6 +74,7 @@ export function EntryFields({ isNew }: { isNew: boolean }): ReactElement {
   return (
     <>
       <PhotoField name="photoIds" label={photoIds.label()} most={photoIds.most!} onAdded={suggest} />
+      {lacksWearer && <CharacterLinksField isSingle />}
       {kind === 'look' && <WardrobeField characterId={wearerId} />}
       <FormField name="text" field={ENTRY_FIELDS.text} placeholder={t`What would you like to remember?`} />
       <FormField name="day" field={ENTRY_FIELDS.day} hint={sentences(...hints) || undefined} />
