@@ -25,6 +25,7 @@ import { makeStyles, usePalette } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { radius } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { followRow } from '../form/follow-row';
 import { useHoldSave } from '../form/record-form';
 import { useKeepDraft } from '../form/use-draft';
 import { attempt } from '../outcomes';
@@ -70,7 +71,7 @@ export function PhotoField({ name, label, most, onAdded }: Props): ReactElement 
   const [isDenied, setDenied] = useState(false);
   const room = most - photoIds.length - intake.waiting;
 
-  function take(pictures: PickedPicture[]) {
+  function take(pictures: PickedPicture[], pathNow = followRow(getValues, name)) {
     const extra = pictures.length - room;
     if (extra > 0) {
       showToast({
@@ -82,17 +83,19 @@ export function PhotoField({ name, label, most, onAdded }: Props): ReactElement 
     }
     holdSave(
       intake.take(pictures.slice(0, room), (id, picture) => {
-        if (getValues(name)) onChange([...getValues(name), id]);
+        const path = pathNow();
+        if (path) setValue(path, [...getValues(path), id], { shouldDirty: true });
         return onAdded?.(picture);
       }),
     );
   }
 
   async function pick(origin: PictureOrigin) {
+    const pathNow = followRow(getValues, name);
     await Promise.allSettled([keepDraft(), journal.write({ device: PICKING_FOR.set(name) })]);
     const pictures = await pickPictures(origin, room);
     setDenied(pictures === 'denied');
-    if (pictures !== 'denied') take(pictures);
+    if (pictures !== 'denied') take(pictures, pathNow);
   }
 
   const takeUnasked = useEffectEvent(take);
