@@ -2,7 +2,7 @@ import { newCharacter, newItem } from '@/domain/records';
 import { openDevice } from '../../test/device';
 import { byId } from './change';
 import { linkParts, saveCharacter } from './character-edits';
-import { DRAFTS, keepDraft } from './drafts';
+import { DRAFTS, keepDraft, saveDraft } from './drafts';
 
 async function withTwoHeads() {
   const device = await openDevice();
@@ -50,6 +50,8 @@ test('a link that was made while the editor was open stays', async () => {
 test('a new character takes its draft along, so that no restart offers to save it again', async () => {
   const { journal } = (await withTwoHeads()).device;
   await keepDraft(journal, '/character/new', { values: { ...aria, itemIds: ['a'] } }, []);
-  await saveCharacter(journal, aria, { before: [], after: ['a'] });
+  await saveDraft(journal, '/character/new', () =>
+    saveCharacter(journal, aria, { before: [], after: ['a'] }),
+  );
   expect(journal.snapshot.device(DRAFTS)).toEqual({});
 });

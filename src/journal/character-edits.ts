@@ -1,6 +1,5 @@
 import type { Character, Id, Item } from '@/domain/types';
 import { byId } from './change';
-import { droppingDraftOf } from './drafts';
 import { deleteRecords, stamped, toSave } from './edits';
 import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
@@ -41,7 +40,6 @@ export function saveCharacter(
     return {
       characters: byId([{ ...valid, traits: valid.traits.filter(({ key, value }) => key || value) }]),
       items: byId(relinked(snapshot, character.id, links, now)),
-      ...droppingDraftOf(snapshot, { ...character, itemIds: links.after }),
     };
   });
 }

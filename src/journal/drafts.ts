@@ -1,13 +1,10 @@
-import { dequal } from 'dequal';
 import { applyChanges } from '@/domain/merge/three-way';
 import type { Row, Shape } from '@/domain/schema/shape';
 import type { Id } from '@/domain/types';
 import { upgraded, VERSION } from '@/domain/upgrades';
 import { keepingPhotos } from '@/storage/stash';
-import type { Change } from './change';
 import { deviceValue, type DeviceValue } from './device-state';
-import type { Journal } from './journal';
-import type { Snapshot } from './snapshot';
+import type { Journal, Rider } from './journal';
 
 export interface Draft {
   version: number;
@@ -44,23 +41,23 @@ export async function keepDraft(
   }));
 }
 
-function dropping({ device }: Snapshot, isDropped: (address: string, draft: Draft) => boolean): Change {
-  const drafts = Object.entries(device(DRAFTS));
-  const dropped = drafts.filter((entry) => isDropped(...entry));
-  if (dropped.length === 0) return {};
-  return {
-    device: DRAFTS.set(Object.fromEntries(drafts.filter((entry) => !dropped.includes(entry)))),
-    stash: Object.fromEntries(dropped.map(([address]) => [`draft ${address}`, null])),
+const dropping =
+  (address: string): Rider =>
+  ({ device }) => {
+    const { [address]: _, ...others } = device(DRAFTS);
+    return { device: DRAFTS.set(others), stash: { [`draft ${address}`]: null } };
   };
-}
 
-/** Part of a save: a draft that holds just what is saved goes in the same transaction. */
-export const droppingDraftOf = (snapshot: Snapshot, saved: object): Change =>
-  dropping(snapshot, (_, { values }) => dequal(values, encoded(saved)));
+/** The draft goes in the transaction of whatever `save` writes: after a crash it would be saved a second time. */
+export const saveDraft = <Result>(
+  journal: Journal,
+  address: string,
+  save: () => Promise<Result>,
+): Promise<Result> => journal.withRider(dropping(address), save);
 
 export async function dropDraft(journal: Journal, address: string): Promise<void> {
   if (!(await journal.withLock(({ device }) => device(DRAFTS)[address]))) return;
-  await journal.write((snapshot) => dropping(snapshot, (other) => other === address));
+  await journal.write(dropping(address));
 }
 
 /** What was typed into a draft, written onto the value as it is now. */

@@ -4,7 +4,7 @@ import { openDevice } from '@test/device';
 import { KINDS } from '@/domain/kinds';
 import { newDetails, newInstalment, newItem, newMakeupSession, newPurchase } from '@/domain/records';
 import type { Instalment, Item } from '@/domain/types';
-import { DRAFTS, keepDraft, resumeDraft } from './drafts';
+import { DRAFTS, keepDraft, resumeDraft, saveDraft } from './drafts';
 import { editItem, saveItem } from './edits';
 
 const head = newItem({
@@ -163,14 +163,17 @@ it('drops no photo where both sides together pass the limit', async () => {
   );
 });
 
-it('a save takes its own draft along, and leaves one that holds anything else', async () => {
-  const { journal } = await openDevice();
-  const values = { ...head, notes: 'Typed' };
-  await keepDraft(journal, '/edit', { base: head, values }, []);
+it('a save takes its own draft along, unless it is refused, and no other write does', async () => {
+  const device = await openDevice();
+  const { journal } = device;
+  const values = { ...head, name: 'Typed' };
+  for (const address of ['/edit', '/other']) await keepDraft(journal, address, { base: head, values }, []);
+  await expect(saveDraft(journal, '/edit', () => saveItem(journal, { ...head, name: '' }))).rejects.toThrow();
   await saveItem(journal, head);
-  expect(Object.keys(journal.snapshot.device(DRAFTS))).toEqual(['/edit']);
-  await saveItem(journal, values, head);
-  expect(journal.snapshot.device(DRAFTS)).toEqual({});
+  expect(Object.keys(journal.snapshot.device(DRAFTS))).toEqual(['/edit', '/other']);
+  await saveDraft(journal, '/edit', () => saveItem(journal, { ...values, name: 'Typed on' }, head));
+  await device.restart();
+  expect(Object.keys(device.journal.snapshot.device(DRAFTS))).toEqual(['/other']);
 });
 
 it('a snapshot stays as it was', async () => {

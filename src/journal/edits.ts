@@ -7,7 +7,6 @@ import { withinLimits } from '@/domain/schema/limits';
 import { itemSchema, schemaFor } from '@/domain/schema/schemas';
 import type { Id, Item } from '@/domain/types';
 import { byId, removing } from './change';
-import { droppingDraftOf } from './drafts';
 import type { Journal } from './journal';
 import type { Snapshot } from './snapshot';
 import type { Undo } from './undo';
@@ -50,7 +49,6 @@ export function saveRecord<Name extends KindName>(
 ): Promise<Undo> {
   return journal.write((snapshot) => ({
     [kind]: byId([toSave(snapshot, journal.now(), kind, edited, base)]),
-    ...droppingDraftOf(snapshot, edited),
   }));
 }
 

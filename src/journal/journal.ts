@@ -9,7 +9,7 @@ import { connect, type Database, type Sqlite } from '@/storage/connection';
 import { appendRevisions, readLineages, writeLineages } from '@/storage/lineages';
 import { migrate } from '@/storage/migrations';
 import { insertRecords, readRecords, removeRows, writePhotos } from '@/storage/records';
-import { writeStash } from '@/storage/stash';
+import { writeStash, type Stash } from '@/storage/stash';
 import { readValues, writeValues } from '@/storage/values';
 import { deltaOf, type Change } from './change';
 import { DEVICE_ID } from './device-state';
@@ -31,6 +31,9 @@ export interface JournalParts {
 
 /** Works out a change from the latest snapshot. No other write comes between the two. */
 export type Plan = (snapshot: Snapshot) => Change | Promise<Change>;
+
+/** What is stored beside the records, and may share a transaction with them. */
+export type Rider = (snapshot: Snapshot) => { device?: Change['device']; stash?: Stash };
 
 function revise(lineages: Map<Id, Lineage>, given: Change['lineages'], revisions: Map<Id, string>): void {
   for (const [id, lineage] of given ?? []) {
@@ -74,6 +77,7 @@ export class Journal {
   private readonly queue = pLimit(1);
   private latest: Snapshot;
   private knownLineages?: Map<Id, Lineage>;
+  private rider?: Rider;
   private admitWrites!: () => void;
   private readonly opened = new Promise<void>((admit) => (this.admitWrites = admit));
   /** For reading what is not in memory, such as the photos' sizes. It is there once the snapshot is whole. */
@@ -134,6 +138,8 @@ export class Journal {
       const change = typeof plan === 'function' ? await plan(snapshot) : plan;
       const { stash = {} } = change;
       const delta = deltaOf(snapshot, change);
+      const rider = delta.revised.length > 0 ? this.rider?.(snapshot) : undefined;
+      Object.assign(delta.device, rider?.device);
       await this.database.transaction().execute(async (transaction) => {
         await writeValues(transaction, 'settings', delta.settings);
         await writeValues(transaction, 'deviceState', delta.device);
@@ -141,13 +147,22 @@ export class Journal {
         await writeEdits(transaction, delta.edits, onProgress);
         await writeLineages(transaction, change.lineages ?? new Map());
         await appendRevisions(transaction, delta.revisions);
-        await writeStash(transaction, typeof stash === 'function' ? stash(delta) : stash);
+        await writeStash(transaction, {
+          ...(typeof stash === 'function' ? stash(delta) : stash),
+          ...rider?.stash,
+        });
       });
       if (this.knownLineages) revise(this.knownLineages, change.lineages, delta.revisions);
       this.photoKeeper.track(delta.revised);
       this.publish(withDelta(this.state, delta));
       return async () => void (await this.write((latest) => planUndo(latest, delta.edits)));
     });
+  }
+
+  /** While `work` runs, a write that changes a record takes `rider` into its transaction. */
+  withRider<Result>(rider: Rider, work: () => Promise<Result>): Promise<Result> {
+    this.rider = rider;
+    return work().finally(() => (this.rider = undefined));
   }
 
   /** Waits for the writes that were asked for. */

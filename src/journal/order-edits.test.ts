@@ -16,7 +16,7 @@ import { purchaseWait } from '@/domain/waiting/waits';
 import { anyCollection } from '@test/arbitraries';
 import { openDevice } from '@test/device';
 import { byId } from './change';
-import { DRAFTS, keepDraft } from './drafts';
+import { DRAFTS, keepDraft, saveDraft } from './drafts';
 import { deleteItems, saveItem, undeleteItems } from './edits';
 import { saveOrder, shipTogether } from './order-edits';
 import { editPurchase, markArrived } from './purchase-edits';
@@ -86,7 +86,7 @@ test('a new order takes its draft along, so that no restart offers to save it ag
   const base = blankOrderForm(TODAY);
   const values = { ...base, lines: [newLine('wig')] };
   await keepDraft(journal, '/order/new', { base, values }, []);
-  await saveOrder(journal, values, base);
+  await saveDraft(journal, '/order/new', () => saveOrder(journal, values, base));
   expect(journal.snapshot.device(DRAFTS)).toEqual({});
 });
 

@@ -8,7 +8,6 @@ import { isShippingToBeQuoted, withoutUnquotedShipping } from '@/domain/payments
 import { newInstalment, newItem, newOrder } from '@/domain/records';
 import type { Day, Id, Instalment, Item, Order, Purchase } from '@/domain/types';
 import { byId } from './change';
-import { droppingDraftOf } from './drafts';
 import { toSave } from './edits';
 import type { Journal } from './journal';
 import { purchaseChange } from './purchase-edits';
@@ -41,7 +40,6 @@ export function saveOrder(journal: Journal, form: OrderForm, base: OrderForm, gr
     return {
       items: byId(items.map((item) => toSave(snapshot, now, 'items', item))),
       orders: byId([toSave(snapshot, now, 'orders', orderOf({ ...form, purchase }), orderOf(base))]),
-      ...droppingDraftOf(snapshot, form),
     };
   });
 }

@@ -57,13 +57,12 @@ export function EditorScreen<Values extends { id: Id }>({
   async function finish(write: () => Promise<boolean>, next: (values: Values) => void) {
     if (isFinished.current || !(await write())) return;
     isFinished.current = true;
-    // Before leaving: a draft that outlived its save would be offered, and saved, a second time.
     await draft.drop();
     next(record.form.getValues());
   }
 
   const save = (next: (values: Values) => void) =>
-    finish(() => record.submit((values) => onSave(values, base)), next);
+    finish(() => record.submit((values) => draft.save(() => onSave(values, base))), next);
 
   return (
     <Screen
@@ -75,7 +74,13 @@ export function EditorScreen<Values extends { id: Id }>({
         <Form of={record}>{children}</Form>
       </DraftContext>
       {onAnother && <Button kind="plain" label={t`Save and add another`} onPress={() => save(onAnother)} />}
-      {removal && <Button kind="danger" label={removal.label} onPress={() => finish(removal.run, onSaved)} />}
+      {removal && (
+        <Button
+          kind="danger"
+          label={removal.label}
+          onPress={() => finish(() => draft.save(removal.run), onSaved)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
 import { dequal } from 'dequal';
 import { useNavigationContainerRef } from 'expo-router';
-import { createContext, use, useEffect, useEffectEvent, useRef, useState, type Context } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type Context } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { photoIdsOf, type Shape } from '@/domain/schema/shape';
 import type { Id } from '@/domain/types';
-import { DRAFTS, dropDraft, keepDraft, resumeDraft } from '@/journal/drafts';
+import { DRAFTS, dropDraft, keepDraft, resumeDraft, saveDraft } from '@/journal/drafts';
 import { logged } from '@/platform/log';
 import { useJournal } from '@/state/services';
 import { showToast } from '@/ui/toast';
-
-const PAUSE_MS = 400;
+import { useSaveAfterPause } from './use-save-after-pause';
 
 interface EditorDraft {
   keep(): Promise<void>;
   drop(): Promise<void>;
+  /** Runs the editor's write, which takes the draft along. */
+  save<Result>(write: () => Promise<Result>): Promise<Result>;
   /** See `Draft`. The amount fields write it. */
   unreadable: Map<string, string>;
 }
@@ -39,7 +40,6 @@ export function useDraft<Values extends { id: Id }>(
 ): EditorDraft {
   const journal = useJournal();
   const navigation = useNavigationContainerRef();
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [unreadable] = useState(
     () => new Map(Object.entries(journal.snapshot.device(DRAFTS)[address]?.unreadable ?? {})),
   );
@@ -50,19 +50,21 @@ export function useDraft<Values extends { id: Id }>(
     return quietly(keepDraft(journal, address, draft, photoIdsOf(shape, values)));
   }
 
+  const paused = useSaveAfterPause(keep);
+
   function drop() {
-    clearTimeout(timer.current);
-    timer.current = undefined;
+    paused.cancel();
     return quietly(dropDraft(journal, address));
   }
 
+  function save<Result>(write: () => Promise<Result>) {
+    // A pause that ended during the write would bring the draft back. It begins again in case the form stays.
+    paused.cancel();
+    return saveDraft(journal, address, write).finally(paused.soon);
+  }
+
   // Where the navigation has gone too, nobody left the form: Android took the activity away.
-  const onUnmount = useEffectEvent(() => {
-    if (navigation.current) return drop();
-    clearTimeout(timer.current);
-    return timer.current && keep();
-  });
-  const keepLatest = useEffectEvent(keep);
+  const onUnmount = useEffectEvent(() => navigation.current && drop());
   useEffect(() => {
     const draft = journal.snapshot.device(DRAFTS)[address];
     const resumed = draft ? resumeDraft(shape, draft, base) : base;
@@ -71,19 +73,13 @@ export function useDraft<Values extends { id: Id }>(
       form.reset(resumed, { keepDefaultValues: true });
       withdrawMessage = showToast({ message: t`Your unsaved changes were kept.` });
     }
-    const stop = form.subscribe({
-      formState: { values: true },
-      callback() {
-        clearTimeout(timer.current);
-        timer.current = setTimeout(() => keepLatest(), PAUSE_MS);
-      },
-    });
+    const stop = form.subscribe({ formState: { values: true }, callback: paused.soon });
     return () => {
       stop();
       withdrawMessage?.();
       void onUnmount();
     };
-  }, [form, journal, address, shape, base]);
+  }, [form, journal, address, shape, base, paused]);
 
-  return { keep, drop, unreadable };
+  return { keep, drop, save, unreadable };
 }

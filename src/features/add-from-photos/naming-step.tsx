@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '@/components/form/form-field';
 import { Form, useRecordForm } from '@/components/form/record-form';
+import { useSaveAfterPause } from '@/components/form/use-save-after-pause';
 import { attempt } from '@/components/outcomes';
 import { Photo } from '@/components/photos/photo';
 import { ITEM_FIELDS } from '@/domain/fields';
@@ -17,8 +18,6 @@ import { unnamed } from './use-batch';
 
 const { name, category } = ITEM_FIELDS;
 const schema = schemaOf({ name, category });
-
-const PAUSE_MS = 400;
 
 interface Props {
   item: Item;
@@ -44,22 +43,8 @@ export function NamingStep({ item, isLast, onDone }: Props): ReactElement {
       await editItem(journal, item.id, (latest) => ({ ...latest, ...values }));
   }
 
-  const keepLatest = useEffectEvent(() => void attempt(keep()));
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = form.subscribe({
-      formState: { values: true },
-      callback() {
-        clearTimeout(timer);
-        timer = setTimeout(() => keepLatest(), PAUSE_MS);
-      },
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-      if (timer) keepLatest();
-    };
-  }, [form]);
+  const { soon } = useSaveAfterPause(() => attempt(keep()));
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: soon }), [form, soon]);
 
   const save = async () => (await record.submit(keep)) && onDone();
   const later = async () => (await attempt(keep())) && onDone();

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useSaveAfterPause } from '@/components/form/use-save-after-pause';
 import { attempt } from '@/components/outcomes';
 import { usePhotoIntake } from '@/components/photos/use-photo-intake';
 import { firstChoices, MAX_CARD_PHOTOS, MAX_WISHES_LENGTH, type CardChoices } from '@/domain/cards/card';
@@ -18,8 +19,6 @@ import { TextField } from '@/ui/text-field';
 import { CardComposer } from './card-composer';
 import { withPhoto } from '@/components/photos/photo-choice';
 
-const PAUSE_MS = 400;
-
 /** What she has changed on this visit. The rest follows the item, which her last visit may still be changing. */
 type Edits = Partial<Pick<Item, 'makeupWishes' | 'referenceIds'>>;
 
@@ -27,16 +26,13 @@ type Edits = Partial<Pick<Item, 'makeupWishes' | 'referenceIds'>>;
 function useSavedBrief(item: Item, edits: Edits, referenceIds: Id[]): void {
   const journal = useJournal();
   const saved = useRef(edits);
-  const save = useEffectEvent(() => {
-    if (saved.current === edits) return;
+  const { soon } = useSaveAfterPause(() => {
     void attempt(saveItem(journal, { ...item, ...edits, referenceIds }, { ...item, ...saved.current }));
     saved.current = edits;
   });
   useEffect(() => {
-    const timer = setTimeout(() => save(), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [edits]);
-  useEffect(() => () => save(), []);
+    if (edits !== saved.current) soon();
+  }, [edits, soon]);
 }
 
 export function BriefScreen({ item }: { item: Item }): ReactElement {
