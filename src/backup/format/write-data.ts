@@ -44,16 +44,20 @@ function exported(columns: Table['columns'], row: Row, isLight?: boolean): Row {
 
 type Lines = [table: string, line: Piece][];
 
-function linesOf(name: KindName, batch: object[], { record, settings }: Contents): Lines {
+async function linesOf(name: KindName, batch: object[], { record, settings }: Contents): Promise<Lines> {
   function rowOf({ columns }: Table, row: Row): Row {
     const written = exported(columns, row, record.light);
     if (!columns.manualStatus || record.light) return written;
     const paymentStatus = paymentStatusOf(row as object as Purchase);
     return Object.assign(written, { currency: settings.currency, paymentStatus });
   }
-  const tables = [...toTables(kindNamed(name), batch)].filter(([, rows]) => rows.length > 0);
   const encode = record.light ? deflated : plain;
-  return tables.map(([table, rows]) => [table.name, encode(lineOf(rows.map((row) => rowOf(table, row))))]);
+  const lines: Lines = [];
+  for (const [table, rows] of toTables(kindNamed(name), batch)) {
+    if (rows.length > 0) lines.push([table.name, encode(lineOf(rows.map((row) => rowOf(table, row))))]);
+    await yieldIfDue();
+  }
+  return lines;
 }
 
 async function piecesOf(
@@ -64,9 +68,9 @@ async function piecesOf(
   const { record, settings, collection, photos, lineages } = contents;
   const names = ['photos', 'lineages', ...ALL_TABLES.map(({ name }) => name)];
   const tables = new Map(names.map((name) => [name, [] as Piece[]]));
-  async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines) {
+  async function add<Value>(values: readonly Value[], write: (batch: Value[]) => Lines | Promise<Lines>) {
     for (const batch of batchesOf(values, RECORDS_PER_LINE)) {
-      for (const [table, line] of write(batch)) tables.get(table)!.push(line);
+      for (const [table, line] of await write(batch)) tables.get(table)!.push(line);
       await yieldIfDue();
     }
   }
@@ -85,11 +89,11 @@ async function piecesOf(
 /** By a batch's first record. Records never change in place, so only the batch with the edit is written anew. */
 const written = new WeakMap<object, { batch: object[]; lines: Lines }>();
 
-const rememberedLinesOf: typeof linesOf = (name, batch, contents) => {
+const rememberedLinesOf: typeof linesOf = async (name, batch, contents) => {
   const earlier = written.get(batch[0]!);
   if (earlier?.batch.length === batch.length && batch.every((record, at) => record === earlier.batch[at]))
     return earlier.lines;
-  const lines = linesOf(name, batch, contents);
+  const lines = await linesOf(name, batch, contents);
   written.set(batch[0]!, { batch, lines });
   return lines;
 };

@@ -21,9 +21,14 @@ const blobOf = async (id: string, size: PhotoSize) =>
 
 const files = {
   blobOf,
-  async read(id: string, size: PhotoSize) {
-    const buffer = await (await blobOf(id, size))?.arrayBuffer();
-    return buffer ? transfer(new Uint8Array(buffer), [buffer]) : null;
+  async read(ids: readonly string[]) {
+    const { store } = (await opening).transaction('full');
+    const buffers = await Promise.all(ids.map(async (id) => (await store.get(id))?.arrayBuffer()));
+    const jpegs = buffers.map((buffer) => (buffer ? new Uint8Array(buffer) : null));
+    return transfer(
+      jpegs,
+      buffers.filter((buffer) => buffer !== undefined),
+    );
   },
   async makeAddresses(keys: readonly PhotoKey[]) {
     const blobs = await Promise.all(keys.map((key) => blobOf(...key)));

@@ -1,4 +1,5 @@
 import { transfer } from 'comlink';
+import DataLoader from 'dataloader';
 import pLimit from 'p-limit';
 import { logged } from '../log';
 import { workerOnDemand } from '../workers.web';
@@ -13,6 +14,12 @@ const files = workerOnDemand<PhotoFiles>(
   () => new Worker(new URL('./library-worker.web', window.location.href)),
 );
 const queue = pLimit(2);
+
+/** Photos that are asked for together are read in one transaction. */
+const reader = new DataLoader(async (ids: readonly string[]) => (await files()).read(ids), {
+  cache: false,
+  batchScheduleFn: (run) => queueMicrotask(run),
+});
 
 async function makeThumbnail(id: string, signal?: AbortSignal): Promise<void> {
   const { blobOf, keepThumbnail } = await files();
@@ -37,7 +44,7 @@ export const openPhotoLibrary: typeof Library.openPhotoLibrary = () => {
       size === 'full' ? find(id, size) : withThumbnail(id, () => find(id, size), signal),
     prefetchThumbnails: (ids) =>
       void Promise.all(ids.map((id) => find(id, 'thumbnail'))).catch(logged('finding covers')),
-    read: async (id) => (await files()).read(id, 'full'),
+    read: (id) => reader.load(id),
     async embedThumbnail(id) {
       const { blobOf } = await files();
       const source = (await blobOf(id, 'thumbnail')) ?? (await blobOf(id, 'full'));
