@@ -2,12 +2,12 @@ import type { Instalment } from '@/domain/types';
 import { reminderNote } from '@/domain/waiting/reminder-text';
 import { ASKED_TO_NOTIFY } from '@/journal/reminder-keeper';
 import { useJournal } from '@/state/services';
-import { useSelected, useSettings } from '@/state/snapshot';
+import { useSelected, useSnapshot } from '@/state/snapshot';
 import { usePermission } from './notification-permission';
 
 /** Gives the sentence under a payment that says whether and when it will remind. */
 export function useReminderNote(): (instalment: Instalment) => string | null {
-  const settings = useSettings();
+  const settings = useSnapshot().settings;
   const journal = useJournal();
   const [permission] = usePermission();
   const wasAsked = useSelected(journal, (snapshot) => snapshot.device(ASKED_TO_NOTIFY));

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { KIND_NAMES } from '@/domain/collection';
-import type { Settings } from '@/domain/settings';
 import type { Journal } from '@/journal/journal';
 import type { Snapshot } from '@/journal/snapshot';
 import { useJournal } from './services';
@@ -10,8 +9,6 @@ import { useJournal } from './services';
 export function useSelected<Part>(journal: Journal, select: (snapshot: Snapshot) => Part): Part {
   return useSyncExternalStore(journal.subscribe, () => select(journal.snapshot));
 }
-
-export const useSettings = (): Settings => useSelected(useJournal(), ({ settings }) => settings);
 
 /** For what shows the device's values too. Every write draws it again, unless its screen is covered. */
 export function useDeviceSnapshot(): Snapshot {

@@ -9,7 +9,7 @@ import { dotted } from '@/domain/text';
 import type { Cents, Day, Item } from '@/domain/types';
 import { useMoney } from '@/state/money';
 import { useJournal } from '@/state/services';
-import { useSettings } from '@/state/snapshot';
+import { useSnapshot } from '@/state/snapshot';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ForecastCard } from './forecast-card';
@@ -57,7 +57,7 @@ function Months({ items, today, budget }: Props & { budget: Cents }): ReactEleme
 export function BudgetCard(props: Props): ReactElement {
   const journal = useJournal();
   const money = useMoney();
-  const { monthlyBudget } = useSettings();
+  const { monthlyBudget } = useSnapshot().settings;
   const [isEditing, setEditing] = useState(false);
   const budget = money(monthlyBudget ?? 0);
   const edit = () => setEditing(true);

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
-import { arrange, useArrangement, type Arrangement } from '@/state/arrangement';
+import { useArrangement, type Arrangement } from '@/state/arrangement';
+import { saveChoice } from '@/state/choices';
 import { useJournal } from '@/state/services';
 import { ChoiceChips, optionsOf } from '@/ui/chips';
 import { Column } from '@/ui/layout';
@@ -26,7 +27,7 @@ export function SortSheet({ onClose }: { onClose: () => void }): ReactElement {
   const sortKey = useArrangement('sortKey');
   const sortDir = useArrangement('sortDir');
   const journal = useJournal();
-  const change = (choice: Partial<Arrangement>) => attempt(arrange(journal, choice));
+  const change = (choice: Partial<Arrangement>) => attempt(saveChoice(journal, { settings: choice }));
   return (
     <Sheet title={t`Sort by`} onClose={onClose}>
       <Column gap="none" role="radiogroup" aria-label={t`Sort by`}>

@@ -4,7 +4,8 @@ import LayoutList from 'lucide-react-native/icons/layout-list';
 import Table from 'lucide-react-native/icons/table-2';
 import type { ReactElement } from 'react';
 import { attempt } from '@/components/outcomes';
-import { arrange, useArrangement } from '@/state/arrangement';
+import { useArrangement } from '@/state/arrangement';
+import { saveChoice } from '@/state/choices';
 import { useJournal } from '@/state/services';
 import { IconButton } from '@/ui/button';
 
@@ -18,6 +19,6 @@ export function ViewToggle(): ReactElement {
   const { viewMode, icon, label } = NEXT_VIEW[useArrangement('viewMode')];
   const journal = useJournal();
   // It steps through the views, so a quick second tap is meant and need not wait for the disk.
-  const step = () => void attempt(arrange(journal, { viewMode }));
+  const step = () => void attempt(saveChoice(journal, { settings: { viewMode } }));
   return <IconButton repeats label={label()} icon={icon} onPress={step} />;
 }

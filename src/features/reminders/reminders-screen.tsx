@@ -13,7 +13,7 @@ import { openFile } from '@/platform/files';
 import { notifier } from '@/platform/notifier';
 import { PRICE_MASK, usePricesHidden } from '@/state/money';
 import { useServices } from '@/state/services';
-import { useSettings, useSnapshot } from '@/state/snapshot';
+import { useSnapshot } from '@/state/snapshot';
 import { useToday } from '@/state/today';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -29,7 +29,7 @@ import { CALENDAR_EVENTS, calendarOf, eventsToCancel } from './calendar';
 import { PermissionBanner } from './permission-banner';
 
 function Timing(): ReactElement {
-  const settings = useSettings();
+  const settings = useSnapshot().settings;
   const change = useChangeSettings();
   const [time, setTime] = useState<string | null>(settings.remindTime);
   const isTime = (remindTime: string | null): remindTime is string =>
