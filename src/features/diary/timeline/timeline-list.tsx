@@ -112,7 +112,7 @@ export function TimelineList({ timeline, from, header, empty }: Props): ReactEle
   return (
     <LongList
       rows={rows}
-      rowHeight={72}
+      rowHeight={160}
       keyOf={keyOf}
       typeOf={({ type }) => type}
       firstRow={firstRow}
