@@ -241,6 +241,15 @@ describe('a bad file', () => {
       ({ zip }) =>
         zip.map((byte, index) => (index === Buffer.from(zip).indexOf('schemaVersion') ? byte ^ 1 : byte)),
     ],
+    [
+      'its data.json cannot be read',
+      ({ entries }) => {
+        // Deflated, whole, and with another checksum in the list of files.
+        const zip = Buffer.from(zipSync({ 'data.json': entries['data.json']! }));
+        zip[zip.lastIndexOf('PK\x01\x02') + 16]! ^= 1;
+        return new Uint8Array(zip);
+      },
+    ],
     ['it has no data.json', () => zipSync({ 'photos/a.jpg': jpegOf('a') })],
     ['not a Doll Journal backup', () => 'Name,Price'],
     ['not a Doll Journal backup', () => ''],

@@ -67,14 +67,21 @@ function rootOf(files: Map<string, FileEntry>): string {
   return root;
 }
 
+async function readStored(file: StoredFile, entry: FileEntry, photo?: Photo): Promise<Bytes | null> {
+  const bytes = await file.read(await startOfEntry(file, entry.offset), entry.uncompressedSize);
+  return (await hasChecksum(bytes, entry.crc32!, photo)) ? bytes : null;
+}
+
+// The two headers that fflate writes for an entry differ in one flag.
+const INFLATING = { checkLocalDirectory: false, checkCrc32: true };
+
+/** Null if it is damaged. */
 async function readEntry(file: StoredFile, entry: FileEntry, photo?: Photo): Promise<Bytes | null> {
   const reading =
     entry.compressionMethod === 0
-      ? startOfEntry(file, entry.offset).then((start) => file.read(start, entry.uncompressedSize))
-      : // The two headers that fflate writes for an entry differ in one flag. The checksum is tested below.
-        entry.getData(new Uint8ArrayWriter(entry.uncompressedSize), { checkLocalDirectory: false });
-  const bytes = await reading.catch(logged('reading from a backup'));
-  return bytes && (await hasChecksum(bytes, entry.crc32!, photo)) ? bytes : null;
+      ? readStored(file, entry, photo)
+      : entry.getData(new Uint8ArrayWriter(entry.uncompressedSize), INFLATING);
+  return (await reading.catch(logged('reading from a backup'))) ?? null;
 }
 
 async function openZip(file: StoredFile): Promise<Backup> {
