@@ -21,7 +21,6 @@ async function openLarge() {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   const listen = jest.spyOn(AppState, 'addEventListener');
   keepFirstScreen(device.journal);
-  jest.runOnlyPendingTimers();
   return { ...device, leave: () => listen.mock.lastCall![1]('background') };
 }
 
@@ -38,23 +37,25 @@ it('shows the first items with their orders, and holds writes back until all is 
   expect(await seenByWrite).toMatchObject({ isWhole: true, items });
 });
 
-it('is void from a change until the next pause, or until the collector leaves', async () => {
+it('follows the sort at once, and is void from a change of items until a pause, or until she leaves', async () => {
   const { journal, leave } = await openLarge();
   await journal.write({ settings: { sortDir: 'desc' } });
-  expect(readFirstScreen()).toBeNull();
-  jest.runOnlyPendingTimers();
   expect(firstName()).toBe('Item 0999');
 
-  await journal.write({ items: byId([newItem({ name: 'Zoe' })]) });
-  expect(readFirstScreen()).toBeNull();
-  leave();
-  expect(firstName()).toBe('Zoe');
+  for (const [name, wait] of [
+    ['Yuki', jest.runOnlyPendingTimers],
+    ['Zoe', leave],
+  ] as const) {
+    await journal.write({ items: byId([newItem({ name })]) });
+    expect(readFirstScreen()).toBeNull();
+    wait();
+    expect(firstName()).toBe(name);
+  }
 });
 
 it('keeps nothing of a journal that has become small', async () => {
   const { journal } = await openLarge();
   await journal.write({ items: removing(['item-1']) });
-  jest.runOnlyPendingTimers();
   expect(readSmallFile('first-screen')).toBe('');
 });
 

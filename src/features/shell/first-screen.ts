@@ -4,6 +4,7 @@ import { mapKinds } from '@/domain/collection';
 import type { KindName, StoredRecord } from '@/domain/kinds';
 import { sharesOf } from '@/domain/orders/shares';
 import { sortedShelf } from '@/domain/search/sort';
+import type { Item } from '@/domain/types';
 import { VERSION } from '@/domain/upgrades';
 import type { Journal } from '@/journal/journal';
 import { indexed, type JournalState, type Snapshot } from '@/journal/snapshot';
@@ -52,23 +53,26 @@ export function readFirstScreen(): JournalState | null {
   }
 }
 
-/** Each write voids the first screen. It is copied anew after a pause, or at once when the collector leaves. */
+/** A change of items voids the first screen. It is copied anew after a pause, or at once when the collector leaves. */
 export function keepFirstScreen(journal: Journal): void {
+  let copied: readonly Item[] | undefined;
   let waiting: ReturnType<typeof setTimeout> | undefined;
   function copy() {
     clearTimeout(waiting);
     waiting = undefined;
-    write(journal.snapshot.items.length >= LARGE_JOURNAL ? firstScreenOf(journal.snapshot) : null);
+    copied = journal.snapshot.items;
+    write(copied.length >= LARGE_JOURNAL ? firstScreenOf(journal.snapshot) : null);
   }
-  function postpone() {
-    if (AppState.currentState === 'background') return copy();
+  function follow() {
+    const { items } = journal.snapshot;
+    // Only sorting other items is slow enough to hold up a save.
+    if (items === copied || items.length < LARGE_JOURNAL || AppState.currentState === 'background')
+      return copy();
+    forgetFirstScreen();
     clearTimeout(waiting);
     waiting = setTimeout(copy, IDLE_MS);
   }
-  postpone();
-  journal.subscribe(() => {
-    forgetFirstScreen();
-    if (journal.snapshot.items.length >= LARGE_JOURNAL) postpone();
-  });
+  copy();
+  journal.subscribe(follow);
   AppState.addEventListener('change', () => waiting && copy());
 }
