@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -9,9 +10,14 @@ config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('po');
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 
-// A module runs when it is first used, not when the app starts.
+// A module runs when it is first used, not when the app starts. Each use then looks it up, which is too slow for
+// the code that loops over all records.
+const LOOPING = ['domain', 'storage', 'backup', 'spreadsheet', 'features/spreadsheets'].flatMap((name) => {
+  const folder = path.join(__dirname, 'src', name);
+  return readdirSync(folder, { recursive: true }).map((file) => [path.join(folder, file), true]);
+});
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList: Object.fromEntries(LOOPING) } },
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
