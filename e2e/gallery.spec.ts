@@ -3,6 +3,7 @@ import {
   addItem,
   button,
   dialog,
+  expectAbove,
   field,
   goBack,
   inDays,
@@ -131,7 +132,9 @@ test('rows follow each other without gaps after a change of view or width', asyn
   }
 });
 
-test('the place in a long list is kept after an item, a tab and the browser’s Back', async ({ page }) => {
+test('the place in a long list is kept after an item, a tab, the browser’s Back and a resize', async ({
+  page,
+}) => {
   await seed(
     page,
     Array.from({ length: 600 }, (_, index) => ({ name: `Wig ${index}` })),
@@ -147,6 +150,9 @@ test('the place in a long list is kept after an item, a tab and the browser’s 
   await openTab(page, 'Gallery');
   await expect(tile).toBeInViewport();
   expect(await itemLinks(page).count()).toBeLessThan(60);
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(page.getByRole('navigation').getByRole('link', { name: 'Settings' })).toBeVisible();
+  await expect(tile).toBeInViewport();
 });
 
 test('a large journal shows its tiles without the database, and a change made meanwhile is kept', async ({
@@ -187,6 +193,13 @@ test('the Tab key goes through a long list in its order', async ({ page }) => {
     await page.keyboard.press('Tab');
     await expect(page.locator(':focus')).toContainText(`Head ${index}`);
   }
+  for (let index = 38; index > 28; index--) {
+    await expect(itemLinks(page).filter({ hasText: `Head ${index}` })).toBeAttached();
+    await page.keyboard.press('Shift+Tab');
+    await expectAbove(radio(page, 'All'), page.locator(':focus'));
+  }
+  await page.getByRole('tab').first().focus();
+  await expect(page.locator(':focus')).toHaveCSS('outline-offset', '-2px');
 });
 
 test('many items are changed and deleted at once, with Undo', async ({ page }) => {

@@ -42,6 +42,9 @@
       }
       :focus-visible {
         outline: 2px solid light-dark(#a63d62, #f09ab8);
+      }
+      /* Weaker than a control's own offset, which keeps its ring inside what would clip it. */
+      :where(:focus-visible) {
         outline-offset: 1px;
       }
       /* A screen takes the focus only so that Tab and screen readers start there. */

@@ -161,5 +161,6 @@ const useStyles = makeStyles((palette) => ({
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', columnGap: space.s },
   wrap: { flexWrap: 'wrap' },
-  line: { flexGrow: 0, flexShrink: 0 },
+  // The padding is room for a focus ring.
+  line: { flexGrow: 0, flexShrink: 0, paddingVertical: 3, marginVertical: -3 },
 }));

@@ -9,6 +9,10 @@ export interface LongListProps<Row> {
   rowHeight: number;
   /** Names how the rows look. With another one, the heights of the earlier rows are forgotten. */
   layout?: string;
+  /** How many stand side by side in a row. When a window's width changes that, the same ones stay in view. */
+  columns?: number;
+  /** How much of its top a bar may cover. What the Tab key reaches stays below it. */
+  inset?: number;
   keyOf?: (row: Row) => string;
   /** Tells apart rows that are built differently, since a phone reuses them. */
   typeOf?: (row: Row) => string;

@@ -7,6 +7,7 @@ import {
   useEffectEvent,
   useLayoutEffect,
   useMemo,
+  useRef,
   useState,
   type ReactElement,
 } from 'react';
@@ -15,8 +16,11 @@ import type { LongListProps } from './long-list';
 
 /** How far beyond the screen rows are drawn. */
 const REACH = 300;
+const FOCUS_RING = 8;
 const ROWS_NEAR_END = 20;
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', overflowAnchor: 'none' } as const;
+/** For a list without padding, whose edges would clip the ring. */
+const WIDENED = { marginInline: -FOCUS_RING, paddingInline: FOCUS_RING };
 const ROWS = { position: 'relative', flexShrink: 0 } as const;
 const ROW = {
   position: 'absolute',
@@ -27,7 +31,7 @@ const ROW = {
   flexDirection: 'column',
   // A row is then painted once, not again whenever another comes. The margin spares the focus ring.
   contain: 'content',
-  overflowClipMargin: '8px',
+  overflowClipMargin: `${FOCUS_RING}px`,
 } as const;
 
 interface PlaceProps<Row> {
@@ -58,6 +62,7 @@ function Rows<Row>({
   rows,
   children,
   rowHeight,
+  columns,
   keyOf,
   query,
   firstRow,
@@ -81,6 +86,14 @@ function Rows<Row>({
     if (firstRow) list.scrollToIndex(firstRow, { align: 'start' });
     else if (list.scrollOffset) list.scrollToOffset(0);
   }, [list, query, firstRow]);
+  const shown = useRef({ columns, share: 0 });
+  useLayoutEffect(() => {
+    const before = shown.current;
+    const isRegrouped = before.columns !== columns;
+    shown.current = { columns, share: isRegrouped ? before.share : startIndex / rows.length };
+    if (isRegrouped && before.share > 0)
+      list.scrollToIndex(Math.floor(before.share * rows.length), { align: 'start' });
+  }, [list, columns, startIndex, rows.length]);
   const reachEnd = useEffectEvent(() => onNearEnd?.());
   useEffect(() => {
     if (rows.length - endIndex < ROWS_NEAR_END) reachEnd();
@@ -102,7 +115,7 @@ function Rows<Row>({
 }
 
 export function LongList<Row>(props: LongListProps<Row>): ReactElement {
-  const { rows, layout, header, empty, padding, onScroll } = props;
+  const { rows, layout, header, empty, padding, inset = 0, onScroll } = props;
   const [scroller, setScroller] = useState<HTMLElement | null>(null);
   const [top, setTop] = useState(0);
   const watchHeader = useCallback((element: HTMLDivElement) => {
@@ -114,7 +127,12 @@ export function LongList<Row>(props: LongListProps<Row>): ReactElement {
   return (
     <div
       ref={setScroller}
-      style={SCROLLER}
+      style={{
+        ...SCROLLER,
+        ...(!padding && WIDENED),
+        scrollPaddingTop: inset + FOCUS_RING,
+        scrollPaddingBottom: FOCUS_RING,
+      }}
       onScroll={onScroll && (({ currentTarget }) => onScroll(currentTarget.scrollTop))}
     >
       <View style={padding}>

@@ -53,6 +53,7 @@ export function CharacterPicker(props: ChoosingProps<Id>): ReactElement {
       entries={characters}
       textOf={characterTextOf}
       row={row}
+      isChoice={props.isSingle}
       empty={t`No characters yet. Type a name to create one.`}
       footer={(name) => (
         <>

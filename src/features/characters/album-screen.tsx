@@ -68,6 +68,7 @@ export function AlbumScreen(): ReactElement {
       <LongList
         rows={batchesOf(found, columns)}
         rowHeight={320}
+        columns={columns}
         query={query}
         padding={styles.list}
         empty={

@@ -137,6 +137,8 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
       rows={rows}
       rowHeight={{ grid: Math.round(tileWidth / PORTRAIT + AROUND_PICTURE), list: 72, table: 45 }[viewMode]}
       layout={layout}
+      columns={columns}
+      inset={inset}
       typeOf={typeOf}
       query={query}
       onScroll={onScroll}
@@ -148,7 +150,7 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
             <BannerSlot>{banners}</BannerSlot>
           </WhenWhole>
           <Text variant="small" tone="muted" aria-live="polite">
-            {items.length < shelvesOf(all)[asked.shelf].length && plural(items.length, { other: '# shown' })}
+            {isWhole && items.length < shelvesOf(all)[asked.shelf].length && plural(items.length, { other: '# shown' })}
           </Text>
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>

@@ -87,16 +87,16 @@ export function TableRow(props: ItemLinkProps): ReactElement {
   const spent = boughtFor(item);
   return (
     <ItemLink {...props} style={styles.row}>
-      <Row wrap style={styles.what}>
-        <Row style={styles.name}>
-          {selected !== undefined && <Tick checked={selected} />}
+      <Row style={styles.what}>
+        {selected !== undefined && <Tick checked={selected} />}
+        <Row wrap style={styles.words}>
           <Text variant="label" tone={item.sale ? 'muted' : 'text'} numberOfLines={2} style={styles.name}>
             {item.name}
           </Text>
+          <Text variant="small" tone="muted" style={styles.category}>
+            {CATEGORY_LABELS[item.category]()}
+          </Text>
         </Row>
-        <Text variant="small" tone="muted" style={styles.category}>
-          {CATEGORY_LABELS[item.category]()}
-        </Text>
       </Row>
       {extras.map(({ text }, place) => (
         <Text key={place} variant="small" tone="muted" numberOfLines={1} style={styles.extra}>
@@ -140,6 +140,7 @@ const useStyles = makeStyles((palette) => ({
   heading: { minHeight: 0 },
   // Where the columns do not fit, the category goes under the name, and then the rest on a line of its own.
   what: { flexGrow: 10, flexShrink: 1, flexBasis: textWidth(104), rowGap: 0 },
+  words: { flex: 1, rowGap: 0 },
   name: { flexGrow: 3, flexShrink: 1, flexBasis: textWidth(88) },
   category: { flexGrow: 1, flexBasis: textWidth(68) },
   match: { width: '100%' },

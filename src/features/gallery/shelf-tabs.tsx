@@ -10,7 +10,7 @@ import { useIsWide } from '@/ui/room';
 import { Text } from '@/ui/text';
 import { textWidth } from '@/ui/text-scale';
 import { makeStyles } from '@/ui/theme';
-import { TARGET } from '@/ui/tokens';
+import { space, TARGET } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { stopSelecting } from './selection/selection';
 
@@ -42,7 +42,7 @@ export function ShelfTabs(): ReactElement {
       keyboardShouldPersistTaps="handled"
       style={styles.line}
     >
-      <Row gap="m" role="tablist" aria-label={t`Shelves`}>
+      <Row gap="xs" role="tablist" aria-label={t`Shelves`}>
         {offered.map((shelf) => (
           <Touchable
             key={shelf}
@@ -70,8 +70,8 @@ export function ShelfTabs(): ReactElement {
 
 const useStyles = makeStyles((palette) => ({
   // With large text it takes a line of its own.
-  line: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112) },
-  tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingTop: 6, outlineOffset: -2 },
+  line: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112), marginHorizontal: -space.xs },
+  tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingTop: 6, paddingHorizontal: space.xs, outlineOffset: -2 },
   label: { alignSelf: 'flex-start', paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   open: { borderColor: palette.accent },
 }));
