@@ -175,6 +175,9 @@ test('a large journal shows its tiles without the database, and a change made me
   await expect(itemLinks(page).first()).toContainText('Head 1000');
   await button(page, 'Show as a list').click();
   await expect(text(page, '1,000 items')).toHaveCount(0);
+  await radio(page, 'Wigs').click();
+  await expect(itemLinks(page)).toHaveCount(0);
+  await expect(text(page, '0 shown')).toHaveCount(0);
   await page.evaluate(() => dispatchEvent(new Event('allow')));
   await expect(text(page, '1,000 items')).toBeVisible();
   await expect

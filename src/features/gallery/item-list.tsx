@@ -150,7 +150,9 @@ export function ItemList({ items, banners, empty }: Props): ReactElement {
             <BannerSlot>{banners}</BannerSlot>
           </WhenWhole>
           <Text variant="small" tone="muted" aria-live="polite">
-            {isWhole && items.length < shelvesOf(all)[asked.shelf].length && plural(items.length, { other: '# shown' })}
+            {isWhole &&
+              items.length < shelvesOf(all)[asked.shelf].length &&
+              plural(items.length, { other: '# shown' })}
           </Text>
           {viewMode === 'table' && items.length > 0 && <TableHeading />}
         </Column>

@@ -71,7 +71,14 @@ export function ShelfTabs(): ReactElement {
 const useStyles = makeStyles((palette) => ({
   // With large text it takes a line of its own.
   line: { flexGrow: 1, flexShrink: 1, flexBasis: textWidth(112), marginHorizontal: -space.xs },
-  tab: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center', paddingTop: 6, paddingHorizontal: space.xs, outlineOffset: -2 },
+  tab: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: 'center',
+    paddingTop: 6,
+    paddingHorizontal: space.xs,
+    outlineOffset: -2,
+  },
   label: { alignSelf: 'flex-start', paddingBottom: 2, borderBottomWidth: 2, borderColor: 'transparent' },
   open: { borderColor: palette.accent },
 }));
