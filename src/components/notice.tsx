@@ -39,7 +39,7 @@ export function Notice({ title, message, cause, children }: Props): ReactElement
         {children}
         {cause && (
           <Text variant="small" tone="muted" selectable>
-            {cause}
+            {cause.replace(/^(Error: )+/, '')}
           </Text>
         )}
       </Column>
