@@ -1,9 +1,13 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { version } = require('./package.json');
 
 const config = getDefaultConfig(__dirname);
 const inModules = (file) => ({ type: 'sourceFile', filePath: path.join(__dirname, 'node_modules', file) });
+
+// These are written into the browser's bundle, and Metro's cache would not notice that they changed.
+config.cacheVersion = `${version} ${process.env.FEEDBACK_ADDRESS ?? ''}`;
 
 // SQLite in the browser, and the translations.
 config.resolver.assetExts.push('wasm');

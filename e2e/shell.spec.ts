@@ -1,3 +1,4 @@
+import { version } from '../package.json';
 import {
   addItem,
   button,
@@ -92,6 +93,11 @@ test('feedback shows its details before sending, and keeps its draft', async ({ 
   await expect(page.getByText(/^The text could not be copied/)).toBeVisible();
   await page.reload();
   await expect(field(page, 'Your question, problem or idea')).toHaveValue('More wigs, please');
+});
+
+test('Settings names the version of the package', async ({ page }) => {
+  await page.goto('/settings');
+  await expect(page.getByText(`Doll Journal ${version}.`)).toBeVisible();
 });
 
 test('on a tablet, Settings shows import and restore without scrolling', async ({ page }) => {
