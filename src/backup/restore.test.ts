@@ -214,7 +214,7 @@ it("restores a file that has only the specification's fields", async () => {
 });
 
 describe('a bad file', () => {
-  beforeEach(() => expectLogged('listing a backup’s files', 'parsing a backup'));
+  beforeEach(() => expectLogged('listing a backup’s files', 'parsing a backup', 'reading from a backup'));
 
   type Data = Record<string, Record<string, unknown>[]>;
   type Made = Awaited<ReturnType<typeof collector>>;
