@@ -55,7 +55,7 @@ export function readFirstScreen(): JournalState | null {
 
 /** A change of items voids the first screen. It is copied anew after a pause, or at once when the collector leaves. */
 export function keepFirstScreen(journal: Journal): void {
-  let copied: readonly Item[] | undefined;
+  let copied: readonly Item[] = [];
   let waiting: ReturnType<typeof setTimeout> | undefined;
   function copy() {
     clearTimeout(waiting);
@@ -65,6 +65,8 @@ export function keepFirstScreen(journal: Journal): void {
   }
   function follow() {
     const { items } = journal.snapshot;
+    // A journal that stays small has no copy to keep up.
+    if (!waiting && Math.max(items.length, copied.length) < LARGE_JOURNAL) return;
     // Only sorting other items is slow enough to hold up a save.
     if (items === copied || items.length < LARGE_JOURNAL || AppState.currentState === 'background')
       return copy();
